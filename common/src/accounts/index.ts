@@ -1,0 +1,2 @@
+export * from "./entitlement.schema.ts";
+export * from "./user.schema.ts";
