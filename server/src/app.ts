@@ -1,0 +1,30 @@
+/** Puts the server together: the API at /api, the console at /admin and the app at /. */
+import { Hono } from "hono";
+import type { Logger } from "pino";
+import type { Config } from "./config.ts";
+import type { Database } from "./db/database.ts";
+import { claimInstallation } from "./db/installation.ts";
+import { findCaller } from "./features/accounts/sessions.service.ts";
+import { features } from "./features/index.ts";
+import { createApi } from "./http/api.ts";
+import { errorReply } from "./http/error-reply.ts";
+import type { Services } from "./http/services.ts";
+import { webBuild } from "./http/web-builds.ts";
+import { Market } from "./market/market.ts";
+import { APP_BUILD_DIR, CONSOLE_BUILD_DIR } from "./paths.ts";
+
+export async function createServices(db: Database, config: Config, log: Logger): Promise<Services> {
+  const secret = await claimInstallation(db, config.mode);
+  return { db, config, log, secret, features, market: new Market(db) };
+}
+
+export function createApp(services: Services): Hono {
+  return new Hono()
+    .onError((error, http) => errorReply(error, http, services.log))
+    .route(
+      "/api",
+      createApi(services, (token) => findCaller(services.db, token)),
+    )
+    .route("/admin", webBuild(CONSOLE_BUILD_DIR, "/admin"))
+    .route("/", webBuild(APP_BUILD_DIR));
+}

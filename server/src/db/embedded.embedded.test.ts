@@ -1,0 +1,28 @@
+import fs from "node:fs";
+import { syncBuiltinESMExports } from "node:module";
+import { sql } from "drizzle-orm";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { startServerProcess } from "../test/process.ts";
+import { createStorage } from "../test/storage.ts";
+import { connect } from "./connect.ts";
+
+let storage;
+beforeEach(async () => void (storage = await createStorage()));
+afterEach(() => storage.remove());
+
+test("a second process is refused, and a crash frees the folder", async () => {
+  const first = await startServerProcess(storage);
+  await expect(connect(storage)).rejects.toThrow(/Another process .* console/);
+  await first.stop("SIGKILL");
+  await (await connect(storage)).close();
+});
+
+test("each commit is synced to disk", async () => {
+  const { db, close } = await connect(storage);
+  await db.execute(sql`create table probe (n int)`);
+  const fsync = vi.spyOn(fs, "fsyncSync");
+  syncBuiltinESMExports();
+  for (let n = 0; n < 3; n++) await db.execute(sql`insert into probe values (${n})`);
+  expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(3);
+  await close();
+});

@@ -1,0 +1,37 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { MIGRATIONS_DIR } from "../paths.ts";
+import { Refusal } from "../refusal.ts";
+import type { Connection } from "./database.ts";
+import { refuseNewerSchema } from "./schema-version.ts";
+
+// The embedded database gives bigint as a number, and every stored amount fits one.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+// A connection that breaks fails its query, and the pool replaces it. Unheard, the same event
+// would end the process.
+const survive = (): void => {};
+
+export async function connectPostgres(url: string): Promise<Connection> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a query takes longer than any of ours runs.
+    options: "-c jit=off",
+  });
+  pool.on("error", survive).on("connect", (client) => client.on("error", survive));
+
+  const client = await pool.connect().catch((cause: Error) => {
+    throw new Refusal(`Can't connect to the database in DATABASE_URL: ${cause.message}`);
+  });
+  try {
+    // Processes that start together take turns.
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await refuseNewerSchema(drizzle(client));
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    client.release(true);
+  }
+  return { db: drizzle(pool, { casing: "snake_case" }), close: () => pool.end() };
+}

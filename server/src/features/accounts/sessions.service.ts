@@ -1,0 +1,31 @@
+import { createHash, randomBytes } from "node:crypto";
+import { and, eq, gt, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import type { Caller } from "../../http/services.ts";
+import { operators, sessions } from "./accounts.table.ts";
+
+const hashToken = (token: string): string => createHash("sha256").update(token).digest("hex");
+
+export async function startSession(db: Database, userId: string): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await db.insert(sessions).values({ tokenHash: hashToken(token), userId });
+  return token;
+}
+
+export async function findCaller(db: Database, token: string): Promise<Caller | null> {
+  const [caller] = await db
+    .select({
+      id: sessions.userId,
+      isOperator: sql<boolean>`${operators.userId} is not null
+        and ${sessions.createdAt} > now() - interval '12 hours'`,
+    })
+    .from(sessions)
+    .leftJoin(operators, eq(operators.userId, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, hashToken(token)),
+        gt(sessions.createdAt, sql`now() - interval '30 days'`),
+      ),
+    );
+  return caller ?? null;
+}

@@ -1,0 +1,60 @@
+import { PASS_KINDS } from "@hotel-invest/common/accounts";
+import { sql } from "drizzle-orm";
+import {
+  bigserial,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { created, instant } from "../../db/columns.ts";
+import { owned } from "../accounts/accounts.table.ts";
+
+export const LEDGER_REASONS = ["purchase", "grant", "siteReport", "clientSearch"] as const;
+
+/** Append-only. It has no foreign key, so it stays, without a name, when an account is deleted. */
+export const creditLedger = pgTable(
+  "credit_ledger",
+  {
+    id: bigserial({ mode: "number" }).primaryKey(),
+    userId: uuid().notNull(),
+    change: integer().notNull(),
+    reason: text({ enum: LEDGER_REASONS }).notNull(),
+    /** The reason and the id of what caused the row, so that nothing is booked twice. */
+    cause: text().notNull().unique(),
+    ...created,
+  },
+  (table) => [index().on(table.userId, table.id)],
+);
+
+/** The ledger's sum for each user: the row that racing debits queue on. */
+export const creditBalances = pgTable(
+  "credit_balances",
+  { ...owned, credits: integer().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId] }),
+    check("credits_not_negative", sql`${table.credits} >= 0`),
+  ],
+);
+
+export const passes = pgTable(
+  "passes",
+  {
+    ...owned,
+    kind: text({ enum: PASS_KINDS }).notNull(),
+    /** The district of an unlock, else empty. */
+    scope: text().notNull().default(""),
+    /** Null for a pass that never ends. */
+    expiresAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.kind, table.scope] })],
+);
+
+export const idempotencyKeys = pgTable(
+  "idempotency_keys",
+  { ...owned, key: text().notNull(), request: text().notNull(), resultId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);

@@ -1,0 +1,63 @@
+/** Makes a paid request safe to send twice: the key commits with the result and its debit. */
+import { and, eq } from "drizzle-orm";
+import { z } from "zod";
+import type { Database } from "../../db/database.ts";
+import { ApiError } from "../../http/errors.ts";
+import { idempotencyKeys } from "./credits.table.ts";
+
+export const idempotencyHeadersSchema = z.object({
+  "idempotency-key": z.string().min(1).max(200).optional(),
+});
+
+export interface PaidRequest {
+  userId: string;
+  key: string | undefined;
+  /** Tells this request from another under the same key: its route and parsed body. */
+  request: string;
+}
+
+/** The id of what this key already bought. Ask before doing any work that could now fail. */
+export async function earlierResult(
+  db: Database,
+  { userId, key, request }: PaidRequest,
+): Promise<string | undefined> {
+  if (key === undefined) return undefined;
+  const [earlier] = await db
+    .select()
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
+  if (earlier && earlier.request !== request) {
+    throw new ApiError(422, "idempotency_key_reused", {
+      en: "This Idempotency-Key was used for a different request",
+      zh: "该 Idempotency-Key 已用于其他请求",
+    });
+  }
+  return earlier?.resultId;
+}
+
+/**
+ * Runs `payAndStore` in a transaction unless a twin request got there first, and gives the id of
+ * the result that counts. A failure rolls the key back too, so a retry after buying works.
+ */
+export function commitOnce(
+  db: Database,
+  paid: PaidRequest,
+  resultId: string,
+  payAndStore: (tx: Database) => Promise<void>,
+): Promise<string> {
+  return db.transaction(async (tx) => {
+    const { userId, key, request } = paid;
+    if (key !== undefined) {
+      // Waits here while a twin's transaction is open.
+      const claimed = await tx
+        .insert(idempotencyKeys)
+        .values({ userId, key, request, resultId })
+        .onConflictDoNothing()
+        .returning({ key: idempotencyKeys.key });
+      const twinResult = claimed.length === 0 && (await earlierResult(tx, paid));
+      if (twinResult) return twinResult;
+    }
+    await payAndStore(tx);
+    return resultId;
+  });
+}

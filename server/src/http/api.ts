@@ -1,0 +1,96 @@
+/** Mounts every feature's routes behind their guards, and describes them in OpenAPI. */
+import { OpenAPIHono, type RouteConfig } from "@hono/zod-openapi";
+import { errorBodySchema } from "@hotel-invest/common";
+import type { Context, MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import type { z } from "zod";
+import { ApiError, notFound } from "./errors.ts";
+import type { Access, Caller, RouteSpec, Services } from "./services.ts";
+
+export type Authenticate = (token: string) => Promise<Caller | null>;
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+const json = (schema: z.ZodType): Record<string, { schema: z.ZodType }> => ({
+  "application/json": { schema },
+});
+
+function describe(spec: RouteSpec): RouteConfig {
+  const upload = { "application/octet-stream": { schema: { type: "string" as const } } };
+  const content = spec.body ? json(spec.body) : spec.upload && upload;
+  return {
+    method: spec.method,
+    path: spec.path.replace(/:(\w+)/g, "{$1}"),
+    summary: spec.summary,
+    tags: [spec.path.split("/")[1]],
+    security: spec.access === "guest" ? [] : [{ bearer: [] }],
+    request: {
+      params: spec.params,
+      query: spec.query,
+      headers: spec.headers,
+      body: content && { required: true, content },
+    },
+    responses: {
+      [spec.reply ? (spec.status ?? 200) : "2XX"]: {
+        description: "Success",
+        content: spec.reply && json(spec.reply),
+      },
+      default: { description: "Error", content: json(errorBodySchema) },
+    },
+  };
+}
+
+function limitBody(maxSize: number): MiddlewareHandler {
+  const size = maxSize < 2 ** 20 ? `${maxSize / 1024} KB` : `${Math.round(maxSize / 2 ** 20)} MB`;
+  return bodyLimit({
+    maxSize,
+    onError: () => {
+      throw new ApiError(413, "too_large", { en: `The limit is ${size}`, zh: `不能超过 ${size}` });
+    },
+  });
+}
+
+async function admit(
+  http: Context,
+  access: Access,
+  authenticate: Authenticate,
+): Promise<Caller | null> {
+  const token = /^Bearer (.+)$/i.exec(http.req.header("authorization") ?? "")?.[1];
+  const caller = token ? await authenticate(token) : null;
+  if (access !== "guest" && !caller) {
+    throw new ApiError(401, "unauthenticated", { en: "Sign in to continue", zh: "请先登录" });
+  }
+  if (access === "operator" && !caller?.isOperator) {
+    throw new ApiError(403, "forbidden", {
+      en: "This needs an operator who signed in within the last 12 hours",
+      zh: "需要 12 小时内登录的运营账号",
+    });
+  }
+  return caller;
+}
+
+export function createApi(services: Services, authenticate: Authenticate): OpenAPIHono {
+  const api = new OpenAPIHono();
+  for (const { spec, run } of services.features.flatMap((feature) => feature.routes)) {
+    api.openAPIRegistry.registerPath(describe(spec));
+    api.on(
+      spec.method,
+      spec.path,
+      limitBody(spec.upload?.maxBytes ?? MAX_JSON_BYTES),
+      async (http) => run(http, await admit(http, spec.access, authenticate), services),
+    );
+  }
+  api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
+    type: "http",
+    scheme: "bearer",
+  });
+  api.doc31("/openapi.json", {
+    openapi: "3.1.0",
+    info: { title: "Hotel Invest API", version: "1" },
+    servers: [{ url: "/api" }],
+  });
+  api.all("*", () => {
+    throw notFound();
+  });
+  return api;
+}

@@ -1,0 +1,11 @@
+import { bigserial, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { created } from "../db/columns.ts";
+
+export const auditLog = pgTable("audit_log", {
+  id: bigserial({ mode: "number" }).primaryKey(),
+  /** No foreign key: the log outlives accounts. */
+  operatorId: uuid().notNull(),
+  action: text().notNull(),
+  detail: jsonb(),
+  ...created,
+});

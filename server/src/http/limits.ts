@@ -1,0 +1,37 @@
+/** Usage limits, kept as rows so that they hold across processes. */
+import { nextChinaMidnight, type Wording } from "@hotel-invest/common";
+import { sql } from "drizzle-orm";
+import type { Database } from "../db/database.ts";
+import { ApiError } from "./errors.ts";
+import { usageCounters } from "./limits.table.ts";
+
+export interface Limit {
+  name: string;
+  max: number;
+  /** A calendar day in China, or seconds from the first use. */
+  per: "day" | number;
+  wording: Wording;
+}
+
+/** Counts one use by `subject`, or throws a 429. In a transaction, a failure isn't counted. */
+export async function countUse(db: Database, limit: Limit, subject: string): Promise<void> {
+  const now = new Date();
+  const resetsAt = (
+    limit.per === "day" ? nextChinaMidnight(now) : new Date(now.getTime() + limit.per * 1000)
+  ).toISOString();
+  const lapsed = sql`${usageCounters.resetsAt} <= ${now.toISOString()}`;
+  const [counter] = await db
+    .insert(usageCounters)
+    .values({ key: `${limit.name}:${subject}`, used: 1, resetsAt })
+    .onConflictDoUpdate({
+      target: usageCounters.key,
+      set: {
+        used: sql`case when ${lapsed} then 1 else ${usageCounters.used} + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${usageCounters.resetsAt} end`,
+      },
+    })
+    .returning();
+  if (counter.used <= limit.max) return;
+  const retryAfterSeconds = Math.ceil((Date.parse(counter.resetsAt) - now.getTime()) / 1000);
+  throw new ApiError(429, "too_many_requests", limit.wording, { retryAfterSeconds });
+}

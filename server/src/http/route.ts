@@ -1,0 +1,71 @@
+/** Declares a route once, for validation, access control and the OpenAPI document. */
+import { describeIssue, faultText, type Wording } from "@hotel-invest/common";
+import type { Context } from "hono";
+import type { z } from "zod";
+import { recordAudit } from "./audit.ts";
+import { ApiError, invalidFields, notFound } from "./errors.ts";
+import type { Caller, Route, RouteSpec, Services } from "./services.ts";
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+interface RouteRequest<Spec extends RouteSpec> {
+  params: Parsed<Spec["params"]>;
+  query: Parsed<Spec["query"]>;
+  headers: Parsed<Spec["headers"]>;
+  body: Parsed<Spec["body"]>;
+  user: Spec["access"] extends "guest" ? Caller | null : Caller;
+  http: Context;
+}
+
+type Handler<Spec extends RouteSpec> = (
+  request: RouteRequest<Spec>,
+  services: Services,
+) => Promise<Response | (Spec["reply"] extends z.ZodType ? z.input<Spec["reply"]> : unknown)>;
+
+/** `input` as `schema` reads it, or a 400 that names each field at fault. */
+export function validate<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input, { error: describeIssue });
+  if (result.success) return result.data;
+  const fields = new Map<string, Wording>();
+  for (const { path, message } of result.error.issues.slice(0, 50).reverse()) {
+    const wording = { en: faultText(message, "en"), zh: faultText(message, "zh") };
+    fields.set(path.join(".") || "body", wording);
+  }
+  throw invalidFields(Object.fromEntries([...fields].reverse()));
+}
+
+async function readJson(http: Context): Promise<unknown> {
+  try {
+    return await http.req.json();
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
+    throw new ApiError(400, "bad_input", { en: "The body is not JSON", zh: "请求内容不是 JSON" });
+  }
+}
+
+export function route<const Spec extends RouteSpec>(spec: Spec, handle: Handler<Spec>): Route {
+  async function run(http: Context, user: Caller | null, services: Services): Promise<Response> {
+    const params = spec.params?.safeParse(http.req.param());
+    if (params?.error) throw notFound();
+    const request = {
+      params: params?.data,
+      query: spec.query && validate(spec.query, http.req.query()),
+      headers: spec.headers && validate(spec.headers, http.req.header()),
+      body: spec.body && validate(spec.body, await readJson(http)),
+      user,
+      http,
+    };
+    const result = await handle(request as RouteRequest<Spec>, services);
+    if (user && spec.access === "operator" && spec.method !== "get") {
+      const action = `${http.req.method} ${http.req.path}`;
+      await recordAudit(services.db, user.id, action, request.body ?? request.query);
+    }
+    if (result instanceof Response) return result;
+    // Parsing drops every field that the schema doesn't name, so a row can't leak one.
+    return spec.reply ? http.json(spec.reply.parse(result), spec.status) : http.body(null, 204);
+  }
+  return { spec, run };
+}
