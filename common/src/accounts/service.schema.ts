@@ -1,0 +1,16 @@
+import { z } from "zod";
+
+/** What this backend's operator has set up, so that the app offers only what will work. */
+export const serviceInfoSchema = z
+  .object({
+    mode: z.enum(["demo", "live"]),
+    signIn: z.object({ phone: z.boolean(), email: z.boolean(), passkey: z.boolean() }),
+    /** `test` takes test receipts, `store` real ones, and `offline` none: the operator grants. */
+    billing: z.enum(["test", "store", "offline"]),
+    /** How to reach the operator, in their own words. */
+    contact: z.string().nullable(),
+    /** A Leaflet template for street tiles in GCJ-02. */
+    tileUrl: z.string().nullable(),
+  })
+  .meta({ id: "ServiceInfo" });
+export type ServiceInfo = z.infer<typeof serviceInfoSchema>;
