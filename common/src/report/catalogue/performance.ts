@@ -1,0 +1,102 @@
+import { restingOn } from "./indicator.ts";
+
+const fromMonths = restingOn("hotel_months");
+
+export const performance = {
+  occupancy: fromMonths(
+    "area",
+    "share",
+    ["Occupancy", "出租率"],
+    [
+      "The part of available nights that was sold in 12 months.",
+      "近 12 个月售出间夜占可售间夜的比例。",
+    ],
+    "sold ÷ available",
+  ),
+  adr: fromMonths(
+    "area",
+    "yuan",
+    ["ADR", "平均房价"],
+    ["What a sold night really earned.", "每个售出间夜的实际收入。"],
+    "room revenue ÷ sold",
+  ),
+  revpar: fromMonths(
+    "area",
+    "yuan",
+    ["RevPAR", "单房收益"],
+    ["What a room earned a night, sold or not.", "每间可售房每晚的收入，含空房。"],
+    "room revenue ÷ available",
+  ),
+  tier_occ: fromMonths(
+    "tier",
+    "share",
+    ["Tier occupancy", "同档出租率"],
+    ["How full hotels of your tier ran over 12 months.", "同档酒店近 12 个月的出租率。"],
+    "sold ÷ available in the tier",
+  ),
+  tier_adr: fromMonths(
+    "tier",
+    "yuan",
+    ["Tier ADR", "同档房价"],
+    ["What a sold night really earned in your tier.", "同档酒店每个售出间夜的实际收入。"],
+    "room revenue ÷ sold in the tier",
+  ),
+  tier_revpar: fromMonths(
+    "tier",
+    "yuan",
+    ["Tier RevPAR", "同档收益"],
+    ["What a room of your tier earned a night, sold or not.", "同档酒店每间可售房每晚的收入。"],
+    "room revenue ÷ available in the tier",
+  ),
+  revpar_vs_city: fromMonths(
+    "tier",
+    "index",
+    ["RevPAR vs city", "区位收益比"],
+    [
+      "Your tier's RevPAR here against the city's; 100 is level.",
+      "同档单房收益与全市之比，100 为持平。",
+    ],
+    "tier_revpar ÷ the city's",
+  ),
+  revpar_rank: fromMonths(
+    "tier",
+    "share",
+    ["Location rank", "区位排名"],
+    [
+      "How many of the city's hotel clusters this area out-earns.",
+      "本区同档收益超过了全市多少比例的酒店片区。",
+    ],
+    "city's blocks of the tier with a lower RevPAR ÷ all of them",
+  ),
+  market_nights: fromMonths(
+    "tier",
+    "perYear",
+    ["Est. demand", "估算间夜"],
+    ["Nights that your whole tier sells here in a year.", "本区同档酒店一年售出的间夜数。"],
+    "tier_occ × tier_rooms × 365",
+  ),
+  realisation: fromMonths(
+    "area",
+    "share",
+    ["Rate achieved", "价格实现率"],
+    ["How much of the list price hotels really collect.", "实际房价相当于挂牌价的比例。"],
+    "ADR ÷ room-weighted list price of the same hotels and months",
+  ),
+  hourly_ratio: fromMonths(
+    "area",
+    "share",
+    ["Hourly use", "钟点房比"],
+    ["Hourly stays sold beside every 100 nights.", "钟点房销量相对于过夜间夜的比例。"],
+    "hourly stays ÷ sold",
+  ),
+  coverage: fromMonths(
+    "area",
+    "share",
+    ["Coverage", "样本覆盖率"],
+    [
+      "The part of supply whose results stand behind these figures.",
+      "经营数据覆盖了本区多少比例的客房。",
+    ],
+    "reporting rooms in the area ÷ rooms",
+  ),
+};

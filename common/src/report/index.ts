@@ -1,0 +1,7 @@
+export * from "./catalogue/index.ts";
+export * from "./labels.ts";
+export * from "./plan.schema.ts";
+export * from "./reading.schema.ts";
+export * from "./report.schema.ts";
+export * from "./rivals.ts";
+export * from "./units.ts";

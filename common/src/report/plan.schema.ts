@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { textSchema } from "../api.schema.ts";
+import { centsSchema } from "../money.ts";
+import { tierSchema } from "../tiers.ts";
+
+const fraction = z.number().min(0).max(1);
+
+/** What the user has entered of a lease plan. Whatever is absent takes its default. */
+export const planSchema = z
+  .object({
+    tier: tierSchema,
+    rooms: z.int().min(1).max(2000),
+    areaSqm: z.number().positive().max(1_000_000),
+    monthlyRentCents: centsSchema,
+    upfrontCents: centsSchema,
+    yearlyFixedCostCents: centsSchema,
+    costPerNightCents: centsSchema,
+    revenueShare: fraction,
+    otherIncomeShare: fraction,
+    occupancy: fraction,
+    adrCents: centsSchema,
+    paybackYears: z.int().min(1).max(30),
+    leaseMonths: z.int().min(1).max(360),
+    rentFreeMonths: z.int().min(0).max(36),
+    rentRise: fraction,
+    rentRiseEveryMonths: z.int().min(1).max(360),
+    rampStart: fraction,
+    rampStep: fraction,
+    brand: textSchema(1, 60),
+    claimedAdrCents: centsSchema,
+    claimedOccupancy: fraction,
+  })
+  .partial()
+  .meta({ id: "LeasePlan" });
+export type LeasePlan = z.infer<typeof planSchema>;

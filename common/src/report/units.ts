@@ -1,0 +1,69 @@
+/** How each kind of figure is stored and shown. JSON holds fractions and fen. */
+import { formatCompact, formatNumber, formatYuan, formatYuanCompact } from "../money.ts";
+import type { Language, Wording } from "../wording.ts";
+
+interface UnitRule {
+  /** The stored value times this is the number that people read. */
+  scale: number;
+  /** The unit alone, as in a spreadsheet's column. */
+  symbol: Wording;
+  format(value: number, language: Language): string;
+}
+
+const same = (text: string): Wording => ({ en: text, zh: text });
+
+const plain = (scale: number, decimals: number, symbol: Wording, gap = " "): UnitRule => ({
+  scale,
+  symbol,
+  format: (value, language) =>
+    `${formatNumber(value * scale, decimals)}${gap}${symbol[language]}`.trim(),
+});
+
+const signed = (rule: UnitRule): UnitRule => ({
+  ...rule,
+  format: (value, language) => rule.format(value, language).replace(/^(?=[\d.,]*[1-9])/, "+"),
+});
+
+const large = (suffix: Wording): UnitRule => ({
+  scale: 1,
+  symbol: { en: suffix.en.trim(), zh: suffix.zh.trim() },
+  format: (value, language) => formatCompact(value, language) + suffix[language],
+});
+
+const money = (suffix: Wording, format: UnitRule["format"]): UnitRule => ({
+  scale: 0.01,
+  symbol: { en: `¥${suffix.en}`, zh: `元${suffix.zh}` },
+  format: (value, language) => format(value, language) + suffix[language],
+});
+
+export const UNITS = {
+  count: large(same("")),
+  perKm2: large(same("/km²")),
+  perDay: large({ en: "/day", zh: "/日" }),
+  perYear: large({ en: "/yr", zh: "/年" }),
+  area: large(same(" m²")),
+  rooms: large({ en: " rooms", zh: " 间" }),
+  decimal: plain(1, 1, same("")),
+  perRoom: plain(1, 1, { en: "/room", zh: "/间" }, ""),
+  rating: plain(1, 1, same("")),
+  km: plain(1, 2, same("km")),
+  years: plain(1, 1, { en: "yr", zh: "年" }),
+  months: plain(1, 1, { en: "mo", zh: "个月" }),
+  times: plain(1, 2, same("×"), ""),
+  index: plain(100, 0, same("")),
+  share: plain(100, 1, same("%"), ""),
+  change: signed(plain(100, 1, same("%"), "")),
+  points: signed(plain(100, 1, { en: "pt", zh: "个百分点" })),
+  yuan: money(same(""), (cents) => formatYuan(cents)),
+  yuanPerYear: money({ en: "/yr", zh: "/年" }, formatYuanCompact),
+  yuanPerRoom: money({ en: "/room", zh: "/间" }, formatYuanCompact),
+  rent: money({ en: "/m²/day", zh: "/m²/天" }, (cents) => formatYuan(cents, 2)),
+} satisfies Record<string, UnitRule>;
+export type Unit = keyof typeof UNITS;
+
+export const formatFigure = (value: number, unit: Unit, language: Language): string =>
+  UNITS[unit].format(value, language);
+
+/** Whole fen for money; for the rest, more digits than any screen shows. */
+export const roundFigure = (value: number, unit: Unit): number =>
+  UNITS[unit].scale < 1 ? Math.round(value) : Math.round(value * 1e6) / 1e6;
