@@ -93,6 +93,53 @@ CREATE TABLE "passes" (
 	CONSTRAINT "passes_user_id_kind_scope_pk" PRIMARY KEY("user_id","kind","scope")
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "favourites_user_id_target_type_target_id_pk" PRIMARY KEY("user_id","target_type","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"client_id" text,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"title" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"city" text,
+	"district" text,
+	"lat" double precision,
+	"lng" double precision,
+	"rooms" integer,
+	"area_sqm" double precision,
+	"price_cents" bigint,
+	"monthly_rent_cents" bigint,
+	"lease_remaining_months" integer,
+	"description" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"reject_reason" text,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "public_uploads" (
+	"upload_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "public_uploads_upload_id_item_id_pk" PRIMARY KEY("upload_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -303,6 +350,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "credit_balances" ADD CONSTRAINT "credit_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "public_uploads" ADD CONSTRAINT "public_uploads_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "courses_stage_created_at_id_index" ON "courses" USING btree ("stage","created_at","id");--> statement-breakpoint
 CREATE INDEX "lesson_progress_lesson_id_index" ON "lesson_progress" USING btree ("lesson_id");--> statement-breakpoint
@@ -310,6 +361,13 @@ CREATE INDEX "lessons_course_id_ordinal_index" ON "lessons" USING btree ("course
 CREATE INDEX "lessons_video_id_index" ON "lessons" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credit_ledger_user_id_id_index" ON "credit_ledger" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "listings_owner_id_client_id_index" ON "listings" USING btree ("owner_id","client_id");--> statement-breakpoint
+CREATE INDEX "listings_review_queue" ON "listings" USING btree ("status","updated_at","id") WHERE status <> 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_newest" ON "listings" USING btree ("updated_at","id","lat","lng","city","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city" ON "listings" USING btree ("city","updated_at","id","lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_position" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "public_uploads_item_id_index" ON "public_uploads" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "uploads_user_id_index" ON "uploads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "block_members_block_id_index" ON "block_members" USING btree ("block_id");--> statement-breakpoint
 CREATE INDEX "blocks_city_code_index" ON "blocks" USING btree ("city_code");--> statement-breakpoint
 CREATE INDEX "companies_city_code_index" ON "companies" USING btree ("city_code");--> statement-breakpoint

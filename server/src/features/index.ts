@@ -1,4 +1,5 @@
 import type { Feature } from "../http/services.ts";
 import { healthFeature } from "./health/health.feature.ts";
+import { uploadsFeature } from "./uploads/uploads.feature.ts";
 
-export const features: Feature[] = [healthFeature];
+export const features: Feature[] = [healthFeature, uploadsFeature];

@@ -1,0 +1,1 @@
+export * from "./favourite.schema.ts";

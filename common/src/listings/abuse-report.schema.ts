@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { idSchema, instantSchema, textSchema } from "../api.schema.ts";
+
+export const ABUSE_TARGET_TYPES = ["listing"] as const;
+export const ABUSE_STATUSES = ["open", "upheld", "dismissed"] as const;
+
+export const newAbuseReportSchema = z.object({
+  targetType: z.enum(ABUSE_TARGET_TYPES).default("listing"),
+  targetId: idSchema,
+  reason: textSchema(1, 500),
+});
+export type NewAbuseReport = z.infer<typeof newAbuseReportSchema>;
+
+export const abuseVerdictSchema = z.object({ status: z.enum(["upheld", "dismissed"]) });
+
+export const abuseReportSchema = z
+  .object({
+    id: idSchema,
+    reporterId: idSchema,
+    targetType: z.enum(ABUSE_TARGET_TYPES),
+    targetId: idSchema,
+    reason: z.string(),
+    status: z.enum(ABUSE_STATUSES),
+    createdAt: instantSchema,
+  })
+  .meta({ id: "AbuseReport" });
+export type AbuseReport = z.infer<typeof abuseReportSchema>;

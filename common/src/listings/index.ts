@@ -1,0 +1,4 @@
+export * from "./abuse-report.schema.ts";
+export * from "./listing-search.schema.ts";
+export * from "./listing-status.ts";
+export * from "./listing.schema.ts";

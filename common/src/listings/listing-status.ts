@@ -1,0 +1,29 @@
+export const LISTING_STATUSES = [
+  "draft",
+  "pending",
+  "live",
+  "rejected",
+  "withdrawn",
+  "closed",
+] as const;
+export type ListingStatus = (typeof LISTING_STATUSES)[number];
+
+/** What an owner may ask for. Only an operator makes a listing live or rejected. */
+export const OWNER_STATUSES = ["draft", "pending", "withdrawn", "closed"] as const;
+export type OwnerStatus = (typeof OWNER_STATUSES)[number];
+
+const OWNER_MOVES: Record<ListingStatus, OwnerStatus[]> = {
+  draft: ["draft", "pending"],
+  pending: ["draft", "pending", "withdrawn", "closed"],
+  live: ["pending", "withdrawn", "closed"],
+  rejected: ["draft", "pending", "closed"],
+  withdrawn: ["draft", "pending", "withdrawn", "closed"],
+  closed: [],
+};
+
+export const ownerMayMove = (from: ListingStatus, to: OwnerStatus): boolean =>
+  OWNER_MOVES[from].includes(to);
+
+/** Where an edit that names no status leaves a listing. */
+export const statusAfterEdit = (status: ListingStatus): OwnerStatus =>
+  status === "live" || status === "rejected" ? "pending" : status;

@@ -1,0 +1,51 @@
+/** Only pixels survive an upload: what is served is always a JPEG of our own making. */
+import sharp, { type Sharp } from "sharp";
+import { ApiError } from "../../http/errors.ts";
+
+export const PHOTO_SIZES = ["full", "thumbnail"] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export interface EncodedPhoto extends Record<PhotoSize, Buffer> {
+  width: number;
+  height: number;
+}
+
+const MAX_PIXELS = 50_000_000;
+const LONGEST_SIDE: Record<PhotoSize, number> = { full: 1920, thumbnail: 480 };
+
+// Users' bytes never reach the decoders of SVG, TIFF and the like.
+sharp.block({ operation: ["VipsForeignLoad"] });
+sharp.unblock({
+  operation: ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`),
+});
+
+const refusal = (status: 400 | 413, code: string, en: string, zh: string): ApiError =>
+  new ApiError(status, code, { en, zh }, { fields: { photo: { en, zh } } });
+
+const toJpeg = (image: Sharp, size: PhotoSize): Sharp =>
+  image
+    .resize(LONGEST_SIDE[size], LONGEST_SIDE[size], { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 80 });
+
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+  try {
+    // Phones write JPEGs that draw warnings, so only errors are refused.
+    const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
+    const header = await image.metadata();
+    if (header.width * header.height > MAX_PIXELS) {
+      throw refusal(413, "too_large", "The limit is 50 megapixels", "照片不能超过 5000 万像素");
+    }
+    const { data, info } = await toJpeg(image, "full").toBuffer({ resolveWithObject: true });
+    const thumbnail = await toJpeg(sharp(data), "thumbnail").toBuffer();
+    return { full: data, thumbnail, width: info.width, height: info.height };
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw refusal(
+      400,
+      "not_an_image",
+      "This is not a readable JPEG, PNG or WebP image",
+      "这不是可读取的 JPEG、PNG 或 WebP 图片",
+    );
+  }
+}

@@ -1,0 +1,57 @@
+import { idParamsSchema, queryNumber } from "@hotel-invest/common";
+import { MAX_PHOTO_BYTES, uploadSchema } from "@hotel-invest/common/uploads";
+import { z } from "zod";
+import { countUse, type Limit } from "../../http/limits.ts";
+import { route } from "../../http/route.ts";
+import { PHOTO_SIZES } from "./photo-encoding.ts";
+import { isSigned } from "./photo-urls.ts";
+import { readPhoto, storePhoto } from "./uploads.service.ts";
+
+const DAILY_UPLOADS: Limit = {
+  name: "uploads",
+  max: 300,
+  per: "day",
+  wording: { en: "You can upload 300 photos a day", zh: "每天最多上传 300 张照片" },
+};
+
+const upload = route(
+  {
+    method: "post",
+    path: "/uploads",
+    summary: "Store a JPEG, PNG or WebP photo, privately",
+    access: "user",
+    upload: { maxBytes: MAX_PHOTO_BYTES },
+    reply: uploadSchema,
+    status: 201,
+  },
+  async ({ user, http }, services) => {
+    const bytes = Buffer.from(await http.req.arrayBuffer());
+    await countUse(services.db, DAILY_UPLOADS, user.id);
+    return storePhoto(services, user.id, bytes);
+  },
+);
+
+const download = route(
+  {
+    method: "get",
+    path: "/uploads/:id",
+    summary: "A photo of an approved item, or any photo by its signed URL",
+    access: "guest",
+    params: idParamsSchema,
+    query: z.object({
+      size: z.enum(PHOTO_SIZES).default("full"),
+      expires: queryNumber(z.int()).optional(),
+      signature: z.string().max(64).optional(),
+    }),
+  },
+  async ({ params: { id }, query, http }, services) => {
+    const publicOnly = !isSigned(services.secret, id, query);
+    const photo = await readPhoto(services, { id, size: query.size, publicOnly });
+    return http.body(new Uint8Array(photo), 200, {
+      "Content-Type": "image/jpeg",
+      "Cache-Control": `${publicOnly ? "public" : "private"}, max-age=3600`,
+    });
+  },
+);
+
+export const uploadRoutes = [upload, download];

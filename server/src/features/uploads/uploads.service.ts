@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { uploadIdOf, type Upload } from "@hotel-invest/common/uploads";
+import { and, eq, exists, inArray } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { found, invalidFields } from "../../http/errors.ts";
+import type { Services } from "../../http/services.ts";
+import { encodePhoto, PHOTO_SIZES, type PhotoSize } from "./photo-encoding.ts";
+import { signedPhotoUrl } from "./photo-urls.ts";
+import { publicUploads, uploads } from "./uploads.table.ts";
+
+const folderOf = ({ config }: Services, userId: string): string =>
+  join(config.dataDir, "uploads", userId);
+
+const fileName = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
+
+/** The files are on disk before the row that names them. Don't call it inside a transaction. */
+export async function storePhoto(
+  services: Services,
+  userId: string,
+  bytes: Buffer,
+): Promise<Upload> {
+  const photo = await encodePhoto(bytes);
+  const id = randomUUID();
+  const folder = folderOf(services, userId);
+  const pathOf = (size: PhotoSize): string => join(folder, fileName(id, size));
+  await mkdir(folder, { recursive: true });
+  try {
+    for (const size of PHOTO_SIZES) await writeFile(pathOf(size), photo[size], { flush: true });
+    await services.db.insert(uploads).values({ id, userId });
+  } catch (error) {
+    for (const size of PHOTO_SIZES) await rm(pathOf(size), { force: true });
+    throw error;
+  }
+  return { id, url: signedPhotoUrl(services.secret, id), width: photo.width, height: photo.height };
+}
+
+export async function readPhoto(
+  services: Services,
+  { id, size, publicOnly }: { id: string; size: PhotoSize; publicOnly: boolean },
+): Promise<Buffer> {
+  const { db } = services;
+  const isPublic = exists(db.select().from(publicUploads).where(eq(publicUploads.uploadId, id)));
+  const [row] = await db
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.id, id), publicOnly ? isPublic : undefined));
+  const upload = found(row);
+  return readFile(join(folderOf(services, upload.userId), fileName(upload.id, size)));
+}
+
+/** The ids behind `urls`, each once, or a 400 on `field` unless this user uploaded them all. */
+export async function ownUploadIds(
+  db: Database,
+  userId: string,
+  urls: string[],
+  field = "photoUrls",
+): Promise<string[]> {
+  const ids = [...new Set(urls.map(uploadIdOf))];
+  if (ids.length === 0) return ids;
+  const owned = await db.$count(uploads, and(eq(uploads.userId, userId), inArray(uploads.id, ids)));
+  if (owned === ids.length) return ids;
+  throw invalidFields({
+    [field]: { en: "Use only photos that you uploaded", zh: "只能使用您本人上传的照片" },
+  });
+}
+
+/** Call whenever an item goes live, and with no photos whenever it stops being live. */
+export async function setPublicPhotos(
+  tx: Database,
+  itemId: string,
+  uploadIds: string[],
+): Promise<void> {
+  await tx.delete(publicUploads).where(eq(publicUploads.itemId, itemId));
+  if (uploadIds.length === 0) return;
+  await tx.insert(publicUploads).values(uploadIds.map((uploadId) => ({ uploadId, itemId })));
+}
+
+export const erasePhotos = (services: Services, userId: string): Promise<void> =>
+  rm(folderOf(services, userId), { recursive: true, force: true });
