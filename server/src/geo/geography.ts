@@ -1,11 +1,16 @@
 /** Mainland China's cities and districts, and which of them a point is in. */
 import type { Bounds, Point } from "@hotel-invest/common";
+import type { Shape } from "./shape.ts";
 
 export interface District {
   code: string;
   cityCode: string;
   name: string;
+  nameEn: string;
+  /** Always inside the district. */
   centre: Point;
+  /** Where it is governed from. The same as `centre`, but for a few whose seat is next door. */
+  seat: Point;
 }
 
 export interface City {
@@ -24,12 +29,18 @@ export interface Location {
   district: District | null;
 }
 
+export type OutlineLevel = "province" | "city" | "district";
+
 export interface Geography {
   cities: City[];
   city(code: string): City | undefined;
   district(code: string): District | undefined;
+  /** The city of a city or district code, also of a development zone or a recoded county. */
+  cityOf(code: string): City | undefined;
   /** Snaps to a district within 1 km. Null outside the mainland. */
   locate(point: Point): Location | null;
   /** Every city that may have a point in `bounds`. */
   citiesTouching(bounds: Bounds): City[];
+  /** The land that a map of `bounds` shows, in pieces of `level` or smaller. */
+  outlines(bounds: Bounds, level: OutlineLevel): Shape[];
 }

@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { areaCodeSchema, textSchema } from "../api.schema.ts";
+import { pointSchema } from "../coordinates.ts";
+import { PLACE_KINDS } from "../market/vocabulary.ts";
+
+export const MAX_ADDRESS_LENGTH = 200;
+
+export const geocodeRequestSchema = z.object({
+  address: textSchema(1, MAX_ADDRESS_LENGTH),
+  /** Looks only in this city, unless the address names another. */
+  cityCode: areaCodeSchema.optional(),
+  /** Of equally good matches, those in this point's city come first. */
+  near: pointSchema.optional(),
+});
+export type GeocodeRequest = z.infer<typeof geocodeRequestSchema>;
+
+/** From finest to roughest. */
+export const PRECISIONS = ["place", "town", "district", "city"] as const;
+export type Precision = (typeof PRECISIONS)[number];
+
+export const placeMatchSchema = pointSchema
+  .extend({
+    /** The whole name, from the city inward. */
+    label: z.string(),
+    /** The last part of the label, and what comes before it. */
+    name: z.string(),
+    area: z.string(),
+    precision: z.enum(PRECISIONS),
+    /** What a `place` is. */
+    kind: z.enum([...PLACE_KINDS, "hotel"]).nullable(),
+    cityCode: areaCodeSchema,
+    /** True for the sample's landmarks. */
+    approximate: z.boolean(),
+  })
+  .meta({ id: "PlaceMatch" });
+export type PlaceMatch = z.infer<typeof placeMatchSchema>;
+
+/** Such a match is only the middle of a large area, so its pin needs the user's eye. */
+export const isRoughMatch = ({ precision }: Pick<PlaceMatch, "precision">): boolean =>
+  precision === "district" || precision === "city";

@@ -1,0 +1,2 @@
+export * from "./area.schema.ts";
+export * from "./geocode.schema.ts";

@@ -1,0 +1,126 @@
+/** Answers geography's questions from an atlas, reading no more of it than they need. */
+import { boundsAround, type Bounds, type Point } from "@hotel-invest/common";
+import { cityCodeOf, provinceCodeOf } from "./area-codes.ts";
+import type { Atlas, AtlasCity, Region } from "./atlas.ts";
+import { provinces } from "./built-in-atlas.ts";
+import type { City, District, Geography, Location } from "./geography.ts";
+import { lazy } from "./lazy.ts";
+import { englishName } from "./names.ts";
+import { overlap, type Shape } from "./shape.ts";
+
+/** Outlines are simplified, so a waterfront hotel can fall just outside every one of them. */
+const SNAP_KM = 1;
+
+interface Land {
+  shape: Shape;
+  location: Location;
+}
+
+interface IndexedCity {
+  city: City;
+  source: AtlasCity;
+  lands(): Land[];
+}
+
+function toDistrict({ code, name, seat, shape }: Region, cityCode: string): District {
+  const centre = shape.holds(seat) ? seat : shape.innerPoint();
+  return { code, cityCode, name, nameEn: englishName(name), centre, seat };
+}
+
+/** 苏州 and 宿州 are both Suzhou, so the later one also names its province. */
+function distinctEnglishName({ code, name }: AtlasCity, taken: Set<string>): string {
+  const plain = englishName(name);
+  const province = provinces().find((region) => region.code === provinceCodeOf(code));
+  const distinct =
+    taken.has(plain) && province ? `${plain} (${englishName(province.name)})` : plain;
+  taken.add(plain);
+  return distinct;
+}
+
+function indexCity(source: AtlasCity, nameEn: string): IndexedCity {
+  const { code, name, seat } = source;
+  const lands: () => Land[] = lazy(() =>
+    source.regions().map((region) => ({
+      shape: region.shape,
+      location: { city, district: region.code === code ? null : toDistrict(region, code) },
+    })),
+  );
+  const districts = lazy(() => lands().flatMap(({ location }) => location.district ?? []));
+  const areaKm2 = lazy(() => lands().reduce((sum, { shape }) => sum + shape.areaKm2, 0));
+  const city: City = {
+    code,
+    name,
+    nameEn,
+    centre: seat,
+    get districts() {
+      return districts();
+    },
+    get areaKm2() {
+      return areaKm2();
+    },
+  };
+  return { city, source, lands };
+}
+
+/** Where outlines overlap, a district's is the finer; of two cities, the smaller is an enclave. */
+function mostExact(holders: Land[]): Land {
+  if (holders.length === 1) return holders[0];
+  return (
+    holders.find(({ location }) => location.district) ??
+    holders.sort((a, b) => a.location.city.areaKm2 - b.location.city.areaKm2)[0]
+  );
+}
+
+function nearestWithinSnap(lands: Land[], point: Point): Land | undefined {
+  return lands
+    .map((land) => ({ land, km: land.shape.edgeDistanceKm(point) }))
+    .filter(({ km }) => km <= SNAP_KM)
+    .sort((a, b) => a.km - b.km)[0]?.land;
+}
+
+function widened({ south, west, north, east }: Bounds): Bounds {
+  const margin = boundsAround({ lat: north, lng: 0 }, SNAP_KM).east;
+  return { south: south - margin, west: west - margin, north: north + margin, east: east + margin };
+}
+
+export function indexAtlas(atlas: Atlas): Geography {
+  const taken = new Set<string>();
+  const indexed = atlas.cities.map((city) => indexCity(city, distinctEnglishName(city, taken)));
+  const byCode = new Map(indexed.map(({ city }) => [city.code, city]));
+  const cityOf = (code: string): City | undefined => byCode.get(cityCodeOf(code));
+  const reaching = (bounds: Bounds): IndexedCity[] =>
+    indexed.filter(({ source }) => overlap(source.reach, bounds));
+
+  function landsIn(bounds: Bounds): Land[] {
+    const found = [];
+    for (const { lands } of reaching(bounds)) {
+      for (const land of lands()) if (overlap(land.shape.bounds, bounds)) found.push(land);
+    }
+    return found;
+  }
+
+  return {
+    cities: [...byCode.values()],
+    city: (code) => byCode.get(code),
+    cityOf,
+    district: (code) => cityOf(code)?.districts.find((district) => district.code === code),
+    citiesTouching: (bounds) => [
+      ...new Set(landsIn(widened(bounds)).map(({ location }) => location.city)),
+    ],
+    locate(point) {
+      if (atlas.uncovered.some((shape) => shape.holds(point))) return null;
+      const near = landsIn(boundsAround(point, SNAP_KM));
+      const holders = near.filter(({ shape }) => shape.holds(point));
+      const land = holders.length > 0 ? mostExact(holders) : nearestWithinSnap(near, point);
+      return land?.location ?? null;
+    },
+    outlines(bounds, level) {
+      const mainland = {
+        province: () => atlas.roughShapes(),
+        city: () => reaching(bounds).flatMap(({ source }) => source.roughShapes()),
+        district: () => landsIn(bounds).map(({ shape }) => shape),
+      }[level]();
+      return [...mainland, ...atlas.uncovered].filter((shape) => overlap(shape.bounds, bounds));
+    },
+  };
+}
