@@ -1,0 +1,2 @@
+export * from "./roi.schema.ts";
+export * from "./roi.ts";

@@ -1,0 +1,40 @@
+import { idParamsSchema, pageQuerySchema, pageSchema } from "@hotel-invest/common";
+import { newRoiScenarioSchema, roiScenarioSchema } from "@hotel-invest/common/roi";
+import { route } from "../../http/route.ts";
+import { deleteScenario, listScenarios, saveScenario } from "./roi.service.ts";
+
+export const roiRoutes = [
+  route(
+    {
+      method: "post",
+      path: "/roi-scenarios",
+      summary: "Save a scenario; the server works out its result",
+      access: "user",
+      body: newRoiScenarioSchema,
+      reply: roiScenarioSchema,
+      status: 201,
+    },
+    ({ user, body }, { db }) => saveScenario(db, user.id, body),
+  ),
+  route(
+    {
+      method: "get",
+      path: "/roi-scenarios",
+      summary: "Own scenarios, newest first",
+      access: "user",
+      query: pageQuerySchema,
+      reply: pageSchema(roiScenarioSchema),
+    },
+    ({ user, query }, { db }) => listScenarios(db, user.id, query),
+  ),
+  route(
+    {
+      method: "delete",
+      path: "/roi-scenarios/:id",
+      summary: "Delete a scenario",
+      access: "user",
+      params: idParamsSchema,
+    },
+    ({ user, params }, { db }) => deleteScenario(db, user.id, params.id),
+  ),
+];

@@ -1,0 +1,52 @@
+import type { Page, PageQuery } from "@hotel-invest/common";
+import { calculateRoi, type NewRoiScenario, type RoiScenario } from "@hotel-invest/common/roi";
+import { and, eq } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { found } from "../../http/errors.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
+import { paginate } from "../../http/paging.ts";
+import { roiScenarios } from "./roi.table.ts";
+
+const DAILY_SCENARIOS: Limit = {
+  name: "roi-scenario",
+  max: 200,
+  per: "day",
+  wording: { en: "You can save 200 scenarios a day", zh: "每天最多保存 200 个测算方案" },
+};
+
+export async function saveScenario(
+  db: Database,
+  userId: string,
+  { name, inputs }: NewRoiScenario,
+): Promise<RoiScenario> {
+  await countUse(db, DAILY_SCENARIOS, userId);
+  const [scenario] = await db
+    .insert(roiScenarios)
+    .values({ userId, name, inputs, result: calculateRoi(inputs) })
+    .returning();
+  return scenario;
+}
+
+export function listScenarios(
+  db: Database,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<RoiScenario>> {
+  const { createdAt, id } = roiScenarios;
+  return paginate(page, { createdAt, id }, "desc", ({ after, orderBy, limit }) =>
+    db
+      .select()
+      .from(roiScenarios)
+      .where(and(eq(roiScenarios.userId, userId), after))
+      .orderBy(...orderBy)
+      .limit(limit),
+  );
+}
+
+export async function deleteScenario(db: Database, userId: string, id: string): Promise<void> {
+  const [deleted] = await db
+    .delete(roiScenarios)
+    .where(and(eq(roiScenarios.id, id), eq(roiScenarios.userId, userId)))
+    .returning({ id: roiScenarios.id });
+  found(deleted);
+}
