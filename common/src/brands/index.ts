@@ -1,0 +1,3 @@
+export * from "./brand.schema.ts";
+export * from "./match.ts";
+export * from "./segments.ts";

@@ -1,0 +1,96 @@
+import type { Page, PageQuery } from "@hotel-invest/common";
+import {
+  matchBrands,
+  roomsInArea,
+  type Brand,
+  type BrandFields,
+  type BrandFilters,
+  type BrandMatches,
+  type BrandMatchQuery,
+} from "@hotel-invest/common/brands";
+import { and, count, desc, eq, type SQL } from "drizzle-orm";
+import { sqlState, type Database } from "../../db/database.ts";
+import { contains } from "../../db/text-search.ts";
+import { ApiError, found, invalidFields } from "../../http/errors.ts";
+import { paginate, wholeList } from "../../http/paging.ts";
+import type { Services } from "../../http/services.ts";
+import { brands } from "../../market/market.table.ts";
+import { storeCounts } from "./store-counts.ts";
+
+type BrandRow = typeof brands.$inferSelect;
+
+const MATCHES_SHOWN = 10;
+const UNIQUE_VIOLATION = "23505";
+
+async function withStores({ db, market }: Services, rows: BrandRow[]): Promise<Brand[]> {
+  const view = await market.view();
+  const stores = await storeCounts(view, db);
+  return rows.map((row) => ({ ...row, citiesOpened: stores.get(row.name) ?? {}, sample: view.sample }));
+}
+
+const passing = ({ q, tier, segment }: BrandFilters): SQL | undefined =>
+  and(
+    q ? contains(brands.name, q) : undefined,
+    tier && eq(brands.tier, tier),
+    segment ? eq(brands.segment, segment) : undefined,
+  );
+
+export function listBrands(services: Services, query: PageQuery & BrandFilters): Promise<Page<Brand>> {
+  const { rank, id } = brands;
+  return paginate(query, { rank, id }, "asc", async ({ after, orderBy, limit }) =>
+    withStores(
+      services,
+      await services.db
+        .select()
+        .from(brands)
+        .where(and(passing(query), after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    ),
+  );
+}
+
+export async function readBrand(services: Services, id: string): Promise<Brand> {
+  const rows = await services.db.select().from(brands).where(eq(brands.id, id));
+  return found((await withStores(services, rows))[0]);
+}
+
+/** The commonest first. */
+export async function listSegments(db: Database): Promise<Page<string>> {
+  const rows = await db
+    .select({ segment: brands.segment })
+    .from(brands)
+    .groupBy(brands.segment)
+    .orderBy(desc(count()), brands.segment);
+  return wholeList(rows.map(({ segment }) => segment));
+}
+
+export async function findMatches(services: Services, query: BrandMatchQuery): Promise<BrandMatches> {
+  const { geography, sample } = await services.market.view();
+  if (!geography.city(query.cityCode)) {
+    throw invalidFields({ cityCode: { en: "No city has this code", zh: "没有这个城市" } });
+  }
+  const rooms = query.rooms ?? roomsInArea(query.areaSqm);
+  const rows = await services.db
+    .select()
+    .from(brands)
+    .where(passing({ tier: query.tier }))
+    .orderBy(brands.id);
+  const matches = matchBrands(await withStores(services, rows), { ...query, rooms });
+  return { ...wholeList(matches.slice(0, MATCHES_SHOWN)), rooms, sample };
+}
+
+/** Creates a brand, or with an `id` replaces one. */
+export async function saveBrand(services: Services, fields: BrandFields, id?: string): Promise<Brand> {
+  const { db } = services;
+  try {
+    const rows = await (id
+      ? db.update(brands).set(fields).where(eq(brands.id, id)).returning()
+      : db.insert(brands).values(fields).returning());
+    return found((await withStores(services, rows))[0]);
+  } catch (error) {
+    if (sqlState(error) !== UNIQUE_VIOLATION) throw error;
+    const name = { en: "Another brand has this name", zh: "已有同名品牌" };
+    throw new ApiError(409, "name_taken", name, { fields: { name } });
+  }
+}

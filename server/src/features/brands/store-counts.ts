@@ -1,0 +1,21 @@
+import { and, count, isNotNull, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { hotels } from "../../market/market.table.ts";
+import type { MarketView } from "../../market/market.ts";
+import { rememberFor } from "../../market/remember.ts";
+
+/** Each brand's open hotels by city code, counted in one pass over the country after an import. */
+export const storeCounts = rememberFor(async (_: MarketView, db: Database) => {
+  const rows = await db
+    .select({ brand: hotels.brand, cityCode: hotels.cityCode, stores: count() })
+    .from(hotels)
+    .where(and(isNotNull(hotels.brand), sql`coalesce(${hotels.status} = 'open', ${hotels.closed} is null)`))
+    .groupBy(hotels.brand, hotels.cityCode);
+  const byBrand = new Map<string | null, Record<string, number>>();
+  for (const { brand, cityCode, stores } of rows) {
+    const cities = byBrand.get(brand) ?? {};
+    cities[cityCode] = stores;
+    byBrand.set(brand, cities);
+  }
+  return byBrand;
+});
