@@ -60,6 +60,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "client_results" (
+	"search_id" uuid NOT NULL,
+	"ordinal" smallint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"company_id" integer NOT NULL,
+	"name" text NOT NULL,
+	"industry" text,
+	"size_band" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"city_code" text NOT NULL,
+	"distance_km" double precision,
+	CONSTRAINT "client_results_search_id_ordinal_pk" PRIMARY KEY("search_id","ordinal")
+);
+--> statement-breakpoint
+CREATE TABLE "client_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"city_code" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"radius_km" smallint,
+	"found_count" integer NOT NULL,
+	"kept_count" integer NOT NULL,
+	"credit_spent" boolean NOT NULL,
+	"sample" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "credit_balances" (
 	"user_id" uuid NOT NULL,
 	"credits" integer NOT NULL,
@@ -125,6 +155,15 @@ CREATE TABLE "listings" (
 	"reject_reason" text,
 	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "roi_scenarios" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"inputs" jsonb NOT NULL,
+	"result" jsonb NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -347,11 +386,14 @@ ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN K
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_results" ADD CONSTRAINT "client_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_searches" ADD CONSTRAINT "client_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_balances" ADD CONSTRAINT "credit_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roi_scenarios" ADD CONSTRAINT "roi_scenarios_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "public_uploads" ADD CONSTRAINT "public_uploads_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at","id");--> statement-breakpoint
@@ -360,12 +402,15 @@ CREATE INDEX "lesson_progress_lesson_id_index" ON "lesson_progress" USING btree 
 CREATE INDEX "lessons_course_id_ordinal_index" ON "lessons" USING btree ("course_id","ordinal");--> statement-breakpoint
 CREATE INDEX "lessons_video_id_index" ON "lessons" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "client_results_user_id_company_id_index" ON "client_results" USING btree ("user_id","company_id");--> statement-breakpoint
+CREATE INDEX "client_searches_user_id_created_at_id_index" ON "client_searches" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "credit_ledger_user_id_id_index" ON "credit_ledger" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_owner_id_client_id_index" ON "listings" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "listings_review_queue" ON "listings" USING btree ("status","updated_at","id") WHERE status <> 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_newest" ON "listings" USING btree ("updated_at","id","lat","lng","city","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_city" ON "listings" USING btree ("city","updated_at","id","lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_position" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "roi_scenarios_user_id_created_at_id_index" ON "roi_scenarios" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "public_uploads_item_id_index" ON "public_uploads" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "uploads_user_id_index" ON "uploads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "block_members_block_id_index" ON "block_members" USING btree ("block_id");--> statement-breakpoint

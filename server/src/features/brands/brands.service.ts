@@ -25,7 +25,11 @@ const UNIQUE_VIOLATION = "23505";
 async function withStores({ db, market }: Services, rows: BrandRow[]): Promise<Brand[]> {
   const view = await market.view();
   const stores = await storeCounts(view, db);
-  return rows.map((row) => ({ ...row, citiesOpened: stores.get(row.name) ?? {}, sample: view.sample }));
+  return rows.map((row) => ({
+    ...row,
+    citiesOpened: stores.get(row.name) ?? {},
+    sample: view.sample,
+  }));
 }
 
 const passing = ({ q, tier, segment }: BrandFilters): SQL | undefined =>
@@ -35,7 +39,10 @@ const passing = ({ q, tier, segment }: BrandFilters): SQL | undefined =>
     segment ? eq(brands.segment, segment) : undefined,
   );
 
-export function listBrands(services: Services, query: PageQuery & BrandFilters): Promise<Page<Brand>> {
+export function listBrands(
+  services: Services,
+  query: PageQuery & BrandFilters,
+): Promise<Page<Brand>> {
   const { rank, id } = brands;
   return paginate(query, { rank, id }, "asc", async ({ after, orderBy, limit }) =>
     withStores(
@@ -65,7 +72,10 @@ export async function listSegments(db: Database): Promise<Page<string>> {
   return wholeList(rows.map(({ segment }) => segment));
 }
 
-export async function findMatches(services: Services, query: BrandMatchQuery): Promise<BrandMatches> {
+export async function findMatches(
+  services: Services,
+  query: BrandMatchQuery,
+): Promise<BrandMatches> {
   const { geography, sample } = await services.market.view();
   if (!geography.city(query.cityCode)) {
     throw invalidFields({ cityCode: { en: "No city has this code", zh: "没有这个城市" } });
@@ -81,7 +91,11 @@ export async function findMatches(services: Services, query: BrandMatchQuery): P
 }
 
 /** Creates a brand, or with an `id` replaces one. */
-export async function saveBrand(services: Services, fields: BrandFields, id?: string): Promise<Brand> {
+export async function saveBrand(
+  services: Services,
+  fields: BrandFields,
+  id?: string,
+): Promise<Brand> {
   const { db } = services;
   try {
     const rows = await (id

@@ -14,21 +14,27 @@ await server.db.insert(brands).values([
   { ...terms, name: "100% Inn", tier: "economy", segment: "商务", rank: 2 },
 ]);
 const store = { name: "云栖酒店", brand: "云栖", lat: 31.2, lng: 121.4, cityCode: "310000" };
-await server.db.insert(hotels).values([
-  store,
-  { ...store, status: "open" },
-  { ...store, cityCode: "110000" },
-  { ...store, status: "pipeline" },
-  { ...store, closed: 24_300 },
-]);
+await server.db
+  .insert(hotels)
+  .values([
+    store,
+    { ...store, status: "open" },
+    { ...store, cityCode: "110000" },
+    { ...store, status: "pipeline" },
+    { ...store, closed: 24_300 },
+  ]);
 await server.db.insert(marketState).values({ version: 1, sample: true });
 
-const list = async (query: string) => (await server.guest.get<Page<Brand>>(`/brands?${query}`)).body;
+const list = async (query: string) =>
+  (await server.guest.get<Page<Brand>>(`/brands?${query}`)).body;
 const names = async (query: string) => (await list(query)).items.map(({ name }) => name);
 
 test("brands page by rank, also through a tie", async () => {
   const first = await list("limit=2");
-  const paged = [...first.items.map(({ name }) => name), ...(await names(`cursor=${first.nextCursor}`))];
+  const paged = [
+    ...first.items.map(({ name }) => name),
+    ...(await names(`cursor=${first.nextCursor}`)),
+  ];
   expect(paged[0]).toBe("云岚");
   expect(paged.sort()).toEqual(["100% Inn", "云岚", "云栖"]);
 });
@@ -38,7 +44,9 @@ test("filters and search narrow the list, and a wildcard is text", async () => {
   expect(await names("q=云&segment=商务")).toEqual(["云栖"]);
   expect(await names("tier=luxury")).toEqual(["云岚"]);
   expect(await names("q=%25")).toEqual(["100% Inn"]);
-  expect((await server.guest.get("/brand-segments")).body).toMatchObject({ items: ["商务", "度假"] });
+  expect((await server.guest.get("/brand-segments")).body).toMatchObject({
+    items: ["商务", "度假"],
+  });
 });
 
 test("stores by city are the open hotels, and follow an import", async () => {

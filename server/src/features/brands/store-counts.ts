@@ -9,7 +9,12 @@ export const storeCounts = rememberFor(async (_: MarketView, db: Database) => {
   const rows = await db
     .select({ brand: hotels.brand, cityCode: hotels.cityCode, stores: count() })
     .from(hotels)
-    .where(and(isNotNull(hotels.brand), sql`coalesce(${hotels.status} = 'open', ${hotels.closed} is null)`))
+    .where(
+      and(
+        isNotNull(hotels.brand),
+        sql`coalesce(${hotels.status} = 'open', ${hotels.closed} is null)`,
+      ),
+    )
     .groupBy(hotels.brand, hotels.cityCode);
   const byBrand = new Map<string | null, Record<string, number>>();
   for (const { brand, cityCode, stores } of rows) {

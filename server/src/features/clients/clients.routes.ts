@@ -13,7 +13,8 @@ export const clientsRoutes = [
     {
       method: "post",
       path: "/client-searches",
-      summary: "Find companies around a point, or a city's large ones, for a credit or with the pass",
+      summary:
+        "Find companies around a point, or a city's large ones, for a credit or with the pass",
       access: "user",
       headers: idempotencyHeadersSchema,
       body: newClientSearchSchema,

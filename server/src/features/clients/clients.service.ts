@@ -28,7 +28,10 @@ const DAILY_SEARCHES: Limit = {
   wording: { en: "You can run 200 client searches a day", zh: "每天最多查询 200 次企业客户" },
 };
 
-type SearchArea = Pick<typeof clientSearches.$inferInsert, "label" | "cityCode" | "lat" | "lng" | "radiusKm">;
+type SearchArea = Pick<
+  typeof clientSearches.$inferInsert,
+  "label" | "cityCode" | "lat" | "lng" | "radiusKm"
+>;
 
 function describeArea(geography: Geography, asked: NewClientSearch): SearchArea {
   if ("cityCode" in asked) {
@@ -37,7 +40,11 @@ function describeArea(geography: Geography, asked: NewClientSearch): SearchArea 
   } else {
     const { city, district } = geography.locate(asked) ?? {};
     if (city) {
-      return { ...asked, cityCode: city.code, label: asked.label || city.name + (district?.name ?? "") };
+      return {
+        ...asked,
+        cityCode: city.code,
+        label: asked.label || city.name + (district?.name ?? ""),
+      };
     }
   }
   throw new ApiError(422, "area_not_covered", { en: "Area not covered yet", zh: "该区域暂未覆盖" });

@@ -38,7 +38,9 @@ const search = (user: TestUser, body: object = bund, key?: string) =>
 async function allCompanies(user: TestUser, { id }: ClientSearch, cursor = ""): Promise<Company[]> {
   const path = `/client-searches/${id}/companies?limit=100&cursor=${cursor}`;
   const { items, nextCursor } = (await user.get<Page<Company>>(path)).body;
-  return nextCursor ? [...items, ...(await allCompanies(user, { id } as ClientSearch, nextCursor))] : items;
+  return nextCursor
+    ? [...items, ...(await allCompanies(user, { id } as ClientSearch, nextCursor))]
+    : items;
 }
 
 async function credits({ id }: TestUser) {
@@ -63,10 +65,12 @@ test("one credit buys a circle's companies, nearest first, and reading them is f
 
 test("a city lists its large companies, largest first", async () => {
   const user = await server.signUp({ credits: 1 });
-  expect(await allCompanies(user, (await search(user, { cityCode: "310000" })).body)).toMatchObject([
-    { name: "edge", distanceKm: null },
-    { name: "corner", sizeBand: "300-999" },
-  ]);
+  expect(await allCompanies(user, (await search(user, { cityCode: "310000" })).body)).toMatchObject(
+    [
+      { name: "edge", distanceKm: null },
+      { name: "corner", sizeBand: "300-999" },
+    ],
+  );
 });
 
 test("a crowded circle keeps its 500 largest, and says how many it found", async () => {
@@ -88,8 +92,13 @@ test("the year pass makes it free, and membership does not", async () => {
 
 test("an empty result and a refusal cost nothing", async () => {
   const user = await server.signUp({ credits: 1 });
-  expect((await search(user, { cityCode: "440100" })).body).toMatchObject({ foundCount: 0, creditSpent: false });
-  expect((await search(user, { ...bund, lat: 0 })).body).toMatchObject({ code: "area_not_covered" });
+  expect((await search(user, { cityCode: "440100" })).body).toMatchObject({
+    foundCount: 0,
+    creditSpent: false,
+  });
+  expect((await search(user, { ...bund, lat: 0 })).body).toMatchObject({
+    code: "area_not_covered",
+  });
   expect((await search(user, { ...bund, radiusKm: 6 })).status).toBe(400);
   expect((await search(user, { ...bund, cityCode: "310000" })).status).toBe(400);
   expect(await credits(user)).toBe(1);

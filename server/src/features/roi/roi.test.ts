@@ -26,7 +26,9 @@ test("the server works the result out, whatever result is sent", async () => {
     status: 201,
     body: { inputs, result: { monthlyRevenueCents: 720_000_00, monthlyProfitCents: 220_000_00 } },
   });
-  const loss = await user.post<RoiScenario>("/roi-scenarios", { inputs: { ...inputs, occupancy: 0 } });
+  const loss = await user.post<RoiScenario>("/roi-scenarios", {
+    inputs: { ...inputs, occupancy: 0 },
+  });
   expect(loss.body.result.paybackMonths).toBeNull();
 });
 
@@ -34,7 +36,10 @@ test("bad input names its fields, and a guest cannot save", async () => {
   const user = await server.signUp();
   const bad = { inputs: { ...inputs, occupancy: 80, upfrontCents: 0 } };
   expect((await user.post("/roi-scenarios", bad)).body).toMatchObject({
-    fields: { "inputs.occupancy": expect.stringMatching(/between 0 and 1/), "inputs.upfrontCents": expect.stringMatching(/more than 0/) },
+    fields: {
+      "inputs.occupancy": expect.stringMatching(/between 0 and 1/),
+      "inputs.upfrontCents": expect.stringMatching(/more than 0/),
+    },
   });
   expect((await server.guest.post("/roi-scenarios", { inputs })).status).toBe(401);
 });
@@ -42,7 +47,8 @@ test("bad input names its fields, and a guest cannot save", async () => {
 test("only its owner lists or deletes a scenario", async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
   const { body } = await owner.post<RoiScenario>("/roi-scenarios", { name: "外滩", inputs });
-  const listed = async (user = owner) => (await user.get<Page<RoiScenario>>("/roi-scenarios")).body.items;
+  const listed = async (user = owner) =>
+    (await user.get<Page<RoiScenario>>("/roi-scenarios")).body.items;
 
   expect(await listed(other)).toEqual([]);
   expect((await other.delete(`/roi-scenarios/${body.id}`)).status).toBe(404);

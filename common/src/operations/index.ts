@@ -1,0 +1,2 @@
+export * from "./entry.schema.ts";
+export * from "./scores.ts";

@@ -1,0 +1,51 @@
+/** Turns a month's books and the competitors' benchmarks into two scores of 0 to 100. */
+import { COST_CATEGORIES, type CostCategory } from "../market/index.ts";
+import { daysIn, parseMonth } from "../months.ts";
+import type { CostBenchmark, OpsAnalysis, OpsEntryFields, TierBenchmark } from "./entry.schema.ts";
+
+export type CostBenchmarks = Partial<Record<CostCategory, CostBenchmark>>;
+
+/** Health lost for each point of revenue by which a cost exceeds its median. */
+const PENALTY_PER_POINT = 4;
+/** The competitiveness of a hotel that earns just what its tier does. */
+const PAR_SCORE = 50;
+
+export function scoreHealth(
+  { costLines, revenueCents }: Pick<OpsEntryFields, "costLines" | "revenueCents">,
+  benchmarks: CostBenchmarks,
+): Pick<OpsAnalysis, "costs" | "blankCategories" | "healthScore"> {
+  const costs = COST_CATEGORIES.flatMap((category) => {
+    const cost = costLines[category];
+    if (cost === undefined) return [];
+    const ratio = cost / revenueCents;
+    const benchmark = benchmarks[category] ?? null;
+    const penalty = benchmark && Math.max(0, ratio - benchmark.ratio) * 100 * PENALTY_PER_POINT;
+    return [{ category, ratio, benchmark, penalty }];
+  });
+  const lost = costs.reduce((sum, { penalty }) => sum + (penalty ?? 0), 0);
+  return {
+    costs,
+    blankCategories: COST_CATEGORIES.filter((category) => costLines[category] === undefined),
+    healthScore: costs.some((cost) => cost.benchmark) ? Math.max(0, Math.round(100 - lost)) : null,
+  };
+}
+
+export function scoreCompetitiveness(
+  entry: Pick<OpsEntryFields, "rooms" | "month" | "revenueCents" | "nightsSold">,
+  tierBenchmark: TierBenchmark | null,
+): Pick<OpsAnalysis, "own" | "tierBenchmark" | "competitivenessScore"> {
+  const { revenueCents, nightsSold } = entry;
+  const available = entry.rooms * daysIn(parseMonth(entry.month));
+  const revparCents = revenueCents / available;
+  return {
+    own: {
+      revparCents,
+      occupancy: nightsSold && nightsSold / available,
+      adrCents: nightsSold && revenueCents / nightsSold,
+    },
+    tierBenchmark,
+    competitivenessScore:
+      tierBenchmark &&
+      Math.min(100, Math.round((PAR_SCORE * revparCents) / tierBenchmark.revparCents)),
+  };
+}
