@@ -1,6 +1,6 @@
 /** Many rows in one statement, as one array for each column: near COPY's speed on both databases. */
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import { getTableColumns, is, sql, SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "./database.ts";
@@ -9,12 +9,17 @@ type KeyOf<Table extends PgTable> = keyof Table["$inferInsert"] & string;
 
 const BATCH_ROWS = 20_000;
 
-function arrayElement(value: unknown): string {
+function arrayElement(value: unknown): string | number | boolean {
   if (value == null) return "NULL";
-  return typeof value === "string" ? `"${value.replace(/["\\]/g, "\\$&")}"` : String(value);
+  if (typeof value === "number" || typeof value === "boolean") return value;
+  const text = typeof value === "string" ? value : JSON.stringify(value);
+  return `"${text.replace(/["\\]/g, "\\$&")}"`;
 }
 
-/** Column names, and a set of `rows` for a FROM clause. Only for columns of scalar types. */
+export const arrayOf = (values: unknown[], type: string): SQL =>
+  sql`${`{${values.map(arrayElement).join(",")}}`}::text::${sql.raw(type)}[]`;
+
+/** Column names, and a set of `rows` for a FROM clause. Only for scalar and JSON columns. */
 export function unnestRows<Table extends PgTable>(
   table: Table,
   rows: Partial<Table["$inferInsert"]>[],
@@ -22,23 +27,38 @@ export function unnestRows<Table extends PgTable>(
 ): { columns: SQL; source: SQL } {
   const definitions = getTableColumns(table);
   const arrays = keys.map((key) => {
-    const literal = `{${rows.map((row) => arrayElement(row[key])).join(",")}}`;
-    return sql`${literal}::text::${sql.raw(definitions[key].getSQLType())}[]`;
+    const column = definitions[key];
+    const fallback = is(column.default, SQL) ? null : column.default;
+    const values = rows.map((row) => row[key] ?? fallback);
+    return sql`unnest(${arrayOf(values, column.getSQLType())})`;
   });
   const names = keys.map((key) => sql.identifier(toSnakeCase(key)));
-  return { columns: sql.join(names, sql`, `), source: sql`unnest(${sql.join(arrays, sql`, `)})` };
+  // In a select list the arrays are read in step; in FROM, each would first be copied to a table.
+  const source = sql`(select ${sql.join(arrays, sql`, `)})`;
+  return { columns: sql.join(names, sql`, `), source };
 }
 
-/** Inserts the columns that the first row has. */
+export function* inBatches<Row>(rows: Iterable<Row>): Generator<Row[]> {
+  let batch: Row[] = [];
+  for (const row of rows) {
+    if (batch.push(row) < BATCH_ROWS) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** Inserts the columns that any row has. */
 export async function insertMany<Table extends PgTable>(
   db: Database,
   table: Table,
   rows: Table["$inferInsert"][],
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    const batch = rows.slice(start, start + BATCH_ROWS);
-    const { columns, source } = unnestRows(table, batch, Object.keys(rows[0]) as KeyOf<Table>[]);
-    await db.execute(sql`insert into ${table} (${columns}) select * from ${source}`);
+  const allKeys = Object.keys(getTableColumns(table)) as KeyOf<Table>[];
+  for (const batch of inBatches(rows)) {
+    const keys = allKeys.filter((key) => batch.some((row) => row[key] !== undefined));
+    const { columns, source } = unnestRows(table, batch, keys);
+    await db.execute(sql`insert into ${table} (${columns}) ${source}`);
     // The embedded database never gives way by itself.
     await yieldToEventLoop();
   }

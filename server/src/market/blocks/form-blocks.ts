@@ -1,0 +1,72 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import type { Point, Tier } from "@hotel-invest/common";
+import { sql } from "drizzle-orm";
+import { insertMany } from "../../db/bulk.ts";
+import { type Database, queryRows } from "../../db/database.ts";
+import { isAnyOf } from "../../db/sql-parts.ts";
+import type { Geography } from "../../geo/geography.ts";
+import { blockMembers, blocks } from "../blocks.table.ts";
+import { costs, guests, hotelMonths, hotels } from "../market.table.ts";
+import { claimIds, firstFreeId } from "../store/ids.ts";
+import type { Journal } from "../store/journal.ts";
+import { groupNeighbours, mean } from "./group-neighbours.ts";
+
+export interface Forming {
+  geography: Geography;
+  journal: Journal;
+  cityCodes: string[];
+}
+
+interface Waiting {
+  cityCode: string;
+  tier: Tier;
+  members: (Point & { id: number; name: string })[];
+}
+
+const waitingHotels = (tx: Database, cityCodes: string[]): Promise<Waiting[]> =>
+  queryRows(
+    tx,
+    sql`
+      select city_code as "cityCode", tier,
+        json_agg(json_build_object('id', id, 'name', name, 'lat', lat, 'lng', lng)) as members
+      from ${hotels} h
+      where ${isAnyOf(sql`city_code`, cityCodes)}
+        and tier is not null and kind is distinct from 'homestay'
+        and not exists (select from ${blockMembers} where hotel_id = h.id)
+        and (
+          exists (select from ${hotelMonths} where hotel_id = h.id and sold is not null)
+          or exists (select from ${guests} where hotel_id = h.id)
+          or exists (select from ${costs} where hotel_id = h.id)
+        )
+      group by 1, 2 order by 1, 2`,
+  );
+
+/** Puts reporting hotels that have no block into new ones. Gives the first new id, if any formed. */
+export async function formBlocks(tx: Database, forming: Forming): Promise<number | null> {
+  const { geography, journal, cityCodes } = forming;
+  const firstId = await firstFreeId(tx, blocks);
+  const formed: (typeof blocks.$inferInsert)[] = [];
+  const seated: (typeof blockMembers.$inferInsert)[] = [];
+  for (const { cityCode, tier, members } of await waitingHotels(tx, cityCodes)) {
+    for (const group of groupNeighbours(members)) {
+      const blockId = firstId + formed.length;
+      const centre = {
+        lat: mean(group.map(({ lat }) => lat)),
+        lng: mean(group.map(({ lng }) => lng)),
+      };
+      const district = geography.locate(centre)?.district;
+      const districtCode = district?.cityCode === cityCode ? district.code : null;
+      formed.push({ id: blockId, cityCode, districtCode, tier, ...centre });
+      seated.push(...group.map(({ id }, seat) => ({ hotelId: id, blockId, seat })));
+    }
+    await yieldToEventLoop();
+  }
+  if (formed.length === 0) return null;
+  await insertMany(tx, blocks, formed);
+  await insertMany(tx, blockMembers, seated);
+  await claimIds(tx, blocks);
+  await journal(blocks, "added", sql`select * from ${blocks} where id >= ${firstId}`);
+  await journal(blockMembers, "added", sql`select * from ${blockMembers} where block_id >= ${firstId}`);
+  await tx.execute(sql`analyze ${blocks}, ${blockMembers}`);
+  return firstId;
+}

@@ -1,0 +1,35 @@
+import { MARKET_TABLES } from "@hotel-invest/common/market";
+import { boolean, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import { created, instant, month } from "../../db/columns.ts";
+
+export const imports = pgTable("imports", {
+  id: integer().primaryKey().generatedByDefaultAsIdentity(),
+  tableName: text({ enum: MARKET_TABLES }).notNull(),
+  source: text().notNull(),
+  asOf: month().notNull(),
+  ranBy: text().notNull(),
+  files: jsonb().$type<{ name: string; sha256: string }[]>().notNull().default([]),
+  /** The cities that it had rows for. */
+  cityCodes: jsonb().$type<string[]>().notNull().default([]),
+  added: integer().notNull().default(0),
+  changed: integer().notNull().default(0),
+  /** Whether its journal is kept. */
+  undoable: boolean().notNull(),
+  ...created,
+  undoneAt: instant(),
+});
+
+/** What an import did to each table, some thousand rows to an entry, in the order it did it. */
+export const importJournal = pgTable(
+  "import_journal",
+  {
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    importId: integer().notNull(),
+    tableName: text().notNull(),
+    /** `added` holds the keys of new rows; `replaced` holds whole rows as they were. */
+    action: text({ enum: ["added", "replaced"] }).notNull(),
+    /** A JSON array. As text it is written faster than jsonb, and compresses better. */
+    rows: text().notNull(),
+  },
+  (table) => [index().on(table.importId)],
+);
