@@ -66,7 +66,11 @@ export async function formBlocks(tx: Database, forming: Forming): Promise<number
   await insertMany(tx, blockMembers, seated);
   await claimIds(tx, blocks);
   await journal(blocks, "added", sql`select * from ${blocks} where id >= ${firstId}`);
-  await journal(blockMembers, "added", sql`select * from ${blockMembers} where block_id >= ${firstId}`);
+  await journal(
+    blockMembers,
+    "added",
+    sql`select * from ${blockMembers} where block_id >= ${firstId}`,
+  );
   await tx.execute(sql`analyze ${blocks}, ${blockMembers}`);
   return firstId;
 }

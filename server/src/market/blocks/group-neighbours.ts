@@ -65,7 +65,8 @@ function joinNearest<Hotel>(free: Set<Member<Hotel>>, groups: Group<Hotel>[], re
   if (groups.length === 0) return;
   const index = indexOf(groups);
   for (const member of free) {
-    const group: Group<Hotel> | undefined = groups[index.neighbors(member.x, member.y, 1, reach)[0]];
+    const group: Group<Hotel> | undefined =
+      groups[index.neighbors(member.x, member.y, 1, reach)[0]];
     if (!group || between(member, group) > Math.max(JOIN_KM, 2 * group.spread)) continue;
     group.members.push(member);
     free.delete(member);

@@ -58,7 +58,9 @@ export async function releaseSums(
   if (table === blockMonths) await releaseHourlyNights(tx, journal);
 
   const isStored = sql`exists (select from ${table} stored where ${sameOn(unit, "stored", "fresh")})`;
-  await tx.execute(sql`create temp table outdated_sums as select ${nameList(unit)} from ${table} limit 0`);
+  await tx.execute(
+    sql`create temp table outdated_sums as select ${nameList(unit)} from ${table} limit 0`,
+  );
   await tx.execute(sql`
     with was as (select * from ${table} where ${release.blocks} and ${release.periods}),
       now as (select * from fresh_sums fresh where ${isStored})

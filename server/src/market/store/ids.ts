@@ -16,5 +16,7 @@ export async function firstFreeId(db: Database, table: PgTable): Promise<number>
 
 /** Keeps the ids in use from being given again, even after their rows are taken back. */
 export async function claimIds(db: Database, table: PgTable): Promise<void> {
-  await db.execute(sql`select setval(${sequenceOf(table)}, ${await firstFreeId(db, table)}, false)`);
+  await db.execute(
+    sql`select setval(${sequenceOf(table)}, ${await firstFreeId(db, table)}, false)`,
+  );
 }

@@ -40,7 +40,7 @@ function located(row: AnyRow, geography: Geography): AnyRow {
   const { lat, lng, cityCode, districtCode } = row;
   if (cityCode) return row;
   if (lat == null || lng == null) {
-    return districtCode ? { ...row, cityCode: geography.district(districtCode)?.cityCode } : row;
+    return districtCode ? { ...row, cityCode: geography.cityOf(districtCode)?.code } : row;
   }
   const location = geography.locate({ lat, lng });
   if (!location) throw new Error(`${lat}, ${lng} is outside mainland China`);
