@@ -1,0 +1,4 @@
+export * from "./columns.ts";
+export * from "./frame.ts";
+export * from "./lines.ts";
+export * from "./summary.ts";
