@@ -46,7 +46,11 @@ function valueDomain(values: readonly ChartValue[], baseline?: number): [number,
   return low === 0 ? [0, 1] : [low - Math.abs(low) / 10, high + Math.abs(high) / 10];
 }
 
-function fittingLabels(input: ChartInput, slots: number[], slotWidth: number): ChartFrame["labels"] {
+function fittingLabels(
+  input: ChartInput,
+  slots: number[],
+  slotWidth: number,
+): ChartFrame["labels"] {
   const stride = Math.ceil((widest(input.labels) + GAP) / slotWidth);
   const last = input.labels.length - 1;
   // Counted from the end, so that the latest slot is always named.

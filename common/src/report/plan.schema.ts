@@ -10,7 +10,7 @@ export const planSchema = z
   .object({
     tier: tierSchema,
     rooms: z.int().min(1).max(2000),
-    areaSqm: z.number().positive().max(1_000_000),
+    areaSqm: z.number().min(1).max(1_000_000),
     monthlyRentCents: centsSchema,
     upfrontCents: centsSchema,
     yearlyFixedCostCents: centsSchema,

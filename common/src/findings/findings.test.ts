@@ -1,0 +1,55 @@
+import { expect, test } from "vitest";
+import { appraise } from "../lease/index.ts";
+import type { LeasePlan } from "../report/index.ts";
+import { reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
+import { findingsFor, type Finding } from "./index.ts";
+
+const findingsOn = (given: Parameters<typeof reportWith>[0], plan?: LeasePlan) =>
+  findingsFor(appraise(reportWith(given), "midscale", plan));
+const ids = (findings: Finding[]) => findings.map((finding) => finding.id);
+
+test("findings are ranked by capped steps times weight, three a side", () => {
+  const { strengths, risks } = findingsOn({
+    tier_revpar: { value: 22400, cityValue: 20000 }, // 2 steps × 3
+    tier_occ: { value: 0.73, cityValue: 0.7 }, // 1 × 3
+    metro_km: 0.1, // 2 × 2
+    rail_km: 1, // 2 × 1
+    tier_pipeline: 0.15, // 2.5 × 3
+    rivals_1km: 60, // capped at 3 × 2
+    ota_share: 0.45, // under a step
+  });
+  expect(ids(strengths)).toEqual(["tier_revpar", "metro_km", "tier_occ"]);
+  expect(ids(risks)).toEqual(["tier_pipeline", "rivals_1km"]);
+  expect(strengths[0].evidence).toEqual({
+    en: "Midscale RevPAR is ¥224, against ¥200 across the city.",
+    zh: "中档酒店单房收益 ¥224，全市为 ¥200。",
+  });
+});
+
+test("a theme speaks once, so findings never repeat or contradict each other", () => {
+  const { strengths, risks } = findingsOn({ revpar_yoy: -0.06, price_yoy: 0.04 });
+  expect([ids(strengths), ids(risks)]).toEqual([[], ["revpar_yoy"]]);
+});
+
+test("blanks, short histories, district figures and another city's metro are not judged", () => {
+  const findings = findingsOn({
+    tier_occ: { value: 0.95, cityValue: 0.6, months: 3 },
+    pop_growth: { value: 0.05, note: "district" },
+    metro_km: 38,
+  });
+  expect(findings).toMatchObject({ strengths: [], risks: [], judged: 0 });
+});
+
+test("the user's rent takes the place of asking rents", () => {
+  const market = { ...WORKED_MARKET, market_rent: 300 };
+  expect(findingsOn(market).risks[0].evidence.en).toBe(
+    "Landlords ask ¥3.00/m²/day, and the site can bear ¥0.79/m²/day.",
+  );
+  const { strengths, risks } = findingsOn(market, WORKED_PLAN);
+  expect([ids(strengths), ids(risks)]).toEqual([["walk_away_rent"], []]);
+});
+
+test("any rent is too high for a plan that can't pay back rent-free", () => {
+  const { risks } = findingsOn(WORKED_MARKET, { ...WORKED_PLAN, adrCents: 15000 });
+  expect(risks[0].headline.en).toBe("Your rent is too high");
+});

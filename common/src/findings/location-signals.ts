@@ -1,0 +1,110 @@
+/** Who is next door and what draws guests. Norms and steps are model-labelled. */
+import { againstCity, againstNorm, type Signal } from "./signal.ts";
+
+export const LOCATION_SIGNALS: Signal[] = [
+  {
+    ...againstNorm("rivals_1km", 5),
+    theme: "rivals",
+    weight: 2,
+    step: -4,
+    strength: { en: "Few rivals are close", zh: "近身竞品少" },
+    risk: { en: "Rivals crowd the site", zh: "近身竞品密集" },
+    evidence: {
+      en: "{tier} hotels within 1 km: {value}.",
+      zh: "1 公里内有 {value} 家{tier}酒店。",
+    },
+  },
+  {
+    ...againstNorm("tier_gap", 0),
+    theme: "gap",
+    weight: 1,
+    step: 0.06,
+    strength: { en: "The tier is scarce here", zh: "该档次供给偏少" },
+    risk: { en: "The tier is crowded here", zh: "该档次供给偏多" },
+    evidence: {
+      en: "The city’s share of this tier less the area’s is {value}.",
+      zh: "{tier}的档次缺口（全市占比减本区占比）为 {value}。",
+    },
+  },
+  {
+    ...againstNorm("aged_share", 0.25),
+    theme: "quality",
+    weight: 1,
+    step: 0.12,
+    strength: { en: "Rivals are ageing", zh: "竞品普遍老化" },
+    evidence: {
+      en: "{value} of the tier’s rooms are 8 or more years old.",
+      zh: "{value} 的{tier}客房店龄已达 8 年以上。",
+    },
+  },
+  {
+    ...againstNorm("fresh_share", 0.3),
+    theme: "quality",
+    weight: 1,
+    step: -0.12,
+    risk: { en: "Rivals are new", zh: "竞品普遍较新" },
+    evidence: {
+      en: "{value} of the tier’s rooms are under 3 years old.",
+      zh: "{value} 的{tier}客房店龄不足 3 年。",
+    },
+  },
+  {
+    ...againstNorm("weak_share", 0.35),
+    theme: "quality",
+    weight: 1,
+    step: 0.15,
+    strength: { en: "Rivals are poorly rated", zh: "竞品口碑偏弱" },
+    risk: { en: "Rivals are well rated", zh: "竞品口碑很强" },
+    evidence: {
+      en: "{value} of the tier is rated under 4.5.",
+      zh: "{tier}酒店中评分低于 4.5 的占 {value}。",
+    },
+  },
+  {
+    ...againstNorm("metro_km", 0.9, 5),
+    theme: "metro",
+    weight: 2,
+    step: -0.4,
+    strength: { en: "The metro is a short walk", zh: "步行可达地铁" },
+    risk: { en: "The metro is too far to walk", zh: "离地铁较远" },
+    evidence: { en: "The nearest station is {value} away.", zh: "最近的地铁站在 {value} 处。" },
+  },
+  {
+    ...againstNorm("rail_km", 3),
+    theme: "hub",
+    weight: 1,
+    step: -1,
+    strength: { en: "A railway station is close", zh: "靠近火车站" },
+    evidence: { en: "It is {value} away.", zh: "距火车站 {value}。" },
+  },
+  {
+    ...againstNorm("expo_km", 3),
+    theme: "hub",
+    weight: 1,
+    step: -1,
+    strength: { en: "A convention centre is close", zh: "靠近会展中心" },
+    evidence: { en: "It is {value} away.", zh: "距会展中心 {value}。" },
+  },
+  {
+    ...againstCity("job_ratio"),
+    theme: "people",
+    weight: 1,
+    step: 0.25,
+    relative: true,
+    strength: { en: "It is a business district", zh: "商务氛围浓" },
+    risk: { en: "It is mostly residential", zh: "以居住为主" },
+    evidence: {
+      en: "Workers are {value} residents, against {benchmark} across the city.",
+      zh: "职住比 {value}，全市为 {benchmark}。",
+    },
+  },
+  {
+    ...againstNorm("pop_growth", 0),
+    theme: "people",
+    weight: 1,
+    step: 0.015,
+    strength: { en: "People are moving in", zh: "人口在流入" },
+    risk: { en: "People are moving out", zh: "人口在流出" },
+    evidence: { en: "Residents changed by {value} in a year.", zh: "常住人口同比 {value}。" },
+  },
+];

@@ -1,0 +1,56 @@
+/** Whether the deal itself holds up. */
+import { dailyRentPerSqm, type Appraisal } from "../lease/index.ts";
+import { numberIn } from "../report/index.ts";
+import { againstNorm, pair, siteFigure, type Signal } from "./signal.ts";
+
+/** A plan that can't pay back even rent-free can bear a rent of nothing. */
+const bearableRent = ({ terms, readings }: Appraisal): number | null =>
+  terms && (numberIn(readings.walk_away_rent) ?? 0);
+
+const ownRent = ({ yearlyRentCents, costs }: Appraisal): number | null =>
+  yearlyRentCents === null ? null : dailyRentPerSqm(yearlyRentCents, costs.areaSqm);
+
+const RENT = { theme: "rent", weight: 3, relative: true } as const;
+
+export const PLAN_SIGNALS: Signal[] = [
+  {
+    ...RENT,
+    id: "walk_away_rent",
+    measure: { unit: "rent", read: (site) => pair(ownRent(site), bearableRent(site)) },
+    step: -0.05,
+    strength: { en: "Your rent leaves room", zh: "租金留有余地" },
+    risk: { en: "Your rent is too high", zh: "租金过高" },
+    evidence: {
+      en: "It is {value}, and the site can bear {benchmark}.",
+      zh: "你的租金为 {value}，该址可承受 {benchmark}。",
+    },
+  },
+  {
+    ...RENT,
+    id: "market_rent",
+    measure: {
+      unit: "rent",
+      // What others ask stops mattering once the user has a rent of their own.
+      read: (site) =>
+        ownRent(site) === null ? pair(siteFigure(site, "market_rent"), bearableRent(site)) : null,
+    },
+    step: -0.15,
+    strength: { en: "Asking rents are within reach", zh: "市场租金可以承受" },
+    risk: { en: "Asking rents are out of reach", zh: "市场租金高于上限" },
+    evidence: {
+      en: "Landlords ask {value}, and the site can bear {benchmark}.",
+      zh: "业主报价 {value}，该址可承受 {benchmark}。",
+    },
+  },
+  {
+    ...againstNorm("rgi", 1),
+    theme: "ambition",
+    weight: 3,
+    step: -0.1,
+    risk: { en: "Your plan outruns the market", zh: "方案比市场乐观" },
+    evidence: {
+      en: "Its RevPAR index is {value}, where the tier’s is 100.",
+      zh: "方案的收益指数为 {value}，同档水平为 100。",
+    },
+  },
+];

@@ -1,0 +1,70 @@
+/** How wrong a plan can afford to be. */
+import { cashCurve, paybackMonth, targetMonth, walkAwayRent } from "./cash.ts";
+import type { LeaseTerms } from "./terms.ts";
+
+const ADR_SHIFTS = [-0.2, -0.1, 0, 0.1, 0.2];
+const OCCUPANCY_SHIFTS = [0.1, 0.05, 0, -0.05, -0.1, -0.15];
+
+export interface GridCell {
+  walkAwayRent: number | null;
+  /** Null with no rent, or if the lease ends first. */
+  paybackMonth: number | null;
+  /** Whether the money is back by the target: at the rent, or with none given, at any rent. */
+  onTarget: boolean;
+  isPlan: boolean;
+}
+
+export interface Grid {
+  adrsCents: number[];
+  rows: { occupancy: number; cells: GridCell[] }[];
+}
+
+function gridCell(terms: LeaseTerms, yearlyRentCents: number | null, isPlan: boolean): GridCell {
+  const ceiling = walkAwayRent(terms);
+  const month = yearlyRentCents === null ? null : paybackMonth(terms, yearlyRentCents);
+  const onTarget =
+    yearlyRentCents === null ? ceiling !== null : month !== null && month <= targetMonth(terms);
+  return { walkAwayRent: ceiling, paybackMonth: month, onTarget, isPlan };
+}
+
+/** The plan at other ADRs (across) and occupancies (down). Impossible occupancies are left out. */
+export function sensitivityGrid(terms: LeaseTerms, yearlyRentCents: number | null): Grid {
+  const adrsCents = ADR_SHIFTS.map((shift) => Math.round(terms.adrCents * (1 + shift)));
+  const rows = OCCUPANCY_SHIFTS.flatMap((shift) => {
+    const occupancy = terms.occupancy + shift;
+    if (occupancy < 0 || occupancy > 1 + Number.EPSILON) return [];
+    const cells = adrsCents.map((adrCents, column) =>
+      gridCell({ ...terms, occupancy, adrCents }, yearlyRentCents, !shift && !ADR_SHIFTS[column]),
+    );
+    return [{ occupancy, cells }];
+  });
+  return { adrsCents, rows };
+}
+
+/** Cash at the target month is linear in either term, so two points give its zero. */
+function lowestOnTarget(
+  terms: LeaseTerms,
+  yearlyRentCents: number,
+  term: "adrCents" | "occupancy",
+): number | null {
+  const probe = term === "adrCents" ? 100_000 : 1;
+  const [atZero, atProbe] = [0, probe].map(
+    (value) => cashCurve({ ...terms, [term]: value }, yearlyRentCents)[targetMonth(terms)],
+  );
+  return atProbe > atZero ? (probe * -atZero) / (atProbe - atZero) : null;
+}
+
+export interface Thresholds {
+  adrCents: number | null;
+  /** Null if even a full hotel would be late. */
+  occupancy: number | null;
+}
+
+/** The lowest ADR, and the lowest occupancy, that still pay back on time if the other holds. */
+export function paybackThresholds(terms: LeaseTerms, yearlyRentCents: number): Thresholds {
+  const occupancy = lowestOnTarget(terms, yearlyRentCents, "occupancy");
+  return {
+    adrCents: lowestOnTarget(terms, yearlyRentCents, "adrCents"),
+    occupancy: occupancy !== null && occupancy <= 1 ? occupancy : null,
+  };
+}
