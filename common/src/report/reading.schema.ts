@@ -31,6 +31,7 @@ export const readingSchema = z
       .optional()
       .describe("A share that counts hotels, not rooms; or a figure of the pin's whole district"),
     cityValue: valueSchema.optional(),
+    cityMonths: z.int().optional().describe("`months`, for the city's value"),
   })
   .meta({ id: "Reading" });
 export type Reading = z.infer<typeof readingSchema>;

@@ -1,8 +1,13 @@
 /** A process's view of the market data, refreshed when an import moves its version. */
+import { boundsAround, type Point } from "@hotel-invest/common";
+import { LRUCache } from "lru-cache";
 import type { Database } from "../db/database.ts";
 import type { Geography } from "../geo/geography.ts";
 import { loadGeography } from "../geo/load-geography.ts";
 import { cityMarkets, marketState } from "./market.table.ts";
+import { loadSnapshot, snapshotBytes } from "./snapshot/load-snapshot.ts";
+import { loadHubs } from "./snapshot/load-surroundings.ts";
+import type { CitySnapshot, PlacesByKind } from "./snapshot/snapshot.ts";
 
 export type CityMarket = typeof cityMarkets.$inferSelect;
 
@@ -11,30 +16,74 @@ export interface MarketView {
   version: number;
   sample: boolean;
   geography: Geography;
+  /** The cities that have any data. */
   cities: Map<string, CityMarket>;
+  /** Transport and convention centres, countrywide. */
+  hubs: PlacesByKind;
+  /** Loaded on first use. Don't call it inside a transaction. */
+  snapshot(cityCode: string): Promise<CitySnapshot>;
 }
 
-export class Market {
-  private latest?: { version: number; view: Promise<MarketView> };
+/** The snapshots of every city with data that a circle may touch. */
+export function snapshotsAround(
+  view: MarketView,
+  centre: Point,
+  radiusKm: number,
+): Promise<CitySnapshot[]> {
+  // A hotel up to 1 km outside a city's outline was snapped into it.
+  const touched = view.geography.citiesTouching(boundsAround(centre, radiusKm + 1));
+  return Promise.all(
+    touched.filter(({ code }) => view.cities.has(code)).map(({ code }) => view.snapshot(code)),
+  );
+}
 
-  constructor(private readonly db: Database) {}
+const SNAPSHOT_BUDGET_BYTES = 450 * 2 ** 20;
+
+export class Market {
+  // Both caches share a load among those who wait for it, and forget one that failed.
+  private readonly views = new LRUCache<number, MarketView, boolean>({
+    max: 1,
+    ignoreFetchAbort: true,
+    fetchMethod: (version, _stale, { context: sample }) => this.loadView(version, sample),
+  });
+
+  private readonly snapshots = new LRUCache<string, CitySnapshot, () => Promise<CitySnapshot>>({
+    maxSize: SNAPSHOT_BUDGET_BYTES,
+    sizeCalculation: snapshotBytes,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: load }) => load(),
+  });
+
+  private readonly readState;
+
+  constructor(private readonly db: Database) {
+    this.readState = db.select().from(marketState).prepare("market_state");
+  }
 
   /** One quick query. Don't call it inside a transaction. */
   async view(): Promise<MarketView> {
-    const [{ version, sample } = { version: 0, sample: false }] = await this.db
-      .select()
-      .from(marketState);
-    if (this.latest?.version !== version) {
-      const view = Promise.all([loadGeography(this.db), this.db.select().from(cityMarkets)]).then(
-        ([geography, rows]) => ({
-          version,
-          sample,
-          geography,
-          cities: new Map(rows.map((row) => [row.cityCode, row])),
-        }),
-      );
-      this.latest = { version, view };
+    const [state] = await this.readState.execute();
+    return this.views.forceFetch(state?.version ?? 0, { context: state?.sample ?? false });
+  }
+
+  private async loadView(version: number, sample: boolean): Promise<MarketView> {
+    const { db, snapshots } = this;
+    const rows = await db.select().from(cityMarkets);
+    const cities = new Map(rows.map((row) => [row.cityCode, row]));
+    const keyOf = (cityCode: string): string => `${cityCode}@${cities.get(cityCode)?.version}`;
+    for (const key of [...snapshots.keys()]) {
+      if (key !== keyOf(key.split("@")[0])) snapshots.delete(key);
     }
-    return this.latest.view;
+    return {
+      version,
+      sample,
+      cities,
+      geography: await loadGeography(db),
+      hubs: await loadHubs(db),
+      snapshot: (cityCode) =>
+        snapshots.forceFetch(keyOf(cityCode), {
+          context: () => loadSnapshot(db, cityCode, cities.get(cityCode)?.sources ?? []),
+        }),
+    };
   }
 }

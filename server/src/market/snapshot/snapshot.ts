@@ -1,0 +1,131 @@
+/** One city's market data, in memory and never changed. It holds no hotel's own results. */
+import type { Month, Point, Tier } from "@hotel-invest/common";
+import type {
+  GuestDim,
+  HOTEL_STATUSES,
+  PlaceKind,
+  TIER_ORIGINS,
+} from "@hotel-invest/common/market";
+import type { MonthGrid } from "./month-grid.ts";
+import type { Located, PointIndex } from "./point-index.ts";
+
+/** How far back a report's charts go. */
+export const HISTORY_MONTHS = 36;
+
+export type PriceHistory = Record<"list" | "weekend" | "holiday", MonthGrid<Int32Array>>;
+
+export interface Hotel extends Point {
+  name: string;
+  districtCode: string | null;
+  homestay: boolean;
+  status: (typeof HOTEL_STATUSES)[number];
+  rooms: number | null;
+  /** The latest list price, in fen. */
+  price: number | null;
+  rating: number | null;
+  tier: Tier | null;
+  tierOrigin: (typeof TIER_ORIGINS)[number] | null;
+  brand: string | null;
+  brandEstimated: boolean;
+  group: string | null;
+  opened: Month | null;
+  /** The later of its opening and its renovation. */
+  refreshed: Month | null;
+  closed: Month | null;
+  /** New reviews in the city's latest 12 months of them. */
+  yearReviews: number | null;
+  /** The whole city's prices, and this hotel's row in them. */
+  prices: PriceHistory;
+  row: number;
+}
+
+export type BlockHistory = Record<
+  "reporters" | "available" | "sold" | "hourlySold" | "revenue",
+  MonthGrid<Float64Array>
+>;
+
+export interface GuestValue {
+  dim: GuestDim;
+  value: string;
+}
+
+export interface Block extends Point {
+  id: number;
+  tier: Tier;
+  districtCode: string | null;
+  /** By seat. A hole is a hotel that a later import moved to another city. */
+  members: (Hotel | undefined)[];
+  /** From its centre to its farthest member. */
+  spreadKm: number;
+  history: BlockHistory;
+  row: number;
+  /** Side by side, for the city's latest guest year. Equal values are one object within a city. */
+  guests: { year: number | null; values: GuestValue[]; nights: number[] };
+}
+
+export const HEAD_COUNTS = ["residents", "workers", "visitors", "weekendVisitors"] as const;
+export const AGE_COUNTS = [
+  "age0To14",
+  "age15To24",
+  "age25To34",
+  "age35To44",
+  "age45To59",
+  "age60Plus",
+] as const;
+export const INCOME_COUNTS = ["incomeLow", "incomeMiddle", "incomeHigh"] as const;
+export type PeopleCount = (typeof HEAD_COUNTS | typeof AGE_COUNTS | typeof INCOME_COUNTS)[number];
+
+/** A cell or a district, in its latest year. */
+export interface People extends Record<PeopleCount, number | null> {
+  districtCode: string | null;
+  year: number;
+  residentsYearBefore: number | null;
+}
+
+export interface Place extends Point {
+  name: string;
+  kind: PlaceKind;
+  size: number | null;
+  planned: boolean | null;
+  approximate: boolean;
+}
+
+/** Open places by kind; a kind that was never imported is absent. */
+export type PlacesByKind = Partial<Record<PlaceKind, Located<Place>>>;
+
+export interface Companies {
+  index: PointIndex;
+  /** -1 where unknown. */
+  staff: Int32Array;
+  /** A position in `industries`, or -1. */
+  industry: Int32Array;
+  industries: string[];
+}
+
+export interface CitySnapshot {
+  cityCode: string;
+  hotels: Located<Hotel>;
+  blocks: Located<Block>;
+  cells: Located<People & Point>;
+  districts: People[];
+  places: PlacesByKind;
+  planned: Located<Place>;
+  companies: Companies;
+  /** What any import gave for this city. Without it, a count of 0 would be a guess. */
+  knows: Record<"kind" | "status" | "closed" | "rooms" | "planned" | "results" | "guests", boolean>;
+  /** Where each window ends. */
+  latest: {
+    hotelMonth: Month;
+    priceMonth: Month | null;
+    performanceMonth: Month | null;
+    guestYear: number | null;
+  };
+  /** How many of the last 12 months have review counts. */
+  reviewMonths: number;
+}
+
+/** With no status given, a hotel is open unless it has a closing month. */
+export const statusOf = (stored: {
+  status: Hotel["status"] | null;
+  closed: Month | null;
+}): Hotel["status"] => stored.status ?? (stored.closed === null ? "open" : "closed");
