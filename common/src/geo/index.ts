@@ -1,2 +1,3 @@
 export * from "./area.schema.ts";
 export * from "./geocode.schema.ts";
+export * from "./base-map.schema.ts";

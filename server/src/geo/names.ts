@@ -82,3 +82,7 @@ export function englishName(name: string): string {
     .join("");
   return CONVENTIONAL[short] ?? spelt.charAt(0).toUpperCase() + spelt.slice(1);
 }
+
+/** Chinese text in plain pinyin letters. Anything else in it, line breaks included, is kept. */
+export const spellOut = (text: string): string =>
+  pinyin(text, { toneType: "none", separator: "", nonZh: "consecutive" });

@@ -1,4 +1,5 @@
 import type { Feature } from "../../http/services.ts";
 import { listCities, listDistricts } from "./cities.routes.ts";
+import { baseMap, geocode } from "./places.routes.ts";
 
-export const geoFeature: Feature = { routes: [listCities, listDistricts] };
+export const geoFeature: Feature = { routes: [listCities, listDistricts, geocode, baseMap] };
