@@ -17,6 +17,8 @@ export const favouriteSchema = favouriteTargetSchema
     /** Null once the target is gone or hidden. */
     title: z.string().nullable(),
     subtitle: z.string().nullable(),
+    /** What to open: the target itself, or for a company the search that found it. */
+    openId: z.string().nullable(),
   })
   .meta({ id: "Favourite" });
 export type Favourite = z.infer<typeof favouriteSchema>;

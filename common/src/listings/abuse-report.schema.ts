@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema, instantSchema, textSchema } from "../api.schema.ts";
+import { listingSchema } from "./listing.schema.ts";
 
 export const ABUSE_TARGET_TYPES = ["listing"] as const;
 export const ABUSE_STATUSES = ["open", "upheld", "dismissed"] as const;
@@ -25,3 +26,9 @@ export const abuseReportSchema = z
   })
   .meta({ id: "AbuseReport" });
 export type AbuseReport = z.infer<typeof abuseReportSchema>;
+
+/** A report as operators see it. `listing` is null once its owner has deleted it. */
+export const abuseCaseSchema = abuseReportSchema
+  .extend({ listing: listingSchema.nullable() })
+  .meta({ id: "AbuseCase" });
+export type AbuseCase = z.infer<typeof abuseCaseSchema>;

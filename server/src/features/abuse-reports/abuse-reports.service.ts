@@ -1,0 +1,84 @@
+import type { Page, PageQuery } from "@hotel-invest/common";
+import type { AbuseCase, AbuseReport, NewAbuseReport } from "@hotel-invest/common/listings";
+import { and, eq, getTableColumns, inArray, ne, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { found } from "../../http/errors.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
+import { paginate } from "../../http/paging.ts";
+import type { Services } from "../../http/services.ts";
+import { presentListings } from "../listings/listing-view.ts";
+import { readListing } from "../listings/listings.service.ts";
+import { listings } from "../listings/listings.table.ts";
+import { abuseReports } from "./abuse-reports.table.ts";
+
+const DAILY_REPORTS: Limit = {
+  name: "abuse-reports",
+  max: 20,
+  per: "day",
+  wording: { en: "You can send 20 reports a day", zh: "每天最多举报 20 次" },
+};
+
+const { userId: reporterId, ...otherColumns } = getTableColumns(abuseReports);
+const REPORT = { reporterId, ...otherColumns };
+
+export async function fileReport(
+  db: Database,
+  userId: string,
+  report: NewAbuseReport,
+): Promise<AbuseReport> {
+  await readListing(db, report.targetId, null);
+  await countUse(db, DAILY_REPORTS, userId);
+  const [filed] = await db
+    .insert(abuseReports)
+    .values({ ...report, userId })
+    .onConflictDoUpdate({
+      target: [abuseReports.userId, abuseReports.targetId],
+      set: { reason: report.reason, status: "open", createdAt: sql`now()` },
+    })
+    .returning(REPORT);
+  return filed;
+}
+
+export async function listCases(
+  services: Services,
+  status: AbuseReport["status"],
+  query: PageQuery,
+): Promise<Page<AbuseCase>> {
+  const { db } = services;
+  const sortKey = { createdAt: abuseReports.createdAt, id: abuseReports.id };
+  const direction = status === "open" ? "asc" : "desc";
+  const page = await paginate(query, sortKey, direction, ({ after, orderBy, limit }) =>
+    db
+      .select(REPORT)
+      .from(abuseReports)
+      .where(and(eq(abuseReports.status, status), after))
+      .orderBy(...orderBy)
+      .limit(limit),
+  );
+  const targetIds = page.items.map((report) => report.targetId);
+  const targets = await presentListings(
+    services,
+    await db
+      .select()
+      .from(listings)
+      .where(and(inArray(listings.id, targetIds), ne(listings.status, "draft"))),
+  );
+  const items = page.items.map((report) => ({
+    ...report,
+    listing: targets.find(({ id }) => id === report.targetId) ?? null,
+  }));
+  return { ...page, items };
+}
+
+export async function settleReport(
+  db: Database,
+  id: string,
+  status: AbuseReport["status"],
+): Promise<AbuseReport> {
+  const [report] = await db
+    .update(abuseReports)
+    .set({ status })
+    .where(eq(abuseReports.id, id))
+    .returning(REPORT);
+  return found(report);
+}

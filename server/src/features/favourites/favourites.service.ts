@@ -1,0 +1,80 @@
+import type { Page, PageQuery } from "@hotel-invest/common";
+import type { Favourite, FavouriteTarget, FavouriteType } from "@hotel-invest/common/favourites";
+import { and, eq } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { ApiError, found } from "../../http/errors.ts";
+import { paginate } from "../../http/paging.ts";
+import { FIND_TARGETS } from "./favourite-targets.ts";
+import { favourites } from "./favourites.table.ts";
+
+/** Keeps the list of keys, which the app holds whole, small. */
+const MAX_FAVOURITES = 2000;
+
+export async function addFavourite(
+  db: Database,
+  userId: string,
+  target: FavouriteTarget,
+): Promise<void> {
+  found((await FIND_TARGETS[target.targetType](db, [target.targetId], userId))[0]);
+  if ((await db.$count(favourites, eq(favourites.userId, userId))) >= MAX_FAVOURITES) {
+    throw new ApiError(409, "too_many_favourites", {
+      en: `You can keep ${MAX_FAVOURITES} favourites. Remove some first.`,
+      zh: `最多收藏 ${MAX_FAVOURITES} 项，请先取消一些。`,
+    });
+  }
+  await db
+    .insert(favourites)
+    .values({ ...target, userId })
+    .onConflictDoNothing();
+}
+
+export async function removeFavourite(
+  db: Database,
+  userId: string,
+  { targetType, targetId }: FavouriteTarget,
+): Promise<void> {
+  await db
+    .delete(favourites)
+    .where(
+      and(
+        eq(favourites.userId, userId),
+        eq(favourites.targetType, targetType),
+        eq(favourites.targetId, targetId),
+      ),
+    );
+}
+
+export const favouriteKeys = (db: Database, userId: string): Promise<FavouriteTarget[]> =>
+  db.select().from(favourites).where(eq(favourites.userId, userId));
+
+export async function listFavourites(
+  db: Database,
+  userId: string,
+  { targetType, ...query }: PageQuery & { targetType?: FavouriteType },
+): Promise<Page<Favourite>> {
+  const sortKey = { createdAt: favourites.createdAt, targetId: favourites.targetId };
+  const ofType = targetType && eq(favourites.targetType, targetType);
+  const page = await paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
+    db
+      .select()
+      .from(favourites)
+      .where(and(eq(favourites.userId, userId), ofType, after))
+      .orderBy(...orderBy)
+      .limit(limit),
+  );
+  const types = [...new Set(page.items.map((row) => row.targetType))];
+  const ids = page.items.map((row) => row.targetId);
+  const targets = (
+    await Promise.all(types.map((type) => FIND_TARGETS[type](db, ids, userId)))
+  ).flat();
+  const items = page.items.map((row) => {
+    const target = targets.find(({ id }) => String(id) === row.targetId);
+    return {
+      ...row,
+      title: target?.title ?? null,
+      subtitle: target?.subtitle || null,
+      openId: target ? (target.openId ?? row.targetId) : null,
+    };
+  });
+  return { ...page, items };
+}

@@ -1,0 +1,99 @@
+/** Finds live listings, as pages or as map clusters, under the same filters. */
+import type { Page, PageQuery } from "@hotel-invest/common";
+import type { ListingCluster, ListingFilter } from "@hotel-invest/common/listings";
+import { and, eq, gte, inArray, lte, or, sql, type Column, type SQL } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { paginate } from "../../http/paging.ts";
+import { isLive, listings, type ListingRow } from "./listings.table.ts";
+
+export const BY_LAST_CHANGE = { updatedAt: listings.updatedAt, id: listings.id };
+
+const CHINA = { south: 3, north: 54, west: 73, east: 136 };
+const MAX_CLUSTERS = 100;
+/** About a metre. */
+const FINEST_CELL_DEGREES = 2 ** -17;
+
+/** Case and full-width forms are folded once on saving, since ILIKE is several times slower. */
+export const foldForSearch = (text: string): string => text.normalize("NFKC").toLowerCase();
+
+const within = (column: Column, min?: number, max?: number): SQL | undefined =>
+  and(
+    min === undefined ? undefined : gte(column, min),
+    max === undefined ? undefined : lte(column, max),
+  );
+
+function askingWithin(min?: number, max?: number): SQL | undefined {
+  if (min === undefined && max === undefined) return undefined;
+  return or(
+    and(eq(listings.type, "transfer"), within(listings.priceCents, min, max)),
+    and(eq(listings.type, "lease"), within(listings.monthlyRentCents, min, max)),
+  );
+}
+
+function matching(filter: ListingFilter): SQL | undefined {
+  const words = new Set(foldForSearch(filter.q ?? "").match(/\S+/g));
+  return and(
+    isLive,
+    filter.type && eq(listings.type, filter.type),
+    filter.city ? eq(listings.city, filter.city) : undefined,
+    askingWithin(filter.minPriceCents, filter.maxPriceCents),
+    within(listings.rooms, filter.minRooms, filter.maxRooms),
+    within(listings.areaSqm, filter.minAreaSqm, filter.maxAreaSqm),
+    within(listings.lat, filter.south, filter.north),
+    within(listings.lng, filter.west, filter.east),
+    ...[...words].map((word) => sql`strpos(${listings.searchText}, ${word}) > 0`),
+  );
+}
+
+export function searchListings(
+  db: Database,
+  query: ListingFilter & PageQuery,
+): Promise<Page<ListingRow>> {
+  return paginate(query, BY_LAST_CHANGE, "desc", ({ after, orderBy, limit }) => {
+    // Picking the ids first keeps the scan inside an index.
+    const ids = db
+      .select({ id: listings.id })
+      .from(listings)
+      .where(and(matching(query), after))
+      .orderBy(...orderBy)
+      .limit(limit);
+    return db
+      .select()
+      .from(listings)
+      .where(inArray(listings.id, ids))
+      .orderBy(...orderBy);
+  });
+}
+
+/** A power of two, on a grid fixed to the globe, so that clusters hold still while the map pans. */
+function cellDegrees({ south, north, west, east }: typeof CHINA): number {
+  let size = FINEST_CELL_DEGREES;
+  const cellsAcross = (from: number, to: number): number =>
+    Math.floor(to / size) - Math.floor(from / size) + 1;
+  while (cellsAcross(south, north) * cellsAcross(west, east) > MAX_CLUSTERS) size *= 2;
+  return size;
+}
+
+export async function clusterListings(
+  db: Database,
+  filter: ListingFilter,
+): Promise<ListingCluster[]> {
+  const view = { ...CHINA, ...filter };
+  const size = cellDegrees(view);
+  const { lat, lng } = listings;
+  return db
+    .select({
+      lat: sql<number>`sum(${lat}) / count(*)`,
+      lng: sql<number>`sum(${lng}) / count(*)`,
+      count: sql<number>`count(*)`,
+      bounds: {
+        south: sql<number>`min(${lat})`,
+        north: sql<number>`max(${lat})`,
+        west: sql<number>`min(${lng})`,
+        east: sql<number>`max(${lng})`,
+      },
+    })
+    .from(listings)
+    .where(matching(view))
+    .groupBy(sql`floor(${lat} / ${size})`, sql`floor(${lng} / ${size})`);
+}

@@ -1,0 +1,5 @@
+import type { Feature } from "../../http/services.ts";
+import { listingRoutes } from "./listings.routes.ts";
+import { loadSampleListings } from "./listings.sample.ts";
+
+export const listingsFeature: Feature = { routes: listingRoutes, loadSample: loadSampleListings };

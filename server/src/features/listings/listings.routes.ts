@@ -1,0 +1,155 @@
+import {
+  idParamsSchema,
+  pageQuerySchema,
+  pageSchema,
+  type Page,
+  type PageQuery,
+} from "@hotel-invest/common";
+import {
+  LISTING_STATUSES,
+  listingChangeSchema,
+  listingClusterSchema,
+  listingFilterSchema,
+  listingSchema,
+  newListingSchema,
+  type Listing,
+} from "@hotel-invest/common/listings";
+import { and, eq, type SQL } from "drizzle-orm";
+import { z } from "zod";
+import { paginate, wholeList } from "../../http/paging.ts";
+import { route } from "../../http/route.ts";
+import type { Services } from "../../http/services.ts";
+import { reviewRoutes } from "../review/review.routes.ts";
+import { BY_LAST_CHANGE, clusterListings, searchListings } from "./listing-search.ts";
+import { presentListing, presentListings } from "./listing-view.ts";
+import { changeListing, createListing, deleteListing, readListing } from "./listings.service.ts";
+import { listings } from "./listings.table.ts";
+
+async function pageWhere(
+  services: Services,
+  query: PageQuery,
+  condition: SQL,
+  direction: "asc" | "desc",
+): Promise<Page<Listing>> {
+  const page = await paginate(query, BY_LAST_CHANGE, direction, ({ after, orderBy, limit }) =>
+    services.db
+      .select()
+      .from(listings)
+      .where(and(condition, after))
+      .orderBy(...orderBy)
+      .limit(limit),
+  );
+  return { ...page, items: await presentListings(services, page.items) };
+}
+
+const search = route(
+  {
+    method: "get",
+    path: "/listings",
+    summary: "Live listings, latest approved first",
+    access: "guest",
+    query: pageQuerySchema.extend(listingFilterSchema.shape),
+    reply: pageSchema(listingSchema),
+  },
+  async ({ query }, services) => {
+    const page = await searchListings(services.db, query);
+    return { ...page, items: await presentListings(services, page.items) };
+  },
+);
+
+const map = route(
+  {
+    method: "get",
+    path: "/listings/map",
+    summary: "Every live listing in view, in at most 100 clusters",
+    access: "guest",
+    query: listingFilterSchema,
+    reply: pageSchema(listingClusterSchema),
+  },
+  async ({ query }, { db }) => wholeList(await clusterListings(db, query)),
+);
+
+const mine = route(
+  {
+    method: "get",
+    path: "/listings/mine",
+    summary: "Your listings in every status, latest change first",
+    access: "user",
+    query: pageQuerySchema,
+    reply: pageSchema(listingSchema),
+  },
+  ({ query, user }, services) => pageWhere(services, query, eq(listings.ownerId, user.id), "desc"),
+);
+
+const read = route(
+  {
+    method: "get",
+    path: "/listings/:id",
+    summary: "A live listing, or one of your own",
+    access: "guest",
+    params: idParamsSchema,
+    reply: listingSchema,
+  },
+  async ({ params, user }, services) =>
+    presentListing(services, await readListing(services.db, params.id, user)),
+);
+
+const create = route(
+  {
+    method: "post",
+    path: "/listings",
+    summary: "Save a draft, or submit a listing for review",
+    access: "user",
+    body: newListingSchema,
+    reply: listingSchema,
+    status: 201,
+  },
+  async ({ body, user }, services) =>
+    presentListing(services, await createListing(services, user.id, body)),
+);
+
+const change = route(
+  {
+    method: "patch",
+    path: "/listings/:id",
+    summary:
+      "Edit, submit, withdraw or close your listing; an edit sends a live one back to review",
+    access: "user",
+    params: idParamsSchema,
+    body: listingChangeSchema,
+    reply: listingSchema,
+  },
+  async ({ params, body, user }, services) =>
+    presentListing(services, await changeListing(services, user.id, params.id, body)),
+);
+
+const remove = route(
+  {
+    method: "delete",
+    path: "/listings/:id",
+    summary: "Delete your listing; its conversations stay",
+    access: "user",
+    params: idParamsSchema,
+  },
+  ({ params, user }, { db }) => deleteListing(db, user.id, params.id),
+);
+
+const queue = route(
+  {
+    method: "get",
+    path: "/admin/listings",
+    summary: "Submitted listings in one status; pending ones come longest waiting first",
+    access: "operator",
+    query: pageQuerySchema.extend({
+      status: z.enum(LISTING_STATUSES).exclude(["draft"]).default("pending"),
+    }),
+    reply: pageSchema(listingSchema),
+  },
+  ({ query: { status, ...page } }, services) =>
+    pageWhere(services, page, eq(listings.status, status), status === "pending" ? "asc" : "desc"),
+);
+
+export const listingRoutes = [
+  ...[search, map, mine, read, create, change, remove, queue],
+  ...reviewRoutes("/admin/listings", listings, "rejected"),
+];

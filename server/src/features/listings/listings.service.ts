@@ -1,0 +1,117 @@
+/** What an owner does to a listing. Every change gets a new version and takes it out of search. */
+import { isDeepStrictEqual } from "node:util";
+import {
+  BLANK_LISTING,
+  ownerMayMove,
+  statusAfterEdit,
+  type ListingChange,
+  type ListingStatus,
+  type NewListing,
+} from "@hotel-invest/common/listings";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { ApiError, found, notFound } from "../../http/errors.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
+import type { Caller, Services } from "../../http/services.ts";
+import { ownUploadIds, setPublicPhotos } from "../uploads/uploads.service.ts";
+import { listingContent } from "./listing-content.ts";
+import { listings, type ListingRow } from "./listings.table.ts";
+
+const DAILY_LISTINGS: Limit = {
+  name: "listings",
+  max: 50,
+  per: "day",
+  wording: { en: "You can add 50 listings a day", zh: "每天最多新建 50 个项目" },
+};
+
+const ownListing = (ownerId: string, id: string): SQL | undefined =>
+  and(eq(listings.id, id), eq(listings.ownerId, ownerId));
+
+const cannotMove = (from: ListingStatus): ApiError =>
+  new ApiError(
+    409,
+    "status_conflict",
+    from === "closed"
+      ? { en: "A closed listing can't be changed", zh: "已关闭的项目不能再修改" }
+      : { en: "This listing's status doesn't allow that", zh: "项目当前的状态不允许此操作" },
+  );
+
+export async function readListing(
+  db: Database,
+  id: string,
+  reader: Caller | null,
+): Promise<ListingRow> {
+  const listing = found((await db.select().from(listings).where(eq(listings.id, id)))[0]);
+  const reviewable = reader?.isOperator && listing.status !== "draft";
+  if (listing.status === "live" || listing.ownerId === reader?.id || reviewable) return listing;
+  throw notFound();
+}
+
+export async function createListing(
+  { db, market }: Services,
+  ownerId: string,
+  { status, clientId, photoUrls = [], ...facts }: NewListing,
+): Promise<ListingRow> {
+  const { geography } = await market.view();
+  const content = listingContent(geography, { ...BLANK_LISTING, ...facts }, status);
+  const photoIds = await ownUploadIds(db, ownerId, photoUrls);
+  return db.transaction(async (tx) => {
+    const [created] = await tx
+      .insert(listings)
+      .values({ ...content, ownerId, clientId, status, photoIds })
+      .onConflictDoNothing()
+      .returning();
+    if (created) {
+      await countUse(tx, DAILY_LISTINGS, ownerId);
+      return created;
+    }
+    const twin = and(eq(listings.ownerId, ownerId), eq(listings.clientId, clientId ?? ""));
+    return found((await tx.select().from(listings).where(twin))[0]);
+  });
+}
+
+export async function changeListing(
+  { db, market }: Services,
+  ownerId: string,
+  id: string,
+  { status: asked, photoUrls, ...facts }: ListingChange,
+): Promise<ListingRow> {
+  const { geography } = await market.view();
+  const edits = {
+    ...facts,
+    ...(photoUrls && { photoIds: await ownUploadIds(db, ownerId, photoUrls) }),
+  };
+  return db.transaction(async (tx) => {
+    const [row] = await tx.select().from(listings).where(ownListing(ownerId, id)).for("update");
+    const before = found(row);
+    const after = { ...before, ...edits };
+    // A replayed or empty edit must not cost a live listing its place.
+    const settled =
+      !asked || asked === before.status || (asked === "pending" && before.status === "live");
+    if (settled && isDeepStrictEqual(after, { ...before })) return before;
+
+    const status = asked ?? statusAfterEdit(before.status);
+    if (!ownerMayMove(before.status, status)) throw cannotMove(before.status);
+    await setPublicPhotos(tx, id, []);
+    const [changed] = await tx
+      .update(listings)
+      .set({
+        ...listingContent(geography, after, status),
+        photoIds: after.photoIds,
+        status,
+        rejectReason: null,
+        version: before.version + 1,
+        updatedAt: sql`now()`,
+      })
+      .where(eq(listings.id, id))
+      .returning();
+    return changed;
+  });
+}
+
+export function deleteListing(db: Database, ownerId: string, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    found((await tx.delete(listings).where(ownListing(ownerId, id)).returning())[0]);
+    await setPublicPhotos(tx, id, []);
+  });
+}
