@@ -52,10 +52,33 @@ CREATE TABLE "operators" (
 	"user_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "passkey_challenges" (
+	"challenge" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"public_key" "bytea" NOT NULL,
+	"counter" bigint NOT NULL,
+	"last_used_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"contact_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"guesses" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -131,6 +154,24 @@ CREATE TABLE "passes" (
 	"scope" text DEFAULT '' NOT NULL,
 	"expires_at" timestamp(3) with time zone,
 	CONSTRAINT "passes_user_id_kind_scope_pk" PRIMARY KEY("user_id","kind","scope")
+);
+--> statement-breakpoint
+CREATE TABLE "product_offers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"on_sale" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"scope" text,
+	"reference" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "purchases_paymentHash_unique" UNIQUE("payment_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "favourites" (
@@ -419,6 +460,7 @@ ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_lesson_id_lessons_
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_results" ADD CONSTRAINT "client_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_searches" ADD CONSTRAINT "client_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -437,10 +479,13 @@ CREATE INDEX "courses_stage_created_at_id_index" ON "courses" USING btree ("stag
 CREATE INDEX "lesson_progress_lesson_id_index" ON "lesson_progress" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "lessons_course_id_ordinal_index" ON "lessons" USING btree ("course_id","ordinal");--> statement-breakpoint
 CREATE INDEX "lessons_video_id_index" ON "lessons" USING btree ("video_id");--> statement-breakpoint
+CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "client_results_user_id_company_id_index" ON "client_results" USING btree ("user_id","company_id");--> statement-breakpoint
 CREATE INDEX "client_searches_user_id_created_at_id_index" ON "client_searches" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "credit_ledger_user_id_id_index" ON "credit_ledger" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_created_at_index" ON "purchases" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_owner_id_client_id_index" ON "listings" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "listings_review_queue" ON "listings" USING btree ("status","updated_at","id") WHERE status <> 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_newest" ON "listings" USING btree ("updated_at","id","lat","lng","city","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint

@@ -1,4 +1,6 @@
 import type { Command } from "commander";
 import { demoCommand } from "./demo.command.ts";
+import { operatorCommand } from "./operator.command.ts";
+import { serveCommand } from "./serve.command.ts";
 
-export const commands: Command[] = [demoCommand];
+export const commands: Command[] = [demoCommand, operatorCommand, serveCommand];

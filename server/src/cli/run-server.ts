@@ -4,7 +4,9 @@ import type { Logger } from "pino";
 import { createApp, createServices } from "../app.ts";
 import type { Config } from "../config.ts";
 import { connect } from "../db/connect.ts";
+import { sweepExpired } from "../features/accounts/sweep.service.ts";
 import { listen, type Listener } from "../http/listen.ts";
+import { failureCode } from "../http/request-log.ts";
 import type { Services } from "../http/services.ts";
 
 interface ServerPlan {
@@ -16,6 +18,13 @@ interface ServerPlan {
   announce?(listener: Listener): void;
 }
 
+const SWEEP_EVERY_MS = 10 * 60_000;
+
+function keepSweeping({ db, log }: Services): NodeJS.Timeout {
+  const warn = (error: unknown): void => log.warn({ failure: failureCode(error) }, "sweep failed");
+  return setInterval(() => sweepExpired(db).catch(warn), SWEEP_EVERY_MS);
+}
+
 export async function runServer(plan: ServerPlan): Promise<void> {
   const { db, close } = await connect(plan.config);
   try {
@@ -25,7 +34,10 @@ export async function runServer(plan: ServerPlan): Promise<void> {
     const stopAsked = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
     console.log(`Listening on ${listener.url}`);
     plan.announce?.(listener);
+    const sweeper = keepSweeping(services);
     await stopAsked;
+    clearInterval(sweeper);
+    plan.log.info("stopping");
     await listener.close();
   } finally {
     await close();

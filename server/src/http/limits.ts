@@ -1,6 +1,6 @@
 /** Usage limits, kept as rows so that they hold across processes. */
 import { nextChinaMidnight, type Wording } from "@hotel-invest/common";
-import { sql } from "drizzle-orm";
+import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { Database } from "../db/database.ts";
 import { ApiError } from "./errors.ts";
 import { usageCounters } from "./limits.table.ts";
@@ -13,6 +13,8 @@ export interface Limit {
   wording: Wording;
 }
 
+const keyOf = (limit: Limit, subject: string): string => `${limit.name}:${subject}`;
+
 /** Counts one use by `subject`, or throws a 429. In a transaction, a failure isn't counted. */
 export async function countUse(db: Database, limit: Limit, subject: string): Promise<void> {
   const now = new Date();
@@ -22,7 +24,7 @@ export async function countUse(db: Database, limit: Limit, subject: string): Pro
   const lapsed = sql`${usageCounters.resetsAt} <= ${now.toISOString()}`;
   const [counter] = await db
     .insert(usageCounters)
-    .values({ key: `${limit.name}:${subject}`, used: 1, resetsAt })
+    .values({ key: keyOf(limit, subject), used: 1, resetsAt })
     .onConflictDoUpdate({
       target: usageCounters.key,
       set: {
@@ -34,4 +36,16 @@ export async function countUse(db: Database, limit: Limit, subject: string): Pro
   if (counter.used <= limit.max) return;
   const retryAfterSeconds = Math.ceil((Date.parse(counter.resetsAt) - now.getTime()) / 1000);
   throw new ApiError(429, "too_many_requests", limit.wording, { retryAfterSeconds });
+}
+
+/** Takes back a counted use that turned out not to be one. */
+export async function refundUse(db: Database, limit: Limit, subject: string): Promise<void> {
+  await db
+    .update(usageCounters)
+    .set({ used: sql`${usageCounters.used} - 1` })
+    .where(and(eq(usageCounters.key, keyOf(limit, subject)), gt(usageCounters.used, 0)));
+}
+
+export async function sweepCounters(db: Database): Promise<void> {
+  await db.delete(usageCounters).where(lt(usageCounters.resetsAt, sql`now()`));
 }

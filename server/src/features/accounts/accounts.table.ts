@@ -1,16 +1,20 @@
 import type { Role } from "@hotel-invest/common/accounts";
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { created, randomId } from "../../db/columns.ts";
+import { bigint, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bytes, created, instant, randomId } from "../../db/columns.ts";
 
-export const users = pgTable("users", {
-  ...randomId,
-  phone: text().unique(),
-  email: text().unique(),
-  displayName: text().notNull(),
-  roles: text().array().$type<Role[]>().notNull().default(["investor"]),
-  city: text().notNull().default(""),
-  ...created,
-});
+export const users = pgTable(
+  "users",
+  {
+    ...randomId,
+    phone: text().unique(),
+    email: text().unique(),
+    displayName: text().notNull(),
+    roles: text().array().$type<Role[]>().notNull().default(["investor"]),
+    city: text().notNull().default(""),
+    ...created,
+  },
+  (table) => [index().on(table.createdAt, table.id)],
+);
 
 /** For a row that is erased with its owner's account. */
 export const owned = {
@@ -31,3 +35,33 @@ export const sessions = pgTable(
   { tokenHash: text().primaryKey(), ...owned, ...created },
   (table) => [index().on(table.userId)],
 );
+
+/** The latest code for each phone or e-mail. Both are stored as keyed hashes. */
+export const signInCodes = pgTable("sign_in_codes", {
+  contactHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  guesses: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const passkeys = pgTable(
+  "passkeys",
+  {
+    /** The authenticator's credential id. */
+    id: text().primaryKey(),
+    ...owned,
+    name: text().notNull(),
+    publicKey: bytes().notNull(),
+    counter: bigint({ mode: "number" }).notNull(),
+    lastUsedAt: instant(),
+    ...created,
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const passkeyChallenges = pgTable("passkey_challenges", {
+  challenge: text().primaryKey(),
+  /** `sign-in`, or the id of the user who is enrolling. */
+  purpose: text().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,8 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import type { Caller } from "../../http/services.ts";
 import { operators, sessions } from "./accounts.table.ts";
+
+const oldestValid = sql`now() - interval '30 days'`;
 
 const hashToken = (token: string): string => createHash("sha256").update(token).digest("hex");
 
@@ -21,11 +23,14 @@ export async function findCaller(db: Database, token: string): Promise<Caller | 
     })
     .from(sessions)
     .leftJoin(operators, eq(operators.userId, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, hashToken(token)),
-        gt(sessions.createdAt, sql`now() - interval '30 days'`),
-      ),
-    );
+    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.createdAt, oldestValid)));
   return caller ?? null;
+}
+
+export async function endSession(db: Database, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
+export async function sweepSessions(db: Database): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.createdAt, oldestValid));
 }

@@ -1,7 +1,8 @@
-import { PASS_KINDS } from "@hotel-invest/common/accounts";
+import { LEDGER_REASONS, PASS_KINDS, PRODUCT_IDS } from "@hotel-invest/common/accounts";
 import { sql } from "drizzle-orm";
 import {
   bigserial,
+  boolean,
   check,
   index,
   integer,
@@ -10,10 +11,8 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { created, instant } from "../../db/columns.ts";
+import { cents, created, instant, randomId } from "../../db/columns.ts";
 import { owned } from "../accounts/accounts.table.ts";
-
-export const LEDGER_REASONS = ["purchase", "grant", "siteReport", "clientSearch"] as const;
 
 /** Append-only. It has no foreign key, so it stays, without a name, when an account is deleted. */
 export const creditLedger = pgTable(
@@ -57,4 +56,28 @@ export const idempotencyKeys = pgTable(
   "idempotency_keys",
   { ...owned, key: text().notNull(), request: text().notNull(), resultId: uuid().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],
+);
+
+/** A row for each product whose price the operator has set. */
+export const productOffers = pgTable("product_offers", {
+  id: text({ enum: PRODUCT_IDS }).primaryKey(),
+  priceCents: cents().notNull(),
+  onSale: boolean().notNull(),
+});
+
+/** Every payment that was granted. Like the ledger it outlives the account, so none grants twice. */
+export const purchases = pgTable(
+  "purchases",
+  {
+    ...randomId,
+    /** A hash of the store's transaction id or the operator's payment reference. */
+    paymentHash: text().notNull().unique(),
+    userId: uuid().notNull(),
+    productId: text({ enum: PRODUCT_IDS }).notNull(),
+    quantity: integer().notNull(),
+    scope: text(),
+    reference: text(),
+    ...created,
+  },
+  (table) => [index().on(table.userId, table.createdAt)],
 );

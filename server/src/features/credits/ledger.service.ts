@@ -1,12 +1,15 @@
 /** The only code that moves credits. Each move is one statement, so balance and ledger agree. */
-import { sql } from "drizzle-orm";
+import type { Page, PageQuery } from "@hotel-invest/common";
+import type { LedgerEntry, LedgerReason } from "@hotel-invest/common/accounts";
+import { and, eq, sql } from "drizzle-orm";
 import { queryRows, type Database } from "../../db/database.ts";
 import { paymentRequired } from "../../http/errors.ts";
-import type { LEDGER_REASONS } from "./credits.table.ts";
+import { paginate } from "../../http/paging.ts";
+import { creditBalances, creditLedger } from "./credits.table.ts";
 
 export interface Booking {
   userId: string;
-  reason: (typeof LEDGER_REASONS)[number];
+  reason: LedgerReason;
   /** The purchase, report or search that it is for. */
   causeId: string;
 }
@@ -39,4 +42,25 @@ export async function spendCredit(tx: Database, booking: Booking): Promise<void>
       returning id`,
   );
   if (booked.length === 0) throw paymentRequired({ en: "No credits left", zh: "查询次数已用完" });
+}
+
+export async function creditsLeft(db: Database, userId: string): Promise<number> {
+  const [balance] = await db.select().from(creditBalances).where(eq(creditBalances.userId, userId));
+  return balance?.credits ?? 0;
+}
+
+export function listLedger(
+  db: Database,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<LedgerEntry>> {
+  return paginate(query, { id: creditLedger.id }, "desc", async ({ after, orderBy, limit }) => {
+    const rows = await db
+      .select()
+      .from(creditLedger)
+      .where(and(eq(creditLedger.userId, userId), after))
+      .orderBy(...orderBy)
+      .limit(limit);
+    return rows.map((row) => ({ ...row, causeId: row.cause.slice(row.reason.length + 1) }));
+  });
 }

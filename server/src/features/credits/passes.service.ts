@@ -1,5 +1,5 @@
 import type { PassKind } from "@hotel-invest/common/accounts";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { passes } from "./credits.table.ts";
 
@@ -13,4 +13,31 @@ export async function holdsPass(
 ): Promise<boolean> {
   const held = and(eq(passes.userId, userId), eq(passes.kind, kind), eq(passes.scope, scope));
   return (await db.$count(passes, and(held, passIsCurrent))) > 0;
+}
+
+/** Calendar months, by China's calendar. */
+const monthsAfter = (start: SQL, months: number): SQL => sql`
+  (${start} at time zone interval '8 hours' + make_interval(months => ${months}))
+    at time zone interval '8 hours'`;
+
+/**
+ * Adds `months` to the later of now and the pass's expiry; with null the pass never ends. Gives
+ * false, and changes nothing, if the user already holds it for good.
+ */
+export async function extendPass(
+  tx: Database,
+  pass: { userId: string; kind: PassKind; scope: string },
+  months: number | null,
+): Promise<boolean> {
+  const endFrom = (start: SQL): SQL | null => (months === null ? null : monthsAfter(start, months));
+  const extended = await tx
+    .insert(passes)
+    .values({ ...pass, expiresAt: endFrom(sql`now()`) })
+    .onConflictDoUpdate({
+      target: [passes.userId, passes.kind, passes.scope],
+      set: { expiresAt: endFrom(sql`greatest(now(), ${passes.expiresAt})`) },
+      setWhere: isNotNull(passes.expiresAt),
+    })
+    .returning();
+  return extended.length > 0;
 }

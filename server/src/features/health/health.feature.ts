@@ -1,7 +1,11 @@
+import { serviceInfoSchema } from "@hotel-invest/common/accounts";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { route } from "../../http/route.ts";
 import type { Feature } from "../../http/services.ts";
+import { senderFor } from "../accounts/codes.service.ts";
+import { relyingParty } from "../accounts/relying-party.ts";
+import { billingOf } from "../credits/receipts.service.ts";
 
 const health = route(
   {
@@ -17,4 +21,25 @@ const health = route(
   },
 );
 
-export const healthFeature: Feature = { routes: [health] };
+const service = route(
+  {
+    method: "get",
+    path: "/service",
+    summary: "Which ways to sign in and to pay are set up, and how to reach the operator",
+    access: "guest",
+    reply: serviceInfoSchema,
+  },
+  async ({ http }, { config }) => ({
+    mode: config.mode,
+    signIn: {
+      phone: Boolean(senderFor(config, "phone")),
+      email: Boolean(senderFor(config, "email")),
+      passkey: Boolean(relyingParty(config, http.req.url)),
+    },
+    billing: billingOf(config),
+    contact: config.contact ?? null,
+    tileUrl: config.tileUrl ?? null,
+  }),
+);
+
+export const healthFeature: Feature = { routes: [health, service] };

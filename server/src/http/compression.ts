@@ -1,0 +1,27 @@
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
+import type { MiddlewareHandler } from "hono";
+import { accepts } from "hono/accepts";
+
+const compress = promisify(gzip);
+
+// Less than this fits one packet anyway.
+const MIN_BYTES = 1024;
+
+/**
+ * Gzips JSON that isn't already. Hono's own middleware can't see a reply's size here, and would
+ * stream even an error message through zlib.
+ */
+export const compressJson: MiddlewareHandler = async (http, next) => {
+  await next();
+  const { headers } = http.res;
+  if (!headers.get("Content-Type")?.includes("json") || headers.has("Content-Encoding")) return;
+  headers.append("Vary", "Accept-Encoding");
+  const wanted = accepts(http, { header: "Accept-Encoding", supports: ["gzip"], default: "" });
+  if (wanted !== "gzip") return;
+  const plain = new Uint8Array(await http.res.arrayBuffer());
+  const worthIt = plain.length >= MIN_BYTES;
+  if (worthIt) headers.set("Content-Encoding", "gzip");
+  headers.delete("Content-Length");
+  http.res = new Response(worthIt ? new Uint8Array(await compress(plain)) : plain, http.res);
+};
