@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { describeSeries, layOutColumns, layOutLines, slotAt } from "./index.ts";
+import { describeSeries, layOutColumns, layOutLines, monthSpan, slotAt } from "./index.ts";
 
 const chart = (count: number) => ({
   width: 340,
@@ -56,4 +56,9 @@ test("a series is put into words, with its gaps", () => {
   expect(describeSeries({ name: "房价", values: [null] }, ["1月"], String, "zh")).toBe(
     "房价：暂无数据。",
   );
+});
+
+test("months with no row keep their place on the axis", () => {
+  expect(monthSpan(["2027-02", "2026-11"])).toEqual(["2026-11", "2026-12", "2027-01", "2027-02"]);
+  expect(monthSpan([])).toEqual([]);
 });

@@ -1,4 +1,5 @@
 export * from "./columns.ts";
 export * from "./frame.ts";
 export * from "./lines.ts";
+export * from "./months.ts";
 export * from "./summary.ts";
