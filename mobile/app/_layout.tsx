@@ -1,0 +1,3 @@
+import "@/theme/global.css";
+
+export { AppFrame as default } from "@/features/frame/AppFrame";

@@ -1,0 +1,180 @@
+import { faultText, formatYuanCompact, parseNumber, parseYuan } from "@hotel-invest/common";
+import { useState, type ReactElement } from "react";
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+  type UseControllerReturn,
+} from "react-hook-form";
+import { useLanguage, useStrings } from "@/i18n";
+import { Notice } from "../Badge";
+import { CityPicker, type CityPickerProps } from "../CityPicker";
+import { Field, type FieldProps } from "../Field";
+import { Input, type InputProps } from "../Input";
+import { kitStrings } from "../kit.strings";
+import { Select, type SelectProps } from "../Select";
+import { SwitchRow } from "../SwitchRow";
+
+export interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+}
+
+type Unbound<Props> = Omit<Props, "value" | "onChange" | "error">;
+type TypedProps = Unbound<FieldProps & InputProps>;
+
+/** For a control of a feature's own: its value, and its error in the reader's language. */
+export function useField<Values extends FieldValues, Output>(
+  bound: Bound<Values, Output>,
+): UseControllerReturn<Values>["field"] & { error: string | undefined } {
+  const { field, fieldState } = useController(bound);
+  const language = useLanguage();
+  const message = fieldState.error?.message;
+  return { ...field, error: message && faultText(message, language) };
+}
+
+function LabelledInput({
+  hint,
+  error,
+  className,
+  ...input
+}: FieldProps & InputProps): ReactElement {
+  return (
+    <Field label={input.label} hint={hint} error={error} className={className}>
+      <Input
+        invalid={Boolean(error)}
+        className={input.multiline ? "min-h-28" : undefined}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & TypedProps): ReactElement {
+  const { value, onChange, onBlur, ref, error } = useField({ control, name });
+  return (
+    <LabelledInput
+      {...rest}
+      {...{ onBlur, ref, error }}
+      value={value ?? ""}
+      onChangeText={onChange}
+    />
+  );
+}
+
+interface Notation {
+  read(text: string): number | null;
+  write(value: number): string;
+}
+
+/**
+ * The text as typed, beside the number that the form holds: null if blank, NaN if unreadable.
+ * The text is replaced only when something other than typing changes the number.
+ */
+function useTypedNumber(
+  { value, onChange }: { value?: number | null; onChange(value: number | null): void },
+  { read, write }: Notation,
+): Pick<InputProps, "value" | "onChangeText"> {
+  const [typed, setTyped] = useState("");
+  const numberIn = (text: string): number | null =>
+    text.trim() === "" ? null : (read(text) ?? NaN);
+  const written = value == null ? "" : write(value);
+  return {
+    value: Object.is(numberIn(typed), value ?? null) || Number.isNaN(value) ? typed : written,
+    onChangeText(text) {
+      setTyped(text);
+      onChange(numberIn(text));
+    },
+  };
+}
+
+const PLAIN: Notation = { read: parseNumber, write: String };
+const YUAN: Notation = { read: parseYuan, write: (cents) => String(cents / 100) };
+
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & TypedProps): ReactElement {
+  const field = useField({ control, name });
+  const { onBlur, ref, error } = field;
+  return (
+    <LabelledInput
+      inputMode="decimal"
+      {...rest}
+      {...{ onBlur, ref, error }}
+      {...useTypedNumber(field, PLAIN)}
+    />
+  );
+}
+
+const ECHO_FROM_CENTS = 1_000_000;
+
+/** Typed in yuan, with 万 and 亿 if wanted, and held in fen. A large sum is read back below. */
+export function YuanField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+  ...rest
+}: Bound<Values, Output> & TypedProps): ReactElement {
+  const field = useField({ control, name });
+  const { value, onBlur, ref, error } = field;
+  const language = useLanguage();
+  const { notAnAmount, yuan } = useStrings(kitStrings);
+  const echo = value >= ECHO_FROM_CENTS ? formatYuanCompact(value, language) : undefined;
+  return (
+    <LabelledInput
+      unit={yuan}
+      inputMode="decimal"
+      {...rest}
+      {...{ onBlur, ref }}
+      {...useTypedNumber(field, YUAN)}
+      hint={[echo, hint].filter(Boolean).join(" · ")}
+      error={error && Number.isNaN(value) ? notAnAmount : error}
+    />
+  );
+}
+
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & Unbound<SelectProps<unknown>>): ReactElement {
+  const { value, onChange, error } = useField({ control, name });
+  return <Select {...rest} {...{ value, onChange, error }} />;
+}
+
+export function CityField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & Unbound<CityPickerProps>): ReactElement {
+  const { value, onChange, error } = useField({ control, name });
+  return <CityPicker {...rest} {...{ value, onChange, error }} />;
+}
+
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & Unbound<FieldProps>): ReactElement {
+  const { value, onChange } = useField({ control, name });
+  return <SwitchRow className="px-0" {...rest} value={Boolean(value)} onChange={onChange} />;
+}
+
+/** Goes beside the submit button. */
+export function FormError({
+  form,
+}: {
+  form: { failure: string | undefined };
+}): ReactElement | null {
+  const language = useLanguage();
+  return form.failure ? (
+    <Notice tone="destructive" message={faultText(form.failure, language)} />
+  ) : null;
+}

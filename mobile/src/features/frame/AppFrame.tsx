@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement } from "react";
+import { RootSiblingParent } from "react-native-root-siblings";
+import { Provider } from "react-redux";
+import { ConfirmHost } from "@/components/ui/confirm";
+import { startStore, type RunningStore } from "@/redux/store";
+import { ThemeRoot, useColors, useScheme } from "@/theme";
+import { PlatformRoot } from "./PlatformRoot";
+
+void SplashScreen.preventAutoHideAsync();
+
+function Navigator(): ReactElement {
+  const dark = useScheme() === "dark";
+  const { background, card, border, primary, foreground } = useColors();
+  const base = dark ? DarkTheme : DefaultTheme;
+  const colors = { ...base.colors, background, card, border, primary, text: foreground };
+  return (
+    <ThemeProvider value={{ ...base, colors }}>
+      <StatusBar style={dark ? "light" : "dark"} />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
+
+/** Everything around the screens. The splash screen stays until the stored state is read. */
+export function AppFrame(): ReactElement | null {
+  const [running, setRunning] = useState<RunningStore>();
+  useEffect(() => {
+    const starting = startStore([]);
+    void starting.then(setRunning).then(SplashScreen.hideAsync);
+    return () => void starting.then(({ stop }) => stop());
+  }, []);
+  if (!running) return null;
+  return (
+    <Provider store={running.store}>
+      <PlatformRoot>
+        <ThemeRoot>
+          <RootSiblingParent>
+            <Navigator />
+            <ConfirmHost />
+          </RootSiblingParent>
+        </ThemeRoot>
+      </PlatformRoot>
+    </Provider>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Entitlements, PassKind } from "@hotel-invest/common/accounts";
+import { api } from "@/redux/api";
+import { useUser } from "@/redux/hooks";
+
+export const { useEntitlementsQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    entitlements: build.query<Entitlements, undefined>({
+      query: () => "/entitlements",
+      providesTags: ["Entitlements"],
+    }),
+  }),
+});
+
+interface Holdings {
+  /** Undefined for a guest, and until the server has answered. */
+  creditsLeft: number | undefined;
+  isMember: boolean;
+  holds(kind: PassKind, scope?: string): boolean;
+}
+
+/** What the server has confirmed. A mutation that spends invalidates the tag "Entitlements". */
+export function useEntitlements(): Holdings {
+  const { currentData } = useEntitlementsQuery(undefined, { skip: useUser() === null });
+  const holds: Holdings["holds"] = (kind, scope) =>
+    currentData?.items.some((item) => item.kind === kind && (!scope || item.scope === scope)) ??
+    false;
+  return { creditsLeft: currentData?.creditsLeft, isMember: holds("member"), holds };
+}

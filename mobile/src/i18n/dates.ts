@@ -1,0 +1,31 @@
+import { tz } from "@date-fns/tz/tz";
+import type { Language } from "@hotel-invest/common";
+import { format } from "date-fns/format";
+import { enUS } from "date-fns/locale/en-US";
+import { zhCN } from "date-fns/locale/zh-CN";
+
+const CHINA = tz("+08:00");
+const LOCALES = { en: enUS, zh: zhCN };
+
+const PATTERNS = {
+  date: { en: "d MMM yyyy", zh: "yyyy年M月d日" },
+  dateTime: { en: "d MMM yyyy, HH:mm", zh: "yyyy年M月d日 HH:mm" },
+  weekdayTime: { en: "EEE d MMM, HH:mm", zh: "M月d日 EEE HH:mm" },
+  day: { en: "d MMM", zh: "M月d日" },
+  time: { en: "HH:mm", zh: "HH:mm" },
+  month: { en: "MMM yyyy", zh: "yyyy年M月" },
+  shortMonth: { en: "MMM", zh: "M月" },
+};
+export type DateStyle = keyof typeof PATTERNS;
+
+/** An instant, or a month such as "2026-03", in China's time wherever the phone is. */
+export function formatDate(
+  value: string | number | Date,
+  language: Language,
+  style: DateStyle = "date",
+): string {
+  return format(new Date(value), PATTERNS[style][language], {
+    in: CHINA,
+    locale: LOCALES[language],
+  });
+}

@@ -1,0 +1,24 @@
+import type { Language, Wording } from "@hotel-invest/common";
+import { useCallback } from "react";
+import { useAppSelector } from "@/redux/hooks";
+import { selectLanguage } from "@/redux/settings.slice";
+
+/** A feature's texts. The compiler holds the Chinese to the keys and parameters of the English. */
+export function defineStrings<Texts>(strings: {
+  en: Texts;
+  zh: NoInfer<Texts>;
+}): Record<Language, Texts> {
+  return strings;
+}
+
+export const useLanguage = (): Language => useAppSelector(selectLanguage);
+
+export function useStrings<Texts>(strings: Record<Language, Texts>): Texts {
+  return strings[useLanguage()];
+}
+
+/** Shows the bilingual labels that `common` declares: `say(TIER_NAMES.luxury)`. */
+export function useWording(): (wording: Wording) => string {
+  const language = useLanguage();
+  return useCallback((wording) => wording[language], [language]);
+}

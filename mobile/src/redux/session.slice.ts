@@ -1,0 +1,40 @@
+import type { User } from "@hotel-invest/common/accounts";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+interface Session {
+  /** Null beside a user once the server has refused it. What they typed and stored stays. */
+  token: string | null;
+  user: User | null;
+}
+
+export const GUEST = "guest";
+const initialState: Session = { token: null, user: null };
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    signedIn(state, { payload }: PayloadAction<{ token: string; user: User }>) {
+      state.token = payload.token;
+      state.user = payload.user;
+    },
+    userUpdated(state, { payload }: PayloadAction<User>) {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
+    tokenRefused(state) {
+      state.token = null;
+    },
+    /** Everything that is stored for `ownerId` is wiped on this action. */
+    signedOut(state, { payload }: PayloadAction<{ ownerId: string }>) {
+      if (state.user?.id === payload.ownerId) Object.assign(state, initialState);
+    },
+  },
+  selectors: {
+    /** Whose storage is in use. */
+    selectOwnerId: (session) => session.user?.id ?? GUEST,
+    selectSignedIn: (session) => session.token !== null,
+  },
+});
+
+export const { signedIn, signedOut, tokenRefused, userUpdated } = sessionSlice.actions;
+export const { selectOwnerId, selectSignedIn } = sessionSlice.selectors;

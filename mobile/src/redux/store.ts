@@ -1,0 +1,59 @@
+import { configureStore, type Reducer, type Store } from "@reduxjs/toolkit";
+import { persistReducer, persistStore } from "redux-persist";
+import createSagaMiddleware, { type Saga } from "redux-saga";
+import { watchConnection } from "@/services/connection";
+import { durableStorage } from "@/services/durable-storage";
+import { connectHttp } from "@/services/http";
+import { api, refetchAll } from "./api";
+import { connectionChanged, selectOnline } from "./connection.slice";
+import { sessionSaga } from "./session.saga";
+import { passingReducers, storedReducers, type AppState, type Persistence } from "./state";
+
+export interface RunningStore {
+  store: Store<AppState>;
+  stop(): void;
+}
+
+/** Each slice has a key of its own, so that no one value grows large. */
+function persisted(reducers: typeof storedReducers): typeof storedReducers {
+  const entries = Object.entries(reducers).map(([key, reducer]) => [
+    key,
+    // With a timeout, a slow disk would start the slice empty and then overwrite what was stored.
+    persistReducer({ key, storage: durableStorage, timeout: 0 }, reducer as Reducer),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+function followConnection(store: Store<AppState>): () => void {
+  return watchConnection((online) => {
+    if (online === selectOnline(store.getState())) return;
+    store.dispatch(connectionChanged(online));
+    if (online) store.dispatch(refetchAll());
+  });
+}
+
+/** Resolves once what was stored has been read back and the sagas run. */
+export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
+  const persistence: Persistence = { flush: async () => undefined };
+  const sagas = createSagaMiddleware({ context: { persistence } });
+  const store = configureStore({
+    reducer: { ...persisted(storedReducers), ...passingReducers, [api.reducerPath]: api.reducer },
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: persistence },
+        // Both checks walk the whole state on each action, and reports are large.
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware, sagas),
+    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
+  });
+  await new Promise<void>((rehydrated) => {
+    persistence.flush = persistStore(store, null, rehydrated).flush;
+  });
+  const stoppers = [
+    connectHttp(store),
+    followConnection(store),
+    ...[sessionSaga, ...featureSagas].map((saga) => sagas.run(saga).cancel),
+  ];
+  return { store, stop: () => stoppers.forEach((stop) => stop()) };
+}

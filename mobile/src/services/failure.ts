@@ -1,0 +1,33 @@
+/** One shape for whatever made a request fail. */
+import { errorBodySchema, type ErrorBody, type Language } from "@hotel-invest/common";
+import { isAxiosError } from "axios";
+
+export interface ApiFailure extends ErrorBody {
+  /** 0 if no answer came. */
+  status: number;
+}
+
+const MESSAGES = {
+  timeout: { en: "The server took too long to answer. Try again.", zh: "服务器响应超时，请重试。" },
+  unreachable: {
+    en: "Can't reach the server. Check your connection and try again.",
+    zh: "无法连接服务器，请检查网络后重试。",
+  },
+  unexpected: { en: "Something went wrong. Try again.", zh: "出错了，请重试。" },
+};
+
+const isFailure = (error: unknown): error is ApiFailure =>
+  errorBodySchema.safeParse(error).success && "status" in (error as object);
+
+export function failureOf(error: unknown, language: Language): ApiFailure {
+  const ours = (code: keyof typeof MESSAGES, status = 0): ApiFailure => ({
+    status,
+    code,
+    message: MESSAGES[code][language],
+  });
+  if (!isAxiosError(error)) return isFailure(error) ? error : ours("unexpected");
+  if (!error.response) return ours(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
+  const { status, data } = error.response;
+  const body = errorBodySchema.safeParse(data);
+  return body.success ? { status, ...body.data } : ours("unexpected", status);
+}

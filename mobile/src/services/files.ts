@@ -1,0 +1,42 @@
+/** Each user's documents, one file each. The web twin keeps them in IndexedDB. */
+import { Directory, File, Paths } from "expo-file-system";
+
+export interface Shelf {
+  ownerId: string;
+  collection: string;
+}
+
+const DRAFT = ".draft";
+
+const folderOf = ({ ownerId, collection }: Shelf): Directory =>
+  new Directory(Paths.document, "users", ownerId, collection);
+const fileOf = (shelf: Shelf, name: string): File => new File(folderOf(shelf), name);
+
+export async function readDocument(shelf: Shelf, id: string): Promise<unknown> {
+  const file = fileOf(shelf, id);
+  return file.exists ? JSON.parse(await file.text()) : undefined;
+}
+
+export async function writeDocument(shelf: Shelf, id: string, value: unknown): Promise<void> {
+  folderOf(shelf).create({ intermediates: true, idempotent: true });
+  // Renamed into place, so that closing the app midway leaves no half of a file.
+  const draft = fileOf(shelf, id + DRAFT);
+  draft.write(JSON.stringify(value));
+  await draft.move(fileOf(shelf, id), { overwrite: true });
+}
+
+export async function removeDocument(shelf: Shelf, id: string): Promise<void> {
+  const file = fileOf(shelf, id);
+  if (file.exists) file.delete();
+}
+
+export async function documentIds(shelf: Shelf): Promise<string[]> {
+  const folder = folderOf(shelf);
+  const names = folder.exists ? folder.list().map(({ name }) => name) : [];
+  return names.filter((name) => !name.endsWith(DRAFT));
+}
+
+export async function eraseFiles(ownerId: string): Promise<void> {
+  const folder = new Directory(Paths.document, "users", ownerId);
+  if (folder.exists) folder.delete();
+}
