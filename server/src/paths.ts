@@ -5,5 +5,6 @@ import { fileURLToPath } from "node:url";
 const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
 export const MIGRATIONS_DIR = fromRoot("server/drizzle");
+export const ASSETS_DIR = fromRoot("server/assets");
 export const APP_BUILD_DIR = fromRoot("mobile/dist");
 export const CONSOLE_BUILD_DIR = fromRoot("admin/dist");

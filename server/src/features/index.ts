@@ -1,26 +1,38 @@
 import type { Feature } from "../http/services.ts";
 import { abuseReportsFeature } from "./abuse-reports/abuse-reports.feature.ts";
+import { academyFeature } from "./academy/academy.feature.ts";
 import { accountsFeature } from "./accounts/accounts.feature.ts";
 import { brandsFeature } from "./brands/brands.feature.ts";
 import { clientsFeature } from "./clients/clients.feature.ts";
+import { conversationsFeature } from "./conversations/conversations.feature.ts";
 import { creditsFeature } from "./credits/credits.feature.ts";
+import { eventsFeature } from "./events/events.feature.ts";
 import { favouritesFeature } from "./favourites/favourites.feature.ts";
 import { geoFeature } from "./geo/geo.feature.ts";
 import { healthFeature } from "./health/health.feature.ts";
 import { listingsFeature } from "./listings/listings.feature.ts";
+import { mallFeature } from "./mall/mall.feature.ts";
+import { newsFeature } from "./news/news.feature.ts";
+import { quotesFeature } from "./quotes/quotes.feature.ts";
 import { roiFeature } from "./roi/roi.feature.ts";
 import { uploadsFeature } from "./uploads/uploads.feature.ts";
 
 export const features: Feature[] = [
   abuseReportsFeature,
+  academyFeature,
   accountsFeature,
   brandsFeature,
   clientsFeature,
+  conversationsFeature,
   creditsFeature,
+  eventsFeature,
   favouritesFeature,
   geoFeature,
   healthFeature,
   listingsFeature,
+  mallFeature,
+  newsFeature,
+  quotesFeature,
   roiFeature,
   uploadsFeature,
 ];

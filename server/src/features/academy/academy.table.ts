@@ -22,7 +22,7 @@ export const courses = pgTable(
 );
 
 /** The bytes are in the data folder, under the id. */
-export const videos = pgTable("videos", { ...randomId, mediaType: text().notNull(), ...created });
+export const videos = pgTable("videos", { ...randomId, ...created });
 
 export const lessons = pgTable(
   "lessons",

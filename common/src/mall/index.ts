@@ -1,0 +1,2 @@
+export * from "./mall-item.schema.ts";
+export * from "./quote.schema.ts";

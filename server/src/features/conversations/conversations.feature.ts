@@ -1,0 +1,8 @@
+import type { Feature } from "../../http/services.ts";
+import { conversationRoutes } from "./conversations.routes.ts";
+import { leaveConversations } from "./conversations.service.ts";
+
+export const conversationsFeature: Feature = {
+  routes: conversationRoutes,
+  eraseUser: leaveConversations,
+};

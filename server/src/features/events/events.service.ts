@@ -1,0 +1,112 @@
+import type { Page } from "@hotel-invest/common";
+import type { EventInput, EventQuery, EventStatus, SalonEvent } from "@hotel-invest/common/events";
+import { and, eq, getTableColumns, gt, lte, not, sql } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { found, invalidFields } from "../../http/errors.ts";
+import { paginate } from "../../http/paging.ts";
+import type { Services } from "../../http/services.ts";
+import { events, notices, registrations } from "./events.table.ts";
+
+export const isAhead = gt(events.startsAt, sql`now()`);
+export const holdsSeat = eq(registrations.status, "registered");
+
+export const eventStatus = sql<EventStatus>`case
+  when ${events.cancelled} then 'cancelled'
+  when not ${isAhead} then 'ended'
+  when ${events.registeredCount} >= ${events.capacity} then 'full'
+  else 'upcoming' end`;
+
+function selectEvents(db: Database, userId: string | undefined) {
+  const own = userId ? eq(registrations.userId, userId) : sql`false`;
+  const registered = sql<boolean>`${registrations.userId} is not null`;
+  return db
+    .select({ ...getTableColumns(events), status: eventStatus, registered })
+    .from(events)
+    .leftJoin(registrations, and(own, eq(registrations.eventId, events.id), holdsSeat));
+}
+
+async function nameCities(
+  { market }: Services,
+  rows: Omit<SalonEvent, "cityName">[],
+): Promise<SalonEvent[]> {
+  const { geography } = await market.view();
+  return rows.map((row) => {
+    // Imported boundaries may have dropped the code since.
+    const { name = row.city, nameEn = row.city } = geography.city(row.city) ?? {};
+    return { ...row, cityName: { zh: name, en: nameEn } };
+  });
+}
+
+export async function listEvents(
+  services: Services,
+  query: EventQuery,
+  userId?: string,
+): Promise<Page<SalonEvent>> {
+  const period = query.when && { upcoming: isAhead, past: not(isAhead) }[query.when];
+  const page = await paginate(
+    query,
+    { startsAt: events.startsAt, id: events.id },
+    query.when === "upcoming" ? "asc" : "desc",
+    ({ after, orderBy, limit }) =>
+      selectEvents(services.db, userId)
+        .where(and(period, after))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  return { ...page, items: await nameCities(services, page.items) };
+}
+
+export async function readEvent(
+  services: Services,
+  id: string,
+  userId?: string,
+): Promise<SalonEvent> {
+  const rows = await selectEvents(services.db, userId).where(eq(events.id, id));
+  return found((await nameCities(services, rows))[0]);
+}
+
+async function requireCity({ market }: Services, code: string): Promise<void> {
+  if ((await market.view()).geography.city(code)) return;
+  throw invalidFields({ city: { en: "No city has this code", zh: "没有该代码的城市" } });
+}
+
+export async function createEvent(services: Services, input: EventInput): Promise<SalonEvent> {
+  await requireCity(services, input.city);
+  const [{ id }] = await services.db.insert(events).values(input).returning({ id: events.id });
+  return readEvent(services, id);
+}
+
+export async function editEvent(
+  services: Services,
+  id: string,
+  input: EventInput,
+): Promise<SalonEvent> {
+  await requireCity(services, input.city);
+  const changed = await services.db
+    .update(events)
+    .set(input)
+    .where(and(eq(events.id, id), lte(events.registeredCount, input.capacity)))
+    .returning({ id: events.id });
+  const event = await readEvent(services, id);
+  if (changed.length > 0) return event;
+  const taken = event.registeredCount;
+  throw invalidFields({
+    capacity: { en: `${taken} seats are already taken`, zh: `已有 ${taken} 人报名` },
+  });
+}
+
+/** Cancelling again changes nothing, so nobody is told twice. */
+export function cancelEvent(db: Database, eventId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const changed = await tx
+      .update(events)
+      .set({ cancelled: true })
+      .where(and(eq(events.id, eventId), not(events.cancelled)))
+      .returning({ id: events.id });
+    if (changed.length === 0) return;
+    await tx.execute(sql`
+      insert into ${notices} (user_id, event_id)
+      select user_id, event_id from ${registrations}
+      where ${registrations.eventId} = ${eventId} and ${holdsSeat}`);
+  });
+}
