@@ -607,7 +607,7 @@ CREATE UNIQUE INDEX "listings_owner_id_client_id_index" ON "listings" USING btre
 CREATE INDEX "listings_review_queue" ON "listings" USING btree ("status","updated_at","id") WHERE status <> 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_newest" ON "listings" USING btree ("updated_at","id","lat","lng","city","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_city" ON "listings" USING btree ("city","updated_at","id","lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
-CREATE INDEX "listings_live_position" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_position" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "mall_items_status_updated_at_id_index" ON "mall_items" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "mall_items_status_kind_updated_at_id_index" ON "mall_items" USING btree ("status","kind","updated_at","id");--> statement-breakpoint
 CREATE INDEX "mall_items_status_category_updated_at_id_index" ON "mall_items" USING btree ("status","category","updated_at","id");--> statement-breakpoint

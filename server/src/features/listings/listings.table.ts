@@ -54,6 +54,7 @@ export const listings = pgTable(
       table.monthlyRentCents,
       table.rooms,
       table.areaSqm,
+      table.searchText,
     ];
     return [
       uniqueIndex().on(table.ownerId, table.clientId),
@@ -61,10 +62,10 @@ export const listings = pgTable(
         .on(table.status, updatedAt, id)
         .where(sql`status <> 'live'`),
       index("listings_live_newest")
-        .on(updatedAt, id, lat, lng, city, ...facts, table.searchText)
+        .on(updatedAt, id, lat, lng, city, ...facts)
         .where(isLive),
       index("listings_live_city")
-        .on(city, updatedAt, id, lat, lng, ...facts, table.searchText)
+        .on(city, updatedAt, id, lat, lng, ...facts)
         .where(isLive),
       index("listings_live_position")
         .on(lat, lng, ...facts)
