@@ -1,0 +1,57 @@
+import {
+  COUNTRY_CODE,
+  INDUSTRY_UNITS,
+  type IndustryArea,
+  type IndustryData,
+} from "@hotel-invest/common/industry";
+import type { Database } from "../../db/database.ts";
+import type { Geography } from "../../geo/geography.ts";
+import { invalidFields, paymentRequired } from "../../http/errors.ts";
+import { wholeList } from "../../http/paging.ts";
+import type { Caller, Services } from "../../http/services.ts";
+import { holdsPass } from "../credits/passes.service.ts";
+import { countryFigures } from "./country.ts";
+import { cityFigures } from "./series.ts";
+
+function cityAskedFor(geography: Geography, { cityCode, districtCode }: IndustryArea): string {
+  if (districtCode) {
+    const district = geography.district(districtCode);
+    if (district && district.cityCode === (cityCode ?? district.cityCode)) return district.cityCode;
+    throw invalidFields({
+      districtCode: { en: "Not a district of this city", zh: "该城市没有这个区县" },
+    });
+  }
+  if (!cityCode || cityCode === COUNTRY_CODE) return COUNTRY_CODE;
+  if (geography.city(cityCode)) return cityCode;
+  throw invalidFields({ cityCode: { en: "No city has this code", zh: "没有这个城市" } });
+}
+
+const mayReadDistrict = async (db: Database, userId: string, code: string): Promise<boolean> =>
+  (await holdsPass(db, userId, "member")) || holdsPass(db, userId, "districtUnlock", code);
+
+export async function readIndustryData(
+  { db, market }: Services,
+  user: Caller | null,
+  area: IndustryArea,
+): Promise<IndustryData> {
+  const view = await market.view();
+  const cityCode = cityAskedFor(view.geography, area);
+  const { districtCode } = area;
+  if (districtCode && !(user && (await mayReadDistrict(db, user.id, districtCode)))) {
+    throw paymentRequired({
+      en: "District data needs an unlock or a membership",
+      zh: "区县数据需要单独解锁或开通会员",
+    });
+  }
+  const figures =
+    cityCode === COUNTRY_CODE
+      ? await countryFigures(view, db)
+      : cityFigures(await view.snapshot(cityCode), districtCode);
+  const items = figures.map((figure) => ({
+    cityCode,
+    districtCode: districtCode ?? null,
+    ...figure,
+    unit: INDUSTRY_UNITS[figure.indicator],
+  }));
+  return { ...wholeList(items), sample: view.sample };
+}
