@@ -292,6 +292,21 @@ CREATE TABLE "articles" (
 	"sample" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ops_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hotel_name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"rooms" integer NOT NULL,
+	"tier" text NOT NULL,
+	"month" text NOT NULL,
+	"revenue_cents" bigint NOT NULL,
+	"nights_sold" integer,
+	"cost_lines" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quotes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -576,6 +591,7 @@ ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk"
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mall_items" ADD CONSTRAINT "mall_items_supplier_id_users_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ops_entries" ADD CONSTRAINT "ops_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_supplier_id_users_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -613,6 +629,7 @@ CREATE INDEX "mall_items_status_kind_updated_at_id_index" ON "mall_items" USING 
 CREATE INDEX "mall_items_status_category_updated_at_id_index" ON "mall_items" USING btree ("status","category","updated_at","id");--> statement-breakpoint
 CREATE INDEX "mall_items_supplier_id_updated_at_id_index" ON "mall_items" USING btree ("supplier_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "ops_entries_user_id_month_id_index" ON "ops_entries" USING btree ("user_id","month","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes_conversation_id_client_id_index" ON "quotes" USING btree ("conversation_id","client_id");--> statement-breakpoint
 CREATE INDEX "quotes_user_id_created_at_id_index" ON "quotes" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_supplier_id_created_at_id_index" ON "quotes" USING btree ("supplier_id","created_at","id");--> statement-breakpoint

@@ -10,9 +10,11 @@ import { eventsFeature } from "./events/events.feature.ts";
 import { favouritesFeature } from "./favourites/favourites.feature.ts";
 import { geoFeature } from "./geo/geo.feature.ts";
 import { healthFeature } from "./health/health.feature.ts";
+import { industryFeature } from "./industry/industry.feature.ts";
 import { listingsFeature } from "./listings/listings.feature.ts";
 import { mallFeature } from "./mall/mall.feature.ts";
 import { newsFeature } from "./news/news.feature.ts";
+import { operationsFeature } from "./operations/operations.feature.ts";
 import { quotesFeature } from "./quotes/quotes.feature.ts";
 import { roiFeature } from "./roi/roi.feature.ts";
 import { uploadsFeature } from "./uploads/uploads.feature.ts";
@@ -29,9 +31,11 @@ export const features: Feature[] = [
   favouritesFeature,
   geoFeature,
   healthFeature,
+  industryFeature,
   listingsFeature,
   mallFeature,
   newsFeature,
+  operationsFeature,
   quotesFeature,
   roiFeature,
   uploadsFeature,

@@ -24,7 +24,11 @@ async function countryHotelCounts(view: MarketView, db: Database): Promise<Figur
     .flatMap(({ sources }) => sources.filter(({ table }) => table === "hotels"))
     .reduce((month, { asOf }) => Math.max(month, parseMonth(asOf)), 0);
   return hotelCounts(
-    groups.map((group) => ({ ...group, homestay: group.kind === "homestay", status: statusOf(group) })),
+    groups.map((group) => ({
+      ...group,
+      homestay: group.kind === "homestay",
+      status: statusOf(group),
+    })),
     latest,
   );
 }
@@ -59,9 +63,11 @@ async function countrySums(db: Database): Promise<(MonthSums & { cities: number 
 export const countryFigures = rememberFor(
   async (view: MarketView, db: Database): Promise<Figure[]> => {
     const [counts, months] = await Promise.all([countryHotelCounts(view, db), countrySums(db)]);
-    const reporting = months.map(
-      ({ month, cities }): Figure => ({ month: monthText(month), indicator: "reporting_cities", value: cities }),
-    );
+    const reporting = months.map(({ month, cities }): Figure => ({
+      month: monthText(month),
+      indicator: "reporting_cities",
+      value: cities,
+    }));
     return [...counts, ...performanceFigures(months), ...reporting];
   },
 );

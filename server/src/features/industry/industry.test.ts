@@ -17,23 +17,38 @@ const beijing = { lat: 39.91, lng: 116.4 };
 /** Five reporting 100-room hotels at one spot, and any others. */
 function loadBlock(spot: object, sold: number, months: number[], others: object[] = []) {
   const hotel = (fields: object, seat: number) =>
-    ({ name: `Hotel ${seat}`, rooms: 100, tier: "economy", opened: JUNE - 60, ...spot, ...fields }) as NewRow<"hotels">;
+    ({
+      name: `Hotel ${seat}`,
+      rooms: 100,
+      tier: "economy",
+      opened: JUNE - 60,
+      ...spot,
+      ...fields,
+    }) as NewRow<"hotels">;
   return loadMarket(server.db, { source: "test", asOf: JUNE }, async (loader) => {
     const ids = await loader.addHotels([{}, {}, {}, {}, {}, ...others].map(hotel));
     const results = { available: 3000, sold, roomRevenue: 600_000_00 };
     for (const month of months) {
-      await loader.add("hotel_months", ids.slice(0, 5).map((hotelId) => ({ hotelId, month, ...results })));
+      await loader.add(
+        "hotel_months",
+        ids.slice(0, 5).map((hotelId) => ({ hotelId, month, ...results })),
+      );
     }
   });
 }
 
-await loadBlock(huangpu, 2400, [MAY, JUNE], [
-  { opened: JUNE },
-  { opened: JUNE },
-  { closed: JUNE },
-  { status: "pipeline" },
-  { kind: "homestay" },
-]);
+await loadBlock(
+  huangpu,
+  2400,
+  [MAY, JUNE],
+  [
+    { opened: JUNE },
+    { opened: JUNE },
+    { closed: JUNE },
+    { status: "pipeline" },
+    { kind: "homestay" },
+  ],
+);
 await loadBlock(minhang, 1200, [MAY, JUNE]);
 
 async function figures(query: string, month: string, client = server.guest) {
@@ -58,8 +73,13 @@ test("a district opens for its own unlock or a member, and for nobody else", asy
   ]);
   const member = await server.signUp({ passes: ["member"] });
 
-  expect(await figures("districtCode=310101", "2026-06", buyer)).toMatchObject({ hotel_count: 7, occupancy: 0.8 });
-  expect(await figures("cityCode=310000&districtCode=310112", "2026-06", member)).toMatchObject({ occupancy: 0.4 });
+  expect(await figures("districtCode=310101", "2026-06", buyer)).toMatchObject({
+    hotel_count: 7,
+    occupancy: 0.8,
+  });
+  expect(await figures("cityCode=310000&districtCode=310112", "2026-06", member)).toMatchObject({
+    occupancy: 0.4,
+  });
   for (const client of [server.guest, buyer, lapsed]) {
     expect(await client.get("/indicators?districtCode=310112")).toMatchObject({
       status: 402,
@@ -81,8 +101,16 @@ test("the country adds up its cities, and follows an import", async () => {
   });
 
   await loadBlock({ ...beijing, opened: null }, 2700, [MAY]);
-  expect(await figures("", "2026-05")).toMatchObject({ hotel_count: 16, occupancy: 0.7, reporting_cities: 2 });
-  expect(await figures("", "2026-06")).toMatchObject({ hotel_count: 17, occupancy: 0.6, reporting_cities: 1 });
+  expect(await figures("", "2026-05")).toMatchObject({
+    hotel_count: 16,
+    occupancy: 0.7,
+    reporting_cities: 2,
+  });
+  expect(await figures("", "2026-06")).toMatchObject({
+    hotel_count: 17,
+    occupancy: 0.6,
+    reporting_cities: 1,
+  });
 });
 
 test("without opening months, only the latest hotel count is given", async () => {

@@ -45,13 +45,17 @@ export const performanceFigures = (months: MonthSums[]): Figure[] =>
       ["adr", achievedAdrCents],
       ["revpar", revparCents],
     ] as const;
-    return values.flatMap(([indicator, value]) => (value === null ? [] : { month, indicator, value }));
+    return values.flatMap(([indicator, value]) =>
+      value === null ? [] : { month, indicator, value },
+    );
   });
 
 /** Of a whole city, or of one of its districts. */
 export function cityFigures(city: CitySnapshot, districtCode: string | undefined): Figure[] {
   const { hotelMonth, performanceMonth } = city.latest;
-  const hotels = city.hotels.items.filter((hotel) => !districtCode || hotel.districtCode === districtCode);
+  const hotels = city.hotels.items.filter(
+    (hotel) => !districtCode || hotel.districtCode === districtCode,
+  );
   const blocks = districtCode ? blocksInDistrict(city, districtCode) : city.blocks.items;
   return [
     ...hotelCounts(hotels, hotelMonth),

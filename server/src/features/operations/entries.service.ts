@@ -1,0 +1,73 @@
+import type { Page, PageQuery, Point } from "@hotel-invest/common";
+import type { OpsEntry, OpsEntryFields } from "@hotel-invest/common/operations";
+import { and, eq, type SQL } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import type { Geography } from "../../geo/geography.ts";
+import { ApiError, found } from "../../http/errors.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
+import { paginate } from "../../http/paging.ts";
+import type { Services } from "../../http/services.ts";
+import { opsEntries } from "./operations.table.ts";
+
+const DAILY_SAVES: Limit = {
+  name: "ops-entry",
+  max: 200,
+  per: "day",
+  wording: { en: "You can save 200 entries a day", zh: "每天最多保存 200 次经营数据" },
+};
+
+const own = (userId: string, id: string): SQL | undefined =>
+  and(eq(opsEntries.id, id), eq(opsEntries.userId, userId));
+
+export function cityCodeAt(geography: Geography, point: Point): string {
+  const location = geography.locate(point);
+  if (location) return location.city.code;
+  throw new ApiError(422, "area_not_covered", { en: "Area not covered yet", zh: "该区域暂未覆盖" });
+}
+
+/** Creates an entry, or with an `id` replaces one. */
+export async function saveEntry(
+  { db, market }: Services,
+  userId: string,
+  fields: OpsEntryFields,
+  id?: string,
+): Promise<OpsEntry> {
+  cityCodeAt((await market.view()).geography, fields);
+  await countUse(db, DAILY_SAVES, userId);
+  const [entry] = await (id
+    ? db.update(opsEntries).set(fields).where(own(userId, id)).returning()
+    : db
+        .insert(opsEntries)
+        .values({ ...fields, userId })
+        .returning());
+  return found(entry);
+}
+
+export async function readEntry(db: Database, userId: string, id: string): Promise<OpsEntry> {
+  const [entry] = await db.select().from(opsEntries).where(own(userId, id));
+  return found(entry);
+}
+
+export function listEntries(
+  db: Database,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<OpsEntry>> {
+  const { month, id } = opsEntries;
+  return paginate(page, { month, id }, "desc", ({ after, orderBy, limit }) =>
+    db
+      .select()
+      .from(opsEntries)
+      .where(and(eq(opsEntries.userId, userId), after))
+      .orderBy(...orderBy)
+      .limit(limit),
+  );
+}
+
+export async function deleteEntry(db: Database, userId: string, id: string): Promise<void> {
+  const [deleted] = await db
+    .delete(opsEntries)
+    .where(own(userId, id))
+    .returning({ id: opsEntries.id });
+  found(deleted);
+}
