@@ -44,7 +44,7 @@ const product = route(
 
 const changeOffer = route(
   {
-    method: "patch",
+    method: "put",
     path: "/admin/products/:id",
     summary: "Set a product's price, and whether it is on sale",
     access: "operator",

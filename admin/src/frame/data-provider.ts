@@ -1,0 +1,56 @@
+/** Maps react-admin's calls onto /api/admin/RESOURCE. Lists come in the server's order. */
+import type { Page } from "@hotel-invest/common";
+import type { DataProvider, GetListParams, GetListResult, Identifier, RaRecord } from "react-admin";
+import { api } from "../api.ts";
+
+const pathOf = (resource: string, id?: Identifier): string =>
+  id === undefined ? `/admin/${resource}` : `/admin/${resource}/${encodeURIComponent(id)}`;
+
+/** For each list and filter, the cursor of each page seen so far. The first page has none. */
+const trails = new Map<string, (string | undefined)[]>();
+
+/** react-admin asks for page numbers, so a page that was never reached is walked to. */
+async function getList<Row extends RaRecord>(
+  resource: string,
+  { pagination = { page: 1, perPage: 100 }, filter }: GetListParams,
+): Promise<GetListResult<Row>> {
+  const query = { ...filter, limit: Math.min(pagination.perPage, 100) };
+  const key = JSON.stringify([resource, query]);
+  const cursors = trails.get(key) ?? [undefined];
+  trails.set(key, cursors);
+
+  for (let page = Math.min(pagination.page, cursors.length); ; page++) {
+    const { items, nextCursor } = await api<Page<Row>>(pathOf(resource), {
+      query: { ...query, cursor: cursors[page - 1] },
+    });
+    if (nextCursor) cursors[page] = nextCursor;
+    if (page === pagination.page || !nextCursor) {
+      return {
+        data: page === pagination.page ? items : [],
+        pageInfo: { hasPreviousPage: pagination.page > 1, hasNextPage: nextCursor !== null },
+      };
+    }
+  }
+}
+
+const oneAtATime = (): Promise<never> => Promise.reject(new Error("Change one record at a time"));
+
+export const dataProvider: DataProvider = {
+  getList,
+  getManyReference: (resource, { target, id, filter, pagination }) =>
+    getList(resource, { pagination, filter: { ...filter, [target]: id } }),
+  getOne: async (resource, { id }) => ({ data: await api(pathOf(resource, id)) }),
+  getMany: async (resource, { ids }) => ({
+    data: await Promise.all(ids.map((id) => api<never>(pathOf(resource, id)))),
+  }),
+  create: async (resource, { data }) => ({ data: await api(pathOf(resource), { body: data }) }),
+  update: async (resource, { id, data, meta }) => ({
+    data: await api(pathOf(resource, id), { method: meta?.method ?? "PUT", body: data }),
+  }),
+  async delete(resource, { id, previousData }) {
+    await api(pathOf(resource, id), { method: "DELETE" });
+    return { data: previousData as NonNullable<typeof previousData> };
+  },
+  updateMany: oneAtATime,
+  deleteMany: oneAtATime,
+};

@@ -1,0 +1,98 @@
+/** The app's teal on neutral greys: flat, with hairline borders and the system's own typeface. */
+import { defaultTheme, type RaThemeOptions } from "react-admin";
+
+const LIGHT = {
+  background: "hsl(0, 0%, 100%)",
+  card: "hsl(0, 0%, 100%)",
+  foreground: "hsl(0, 0%, 4%)",
+  mutedForeground: "hsl(0, 0%, 38%)",
+  border: "hsl(0, 0%, 89%)",
+  primary: "hsl(169, 85%, 25%)",
+  accent: "hsl(166, 52%, 94%)",
+  destructive: "hsl(0, 72%, 44%)",
+  warning: "hsl(28, 90%, 30%)",
+};
+
+const DARK: typeof LIGHT = {
+  background: "hsl(0, 0%, 4%)",
+  card: "hsl(0, 0%, 8%)",
+  foreground: "hsl(0, 0%, 98%)",
+  mutedForeground: "hsl(0, 0%, 66%)",
+  border: "hsl(0, 0%, 19%)",
+  primary: "hsl(167, 66%, 48%)",
+  accent: "hsl(170, 34%, 13%)",
+  destructive: "hsl(0, 90%, 72%)",
+  warning: "hsl(40, 92%, 64%)",
+};
+
+/** The server sorts lists, changes one record at a time, and has the last word on a form. */
+const BEHAVIOUR = {
+  RaList: { defaultProps: { exporter: false, perPage: 25 } },
+  RaDataTable: { defaultProps: { bulkActionButtons: false } },
+  RaDataTableHeadCell: { defaultProps: { disableSort: true } },
+  RaEdit: { defaultProps: { mutationMode: "pessimistic" } },
+  RaDeleteButton: { defaultProps: { mutationMode: "pessimistic" } },
+} as const;
+
+function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions {
+  const hairline = `1px solid ${colours.border}`;
+  return {
+    sidebar: { width: 210, closedWidth: 56 },
+    shape: { borderRadius: 10 },
+    typography: {
+      fontFamily: 'system-ui, "PingFang SC", "Microsoft YaHei", sans-serif',
+      button: { textTransform: "none" },
+      h6: { fontSize: 17, fontWeight: 600 },
+    },
+    palette: {
+      mode,
+      primary: { main: colours.primary },
+      secondary: { main: colours.primary },
+      error: { main: colours.destructive },
+      warning: { main: colours.warning },
+      divider: colours.border,
+      background: { default: colours.background, paper: colours.card },
+      text: { primary: colours.foreground, secondary: colours.mutedForeground },
+    },
+    components: {
+      ...defaultTheme.components,
+      ...BEHAVIOUR,
+      MuiAppBar: {
+        defaultProps: { elevation: 0 },
+        styleOverrides: {
+          root: { background: colours.card, color: colours.foreground, borderBottom: hairline },
+        },
+      },
+      MuiCard: { defaultProps: { variant: "outlined" } },
+      MuiButton: { defaultProps: { disableElevation: true } },
+      MuiTextField: {
+        defaultProps: { variant: "outlined", margin: "dense", size: "small", fullWidth: true },
+      },
+      MuiFormControl: {
+        defaultProps: { variant: "outlined", margin: "dense", size: "small", fullWidth: true },
+      },
+      MuiTableCell: {
+        styleOverrides: {
+          root: { fontVariantNumeric: "tabular-nums", paddingBlock: 10 },
+          head: { color: colours.mutedForeground, whiteSpace: "nowrap" },
+        },
+      },
+      RaLayout: {
+        styleOverrides: { root: { "& .RaLayout-content": { padding: "8px 24px 24px 16px" } } },
+      },
+      RaMenuItemLink: {
+        styleOverrides: {
+          root: {
+            minHeight: 44,
+            borderRadius: "0 22px 22px 0",
+            "&.RaMenuItemLink-active": { background: colours.accent },
+            "&.RaMenuItemLink-active, &.RaMenuItemLink-active svg": { color: colours.primary },
+          },
+        },
+      },
+    },
+  };
+}
+
+export const lightTheme = themeOf("light", LIGHT);
+export const darkTheme = themeOf("dark", DARK);

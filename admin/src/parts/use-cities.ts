@@ -1,0 +1,18 @@
+import type { Page } from "@hotel-invest/common";
+import { useQuery } from "@tanstack/react-query";
+import { api } from "../api.ts";
+import { useLanguage } from "../language.ts";
+
+/** Every city as a choice for an input or a `SelectField`, named in the operator's language. */
+export function useCityChoices(): { id: string; name: string }[] {
+  const language = useLanguage();
+  const { data } = useQuery({
+    queryKey: ["cities"],
+    queryFn: () => api<Page<{ code: string; name: string; nameEn: string }>>("/cities"),
+    staleTime: Infinity,
+  });
+  return (data?.items ?? []).map(({ code, name, nameEn }) => ({
+    id: code,
+    name: language === "zh" ? name : nameEn,
+  }));
+}

@@ -1,0 +1,6 @@
+import type { ConsoleSection } from "../section.ts";
+import { auditSection } from "./audit/audit.section.tsx";
+import { productsSection } from "./products/products.section.tsx";
+import { usersSection } from "./users/users.section.tsx";
+
+export const sections: ConsoleSection[] = [auditSection, productsSection, usersSection];
