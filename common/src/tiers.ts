@@ -12,3 +12,6 @@ export const TIER_NAMES: Record<Tier, Wording> = {
   upscale: { en: "Upscale", zh: "高档" },
   luxury: { en: "Luxury", zh: "豪华" },
 };
+
+export const byTier = <Value>(make: (tier: Tier, rank: number) => Value): Record<Tier, Value> =>
+  Object.fromEntries(TIERS.map((tier, rank) => [tier, make(tier, rank)])) as Record<Tier, Value>;

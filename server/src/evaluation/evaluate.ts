@@ -1,0 +1,84 @@
+/** Snapshots and a scope in, a report's figures out. It touches neither the database nor HTTP. */
+import { byTier, monthText, type Month } from "@hotel-invest/common";
+import {
+  AREA_INDICATOR_IDS,
+  TIER_INDICATOR_IDS,
+  type Reading,
+  type ReportFigures,
+  type Series,
+} from "@hotel-invest/common/report";
+import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
+import { cityArea, nearestFirst, subset, type Area } from "./area.ts";
+import { performanceTrend } from "./block-sums.ts";
+import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/against-city.ts";
+import { offers, type Offer } from "./groups/offers.ts";
+import { isComing } from "./groups/pipeline.ts";
+import { measure, type Setting } from "./measure.ts";
+import { presentHotels, presentReadings } from "./present.ts";
+import { medianPriceByMonth } from "./price-trend.ts";
+
+export interface Surroundings extends Omit<Setting, "areaKm2"> {
+  cityAreaKm2: number;
+  offers: Offer[];
+  cityOffers: ReturnType<typeof offers>;
+}
+
+export type Evaluation = Omit<
+  ReportFigures,
+  "lat" | "lng" | "radiusKm" | "cityCode" | "districtCode" | "areaNames" | "sample" | "sources"
+>;
+
+const baselines = new WeakMap<CitySnapshot, Baseline>();
+
+/** City-wide figures are worked out once a snapshot. */
+function cityBaseline(city: CitySnapshot, areaKm2: number): Baseline {
+  let baseline = baselines.get(city);
+  if (!baseline) {
+    const area = cityArea(city);
+    baseline = baselineOf(measure(area, { areaKm2, districtCode: null, hubs: {} }), area);
+    baselines.set(city, baseline);
+  }
+  return baseline;
+}
+
+const seriesIn = ({ value }: Reading): Series => (Array.isArray(value) ? value : []);
+const mapOf = (mix: Reading): Record<string, number> =>
+  Object.fromEntries(seriesIn(mix).map(({ key, value }) => [key, value]));
+const textOf = (month: Month | null): string | null => (month === null ? null : monthText(month));
+
+export function evaluate(unsorted: Area, around: Surroundings): Evaluation {
+  const area = { ...unsorted, open: nearestFirst(unsorted.open) };
+  const { circle, open } = area;
+  const { priceMonth, performanceMonth, guestYear } = area.city.latest;
+  const city = cityBaseline(area.city, around.cityAreaKm2);
+  const own = circle ? measure(area, { ...around, areaKm2: Math.PI * circle.radiusKm ** 2 }) : city;
+  const indicators = presentReadings(
+    AREA_INDICATOR_IDS,
+    { ...own.indicators, ...offers(around.offers, open.hotels.length), affluence: affluence(area, own, city) },
+    circle ? { ...city.indicators, ...around.cityOffers } : {},
+  );
+  return {
+    latest: {
+      priceMonth: textOf(priceMonth),
+      performanceMonth: textOf(performanceMonth),
+      guestYear,
+      populationYear: own.populationYear,
+    },
+    indicators,
+    tiers: byTier((tier) =>
+      presentReadings(
+        TIER_INDICATOR_IDS,
+        { ...own.tiers[tier], ...tierAgainstCity(area, own, city, tier) },
+        circle ? city.tiers[tier] : {},
+      ),
+    ),
+    priceTrend: medianPriceByMonth(unsorted.open.hotels, priceMonth),
+    performanceTrend: performanceTrend(own.months),
+    tierTrends: byTier((tier) => performanceTrend(own.tierMonths[tier])),
+    guestSources: seriesIn(indicators.top_origins).map(({ key, value }) => ({ city: key, share: value })),
+    crowd: { ageBands: mapOf(indicators.age_mix), incomeBands: mapOf(indicators.income_mix) },
+    places: own.places,
+    pipelineHotels: circle ? presentHotels(nearestFirst(subset(area.lodgings, isComing))) : [],
+    hotels: circle ? presentHotels(open) : [],
+  };
+}

@@ -1,0 +1,31 @@
+import { blank } from "@hotel-invest/common/report";
+import type { Area } from "../area.ts";
+import { allOf, counted, measured, mostlyKnown, sharesOf, tooFew, type Readings } from "../readings.ts";
+import { addTo, ranked, sum } from "../statistics.ts";
+
+const LARGE_FROM_STAFF = 300;
+const TOP_INDUSTRIES = 5;
+const IDS = ["companies", "large_firms", "industry_mix"] as const;
+
+export function companies({ city, snapshots, circle }: Area): Readings<(typeof IDS)[number]> {
+  if (city.companies.index.size === 0) return allOf(IDS, blank("no_data"));
+  let [count, staffKnown, large] = [0, 0, 0];
+  const byIndustry = new Map<string, number>();
+  for (const { index, staff, industry, industries } of snapshots.map((snapshot) => snapshot.companies)) {
+    const counts = new Int32Array(industries.length);
+    for (const row of circle ? index.rowsWithin(circle, circle.radiusKm) : staff.keys()) {
+      count++;
+      if (staff[row] >= 0) staffKnown++;
+      if (staff[row] >= LARGE_FROM_STAFF) large++;
+      if (industry[row] >= 0) counts[industry[row]]++;
+    }
+    counts.forEach((firms, at) => firms > 0 && addTo(byIndustry, industries[at], firms));
+  }
+  const classified = sum([...byIndustry.values()]);
+  const top = ranked(byIndustry).slice(0, TOP_INDUSTRIES);
+  return {
+    companies: counted(count),
+    large_firms: mostlyKnown(staffKnown, count) ? measured(large, staffKnown, count) : tooFew(staffKnown),
+    industry_mix: classified === 0 ? tooFew(0) : measured(sharesOf(top, classified), classified, count),
+  };
+}

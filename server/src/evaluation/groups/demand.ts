@@ -1,0 +1,80 @@
+import { distanceKm, type Point } from "@hotel-invest/common";
+import type { PlaceKind } from "@hotel-invest/common/market";
+import { blank, type Reading, type ReportPlace } from "@hotel-invest/common/report";
+import type { Place, PlacesByKind } from "../../market/snapshot/snapshot.ts";
+import { itemsIn, type Area } from "../area.ts";
+import { counted, estimatedIf, measured, sumOf, type Readings } from "../readings.ts";
+
+const HUB_REACH_KM = 50;
+const DINING_REACH_KM = 0.5;
+const LARGEST_LISTED = 3;
+const PLANNED_LISTED = 10;
+
+const HUBS = { metro_km: "metro", rail_km: "rail", airport_km: "airport", expo_km: "convention" } as const;
+const SIZED = {
+  hospital_beds: "hospital",
+  students: "university",
+  mall_area: "mall",
+  office_area: "office",
+  scenic_visits: "scenic",
+} as const;
+
+type Id = keyof typeof HUBS | keyof typeof SIZED | "metro_stations" | "dining_500m" | "planned_places";
+
+function nearestHub(hubs: PlacesByKind, kind: PlaceKind, pin: Point): Place | undefined {
+  const located = hubs[kind];
+  if (!located) return undefined;
+  const rows = located.index.rowsWithin(pin, HUB_REACH_KM);
+  const km = located.index.distancesKm(pin, rows);
+  return located.items[rows[km.indexOf(Math.min(...km))]];
+}
+
+const largest = (places: Place[], count: number): Place[] =>
+  places.toSorted((a, b) => (b.size ?? 0) - (a.size ?? 0)).slice(0, count);
+
+/** The figures, and the places that a report names. */
+export function demand(area: Area, hubs: PlacesByKind): { readings: Readings<Id>; places: ReportPlace[] } {
+  const { city, circle, snapshots } = area;
+  const named: Place[] = [];
+  const placesOf = (kind: PlaceKind): Place[] => itemsIn(area, ({ places }) => places[kind]);
+  const countOf = (kind: PlaceKind, count: number): Reading =>
+    count > 0 || city.places[kind] ? counted(count) : blank("no_data");
+
+  function distanceTo(kind: PlaceKind): Reading {
+    if (!circle) return blank("not_applicable");
+    const hub = nearestHub(hubs, kind, circle);
+    if (!hub) return blank("no_data");
+    named.push(hub);
+    return estimatedIf(hub.approximate, measured(distanceKm(circle, hub), 1));
+  }
+
+  function sizeOf(kind: PlaceKind): Reading {
+    const places = placesOf(kind);
+    named.push(...largest(places, LARGEST_LISTED));
+    return sumOf(places, (place) => place.size, kind in city.places);
+  }
+
+  function dining(): Reading {
+    if (!circle) return blank("not_applicable");
+    const near = snapshots.flatMap(({ places }) => places.dining?.within(circle, DINING_REACH_KM) ?? []);
+    return countOf("dining", near.length);
+  }
+
+  const each = <Key extends string>(kinds: Record<Key, PlaceKind>, figure: (kind: PlaceKind) => Reading): Record<Key, Reading> =>
+    Object.fromEntries(Object.entries<PlaceKind>(kinds).map(([id, kind]) => [id, figure(kind)])) as Record<Key, Reading>;
+  const planned = itemsIn(area, (snapshot) => snapshot.planned);
+  const readings = {
+    ...each(HUBS, distanceTo),
+    ...each(SIZED, sizeOf),
+    metro_stations: countOf("metro", placesOf("metro").length),
+    dining_500m: dining(),
+    planned_places: city.knows.planned ? counted(planned.length) : blank("no_data"),
+  };
+  const places = circle
+    ? [...named, ...largest(planned, PLANNED_LISTED)].map(({ name, kind, size, planned, lat, lng }) => {
+        const km = Math.round(distanceKm(circle, { lat, lng }) * 1000) / 1000;
+        return { name, kind, size, planned: planned === true, lat, lng, km };
+      })
+    : [];
+  return { readings, places };
+}

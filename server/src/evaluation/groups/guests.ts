@@ -1,0 +1,84 @@
+import { AGE_BANDS, GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
+import { blank, type Reading, type Series } from "@hotel-invest/common/report";
+import { provinceCodeOf } from "../../geo/area-codes.ts";
+import type { GuestValue } from "../../market/snapshot/snapshot.ts";
+import type { Area } from "../area.ts";
+import { measured, sharesOf, type Readings } from "../readings.ts";
+import { addTo, ranked, sum } from "../statistics.ts";
+
+type Id =
+  | "top_origins"
+  | "origin_top3"
+  | "local_share"
+  | "province_share"
+  | "overseas_share"
+  | "business_share"
+  | "ota_share"
+  | "corporate_share"
+  | "member_share"
+  | "repeat_share"
+  | "guest_age";
+
+const MIN_NIGHTS = 500;
+const TOP_ORIGINS = 10;
+
+/** One dim's values with their nights, largest first. */
+type Nights = [value: string, nights: number][];
+
+function nightsByDim({ blocks, city }: Area): Record<GuestDim, Nights> {
+  const byValue = new Map<GuestValue, number>();
+  for (const { guests } of blocks) {
+    if (guests.year !== city.latest.guestYear) continue;
+    guests.values.forEach((value, at) => addTo(byValue, value, guests.nights[at]));
+  }
+  const nightsOf = (wanted: GuestDim): Nights => {
+    const totals = new Map<string, number>();
+    for (const [{ dim, value }, nights] of byValue) if (dim === wanted) addTo(totals, value, nights);
+    return ranked(totals);
+  };
+  return Object.fromEntries(GUEST_DIMS.map((dim) => [dim, nightsOf(dim)])) as Record<GuestDim, Nights>;
+}
+
+const totalOf = (nights: Nights): number => sum(nights.map(([, count]) => count));
+
+function topOrigins(origins: Nights): Nights {
+  const top = origins.filter(([value]) => value !== OTHER).slice(0, TOP_ORIGINS);
+  const rest = totalOf(origins) - totalOf(top);
+  return rest > 0 ? [...top, [OTHER, rest]] : top;
+}
+
+function inAgeOrder(ages: Nights): Nights {
+  const nights = new Map(ages);
+  const bands = nights.has(OTHER) ? [...AGE_BANDS, OTHER] : AGE_BANDS;
+  return bands.map((band) => [band, nights.get(band) ?? 0]);
+}
+
+export function guests(area: Area): Readings<Id> {
+  const { cityCode, knows } = area.city;
+  const byDim = nightsByDim(area);
+  function reading(dim: GuestDim, figure: (nights: Nights, whole: number) => number | Series): Reading {
+    const whole = totalOf(byDim[dim]);
+    if (whole === 0) return blank(knows.guests ? "confidential" : "no_data");
+    return whole < MIN_NIGHTS ? blank("small_sample", whole) : measured(figure(byDim[dim], whole), whole);
+  }
+  const share = (dim: GuestDim, test: (value: string) => boolean, most = Infinity): Reading =>
+    reading(dim, (nights, whole) => totalOf(nights.filter(([value]) => test(value)).slice(0, most)) / whole);
+  const shareOf = (dim: GuestDim, wanted: string): Reading => share(dim, (value) => value === wanted);
+  const isOtherCity = (origin: string): boolean => ![cityCode, OVERSEAS, OTHER].includes(origin);
+  return {
+    top_origins: reading("origin", (nights, whole) => sharesOf(topOrigins(nights), whole)),
+    origin_top3: share("origin", isOtherCity, 3),
+    local_share: shareOf("origin", cityCode),
+    province_share: share(
+      "origin",
+      (origin) => isOtherCity(origin) && provinceCodeOf(origin) === provinceCodeOf(cityCode),
+    ),
+    overseas_share: shareOf("origin", OVERSEAS),
+    business_share: shareOf("purpose", "business"),
+    ota_share: shareOf("channel", "ota"),
+    corporate_share: shareOf("channel", "corporate"),
+    member_share: shareOf("channel", "member"),
+    repeat_share: shareOf("repeat", "repeat"),
+    guest_age: reading("age", (nights, whole) => sharesOf(inAgeOrder(nights), whole)),
+  };
+}

@@ -1,0 +1,128 @@
+import { monthOfYear, monthText, type Month } from "@hotel-invest/common";
+import { blank, type Reading } from "@hotel-invest/common/report";
+import { UNKNOWN } from "../../market/snapshot/month-grid.ts";
+import type { Hotel } from "../../market/snapshot/snapshot.ts";
+import type { Area } from "../area.ts";
+import { addBlockMonth, adrOf, noSums, occupancyOf, revparOf, total } from "../block-sums.ts";
+import { chainedPriceIndex } from "../price-trend.ts";
+import { allOf, derived, estimatedIf, measured, medianOf, type Readings } from "../readings.ts";
+import { hotelsAt, seatsIn } from "../reporters.ts";
+import { lastYear, type Segment, type TierSegment } from "../segment.ts";
+import { countWhere } from "../statistics.ts";
+import { comparisonWindow, type Window } from "../windows.ts";
+import { roomsYearBefore } from "./pipeline.ts";
+
+const SETTLED_AFTER_MONTHS = 6;
+const FULL_FROM_OCCUPANCY = 0.85;
+const SAME_STORE = ["occ_yoy", "adr_yoy", "revpar_yoy"] as const;
+const SEASON = ["season_curve", "trough_occ", "full_months", "cny_effect"] as const;
+
+/** A hotel that was still ramping up would make the year after look like growth. */
+const wasSettled = (hotel: Hotel | undefined, month: Month): boolean =>
+  (hotel?.opened ?? 0) <= month - SETTLED_AFTER_MONTHS;
+
+function priceChange(hotel: Hotel, { first, last }: Window): number | null {
+  let [now, before] = [0, 0];
+  for (let month = first; month <= last; month++) {
+    const price = hotel.prices.list.at(hotel.row, month);
+    const earlier = hotel.prices.list.at(hotel.row, month - 12);
+    if (price === UNKNOWN || earlier === UNKNOWN) return null;
+    now += price;
+    before += earlier;
+  }
+  return wasSettled(hotel, first - 12) ? now / before - 1 : null;
+}
+
+function priceTrends({ city, open }: Area): Readings<"price_yoy" | "price_trend"> {
+  const { priceMonth } = city.latest;
+  if (priceMonth === null) return allOf(["price_yoy", "price_trend"], blank("no_data"));
+  const window = comparisonWindow(priceMonth, 1);
+  const change = medianOf(open.hotels, (hotel) => priceChange(hotel, window));
+  const { curve, n } = chainedPriceIndex(open.hotels, priceMonth);
+  return {
+    price_yoy: change.n === 0 ? blank("short_history") : change,
+    price_trend: n === 0 ? blank("short_history") : measured(curve, n),
+  };
+}
+
+/** Pairs each block-month with the one a year before, if the same settled hotels are in both. */
+function sameStore({ area, blocks }: Segment, length: number): Readings<(typeof SAME_STORE)[number]> {
+  const { first, last } = comparisonWindow(area.city.latest.performanceMonth, length);
+  const [now, before] = [noSums(), noSums()];
+  const months = new Set<Month>();
+  let n = 0;
+  for (const block of blocks) {
+    let paired = 0;
+    for (let month = first; month <= last; month++) {
+      const seats = seatsIn(block, month);
+      if (seats === 0 || seats !== seatsIn(block, month - 12)) continue;
+      // Hotels that were settled for an earlier month still are.
+      if (seats & ~paired && !hotelsAt(block, seats).every((hotel) => wasSettled(hotel, month - 12))) continue;
+      addBlockMonth(now, block, month);
+      addBlockMonth(before, block, month - 12);
+      months.add(month);
+      paired |= seats;
+    }
+    n += hotelsAt(block, paired).length;
+  }
+  if (n === 0) return allOf(SAME_STORE, blank("short_history"));
+  const reading = (value: number): Reading => ({
+    ...measured(value, n),
+    ...(months.size < length && { months: months.size }),
+  });
+  return {
+    occ_yoy: reading(occupancyOf(now) - occupancyOf(before)),
+    adr_yoy: reading(adrOf(now) / adrOf(before) - 1),
+    revpar_yoy: reading(revparOf(now) / revparOf(before) - 1),
+  };
+}
+
+function seasons(segment: Segment, n: number): Readings<(typeof SEASON)[number]> {
+  const months = lastYear(segment);
+  if (months.length < 12) return allOf(SEASON, blank("short_history", n));
+  const yearRevpar = revparOf(total(months));
+  if (yearRevpar === 0) return allOf(SEASON, blank("no_data", n));
+  const curve = months.map((sums) => ({ key: monthText(sums.month), value: revparOf(sums) / yearRevpar }));
+  const newYear = total(months.filter(({ month }) => monthOfYear(month) <= 2));
+  return {
+    season_curve: measured(curve, n),
+    trough_occ: measured(Math.min(...months.map(occupancyOf)), n),
+    full_months: measured(countWhere(months, (sums) => occupancyOf(sums) >= FULL_FROM_OCCUPANCY), n),
+    cny_effect: measured(revparOf(newYear) / yearRevpar - 1, n),
+  };
+}
+
+function resultTrends(segment: Segment, occupancy: Reading): Readings<(typeof SAME_STORE | typeof SEASON)[number] | "momentum"> {
+  if (occupancy.value === null) return allOf([...SAME_STORE, "momentum", ...SEASON], occupancy);
+  const year = sameStore(segment, 12);
+  const quarter = sameStore(segment, 3);
+  // With only a quarter's pairs, the two windows are the same months.
+  const tooShort = (year.revpar_yoy.months ?? 12) <= 3;
+  return {
+    ...year,
+    momentum: tooShort
+      ? blank("short_history")
+      : derived([quarter.revpar_yoy, year.revpar_yoy], (recent, whole) => recent - whole),
+    ...seasons(segment, occupancy.n),
+  };
+}
+
+export function trend(
+  segment: Segment,
+  occupancy: Reading,
+): ReturnType<typeof priceTrends> & ReturnType<typeof resultTrends> {
+  return { ...priceTrends(segment.area), ...resultTrends(segment, occupancy) };
+}
+
+/** Compares only months that are released in both years, so that a season can't pass for growth. */
+export function demandGrowth({ area, tier, months }: TierSegment, nights: Reading, rooms: Reading): Reading {
+  if (nights.value === null) return nights;
+  const { first, last } = comparisonWindow(area.city.latest.performanceMonth, 12);
+  const byMonth = new Map(months.map((sums) => [sums.month, sums]));
+  const recent = months.filter(({ month }) => month >= first && month <= last && byMonth.has(month - 12));
+  if (recent.length === 0) return blank("short_history");
+  const earlier = recent.flatMap(({ month }) => byMonth.get(month - 12) ?? []);
+  const occupancyGain = occupancyOf(total(recent)) / occupancyOf(total(earlier));
+  const growth = derived([rooms, roomsYearBefore(area, tier)], (now, before) => (occupancyGain * now) / before - 1);
+  return estimatedIf(true, recent.length < 12 ? { ...growth, months: recent.length } : growth);
+}
