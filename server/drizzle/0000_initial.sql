@@ -330,6 +330,18 @@ CREATE TABLE "roi_scenarios" (
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "site_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text,
+	"saved" boolean DEFAULT true NOT NULL,
+	"plan" jsonb,
+	"head" jsonb NOT NULL,
+	"format" smallint NOT NULL,
+	"body" "bytea" NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "public_uploads" (
 	"upload_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -596,6 +608,7 @@ ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_supplier_id_users_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roi_scenarios" ADD CONSTRAINT "roi_scenarios_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_reports" ADD CONSTRAINT "site_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "public_uploads" ADD CONSTRAINT "public_uploads_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "abuse_reports_user_id_target_id_index" ON "abuse_reports" USING btree ("user_id","target_id");--> statement-breakpoint
@@ -634,6 +647,7 @@ CREATE UNIQUE INDEX "quotes_conversation_id_client_id_index" ON "quotes" USING b
 CREATE INDEX "quotes_user_id_created_at_id_index" ON "quotes" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_supplier_id_created_at_id_index" ON "quotes" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "roi_scenarios_user_id_created_at_id_index" ON "roi_scenarios" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "site_reports_user_id_created_at_id_index" ON "site_reports" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "public_uploads_item_id_index" ON "public_uploads" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "uploads_user_id_index" ON "uploads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "block_members_block_id_index" ON "block_members" USING btree ("block_id");--> statement-breakpoint

@@ -54,7 +54,11 @@ export function evaluate(unsorted: Area, around: Surroundings): Evaluation {
   const own = circle ? measure(area, { ...around, areaKm2: Math.PI * circle.radiusKm ** 2 }) : city;
   const indicators = presentReadings(
     AREA_INDICATOR_IDS,
-    { ...own.indicators, ...offers(around.offers, open.hotels.length), affluence: affluence(area, own, city) },
+    {
+      ...own.indicators,
+      ...offers(around.offers, open.hotels.length),
+      affluence: affluence(area, own, city),
+    },
     circle ? { ...city.indicators, ...around.cityOffers } : {},
   );
   return {
@@ -75,7 +79,10 @@ export function evaluate(unsorted: Area, around: Surroundings): Evaluation {
     priceTrend: medianPriceByMonth(unsorted.open.hotels, priceMonth),
     performanceTrend: performanceTrend(own.months),
     tierTrends: byTier((tier) => performanceTrend(own.tierMonths[tier])),
-    guestSources: seriesIn(indicators.top_origins).map(({ key, value }) => ({ city: key, share: value })),
+    guestSources: seriesIn(indicators.top_origins).map(({ key, value }) => ({
+      city: key,
+      share: value,
+    })),
     crowd: { ageBands: mapOf(indicators.age_mix), incomeBands: mapOf(indicators.income_mix) },
     places: own.places,
     pipelineHotels: circle ? presentHotels(nearestFirst(subset(area.lodgings, isComing))) : [],

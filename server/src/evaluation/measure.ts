@@ -18,7 +18,10 @@ import { demandGrowth, trend } from "./groups/trend.ts";
 import { estimatedIf, type Readings } from "./readings.ts";
 import { tierSegments, wholeSegment, type TierSegment } from "./segment.ts";
 
-type OwnTierId = Exclude<TierIndicatorId, "tier_gap" | "price_vs_city" | "revpar_vs_city" | "revpar_rank">;
+type OwnTierId = Exclude<
+  TierIndicatorId,
+  "tier_gap" | "price_vs_city" | "revpar_vs_city" | "revpar_rank"
+>;
 
 export interface Setting {
   areaKm2: number;
@@ -45,7 +48,11 @@ function measureTier(segment: TierSegment, nextUp: TierSegment | undefined): Rea
     ofHotels[id] = estimatedIf(tierGuessed, ofHotels[id]);
   }
   const results = tierPerformance(segment, rooms);
-  return { ...ofHotels, ...results, demand_growth: demandGrowth(segment, results.market_nights, rooms) };
+  return {
+    ...ofHotels,
+    ...results,
+    demand_growth: demandGrowth(segment, results.market_nights, rooms),
+  };
 }
 
 /** In a circle, `area.open` is sorted nearest first. */

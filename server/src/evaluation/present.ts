@@ -10,7 +10,8 @@ import type { HotelSet } from "./area.ts";
 
 function rounded(id: IndicatorId, value: Reading["value"]): Reading["value"] {
   const { unit } = INDICATORS[id];
-  if (Array.isArray(value)) return value.map((part) => ({ key: part.key, value: roundFigure(part.value, unit) }));
+  if (Array.isArray(value))
+    return value.map((part) => ({ key: part.key, value: roundFigure(part.value, unit) }));
   return value === null ? null : roundFigure(value, unit);
 }
 

@@ -7,7 +7,10 @@ import { MIN_FOR_MEDIAN } from "./readings.ts";
 import { median } from "./statistics.ts";
 import { windowEnding } from "./windows.ts";
 
-export function medianPriceByMonth(hotels: Hotel[], last: Month | null): ReportFigures["priceTrend"] {
+export function medianPriceByMonth(
+  hotels: Hotel[],
+  last: Month | null,
+): ReportFigures["priceTrend"] {
   if (last === null) return [];
   const { first } = windowEnding(last, HISTORY_MONTHS);
   const counts = new Int32Array(HISTORY_MONTHS);

@@ -15,7 +15,8 @@ export const MIN_FOR_MEDIAN = 3;
 const MIN_FOR_QUANTILE = 5;
 const MIN_KNOWN_SHARE = 0.7;
 
-export const mostlyKnown = (known: number, all: number): boolean => known >= all * MIN_KNOWN_SHARE - 1e-9;
+export const mostlyKnown = (known: number, all: number): boolean =>
+  known >= all * MIN_KNOWN_SHARE - 1e-9;
 
 export const tooFew = (n: number): Reading => blank(n === 0 ? "no_data" : "small_sample", n);
 
@@ -32,7 +33,9 @@ export const estimatedIf = (isEstimate: boolean, reading: Reading): Reading =>
 
 export function quantileReading(values: Float64Array, fraction: number): Reading {
   const needed = fraction === 0.5 ? MIN_FOR_MEDIAN : MIN_FOR_QUANTILE;
-  return values.length < needed ? tooFew(values.length) : measured(quantile(values, fraction), values.length);
+  return values.length < needed
+    ? tooFew(values.length)
+    : measured(quantile(values, fraction), values.length);
 }
 
 export const medianOf = <Item>(items: Item[], pick: (item: Item) => number | null): Reading =>
@@ -60,7 +63,8 @@ export function derived(inputs: Reading[], formula: (...values: number[]) => num
   return estimatedIf(isEstimate, { ...inputs[0], value });
 }
 
-export const ratio = (above: Reading, below: Reading): Reading => derived([above, below], (a, b) => a / b);
+export const ratio = (above: Reading, below: Reading): Reading =>
+  derived([above, below], (a, b) => a / b);
 
 export const premium = (above: Reading, below: Reading): Reading =>
   derived([above, below], (a, b) => a / b - 1);
@@ -74,5 +78,7 @@ export function partOf(mix: Reading, key: string): Reading {
   return { ...mix, value: mix.value.find((part) => part.key === key)?.value ?? 0 };
 }
 
-export const allOf = <Id extends string>(ids: readonly Id[], reading: Reading): Record<Id, Reading> =>
-  Object.fromEntries(ids.map((id) => [id, reading])) as Record<Id, Reading>;
+export const allOf = <Id extends string>(
+  ids: readonly Id[],
+  reading: Reading,
+): Record<Id, Reading> => Object.fromEntries(ids.map((id) => [id, reading])) as Record<Id, Reading>;

@@ -24,4 +24,5 @@ export function reportersIn(blocks: Block[], { first, last }: Window): (Hotel | 
 }
 
 /** Why there are no results: none were imported, or too few hotels here share theirs. */
-export const unreleased = ({ city }: Area): Reading => blank(city.knows.results ? "confidential" : "no_data");
+export const unreleased = ({ city }: Area): Reading =>
+  blank(city.knows.results ? "confidential" : "no_data");

@@ -7,7 +7,10 @@ import { addTo, countWhere, sum } from "./statistics.ts";
 export const roomsOf = (hotel: Hotel): number | null => hotel.rooms;
 
 export const roomsMostlyKnown = (hotels: Hotel[]): boolean =>
-  mostlyKnown(countWhere(hotels, (hotel) => hotel.rooms !== null), hotels.length);
+  mostlyKnown(
+    countWhere(hotels, (hotel) => hotel.rooms !== null),
+    hotels.length,
+  );
 
 /** Each key's share among the hotels that `classify` can place. `keys` come first, also if empty. */
 export function roomMix(

@@ -17,6 +17,7 @@ import { newsFeature } from "./news/news.feature.ts";
 import { operationsFeature } from "./operations/operations.feature.ts";
 import { quotesFeature } from "./quotes/quotes.feature.ts";
 import { roiFeature } from "./roi/roi.feature.ts";
+import { siteReportsFeature } from "./site-reports/site-reports.feature.ts";
 import { uploadsFeature } from "./uploads/uploads.feature.ts";
 
 export const features: Feature[] = [
@@ -38,5 +39,6 @@ export const features: Feature[] = [
   operationsFeature,
   quotesFeature,
   roiFeature,
+  siteReportsFeature,
   uploadsFeature,
 ];

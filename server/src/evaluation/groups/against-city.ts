@@ -4,7 +4,16 @@ import { blank, type Reading } from "@hotel-invest/common/report";
 import type { Area } from "../area.ts";
 import { revparOf, sumByMonth, total } from "../block-sums.ts";
 import type { Measurement } from "../measure.ts";
-import { allOf, derived, MIN_FOR_MEDIAN, partOf, premium, ratio, tooFew, type Readings } from "../readings.ts";
+import {
+  allOf,
+  derived,
+  MIN_FOR_MEDIAN,
+  partOf,
+  premium,
+  ratio,
+  tooFew,
+  type Readings,
+} from "../readings.ts";
 import { countWhere } from "../statistics.ts";
 import { windowEnding } from "../windows.ts";
 import { tierMix } from "./supply.ts";
@@ -31,14 +40,20 @@ function tierGap(area: Area, own: Measurement, city: Baseline, tier: Tier): Read
     own.indicators.tier_mix.note === city.indicators.tier_mix.note
       ? [own.indicators.tier_mix, city.indicators.tier_mix]
       : [tierMix(area.open.hotels, false), city.tierMixByHotels];
-  return derived(mixes.map((mix) => partOf(mix, tier)), (here, citywide) => citywide - here);
+  return derived(
+    mixes.map((mix) => partOf(mix, tier)),
+    (here, citywide) => citywide - here,
+  );
 }
 
 function revparRank(revpar: Reading, city: Baseline, tier: Tier): Reading {
   const peers = city.blockRevpars.filter((block) => block.tier === tier);
   if (revpar.value === null) return revpar;
   if (peers.length < MIN_FOR_MEDIAN) return tooFew(peers.length);
-  const rank = derived([revpar], (own) => countWhere(peers, (peer) => peer.revpar < own) / peers.length);
+  const rank = derived(
+    [revpar],
+    (own) => countWhere(peers, (peer) => peer.revpar < own) / peers.length,
+  );
   return { ...rank, n: peers.length };
 }
 
@@ -60,5 +75,8 @@ export function tierAgainstCity(
 
 export function affluence(area: Area, own: Measurement, city: Baseline): Reading {
   if (!area.circle) return blank("not_applicable");
-  return ratio(partOf(own.indicators.income_mix, "high"), partOf(city.indicators.income_mix, "high"));
+  return ratio(
+    partOf(own.indicators.income_mix, "high"),
+    partOf(city.indicators.income_mix, "high"),
+  );
 }

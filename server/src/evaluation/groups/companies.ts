@@ -1,6 +1,14 @@
 import { blank } from "@hotel-invest/common/report";
 import type { Area } from "../area.ts";
-import { allOf, counted, measured, mostlyKnown, sharesOf, tooFew, type Readings } from "../readings.ts";
+import {
+  allOf,
+  counted,
+  measured,
+  mostlyKnown,
+  sharesOf,
+  tooFew,
+  type Readings,
+} from "../readings.ts";
 import { addTo, ranked, sum } from "../statistics.ts";
 
 const LARGE_FROM_STAFF = 300;
@@ -11,7 +19,9 @@ export function companies({ city, snapshots, circle }: Area): Readings<(typeof I
   if (city.companies.index.size === 0) return allOf(IDS, blank("no_data"));
   let [count, staffKnown, large] = [0, 0, 0];
   const byIndustry = new Map<string, number>();
-  for (const { index, staff, industry, industries } of snapshots.map((snapshot) => snapshot.companies)) {
+  for (const { index, staff, industry, industries } of snapshots.map(
+    (snapshot) => snapshot.companies,
+  )) {
     const counts = new Int32Array(industries.length);
     for (const row of circle ? index.rowsWithin(circle, circle.radiusKm) : staff.keys()) {
       count++;
@@ -25,7 +35,10 @@ export function companies({ city, snapshots, circle }: Area): Readings<(typeof I
   const top = ranked(byIndustry).slice(0, TOP_INDUSTRIES);
   return {
     companies: counted(count),
-    large_firms: mostlyKnown(staffKnown, count) ? measured(large, staffKnown, count) : tooFew(staffKnown),
-    industry_mix: classified === 0 ? tooFew(0) : measured(sharesOf(top, classified), classified, count),
+    large_firms: mostlyKnown(staffKnown, count)
+      ? measured(large, staffKnown, count)
+      : tooFew(staffKnown),
+    industry_mix:
+      classified === 0 ? tooFew(0) : measured(sharesOf(top, classified), classified, count),
   };
 }

@@ -1,11 +1,26 @@
 import { blank, RIVAL_COUNT, type Reading } from "@hotel-invest/common/report";
-import { allOf, counted, measured, medianOf, mostlyKnown, sumOf, tooFew, type Readings } from "../readings.ts";
+import {
+  allOf,
+  counted,
+  measured,
+  medianOf,
+  mostlyKnown,
+  sumOf,
+  tooFew,
+  type Readings,
+} from "../readings.ts";
 import { roomShare, roomsOf } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
 import { countWhere, knownValues, sum } from "../statistics.ts";
 
 const WEAK_UNDER_RATING = 4.5;
-const NEED_A_PIN = ["rival_km", "rivals_1km", "rival_pressure", "comp_price", "comp_rating"] as const;
+const NEED_A_PIN = [
+  "rival_km",
+  "rivals_1km",
+  "rival_pressure",
+  "comp_price",
+  "comp_rating",
+] as const;
 
 /** The segment is sorted nearest first. */
 function rivals({ area, hotels, km }: TierSegment): Readings<(typeof NEED_A_PIN)[number]> {
@@ -42,7 +57,9 @@ export function competition(
   return {
     tier_rooms: unsure || sumOf(hotels, roomsOf, area.city.knows.rooms),
     ...(withheld ? allOf(NEED_A_PIN, withheld) : rivals(segment)),
-    weak_share: roomShare(hotels, ({ rating }) => (rating === null ? null : rating < WEAK_UNDER_RATING)),
+    weak_share: roomShare(hotels, ({ rating }) =>
+      rating === null ? null : rating < WEAK_UNDER_RATING,
+    ),
     review_pace: reviewPace(segment),
   };
 }

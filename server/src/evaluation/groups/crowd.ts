@@ -1,6 +1,11 @@
 import { AGE_BANDS, INCOME_BANDS } from "@hotel-invest/common/market";
 import { blank, type Reading } from "@hotel-invest/common/report";
-import { AGE_COUNTS, INCOME_COUNTS, type People, type PeopleCount } from "../../market/snapshot/snapshot.ts";
+import {
+  AGE_COUNTS,
+  INCOME_COUNTS,
+  type People,
+  type PeopleCount,
+} from "../../market/snapshot/snapshot.ts";
 import { itemsIn, type Area } from "../area.ts";
 import { derived, measured, sharesOf, sumOf, type Readings } from "../readings.ts";
 import { knownValues, sum } from "../statistics.ts";
@@ -17,18 +22,25 @@ type Id =
   | "rooms_per_1k";
 type Count = PeopleCount | "residentsYearBefore";
 
-const totalOf = (rows: People[], count: Count): number => sum(knownValues(rows, (row) => row[count]));
+const totalOf = (rows: People[], count: Count): number =>
+  sum(knownValues(rows, (row) => row[count]));
 
 function ratioOf(rows: People[], above: Count, below: Count): Reading {
   const complete = rows.filter((row) => row[above] !== null && row[below] !== null);
-  return measured(totalOf(complete, above) / totalOf(complete, below), complete.length, rows.length);
+  return measured(
+    totalOf(complete, above) / totalOf(complete, below),
+    complete.length,
+    rows.length,
+  );
 }
 
 function mixOf(rows: People[], counts: readonly Count[], bands: readonly string[]): Reading {
   const complete = rows.filter((row) => counts.every((count) => row[count] !== null));
   const totals = counts.map((count, at): [string, number] => [bands[at], totalOf(complete, count)]);
   const whole = sum(totals.map(([, people]) => people));
-  return whole === 0 ? blank("no_data") : measured(sharesOf(totals, whole), complete.length, rows.length);
+  return whole === 0
+    ? blank("no_data")
+    : measured(sharesOf(totals, whole), complete.length, rows.length);
 }
 
 /** The rows of the pin's district, or of the whole city if there is no pin or it has no districts. */
@@ -48,7 +60,9 @@ export function crowd(
     const fine = figure(cells);
     if (fine.value !== null || (area.circle && !fitsACircle)) return fine;
     const coarse = figure(districts);
-    return area.circle && coarse.value !== null ? { ...coarse, basis: "estimated", note: "district" } : coarse;
+    return area.circle && coarse.value !== null
+      ? { ...coarse, basis: "estimated", note: "district" }
+      : coarse;
   };
   const count = (of: Count): Reading => fromEither((rows) => sumOf(rows, (row) => row[of], false));
   const [residents, workers] = [count("residents"), count("workers")];
@@ -58,10 +72,16 @@ export function crowd(
     visitors: count("visitors"),
     job_ratio: fromEither((rows) => ratioOf(rows, "workers", "residents")),
     weekend_ratio: fromEither((rows) => ratioOf(rows, "weekendVisitors", "visitors")),
-    pop_growth: derived([fromEither((rows) => ratioOf(rows, "residents", "residentsYearBefore"))], (gain) => gain - 1),
+    pop_growth: derived(
+      [fromEither((rows) => ratioOf(rows, "residents", "residentsYearBefore"))],
+      (gain) => gain - 1,
+    ),
     age_mix: fromEither((rows) => mixOf(rows, AGE_COUNTS, AGE_BANDS), true),
     income_mix: fromEither((rows) => mixOf(rows, INCOME_COUNTS, INCOME_BANDS), true),
-    rooms_per_1k: derived([rooms, residents, workers], (all, living, working) => (1000 * all) / (living + working)),
+    rooms_per_1k: derived(
+      [rooms, residents, workers],
+      (all, living, working) => (1000 * all) / (living + working),
+    ),
   };
   return { readings, year: (cells[0] ?? districts[0])?.year ?? null };
 }

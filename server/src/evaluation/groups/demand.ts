@@ -10,7 +10,12 @@ const DINING_REACH_KM = 0.5;
 const LARGEST_LISTED = 3;
 const PLANNED_LISTED = 10;
 
-const HUBS = { metro_km: "metro", rail_km: "rail", airport_km: "airport", expo_km: "convention" } as const;
+const HUBS = {
+  metro_km: "metro",
+  rail_km: "rail",
+  airport_km: "airport",
+  expo_km: "convention",
+} as const;
 const SIZED = {
   hospital_beds: "hospital",
   students: "university",
@@ -19,7 +24,8 @@ const SIZED = {
   scenic_visits: "scenic",
 } as const;
 
-type Id = keyof typeof HUBS | keyof typeof SIZED | "metro_stations" | "dining_500m" | "planned_places";
+type Id =
+  keyof typeof HUBS | keyof typeof SIZED | "metro_stations" | "dining_500m" | "planned_places";
 
 function nearestHub(hubs: PlacesByKind, kind: PlaceKind, pin: Point): Place | undefined {
   const located = hubs[kind];
@@ -33,7 +39,10 @@ const largest = (places: Place[], count: number): Place[] =>
   places.toSorted((a, b) => (b.size ?? 0) - (a.size ?? 0)).slice(0, count);
 
 /** The figures, and the places that a report names. */
-export function demand(area: Area, hubs: PlacesByKind): { readings: Readings<Id>; places: ReportPlace[] } {
+export function demand(
+  area: Area,
+  hubs: PlacesByKind,
+): { readings: Readings<Id>; places: ReportPlace[] } {
   const { city, circle, snapshots } = area;
   const named: Place[] = [];
   const placesOf = (kind: PlaceKind): Place[] => itemsIn(area, ({ places }) => places[kind]);
@@ -56,12 +65,19 @@ export function demand(area: Area, hubs: PlacesByKind): { readings: Readings<Id>
 
   function dining(): Reading {
     if (!circle) return blank("not_applicable");
-    const near = snapshots.flatMap(({ places }) => places.dining?.within(circle, DINING_REACH_KM) ?? []);
+    const near = snapshots.flatMap(
+      ({ places }) => places.dining?.within(circle, DINING_REACH_KM) ?? [],
+    );
     return countOf("dining", near.length);
   }
 
-  const each = <Key extends string>(kinds: Record<Key, PlaceKind>, figure: (kind: PlaceKind) => Reading): Record<Key, Reading> =>
-    Object.fromEntries(Object.entries<PlaceKind>(kinds).map(([id, kind]) => [id, figure(kind)])) as Record<Key, Reading>;
+  const each = <Key extends string>(
+    kinds: Record<Key, PlaceKind>,
+    figure: (kind: PlaceKind) => Reading,
+  ): Record<Key, Reading> =>
+    Object.fromEntries(
+      Object.entries<PlaceKind>(kinds).map(([id, kind]) => [id, figure(kind)]),
+    ) as Record<Key, Reading>;
   const planned = itemsIn(area, (snapshot) => snapshot.planned);
   const readings = {
     ...each(HUBS, distanceTo),
@@ -71,10 +87,12 @@ export function demand(area: Area, hubs: PlacesByKind): { readings: Readings<Id>
     planned_places: city.knows.planned ? counted(planned.length) : blank("no_data"),
   };
   const places = circle
-    ? [...named, ...largest(planned, PLANNED_LISTED)].map(({ name, kind, size, planned, lat, lng }) => {
-        const km = Math.round(distanceKm(circle, { lat, lng }) * 1000) / 1000;
-        return { name, kind, size, planned: planned === true, lat, lng, km };
-      })
+    ? [...named, ...largest(planned, PLANNED_LISTED)].map(
+        ({ name, kind, size, planned, lat, lng }) => {
+          const km = Math.round(distanceKm(circle, { lat, lng }) * 1000) / 1000;
+          return { name, kind, size, planned: planned === true, lat, lng, km };
+        },
+      )
     : [];
   return { readings, places };
 }

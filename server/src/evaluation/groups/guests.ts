@@ -33,10 +33,14 @@ function nightsByDim({ blocks, city }: Area): Record<GuestDim, Nights> {
   }
   const nightsOf = (wanted: GuestDim): Nights => {
     const totals = new Map<string, number>();
-    for (const [{ dim, value }, nights] of byValue) if (dim === wanted) addTo(totals, value, nights);
+    for (const [{ dim, value }, nights] of byValue)
+      if (dim === wanted) addTo(totals, value, nights);
     return ranked(totals);
   };
-  return Object.fromEntries(GUEST_DIMS.map((dim) => [dim, nightsOf(dim)])) as Record<GuestDim, Nights>;
+  return Object.fromEntries(GUEST_DIMS.map((dim) => [dim, nightsOf(dim)])) as Record<
+    GuestDim,
+    Nights
+  >;
 }
 
 const totalOf = (nights: Nights): number => sum(nights.map(([, count]) => count));
@@ -56,14 +60,23 @@ function inAgeOrder(ages: Nights): Nights {
 export function guests(area: Area): Readings<Id> {
   const { cityCode, knows } = area.city;
   const byDim = nightsByDim(area);
-  function reading(dim: GuestDim, figure: (nights: Nights, whole: number) => number | Series): Reading {
+  function reading(
+    dim: GuestDim,
+    figure: (nights: Nights, whole: number) => number | Series,
+  ): Reading {
     const whole = totalOf(byDim[dim]);
     if (whole === 0) return blank(knows.guests ? "confidential" : "no_data");
-    return whole < MIN_NIGHTS ? blank("small_sample", whole) : measured(figure(byDim[dim], whole), whole);
+    return whole < MIN_NIGHTS
+      ? blank("small_sample", whole)
+      : measured(figure(byDim[dim], whole), whole);
   }
   const share = (dim: GuestDim, test: (value: string) => boolean, most = Infinity): Reading =>
-    reading(dim, (nights, whole) => totalOf(nights.filter(([value]) => test(value)).slice(0, most)) / whole);
-  const shareOf = (dim: GuestDim, wanted: string): Reading => share(dim, (value) => value === wanted);
+    reading(
+      dim,
+      (nights, whole) => totalOf(nights.filter(([value]) => test(value)).slice(0, most)) / whole,
+    );
+  const shareOf = (dim: GuestDim, wanted: string): Reading =>
+    share(dim, (value) => value === wanted);
   const isOtherCity = (origin: string): boolean => ![cityCode, OVERSEAS, OTHER].includes(origin);
   return {
     top_origins: reading("origin", (nights, whole) => sharesOf(topOrigins(nights), whole)),

@@ -16,9 +16,19 @@ export function offers(live: Offer[], hotelCount: number): Readings<OfferId> {
   const leases = live.filter(({ type }) => type === "lease");
   const transfers = live.filter(({ type }) => type === "transfer");
   return {
-    market_rent: medianOf(leases, ({ monthlyRentCents, areaSqm }) => monthlyRentCents && (12 * monthlyRentCents) / areaSqm / 365),
-    transfer_price: medianOf(transfers, ({ priceCents, rooms }) => priceCents && priceCents / rooms),
+    market_rent: medianOf(
+      leases,
+      ({ monthlyRentCents, areaSqm }) =>
+        monthlyRentCents && (12 * monthlyRentCents) / areaSqm / 365,
+    ),
+    transfer_price: medianOf(
+      transfers,
+      ({ priceCents, rooms }) => priceCents && priceCents / rooms,
+    ),
     // Where nobody lists at all, no transfers says more about the platform than the market.
-    transfer_rate: live.length === 0 ? blank("no_data") : measured(transfers.length / hotelCount, transfers.length),
+    transfer_rate:
+      live.length === 0
+        ? blank("no_data")
+        : measured(transfers.length / hotelCount, transfers.length),
   };
 }

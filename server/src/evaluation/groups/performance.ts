@@ -20,7 +20,11 @@ function results(segment: Segment): Readings<"occupancy" | "adr" | "revpar"> {
     ...measured(value, n),
     ...(months.length < 12 && { months: months.length }),
   });
-  return { occupancy: reading(occupancyOf(sums)), adr: reading(adrOf(sums)), revpar: reading(revparOf(sums)) };
+  return {
+    occupancy: reading(occupancyOf(sums)),
+    adr: reading(adrOf(sums)),
+    revpar: reading(revparOf(sums)),
+  };
 }
 
 /** The reporters' rooms, and those rooms at list price; null unless every one of them has both. */
@@ -68,7 +72,14 @@ function hourlyRatio(blocks: Block[], { first, last }: Window): number {
 function coverage(segment: Segment, rooms: Reading): Reading {
   if (!segment.area.city.knows.results) return blank("no_data");
   const reporters = new Set(reportersIn(segment.blocks, yearOf(segment)));
-  return ratio(sumOf(segment.hotels.filter((hotel) => reporters.has(hotel)), roomsOf, true), rooms);
+  return ratio(
+    sumOf(
+      segment.hotels.filter((hotel) => reporters.has(hotel)),
+      roomsOf,
+      true,
+    ),
+    rooms,
+  );
 }
 
 export function performance(
@@ -91,5 +102,10 @@ export function tierPerformance(
 ): Readings<"tier_occ" | "tier_adr" | "tier_revpar" | "market_nights"> {
   const { occupancy, adr, revpar } = results(segment);
   const nights = derived([occupancy, rooms], (share, count) => share * count * 365);
-  return { tier_occ: occupancy, tier_adr: adr, tier_revpar: revpar, market_nights: estimatedIf(true, nights) };
+  return {
+    tier_occ: occupancy,
+    tier_adr: adr,
+    tier_revpar: revpar,
+    market_nights: estimatedIf(true, nights),
+  };
 }

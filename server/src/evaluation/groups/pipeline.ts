@@ -2,7 +2,16 @@ import type { Tier } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { wasOpenIn, type Area } from "../area.ts";
-import { measured, medianOf, mostlyKnown, premium, ratio, sumOf, tooFew, type Readings } from "../readings.ts";
+import {
+  measured,
+  medianOf,
+  mostlyKnown,
+  premium,
+  ratio,
+  sumOf,
+  tooFew,
+  type Readings,
+} from "../readings.ts";
 import { roomShare, roomsOf } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
 import { countWhere } from "../statistics.ts";
@@ -37,14 +46,19 @@ export const roomsYearBefore = (area: Area, tier?: Tier): Reading =>
 
 function comingRooms({ lodgings, city }: Area, tier?: Tier): Reading {
   if (!city.knows.status) return blank("no_data");
-  const coming = lodgings.hotels.filter((hotel) => isComing(hotel) && (!tier || hotel.tier === tier));
+  const coming = lodgings.hotels.filter(
+    (hotel) => isComing(hotel) && (!tier || hotel.tier === tier),
+  );
   return sumOf(coming, roomsOf, true);
 }
 
 function closureRate(area: Area): Reading {
   if (!area.city.knows.closed) return blank("no_data");
   const atStart = openYearBefore(area);
-  return measured(countWhere(atStart, (hotel) => hotel.status === "closed") / atStart.length, atStart.length);
+  return measured(
+    countWhere(atStart, (hotel) => hotel.status === "closed") / atStart.length,
+    atStart.length,
+  );
 }
 
 export function pipeline(
@@ -54,7 +68,9 @@ export function pipeline(
   const { hotels } = area.open;
   const isNew = (hotel: Hotel): boolean => (hotel.opened ?? 0) > area.city.latest.hotelMonth - 12;
   return {
-    opened_rooms: givenOpenings(area, () => sumOf(hotels.filter(isNew), roomsOf, area.city.knows.rooms)),
+    opened_rooms: givenOpenings(area, () =>
+      sumOf(hotels.filter(isNew), roomsOf, area.city.knows.rooms),
+    ),
     closure_rate: closureRate(area),
     supply_growth: premium(rooms, roomsYearBefore(area)),
     pipeline_rooms: comingRooms(area),

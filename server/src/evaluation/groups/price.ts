@@ -25,7 +25,8 @@ const PRAISED_FROM_RATING = 4.7;
 export const priceOf = (hotel: Hotel): number | null => hotel.price;
 
 // Cutting a tier by price and then measuring its prices would only give back the cuts.
-const priceIfTierKnown = (hotel: Hotel): number | null => (hotel.tierOrigin === "price" ? null : hotel.price);
+const priceIfTierKnown = (hotel: Hotel): number | null =>
+  hotel.tierOrigin === "price" ? null : hotel.price;
 
 function priceBands(prices: Float64Array): Reading {
   if (prices.length === 0) return tooFew(0);
@@ -56,7 +57,9 @@ function lift({ open, city }: Area, night: "weekend" | "holiday"): Reading {
   return measured(median(ratios.subarray(0, count)) - 1, hotelCount);
 }
 
-export function price(area: Area): Readings<"price_median" | "price_bands" | "weekend_premium" | "holiday_premium"> {
+export function price(
+  area: Area,
+): Readings<"price_median" | "price_bands" | "weekend_premium" | "holiday_premium"> {
   const prices = knownValues(area.open.hotels, priceOf);
   return {
     price_median: quantileReading(prices, 0.5),
@@ -68,17 +71,26 @@ export function price(area: Area): Readings<"price_median" | "price_bands" | "we
 
 /** Hotels for which `test` is unknown are on neither side. */
 function premiumFor(hotels: Hotel[], test: (hotel: Hotel) => boolean | null): Reading {
-  const side = (wanted: boolean): Reading => medianOf(hotels, (hotel) => (test(hotel) === wanted ? hotel.price : null));
+  const side = (wanted: boolean): Reading =>
+    medianOf(hotels, (hotel) => (test(hotel) === wanted ? hotel.price : null));
   const [those, others] = [side(true), side(false)];
   const n = those.n + others.n;
-  return those.value === null || others.value === null ? tooFew(n) : { ...premium(those, others), n };
+  return those.value === null || others.value === null
+    ? tooFew(n)
+    : { ...premium(those, others), n };
 }
 
 export function tierPrice(
   { area, hotels }: TierSegment,
   nextUp: TierSegment | undefined,
 ): Readings<
-  "tier_price" | "price_floor" | "price_ceiling" | "tier_step" | "chain_premium" | "fresh_premium" | "rating_premium"
+  | "tier_price"
+  | "price_floor"
+  | "price_ceiling"
+  | "tier_step"
+  | "chain_premium"
+  | "fresh_premium"
+  | "rating_premium"
 > {
   const unbiased = knownValues(hotels, priceIfTierKnown);
   return {
@@ -93,6 +105,8 @@ export function tierPrice(
       : blank("not_applicable"),
     chain_premium: premiumFor(hotels, (hotel) => hotel.brand !== null),
     fresh_premium: premiumFor(hotels, (hotel) => isFresh(hotel, area)),
-    rating_premium: premiumFor(hotels, ({ rating }) => (rating === null ? null : rating >= PRAISED_FROM_RATING)),
+    rating_premium: premiumFor(hotels, ({ rating }) =>
+      rating === null ? null : rating >= PRAISED_FROM_RATING,
+    ),
   };
 }

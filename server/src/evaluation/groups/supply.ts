@@ -2,7 +2,15 @@ import { TIERS } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
-import { counted, derived, estimatedIf, measured, medianOf, sumOf, type Readings } from "../readings.ts";
+import {
+  counted,
+  derived,
+  estimatedIf,
+  measured,
+  medianOf,
+  sumOf,
+  type Readings,
+} from "../readings.ts";
 import { roomMix, roomShare, roomsOf } from "../room-shares.ts";
 import { countWhere } from "../statistics.ts";
 
@@ -22,10 +30,14 @@ type Id =
 const INDEPENDENT = "";
 const RINGS = ["0-1", "1-2", "2-3", "3-4", "4-5"];
 
-export const tierIsEstimated = (hotel: Hotel): boolean => hotel.tier !== null && hotel.tierOrigin !== "stated";
+export const tierIsEstimated = (hotel: Hotel): boolean =>
+  hotel.tier !== null && hotel.tierOrigin !== "stated";
 
 export const tierMix = (hotels: Hotel[], byRooms?: boolean): Reading =>
-  estimatedIf(hotels.some(tierIsEstimated), roomMix(hotels, TIERS, (hotel) => hotel.tier, byRooms));
+  estimatedIf(
+    hotels.some(tierIsEstimated),
+    roomMix(hotels, TIERS, (hotel) => hotel.tier, byRooms),
+  );
 
 function topGroup(hotels: Hotel[]): Reading {
   const mix = roomMix(hotels, [], (hotel) => hotel.group ?? hotel.brand ?? INDEPENDENT);
@@ -49,14 +61,20 @@ export function supply(area: Area, areaKm2: number): Readings<Id> {
   const brands = new Set(hotels.map((hotel) => hotel.brand));
   brands.delete(null);
   const brandsGuessed = hotels.some((hotel) => hotel.brandEstimated);
-  const homestays = countWhere(area.lodgings.hotels, (hotel) => hotel.homestay && hotel.status === "open");
+  const homestays = countWhere(
+    area.lodgings.hotels,
+    (hotel) => hotel.homestay && hotel.status === "open",
+  );
   return {
     hotel_count: counted(hotels.length),
     room_count: rooms,
     room_density: derived([rooms], (count) => count / areaKm2),
     median_size: medianOf(hotels, roomsOf),
     tier_mix: tierMix(hotels),
-    chain_rate: estimatedIf(brandsGuessed, roomShare(hotels, (hotel) => hotel.brand !== null)),
+    chain_rate: estimatedIf(
+      brandsGuessed,
+      roomShare(hotels, (hotel) => hotel.brand !== null),
+    ),
     brand_count: estimatedIf(brandsGuessed, measured(brands.size, hotels.length)),
     top_group: estimatedIf(brandsGuessed, topGroup(hotels)),
     rating_median: medianOf(hotels, (hotel) => hotel.rating),

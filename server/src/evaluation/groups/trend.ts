@@ -46,7 +46,10 @@ function priceTrends({ city, open }: Area): Readings<"price_yoy" | "price_trend"
 }
 
 /** Pairs each block-month with the one a year before, if the same settled hotels are in both. */
-function sameStore({ area, blocks }: Segment, length: number): Readings<(typeof SAME_STORE)[number]> {
+function sameStore(
+  { area, blocks }: Segment,
+  length: number,
+): Readings<(typeof SAME_STORE)[number]> {
   const { first, last } = comparisonWindow(area.city.latest.performanceMonth, length);
   const [now, before] = [noSums(), noSums()];
   const months = new Set<Month>();
@@ -57,7 +60,11 @@ function sameStore({ area, blocks }: Segment, length: number): Readings<(typeof 
       const seats = seatsIn(block, month);
       if (seats === 0 || seats !== seatsIn(block, month - 12)) continue;
       // Hotels that were settled for an earlier month still are.
-      if (seats & ~paired && !hotelsAt(block, seats).every((hotel) => wasSettled(hotel, month - 12))) continue;
+      if (
+        seats & ~paired &&
+        !hotelsAt(block, seats).every((hotel) => wasSettled(hotel, month - 12))
+      )
+        continue;
       addBlockMonth(now, block, month);
       addBlockMonth(before, block, month - 12);
       months.add(month);
@@ -82,17 +89,26 @@ function seasons(segment: Segment, n: number): Readings<(typeof SEASON)[number]>
   if (months.length < 12) return allOf(SEASON, blank("short_history", n));
   const yearRevpar = revparOf(total(months));
   if (yearRevpar === 0) return allOf(SEASON, blank("no_data", n));
-  const curve = months.map((sums) => ({ key: monthText(sums.month), value: revparOf(sums) / yearRevpar }));
+  const curve = months.map((sums) => ({
+    key: monthText(sums.month),
+    value: revparOf(sums) / yearRevpar,
+  }));
   const newYear = total(months.filter(({ month }) => monthOfYear(month) <= 2));
   return {
     season_curve: measured(curve, n),
     trough_occ: measured(Math.min(...months.map(occupancyOf)), n),
-    full_months: measured(countWhere(months, (sums) => occupancyOf(sums) >= FULL_FROM_OCCUPANCY), n),
+    full_months: measured(
+      countWhere(months, (sums) => occupancyOf(sums) >= FULL_FROM_OCCUPANCY),
+      n,
+    ),
     cny_effect: measured(revparOf(newYear) / yearRevpar - 1, n),
   };
 }
 
-function resultTrends(segment: Segment, occupancy: Reading): Readings<(typeof SAME_STORE | typeof SEASON)[number] | "momentum"> {
+function resultTrends(
+  segment: Segment,
+  occupancy: Reading,
+): Readings<(typeof SAME_STORE | typeof SEASON)[number] | "momentum"> {
   if (occupancy.value === null) return allOf([...SAME_STORE, "momentum", ...SEASON], occupancy);
   const year = sameStore(segment, 12);
   const quarter = sameStore(segment, 3);
@@ -115,14 +131,23 @@ export function trend(
 }
 
 /** Compares only months that are released in both years, so that a season can't pass for growth. */
-export function demandGrowth({ area, tier, months }: TierSegment, nights: Reading, rooms: Reading): Reading {
+export function demandGrowth(
+  { area, tier, months }: TierSegment,
+  nights: Reading,
+  rooms: Reading,
+): Reading {
   if (nights.value === null) return nights;
   const { first, last } = comparisonWindow(area.city.latest.performanceMonth, 12);
   const byMonth = new Map(months.map((sums) => [sums.month, sums]));
-  const recent = months.filter(({ month }) => month >= first && month <= last && byMonth.has(month - 12));
+  const recent = months.filter(
+    ({ month }) => month >= first && month <= last && byMonth.has(month - 12),
+  );
   if (recent.length === 0) return blank("short_history");
   const earlier = recent.flatMap(({ month }) => byMonth.get(month - 12) ?? []);
   const occupancyGain = occupancyOf(total(recent)) / occupancyOf(total(earlier));
-  const growth = derived([rooms, roomsYearBefore(area, tier)], (now, before) => (occupancyGain * now) / before - 1);
+  const growth = derived(
+    [rooms, roomsYearBefore(area, tier)],
+    (now, before) => (occupancyGain * now) / before - 1,
+  );
   return estimatedIf(true, recent.length < 12 ? { ...growth, months: recent.length } : growth);
 }

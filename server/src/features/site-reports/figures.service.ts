@@ -1,0 +1,93 @@
+/** Makes a report's figures. The API and the `report` command both come here. */
+import { boundsAround, distanceKm } from "@hotel-invest/common";
+import {
+  MIN_REPORT_HOTELS,
+  type Circle,
+  type ReportFigures,
+  type ReportScope,
+} from "@hotel-invest/common/report";
+import { LRUCache } from "lru-cache";
+import type { Database } from "../../db/database.ts";
+import { cityArea, type Area } from "../../evaluation/area.ts";
+import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
+import { offers, type Offer } from "../../evaluation/groups/offers.ts";
+import { ApiError } from "../../http/errors.ts";
+import type { MarketView } from "../../market/market.ts";
+import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
+import { liveOffers } from "../listings/listing-offers.ts";
+import { areaNames, findSite } from "./site.ts";
+
+// A city's medians barely move with one listing, and reading all of them would slow every report.
+const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Database>({
+  max: 400,
+  ttl: 60_000,
+  ttlAutopurge: true,
+  ignoreFetchAbort: true,
+  fetchMethod: async (city, _stale, { context: db }) =>
+    offers(await liveOffers(db, city), cityArea(city).open.hotels.length),
+});
+
+async function offersInCircle(db: Database, circle: Circle): Promise<Offer[]> {
+  const near = await liveOffers(db, boundsAround(circle, circle.radiusKm));
+  return near.filter((offer) => distanceKm(circle, offer) <= circle.radiusKm);
+}
+
+/** Of the pin's city, and of each neighbour that has a hotel in the circle. */
+function sourcesOf(view: MarketView, { city, snapshots, circle }: Area): ReportFigures["sources"] {
+  const used = snapshots.filter(
+    (snapshot) =>
+      snapshot === city || (circle && snapshot.hotels.within(circle, circle.radiusKm).length > 0),
+  );
+  const sources = used.flatMap(({ cityCode }) => view.cities.get(cityCode)?.sources ?? []);
+  const distinct = new Map(
+    sources.map(({ table, source, asOf }) => [
+      `${table} ${asOf} ${source}`,
+      { table, source, asOf },
+    ]),
+  );
+  return [...distinct.values()].filter(({ table }) => table !== "costs" && table !== "brands");
+}
+
+export async function makeFigures(
+  db: Database,
+  view: MarketView,
+  scope: ReportScope,
+): Promise<ReportFigures> {
+  const site = await findSite(view, scope);
+  if (!site) {
+    throw new ApiError(422, "area_not_covered", {
+      en: "Area not covered yet",
+      zh: "该区域暂未覆盖",
+    });
+  }
+  const { area, city, district, centre } = site;
+  const hotelCount = area.open.hotels.length;
+  if (hotelCount < MIN_REPORT_HOTELS) {
+    throw new ApiError(422, "too_few_hotels", {
+      en: `A report needs ${MIN_REPORT_HOTELS} hotels and this circle has ${hotelCount}. Widen it or move the pin.`,
+      zh: `生成报告至少需要 ${MIN_REPORT_HOTELS} 家酒店，此范围内只有 ${hotelCount} 家。请扩大半径或移动选址点。`,
+    });
+  }
+  const evaluation = evaluate(area, {
+    cityAreaKm2: city.areaKm2,
+    districtCode: district?.code ?? null,
+    hubs: view.hubs,
+    offers: await (area.circle ? offersInCircle(db, area.circle) : liveOffers(db, area.city)),
+    cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
+  });
+  const { value, cityValue } = evaluation.indicators.top_origins;
+  const origins = [value, cityValue].flatMap((mix) =>
+    Array.isArray(mix) ? mix.map(({ key }) => key) : [],
+  );
+  return {
+    lat: centre.lat,
+    lng: centre.lng,
+    radiusKm: area.circle?.radiusKm ?? null,
+    cityCode: city.code,
+    districtCode: district?.code ?? null,
+    areaNames: areaNames(view.geography, [city.code, district?.code, ...origins]),
+    sample: view.sample,
+    sources: sourcesOf(view, area),
+    ...evaluation,
+  };
+}

@@ -1,0 +1,88 @@
+/** Sells a report. It is worked out first, so that no failure can cost a credit. */
+import { randomUUID } from "node:crypto";
+import {
+  numberIn,
+  type Circle,
+  type ReportFigures,
+  type ReportRequest,
+  type ReportScope,
+} from "@hotel-invest/common/report";
+import type { Database } from "../../db/database.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
+import type { Services } from "../../http/services.ts";
+import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
+import { spendCredit } from "../credits/ledger.service.ts";
+import { holdsPass } from "../credits/passes.service.ts";
+import { makeFigures } from "./figures.service.ts";
+import { BODY_FORMAT, packReport } from "./report-body.ts";
+import { readReport } from "./site-reports.service.ts";
+import { siteReports, type ReportHead } from "./site-reports.table.ts";
+
+const MEMBER_REPORTS: Limit = {
+  name: "member-reports",
+  max: 200,
+  per: "day",
+  wording: {
+    en: "Membership covers 200 reports a day. More can be run tomorrow.",
+    zh: "会员每天最多生成 200 份报告，请明天再试。",
+  },
+};
+
+function headOf(figures: ReportFigures): ReportHead {
+  const { lat, lng, radiusKm, cityCode, districtCode, sample } = figures;
+  const ownNames = Object.entries(figures.areaNames).filter(
+    ([code]) => code === cityCode || code === districtCode,
+  );
+  const hotelCount = numberIn(figures.indicators.hotel_count) ?? 0;
+  return {
+    lat,
+    lng,
+    radiusKm,
+    cityCode,
+    districtCode,
+    sample,
+    hotelCount,
+    areaNames: Object.fromEntries(ownNames),
+  };
+}
+
+const pay = (tx: Database, userId: string, isMember: boolean, reportId: string): Promise<void> =>
+  isMember
+    ? countUse(tx, MEMBER_REPORTS, userId)
+    : spendCredit(tx, { userId, reason: "siteReport", causeId: reportId });
+
+/** Gives the packed report: a new one, or the one that this key already bought. */
+export async function buyReport(
+  { db, market }: Services,
+  userId: string,
+  { name, plan, cityCode, ...circle }: ReportRequest,
+  key: string | undefined,
+): Promise<Buffer> {
+  // The request's schema lets through either a city or a whole circle.
+  const scope: ReportScope = cityCode ? { cityCode } : (circle as Circle);
+  const paid = { userId, key, request: JSON.stringify(["site-report", scope]) };
+  const [earlierId, view, isMember] = await Promise.all([
+    earlierResult(db, paid),
+    market.view(),
+    holdsPass(db, userId, "member"),
+  ]);
+  if (earlierId) return readReport(db, userId, earlierId);
+
+  const figures = await makeFigures(db, view, scope);
+  const row = {
+    id: randomUUID(),
+    userId,
+    createdAt: new Date().toISOString(),
+    name: name ?? null,
+    saved: true,
+    plan: plan ?? null,
+  };
+  const packing = packReport({ ...row, ...figures });
+  const boughtId = await commitOnce(db, paid, row.id, async (tx) => {
+    await pay(tx, userId, isMember, row.id);
+    await tx
+      .insert(siteReports)
+      .values({ ...row, head: headOf(figures), format: BODY_FORMAT, body: await packing });
+  });
+  return boughtId === row.id ? packing : readReport(db, userId, boughtId);
+}

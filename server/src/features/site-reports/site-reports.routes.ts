@@ -1,0 +1,76 @@
+import { idParamsSchema, pageQuerySchema, pageSchema, textSchema } from "@hotel-invest/common";
+import {
+  coverageQuerySchema,
+  coverageSchema,
+  reportChangesSchema,
+  reportRequestSchema,
+  reportSummarySchema,
+  siteReportSchema,
+} from "@hotel-invest/common/report";
+import { route } from "../../http/route.ts";
+import type { Route } from "../../http/services.ts";
+import { idempotencyHeadersSchema } from "../credits/idempotency.service.ts";
+import { checkCoverage } from "./coverage.service.ts";
+import { buyReport } from "./purchase.service.ts";
+import { sendPacked } from "./report-body.ts";
+import { changeReport, deleteReport, listReports, readReport } from "./site-reports.service.ts";
+
+const oneReport = { path: "/site-reports/:id", access: "user", params: idParamsSchema } as const;
+
+export const siteReportRoutes: Route[] = [
+  route(
+    {
+      method: "get",
+      path: "/site-coverage",
+      summary: "What a report on a circle would contain. Free",
+      access: "guest",
+      query: coverageQuerySchema,
+      reply: coverageSchema,
+    },
+    async ({ query }, { market }) => checkCoverage(await market.view(), query),
+  ),
+  route(
+    {
+      method: "post",
+      path: "/site-reports",
+      summary: "Run a report on a circle or a city, for one credit or as a member",
+      access: "user",
+      headers: idempotencyHeadersSchema,
+      body: reportRequestSchema,
+      reply: siteReportSchema,
+      status: 201,
+    },
+    async ({ user, body, headers, http }, services) =>
+      sendPacked(http, await buyReport(services, user.id, body, headers["idempotency-key"]), 201),
+  ),
+  route(
+    {
+      method: "get",
+      path: "/site-reports",
+      summary: "One's own reports, newest first",
+      access: "user",
+      query: pageQuerySchema.extend({ q: textSchema(0, 80).optional() }),
+      reply: pageSchema(reportSummarySchema),
+    },
+    ({ user, query }, { db }) => listReports(db, user.id, query),
+  ),
+  route(
+    { ...oneReport, method: "get", summary: "Read a report again. Free", reply: siteReportSchema },
+    async ({ user, params, http }, { db }) =>
+      sendPacked(http, await readReport(db, user.id, params.id), 200),
+  ),
+  route(
+    {
+      ...oneReport,
+      method: "patch",
+      summary: "Change a report's name, saved flag or plan",
+      body: reportChangesSchema,
+      reply: reportSummarySchema,
+    },
+    ({ user, params, body }, { db }) => changeReport(db, user.id, params.id, body),
+  ),
+  route(
+    { ...oneReport, method: "delete", summary: "Delete a report" },
+    ({ user, params }, { db }) => deleteReport(db, user.id, params.id),
+  ),
+];

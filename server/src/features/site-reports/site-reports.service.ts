@@ -1,0 +1,72 @@
+/** A user's own reports, which are free to read for good. */
+import type { Page, PageQuery } from "@hotel-invest/common";
+import type { ReportChanges, ReportSummary } from "@hotel-invest/common/report";
+import { and, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
+import { contains } from "../../db/text-search.ts";
+import { found } from "../../http/errors.ts";
+import { paginate } from "../../http/paging.ts";
+import { packReport, unpackReport } from "./report-body.ts";
+import { siteReports } from "./site-reports.table.ts";
+
+const { body, format, ...summaryColumns } = getTableColumns(siteReports);
+type SummaryRow = Pick<typeof siteReports.$inferSelect, keyof typeof summaryColumns>;
+
+const toSummary = ({ head, ...row }: SummaryRow): ReportSummary => ({ ...row, ...head });
+
+const ownReport = (userId: string, id: string): SQL | undefined =>
+  and(eq(siteReports.id, id), eq(siteReports.userId, userId));
+
+/** The frozen figures with today's name and plan, packed. */
+export async function readReport(db: Database, userId: string, id: string): Promise<Buffer> {
+  const [row] = await db.select().from(siteReports).where(ownReport(userId, id));
+  const { body, name, saved, plan } = found(row);
+  return packReport({ ...(await unpackReport(body)), name, saved, plan });
+}
+
+export async function listReports(
+  db: Database,
+  userId: string,
+  query: PageQuery & { q?: string },
+): Promise<Page<ReportSummary>> {
+  const placeNames = sql`jsonb_path_query_array(${siteReports.head}, '$.areaNames.*.*')::text`;
+  const matching = query.q
+    ? or(contains(siteReports.name, query.q), contains(placeNames, query.q))
+    : undefined;
+  const { items, nextCursor } = await paginate(
+    query,
+    { createdAt: siteReports.createdAt, id: siteReports.id },
+    "desc",
+    ({ after, orderBy, limit }) =>
+      db
+        .select(summaryColumns)
+        .from(siteReports)
+        .where(and(eq(siteReports.userId, userId), matching, after))
+        .orderBy(...orderBy)
+        .limit(limit),
+  );
+  return { items: items.map(toSummary), nextCursor };
+}
+
+export async function changeReport(
+  db: Database,
+  userId: string,
+  id: string,
+  changes: ReportChanges,
+): Promise<ReportSummary> {
+  const [row] = await db
+    .update(siteReports)
+    // Setting the owner too makes an empty change a valid statement.
+    .set({ ...changes, userId })
+    .where(ownReport(userId, id))
+    .returning(summaryColumns);
+  return toSummary(found(row));
+}
+
+export async function deleteReport(db: Database, userId: string, id: string): Promise<void> {
+  const [deleted] = await db
+    .delete(siteReports)
+    .where(ownReport(userId, id))
+    .returning({ id: siteReports.id });
+  found(deleted);
+}
