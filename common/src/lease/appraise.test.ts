@@ -69,7 +69,7 @@ describe("defaults", () => {
   });
 
   test("under 12 months seeds nothing, here or in the city", () => {
-    const short = { months: 6 };
+    const short = { months: 6, cityMonths: 6 };
     const report = reportWith({
       ...WORKED_MARKET,
       tier_occ: { value: 0.95, cityValue: 0.9, ...short },

@@ -34,8 +34,8 @@ export const seed = (value: number | null | undefined, from: Seed["from"]): Seed
 const fullYear = (reading: Reading): number | null =>
   reading.months === undefined ? numberIn(reading) : null;
 
-const cityFullYear = ({ cityValue, months }: Reading): number | null =>
-  typeof cityValue === "number" && months === undefined ? cityValue : null;
+const cityFullYear = ({ cityValue, cityMonths }: Reading): number | null =>
+  typeof cityValue === "number" && cityMonths === undefined ? cityValue : null;
 
 /** Today's demand spread over today's rooms, those being built, and the plan's. */
 export function dilutedOccupancy(market: TierReadings, rooms: number): Reading {

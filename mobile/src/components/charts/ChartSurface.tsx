@@ -24,7 +24,11 @@ function Axes({ frame }: { frame: ChartFrame }): ReactElement {
   const rule = (y: number, stroke: string): ReactElement => (
     <Line x1={left} x2={right} y1={y} y2={y} stroke={stroke} />
   );
-  const font = { fontSize: CHART_FONT_SIZE, fontFamily: FONT_FAMILY, fill: colors["muted-foreground"] };
+  const font = {
+    fontSize: CHART_FONT_SIZE,
+    fontFamily: FONT_FAMILY,
+    fill: colors["muted-foreground"],
+  };
   return (
     <G>
       {frame.ticks.map(({ y, text }) => (
@@ -105,7 +109,10 @@ export function ChartSurface({ chart, draw }: ChartSurfaceProps): ReactElement {
   return (
     <View className="gap-2">
       <ReadOut chart={chart} slot={slot} />
-      <View style={{ height: HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={{ height: HEIGHT }}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         {drawn && (
           <Svg width={width} height={HEIGHT} aria-hidden>
             <Axes frame={drawn.frame} />

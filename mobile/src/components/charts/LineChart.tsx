@@ -31,14 +31,28 @@ function Lines({ series, lines, frame, slot }: LinesProps): ReactElement {
           <Circle key={dot.x} cx={dot.x} cy={dot.y} r={2.5} fill={color} />
         ))}
         {value != null && (
-          <Circle cx={x} cy={frame.y(value)} r={4.5} fill={color} stroke={colors.card} strokeWidth={2} />
+          <Circle
+            cx={x}
+            cy={frame.y(value)}
+            r={4.5}
+            fill={color}
+            stroke={colors.card}
+            strokeWidth={2}
+          />
         )}
       </G>
     );
   });
   return (
     <G>
-      <Line x1={x} x2={x} y1={frame.plot.top} y2={frame.plot.bottom} stroke={colors["muted-foreground"]} opacity={0.4} />
+      <Line
+        x1={x}
+        x2={x}
+        y1={frame.plot.top}
+        y2={frame.plot.bottom}
+        stroke={colors["muted-foreground"]}
+        opacity={0.4}
+      />
       {/* The first series is the main one, and so is drawn last. */}
       {traces.reverse()}
     </G>
@@ -50,7 +64,10 @@ export function LineChart(chart: ChartProps): ReactElement {
     <ChartSurface
       chart={chart}
       draw={(input, slot) => {
-        const { frame, lines } = layOutLines(input, chart.series.map(({ values }) => values));
+        const { frame, lines } = layOutLines(
+          input,
+          chart.series.map(({ values }) => values),
+        );
         return { frame, marks: <Lines series={chart.series} {...{ lines, frame, slot }} /> };
       }}
     />

@@ -23,7 +23,12 @@ export function ShareBars({ title, items, referenceName }: ShareBarsProps): Reac
     `${label} ${percent(value)}${reference === undefined ? "" : `, ${referenceName} ${percent(reference)}`}`;
 
   return (
-    <View accessible role="img" aria-label={[title, ...items.map(inWords)].join("; ")} className="gap-2">
+    <View
+      accessible
+      role="img"
+      aria-label={[title, ...items.map(inWords)].join("; ")}
+      className="gap-2"
+    >
       <View className="flex-row items-center gap-1.5">
         <Text variant="label" className="flex-1">
           {title}
@@ -41,9 +46,15 @@ export function ShareBars({ title, items, referenceName }: ShareBarsProps): Reac
             {label}
           </Text>
           <View className="h-2.5 flex-1 justify-center rounded-sm bg-muted">
-            <View className="h-full rounded-sm" style={{ width: reach(value), backgroundColor: colors[color] }} />
+            <View
+              className="h-full rounded-sm"
+              style={{ width: reach(value), backgroundColor: colors[color] }}
+            />
             {reference !== undefined && (
-              <View className="absolute -ml-px h-4 w-0.5 bg-foreground" style={{ left: reach(reference) }} />
+              <View
+                className="absolute -ml-px h-4 w-0.5 bg-foreground"
+                style={{ left: reach(reference) }}
+              />
             )}
           </View>
           <Text variant="caption" tone="default" className="min-w-12 text-right">

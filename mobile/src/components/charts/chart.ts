@@ -39,7 +39,8 @@ export interface ShareItem {
 const SERIES_COLORS: ColorName[] = ["chart-2", "chart-1", "chart-3", "chart-4"];
 
 export const seriesColor = (series: ChartSeries, index: number): ColorName =>
-  series.color ?? (series.dashed ? "muted-foreground" : SERIES_COLORS[index % SERIES_COLORS.length]);
+  series.color ??
+  (series.dashed ? "muted-foreground" : SERIES_COLORS[index % SERIES_COLORS.length]);
 
 interface MonthAxis {
   labels: string[];

@@ -25,19 +25,23 @@ const ask = async <Data>(send: Send, request: ApiRequest): Promise<Reply<Data>> 
   (await send({ ...request, offline: false })) as Reply<Data>;
 
 const summaryOf = (report: SiteReport): ReportSummary =>
-  reportSummarySchema.parse({ ...report, hotelCount: numberIn(report.indicators.hotel_count) ?? 0 });
+  reportSummarySchema.parse({
+    ...report,
+    hotelCount: numberIn(report.indicators.hotel_count) ?? 0,
+  });
 
 async function keep({ shelf, revise }: LibraryWriter, report: SiteReport): Promise<void> {
   if (report.saved) await shelf.putReport(report);
   const list = withReport(summaryOf(report));
-  const isListed = (reports: ReportSummary[]): boolean => reports.some(({ id }) => id === report.id);
+  const isListed = (reports: ReportSummary[]): boolean =>
+    reports.some(({ id }) => id === report.id);
   // Not awaited: a slow list request that is ahead in the queue mustn't hold up the report.
   void inTurn(() => revise((reports) => (isListed(reports) ? reports : list(reports))));
 }
 
 async function fetchIndex(send: Send): Promise<Reply<ReportSummary[]>> {
   const reports: ReportSummary[] = [];
-  for (let cursor: string | null | undefined; cursor !== null; ) {
+  for (let cursor: string | null | undefined; cursor !== null;) {
     const params = { limit: 100, cursor };
     const page: Reply<Page<ReportSummary>> = await ask(send, { url: "/site-reports", params });
     if (page.error) return page;

@@ -1,6 +1,6 @@
 /** A change to a report's name or plan is kept on the phone until the server has taken it. */
 import type { ReportChanges } from "@hotel-invest/common/report";
-import type { UnknownAction } from "@reduxjs/toolkit";
+import type { Action } from "@reduxjs/toolkit";
 import { selectOwnerId } from "@/redux/session.slice";
 import type { AppState, AppThunk } from "@/redux/state";
 import { selectValue, valueStored } from "@/redux/values.slice";
@@ -17,10 +17,10 @@ export const selectEdits = (state: AppState): Edits =>
 export const selectUnsentReportCount = (state: AppState): number =>
   Object.keys(selectEdits(state)).length;
 
-export const isEditAction = (action: UnknownAction): boolean =>
+export const isEditAction = (action: Action): boolean =>
   valueStored.match(action) && action.payload.key === KEY;
 
-const editsStored = (state: AppState, value: Edits): UnknownAction =>
+const editsStored = (state: AppState, value: Edits): Action =>
   valueStored({ ownerId: selectOwnerId(state), key: KEY, value });
 
 export const editReport =

@@ -33,7 +33,10 @@ export interface LibraryWriter {
 }
 
 /** Bound to the user of the moment: if another has signed in by then, nothing is written or shown. */
-export function openLibrary({ dispatch, getState }: Pick<BaseQueryApi, "dispatch" | "getState">): LibraryWriter {
+export function openLibrary({
+  dispatch,
+  getState,
+}: Pick<BaseQueryApi, "dispatch" | "getState">): LibraryWriter {
   const currentOwner = (): string => selectOwnerId(getState() as AppState);
   const [ownerId, shelf] = [currentOwner(), openShelf(getState)];
 
@@ -50,7 +53,9 @@ export function openLibrary({ dispatch, getState }: Pick<BaseQueryApi, "dispatch
 
     if (currentOwner() !== ownerId) return;
     const value = { reports, storedIds: before.storedIds.filter((id) => !unwanted.includes(id)) };
-    dispatch(libraryApi.util.upsertQueryEntries([{ endpointName: "reportLibrary", arg: ownerId, value }]));
+    dispatch(
+      libraryApi.util.upsertQueryEntries([{ endpointName: "reportLibrary", arg: ownerId, value }]),
+    );
   }
   return { shelf, revise };
 }

@@ -1,8 +1,17 @@
 /** Sends edits, and brings saved reports onto the phone, whenever there is a session and a network. */
 import type { ReportChanges } from "@hotel-invest/common/report";
-import type { UnknownAction } from "@reduxjs/toolkit";
+import type { Action } from "@reduxjs/toolkit";
 import { buffers, type Channel, type SagaIterator } from "redux-saga";
-import { actionChannel, all, call, delay, putResolve, race, select, take } from "redux-saga/effects";
+import {
+  actionChannel,
+  all,
+  call,
+  delay,
+  putResolve,
+  race,
+  select,
+  take,
+} from "redux-saga/effects";
 import { connectionChanged, selectOnline } from "@/redux/connection.slice";
 import { selectSignedIn, signedIn } from "@/redux/session.slice";
 import type { AppState } from "@/redux/state";
@@ -18,17 +27,19 @@ const { sendReportChanges, reportIndexSync, fetchMissingReports } = reportsApi.e
 
 type Outcome = { error?: ApiFailure };
 // redux-saga's types know nothing of thunks.
-const run = (thunk: unknown): ReturnType<typeof putResolve> => putResolve(thunk as UnknownAction);
+const run = (thunk: unknown): ReturnType<typeof putResolve> => putResolve(thunk as Action);
 
 const canSync = (state: AppState): boolean => selectSignedIn(state) && selectOnline(state);
-const isFreshStart = (action: UnknownAction): boolean =>
+const isFreshStart = (action: Action): boolean =>
   signedIn.match(action) || connectionChanged.match(action);
 
 function* sendEdits(): SagaIterator<boolean> {
   const edits: Record<string, ReportChanges> = yield select(selectEdits);
   let allSent = true;
   for (const [id, changes] of Object.entries(edits)) {
-    const { error }: Outcome = yield run(sendReportChanges.initiate({ id, changes }, { track: false }));
+    const { error }: Outcome = yield run(
+      sendReportChanges.initiate({ id, changes }, { track: false }),
+    );
     if (error && error.status !== 404) allSent = false;
     else yield run(forgetEdit(id, changes));
   }
@@ -49,9 +60,9 @@ function* fetchAhead(): SagaIterator<boolean> {
 /** Runs `job` now and after each wake-up, never twice at once, and again later if it fails. */
 function* repeat(
   job: () => SagaIterator<boolean>,
-  isWakeUp: (action: UnknownAction) => boolean,
+  isWakeUp: (action: Action) => boolean,
 ): SagaIterator {
-  const wakeUps: Channel<UnknownAction> = yield actionChannel(isWakeUp, buffers.sliding(1));
+  const wakeUps: Channel<Action> = yield actionChannel(isWakeUp, buffers.sliding(1));
   for (;;) {
     const done: boolean = (yield select(canSync)) ? yield call(job) : true;
     yield done ? take(wakeUps) : race([take(wakeUps), delay(RETRY_MS)]);
@@ -66,7 +77,8 @@ export function* reportsSaga(): SagaIterator {
     call(
       repeat,
       fetchAhead,
-      (action) => reportIndexSync.matchFulfilled(action) || sendReportChanges.matchFulfilled(action),
+      (action) =>
+        reportIndexSync.matchFulfilled(action) || sendReportChanges.matchFulfilled(action),
     ),
   ]);
 }

@@ -1,6 +1,11 @@
 /** Reports as their owner last left them: the server's notes, under any edit not yet sent. */
 import { appraise, openingTier, type Appraisal } from "@hotel-invest/common/lease";
-import type { LeasePlan, ReportChanges, ReportSummary, SiteReport } from "@hotel-invest/common/report";
+import type {
+  LeasePlan,
+  ReportChanges,
+  ReportSummary,
+  SiteReport,
+} from "@hotel-invest/common/report";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useCallback, useMemo } from "react";
 import type { Query } from "@/components/ui";
@@ -47,13 +52,20 @@ export function useSite(id: string | undefined): Query<Site> {
   const { reports, loaded } = useSavedReports();
   const edit = useAppSelector((state) => selectEdits(state)[id ?? ""]);
   const figures = loaded ? query.currentData : undefined;
-  const { name, plan, saved } = { ...(reports.find((report) => report.id === id) ?? figures), ...edit };
+  const { name, plan, saved } = {
+    ...(reports.find((report) => report.id === id) ?? figures),
+    ...edit,
+  };
   // By value, so that the server's echo of an edit doesn't draw the whole report again.
   const planJson = JSON.stringify(plan ?? null, Object.keys(plan ?? {}).sort());
 
   const site = useMemo(() => {
     if (!figures) return undefined;
-    const notes = { name: name ?? null, saved: saved ?? true, plan: JSON.parse(planJson) as LeasePlan | null };
+    const notes = {
+      name: name ?? null,
+      saved: saved ?? true,
+      plan: JSON.parse(planJson) as LeasePlan | null,
+    };
     const appraisal = appraise(figures, openingTier(figures, notes.plan), notes.plan);
     return { report: { ...figures, ...notes }, appraisal };
   }, [figures, name, saved, planJson]);
