@@ -1,3 +1,5 @@
+import type { Wording } from "../wording.ts";
+
 export const LISTING_STATUSES = [
   "draft",
   "pending",
@@ -7,6 +9,15 @@ export const LISTING_STATUSES = [
   "closed",
 ] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
+
+export const LISTING_STATUS_NAMES: Record<ListingStatus, Wording> = {
+  draft: { en: "Draft", zh: "草稿" },
+  pending: { en: "Pending", zh: "审核中" },
+  live: { en: "Live", zh: "展示中" },
+  rejected: { en: "Rejected", zh: "未通过" },
+  withdrawn: { en: "Withdrawn", zh: "已下架" },
+  closed: { en: "Closed", zh: "已关闭" },
+};
 
 /** What an owner may ask for. Only an operator makes a listing live or rejected. */
 export const OWNER_STATUSES = ["draft", "pending", "withdrawn", "closed"] as const;

@@ -10,6 +10,11 @@ import { LISTING_STATUSES, OWNER_STATUSES } from "./listing-status.ts";
 export const LISTING_TYPES = ["transfer", "lease"] as const;
 export type ListingType = (typeof LISTING_TYPES)[number];
 
+export const LISTING_TYPE_NAMES: Record<ListingType, Wording> = {
+  transfer: { en: "Transfer", zh: "转让" },
+  lease: { en: "Lease", zh: "出租" },
+};
+
 export const TITLE_LENGTH = { min: 5, max: 60 };
 
 /** What even a draft must keep to. A draft may leave any of it blank. */

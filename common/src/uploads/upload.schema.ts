@@ -5,6 +5,7 @@ import { fault } from "../faults.ts";
 
 export const MAX_PHOTOS = 9;
 export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
+export const MAX_PHOTO_PIXELS = 50_000_000;
 
 const PHOTO_URL = /^\/api\/uploads\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:\?|$)/;
 

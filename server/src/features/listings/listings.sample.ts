@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { boundsAround } from "@hotel-invest/common";
 import type { City } from "../../geo/geography.ts";
 import type { Services } from "../../http/services.ts";
-import { users } from "../accounts/accounts.table.ts";
+import { sampleUser } from "../accounts/accounts.sample.ts";
 import { storePhoto } from "../uploads/uploads.service.ts";
 import { publicUploads } from "../uploads/uploads.table.ts";
 import { listingContent, type ListingFacts } from "./listing-content.ts";
@@ -70,10 +70,7 @@ function invent(city: City, dailyRent: number, turn: number, serial: number): Li
 export async function loadSampleListings(services: Services): Promise<void> {
   const { db } = services;
   const { geography } = await services.market.view();
-  const [{ id: ownerId }] = await db
-    .insert(users)
-    .values({ email: "owner@example.com", displayName: "示例业主", roles: ["owner"] })
-    .returning();
+  const ownerId = await sampleUser(db, "owner", "陈先生", "owner");
   const store = async (picture: Buffer): Promise<string> =>
     (await storePhoto(services, ownerId, picture)).id;
   const albums = await Promise.all(

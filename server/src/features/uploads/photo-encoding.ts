@@ -1,4 +1,5 @@
 /** Only pixels survive an upload: what is served is always a JPEG of our own making. */
+import { MAX_PHOTO_PIXELS } from "@hotel-invest/common/uploads";
 import sharp, { type Sharp } from "sharp";
 import { ApiError } from "../../http/errors.ts";
 
@@ -10,7 +11,6 @@ export interface EncodedPhoto extends Record<PhotoSize, Buffer> {
   height: number;
 }
 
-const MAX_PIXELS = 50_000_000;
 const LONGEST_SIDE: Record<PhotoSize, number> = { full: 1920, thumbnail: 480 };
 
 // Users' bytes never reach the decoders of SVG, TIFF and the like.
@@ -33,7 +33,7 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
     // Phones write JPEGs that draw warnings, so only errors are refused.
     const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
     const header = await image.metadata();
-    if (header.width * header.height > MAX_PIXELS) {
+    if (header.width * header.height > MAX_PHOTO_PIXELS) {
       throw refusal(413, "too_large", "The limit is 50 megapixels", "照片不能超过 5000 万像素");
     }
     const { data, info } = await toJpeg(image, "full").toBuffer({ resolveWithObject: true });

@@ -1,10 +1,11 @@
-import { idParamsSchema, queryNumber } from "@hotel-invest/common";
+import { idParamsSchema } from "@hotel-invest/common";
 import { MAX_PHOTO_BYTES, uploadSchema } from "@hotel-invest/common/uploads";
 import { z } from "zod";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { route } from "../../http/route.ts";
+import { isSigned, signatureQuerySchema } from "../../http/signed-url.ts";
 import { PHOTO_SIZES } from "./photo-encoding.ts";
-import { isSigned } from "./photo-urls.ts";
+import { publicPhotoUrl } from "./photo-urls.ts";
 import { readPhoto, storePhoto } from "./uploads.service.ts";
 
 const DAILY_UPLOADS: Limit = {
@@ -38,14 +39,10 @@ const download = route(
     summary: "A photo of an approved item, or any photo by its signed URL",
     access: "guest",
     params: idParamsSchema,
-    query: z.object({
-      size: z.enum(PHOTO_SIZES).default("full"),
-      expires: queryNumber(z.int()).optional(),
-      signature: z.string().max(64).optional(),
-    }),
+    query: signatureQuerySchema.extend({ size: z.enum(PHOTO_SIZES).default("full") }),
   },
   async ({ params: { id }, query, http }, services) => {
-    const publicOnly = !isSigned(services.secret, id, query);
+    const publicOnly = !isSigned(services.secret, publicPhotoUrl(id), query);
     const photo = await readPhoto(services, { id, size: query.size, publicOnly });
     return http.body(new Uint8Array(photo), 200, {
       "Content-Type": "image/jpeg",
