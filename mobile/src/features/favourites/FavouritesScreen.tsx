@@ -41,7 +41,7 @@ function FavouriteList(): ReactElement {
   const query = useFavouritesInfiniteQuery(type);
   const options = FAVOURITE_TYPES.map((value) => ({ value, label: strings.kinds[value] }));
   return (
-    <PagedList
+    <PagedList<Favourite>
       query={query}
       variant="rows"
       keyOf={keyOf}
