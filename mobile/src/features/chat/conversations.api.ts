@@ -1,0 +1,43 @@
+import type { Page } from "@hotel-invest/common";
+import type { Conversation, Subject, UnreadTotal } from "@hotel-invest/common/conversations";
+import { api, cursorPaging } from "@/redux/api";
+import { foregroundPolling } from "@/redux/foreground";
+import { useSignedIn } from "@/redux/hooks";
+
+export const INBOX_POLLING = foregroundPolling(30);
+
+export const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] }).injectEndpoints({
+  endpoints: (build) => ({
+    conversations: build.infiniteQuery<Page<Conversation>, undefined, string | null>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam }) => ({ url: "/conversations", params: { cursor: pageParam } }),
+      providesTags: ["Inbox"],
+    }),
+    conversation: build.query<Conversation, string>({ query: (id) => `/conversations/${id}` }),
+    unreadTotal: build.query<UnreadTotal, undefined>({
+      query: () => "/me/unread",
+      providesTags: ["Inbox"],
+    }),
+    openConversation: build.mutation<Conversation, Subject>({
+      query: (data) => ({ url: "/conversations", method: "POST", data }),
+      invalidatesTags: ["Inbox"],
+    }),
+    markRead: build.mutation<undefined, { id: string; seq: number }>({
+      query: ({ id, seq }) => ({ url: `/conversations/${id}/read`, method: "POST", data: { seq } }),
+      invalidatesTags: ["Inbox"],
+    }),
+  }),
+});
+
+export const {
+  useConversationsInfiniteQuery,
+  useConversationQuery,
+  useOpenConversationMutation,
+  useMarkReadMutation,
+} = conversationsApi;
+
+/** For the badge on the Messages tab. */
+export function useUnreadCount(): number {
+  const options = { ...INBOX_POLLING, skip: !useSignedIn() };
+  return conversationsApi.useUnreadTotalQuery(undefined, options).currentData?.total ?? 0;
+}
