@@ -1,0 +1,81 @@
+/** Who stays: a year's nights by origin, purpose, channel, age and repeat. */
+import { distanceKm } from "@hotel-invest/common";
+import { GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
+import { provinceCodeOf } from "../../geo/area-codes.ts";
+import type { NewRow } from "../store/rows.ts";
+import type { SampleCity } from "./sample-city.ts";
+import type { StoredHotel } from "./trading.ts";
+
+type Shares = Record<string, number>;
+
+const OUTLYING = 0.03;
+
+/** Guests come from big cities, near ones, and those of the same province. */
+export function originsOf(host: SampleCity, towns: SampleCity[]): Shares {
+  const { city, grade } = host;
+  const senders = towns
+    .filter((town) => town !== host)
+    .map((town) => {
+      const isNeighbour = provinceCodeOf(town.city.code) === provinceCodeOf(city.code);
+      const km = distanceKm(town.city.centre, city.centre);
+      return {
+        code: town.city.code,
+        pull: (town.grade.hotelsPerScale * (isNeighbour ? 3 : 1)) / (km + 200),
+      };
+    })
+    .sort((a, b) => b.pull - a.pull)
+    .slice(0, grade.reachKm > 2 ? 11 : 4);
+  const totalPull = senders.reduce((sum, { pull }) => sum + pull, 0);
+  return {
+    ...Object.fromEntries(senders.map(({ code, pull }) => [code, (0.55 * pull) / totalPull])),
+    [city.code]: 0.28 - grade.leisure * 0.2,
+    [OVERSEAS]: 0.004 + grade.metroLines * 0.007,
+    [OTHER]: 0.22,
+  };
+}
+
+function mixOf(town: SampleCity, { row }: StoredHotel, origins: Shares): Record<GuestDim, Shares> {
+  const leisure = town.grade.leisure * (1 - 0.25 * town.quarter(row));
+  const loyalty = row.brand ? 1 : 0;
+  return {
+    origin: origins,
+    purpose: { business: 1.02 - leisure, leisure },
+    channel: {
+      ota: 0.4 + leisure * 0.3 - loyalty * 0.18,
+      corporate: 0.24 * (1.02 - leisure),
+      member: 0.05 + loyalty * 0.28,
+      direct: 0.2,
+    },
+    age: {
+      "15-24": 0.1 + leisure * 0.1,
+      "25-34": 0.35,
+      "35-44": 0.28,
+      "45-59": 0.18,
+      "60+": leisure * 0.12,
+    },
+    repeat: { repeat: 0.3 + loyalty * 0.12 - leisure * 0.2, new: 0.72 },
+  };
+}
+
+export function* guestsOf(
+  town: SampleCity,
+  hotel: StoredHotel,
+  origins: Shares,
+  year: number,
+): Generator<NewRow<"guests">> {
+  const sold = hotel.row.rooms * 365 * hotel.occupancy;
+  const mix = mixOf(town, hotel, origins);
+  // Hotels of outlying towns record less, which also spares the first start a third of its rows.
+  const dims =
+    town.centrality(hotel.row) > OUTLYING ? GUEST_DIMS : (["origin", "purpose"] as const);
+  for (const dim of dims) {
+    const drawn = Object.entries(mix[dim]).map(([value, share]) => ({
+      value,
+      weight: share * town.dice.between(0.8, 1.2),
+    }));
+    const total = drawn.reduce((sum, { weight }) => sum + weight, 0);
+    for (const { value, weight } of drawn) {
+      yield { hotelId: hotel.id, year, dim, value, nights: Math.round((sold * weight) / total) };
+    }
+  }
+}
