@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { pino } from "pino";
+import { liveLog } from "../http/request-log.ts";
 import type { Services } from "../http/services.ts";
 import { liveSettings } from "./environment.ts";
 import { dataDirOption, portOption, storageOf, type StorageOptions } from "./options.ts";
@@ -22,7 +22,7 @@ export const serveCommand = new Command("serve")
     const { host, logLevel, config } = await liveSettings();
     await runServer({
       config: { ...storageOf(options), ...config, print: () => {} },
-      log: pino({ level: logLevel, timestamp: pino.stdTimeFunctions.isoTime }),
+      log: liveLog(logLevel),
       host,
       port: options.port,
       prepare: warnOfGaps,

@@ -1,7 +1,17 @@
 /** Logs name routes and kinds of failure, never what a request or another server said. */
 import type { MiddlewareHandler } from "hono";
 import { routePath } from "hono/route";
-import type { Logger } from "pino";
+import { pino, type DestinationStream, type Logger } from "pino";
+
+// The database and JSON.parse quote the value that they choked on.
+const beforeAnyQuote = (reason?: string): string | undefined => reason?.replace(/["“«„].*/s, "…");
+
+/** One JSON object a line, on standard output. */
+export const liveLog = (level: string, destination?: DestinationStream): Logger =>
+  pino(
+    { level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { reason: beforeAnyQuote } },
+    destination,
+  );
 
 /** A line for each API request. The route's pattern stands for its path, and the query is left out. */
 export const requestLog =
