@@ -9,6 +9,10 @@ import type { Access, Caller, RouteSpec, Services } from "./services.ts";
 
 export type Authenticate = (token: string) => Promise<Caller | null>;
 
+interface Admitted {
+  Variables: { caller: Caller | null };
+}
+
 const MAX_JSON_BYTES = 256 * 1024;
 
 const json = (schema: z.ZodType): Record<string, { schema: z.ZodType }> => ({
@@ -69,15 +73,20 @@ async function admit(
   return caller;
 }
 
-export function createApi(services: Services, authenticate: Authenticate): OpenAPIHono {
-  const api = new OpenAPIHono();
+export function createApi(services: Services, authenticate: Authenticate): OpenAPIHono<Admitted> {
+  const api = new OpenAPIHono<Admitted>();
   for (const { spec, run } of services.features.flatMap((feature) => feature.routes)) {
     api.openAPIRegistry.registerPath(describe(spec));
     api.on(
       spec.method,
       spec.path,
+      // Before the body is read, so that only those who may upload can make the server hold one.
+      async (http, next) => {
+        http.set("caller", await admit(http, spec.access, authenticate));
+        await next();
+      },
       limitBody(spec.upload?.maxBytes ?? MAX_JSON_BYTES),
-      async (http) => run(http, await admit(http, spec.access, authenticate), services),
+      (http) => run(http, http.get("caller"), services),
     );
   }
   api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
