@@ -1,6 +1,7 @@
 import type { Command } from "commander";
 import { demoCommand } from "./demo.command.ts";
 import { operatorCommand } from "./operator.command.ts";
+import { reportCommand } from "./report.command.ts";
 import { serveCommand } from "./serve.command.ts";
 
-export const commands: Command[] = [demoCommand, operatorCommand, serveCommand];
+export const commands: Command[] = [demoCommand, operatorCommand, reportCommand, serveCommand];

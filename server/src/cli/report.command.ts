@@ -1,8 +1,20 @@
 import { randomUUID } from "node:crypto";
 import { Command, InvalidArgumentError, Option } from "commander";
-import { areaCodeSchema, parseNumber, pointSchema, TIERS, type Point, type Tier } from "@hotel-invest/common";
+import {
+  areaCodeSchema,
+  parseNumber,
+  pointSchema,
+  TIERS,
+  type Point,
+  type Tier,
+} from "@hotel-invest/common";
 import { openingTier } from "@hotel-invest/common/lease";
-import { radiusSchema, type RadiusKm, type ReportScope, type SiteReport } from "@hotel-invest/common/report";
+import {
+  radiusSchema,
+  type RadiusKm,
+  type ReportScope,
+  type SiteReport,
+} from "@hotel-invest/common/report";
 import type { Database } from "../db/database.ts";
 import { makeFigures } from "../features/site-reports/figures.service.ts";
 import { ApiError } from "../http/errors.ts";
@@ -39,7 +51,11 @@ function parseCity(text: string): string {
   throw new InvalidArgumentError("Give a six-digit city code, such as 310000 for Shanghai.");
 }
 
-async function scopeOf(db: Database, view: MarketView, options: ReportOptions): Promise<ReportScope> {
+async function scopeOf(
+  db: Database,
+  view: MarketView,
+  options: ReportOptions,
+): Promise<ReportScope> {
   if (options.city) return { cityCode: options.city };
   const { lat, lng } = options.at ?? (await findAddress(db, view, options.address ?? ""));
   return { lat, lng, radiusKm: options.radius };
@@ -48,7 +64,9 @@ async function scopeOf(db: Database, view: MarketView, options: ReportOptions): 
 async function printReport(db: Database, options: ReportOptions): Promise<void> {
   const view = await new Market(db).view();
   if (view.cities.size === 0) {
-    throw new Refusal("Area not covered yet: this database has no market data. Run `import` or `demo` first.");
+    throw new Refusal(
+      "Area not covered yet: this database has no market data. Run `import` or `demo` first.",
+    );
   }
   const figures = await makeFigures(db, view, await scopeOf(db, view, options)).catch((error) => {
     throw error instanceof ApiError ? new Refusal(error.message) : error;
@@ -62,12 +80,18 @@ async function printReport(db: Database, options: ReportOptions): Promise<void> 
     plan: null,
     ...figures,
   };
-  console.log(options.json ? JSON.stringify(report) : summarise(report, options.tier ?? openingTier(report)));
+  console.log(
+    options.json ? JSON.stringify(report) : summarise(report, options.tier ?? openingTier(report)),
+  );
 }
 
 export const reportCommand = new Command("report")
   .description("print a site or city report, free of charge")
-  .addOption(new Option("--at <lat,lng>", "a pin, in GCJ-02").argParser(parsePoint).conflicts(["address", "city"]))
+  .addOption(
+    new Option("--at <lat,lng>", "a pin, in GCJ-02")
+      .argParser(parsePoint)
+      .conflicts(["address", "city"]),
+  )
   .addOption(new Option("--address <text>", "a place to search for").conflicts("city"))
   .addOption(new Option("--city <code>", "a whole city").argParser(parseCity).conflicts("radius"))
   .option("--radius <km>", "2, 3, 4 or 5", parseRadius, 3)

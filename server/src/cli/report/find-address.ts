@@ -11,11 +11,16 @@ export async function findAddress(db: Database, view: MarketView, address: strin
   if (!request.success) throw new Refusal(`An address has 1 to ${MAX_ADDRESS_LENGTH} characters.`);
   const matches = await searchPlaces(db, view, request.data);
   const [best] = matches;
-  if (!best) throw new Refusal(`Nothing matches "${address}". Try a nearby landmark, or --at LAT,LNG.`);
+  if (!best)
+    throw new Refusal(`Nothing matches "${address}". Try a nearby landmark, or --at LAT,LNG.`);
   const tied = matches.filter(({ rank }) => rank === best.rank);
   if (tied.some(({ cityCode }) => cityCode !== best.cityCode)) {
     const choices = tied.map(({ label, lat, lng }) => `  ${label} (--at ${lat},${lng})`);
-    throw new Refusal([`"${address}" is in several cities. Put the city first, or pick one:`, ...choices].join("\n"));
+    throw new Refusal(
+      [`"${address}" is in several cities. Put the city first, or pick one:`, ...choices].join(
+        "\n",
+      ),
+    );
   }
   console.error(`Found ${best.label} (${best.precision}) at ${best.lat},${best.lng}`);
   return best;

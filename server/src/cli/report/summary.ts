@@ -24,7 +24,10 @@ function valueText(report: SiteReport, id: IndicatorId, { value, reason }: Readi
   if (typeof value === "number") return formatFigure(value, unit, "en");
   const parts = INDICATORS[id].keys === "month" ? value.slice(-CURVE_POINTS_SHOWN) : value;
   return parts
-    .map((part) => `${seriesLabel(id, part.key, report.areaNames, "en")} ${formatFigure(part.value, unit, "en")}`)
+    .map(
+      (part) =>
+        `${seriesLabel(id, part.key, report.areaNames, "en")} ${formatFigure(part.value, unit, "en")}`,
+    )
     .join(", ");
 }
 
@@ -46,13 +49,18 @@ const findingLine = ({ headline, evidence }: Finding): string => `  ${headline.e
 const rivalLine = ({ km, adrCents, name }: ReportHotel): string =>
   `  ${formatFigure(km, "km", "en")}  ${(adrCents === null ? "–" : formatFigure(adrCents, "yuan", "en")).padStart(7)}  ${name}`;
 
-const section = (title: string, lines: string[]): string[] => (lines.length > 0 ? ["", title, ...lines] : []);
+const section = (title: string, lines: string[]): string[] =>
+  lines.length > 0 ? ["", title, ...lines] : [];
 
 export function summarise(report: SiteReport, tier: Tier): string {
   const appraisal = appraise(report, tier);
   const { strengths, risks } = findingsFor(appraisal);
-  const place = [report.districtCode, report.cityCode].flatMap((code) => (code ? report.areaNames[code].en : []));
-  const scope = report.radiusKm ? `${report.radiusKm} km around ${report.lat},${report.lng}` : "whole city";
+  const place = [report.districtCode, report.cityCode].flatMap((code) =>
+    code ? report.areaNames[code].en : [],
+  );
+  const scope = report.radiusKm
+    ? `${report.radiusKm} km around ${report.lat},${report.lng}`
+    : "whole city";
   const lines = [
     `${place.join(", ")}: ${scope}${report.sample ? " (Sample data)" : ""}`,
     `Target tier: ${TIER_NAMES[tier].en}. Plan figures use the default plan, before tax and loans.`,
@@ -60,9 +68,15 @@ export function summarise(report: SiteReport, tier: Tier): string {
     ...section("Biggest risks", risks.map(findingLine)),
     ...section("Nearest rivals, with list prices", rivalsIn(report, tier).map(rivalLine)),
     ...INDICATOR_GROUPS.flatMap(({ name, ids }) =>
-      section(name.en, ids.map((id) => indicatorLine(report, id, appraisal.readings[id]))),
+      section(
+        name.en,
+        ids.map((id) => indicatorLine(report, id, appraisal.readings[id])),
+      ),
     ),
-    ...section("Sources", report.sources.map(({ table, source, asOf }) => `  ${table}: ${source}, ${asOf}`)),
+    ...section(
+      "Sources",
+      report.sources.map(({ table, source, asOf }) => `  ${table}: ${source}, ${asOf}`),
+    ),
   ];
   // Imported names must not be able to send the terminal commands.
   return lines.map((line) => line.replace(/\p{Cc}/gu, " ")).join("\n");
