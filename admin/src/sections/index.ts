@@ -1,6 +1,12 @@
 import type { ConsoleSection } from "../section.ts";
 import { auditSection } from "./audit/audit.section.tsx";
+import { listingsSection } from "./listings/listings.section.tsx";
 import { productsSection } from "./products/products.section.tsx";
 import { usersSection } from "./users/users.section.tsx";
 
-export const sections: ConsoleSection[] = [auditSection, productsSection, usersSection];
+export const sections: ConsoleSection[] = [
+  auditSection,
+  listingsSection,
+  productsSection,
+  usersSection,
+];
