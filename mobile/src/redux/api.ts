@@ -1,14 +1,12 @@
 /** The one RTK Query api. Features add their endpoints and tags to it from their own folders. */
 import type { Page } from "@hotel-invest/common";
 import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
-import { failureOf, type ApiFailure } from "@/services/failure";
-import { http, OWNER_CHANGED, type ApiRequest } from "@/services/http";
+import { failureOf, isUnanswered, OWNER_CHANGED, type ApiFailure } from "@/services/failure";
+import { http, type ApiRequest } from "@/services/http";
 import { offlineCache } from "@/services/offline-cache";
 import { selectOwnerId } from "./session.slice";
 import { selectLanguage } from "./settings.slice";
 import type { AppState } from "./state";
-
-const isUnanswered = ({ status }: ApiFailure): boolean => status === 0 || status >= 502;
 
 const send: BaseQueryFn<string | ApiRequest, unknown, ApiFailure> = async (input, call, extra) => {
   const request = typeof input === "string" ? { url: input } : input;

@@ -1,11 +1,15 @@
 /** The app's own state, apart from the server data that RTK Query holds. */
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import { connectionSlice } from "./connection.slice";
+import { outboxSlice } from "./outbox.slice";
+import { receiptsSlice } from "./receipts.slice";
 import { sessionSlice } from "./session.slice";
 import { settingsSlice } from "./settings.slice";
 import { valuesSlice } from "./values.slice";
 
 export const storedReducers = {
+  outbox: outboxSlice.reducer,
+  receipts: receiptsSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
   values: valuesSlice.reducer,

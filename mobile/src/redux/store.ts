@@ -6,6 +6,7 @@ import { durableStorage } from "@/services/durable-storage";
 import { connectHttp } from "@/services/http";
 import { api, refetchAll } from "./api";
 import { connectionChanged, selectOnline } from "./connection.slice";
+import { followForeground } from "./foreground";
 import { sessionSaga } from "./session.saga";
 import { passingReducers, storedReducers, type AppState, type Persistence } from "./state";
 
@@ -35,7 +36,7 @@ function followConnection(store: Store<AppState>): () => void {
 /** Resolves once what was stored has been read back and the sagas run. */
 export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
   const persistence: Persistence = { flush: async () => undefined };
-  const sagas = createSagaMiddleware({ context: { persistence } });
+  const sagas = createSagaMiddleware();
   const store = configureStore({
     reducer: { ...persisted(storedReducers), ...passingReducers, [api.reducerPath]: api.reducer },
     middleware: (defaults) =>
@@ -53,6 +54,7 @@ export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
   const stoppers = [
     connectHttp(store),
     followConnection(store),
+    followForeground(store),
     ...[sessionSaga, ...featureSagas].map((saga) => sagas.run(saga).cancel),
   ];
   return { store, stop: () => stoppers.forEach((stop) => stop()) };

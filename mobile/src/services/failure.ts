@@ -7,6 +7,9 @@ export interface ApiFailure extends ErrorBody {
   status: number;
 }
 
+/** The reply was for someone who has since signed out. */
+export const OWNER_CHANGED = "owner_changed";
+
 const MESSAGES = {
   timeout: { en: "The server took too long to answer. Try again.", zh: "服务器响应超时，请重试。" },
   unreachable: {
@@ -15,6 +18,17 @@ const MESSAGES = {
   },
   unexpected: { en: "Something went wrong. Try again.", zh: "出错了，请重试。" },
 };
+
+/** The server, or the way to it, is down, so the same request may work later. */
+export const isUnanswered = ({ status, code }: ApiFailure): boolean =>
+  status >= 502 || ["timeout", "unreachable", OWNER_CHANGED].includes(code);
+
+/** A failure that the app itself raises, with its message already in the user's language. */
+export const localFailure = (code: string, message: string): ApiFailure => ({
+  status: 0,
+  code,
+  message,
+});
 
 const isFailure = (error: unknown): error is ApiFailure =>
   errorBodySchema.safeParse(error).success && "status" in (error as object);

@@ -1,5 +1,6 @@
 /** Each user's documents, one file each. The web twin keeps them in IndexedDB. */
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 
 export interface Shelf {
   ownerId: string;
@@ -25,6 +26,16 @@ export async function writeDocument(shelf: Shelf, id: string, value: unknown): P
   await draft.move(fileOf(shelf, id), { overwrite: true });
 }
 
+export const readLocalFile = (uri: string): Promise<ArrayBuffer> => new File(uri).arrayBuffer();
+
+export async function keepCopy(shelf: Shelf, id: string, uri: string): Promise<void> {
+  folderOf(shelf).create({ intermediates: true, idempotent: true });
+  await new File(uri).copy(fileOf(shelf, id));
+}
+
+export const readCopy = (shelf: Shelf, id: string): Promise<ArrayBuffer> =>
+  fileOf(shelf, id).arrayBuffer();
+
 export async function removeDocument(shelf: Shelf, id: string): Promise<void> {
   const file = fileOf(shelf, id);
   if (file.exists) file.delete();
@@ -39,4 +50,5 @@ export async function documentIds(shelf: Shelf): Promise<string[]> {
 export async function eraseFiles(ownerId: string): Promise<void> {
   const folder = new Directory(Paths.document, "users", ownerId);
   if (folder.exists) folder.delete();
+  await Image.clearDiskCache();
 }

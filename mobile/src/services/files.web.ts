@@ -10,6 +10,15 @@ export const readDocument = (shelf: Shelf, id: string): Promise<unknown> => get(
 export const writeDocument = (shelf: Shelf, id: string, value: unknown): Promise<void> =>
   set(keyOf(shelf, id), value);
 
+export const readLocalFile = async (uri: string): Promise<ArrayBuffer> =>
+  (await fetch(uri)).arrayBuffer();
+
+export async function keepCopy(shelf: Shelf, id: string, uri: string): Promise<void> {
+  await set(keyOf(shelf, id), await readLocalFile(uri));
+}
+
+export const readCopy = readDocument;
+
 export const removeDocument = (shelf: Shelf, id: string): Promise<void> => del(keyOf(shelf, id));
 
 export async function documentIds(shelf: Shelf): Promise<string[]> {

@@ -6,7 +6,7 @@ import { selectLanguage } from "@/redux/settings.slice";
 import type { AppStore } from "@/redux/state";
 import { API_URL } from "./config";
 import { recheckConnection } from "./connection";
-import type { ApiFailure } from "./failure";
+import { localFailure, OWNER_CHANGED } from "./failure";
 import { openMembership, openSignIn } from "./navigation";
 
 declare module "axios" {
@@ -25,8 +25,6 @@ export type ApiRequest = Pick<
   "method" | "params" | "data" | "headers" | "timeout" | "offline" | "paywall"
 > & { url: string };
 
-export const OWNER_CHANGED = "owner_changed";
-
 export const http = axios.create({
   baseURL: API_URL,
   allowAbsoluteUrls: false,
@@ -39,7 +37,7 @@ function dropIfOwnerChanged(store: AppStore, request?: AxiosRequestConfig): void
   const state = store.getState();
   if (!request?.sender || request.sender.ownerId === selectOwnerId(state)) return;
   const message = { en: "The account has changed.", zh: "账号已切换。" }[selectLanguage(state)];
-  throw { status: 0, code: OWNER_CHANGED, message } satisfies ApiFailure;
+  throw localFailure(OWNER_CHANGED, message);
 }
 
 function askToSignIn(store: AppStore, { sender, method }: AxiosRequestConfig): void {

@@ -4,6 +4,10 @@ import { useEffect, useState, type ReactElement } from "react";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/confirm";
+import { useEventReminders } from "@/features/events/useEventReminders";
+import { receiptsSaga } from "@/features/membership/receipts.saga";
+import { outboxSaga } from "@/features/outbox/outbox.saga";
+import { reportsSaga } from "@/features/reports/library/reports.saga";
 import { startStore, type RunningStore } from "@/redux/store";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
 import { PlatformRoot } from "./PlatformRoot";
@@ -11,6 +15,7 @@ import { PlatformRoot } from "./PlatformRoot";
 void SplashScreen.preventAutoHideAsync();
 
 function Navigator(): ReactElement {
+  useEventReminders();
   const dark = useScheme() === "dark";
   const { background, card, border, primary, foreground } = useColors();
   const base = dark ? DarkTheme : DefaultTheme;
@@ -27,7 +32,7 @@ function Navigator(): ReactElement {
 export function AppFrame(): ReactElement | null {
   const [running, setRunning] = useState<RunningStore>();
   useEffect(() => {
-    const starting = startStore([]);
+    const starting = startStore([outboxSaga, receiptsSaga, reportsSaga]);
     void starting.then(setRunning).then(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);

@@ -2,6 +2,8 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui";
+import { useUnreadBadgeOn } from "@/features/account/useUnreadBadgeOn";
+import { useUnreadCount } from "@/features/chat/conversations.api";
 import { useStrings } from "@/i18n";
 import { useColors } from "@/theme";
 import { frameStrings } from "./frame.strings";
@@ -18,6 +20,9 @@ export function AppTabs(): ReactElement {
   const strings = useStrings(frameStrings);
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnreadCount();
+  const [badgeOn] = useUnreadBadgeOn();
+  const badge = unread > 99 ? "99+" : unread;
   return (
     <Tabs
       screenOptions={{
@@ -35,6 +40,7 @@ export function AppTabs(): ReactElement {
           name={name}
           options={{
             title: strings.tabs[name],
+            tabBarBadge: name === "messages" && badgeOn && unread > 0 ? badge : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

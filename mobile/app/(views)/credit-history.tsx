@@ -1,0 +1,1 @@
+export { CreditHistoryScreen as default } from "@/features/membership/CreditHistoryScreen";

@@ -1,0 +1,73 @@
+import { PRODUCTS, type Product } from "@hotel-invest/common/accounts";
+import { useState, type ReactElement } from "react";
+import { EmptyState, ListGroup, Section } from "@/components/ui";
+import { useStrings, useWording } from "@/i18n";
+import type { Billing } from "./billing";
+import { DistrictChoice } from "./DistrictChoice";
+import { membershipStrings } from "./membership.strings";
+import { OfferRow } from "./OfferRow";
+import { TestStoreSheet } from "./TestStoreSheet";
+import { useDistrict } from "./useDistrict";
+import { usePurchase } from "./usePurchase";
+
+type Kind = Product["kind"];
+const USUAL_ORDER: Kind[] = ["queryCredit", "member", "districtUnlock", "clientFinderYear"];
+const DISTRICT_FIRST: Kind[] = ["districtUnlock", "member", "queryCredit", "clientFinderYear"];
+
+interface OffersProps {
+  products: Product[];
+  billing: Billing | undefined;
+  /** The locked district that led here. */
+  askedDistrict: string | undefined;
+}
+
+export function Offers({ products, billing, askedDistrict }: OffersProps): ReactElement {
+  const strings = useStrings(membershipStrings);
+  const say = useWording();
+  const { buying, buy } = usePurchase();
+  const [district, setDistrict] = useState(askedDistrict);
+  const [districtMissed, setDistrictMissed] = useState(false);
+  // A code from a link is paid for only once it has turned out to name a district.
+  const scope = useDistrict(district).name ? district : undefined;
+
+  function order(store: Billing, { id, kind }: Product): void {
+    if (kind !== "districtUnlock") buy(store, id);
+    else if (scope) buy(store, id, scope);
+    else setDistrictMissed(true);
+  }
+
+  if (products.length === 0)
+    return <EmptyState icon="pricetag-outline" title={strings.nothingOnSale} />;
+  const groups = (askedDistrict ? DISTRICT_FIRST : USUAL_ORDER)
+    .map((kind) => ({ kind, offers: products.filter((product) => product.kind === kind) }))
+    .filter(({ offers }) => offers.length > 0);
+  return (
+    <>
+      {groups.map(({ kind, offers }) => (
+        <Section
+          key={kind}
+          title={strings.kinds[kind]}
+          hint={say(PRODUCTS[offers[0].id].description)}
+        >
+          <ListGroup>
+            {kind === "districtUnlock" && billing && (
+              <DistrictChoice
+                value={district}
+                onChange={setDistrict}
+                error={districtMissed && !scope ? strings.chooseDistrict : undefined}
+              />
+            )}
+            {offers.map((product) => (
+              <OfferRow
+                key={product.id}
+                {...{ product, scope, buying }}
+                onBuy={billing && (() => order(billing, product))}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+      <TestStoreSheet products={products} />
+    </>
+  );
+}

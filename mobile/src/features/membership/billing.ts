@@ -1,0 +1,12 @@
+import type { Product, ProductId } from "@hotel-invest/common/accounts";
+
+export type PurchaseResult =
+  { status: "purchased"; receipt: string } | { status: "cancelled" | "failed" };
+
+/** A store that takes the money. It grants nothing: only the server does, on a receipt. */
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  purchase(productId: ProductId): Promise<PurchaseResult>;
+  /** Every purchase that the store still knows of. */
+  restore(): Promise<PurchaseResult[]>;
+}

@@ -1,0 +1,48 @@
+/** Confirms each stored receipt, and goes on trying until the server has answered. */
+import { createSelector } from "@reduxjs/toolkit";
+import type { SagaIterator } from "redux-saga";
+import { call, put, select } from "redux-saga/effects";
+import { api, refetchAll } from "@/redux/api";
+import { createWaiters, drain } from "@/redux/queue.saga";
+import { receiptHeld, receiptReleased, type HeldReceipt } from "@/redux/receipts.slice";
+import { selectOwnerId } from "@/redux/session.slice";
+import { selectLanguage } from "@/redux/settings.slice";
+import type { AppState } from "@/redux/state";
+import { failureOf } from "@/services/failure";
+import { http } from "@/services/http";
+
+export type Confirmation = "granted" | "waiting" | "refused";
+
+export const confirmations = createWaiters<Confirmation>();
+
+export const selectOwnReceipts = createSelector(
+  [(state: AppState) => state.receipts.held, selectOwnerId],
+  (held, owner) => held.filter(({ ownerId }) => ownerId === owner),
+);
+
+function* confirm(held: HeldReceipt): SagaIterator<boolean> {
+  const { receipt, scope } = held;
+  try {
+    yield call(() => http.post("/entitlements/confirm", { receipt, scope }));
+  } catch (error) {
+    const { status, message } = failureOf(error, yield select(selectLanguage));
+    const refused = status === 400 || status === 409;
+    if (refused) yield put(receiptHeld({ ...held, refusal: message }));
+    confirmations.settleAll(refused ? "refused" : "waiting");
+    return refused;
+  }
+  yield put(receiptReleased(receipt));
+  // The tag also catches a read of the balance that is still on its way; the rest may be unlocked now.
+  yield put(api.util.invalidateTags(["Entitlements"]));
+  yield put(refetchAll());
+  confirmations.settle(receipt, "granted");
+  return true;
+}
+
+export function* receiptsSaga(): SagaIterator {
+  yield call(drain<HeldReceipt>, {
+    selectNext: (state) => selectOwnReceipts(state).find(({ refusal }) => !refusal),
+    attempt: confirm,
+    added: [receiptHeld.type],
+  });
+}

@@ -1,0 +1,35 @@
+import { PRODUCTS, type ProductId } from "@hotel-invest/common/accounts";
+import { router, useNavigation } from "expo-router";
+import { useState } from "react";
+import { toast } from "@/components/ui";
+import { useStrings, useWording } from "@/i18n";
+import { useAppDispatch } from "@/redux/hooks";
+import { useRequireSignIn } from "@/services/navigation";
+import type { Billing } from "./billing";
+import { membershipStrings } from "./membership.strings";
+import { purchase } from "./purchases";
+
+interface Purchasing {
+  buying: ProductId | undefined;
+  buy(billing: Billing, productId: ProductId, scope?: string): void;
+}
+
+/** Buys, says how it went, and after a grant returns to the screen that asked. */
+export function usePurchase(): Purchasing {
+  const strings = useStrings(membershipStrings);
+  const say = useWording();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  const [buying, setBuying] = useState<ProductId>();
+  async function run(billing: Billing, productId: ProductId, scope?: string): Promise<void> {
+    setBuying(productId);
+    const outcome = await dispatch(purchase(billing, productId, scope));
+    setBuying(undefined);
+    if (outcome === "cancelled" || outcome === "failed") toast(strings[outcome]);
+    if (outcome !== "granted") return;
+    toast(strings.granted(say(PRODUCTS[productId].name)));
+    if (navigation.isFocused() && router.canGoBack()) router.back();
+  }
+  return { buying, buy: (...order) => requireSignIn(() => void run(...order)) };
+}

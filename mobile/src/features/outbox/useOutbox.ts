@@ -1,0 +1,76 @@
+import { randomUUID } from "expo-crypto";
+import { useMemo } from "react";
+import { selectOnline } from "@/redux/connection.slice";
+import { useAppDispatch, useAppSelector } from "@/redux/hooks";
+import { jobQueued, jobRemoved, jobRetried, type Job, type QueuedJob } from "@/redux/outbox.slice";
+import { selectOwnerId, selectSignedIn } from "@/redux/session.slice";
+import { selectLanguage } from "@/redux/settings.slice";
+import type { AppThunk } from "@/redux/state";
+import { localFailure } from "@/services/failure";
+import { keepCopy, removeDocument } from "@/services/files";
+import { imageShelf, outcomes, selectOwnJobs, type Outcome } from "./outbox.saga";
+
+// At three bytes a character at worst, the stored queue stays under 1 MB.
+const MOST_CHARACTERS = 300_000;
+const FULL = {
+  en: "Too much is waiting to be sent. Go online, or discard something, and try again.",
+  zh: "待发送的内容过多，请联网或删除部分内容后重试。",
+};
+
+const discardJob =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const job = selectOwnJobs(getState()).find((queued) => queued.id === id);
+    if (!job) return;
+    dispatch(jobRemoved(id));
+    outcomes.settle(id, { status: "queued" });
+    await Promise.all(job.images.map(({ copy }) => removeDocument(imageShelf(job.ownerId), copy)));
+  };
+
+export const sendJob =
+  ({ images: uris = [], ...job }: Job): AppThunk<Promise<Outcome>> =>
+  async (dispatch, getState, { flush }) => {
+    const ownerId = selectOwnerId(getState());
+    if (JSON.stringify([getState().outbox.jobs, job]).length > MOST_CHARACTERS) {
+      throw localFailure("outbox_full", FULL[selectLanguage(getState())]);
+    }
+    const kept = selectOwnJobs(getState()).find(({ id }) => id === job.id)?.images ?? [];
+    const images = [];
+    for (const uri of new Set(uris)) {
+      const image = kept.find((known) => known.uri === uri) ?? { uri, copy: randomUUID() };
+      if (!kept.includes(image)) await keepCopy(imageShelf(ownerId), image.copy, uri);
+      images.push(image);
+    }
+    const canSend = selectOnline(getState()) && selectSignedIn(getState());
+    const outcome = canSend ? outcomes.wait(job.id) : ({ status: "queued" } as const);
+    dispatch(jobQueued({ ...job, ownerId, images, queuedAt: new Date().toISOString() }));
+    await flush();
+    return outcome;
+  };
+
+interface Outbox<Data> {
+  /** The user's unsent jobs of this kind, oldest first. A refused one has a `failure`. */
+  jobs: QueuedJob<Data>[];
+  /**
+   * Stores the job, replacing one with the same id, and resolves when it is sent, refused, or left
+   * to wait for the network. It rejects only if the job could not be stored.
+   */
+  send<Reply>(job: Omit<Job<Data>, "kind">): Promise<Outcome<Reply>>;
+  retry(id: string): void;
+  discard(id: string): Promise<void>;
+}
+
+export function useOutbox<Data>(kind: string): Outbox<Data> {
+  const dispatch = useAppDispatch();
+  const all = useAppSelector(selectOwnJobs);
+  return useMemo(
+    () => ({
+      jobs: all.filter((job) => job.kind === kind) as QueuedJob<Data>[],
+      send: <Reply>(job: Omit<Job<Data>, "kind">) =>
+        dispatch(sendJob({ ...job, kind })) as Promise<Outcome<Reply>>,
+      retry: (id) => void dispatch(jobRetried(id)),
+      discard: (id) => dispatch(discardJob(id)),
+    }),
+    [all, dispatch, kind],
+  );
+}

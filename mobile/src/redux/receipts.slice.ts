@@ -1,0 +1,24 @@
+/** Purchases that the server has not granted yet. They outlast a sign-out, for their owner. */
+import type { ReceiptClaim } from "@hotel-invest/common/accounts";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export interface HeldReceipt extends ReceiptClaim {
+  ownerId: string;
+  /** The server's reason, if it would not take it. */
+  refusal?: string;
+}
+
+export const receiptsSlice = createSlice({
+  name: "receipts",
+  initialState: { held: [] as HeldReceipt[] },
+  reducers: {
+    receiptHeld(state, { payload }: PayloadAction<HeldReceipt>) {
+      state.held = [...state.held.filter(({ receipt }) => receipt !== payload.receipt), payload];
+    },
+    receiptReleased(state, { payload }: PayloadAction<string>) {
+      state.held = state.held.filter(({ receipt }) => receipt !== payload);
+    },
+  },
+});
+
+export const { receiptHeld, receiptReleased } = receiptsSlice.actions;
