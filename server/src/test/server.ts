@@ -51,9 +51,9 @@ async function signUp(db: Database, url: string, grants: Grants = {}): Promise<T
 }
 
 export async function startTestServer(
-  options: { sample?: boolean; config?: Partial<Config> } = {},
+  options: { sample?: boolean; storage?: TestStorage; config?: Partial<Config> } = {},
 ): Promise<TestServer> {
-  const storage = await createStorage(options);
+  const storage = options.storage ?? (await createStorage(options));
   const { db, close } = await connect(storage);
   const printed: string[] = [];
   const print = (line: string): void => void printed.push(line);

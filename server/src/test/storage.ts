@@ -55,26 +55,46 @@ async function template(kind: keyof typeof TEMPLATE_INPUTS): Promise<string> {
   return folder;
 }
 
-async function administer(serverUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client(serverUrl);
+async function administer(statement: string): Promise<number> {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows.length;
+}
+
+const urlOf = (database: string): string =>
+  Object.assign(new URL(process.env.TEST_DATABASE_URL ?? ""), { pathname: database }).href;
+
+/** The name of a PostgreSQL database that `fill` filled, now or for the same code earlier. */
+export async function postgresTemplate(
+  label: string,
+  fill: (storage: Storage) => Promise<void>,
+): Promise<string> {
+  const name = `hotel_invest_${label}_${await fingerprint(TEMPLATE_INPUTS.sample)}`;
+  if (await administer(`select from pg_database where datname = '${name}'`)) return name;
+  const draft = await createStorage();
+  await fill(draft);
+  await administer(
+    `alter database ${new URL(draft.databaseUrl ?? "").pathname.slice(1)} rename to ${name}`,
+  );
+  return name;
 }
 
 /** With `sample`, always embedded: a copy of a folder is quicker than loading it again. */
-export async function createStorage({ sample = false } = {}): Promise<TestStorage> {
+export async function createStorage(
+  options: { sample?: boolean; template?: string } = {},
+): Promise<TestStorage> {
   const dataDir = await mkdtemp(join(tmpdir(), "hotel-invest-test-"));
   const removeFolder = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
-  const serverUrl = process.env.TEST_DATABASE_URL;
-  if (sample || !serverUrl) {
-    await cp(await template(sample ? "sample" : "empty"), dataDir, { recursive: true });
+  if (options.sample || !process.env.TEST_DATABASE_URL) {
+    await cp(await template(options.sample ? "sample" : "empty"), dataDir, { recursive: true });
     return { dataDir, remove: removeFolder };
   }
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await administer(serverUrl, `create database ${name} template template0 encoding 'UTF8'`);
+  const source = options.template ? `${options.template} strategy file_copy` : "template0";
+  await administer(`create database ${name} template ${source} encoding 'UTF8'`);
   return {
     dataDir,
-    databaseUrl: Object.assign(new URL(serverUrl), { pathname: name }).href,
-    remove: () => administer(serverUrl, `drop database ${name} with (force)`).then(removeFolder),
+    databaseUrl: urlOf(name),
+    remove: () => administer(`drop database ${name} with (force)`).then(removeFolder),
   };
 }
