@@ -11,7 +11,8 @@ import {
 import { and, count, desc, eq, type SQL } from "drizzle-orm";
 import { sqlState, type Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
-import { ApiError, found, invalidFields } from "../../http/errors.ts";
+import { unknownCity } from "../../http/area-errors.ts";
+import { ApiError, found } from "../../http/errors.ts";
 import { paginate, wholeList } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { brands } from "../../market/market.table.ts";
@@ -78,7 +79,7 @@ export async function findMatches(
 ): Promise<BrandMatches> {
   const { geography, sample } = await services.market.view();
   if (!geography.city(query.cityCode)) {
-    throw invalidFields({ cityCode: { en: "No city has this code", zh: "没有这个城市" } });
+    throw unknownCity("cityCode");
   }
   const rooms = query.rooms ?? roomsInArea(query.areaSqm);
   const rows = await services.db

@@ -11,7 +11,8 @@ import { and, eq, gt } from "drizzle-orm";
 import { insertMany } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
-import { ApiError, found } from "../../http/errors.ts";
+import { areaNotCovered } from "../../http/area-errors.ts";
+import { found } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -47,7 +48,7 @@ function describeArea(geography: Geography, asked: NewClientSearch): SearchArea 
       };
     }
   }
-  throw new ApiError(422, "area_not_covered", { en: "Area not covered yet", zh: "该区域暂未覆盖" });
+  throw areaNotCovered();
 }
 
 const findCompanies = (db: Database, asked: NewClientSearch): Promise<FoundCompanies> =>

@@ -3,7 +3,8 @@ import type { OpsEntry, OpsEntryFields } from "@hotel-invest/common/operations";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
-import { ApiError, found } from "../../http/errors.ts";
+import { areaNotCovered } from "../../http/area-errors.ts";
+import { found } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -22,7 +23,7 @@ const own = (userId: string, id: string): SQL | undefined =>
 export function cityCodeAt(geography: Geography, point: Point): string {
   const location = geography.locate(point);
   if (location) return location.city.code;
-  throw new ApiError(422, "area_not_covered", { en: "Area not covered yet", zh: "该区域暂未覆盖" });
+  throw areaNotCovered();
 }
 
 /** Creates an entry, or with an `id` replaces one. */
