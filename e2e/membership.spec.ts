@@ -1,0 +1,71 @@
+import { expect, test } from "./support/test.ts";
+
+test("acceptance check 11: a cancelled or failed purchase changes no entitlement", async ({ page, signIn }) => {
+  const user = await signIn({ credits: 1 });
+  const before = (await user.get("/entitlements")).body;
+  await page.goto("/membership");
+
+  await page.getByTestId("buy-credit-10").click();
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await expect(page.getByText("Purchase cancelled")).toBeVisible();
+  await page.getByTestId("buy-member-month").click();
+  await page.getByRole("button", { name: "Fail" }).click();
+  await expect(page.getByText("The payment failed")).toBeVisible();
+
+  await expect(page.getByTestId("credits-left")).toHaveText("Credits left1");
+  expect((await user.get("/entitlements")).body).toEqual(before);
+});
+
+test("a guest's purchase resumes after sign-in, and ends on the screen that asked", async ({ page, completeSignIn }) => {
+  await page.goto("/me");
+  await page.getByRole("button", { name: "Membership and credits" }).click();
+  await page.getByTestId("buy-credit-10").click();
+  await completeSignIn();
+  await page.getByRole("button", { name: "Pay" }).click();
+  await expect(page).toHaveURL("/me");
+  await expect(page.getByTestId("credits-left")).toHaveText("Credits left10");
+
+  await page.getByRole("button", { name: "Buy credits" }).click();
+  await page.getByRole("button", { name: "Restore purchases" }).click();
+  await expect(page.getByText("Nothing to restore")).toBeVisible();
+  await page.getByRole("button", { name: "Credit history" }).click();
+  await expect(page.getByText("+10")).toBeVisible();
+});
+
+test("the district that led to Membership is the one unlocked, and only once", async ({ page, signIn }) => {
+  const user = await signIn();
+  await page.goto("/membership?district=310115");
+  await expect(page.getByRole("combobox", { name: "District" })).toHaveValue("310115");
+  await page.getByTestId("buy-district-unlock").click();
+  await page.getByRole("button", { name: "Pay" }).click();
+  await expect(page.getByText(/Shanghai · Pudong/)).toBeVisible();
+  await expect(page.getByTestId("buy-district-unlock")).toHaveCount(0);
+  expect((await user.get("/entitlements")).body.items).toContainEqual(
+    expect.objectContaining({ kind: "districtUnlock", scope: "310115" }),
+  );
+});
+
+test("a backend without a store shows prices and how to reach the operator", async ({ page, backend }) => {
+  const { body } = await backend.guest.get("/service");
+  const json = { ...body, mode: "live", billing: "offline", contact: "Call 400-000-0000" };
+  await page.route("**/api/service", (route) => route.fulfill({ json }));
+  await page.goto("/membership");
+  await expect(page.getByText("Call 400-000-0000")).toBeVisible();
+  await expect(page.getByText("Yearly membership")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Buy/ })).toHaveCount(0);
+});
+
+test("field case Network: with only the backend reachable the app is online, until that goes", async ({ page, context, signIn }) => {
+  await signIn({ credits: 3 });
+  const probe = page.waitForResponse("**/api/health");
+  await page.goto("/membership");
+  await probe;
+  await expect(page.getByTestId("buy-credit-1")).toBeEnabled();
+
+  await context.setOffline(true);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByTestId("buy-credit-1")).toBeDisabled();
+  await expect(page.getByTestId("credits-left")).toHaveText("Credits left3");
+  await context.setOffline(false);
+  await expect(page.getByTestId("buy-credit-1")).toBeEnabled();
+});
