@@ -2,10 +2,14 @@ import type { Page } from "@playwright/test";
 import { newEmail } from "./support/backend.ts";
 import { expect, test } from "./support/test.ts";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
 const storage = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
-test("sign-in names a bad number and a wrong code beside their fields, then returns", async ({ page, backend }) => {
+test("sign-in names a bad number and a wrong code beside their fields, then returns", async ({
+  page,
+  backend,
+}) => {
   await page.goto("/me");
   await button(page, "Sign in").click();
   await page.getByLabel("Mobile number").fill("12345");
@@ -24,7 +28,9 @@ test("sign-in names a bad number and a wrong code beside their fields, then retu
   await expect(page.getByTestId("credits-left")).toHaveText("Credits left0");
 });
 
-test("sign-in offers a retry while the backend is unreachable, and hides what isn't set up", async ({ page }) => {
+test("sign-in offers a retry while the backend is unreachable, and hides what isn't set up", async ({
+  page,
+}) => {
   await page.route("**/api/service", (route) => route.abort());
   await page.goto("/sign-in");
   await expect(page.getByRole("alert")).toContainText("Can't reach the server");
@@ -42,7 +48,13 @@ test("a passkey that was added in Settings signs the same person in", async ({ p
   const browser = await page.context().newCDPSession(page);
   await browser.send("WebAuthn.enable");
   await browser.send("WebAuthn.addVirtualAuthenticator", {
-    options: { protocol: "ctap2", transport: "internal", hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: "ctap2",
+      transport: "internal",
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   await page.goto("/settings");
   await button(page, "Add a passkey").click();
@@ -57,7 +69,10 @@ test("a passkey that was added in Settings signs the same person in", async ({ p
   await expect(page.getByTestId("credits-left")).toHaveText("Credits left2");
 });
 
-test("the profile is saved, typed text isn't lost unasked, and the language stays", async ({ page, signIn }) => {
+test("the profile is saved, typed text isn't lost unasked, and the language stays", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn();
   await page.goto("/settings");
   await button(page, /^Profile/).click();
@@ -70,7 +85,11 @@ test("the profile is saved, typed text isn't lost unasked, and the language stay
   await page.getByRole("checkbox", { name: "Owner" }).click();
   await button(page, "Save").click();
   await expect(page).toHaveURL("/settings");
-  expect((await user.get("/me")).body).toMatchObject({ displayName: "王丽", city: "610100", roles: ["investor", "owner"] });
+  expect((await user.get("/me")).body).toMatchObject({
+    displayName: "王丽",
+    city: "610100",
+    roles: ["investor", "owner"],
+  });
 
   await page.getByRole("radio", { name: "中文" }).click();
   await page.getByRole("radio", { name: "深色" }).click();
@@ -79,7 +98,11 @@ test("the profile is saved, typed text isn't lost unasked, and the language stay
   await expect(page.getByText("投资人 · 业主 · 西安")).toHaveCSS("color", "rgb(168, 168, 168)");
 });
 
-test("an account is deleted only after a confirmation, and leaves nothing on the phone", async ({ page, backend, completeSignIn }) => {
+test("an account is deleted only after a confirmation, and leaves nothing on the phone", async ({
+  page,
+  backend,
+  completeSignIn,
+}) => {
   const email = newEmail();
   const user = await backend.signUp({ email, credits: 1 });
   await page.goto("/me");

@@ -1,6 +1,9 @@
 import { expect, test } from "./support/test.ts";
 
-test("acceptance check 11: a cancelled or failed purchase changes no entitlement", async ({ page, signIn }) => {
+test("acceptance check 11: a cancelled or failed purchase changes no entitlement", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn({ credits: 1 });
   const before = (await user.get("/entitlements")).body;
   await page.goto("/membership");
@@ -16,7 +19,10 @@ test("acceptance check 11: a cancelled or failed purchase changes no entitlement
   expect((await user.get("/entitlements")).body).toEqual(before);
 });
 
-test("a guest's purchase resumes after sign-in, and ends on the screen that asked", async ({ page, completeSignIn }) => {
+test("a guest's purchase resumes after sign-in, and ends on the screen that asked", async ({
+  page,
+  completeSignIn,
+}) => {
   await page.goto("/me");
   await page.getByRole("button", { name: "Membership and credits" }).click();
   await page.getByTestId("buy-credit-10").click();
@@ -32,7 +38,10 @@ test("a guest's purchase resumes after sign-in, and ends on the screen that aske
   await expect(page.getByText("+10")).toBeVisible();
 });
 
-test("the district that led to Membership is the one unlocked, and only once", async ({ page, signIn }) => {
+test("the district that led to Membership is the one unlocked, and only once", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn();
   await page.goto("/membership?district=310115");
   await expect(page.getByRole("combobox", { name: "District" })).toHaveValue("310115");
@@ -45,7 +54,10 @@ test("the district that led to Membership is the one unlocked, and only once", a
   );
 });
 
-test("a backend without a store shows prices and how to reach the operator", async ({ page, backend }) => {
+test("a backend without a store shows prices and how to reach the operator", async ({
+  page,
+  backend,
+}) => {
   const { body } = await backend.guest.get("/service");
   const json = { ...body, mode: "live", billing: "offline", contact: "Call 400-000-0000" };
   await page.route("**/api/service", (route) => route.fulfill({ json }));
@@ -55,7 +67,11 @@ test("a backend without a store shows prices and how to reach the operator", asy
   await expect(page.getByRole("button", { name: /^Buy/ })).toHaveCount(0);
 });
 
-test("field case Network: with only the backend reachable the app is online, until that goes", async ({ page, context, signIn }) => {
+test("field case Network: with only the backend reachable the app is online, until that goes", async ({
+  page,
+  context,
+  signIn,
+}) => {
   await signIn({ credits: 3 });
   const probe = page.waitForResponse("**/api/health");
   await page.goto("/membership");

@@ -7,6 +7,7 @@ import { Button } from "./Button";
 import type { Option } from "./Chips";
 import { cn } from "./cn";
 import { controlClasses, Field, Opener, type FieldProps } from "./Field";
+import { Icon } from "./Icon";
 import { kitStrings } from "./kit.strings";
 import { Sheet } from "./Sheet";
 
@@ -18,6 +19,18 @@ export interface SelectProps<Value> extends FieldProps {
 }
 
 const NOTHING = "";
+// Without the browser's own frame, font and arrow, so that it matches the fields beside it.
+const BARE_SELECT = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 46,
+  paddingLeft: 12,
+  paddingRight: 36,
+  borderWidth: 0,
+  borderRadius: 10,
+  fontFamily: "System",
+  appearance: "none",
+};
 
 function OptionPicker<Value>({
   label,
@@ -26,9 +39,9 @@ function OptionPicker<Value>({
   onChange,
   placeholder,
 }: SelectProps<Value>): ReactElement {
-  const { foreground, card } = useColors();
+  const { foreground, card, "muted-foreground": grey } = useColors();
   const chosen = options.some((option) => option.value === value);
-  const ink = { color: foreground, backgroundColor: card, fontSize: 16 };
+  const ink = { color: chosen ? foreground : grey, backgroundColor: card, fontSize: 16 };
   return (
     <Picker
       aria-label={label}
@@ -40,9 +53,11 @@ function OptionPicker<Value>({
       }}
       dropdownIconColor={foreground}
       itemStyle={{ color: foreground }}
-      style={
-        Platform.OS !== "ios" && { ...ink, flex: 1, width: "100%", minHeight: 46, borderWidth: 0 }
-      }
+      style={Platform.select({
+        ios: undefined,
+        android: [ink, { flex: 1 }],
+        web: [ink, BARE_SELECT],
+      })}
     >
       {!chosen && <Picker.Item value={NOTHING} label={placeholder} style={ink} />}
       {options.map((option) => (
@@ -89,8 +104,13 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
       {Platform.OS === "ios" ? (
         <WheelSelect {...props} placeholder={placeholder} />
       ) : (
-        <View className={cn(controlClasses(Boolean(props.error)), "overflow-hidden px-2")}>
+        <View className={cn(controlClasses(Boolean(props.error)), "px-0 android:overflow-hidden")}>
           <OptionPicker {...props} placeholder={placeholder} />
+          {Platform.OS === "web" && (
+            <View className="pointer-events-none absolute right-3">
+              <Icon name="chevron-down" color="muted-foreground" size={18} />
+            </View>
+          )}
         </View>
       )}
     </Field>

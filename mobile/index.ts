@@ -1,0 +1,2 @@
+import "./src/services/zod-setup";
+import "expo-router/entry";
