@@ -1,3 +1,4 @@
+import "./frame/no-eval.ts";
 import { StrictMode } from "react";
 import { createRoot } from "react-dom/client";
 import { Console } from "./frame/Console.tsx";

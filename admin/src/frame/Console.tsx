@@ -7,7 +7,7 @@ import { dataProvider } from "./data-provider.ts";
 import { frameStrings } from "./frame.strings.ts";
 import { createI18nProvider } from "./i18n-provider.ts";
 import { SignInPage } from "./SignInPage.tsx";
-import { darkTheme, lightTheme } from "./theme.ts";
+import { darkTheme, lightTheme } from "./theme.tsx";
 
 const i18nProvider = createI18nProvider([frameStrings, ...sections.map(({ strings }) => strings)]);
 const resources = sections.toSorted((a, b) => a.order - b.order).flatMap((s) => s.resources);
@@ -22,6 +22,7 @@ const queryClient = new QueryClient({
 export function Console(): ReactElement {
   return (
     <Admin
+      title="Hotel Invest"
       authProvider={authProvider}
       dataProvider={dataProvider}
       i18nProvider={i18nProvider}

@@ -50,7 +50,7 @@ export function SignInPage(): ReactElement {
       <Card
         component="form"
         onSubmit={submit}
-        sx={{ width: "100%", maxWidth: 380, p: 3, boxSizing: "border-box" }}
+        sx={{ width: "100%", maxWidth: 420, p: 3, boxSizing: "border-box" }}
       >
         <Stack spacing={2}>
           <Stack direction="row" sx={{ justifyContent: "space-between", alignItems: "center" }}>

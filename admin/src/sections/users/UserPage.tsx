@@ -1,5 +1,6 @@
 import {
   LEDGER_REASON_NAMES,
+  type Account,
   type AccountDetail,
   type LedgerEntry,
 } from "@hotel-invest/common/accounts";
@@ -8,7 +9,6 @@ import type { ReactElement, ReactNode } from "react";
 import {
   DataTable,
   Labeled,
-  Pagination,
   RecordContextProvider,
   ReferenceManyField,
   Show,
@@ -18,6 +18,7 @@ import {
   useTranslate,
 } from "react-admin";
 import { useWording } from "../../language.ts";
+import { PageControls } from "../../parts/PageControls.tsx";
 import { ProductName } from "../../parts/ProductName.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { GrantButton } from "./GrantButton.tsx";
@@ -25,8 +26,9 @@ import { RolesField } from "./RolesField.tsx";
 
 function Summary(): ReactElement {
   const translate = useTranslate();
-  const account = useRecordContext<AccountDetail>();
-  const passes = account?.entitlements.items.filter(({ kind }) => kind !== "queryCredit") ?? [];
+  // Until the account has loaded, the record is its row from the list.
+  const account = useRecordContext<Account & Partial<AccountDetail>>();
+  const passes = account?.entitlements?.items.filter(({ kind }) => kind !== "queryCredit") ?? [];
   return (
     <Card sx={{ p: 2, display: "flex", flexWrap: "wrap", gap: "16px 48px" }}>
       <Labeled label="resources.users.fields.contact">
@@ -64,7 +66,7 @@ function History({ resource, children }: { resource: string; children: ReactNode
         reference={resource}
         target="userId"
         perPage={10}
-        pagination={<Pagination />}
+        pagination={<PageControls />}
         empty={
           <Typography color="textSecondary" sx={{ p: 2 }}>
             {translate("resources.users.noRows")}

@@ -1,5 +1,6 @@
 /** The app's teal on neutral greys: flat, with hairline borders and the system's own typeface. */
 import { defaultTheme, type RaThemeOptions } from "react-admin";
+import { PageControls } from "../parts/PageControls.tsx";
 
 const LIGHT = {
   background: "hsl(0, 0%, 100%)",
@@ -27,7 +28,7 @@ const DARK: typeof LIGHT = {
 
 /** The server sorts lists, changes one record at a time, and has the last word on a form. */
 const BEHAVIOUR = {
-  RaList: { defaultProps: { exporter: false, perPage: 25 } },
+  RaList: { defaultProps: { exporter: false, perPage: 25, pagination: <PageControls /> } },
   RaDataTable: { defaultProps: { bulkActionButtons: false } },
   RaDataTableHeadCell: { defaultProps: { disableSort: true } },
   RaEdit: { defaultProps: { mutationMode: "pessimistic" } },
@@ -37,7 +38,7 @@ const BEHAVIOUR = {
 function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions {
   const hairline = `1px solid ${colours.border}`;
   return {
-    sidebar: { width: 210, closedWidth: 56 },
+    sidebar: { width: 230, closedWidth: 56 },
     shape: { borderRadius: 10 },
     typography: {
       fontFamily: 'system-ui, "PingFang SC", "Microsoft YaHei", sans-serif',
@@ -63,6 +64,9 @@ function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions 
           root: { background: colours.card, color: colours.foreground, borderBottom: hairline },
         },
       },
+      RaToolbar: {
+        styleOverrides: { root: { "&&": { background: "none", borderTop: hairline } } },
+      },
       MuiCard: { defaultProps: { variant: "outlined" } },
       MuiButton: { defaultProps: { disableElevation: true } },
       MuiTextField: {
@@ -84,6 +88,7 @@ function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions 
         styleOverrides: {
           root: {
             minHeight: 44,
+            "& .MuiTypography-root": { fontSize: 15 },
             borderRadius: "0 22px 22px 0",
             "&.RaMenuItemLink-active": { background: colours.accent },
             "&.RaMenuItemLink-active, &.RaMenuItemLink-active svg": { color: colours.primary },
