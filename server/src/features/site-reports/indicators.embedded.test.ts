@@ -1,7 +1,12 @@
 /** Holds each indicator, on the sample, to a value that SQL works out from the stored rows. */
 import { readFileSync } from "node:fs";
 import { appraise } from "@hotel-invest/common/lease";
-import { AREA_INDICATOR_IDS, INDICATOR_IDS, INDICATORS, TIER_INDICATOR_IDS } from "@hotel-invest/common/report";
+import {
+  AREA_INDICATOR_IDS,
+  INDICATOR_IDS,
+  INDICATORS,
+  TIER_INDICATOR_IDS,
+} from "@hotel-invest/common/report";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { queryRows } from "../../db/database.ts";
@@ -12,20 +17,28 @@ import { makeFigures } from "./figures.service.ts";
 
 const share = (where, from, known = "true") =>
   `select sum(rooms) filter (where ${where})::float8 / sum(rooms) from ${from} where ${known}`;
-const premium = (where) => `select med(p) filter (where ${where}) / med(p) filter (where not (${where})) - 1 from t`;
-const quotient = (above, below, from) => `select sum(${above})::float8 / sum(${below}) from ${from}`;
+const premium = (where) =>
+  `select med(p) filter (where ${where}) / med(p) filter (where not (${where})) - 1 from t`;
+const quotient = (above, below, from) =>
+  `select sum(${above})::float8 / sum(${below}) from ${from}`;
 const mix = (key, weight, from) =>
   `select ${key} as key, sum(${weight})::float8 / sum(sum(${weight})) over () as value from ${from} group by 1`;
 const bands = (columns) =>
-  mix("band", "people", `people, lateral (values ${Object.entries(columns).map(([key, column]) => `('${key}', ${column})`)}) b(band, people)`);
+  mix(
+    "band",
+    "people",
+    `people, lateral (values ${Object.entries(columns).map(([key, column]) => `('${key}', ${column})`)}) b(band, people)`,
+  );
 const guests = (dim, value) => `select share from g where dim = '${dim}' and value = '${value}'`;
 const nearest = (kind) => `select min(km) from open_places where kind = '${kind}'`;
 const size = (kind) => `select sum(size) from near where kind = '${kind}'`;
-const lift = (column) => `select med(${column}::float8 / list_price) - 1 from prices where month > last() - 12`;
+const lift = (column) =>
+  `select med(${column}::float8 / list_price) - 1 from prices where month > last() - 12`;
 const sameStore = (formula) => `select ${formula} from same_store where month >= fair_start(12)`;
 const offers = (formula, type) =>
   `select ${formula} from listings where status = 'live' and type = '${type}' and km_to_pin(lat, lng) <= 5`;
-const highEarners = (from) => quotient("income_high", "income_low + income_middle + income_high", from);
+const highEarners = (from) =>
+  quotient("income_high", "income_low + income_middle + income_high", from);
 const tierRevpar = quotient("room_revenue", "available", "ty");
 const cityYear = "city_months where tier = 'midscale' and month > last() - 12";
 const yearRevpar = quotient("room_revenue", "available", "y");
@@ -38,7 +51,8 @@ const ORACLE = {
   tier_mix: mix("tier", "rooms", "h"),
   chain_rate: share("brand is not null", "h"),
   brand_count: "select count(distinct brand) from h",
-  top_group: "select sum(rooms)::float8 / (select sum(rooms) from h) from h where brand_group is not null group by brand_group order by 1 desc limit 1",
+  top_group:
+    "select sum(rooms)::float8 / (select sum(rooms) from h) from h where brand_group is not null group by brand_group order by 1 desc limit 1",
   rating_median: "select med(rating) from h",
   homestays: "select count(*) from lodgings where kind = 'homestay' and status = 'open'",
   ring_mix: mix("ceil(km) - 1 || '-' || ceil(km)", "rooms", "h"),
@@ -47,7 +61,8 @@ const ORACLE = {
   closure_rate: "select avg((status = 'closed')::int)::float8 from year_ago",
   supply_growth: "select sum(rooms)::float8 / (select sum(rooms) from year_ago) - 1 from h",
   pipeline_rooms: "select sum(rooms) from lodgings where status = 'pipeline' and kind = 'hotel'",
-  tier_pipeline: "select sum(rooms)::float8 / (select sum(rooms) from t) from lodgings where status = 'pipeline' and kind = 'hotel' and tier = 'midscale'",
+  tier_pipeline:
+    "select sum(rooms)::float8 / (select sum(rooms) from t) from lodgings where status = 'pipeline' and kind = 'hotel' and tier = 'midscale'",
   median_age: "select med(age) from h",
   aged_share: share("age >= 8", "t", "age is not null"),
   fresh_share: share("age < 3", "t", "age is not null"),
@@ -60,15 +75,24 @@ const ORACLE = {
   comp_price: "select med(p) from rivals",
   comp_rating: "select med(rating) from rivals",
   weak_share: share("rating < 4.5", "t", "rating is not null"),
-  review_pace: quotient("reviews", "rooms", "t join (select hotel_id as id, sum(new_reviews) as reviews from prices where month > last() - 12 group by 1) r using (id) where reviews is not null and rooms is not null"),
+  review_pace: quotient(
+    "reviews",
+    "rooms",
+    "t join (select hotel_id as id, sum(new_reviews) as reviews from prices where month > last() - 12 group by 1) r using (id) where reviews is not null and rooms is not null",
+  ),
 
   price_median: "select med(p) from h",
-  price_bands: mix("case when p >= 200000 then '2000+' else floor(p / 10000) * 100 || '-' || floor(p / 10000) * 100 + 100 end", "1", "h where p is not null"),
+  price_bands: mix(
+    "case when p >= 200000 then '2000+' else floor(p / 10000) * 100 || '-' || floor(p / 10000) * 100 + 100 end",
+    "1",
+    "h where p is not null",
+  ),
   tier_price: "select med(p) from t",
   price_floor: "select quantile_of(array_agg(p), 0.25) from t where tier_origin <> 'price'",
   price_ceiling: "select quantile_of(array_agg(p), 0.9) from t where tier_origin <> 'price'",
   price_vs_city: "select med(p) / (select med(p) from city_tier) - 1 from t",
-  tier_step: "select med(p) filter (where tier = 'upscale') / med(p) filter (where tier = 'midscale') - 1 from h where tier_origin <> 'price'",
+  tier_step:
+    "select med(p) filter (where tier = 'upscale') / med(p) filter (where tier = 'midscale') - 1 from h where tier_origin <> 'price'",
   chain_premium: premium("brand is not null"),
   fresh_premium: premium("age < 3"),
   rating_premium: premium("rating >= 4.7"),
@@ -108,10 +132,13 @@ const ORACLE = {
   full_months: "select count(*) from monthly where occ >= 0.85",
   cny_effect: `select (${yearRevpar} where month % 12 < 2) / (${yearRevpar}) - 1`,
 
-  top_origins: "select value as key, share as value from top_cities union all select 'other', 1 - sum(share) from top_cities",
-  origin_top3: "select sum(share) from (select share from top_cities where value not in ('310000', 'overseas') order by 1 desc limit 3) top",
+  top_origins:
+    "select value as key, share as value from top_cities union all select 'other', 1 - sum(share) from top_cities",
+  origin_top3:
+    "select sum(share) from (select share from top_cities where value not in ('310000', 'overseas') order by 1 desc limit 3) top",
   local_share: guests("origin", "310000"),
-  province_share: "select coalesce(sum(share), 0) from g where dim = 'origin' and value like '31%' and value <> '310000'",
+  province_share:
+    "select coalesce(sum(share), 0) from g where dim = 'origin' and value like '31%' and value <> '310000'",
   overseas_share: guests("origin", "overseas"),
   business_share: guests("purpose", "business"),
   ota_share: guests("channel", "ota"),
@@ -125,11 +152,20 @@ const ORACLE = {
   visitors: "select sum(visitors) from people",
   job_ratio: quotient("workers", "residents", "people"),
   weekend_ratio: quotient("weekend_visitors", "visitors", "people"),
-  pop_growth: "select sum(a.residents)::float8 / sum(b.residents) - 1 from people a join city_cells b on (b.lat, b.lng, b.year) = (a.lat, a.lng, a.year - 1)",
-  age_mix: bands({ "0-14": "age0_to14", "15-24": "age15_to24", "25-34": "age25_to34", "35-44": "age35_to44", "45-59": "age45_to59", "60+": "age60_plus" }),
+  pop_growth:
+    "select sum(a.residents)::float8 / sum(b.residents) - 1 from people a join city_cells b on (b.lat, b.lng, b.year) = (a.lat, a.lng, a.year - 1)",
+  age_mix: bands({
+    "0-14": "age0_to14",
+    "15-24": "age15_to24",
+    "25-34": "age25_to34",
+    "35-44": "age35_to44",
+    "45-59": "age45_to59",
+    "60+": "age60_plus",
+  }),
   income_mix: bands({ low: "income_low", middle: "income_middle", high: "income_high" }),
   affluence: `select (${highEarners("people")}) / (${highEarners("city_people")})`,
-  rooms_per_1k: "select 1000.0::float8 * (select sum(rooms) from h) / sum(residents + workers) from people",
+  rooms_per_1k:
+    "select 1000.0::float8 * (select sum(rooms) from h) / sum(residents + workers) from people",
 
   metro_km: nearest("metro"),
   metro_stations: "select count(*) from near where kind = 'metro'",
@@ -153,7 +189,8 @@ const ORACLE = {
 };
 
 let server, view;
-const reportAt = (pin, radiusKm) => makeFigures(server.db, view, { lat: pin.lat, lng: pin.lng, radiusKm });
+const reportAt = (pin, radiusKm) =>
+  makeFigures(server.db, view, { lat: pin.lat, lng: pin.lng, radiusKm });
 
 beforeAll(async () => {
   server = await startTestServer({ sample: true });
@@ -177,42 +214,68 @@ describe("midscale within 5 km of central Shanghai", () => {
     const digits = /^(yuan|rent)/.test(INDICATORS[id].unit) ? -0.01 : 5.9;
     if (INDICATORS[id].keys) {
       const parts = value.filter((part) => part.value > 0).map((part) => [part.key, part.value]);
-      expect(Object.fromEntries(parts)).toEqual(Object.fromEntries(rows.map((row) => [row.key, expect.closeTo(row.value, digits)])));
+      expect(Object.fromEntries(parts)).toEqual(
+        Object.fromEntries(rows.map((row) => [row.key, expect.closeTo(row.value, digits)])),
+      );
     } else {
-      expect([value]).toEqual(Object.values(rows[0]).map((expected) => expect.closeTo(expected, digits)));
+      expect([value]).toEqual(
+        Object.values(rows[0]).map((expected) => expect.closeTo(expected, digits)),
+      );
     }
   });
 
   test("the monthly median list price", async () => {
-    const rows = await queryRows(server.db, sql`
-      select month_key(month) as month, med(list_price) as "adrCents" from prices group by 1 order by 1`);
-    expect(report.priceTrend).toEqual(rows.map((row) => ({ ...row, adrCents: Math.round(row.adrCents) })));
+    const rows = await queryRows(
+      server.db,
+      sql`
+      select month_key(month) as month, med(list_price) as "adrCents" from prices group by 1 order by 1`,
+    );
+    expect(report.priceTrend).toEqual(
+      rows.map((row) => ({ ...row, adrCents: Math.round(row.adrCents) })),
+    );
   });
 
   test("a city value is the city report's own", async () => {
     const city = await makeFigures(server.db, view, { cityCode: "310000" });
-    const valuesOf = (readings, field) => Object.values(readings).map((reading) => reading[field] ?? null);
+    const valuesOf = (readings, field) =>
+      Object.values(readings).map((reading) => reading[field] ?? null);
     expect(valuesOf(report.indicators, "cityValue")).toEqual(valuesOf(city.indicators, "value"));
-    expect(valuesOf(report.tiers.luxury, "cityValue")).toEqual(valuesOf(city.tiers.luxury, "value"));
+    expect(valuesOf(report.tiers.luxury, "cityValue")).toEqual(
+      valuesOf(city.tiers.luxury, "value"),
+    );
   });
 });
 
-test.each(["310000", "510100"])("in the centre of %s, a plan fills all 119 indicators", async (code) => {
-  const report = await reportAt(view.geography.city(code).centre, 5);
-  const plan = { monthlyRentCents: 8_000_000, brand: report.hotels.find(({ brand }) => brand).brand };
-  const { readings } = appraise(report, "midscale", plan);
-  expect(INDICATOR_IDS.filter((id) => readings[id].value === null)).toEqual([]);
-});
+test.each(["310000", "510100"])(
+  "in the centre of %s, a plan fills all 119 indicators",
+  async (code) => {
+    const report = await reportAt(view.geography.city(code).centre, 5);
+    const plan = {
+      monthlyRentCents: 8_000_000,
+      brand: report.hotels.find(({ brand }) => brand).brand,
+    };
+    const { readings } = appraise(report, "midscale", plan);
+    expect(INDICATOR_IDS.filter((id) => readings[id].value === null)).toEqual([]);
+  },
+);
 
 test("every city's and district's centre has all four sections at 3 km, as coverage promises", async () => {
-  const centres = view.geography.cities.filter(({ name }) => name !== "三沙市").flatMap((city) => [city, ...city.districts]);
+  const centres = view.geography.cities
+    .filter(({ name }) => name !== "三沙市")
+    .flatMap((city) => [city, ...city.districts]);
   expect(centres.length).toBeGreaterThan(3000);
   const lacking = [];
   for (const { name, centre } of centres) {
     const { hotels, priceTrend, guestSources, crowd } = await reportAt(centre, 3);
     const { sections } = await checkCoverage(view, { ...centre, radiusKm: 3 });
-    const filled = [hotels, priceTrend, guestSources, Object.keys(crowd.ageBands)].every(({ length }) => length > 0);
-    if (!filled || !(sections.hotels && sections.priceTrend && sections.guestSources && sections.crowd)) lacking.push(name);
+    const filled = [hotels, priceTrend, guestSources, Object.keys(crowd.ageBands)].every(
+      ({ length }) => length > 0,
+    );
+    if (
+      !filled ||
+      !(sections.hotels && sections.priceTrend && sections.guestSources && sections.crowd)
+    )
+      lacking.push(name);
   }
   expect(lacking).toEqual([]);
 }, 240_000);
