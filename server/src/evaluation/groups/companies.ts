@@ -1,3 +1,4 @@
+import { LARGE_COMPANY_STAFF } from "@hotel-invest/common/clients";
 import { blank } from "@hotel-invest/common/report";
 import type { Area } from "../area.ts";
 import {
@@ -11,7 +12,6 @@ import {
 } from "../readings.ts";
 import { addTo, ranked, sum } from "../statistics.ts";
 
-const LARGE_FROM_STAFF = 300;
 const TOP_INDUSTRIES = 5;
 const IDS = ["companies", "large_firms", "industry_mix"] as const;
 
@@ -26,7 +26,7 @@ export function companies({ city, snapshots, circle }: Area): Readings<(typeof I
     for (const row of circle ? index.rowsWithin(circle, circle.radiusKm) : staff.keys()) {
       count++;
       if (staff[row] >= 0) staffKnown++;
-      if (staff[row] >= LARGE_FROM_STAFF) large++;
+      if (staff[row] >= LARGE_COMPANY_STAFF) large++;
       if (industry[row] >= 0) counts[industry[row]]++;
     }
     counts.forEach((firms, at) => firms > 0 && addTo(byIndustry, industries[at], firms));

@@ -11,6 +11,7 @@ import type { Database } from "../../db/database.ts";
 import { cityArea, type Area } from "../../evaluation/area.ts";
 import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
 import { offers, type Offer } from "../../evaluation/groups/offers.ts";
+import { areaNotCovered } from "../../http/area-errors.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
@@ -54,12 +55,7 @@ export async function makeFigures(
   scope: ReportScope,
 ): Promise<ReportFigures> {
   const site = await findSite(view, scope);
-  if (!site) {
-    throw new ApiError(422, "area_not_covered", {
-      en: "Area not covered yet",
-      zh: "该区域暂未覆盖",
-    });
-  }
+  if (!site) throw areaNotCovered();
   const { area, city, district, centre } = site;
   const hotelCount = area.open.hotels.length;
   if (hotelCount < MIN_REPORT_HOTELS) {
