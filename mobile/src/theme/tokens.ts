@@ -16,6 +16,9 @@ export const TOKENS = {
   "chart-2": ["169 80% 31%", "167 66% 48%"],
   "chart-3": ["32 90% 44%", "36 90% 60%"],
   "chart-4": ["290 42% 48%", "290 62% 72%"],
+  "map-land": ["50 22% 95%", "200 6% 13%"],
+  "map-water": ["200 62% 83%", "208 42% 8%"],
+  "map-line": ["220 10% 68%", "210 7% 36%"],
   // The same in both schemes: what dims a screen or a photo, and what is drawn on top of that.
   scrim: ["0 0% 0%", "0 0% 0%"],
   "scrim-foreground": ["0 0% 100%", "0 0% 100%"],

@@ -1,0 +1,3 @@
+export { CHINA } from "./geometry";
+export type { MapDot, MapMarker, Viewport } from "./map.types";
+export { MapView } from "./MapView";

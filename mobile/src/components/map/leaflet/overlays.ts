@@ -1,0 +1,79 @@
+/** What a screen puts on the map. Leaflet takes strings as HTML, so text goes in as nodes. */
+import type { Point } from "@hotel-invest/common";
+import L from "leaflet";
+import type { Colors } from "@/theme";
+import type { MapDot, MapMarker } from "../map.types";
+
+type Selection = string | null | undefined;
+
+/** One group whose members' taps reach the map as `itempress`, so that no handler is held here. */
+function pressable<Item extends { id: string }>(
+  items: Item[],
+  draw: (item: Item) => L.Layer,
+): L.Layer {
+  const group = L.layerGroup();
+  group.beforeAdd = (map) => {
+    for (const item of items) {
+      const press = (): void => void map.fire("itempress", { id: item.id });
+      const pressByKey = ({ originalEvent }: L.LeafletKeyboardEvent): void => {
+        if (originalEvent.key === "Enter") press();
+      };
+      group.addLayer(draw(item).on({ click: press, keypress: pressByKey }));
+    }
+    return group;
+  };
+  return group;
+}
+
+export function pinLayer(pin: Point, radiusKm: number | null | undefined, colors: Colors): L.Layer {
+  const head = L.DomUtil.create("span");
+  head.dataset.testid = "map-pin";
+  const icon = L.divIcon({
+    html: head,
+    className: "map-pin",
+    iconSize: [28, 34],
+    iconAnchor: [14, 34],
+  });
+  const marker = L.marker(pin, { icon, interactive: false, keyboard: false, zIndexOffset: 1000 });
+  if (!radiusKm) return marker;
+  const circle = L.circle(pin, {
+    pane: "circle",
+    radius: radiusKm * 1000,
+    color: colors.primary,
+    weight: 2,
+    fillOpacity: 0.08,
+    interactive: false,
+  });
+  return L.layerGroup([circle, marker]);
+}
+
+export function dotLayer(dots: MapDot[], selectedId: Selection, colors: Colors): L.Layer {
+  const selectedLast = [...dots].sort(
+    (a, b) => Number(a.id === selectedId) - Number(b.id === selectedId),
+  );
+  const radius = dots.length > 400 ? 3 : 4.5;
+  return pressable(selectedLast, (dot) =>
+    L.circleMarker(dot, {
+      fillColor: colors[dot.color],
+      fillOpacity: 1,
+      bubblingMouseEvents: false,
+      ...(dot.id === selectedId
+        ? { radius: 8, weight: 2, color: colors.foreground }
+        : { radius, weight: 1, color: colors["map-land"] }),
+    }),
+  );
+}
+
+export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Layer {
+  return pressable(markers, (marker) => {
+    const isSelected = marker.id === selectedId;
+    const face = L.DomUtil.create(
+      "span",
+      `map-${marker.shape}-face${isSelected ? " map-selected" : ""}`,
+    );
+    face.textContent = marker.text;
+    face.dataset.testid = `map-${marker.shape}`;
+    const icon = L.divIcon({ html: face, className: "map-marker", iconSize: [44, 44] });
+    return L.marker(marker, { icon, zIndexOffset: isSelected ? 900 : 0 });
+  });
+}

@@ -1,0 +1,115 @@
+import { isRoughMatch } from "@hotel-invest/common/geo";
+import type { RadiusKm } from "@hotel-invest/common/report";
+import { router } from "expo-router";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { Keyboard, View, type TextInput } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CHINA, MapView } from "@/components/map";
+import { IconButton, Notice, OfflineBanner, toast } from "@/components/ui";
+import { LocateButton } from "@/features/places/LocateButton";
+import { PlaceSearch } from "@/features/places/PlaceSearch";
+import { placeStrings } from "@/features/places/places.strings";
+import { useLocate } from "@/features/places/useLocate";
+import { usePinFocus } from "@/features/places/usePinFocus";
+import { useStrings } from "@/i18n";
+import { evaluateStrings } from "./evaluate.strings";
+import { SitePanel } from "./SitePanel";
+import { movedTo, useSite, type Site } from "./useSite";
+
+const USUAL_RADIUS_KM = 3;
+const SEARCH_BAR_HEIGHT = 60;
+
+export function EvaluateScreen(): ReactElement {
+  const strings = useStrings(evaluateStrings);
+  const words = useStrings(placeStrings);
+  const { top } = useSafeAreaInsets();
+  const [site, setSite] = useSite();
+  const [radiusKm, setRadiusKm] = useState<RadiusKm>(USUAL_RADIUS_KM);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const view = usePinFocus(site, radiusKm);
+  const { locate, locating, failed } = useLocate();
+  const search = useRef<TextInput>(null);
+
+  function jump(next: Site): void {
+    view.jumpTo(next);
+    setSite(next);
+  }
+
+  // People often stand in the building, so start there, unless they have chosen a site meanwhile.
+  const startAt = useEffectEvent((point: Site | null) => point && !site && jump(point));
+  const start = useEffectEvent(() => !site && void locate().then(startAt));
+  useEffect(() => void start(), []);
+
+  async function goToDevice(): Promise<void> {
+    const point = await locate();
+    if (point) jump(point);
+    else if (site) toast(words.noLocation);
+  }
+
+  const searchInstead = { label: strings.searchInstead, onPress: () => search.current?.focus() };
+  const guidance = failed ? (
+    <Notice message={words.noLocation} action={searchInstead} />
+  ) : (
+    locating && <Notice message={strings.locating} action={searchInstead} />
+  );
+
+  return (
+    <View className="flex-1 justify-end bg-background">
+      <MapView
+        label={words.map}
+        className="absolute inset-0"
+        focus={view.focus ?? CHINA}
+        pin={site}
+        radiusKm={radiusKm}
+        inset={{ top: top + SEARCH_BAR_HEIGHT, bottom: panelHeight }}
+        onPressMap={(point) => {
+          Keyboard.dismiss();
+          view.follow(point);
+          setSite(movedTo(site, point));
+        }}
+      />
+      <View className="absolute right-3 gap-2" style={{ bottom: panelHeight + 12 }}>
+        <IconButton
+          floating
+          icon="documents-outline"
+          label={strings.savedReports}
+          onPress={() => router.push("/reports")}
+        />
+        <LocateButton locating={locating} onPress={() => void goToDevice()} />
+      </View>
+      <View
+        className="max-h-[62%] w-full max-w-content self-center rounded-t-2xl border-t border-border bg-card shadow-lg"
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+      >
+        <SitePanel
+          site={site}
+          radiusKm={radiusKm}
+          guidance={guidance}
+          onRadius={(km) => {
+            setRadiusKm(km);
+            if (site) view.jumpTo(site);
+          }}
+          onConfirm={() => site && setSite({ ...site, rough: false })}
+        />
+      </View>
+      <View className="absolute top-0 w-full max-w-content self-center" style={{ paddingTop: top }}>
+        <OfflineBanner />
+        <View className="px-3 pt-3">
+          <PlaceSearch
+            floating
+            ref={search}
+            near={site}
+            onPick={(match) =>
+              jump({
+                lat: match.lat,
+                lng: match.lng,
+                label: match.name,
+                rough: isRoughMatch(match),
+              })
+            }
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { distanceKm } from "@hotel-invest/common";
+import type { ReportRequest, ReportSummary } from "@hotel-invest/common/report";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { Button, Notice, Text } from "@/components/ui";
+import { useEntitlements } from "@/features/membership/entitlements.api";
+import { useSavedReports } from "@/features/reports/library/useReports";
+import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { useOnline, useSignedIn } from "@/redux/hooks";
+import { evaluateStrings } from "./evaluate.strings";
+import { useRunReport } from "./useRunReport";
+
+interface RunControlsProps {
+  label: string;
+  /** Null while there is nothing to report on. */
+  request: ReportRequest | null;
+  /** For a request that the server would refuse. */
+  disabled?: boolean;
+  /** A lesser button beside Run. */
+  beside?: ReactNode;
+  /** Called before a report opens. */
+  onLeave?(): void;
+}
+
+const SAME_SPOT_KM = 0.1;
+
+function answers(report: ReportSummary, { lat, lng, radiusKm, cityCode }: ReportRequest): boolean {
+  if (lat === undefined || lng === undefined)
+    return report.radiusKm === null && report.cityCode === cityCode;
+  return report.radiusKm === radiusKm && distanceKm(report, { lat, lng }) <= SAME_SPOT_KM;
+}
+
+function useCostLine(): string {
+  const strings = useStrings(evaluateStrings);
+  const { creditsLeft, isMember } = useEntitlements();
+  const [online, signedIn] = [useOnline(), useSignedIn()];
+  if (!online) return strings.offline;
+  if (!signedIn) return strings.guestCost;
+  if (isMember) return strings.memberCost;
+  return creditsLeft === undefined
+    ? strings.cost
+    : `${strings.cost} · ${strings.balance(creditsLeft)}`;
+}
+
+/** Run and its cost, and the report that the user may already have for the same spot. */
+export function RunControls({
+  label,
+  request,
+  disabled,
+  beside,
+  onLeave,
+}: RunControlsProps): ReactElement {
+  const strings = useStrings(evaluateStrings);
+  const language = useLanguage();
+  const online = useOnline();
+  const { run, running, failure } = useRunReport(request, onLeave);
+  const { reports } = useSavedReports();
+  const owned = request && reports.find((report) => answers(report, request));
+  return (
+    <View className="gap-2">
+      {failure && (
+        <Notice
+          tone="destructive"
+          message={
+            failure.status === 0 ? `${failure.message} ${strings.safeToRetry}` : failure.message
+          }
+        />
+      )}
+      {owned && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="document-text-outline"
+          label={strings.owned(formatDate(owned.createdAt, language, "date"))}
+          onPress={() => {
+            onLeave?.();
+            router.push(`/reports/${owned.id}`);
+          }}
+        />
+      )}
+      <View className="flex-row gap-2">
+        {beside}
+        <Button
+          label={label}
+          className="flex-1"
+          loading={running}
+          disabled={!request || disabled || !online}
+          onPress={() => void run()}
+        />
+      </View>
+      <Text variant="caption" testID="report-cost" className="text-center">
+        {useCostLine()}
+      </Text>
+    </View>
+  );
+}

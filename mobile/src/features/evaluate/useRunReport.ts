@@ -1,0 +1,72 @@
+import type { ReportRequest } from "@hotel-invest/common/report";
+import { randomUUID } from "expo-crypto";
+import { router, useNavigation } from "expo-router";
+import { useRef, useState } from "react";
+import { useCreateReportMutation } from "@/features/reports/reports.api";
+import { useLanguage } from "@/i18n";
+import { useSignedIn, useStoredValue } from "@/redux/hooks";
+import { failureOf, type ApiFailure } from "@/services/failure";
+import { openSignIn } from "@/services/navigation";
+
+/** A request that was sent, and whose report has not arrived. */
+interface Attempt {
+  body: string;
+  key: string;
+}
+
+const NO_ATTEMPTS: Attempt[] = [];
+const REMEMBERED_ATTEMPTS = 20;
+/** The client has already opened Sign-in or Membership for these. */
+const GATED = [401, 402];
+
+interface Runner {
+  run(): Promise<void>;
+  running: boolean;
+  /** Why this very request last failed. */
+  failure: ApiFailure | null;
+}
+
+/**
+ * An empty balance is left to the server's 402, since a balance can be empty because this very
+ * request was paid for and its reply was lost.
+ */
+export function useRunReport(request: ReportRequest | null, onDone?: () => void): Runner {
+  const signedIn = useSignedIn();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const [createReport] = useCreateReportMutation();
+  const [attempts, storeAttempts] = useStoredValue("reportAttempts", NO_ATTEMPTS);
+  const [running, setRunning] = useState(false);
+  const [failed, setFailed] = useState<{ body: string; failure: ApiFailure }>();
+  // State alone would let two taps in one frame both through.
+  const isBusy = useRef(false);
+  const body = JSON.stringify(request);
+
+  async function send(asked: ReportRequest): Promise<void> {
+    const others = attempts.filter((attempt) => attempt.body !== body).slice(-REMEMBERED_ATTEMPTS);
+    const key = attempts.find((attempt) => attempt.body === body)?.key ?? randomUUID();
+    // On disk first: if the app dies now, the next try must carry the same key.
+    await storeAttempts([...others, { body, key }]);
+    const { id } = await createReport({ request: asked, idempotencyKey: key }).unwrap();
+    await storeAttempts(others);
+    onDone?.();
+    if (navigation.isFocused()) router.push(`/reports/${id}`);
+  }
+
+  async function run(): Promise<void> {
+    // Signing in only returns here, because nothing is paid for without a tap.
+    if (!signedIn) return openSignIn();
+    if (!request || isBusy.current) return;
+    isBusy.current = true;
+    setRunning(true);
+    setFailed(undefined);
+    await send(request).catch((error: unknown) => {
+      const failure = failureOf(error, language);
+      if (!GATED.includes(failure.status)) setFailed({ body, failure });
+    });
+    isBusy.current = false;
+    setRunning(false);
+  }
+
+  return { run, running, failure: failed?.body === body ? failed.failure : null };
+}

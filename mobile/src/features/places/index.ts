@@ -1,0 +1,4 @@
+export { PinField } from "./PinField";
+export { useGeocode } from "./places.api";
+export { PlaceSearch } from "./PlaceSearch";
+export { useLocate } from "./useLocate";
