@@ -1,0 +1,1 @@
+export { RoiScreen as default } from "@/features/roi/RoiScreen";

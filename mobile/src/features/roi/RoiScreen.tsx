@@ -1,0 +1,96 @@
+import { calculateRoi, newRoiScenarioSchema, roiInputsSchema } from "@hotel-invest/common/roi";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { ScrollView, View } from "react-native";
+import {
+  Button,
+  FormError,
+  IconButton,
+  Notice,
+  NumberField,
+  Screen,
+  Section,
+  TextField,
+  toast,
+  useLeaveGuard,
+  useZodForm,
+  YuanField,
+} from "@/components/ui";
+import { useStrings } from "@/i18n";
+import { useOnline } from "@/redux/hooks";
+import { useRequireSignIn } from "@/services/navigation";
+import { MONTHLY_AMOUNTS, startingInputs } from "./prefill";
+import { useSaveRoiScenarioMutation } from "./roi.api";
+import { roiStrings } from "./roi.strings";
+import { RoiFigures } from "./RoiFigures";
+
+const PAIRS = "flex-row flex-wrap gap-3";
+const HALF = "grow basis-[45%]";
+
+export function RoiScreen(): ReactElement {
+  const strings = useStrings(roiStrings);
+  const params = useLocalSearchParams<{ name?: string; feesOnly?: string }>();
+  const form = useZodForm(
+    newRoiScenarioSchema,
+    { name: String(params.name ?? ""), inputs: startingInputs(params) },
+    { mode: "onChange" },
+  );
+  const { control, formState } = form;
+  const inputs = roiInputsSchema.safeParse(useWatch({ control, name: "inputs" })).data;
+  const [saveScenario] = useSaveRoiScenarioMutation();
+  const requireSignIn = useRequireSignIn();
+  const online = useOnline();
+  useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
+  const save = form.submit(async (scenario) => {
+    await saveScenario(scenario).unwrap();
+    form.reset(scenario);
+    toast(strings.saved);
+  });
+  const half = { control, className: HALF, selectTextOnFocus: true };
+
+  return (
+    <Screen
+      title={strings.title}
+      scroll={false}
+      actions={
+        <IconButton icon="folder-open-outline" label={strings.scenarios} onPress={() => router.push("/scenarios")} />
+      }
+    >
+      {/* Outside the scrolling part, so that it stays in view while any figure is typed. */}
+      <View className="border-b border-border px-4 py-3" aria-live="polite">
+        <RoiFigures result={inputs ? calculateRoi(inputs) : null} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View className="gap-4 px-4 pb-12 pt-2">
+          <Section title={strings.hotel}>
+            <View className={PAIRS}>
+              <NumberField {...half} name="inputs.rooms" label={strings.rooms} />
+              <YuanField {...half} name="inputs.adrCents" label={strings.adr} />
+              <NumberField {...half} name="inputs.occupancy" label={strings.occupancy} hint={strings.occupancyHint} />
+              <YuanField {...half} name="inputs.upfrontCents" label={strings.upfront} />
+            </View>
+            {params.feesOnly && !formState.dirtyFields.inputs?.upfrontCents ? (
+              <Notice tone="warning" message={strings.feesOnly} />
+            ) : null}
+          </Section>
+          <Section title={strings.income} hint={strings.incomeHint}>
+            <View className={PAIRS}>
+              {MONTHLY_AMOUNTS.map((name) => (
+                <YuanField key={name} {...half} name={`inputs.${name}`} label={strings[name]} />
+              ))}
+            </View>
+          </Section>
+          <TextField control={control} name="name" label={strings.name} />
+          <FormError form={form} />
+          <Button
+            label={strings.save}
+            disabled={!online}
+            loading={formState.isSubmitting}
+            onPress={() => requireSignIn(save)}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatNumber, formatYuan } from "@hotel-invest/common";
+import type { RoiScenario } from "@hotel-invest/common/roi";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import {
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SignedInOnly,
+  Text,
+  toast,
+  useErrorMessage,
+} from "@/components/ui";
+import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { openRoi } from "./prefill";
+import { useDeleteRoiScenarioMutation, useRoiScenariosInfiniteQuery } from "./roi.api";
+import { roiStrings } from "./roi.strings";
+import { RoiFigures } from "./RoiFigures";
+
+function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): ReactElement {
+  const strings = useStrings(roiStrings);
+  const savedAt = formatDate(createdAt, useLanguage(), "dateTime");
+  const errorMessage = useErrorMessage();
+  const [deleteScenario] = useDeleteRoiScenarioMutation();
+  const occupancy = `${formatNumber(inputs.occupancy * 100)}%`;
+
+  async function remove(): Promise<void> {
+    const question = { title: strings.deleteQuestion, confirmLabel: strings.delete, destructive: true };
+    if (!(await confirm(question))) return;
+    const { error } = await deleteScenario(id);
+    if (error) toast(errorMessage(error));
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <Text variant="heading">{name || savedAt}</Text>
+          <Text variant="caption">{strings.summary(inputs.rooms, formatYuan(inputs.adrCents), occupancy)}</Text>
+        </View>
+        <IconButton icon="trash-outline" color="muted-foreground" label={strings.delete} className="-mr-2 -mt-2" onPress={remove} />
+      </View>
+      <RoiFigures result={result} />
+      <Button label={strings.open} variant="outline" size="small" onPress={() => openRoi({ ...inputs, name })} />
+    </Card>
+  );
+}
+
+function Scenarios(): ReactElement {
+  const strings = useStrings(roiStrings);
+  return (
+    <PagedList
+      query={useRoiScenariosInfiniteQuery(undefined)}
+      keyOf={({ id }) => id}
+      renderItem={(scenario) => <ScenarioCard {...scenario} />}
+      empty={
+        <EmptyState
+          icon="calculator-outline"
+          title={strings.empty}
+          message={strings.emptyHint}
+          action={{ label: strings.openCalculator, onPress: () => openRoi({}) }}
+        />
+      }
+    />
+  );
+}
+
+export function ScenariosScreen(): ReactElement {
+  const strings = useStrings(roiStrings);
+  return (
+    <Screen title={strings.scenarios} scroll={false}>
+      <SignedInOnly message={strings.signInReason}>
+        <Scenarios />
+      </SignedInOnly>
+    </Screen>
+  );
+}
