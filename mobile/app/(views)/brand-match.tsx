@@ -1,0 +1,1 @@
+export { BrandMatchScreen as default } from "@/features/brands/BrandMatchScreen";

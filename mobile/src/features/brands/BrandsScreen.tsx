@@ -1,0 +1,97 @@
+import { formatNumber, TIER_NAMES, TIERS, type Tier } from "@hotel-invest/common";
+import type { Brand } from "@hotel-invest/common/brands";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import {
+  Button,
+  Chips,
+  EmptyState,
+  ListRow,
+  PagedList,
+  SampleBadge,
+  Screen,
+  SearchField,
+  Text,
+  useDebounced,
+} from "@/components/ui";
+import { roiStrings } from "@/features/roi/roi.strings";
+import { useLanguage, useStrings, useWording } from "@/i18n";
+import { useBrandsInfiniteQuery } from "./brands.api";
+import { brandStrings } from "./brands.strings";
+import { positioning, useSegmentOptions } from "./brands.utils";
+
+function BrandRow(brand: Brand): ReactElement {
+  const { stores } = useStrings(brandStrings);
+  return (
+    <ListRow
+      testID="brand-row"
+      title={brand.name}
+      subtitle={positioning(brand, useLanguage())}
+      leading={
+        <Text variant="heading" tone={brand.rank <= 3 ? "primary" : "muted"} className="min-w-8 text-center">
+          {brand.rank}
+        </Text>
+      }
+      value={brand.storeCount === null ? undefined : stores(formatNumber(brand.storeCount))}
+      onPress={() => router.push(`/brands/${brand.id}`)}
+    />
+  );
+}
+
+function Tools(): ReactElement {
+  const look = { variant: "secondary", className: "flex-1" } as const;
+  return (
+    <View className="flex-row gap-3">
+      <Button {...look} icon="sparkles-outline" label={useStrings(brandStrings).match} onPress={() => router.push("/brand-match")} />
+      <Button {...look} icon="calculator-outline" label={useStrings(roiStrings).title} onPress={() => router.push("/roi")} />
+    </View>
+  );
+}
+
+export function BrandsScreen(): ReactElement {
+  const strings = useStrings(brandStrings);
+  const say = useWording();
+  const [search, setSearch] = useState("");
+  const [tier, setTier] = useState<Tier>();
+  const [segment, setSegment] = useState<string>();
+  const query = useBrandsInfiniteQuery({ q: useDebounced(search.trim()) || undefined, tier, segment });
+  const tiers = TIERS.map((value) => ({ value, label: say(TIER_NAMES[value]) }));
+  const segments = useSegmentOptions();
+
+  return (
+    <Screen
+      title={strings.title}
+      scroll={false}
+      actions={query.data?.pages[0].items[0]?.sample && <View className="pr-2"><SampleBadge /></View>}
+    >
+      <PagedList
+        variant="rows"
+        query={query}
+        keyOf={({ id }) => id}
+        renderItem={(brand) => <BrandRow {...brand} />}
+        empty={<EmptyState icon="search-outline" title={strings.empty} message={strings.emptyHint} />}
+        header={
+          <>
+            <Tools />
+            <SearchField label={strings.search} value={search} onChangeText={setSearch} />
+            <View>
+              <Chips<Tier | undefined>
+                label={strings.tier}
+                options={[{ value: undefined, label: strings.anyTier }, ...tiers]}
+                value={tier}
+                onChange={setTier}
+              />
+              <Chips<string | undefined>
+                label={strings.segment}
+                options={[{ value: undefined, label: strings.anySegment }, ...segments]}
+                value={segment}
+                onChange={setSegment}
+              />
+            </View>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

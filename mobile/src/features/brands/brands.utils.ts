@@ -1,0 +1,25 @@
+import { TIER_NAMES, type Language } from "@hotel-invest/common";
+import { joiningFeesCents, segmentName, type Brand } from "@hotel-invest/common/brands";
+import type { Option } from "@/components/ui";
+import { openRoi } from "@/features/roi/prefill";
+import { useLanguage } from "@/i18n";
+import { useBrandSegmentsQuery } from "./brands.api";
+
+export const positioning = ({ tier, segment }: Brand, language: Language): string =>
+  `${TIER_NAMES[tier][language]} · ${segmentName(segment, language)}`;
+
+export function useSegmentOptions(): Option<string>[] {
+  const language = useLanguage();
+  const { data } = useBrandSegmentsQuery(undefined);
+  return (data?.items ?? []).map((value) => ({ value, label: segmentName(value, language) }));
+}
+
+/** Opens the calculator with what joining this brand would cost. */
+export function estimateReturn(brand: Brand, rooms: number | null): void {
+  const fees = rooms && joiningFeesCents(brand, rooms);
+  openRoi({
+    name: brand.name,
+    ...(rooms ? { rooms } : {}),
+    ...(fees ? { upfrontCents: fees, feesOnly: 1 } : {}),
+  });
+}
