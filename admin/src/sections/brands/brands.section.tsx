@@ -90,7 +90,13 @@ const BrandEdit = (): ReactElement => (
 export const brandsSection: ConsoleSection = {
   order: 40,
   resources: [
-    { name: "brands", icon: LoyaltyOutlined, list: BrandList, create: BrandCreate, edit: BrandEdit },
+    {
+      name: "brands",
+      icon: LoyaltyOutlined,
+      list: BrandList,
+      create: BrandCreate,
+      edit: BrandEdit,
+    },
   ],
   strings: {
     resources: {

@@ -7,7 +7,16 @@ import {
 } from "@hotel-invest/common/brands";
 import { useEffect, useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { Button, CityField, NumberField, QueryView, Screen, SelectField, useZodForm, YuanField } from "@/components/ui";
+import {
+  Button,
+  CityField,
+  NumberField,
+  QueryView,
+  Screen,
+  SelectField,
+  useZodForm,
+  YuanField,
+} from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
 import { useUser } from "@/redux/hooks";
 import { useBrandSegmentsQuery } from "./brands.api";
@@ -26,30 +35,63 @@ export function BrandMatchScreen(): ReactElement {
   const tiers = TIERS.map((value) => ({ value, label: say(TIER_NAMES[value]) }));
 
   const areaSqm = Number(useWatch({ control, name: "areaSqm" }));
-  useEffect(() => setValue("rooms", areaSqm >= SQM_PER_ROOM ? roomsInArea(areaSqm) : null), [areaSqm, setValue]);
+  useEffect(
+    () => setValue("rooms", areaSqm >= SQM_PER_ROOM ? roomsInArea(areaSqm) : null),
+    [areaSqm, setValue],
+  );
 
   if (project) {
     return (
       <Screen
         key="results"
         title={strings.match}
-        actions={<Button variant="ghost" size="small" label={strings.change} onPress={() => setProject(undefined)} />}
+        actions={
+          <Button
+            variant="ghost"
+            size="small"
+            label={strings.change}
+            onPress={() => setProject(undefined)}
+          />
+        }
       >
         <MatchResults project={project} />
       </Screen>
     );
   }
   return (
-    <Screen title={strings.match} footer={<Button label={strings.findBrands} onPress={form.submit(setProject)} />}>
+    <Screen
+      title={strings.match}
+      footer={<Button label={strings.findBrands} onPress={form.submit(setProject)} />}
+    >
       <QueryView query={segmentsQuery}>
         {() => (
           <>
             <CityField control={control} name="cityCode" />
-            <YuanField control={control} name="budgetCents" label={strings.budget} hint={strings.budgetHint} />
+            <YuanField
+              control={control}
+              name="budgetCents"
+              label={strings.budget}
+              hint={strings.budgetHint}
+            />
             <NumberField control={control} name="areaSqm" label={strings.area} unit="m²" />
-            <NumberField control={control} name="rooms" label={strings.rooms} hint={strings.roomsHint(SQM_PER_ROOM)} />
-            <SelectField control={control} name="segment" label={strings.targetSegment} options={segments} />
-            <SelectField control={control} name="tier" label={strings.tier} options={[{ value: undefined, label: strings.anyTier }, ...tiers]} />
+            <NumberField
+              control={control}
+              name="rooms"
+              label={strings.rooms}
+              hint={strings.roomsHint(SQM_PER_ROOM)}
+            />
+            <SelectField
+              control={control}
+              name="segment"
+              label={strings.targetSegment}
+              options={segments}
+            />
+            <SelectField
+              control={control}
+              name="tier"
+              label={strings.tier}
+              options={[{ value: undefined, label: strings.anyTier }, ...tiers]}
+            />
           </>
         )}
       </QueryView>

@@ -37,12 +37,21 @@ function StoresByCity({ citiesOpened }: Brand): ReactElement {
       ) : (
         <ListGroup>
           {shown.map(([code, count]) => (
-            <ListRow key={code} className="min-h-11" title={cityName(code) || code} value={strings.stores(formatNumber(count))} />
+            <ListRow
+              key={code}
+              className="min-h-11"
+              title={cityName(code) || code}
+              value={strings.stores(formatNumber(count))}
+            />
           ))}
         </ListGroup>
       )}
       {shown.length < cities.length && (
-        <Button variant="ghost" label={strings.allCities(cities.length)} onPress={() => setShowAll(true)} />
+        <Button
+          variant="ghost"
+          label={strings.allCities(cities.length)}
+          onPress={() => setShowAll(true)}
+        />
       )}
     </Section>
   );
@@ -59,7 +68,12 @@ function Policy(brand: Brand): ReactElement {
     <Section title={strings.policy}>
       <ListGroup>
         {terms.map(([title, value, format]) => (
-          <ListRow key={title} className="min-h-11" title={title} value={value === null ? strings.notGiven : format(value)} />
+          <ListRow
+            key={title}
+            className="min-h-11"
+            title={title}
+            value={value === null ? strings.notGiven : format(value)}
+          />
         ))}
       </ListGroup>
       {brand.policyText ? <Text selectable>{brand.policyText}</Text> : null}
@@ -73,9 +87,13 @@ function BrandDetail(brand: Brand): ReactElement {
   return (
     <>
       <View className="gap-1">
-        <Text variant="title" role="heading">{name}</Text>
+        <Text variant="title" role="heading">
+          {name}
+        </Text>
         <View className="flex-row items-center gap-2">
-          <Text tone="muted" className="shrink">{positioning(brand, useLanguage())}</Text>
+          <Text tone="muted" className="shrink">
+            {positioning(brand, useLanguage())}
+          </Text>
           {sample && <SampleBadge />}
         </View>
       </View>
@@ -87,7 +105,11 @@ function BrandDetail(brand: Brand): ReactElement {
           value={storeCount === null ? null : formatNumber(storeCount)}
           note={storeCount === null ? strings.notGiven : undefined}
         />
-        <Stat className="flex-1" label={strings.cityCount} value={String(Object.keys(citiesOpened).length)} />
+        <Stat
+          className="flex-1"
+          label={strings.cityCount}
+          value={String(Object.keys(citiesOpened).length)}
+        />
       </Card>
       {profile ? (
         <Section title={strings.profile}>
@@ -110,7 +132,11 @@ export function BrandScreen(): ReactElement {
       title={strings.brand}
       onRefresh={query.refetch}
       actions={brand && <FavouriteButton targetType="brand" targetId={brand.id} />}
-      footer={brand && <Button label={strings.estimate} onPress={() => estimateReturn(brand, brand.minRooms)} />}
+      footer={
+        brand && (
+          <Button label={strings.estimate} onPress={() => estimateReturn(brand, brand.minRooms)} />
+        )
+      }
     >
       <QueryView query={query}>{(loaded) => <BrandDetail {...loaded} />}</QueryView>
     </Screen>

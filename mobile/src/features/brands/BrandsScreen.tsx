@@ -29,7 +29,11 @@ function BrandRow(brand: Brand): ReactElement {
       title={brand.name}
       subtitle={positioning(brand, useLanguage())}
       leading={
-        <Text variant="heading" tone={brand.rank <= 3 ? "primary" : "muted"} className="min-w-8 text-center">
+        <Text
+          variant="heading"
+          tone={brand.rank <= 3 ? "primary" : "muted"}
+          className="min-w-8 text-center"
+        >
           {brand.rank}
         </Text>
       }
@@ -43,8 +47,18 @@ function Tools(): ReactElement {
   const look = { variant: "secondary", className: "flex-1" } as const;
   return (
     <View className="flex-row gap-3">
-      <Button {...look} icon="sparkles-outline" label={useStrings(brandStrings).match} onPress={() => router.push("/brand-match")} />
-      <Button {...look} icon="calculator-outline" label={useStrings(roiStrings).title} onPress={() => router.push("/roi")} />
+      <Button
+        {...look}
+        icon="sparkles-outline"
+        label={useStrings(brandStrings).match}
+        onPress={() => router.push("/brand-match")}
+      />
+      <Button
+        {...look}
+        icon="calculator-outline"
+        label={useStrings(roiStrings).title}
+        onPress={() => router.push("/roi")}
+      />
     </View>
   );
 }
@@ -55,7 +69,11 @@ export function BrandsScreen(): ReactElement {
   const [search, setSearch] = useState("");
   const [tier, setTier] = useState<Tier>();
   const [segment, setSegment] = useState<string>();
-  const query = useBrandsInfiniteQuery({ q: useDebounced(search.trim()) || undefined, tier, segment });
+  const query = useBrandsInfiniteQuery({
+    q: useDebounced(search.trim()) || undefined,
+    tier,
+    segment,
+  });
   const tiers = TIERS.map((value) => ({ value, label: say(TIER_NAMES[value]) }));
   const segments = useSegmentOptions();
 
@@ -63,14 +81,22 @@ export function BrandsScreen(): ReactElement {
     <Screen
       title={strings.title}
       scroll={false}
-      actions={query.data?.pages[0].items[0]?.sample && <View className="pr-2"><SampleBadge /></View>}
+      actions={
+        query.data?.pages[0].items[0]?.sample && (
+          <View className="pr-2">
+            <SampleBadge />
+          </View>
+        )
+      }
     >
       <PagedList
         variant="rows"
         query={query}
         keyOf={({ id }) => id}
         renderItem={(brand) => <BrandRow {...brand} />}
-        empty={<EmptyState icon="search-outline" title={strings.empty} message={strings.emptyHint} />}
+        empty={
+          <EmptyState icon="search-outline" title={strings.empty} message={strings.emptyHint} />
+        }
         header={
           <>
             <Tools />

@@ -1,9 +1,23 @@
 import { formatNumber, formatYuanCompact } from "@hotel-invest/common";
-import { MATCH_WEIGHTS, segmentName, type BrandMatch, type BrandMatchQuery } from "@hotel-invest/common/brands";
+import {
+  MATCH_WEIGHTS,
+  segmentName,
+  type BrandMatch,
+  type BrandMatchQuery,
+} from "@hotel-invest/common/brands";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, Card, EmptyState, ProgressBar, QueryView, SampleBadge, Section, Text } from "@/components/ui";
+import {
+  Button,
+  Card,
+  EmptyState,
+  ProgressBar,
+  QueryView,
+  SampleBadge,
+  Section,
+  Text,
+} from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useCityName } from "@/redux/cities.api";
 import { useBrandMatchesQuery } from "./brands.api";
@@ -22,7 +36,8 @@ function ScoreParts({ match: { brand, parts, feesCents }, project }: MatchProps)
   const language = useLanguage();
   const describeFees = (feesCents ?? 0) > project.budgetCents ? strings.feesOver : strings.fees;
   const reasons = {
-    budget: feesCents === null ? strings.notGiven : describeFees(formatYuanCompact(feesCents, language)),
+    budget:
+      feesCents === null ? strings.notGiven : describeFees(formatYuanCompact(feesCents, language)),
     rooms: brand.minRooms === null ? strings.notGiven : strings.fromRooms(brand.minRooms),
     segment: segmentName(brand.segment, language),
     presence: strings.stores(formatNumber(brand.citiesOpened[project.cityCode] ?? 0)),
@@ -55,13 +70,19 @@ function MatchCard({ match, project, rooms }: MatchProps & { rooms: number }): R
           <Text variant="caption">{`${positioning(brand, useLanguage())} · ${strings.rank} ${brand.rank}`}</Text>
         </View>
         <View className="items-end">
-          <Text variant="title" tone="primary">{score}</Text>
+          <Text variant="title" tone="primary">
+            {score}
+          </Text>
           <Text variant="caption">{strings.score}</Text>
         </View>
       </View>
       <ScoreParts match={match} project={project} />
       <View className="flex-row gap-3">
-        <Button {...look} label={strings.viewBrand} onPress={() => router.push(`/brands/${brand.id}`)} />
+        <Button
+          {...look}
+          label={strings.viewBrand}
+          onPress={() => router.push(`/brands/${brand.id}`)}
+        />
         <Button {...look} label={strings.estimate} onPress={() => estimateReturn(brand, rooms)} />
       </View>
     </Card>
@@ -75,11 +96,21 @@ export function MatchResults({ project }: { project: BrandMatchQuery }): ReactEl
   return (
     <QueryView query={useBrandMatchesQuery(project)}>
       {({ items, rooms, sample }) => (
-        <Section title={strings.best} hint={strings.project(city, rooms, budget)} badge={sample && <SampleBadge />}>
+        <Section
+          title={strings.best}
+          hint={strings.project(city, rooms, budget)}
+          badge={sample && <SampleBadge />}
+        >
           {items.map((match) => (
             <MatchCard key={match.brand.id} {...{ match, project, rooms }} />
           ))}
-          {items.length === 0 && <EmptyState icon="search-outline" title={strings.noMatch} message={strings.noMatchHint} />}
+          {items.length === 0 && (
+            <EmptyState
+              icon="search-outline"
+              title={strings.noMatch}
+              message={strings.noMatchHint}
+            />
+          )}
         </Section>
       )}
     </QueryView>

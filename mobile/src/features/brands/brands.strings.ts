@@ -36,7 +36,8 @@ export const brandStrings = defineStrings({
     findBrands: "Find brands",
     change: "Change",
     best: "Best matches",
-    project: (city: string, rooms: number, budget: string) => `${city} · ${rooms} rooms · ${budget}`,
+    project: (city: string, rooms: number, budget: string) =>
+      `${city} · ${rooms} rooms · ${budget}`,
     noMatch: "No brand takes a property of this size",
     noMatchHint: "Try more rooms, or another tier.",
     score: "Match score",

@@ -54,7 +54,11 @@ export function RoiScreen(): ReactElement {
       title={strings.title}
       scroll={false}
       actions={
-        <IconButton icon="folder-open-outline" label={strings.scenarios} onPress={() => router.push("/scenarios")} />
+        <IconButton
+          icon="folder-open-outline"
+          label={strings.scenarios}
+          onPress={() => router.push("/scenarios")}
+        />
       }
     >
       {/* Outside the scrolling part, so that it stays in view while any figure is typed. */}
@@ -67,7 +71,12 @@ export function RoiScreen(): ReactElement {
             <View className={PAIRS}>
               <NumberField {...half} name="inputs.rooms" label={strings.rooms} />
               <YuanField {...half} name="inputs.adrCents" label={strings.adr} />
-              <NumberField {...half} name="inputs.occupancy" label={strings.occupancy} hint={strings.occupancyHint} />
+              <NumberField
+                {...half}
+                name="inputs.occupancy"
+                label={strings.occupancy}
+                hint={strings.occupancyHint}
+              />
               <YuanField {...half} name="inputs.upfrontCents" label={strings.upfront} />
             </View>
             {params.feesOnly && !formState.dirtyFields.inputs?.upfrontCents ? (

@@ -29,7 +29,11 @@ function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): Rea
   const occupancy = `${formatNumber(inputs.occupancy * 100)}%`;
 
   async function remove(): Promise<void> {
-    const question = { title: strings.deleteQuestion, confirmLabel: strings.delete, destructive: true };
+    const question = {
+      title: strings.deleteQuestion,
+      confirmLabel: strings.delete,
+      destructive: true,
+    };
     if (!(await confirm(question))) return;
     const { error } = await deleteScenario(id);
     if (error) toast(errorMessage(error));
@@ -40,12 +44,25 @@ function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): Rea
       <View className="flex-row items-start gap-2">
         <View className="flex-1">
           <Text variant="heading">{name || savedAt}</Text>
-          <Text variant="caption">{strings.summary(inputs.rooms, formatYuan(inputs.adrCents), occupancy)}</Text>
+          <Text variant="caption">
+            {strings.summary(inputs.rooms, formatYuan(inputs.adrCents), occupancy)}
+          </Text>
         </View>
-        <IconButton icon="trash-outline" color="muted-foreground" label={strings.delete} className="-mr-2 -mt-2" onPress={remove} />
+        <IconButton
+          icon="trash-outline"
+          color="muted-foreground"
+          label={strings.delete}
+          className="-mr-2 -mt-2"
+          onPress={remove}
+        />
       </View>
       <RoiFigures result={result} />
-      <Button label={strings.open} variant="outline" size="small" onPress={() => openRoi({ ...inputs, name })} />
+      <Button
+        label={strings.open}
+        variant="outline"
+        size="small"
+        onPress={() => openRoi({ ...inputs, name })}
+      />
     </Card>
   );
 }

@@ -2,22 +2,24 @@ import type { Page } from "@hotel-invest/common";
 import type { NewRoiScenario, RoiScenario } from "@hotel-invest/common/roi";
 import { api, cursorPaging } from "@/redux/api";
 
-export const { useRoiScenariosInfiniteQuery, useSaveRoiScenarioMutation, useDeleteRoiScenarioMutation } = api
-  .enhanceEndpoints({ addTagTypes: ["RoiScenarios"] })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      roiScenarios: build.infiniteQuery<Page<RoiScenario>, undefined, string | null>({
-        infiniteQueryOptions: cursorPaging,
-        query: ({ pageParam }) => ({ url: "/roi-scenarios", params: { cursor: pageParam } }),
-        providesTags: ["RoiScenarios"],
-      }),
-      saveRoiScenario: build.mutation<RoiScenario, NewRoiScenario>({
-        query: (data) => ({ url: "/roi-scenarios", method: "POST", data }),
-        invalidatesTags: ["RoiScenarios"],
-      }),
-      deleteRoiScenario: build.mutation<unknown, string>({
-        query: (id) => ({ url: `/roi-scenarios/${id}`, method: "DELETE" }),
-        invalidatesTags: ["RoiScenarios"],
-      }),
+export const {
+  useRoiScenariosInfiniteQuery,
+  useSaveRoiScenarioMutation,
+  useDeleteRoiScenarioMutation,
+} = api.enhanceEndpoints({ addTagTypes: ["RoiScenarios"] }).injectEndpoints({
+  endpoints: (build) => ({
+    roiScenarios: build.infiniteQuery<Page<RoiScenario>, undefined, string | null>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam }) => ({ url: "/roi-scenarios", params: { cursor: pageParam } }),
+      providesTags: ["RoiScenarios"],
     }),
-  });
+    saveRoiScenario: build.mutation<RoiScenario, NewRoiScenario>({
+      query: (data) => ({ url: "/roi-scenarios", method: "POST", data }),
+      invalidatesTags: ["RoiScenarios"],
+    }),
+    deleteRoiScenario: build.mutation<unknown, string>({
+      query: (id) => ({ url: `/roi-scenarios/${id}`, method: "DELETE" }),
+      invalidatesTags: ["RoiScenarios"],
+    }),
+  }),
+});

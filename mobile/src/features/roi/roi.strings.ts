@@ -33,7 +33,8 @@ export const roiStrings = defineStrings({
     empty: "No saved scenarios",
     emptyHint: "Work out a return, and save it to come back to it.",
     openCalculator: "Open the calculator",
-    summary: (rooms: number, adr: string, occupancy: string) => `${rooms} rooms at ${adr}, ${occupancy} full`,
+    summary: (rooms: number, adr: string, occupancy: string) =>
+      `${rooms} rooms at ${adr}, ${occupancy} full`,
     open: "Open in calculator",
     delete: "Delete",
     deleteQuestion: "Delete this scenario?",

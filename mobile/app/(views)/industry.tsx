@@ -1,0 +1,1 @@
+export { IndustryScreen as default } from "@/features/industry/IndustryScreen";

@@ -1,0 +1,76 @@
+import { areaName } from "@hotel-invest/common/geo";
+import type { IndustryArea } from "@hotel-invest/common/industry";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { CityPicker, EmptyState, QueryView, SampleBadge, Screen, Select } from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { useDistrictsQuery } from "@/redux/cities.api";
+import { failureOf } from "@/services/failure";
+import { openMembership, useRequireSignIn } from "@/services/navigation";
+import { useIndustryDataQuery } from "./industry.api";
+import { industryStrings } from "./industry.strings";
+import { IndustryCharts } from "./IndustryCharts";
+
+export function IndustryScreen(): ReactElement {
+  const strings = useStrings(industryStrings);
+  const language = useLanguage();
+  const requireSignIn = useRequireSignIn();
+  const [area, setArea] = useState<IndustryArea>({});
+  const { cityCode, districtCode } = area;
+  const query = useIndustryDataQuery(area);
+  const districts = (useDistrictsQuery(cityCode ?? skipToken).currentData ?? []).map(
+    (district) => ({
+      value: district.code,
+      label: areaName(district, language),
+    }),
+  );
+  const isLocked = query.isError && failureOf(query.error, language).status === 402;
+
+  return (
+    <Screen
+      title={strings.title}
+      onRefresh={query.refetch}
+      actions={
+        query.data?.sample && (
+          <View className="pr-2">
+            <SampleBadge />
+          </View>
+        )
+      }
+    >
+      <View className="flex-row gap-3">
+        <CityPicker
+          className="flex-1"
+          anyLabel={strings.country}
+          value={cityCode}
+          onChange={(code) => setArea({ cityCode: code ?? undefined })}
+        />
+        {cityCode && districts.length > 0 && (
+          <Select<string | undefined>
+            className="flex-1"
+            label={strings.district}
+            options={[{ value: undefined, label: strings.wholeCity }, ...districts]}
+            value={districtCode}
+            onChange={(code) => setArea({ cityCode, districtCode: code })}
+          />
+        )}
+      </View>
+      {isLocked ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={strings.locked(districts.find(({ value }) => value === districtCode)?.label ?? "")}
+          message={strings.lockedHint}
+          action={{
+            label: strings.unlock,
+            onPress: () => requireSignIn(() => openMembership(districtCode)),
+          }}
+        />
+      ) : (
+        <QueryView query={query}>
+          {(data) => <IndustryCharts key={districtCode ?? cityCode} {...data} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
