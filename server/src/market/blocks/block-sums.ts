@@ -31,8 +31,8 @@ function hidesEachHotel(size: string, among = "true"): SQL {
     else ${noMajority(size)} end`);
 }
 
-/** The room nights that a row of `hotel_months` offered, given its hotel's `rooms`. */
-export const AVAILABLE_NIGHTS = sql`coalesce(available, rooms * case
+/** The room nights on offer: as `stated`, or else from the columns `rooms` and `month`. */
+export const availableNights = (stated: SQL): SQL => sql`coalesce(${stated}, rooms * case
   when month % 12 <> 1 then ('{31,0,31,30,31,30,31,31,30,31,30,31}'::int[])[month % 12 + 1]
   when month / 12 % 4 = 0 then 29 else 28 end)`;
 
@@ -42,7 +42,7 @@ const monthSums = (inScope: SQL): SQL => sql`
       then sum(hourly_sold) end as hourly_sold,
     sum(room_revenue) as room_revenue
   from (
-    select *, ${AVAILABLE_NIGHTS} as nights from seated join ${hotelMonths} using (hotel_id)
+    select *, ${availableNights(sql`available`)} as nights from seated join ${hotelMonths} using (hotel_id)
     where sold is not null and room_revenue is not null and ${inScope}
   ) reports
   where nights > 0

@@ -1,5 +1,5 @@
 import { MARKET_TABLES } from "@hotel-invest/common/market";
-import { boolean, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 import { created, instant, month } from "../../db/columns.ts";
 
 export const imports = pgTable("imports", {
@@ -8,9 +8,11 @@ export const imports = pgTable("imports", {
   source: text().notNull(),
   asOf: month().notNull(),
   ranBy: text().notNull(),
-  files: jsonb().$type<{ name: string; sha256: string }[]>().notNull().default([]),
-  /** The cities that it had rows for. */
-  cityCodes: jsonb().$type<string[]>().notNull().default([]),
+  files: jsonb().$type<{ name: string; fingerprint: string }[]>().notNull().default([]),
+  /** For each source that it was credited to, the cities that it had rows for. */
+  citiesBySource: jsonb().$type<Record<string, string[]>>().notNull(),
+  /** Those cities, and any that a row moved out of. */
+  cityCodes: jsonb().$type<string[]>().notNull(),
   added: integer().notNull().default(0),
   changed: integer().notNull().default(0),
   /** Whether its journal is kept. */
@@ -32,4 +34,11 @@ export const importJournal = pgTable(
     rows: text().notNull(),
   },
   (table) => [index().on(table.importId)],
+);
+
+/** Every id that a source has for a hotel, by which other files' `hotel_id` finds it. */
+export const hotelIds = pgTable(
+  "hotel_ids",
+  { hotelId: integer().notNull(), source: text().notNull(), sourceId: text().notNull() },
+  (table) => [primaryKey({ columns: [table.hotelId, table.source, table.sourceId] })],
 );

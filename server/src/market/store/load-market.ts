@@ -11,7 +11,7 @@ import { loadGeography } from "../../geo/load-geography.ts";
 import { settleBlocks } from "../blocks/settle-blocks.ts";
 import { hotels } from "../market.table.ts";
 import { claimIds, firstFreeId } from "./ids.ts";
-import { imports } from "./imports.table.ts";
+import { hotelIds, imports } from "./imports.table.ts";
 import { noJournal } from "./journal.ts";
 import { asMarketWriter } from "./lock.ts";
 import { MARKET_DATA, type MarketLoader } from "./rows.ts";
@@ -72,17 +72,20 @@ function createLoader(
       const numbered = Array.from(rows, (row, at) => ({ ...row, id: first + at }));
       await add("hotels", numbered);
       await claimIds(tx, hotels);
+      await tx.execute(sql`
+        insert into ${hotelIds} select id, coalesce(source, ''), source_id from ${hotels}
+        where id >= ${first} and source_id is not null`);
       return numbered.map(({ id }) => id);
     },
   };
 }
 
-async function citiesOf(tx: Database, { cityCodes, hotelIds }: Tally): Promise<string[]> {
+async function citiesOf(tx: Database, tally: Tally): Promise<string[]> {
   const rows = await queryRows<{ code: string }>(
     tx,
-    sql`select distinct city_code as code from ${hotels} where ${isAnyOf(sql`id`, hotelIds)}`,
+    sql`select distinct city_code as code from ${hotels} where ${isAnyOf(sql`id`, tally.hotelIds)}`,
   );
-  return [...cityCodes, ...rows.map(({ code }) => code)];
+  return [...tally.cityCodes, ...rows.map(({ code }) => code)];
 }
 
 /** Runs `fill` in one transaction, then forms blocks, releases their sums and publishes it all. */
@@ -104,7 +107,8 @@ export function loadMarket<Result>(
         await tx.execute(sql`analyze ${MARKET_DATA[tableName]}`);
         const cityCodes = await citiesOf(tx, tally);
         for (const code of cityCodes) touched.add(code);
-        const record = { tableName, source, asOf, cityCodes, added: tally.added };
+        const citiesBySource = { [source]: cityCodes };
+        const record = { tableName, source, asOf, citiesBySource, cityCodes, added: tally.added };
         await tx.insert(imports).values({ ...record, ranBy: "system", undoable: false });
       }
       await settleBlocks(tx, { geography, journal: noJournal, cityCodes: [...touched] });

@@ -1,8 +1,26 @@
 import { is, sql } from "drizzle-orm";
-import { NodePgDatabase } from "drizzle-orm/node-postgres";
+import { NodePgDatabase, NodePgTransaction } from "drizzle-orm/node-postgres";
 import type { Database } from "../../db/database.ts";
 
 const turns = new WeakMap<Database, Promise<unknown>>();
+
+export const isEmbedded = (db: Database): boolean =>
+  !is(db, NodePgDatabase) && !is(db, NodePgTransaction);
+
+async function withRoomToWork<Result>(
+  session: Database,
+  work: (session: Database) => Promise<Result>,
+): Promise<Result> {
+  await session.execute(sql`set work_mem = '64MB'`);
+  try {
+    return await work(session);
+  } finally {
+    // In a transaction that has failed these fail too, and its rollback does the same.
+    for (const tidy of [sql`discard temp`, sql`reset work_mem`]) {
+      await session.execute(tidy).catch(() => {});
+    }
+  }
+}
 
 /**
  * Runs `work` as the only writer of market data, on one connection, so that it can prepare rows in
@@ -14,14 +32,11 @@ export function asMarketWriter<Result>(
   work: (session: Database) => Promise<Result>,
 ): Promise<Result> {
   const run = (): Promise<Result> =>
-    !is(db, NodePgDatabase)
-      ? work(db).finally(() => db.execute(sql`discard temp`))
+    isEmbedded(db)
+      ? withRoomToWork(db, work)
       : db.transaction(async (tx) => {
           await tx.execute(sql`select pg_advisory_xact_lock(hashtext('market'))`);
-          await tx.execute(sql`set local work_mem = '64MB'`);
-          const result = await work(tx);
-          await tx.execute(sql`discard temp`);
-          return result;
+          return withRoomToWork(tx, work);
         });
   // Writers of one process queue here, so that waiting takes no connection from the pool.
   const turn = (turns.get(db) ?? Promise.resolve()).then(run, run);

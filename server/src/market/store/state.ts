@@ -4,7 +4,8 @@ import type { Database } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
 import { blockCosts, blockGuests, blockMembers, blockMonths, blocks } from "../blocks.table.ts";
 import { cityMarkets, hotels, marketState } from "../market.table.ts";
-import { importJournal, imports } from "./imports.table.ts";
+import { hotelIds, importJournal, imports } from "./imports.table.ts";
+import { isEmbedded } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
 import { MARKET_DATA } from "./rows.ts";
 
@@ -14,6 +15,7 @@ export const JOURNALLED_TABLES = [
   ...RELEASED_TABLES,
   blocks,
   blockMembers,
+  hotelIds,
 ];
 
 const HOLDS_SAMPLE = {
@@ -39,7 +41,10 @@ export async function refuseToMix(db: Database, sample: boolean): Promise<void> 
 
 export async function clearMarket(tx: Database): Promise<void> {
   const tables = [...JOURNALLED_TABLES, cityMarkets, imports, importJournal];
-  await tx.execute(sql`truncate ${sql.join(tables, sql`, `)}`);
+  // Truncating would shut out readers until the commit. The embedded database has none meanwhile,
+  // and no vacuum to clear deleted rows away.
+  const empty = sql.raw(isEmbedded(tx) ? "truncate" : "delete from");
+  for (const table of tables) await tx.execute(sql`${empty} ${table}`);
 }
 
 interface Publication {
@@ -64,8 +69,9 @@ export async function publish(tx: Database, publication: Publication): Promise<v
   await tx.execute(sql`delete from ${cityMarkets} where ${changed}`);
   await tx.execute(sql`
     with latest as (
-      select city_code, table_name, source, max(as_of) as as_of
-      from ${imports}, jsonb_array_elements_text(city_codes) city_code
+      select city_code, table_name, credit.key as source, max(as_of) as as_of
+      from ${imports}, jsonb_each(cities_by_source) credit,
+        jsonb_array_elements_text(credit.value) city_code
       where undone_at is null and ${changed}
       group by 1, 2, 3
     ), sourced as (

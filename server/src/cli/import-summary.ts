@@ -1,0 +1,84 @@
+/** An import's summary, for a terminal. */
+import { formatNumber } from "@hotel-invest/common";
+import {
+  type ImportOptions,
+  type ImportSummary,
+  LISTED_ROWS,
+  type RowCounts,
+  type RowFault,
+  type RowPlace,
+} from "@hotel-invest/common/market";
+
+const COUNTS = ["added", "changed", "unchanged", "merged"] as const;
+
+const section = (title: string, lines: string[]): string[] =>
+  lines.length > 0 ? [title, ...lines.map((line) => `  ${line}`)] : [];
+
+function placesText(places: RowPlace[]): string {
+  const files = [...new Set(places.map(({ file }) => file))];
+  const rowsIn = (name: string): number[] => places.flatMap(({ file, row }) => (file === name ? row : []));
+  return files.map((name) => `${name} row ${rowsIn(name).join(", ")}`).join("; ");
+}
+
+function faultLine({ file, row, column, value, cause }: RowFault): string {
+  const cell = column ? `, column ${column}: ${JSON.stringify(value)}` : "";
+  return `${file} row ${row}${cell} ${cause.en}`;
+}
+
+function fileLines({ name, used, ignored }: ImportSummary["files"][number]): string[] {
+  const columns = used.map(({ field, header }) => (field === header ? field : `${field}=${header}`));
+  return section(name, [
+    `Columns used: ${columns.join(", ")}`,
+    `Columns ignored: ${ignored.join(", ") || "none"}`,
+  ]);
+}
+
+function cityLines({ cities }: ImportSummary): string[] {
+  const line = (cells: string[], label: string): string =>
+    `${cells.map((cell) => cell.padStart(11)).join("")}  ${label}`;
+  const rows = cities.map((city) =>
+    line(COUNTS.map((key) => formatNumber(city[key])), `${city.name.zh} ${city.name.en} ${city.code}`),
+  );
+  return rows.length > 0 ? [line([...COUNTS], "city"), ...rows] : [];
+}
+
+const countsText = (counts: RowCounts): string =>
+  COUNTS.map((key) => `${formatNumber(counts[key])} ${key}`).join(", ");
+
+function verdict(summary: ImportSummary, options: ImportOptions, skippedPath: string): string[] {
+  const { outcome, importId, totals, badRows } = summary;
+  if (outcome === "repeated") return ["Nothing changed."];
+  if (outcome === "faulty") {
+    if (options.skipBadRows) return ["Nothing was imported: every row is bad."];
+    const count = badRows > LISTED_ROWS ? `more than ${LISTED_ROWS}` : badRows;
+    return [`Nothing was imported. Bad rows: ${count}. Mend them, or add --skip-bad-rows to take the rest.`];
+  }
+  return [
+    ...(badRows > 0 ? [`Bad rows skipped: ${formatNumber(badRows)}, written to ${skippedPath}`] : []),
+    outcome === "previewed"
+      ? `Dry run, so nothing changed. It would be: ${countsText(totals)}.`
+      : `Import ${importId} of ${options.table}: ${countsText(totals)}.`,
+  ];
+}
+
+export function summaryText(summary: ImportSummary, options: ImportOptions, skippedPath: string): string {
+  const { files, repeatedFiles, repeats, faults, lateRows, notes } = summary;
+  return [
+    ...repeatedFiles.map(
+      ({ name, importId }) =>
+        `${name} was imported before, as import ${importId}, and is left out. Give --as-of to take it again.`,
+    ),
+    ...files.flatMap(fileLines),
+    ...section(
+      `Repeated rows, merged (up to ${LISTED_ROWS} sets):`,
+      repeats.map(({ name, rows }) => (name ? `${name}: ` : "") + placesText(rows)),
+    ),
+    ...cityLines(summary),
+    ...section(`Faults (up to ${LISTED_ROWS}):`, faults.map(faultLine)),
+    ...section(`Late rows (up to ${LISTED_ROWS}):`, lateRows.length > 0 ? [placesText(lateRows)] : []),
+    ...notes.map(({ en }) => en),
+    ...verdict(summary, options, skippedPath),
+  ]
+    .map((line) => line.replace(/\p{Control}/gu, " "))
+    .join("\n");
+}

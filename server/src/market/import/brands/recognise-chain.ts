@@ -1,0 +1,73 @@
+/** Finds a chain in a hotel's name. A miss only leaves a hotel independent, so doubt counts as no. */
+import { type Tier, TIERS } from "@hotel-invest/common";
+import { builtInGeography } from "../../../geo/load-geography.ts";
+import { lazy } from "../../../geo/lazy.ts";
+import { shortName } from "../../../geo/names.ts";
+import { wordKey } from "../cells/cell.ts";
+import { CHAINS_BY_GROUP } from "./chains.ts";
+
+export interface Chain {
+  name: string;
+  group: string;
+  tier: Tier;
+}
+
+interface Spelling {
+  /** Null for a look-alike. */
+  chain: Chain | null;
+  everyday: boolean;
+}
+
+const HOTEL_WORD = /^(?:大?酒店|大?饭店|度假|温泉度假|套房|(?:行政|服务|酒店)式?公寓|hotel|resort|$)/;
+const ENDS_AS_HOTEL = /(?:酒店|饭店|度假村)$/;
+/** Small inns borrow grand names, and give directions by grand neighbours. */
+const SMALL_INN = /宾馆|民宿|客栈|旅馆|旅社|旅店|招待所|电竞|快捷/;
+
+const directory = lazy(() => {
+  const spellings = new Map<string, Spelling>();
+  for (const [group, byTier] of Object.entries(CHAINS_BY_GROUP)) {
+    for (const tier of TIERS) {
+      for (const written of byTier[tier]?.split(" ").map((entry) => entry.split("|")) ?? []) {
+        const chain = { name: written[0].replace("^", ""), group, tier };
+        for (const word of written) {
+          spellings.set(wordKey(word), { chain: word[0] === "-" ? null : chain, everyday: word[0] === "^" });
+        }
+      }
+    }
+  }
+  const longestFirst = [...spellings.keys()].sort((a, b) => b.length - a.length);
+  const cities = new Set(builtInGeography().cities.flatMap(({ name }) => [name, shortName(name)]));
+  return { spellings, cities, pattern: new RegExp(longestFirst.join("|"), "g") };
+});
+
+/** A brand as a file states it: 汉庭, 汉庭酒店 or Hanting. */
+export function chainNamed(brand: string): Chain | null {
+  const { spellings } = directory();
+  const key = wordKey(brand);
+  const bare = key.replace(/(?:连锁)?(?:酒店|hotels?)$/, "");
+  return (spellings.get(key) ?? spellings.get(bare))?.chain ?? null;
+}
+
+function isMeant(word: string, before: string, after: string): boolean {
+  const { spellings, cities } = directory();
+  const { chain, everyday } = spellings.get(word) ?? {};
+  if (!chain) return false;
+  const namesAHotel = ENDS_AS_HOTEL.test(word) || HOTEL_WORD.test(after);
+  if (everyday) return namesAHotel && (before === "" || cities.has(before));
+  // Not the tail of another word or number, as in 17天.
+  if (/^[a-z\d]/.test(word) && /[a-z\d]$/.test(before) && !/^[a-z]{6}/.test(word)) return false;
+  if (chain.tier === "economy" || chain.tier === "midscale") return true;
+  return namesAHotel && !SMALL_INN.test(before + after);
+}
+
+export function recogniseChain(hotelName: string): Chain | null {
+  const { spellings, pattern } = directory();
+  // Brackets hold the branch, which is often named after another hotel or a mall.
+  const name = wordKey(hotelName.replace(/[(（【[].*?(?:[)）】\]]|$)/g, ""));
+  for (const { 0: word, index } of name.matchAll(pattern)) {
+    if (isMeant(word, name.slice(0, index), name.slice(index + word.length))) {
+      return spellings.get(word)?.chain ?? null;
+    }
+  }
+  return null;
+}

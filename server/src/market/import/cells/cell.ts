@@ -1,0 +1,79 @@
+/** What every kind of cell has in common. */
+import type { Wording } from "@hotel-invest/common";
+
+/** Why a cell or row can't be taken. Returned, not thrown: a file may hold millions. */
+export class Misread {
+  readonly cause: Wording;
+
+  /** `field` is the one to blame, when the fault lies between cells. */
+  constructor(
+    en: string,
+    zh: string,
+    readonly field?: string,
+  ) {
+    this.cause = { en, zh };
+  }
+}
+
+/**
+ * Reads a cell that isn't empty. Null means that it says "unknown". `exponent` is the power of ten
+ * of a unit in the header, 4 for 万元.
+ */
+export type CellReader<Value> = (text: string, exponent: number) => Value | null | Misread;
+
+const PLAIN_NUMBER = /^[\d.]+$/;
+const EMPTY = /^(?:[-–—－/]*|\[\]|暂无.{0,4}|无|未知|不详|#?n\/a|na|nan|null|none|\\N)$/i;
+
+/** The text without padding, or the wrappers that keep a spreadsheet from changing it. */
+export function cleanCell(raw: string): string {
+  if (PLAIN_NUMBER.test(raw)) return raw;
+  const text = raw
+    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/[\p{Control}\s]+/gu, " ")
+    .trim()
+    .replace(/^="(.*)"$|^'([=+\-@].*)$/, "$1$2");
+  return EMPTY.test(text) ? "" : text;
+}
+
+/** For comparing words: neither case, width, spaces nor punctuation count. */
+export const wordKey = (text: string): string =>
+  text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[^\p{Letter}\p{Number}]/gu, "");
+
+export const text =
+  (maxLength: number): CellReader<string> =>
+  (cell) => {
+    if (/[\ufffd\p{Surrogate}]/u.test(cell)) {
+      return new Misread(
+        "has garbled characters; save the whole file as UTF-8 or GBK",
+        "含有乱码，请将整个文件存为 UTF-8 或 GBK",
+      );
+    }
+    if (cell.length <= maxLength) return cell.normalize("NFC");
+    return new Misread(`is longer than ${maxLength} characters`, `超过 ${maxLength} 个字符`);
+  };
+
+/** An id or code. A spreadsheet may have made a number of it. */
+export const identifier: CellReader<string> = (cell, exponent) => {
+  const id = cell.normalize("NFKC").replace(/^(\d+)\.0+$/, "$1");
+  if (!/^\d(\.\d+)?e\+\d+$/i.test(id)) return text(100)(id, exponent);
+  return new Misread(
+    "has lost digits to a spreadsheet; format the column as text and export it again",
+    "已被表格软件改写为科学计数法，请将该列设为文本后重新导出",
+  );
+};
+
+/** One of a closed list. `spellings` gives each value's other names, between spaces. */
+export function choice<Value extends string>(spellings: Record<Value, string>): CellReader<Value> {
+  const values = Object.keys(spellings) as Value[];
+  const byKey = new Map(
+    values.flatMap((value) =>
+      [value, ...spellings[value].split(" ")].map((word) => [wordKey(word), value] as const),
+    ),
+  );
+  const chinese = values.map((value) => spellings[value].split(" ")[0]).join("、");
+  const unknown = new Misread(`is not one of ${values.join(", ")}`, `应为${chinese}之一`);
+  return (cell) => byKey.get(wordKey(cell)) ?? unknown;
+}

@@ -1,0 +1,25 @@
+import { latSchema, lngSchema } from "@hotel-invest/common";
+import { z } from "zod";
+import { type CellReader, Misread } from "./cell.ts";
+
+const polygonSchema = z.array(z.array(z.tuple([lngSchema, latSchema], z.number())).min(4)).min(1);
+const geometrySchema = z.union([
+  z
+    .object({ type: z.literal("Polygon"), coordinates: polygonSchema })
+    .transform(({ coordinates }) => [coordinates]),
+  z
+    .object({ type: z.literal("MultiPolygon"), coordinates: z.array(polygonSchema).min(1) })
+    .transform(({ coordinates }) => coordinates),
+]);
+
+/** A GeoJSON geometry, as MultiPolygon coordinates. */
+export const polygons: CellReader<number[][][][]> = (cell) => {
+  try {
+    return geometrySchema.parse(JSON.parse(cell));
+  } catch {
+    return new Misread(
+      "is not a Polygon or MultiPolygon in degrees of longitude and latitude",
+      "不是以经纬度表示的 Polygon 或 MultiPolygon",
+    );
+  }
+};

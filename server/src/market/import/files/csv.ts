@@ -1,0 +1,72 @@
+import { createReadStream } from "node:fs";
+import { pipeline } from "node:stream";
+import { CsvError, type Info, type Options, parse } from "csv-parse";
+import { parse as parseText } from "csv-parse/sync";
+import iconv from "iconv-lite";
+import {
+  findHeading,
+  HEADER_WINDOW,
+  type InputFile,
+  type KnowsHeader,
+  likeliest,
+  refuseFile,
+  type Sheet,
+} from "./sheet.ts";
+
+export interface TextFile extends InputFile {
+  bytes: number;
+  encoding: string;
+  /** Its first lines. */
+  head: string;
+}
+
+const SEPARATORS = [",", "\t", ";", "|", "，"];
+
+const DIALECT: Options = {
+  record_delimiter: ["\r\n", "\n", "\r"],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  max_record_size: 1 << 20,
+};
+
+function firstRecords(head: string, delimiter: string): { record: string[]; info: Info }[] {
+  const options = { delimiter, to: HEADER_WINDOW, info: true, skip_records_with_error: true };
+  return parseText(head, { ...DIALECT, ...options }) as unknown as ReturnType<typeof firstRecords>;
+}
+
+export function openCsv(file: TextFile, knows: KnowsHeader): Sheet[] {
+  const best = likeliest(
+    SEPARATORS.flatMap((delimiter) => {
+      const records = firstRecords(file.head, delimiter);
+      const heading = findHeading(
+        records.map(({ record }) => record),
+        knows,
+      );
+      if (!heading) return [];
+      const linesAbove = records[heading.headerRow - 2]?.info.lines ?? 0;
+      return { ...heading, delimiter, linesAbove };
+    }),
+  );
+  if (!best) return [];
+  const { delimiter, linesAbove, ...heading } = best;
+
+  async function* rows(onProgress?: (share: number) => void): AsyncIterable<string[]> {
+    const bytes = createReadStream(file.path);
+    // The parser is slow on rows that differ in width from its first, so it starts at the header.
+    const parser = parse({ ...DIALECT, delimiter, from_line: linesAbove + 1, from: 2 });
+    pipeline(bytes, iconv.decodeStream(file.encoding), parser, () => {});
+    bytes.on("data", () => onProgress?.(bytes.bytesRead / file.bytes));
+    try {
+      yield* parser;
+    } catch (error) {
+      if (!(error instanceof CsvError)) throw error;
+      const row = heading.headerRow + parser.info.records;
+      throw refuseFile(file, {
+        en: `row ${row} opens a quotation mark (") that is never closed.`,
+        zh: `第 ${row} 行的引号（"）没有闭合。`,
+      });
+    }
+  }
+  return [{ ...heading, rows }];
+}

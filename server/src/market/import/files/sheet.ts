@@ -1,0 +1,63 @@
+/** A table in a file, whatever the format: a header, and rows of text below it. */
+import type { Wording } from "@hotel-invest/common";
+import { MarketRefusal } from "../../store/refusal.ts";
+
+export interface InputFile {
+  path: string;
+  /** What to call it in messages. */
+  name: string;
+}
+
+export interface Heading {
+  header: string[];
+  /** From 1, as a spreadsheet numbers it. */
+  headerRow: number;
+  /** How many of its cells name a known column. */
+  known: number;
+}
+
+export interface Sheet extends Heading {
+  /** Only a workbook's sheets have one. */
+  name?: string;
+  /** Every row below the header, empty ones too. May be read more than once. */
+  rows(onProgress?: (share: number) => void): AsyncIterable<string[]> | Iterable<string[]>;
+}
+
+export type KnowsHeader = (cell: string) => boolean;
+
+/** How far down a header is looked for. */
+export const HEADER_WINDOW = 30;
+
+export const refuseFile = ({ name }: InputFile, { en, zh }: Wording): MarketRefusal =>
+  new MarketRefusal({ en: `${name}: ${en}`, zh: `${name}：${zh}` });
+
+const width = ({ header }: Heading): number => header.filter((cell) => cell.trim()).length;
+
+/** The one that names the most known columns, or else the widest. Of equals, the first. */
+export function likeliest<Candidate extends Heading>(
+  candidates: Candidate[],
+): Candidate | undefined {
+  // A line of export details may hold one known word by chance.
+  const known = (heading: Heading): number => (heading.known > 1 ? heading.known : 0);
+  return candidates
+    .filter((heading) => width(heading) > 0)
+    .sort((a, b) => known(b) - known(a) || width(b) - width(a))[0];
+}
+
+export const findHeading = (rows: string[][], knows: KnowsHeader): Heading | undefined =>
+  likeliest(
+    rows.slice(0, HEADER_WINDOW).map((header, at) => ({
+      header,
+      headerRow: at + 1,
+      known: header.filter(knows).length,
+    })),
+  );
+
+/** The `rows` of a sheet that is held in memory. */
+export const rowsOf = <Item>(items: Item[], toCells: (item: Item) => string[]): Sheet["rows"] =>
+  function* (onProgress) {
+    for (const [at, item] of items.entries()) {
+      onProgress?.(at / items.length);
+      yield toCells(item);
+    }
+  };

@@ -1,0 +1,177 @@
+/** The tables whose rows are about one hotel and one period. */
+import { sql, type SQL } from "drizzle-orm";
+import { availableNights } from "../../blocks/block-sums.ts";
+import { hotelMonths, hotels } from "../../market.table.ts";
+import { onlyColumns, prepareChanges } from "../../store/changes.ts";
+import { identifier, Misread, text, wordKey } from "../cells/cell.ts";
+import { reportMonth, year } from "../cells/dates.ts";
+import { amount, count, price } from "../cells/numbers.ts";
+import { originReader } from "../cells/origins.ts";
+import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
+import { optional, required } from "../fields.ts";
+import { hotelFinder } from "./hotel-identity.ts";
+import { hotelRules } from "./hotel-rules.ts";
+import { LIST_PRICE, medianPrice } from "./hotels.ts";
+import { type ImportContext, tableSpec } from "./table-spec.ts";
+
+const hotelId = required("hotel_id 酒店ID 酒店编号 酒店代码 门店编号 门店ID id 编号", identifier, "H001");
+const month = required("month 月份 年月 统计月份 月 日期 时间 date period", reportMonth, "2026-03");
+const nights = count(1_000_000);
+
+/** Less for a night means that the revenue is in 万. */
+const MIN_NIGHT_CENTS = 500;
+
+const REVENUE_FAULTS = {
+  noRevenue: new Misread("is needed beside nights sold", "填了已售间夜就必须填客房收入", "roomRevenue"),
+  noNights: new Misread("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
+  tooLittle: new Misread(
+    "comes to under ¥5 a night; if it is in 万, end the header with (万元)",
+    "折合每间夜不足 5 元；若单位是万元，请在表头注明“(万元)”",
+    "roomRevenue",
+  ),
+};
+
+function revenueFault(sold?: number, roomRevenue?: number): Misread | undefined {
+  if (sold === undefined) return roomRevenue === undefined ? undefined : REVENUE_FAULTS.noNights;
+  if (roomRevenue === undefined) return REVENUE_FAULTS.noRevenue;
+  return roomRevenue < sold * MIN_NIGHT_CENTS ? REVENUE_FAULTS.tooLittle : undefined;
+}
+
+/** Staged rows that meet `condition`, on `sold` and `nights` as they would be once stored. */
+const monthsWhere =
+  (condition: SQL) =>
+  ({ stored }: ImportContext): SQL => sql`
+    select line from (
+      select line, coalesce(given.sold, old.sold) as sold,
+        ${availableNights(sql`coalesce(given.available, old.available)`)} as nights
+      from staged given
+      left join ${stored(hotelMonths)} old using (hotel_id, month)
+      join ${hotels} hotel on hotel.id = hotel_id
+      where given.sold is not null or given.available is not null
+    ) months where ${condition}`;
+
+/** A hotel's list price is that of its latest priced month. */
+async function prepareLatestPrices(context: ImportContext): Promise<void> {
+  const latest = sql`
+    select ${onlyColumns(hotels, { id: sql`hotel_id`, list_price: sql`list_price` })}
+    from staged join (
+      select hotel_id, max(month) as month from staged where list_price is not null group by 1
+    ) latest using (hotel_id, month)
+    where not exists (
+      select from ${context.stored(hotelMonths)} later
+      where later.hotel_id = staged.hotel_id and later.month > staged.month
+        and later.list_price is not null)`;
+  await prepareChanges(context, hotels, latest, await hotelRules(context, []));
+}
+
+export const hotelMonthsSpec = tableSpec({
+  fields: {
+    hotelId,
+    month,
+    listPrice: LIST_PRICE,
+    weekendPrice: optional("weekend_price 周末价 周末价格 周末房价", price, "368"),
+    holidayPrice: optional("holiday_price 节假日价 节假日价格 假日价 假日价格 节假日房价", price, "528"),
+    newReviews: optional("new_reviews 新增点评数 新增点评 新增评论数 新增评论", count(100_000), "42"),
+    sold: optional("sold 已售间夜 售出间夜 出租间夜 间夜数 间夜量 已售间夜数 已售房晚 rooms_sold nights_sold", nights, "2600"),
+    roomRevenue: optional("room_revenue 客房收入 房费收入 客房营收 房费 rooms_revenue", amount, "780000"),
+    available: optional("available 可售间夜 可售间夜数 可售房晚 可出租间夜 rooms_available nights_available", nights, "3720"),
+    hourlySold: optional("hourly_sold 钟点房间数 钟点房 钟点房数 钟点房间夜", nights, "60"),
+  },
+  needsOneOf: [["listPrice"], ["sold", "roomRevenue"], ["weekendPrice"], ["holidayPrice"], ["newReviews"], ["available"], ["hourlySold"]],
+  period: "month",
+  async rowMaker(context) {
+    const find = await hotelFinder(context);
+    return (values) => {
+      const hotel = revenueFault(values.sold, values.roomRevenue) ?? find(values.hotelId);
+      return hotel instanceof Misread ? hotel : Object.assign(values, hotel);
+    };
+  },
+  collapses: [
+    {
+      by: ["hotel_id", "month"],
+      strict: true,
+      combine: Object.fromEntries(
+        ["list_price", "weekend_price", "holiday_price"].map((name) => [name, medianPrice(name)]),
+      ),
+    },
+  ],
+  checks: [
+    {
+      fault: new Misread(
+        "is more than the nights available (by default, the hotel's rooms × the month's days)",
+        "超过可售间夜（默认为客房数 × 当月天数）",
+        "sold",
+      ),
+      lines: monthsWhere(sql`sold > nights`),
+    },
+    {
+      fault: new Misread(
+        "needs the nights available: give that column, or import the hotel's room count",
+        "缺少可售间夜：请提供该列，或先导入酒店的客房数",
+        "sold",
+      ),
+      lines: monthsWhere(sql`sold is not null and nights is null`),
+    },
+  ],
+  async prepare(context) {
+    await prepareChanges(context, hotelMonths, sql`table staged`);
+    await prepareLatestPrices(context);
+    return [hotelMonths, hotels];
+  },
+});
+
+export const guestsSpec = tableSpec({
+  fields: {
+    hotelId,
+    year: required("year 年份 年度 年", year, "2025"),
+    dim: required("dim 维度 类别 dimension", guestDim, "客源地"),
+    value: required("value 取值 值 分类 项目", text(60), "杭州"),
+    nights: required("nights 间夜数 间夜 间夜量 房晚 room_nights", nights, "1800"),
+  },
+  period: "year",
+  async rowMaker(context) {
+    const find = await hotelFinder(context);
+    const readers = { ...GUEST_VALUE_READERS, origin: originReader(context.geography) };
+    return (values) => {
+      const hotel = find(values.hotelId);
+      if (hotel instanceof Misread) return hotel;
+      const value = readers[values.dim](values.value, 0);
+      if (value instanceof Misread) return new Misread(value.cause.en, value.cause.zh, "value");
+      return { ...values, ...hotel, value, spelling: wordKey(values.value) };
+    };
+  },
+  // A row given twice counts once, but 携程 and 美团 add up to the OTA channel.
+  collapses: [
+    { by: ["hotel_id", "year", "dim", "value", "spelling"], strict: true },
+    { by: ["hotel_id", "year", "dim", "value"], combine: { nights: sql`sum(nights)` } },
+  ],
+});
+
+const costFields = {
+  rent: optional("rent 租金 房租 物业租金", amount, "180000"),
+  staff: optional("staff 人工 人工成本 人力成本 工资 人力 labour labor payroll", amount, "130000"),
+  energy: optional("energy 能耗 水电 水电费 能源 能耗成本 utilities", amount, "45000"),
+  supplies: optional("supplies 物耗 易耗品 耗材 客用品", amount, "52000"),
+  marketing: optional("marketing 营销 营销费用 营销费 推广费 销售费用", amount, "60000"),
+  franchise: optional("franchise 加盟费 加盟管理费 品牌管理费 管理费", amount, "48000"),
+  other: optional("other 其他 其他成本 其他费用 其它", amount, "30000"),
+};
+
+export const costsSpec = tableSpec({
+  fields: {
+    hotelId,
+    month,
+    revenue: required("revenue 营业收入 营收 总收入 总营收 收入 营业额 total_revenue", amount, "820000"),
+    ...costFields,
+  },
+  needsOneOf: Object.keys(costFields).map((key) => [key]),
+  period: "month",
+  async rowMaker(context) {
+    const find = await hotelFinder(context);
+    return (values) => {
+      const hotel = find(values.hotelId);
+      return hotel instanceof Misread ? hotel : Object.assign(values, hotel);
+    };
+  },
+  collapses: [{ by: ["hotel_id", "month"], strict: true }],
+});

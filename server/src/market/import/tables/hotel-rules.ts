@@ -1,0 +1,63 @@
+/** How a hotel's brand, group and tier follow from what is known. An estimate never replaces a fact. */
+import { sql } from "drizzle-orm";
+import { arrayOf } from "../../../db/bulk.ts";
+import { queryRows } from "../../../db/database.ts";
+import { brands, hotels } from "../../market.table.ts";
+import type { MergeRules } from "../../store/changes.ts";
+import { chainNamed } from "../brands/recognise-chain.ts";
+import type { ImportContext } from "./table-spec.ts";
+
+const TIER_BY_PRICE = sql`case
+  when merged.list_price < 20000 then 'economy'
+  when merged.list_price < 45000 then 'midscale'
+  when merged.list_price < 90000 then 'upscale'
+  when merged.list_price is not null then 'luxury' end`;
+
+// `given.brand_estimated` says that the name was searched for a brand, whether or not it held one.
+const TAKES_BRAND = sql`case when given.brand_estimated
+  then old.brand is null or old.brand_estimated else given.brand is not null end`;
+const STATED_TIER = sql`coalesce(given.tier, case when old.tier_origin = 'stated' then old.tier end)`;
+
+/** `givenBrands` are those that the rows to be merged may name. */
+export async function hotelRules(
+  { db, stored }: ImportContext,
+  givenBrands: string[],
+): Promise<Required<MergeRules>> {
+  const inUse = await queryRows<{ brand: string }>(
+    db,
+    sql`select distinct brand from ${stored(hotels)} hotel where brand is not null`,
+  );
+  const names = [...new Set([...givenBrands, ...inUse.map(({ brand }) => brand)])];
+  const chains = names.map(chainNamed);
+  const facts = [names, chains.map((chain) => chain?.group), chains.map((chain) => chain?.tier)];
+  const brandTier = sql`coalesce(listed.tier, chain.tier)`;
+  return {
+    columns: {
+      source_id: sql`coalesce(old.source_id, given.source_id)`,
+      source: sql`case when old.source_id is null and given.source_id is not null
+        then given.source else coalesce(old.source, given.source) end`,
+      brand: sql`case when ${TAKES_BRAND} then given.brand else old.brand end`,
+      brand_estimated: sql`case when ${TAKES_BRAND}
+        then given.brand_estimated and given.brand is not null
+        else coalesce(old.brand_estimated, false) end`,
+      brand_group: sql`case when ${TAKES_BRAND} and old.brand is distinct from given.brand
+        and old.brand is not null then given.brand_group
+        else coalesce(given.brand_group, old.brand_group) end`,
+      tier: STATED_TIER,
+    },
+    derive: {
+      joins: sql`
+        left join unnest(${sql.join(facts.map((values) => arrayOf(values, "text")), sql`, `)})
+          chain (name, brand_group, tier) on chain.name = merged.brand
+        left join ${stored(brands)} listed on listed.name = merged.brand`,
+      columns: {
+        brand_group: sql`coalesce(merged.brand_group, chain.brand_group)`,
+        tier: sql`coalesce(merged.tier, ${brandTier}, ${TIER_BY_PRICE})`,
+        tier_origin: sql`case
+          when merged.tier is not null then 'stated'
+          when ${brandTier} is not null then 'brand'
+          when merged.list_price is not null then 'price' end`,
+      },
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { sql } from "drizzle-orm";
+import type { Geography } from "../../../geo/geography.ts";
+import { population } from "../../market.table.ts";
+import { firstFreeId } from "../../store/ids.ts";
+import { areaCode } from "../cells/area-code.ts";
+import { Misread } from "../cells/cell.ts";
+import { year } from "../cells/dates.ts";
+import { headCount } from "../cells/numbers.ts";
+import { type Field, optional, required } from "../fields.ts";
+import { eachStored } from "./matching.ts";
+import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
+import { tableSpec } from "./table-spec.ts";
+
+interface Area {
+  lat: number | null;
+  lng: number | null;
+  cityCode: string;
+  districtCode: string | null;
+}
+
+const keyOf = (year: number, { lat, lng, districtCode }: Area): string =>
+  lat === null ? `${year} ${districtCode}` : `${year} ${lat} ${lng}`;
+
+const ageBand = (band: string, example: string): Field<number, false> =>
+  optional(`age_${band.replace("-", "_")} ${band}岁 ${band}岁人口 ${band}`, headCount, example);
+
+const NO_CITY = new Misread("is in no mainland city", "不属于任何内地城市", "districtCode");
+const WHOLE_CITY = new Misread(
+  "is a whole city, which would count its districts twice",
+  "是整个城市，会与其区县重复计数",
+  "districtCode",
+);
+
+function wholeDistrict(districtCode: string, geography: Geography): Area | Misread {
+  const city = geography.cityOf(districtCode);
+  if (!city) return NO_CITY;
+  const hasDistricts = city.districts.some(({ code }) => code !== city.code);
+  if (districtCode.endsWith("00") && hasDistricts) return WHOLE_CITY;
+  return { lat: null, lng: null, cityCode: city.code, districtCode };
+}
+
+export const populationSpec = tableSpec({
+  fields: {
+    year: required("year 年份 年度 年", year, "2025"),
+    ...POSITION_FIELDS,
+    districtCode: optional("district_code 区县代码 行政区划代码 区划代码 adcode code", areaCode, ""),
+    residents: optional("residents 常住人口 居住人口 人口 总人口 人口数 population", headCount, "21000"),
+    workers: optional("workers 工作人口 就业人口 办公人口", headCount, "34000"),
+    visitors: optional("visitors 日均访客 访客 到访人口 日均客流", headCount, "52000"),
+    weekendVisitors: optional("weekend_visitors 周末访客 周末客流", headCount, "61000"),
+    age0To14: ageBand("0-14", "2100"),
+    age15To24: ageBand("15-24", "2300"),
+    age25To34: ageBand("25-34", "4400"),
+    age35To44: ageBand("35-44", "3700"),
+    age45To59: ageBand("45-59", "4200"),
+    age60Plus: optional("age_60_plus 60岁及以上 60岁以上 60岁及以上人口 age_60+ 60+", headCount, "4300"),
+    incomeLow: optional("income_low 低收入 低收入人口", headCount, "5000"),
+    incomeMiddle: optional("income_middle 中等收入 中收入 中等收入人口", headCount, "11000"),
+    incomeHigh: optional("income_high 高收入 高收入人口", headCount, "5000"),
+  },
+  needsOneOf: [...POSITION_FORMS, ["districtCode"]],
+  period: "year",
+  async rowMaker(context) {
+    const ids = new Map<string, number>();
+    await eachStored<Area & { id: number; year: number }>(
+      context.db,
+      sql`select id, year, lat, lng, district_code as "districtCode" from ${context.stored(population)} area`,
+      (stored) => ids.set(keyOf(stored.year, stored), stored.id),
+    );
+    let nextId = await firstFreeId(context.db, population);
+    return (values) => {
+      const { lat, lng, lngLat, latLng, districtCode } = values;
+      const area =
+        districtCode && (lat ?? lng ?? lngLat ?? latLng) === undefined
+          ? wholeDistrict(districtCode, context.geography)
+          : place(values, context);
+      if (area instanceof Misread) return area;
+      const key = keyOf(values.year, area);
+      if (!ids.has(key)) ids.set(key, nextId++);
+      return Object.assign(values, area, { id: ids.get(key), city: area.cityCode });
+    };
+  },
+  collapses: [{ by: ["id"], strict: true }],
+});

@@ -1,0 +1,66 @@
+/**
+ * What is particular to importing one table. The rest is the same for all: rows are read, given
+ * their key, put in the temporary table `staged`, merged where they repeat, and then applied.
+ */
+import type { Datum, Month, Wording } from "@hotel-invest/common";
+import type { SQL } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "../../../db/database.ts";
+import type { Geography } from "../../../geo/geography.ts";
+import type { Workspace } from "../../store/changes.ts";
+import type { Journal } from "../../store/journal.ts";
+import type { Misread } from "../cells/cell.ts";
+import type { Fields, ValuesOf } from "../fields.ts";
+
+export interface ImportContext extends Workspace {
+  geography: Geography;
+  datum: Datum;
+  asOf: Month;
+  /** As the operator gave it. */
+  source?: string;
+  /** For the summary. */
+  notes: Wording[];
+}
+
+export interface FileContext {
+  source: string;
+  has(key: string): boolean;
+}
+
+/** A stored row's properties, its key among them, and the `city` that it counts for. */
+export type StagedRow = Record<string, unknown> & { city?: string; spelling?: string };
+
+/** How staged rows that agree on `by` become one. */
+export interface Collapse {
+  by: string[];
+  /** An aggregate for a column. Any other takes its first value. */
+  combine?: Record<string, SQL>;
+  /** Whether differing values in any other column are a fault. */
+  strict?: boolean;
+}
+
+export interface TableSpec<Declared extends Fields = Fields> {
+  fields: Declared;
+  /** Besides the required fields: the file must have every field of one of these sets. */
+  needsOneOf?: string[][];
+  /** The column that says what time a row is about. */
+  period?: "month" | "year";
+  /** Loads what rows are matched against. */
+  rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
+  collapses: Collapse[];
+  /** Faults that show only beside stored rows. `lines` selects `line` from `staged`. */
+  checks?: { fault: Misread; lines(context: ImportContext): SQL }[];
+  /** Prepares the changes, if more than `staged` is merged in. Gives the tables that change. */
+  prepare?(context: ImportContext): Promise<PgTable[]>;
+  /** Runs in the import's transaction, once the changes are applied. */
+  finish?(tx: Database, journal: Journal): Promise<void>;
+}
+
+export type RowMaker<Declared extends Fields> = (
+  values: ValuesOf<Declared>,
+  file: FileContext,
+) => StagedRow | Misread;
+
+/** Checks a spec against its own fields, then forgets them, so that all specs have one type. */
+export const tableSpec = <Declared extends Fields>(spec: TableSpec<Declared>): TableSpec =>
+  spec as unknown as TableSpec;
