@@ -16,7 +16,8 @@ const section = (title: string, lines: string[]): string[] =>
 
 function placesText(places: RowPlace[]): string {
   const files = [...new Set(places.map(({ file }) => file))];
-  const rowsIn = (name: string): number[] => places.flatMap(({ file, row }) => (file === name ? row : []));
+  const rowsIn = (name: string): number[] =>
+    places.flatMap(({ file, row }) => (file === name ? row : []));
   return files.map((name) => `${name} row ${rowsIn(name).join(", ")}`).join("; ");
 }
 
@@ -26,7 +27,9 @@ function faultLine({ file, row, column, value, cause }: RowFault): string {
 }
 
 function fileLines({ name, used, ignored }: ImportSummary["files"][number]): string[] {
-  const columns = used.map(({ field, header }) => (field === header ? field : `${field}=${header}`));
+  const columns = used.map(({ field, header }) =>
+    field === header ? field : `${field}=${header}`,
+  );
   return section(name, [
     `Columns used: ${columns.join(", ")}`,
     `Columns ignored: ${ignored.join(", ") || "none"}`,
@@ -37,7 +40,10 @@ function cityLines({ cities }: ImportSummary): string[] {
   const line = (cells: string[], label: string): string =>
     `${cells.map((cell) => cell.padStart(11)).join("")}  ${label}`;
   const rows = cities.map((city) =>
-    line(COUNTS.map((key) => formatNumber(city[key])), `${city.name.zh} ${city.name.en} ${city.code}`),
+    line(
+      COUNTS.map((key) => formatNumber(city[key])),
+      `${city.name.zh} ${city.name.en} ${city.code}`,
+    ),
   );
   return rows.length > 0 ? [line([...COUNTS], "city"), ...rows] : [];
 }
@@ -51,17 +57,25 @@ function verdict(summary: ImportSummary, options: ImportOptions, skippedPath: st
   if (outcome === "faulty") {
     if (options.skipBadRows) return ["Nothing was imported: every row is bad."];
     const count = badRows > LISTED_ROWS ? `more than ${LISTED_ROWS}` : badRows;
-    return [`Nothing was imported. Bad rows: ${count}. Mend them, or add --skip-bad-rows to take the rest.`];
+    return [
+      `Nothing was imported. Bad rows: ${count}. Mend them, or add --skip-bad-rows to take the rest.`,
+    ];
   }
   return [
-    ...(badRows > 0 ? [`Bad rows skipped: ${formatNumber(badRows)}, written to ${skippedPath}`] : []),
+    ...(badRows > 0
+      ? [`Bad rows skipped: ${formatNumber(badRows)}, written to ${skippedPath}`]
+      : []),
     outcome === "previewed"
       ? `Dry run, so nothing changed. It would be: ${countsText(totals)}.`
       : `Import ${importId} of ${options.table}: ${countsText(totals)}.`,
   ];
 }
 
-export function summaryText(summary: ImportSummary, options: ImportOptions, skippedPath: string): string {
+export function summaryText(
+  summary: ImportSummary,
+  options: ImportOptions,
+  skippedPath: string,
+): string {
   const { files, repeatedFiles, repeats, faults, lateRows, notes } = summary;
   return [
     ...repeatedFiles.map(
@@ -75,7 +89,10 @@ export function summaryText(summary: ImportSummary, options: ImportOptions, skip
     ),
     ...cityLines(summary),
     ...section(`Faults (up to ${LISTED_ROWS}):`, faults.map(faultLine)),
-    ...section(`Late rows (up to ${LISTED_ROWS}):`, lateRows.length > 0 ? [placesText(lateRows)] : []),
+    ...section(
+      `Late rows (up to ${LISTED_ROWS}):`,
+      lateRows.length > 0 ? [placesText(lateRows)] : [],
+    ),
     ...notes.map(({ en }) => en),
     ...verdict(summary, options, skippedPath),
   ]

@@ -1,7 +1,11 @@
 import { userInfo } from "node:os";
 import { basename, join } from "node:path";
 import { DATUMS, describeIssue, faultText, LANGUAGES, type Language } from "@hotel-invest/common";
-import { type ImportOptions, importOptionsSchema, MARKET_TABLES } from "@hotel-invest/common/market";
+import {
+  type ImportOptions,
+  importOptionsSchema,
+  MARKET_TABLES,
+} from "@hotel-invest/common/market";
 import { SingleBar } from "cli-progress";
 import { Argument, Command, InvalidArgumentError, Option } from "commander";
 import { runImport } from "../market/import/run-import.ts";
@@ -12,7 +16,10 @@ import { summaryText } from "./import-summary.ts";
 import { dataDirOption, type StorageOptions, storageOf, withDatabase } from "./options.ts";
 
 type Flags = StorageOptions &
-  Omit<ImportOptions, "table" | "columns"> & { column?: Record<string, string>; language: Language };
+  Omit<ImportOptions, "table" | "columns"> & {
+    column?: Record<string, string>;
+    language: Language;
+  };
 
 function addColumn(pair: string, columns: Record<string, string> = {}): Record<string, string> {
   const [, field, header] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
@@ -64,23 +71,41 @@ async function undo(extra: string[], flags: Flags): Promise<void> {
 export const importCommand = new Command("import")
   .description("import market data from CSV, TSV, xlsx or GeoJSON files; all of it or none")
   .addArgument(
-    new Argument("<table>", "a table; `undo` takes back the latest import; `template TABLE` prints an example file")
-      .choices([...MARKET_TABLES, "undo", "template"]),
+    new Argument(
+      "<table>",
+      "a table; `undo` takes back the latest import; `template TABLE` prints an example file",
+    ).choices([...MARKET_TABLES, "undo", "template"]),
   )
   .argument("[files...]")
-  .addOption(new Option("--datum <datum>", "what the coordinates are in: Amap and Tencent use gcj02, Baidu bd09, GPS wgs84").choices(DATUMS))
-  .option("--source <text>", "where the data is from, as reports credit it (default: the file's name)")
+  .addOption(
+    new Option(
+      "--datum <datum>",
+      "what the coordinates are in: Amap and Tencent use gcj02, Baidu bd09, GPS wgs84",
+    ).choices(DATUMS),
+  )
+  .option(
+    "--source <text>",
+    "where the data is from, as reports credit it (default: the file's name)",
+  )
   .option("--as-of <YYYY-MM>", "the month that the data describes (default: this month)")
-  .option("--column <FIELD=HEADER>", "name a column that isn't recognised; may be repeated", addColumn)
+  .option(
+    "--column <FIELD=HEADER>",
+    "name a column that isn't recognised; may be repeated",
+    addColumn,
+  )
   .option("--sheet <name>", "which sheet of a workbook to read")
   .option("--dry-run", "show what would happen, and change nothing")
   .option("--skip-bad-rows", "take the good rows, and write the bad ones to a file")
   .option("--replace-sample", "remove the sample market data first")
   .option("--restate", "let block sums that were already released change")
-  .addOption(new Option("--language <code>", "of a template's headers").choices(LANGUAGES).default("en"))
+  .addOption(
+    new Option("--language <code>", "of a template's headers").choices(LANGUAGES).default("en"),
+  )
   .addOption(dataDirOption())
   .action(async (table: string, files: string[], flags: Flags) => {
     if (table === "undo") return undo(files, flags);
     if (table !== "template") return importFiles(table, files, flags);
-    process.stdout.write(importTemplate(checkedOptions(files[0], flags).table, flags.language).text);
+    process.stdout.write(
+      importTemplate(checkedOptions(files[0], flags).table, flags.language).text,
+    );
   });

@@ -151,7 +151,10 @@ export const places = pgTable(
 export const companies = pgTable(
   "companies",
   { ...numbered, name: text().notNull(), ...located, industry: text(), staff: integer() },
-  (table) => [index().on(table.cityCode)],
+  (table) => [
+    index().on(table.cityCode, table.staff),
+    index().on(table.lat, table.lng, table.staff, table.id),
+  ],
 );
 
 export const brands = pgTable("brands", {

@@ -25,7 +25,11 @@ export interface PreparedImport {
   replacesSample: boolean;
 }
 
-async function distinctStaged<Value>(tx: Database, column: string, lines = [0, Infinity]): Promise<Value[]> {
+async function distinctStaged<Value>(
+  tx: Database,
+  column: string,
+  lines = [0, Infinity],
+): Promise<Value[]> {
   const [after, upTo] = lines.map((line) => Math.min(line, 2 ** 31 - 1));
   const rows = await queryRows<{ value: Value }>(
     tx,
@@ -38,7 +42,10 @@ async function distinctStaged<Value>(tx: Database, column: string, lines = [0, I
 async function citiesBySource(tx: Database, inputs: Input[]): Promise<Record<string, string[]>> {
   const cities = new Map<string, string[]>();
   for (const [at, { source, lineOffset }] of inputs.entries()) {
-    const codes = await distinctStaged<string>(tx, "city", [lineOffset, inputs[at + 1]?.lineOffset ?? Infinity]);
+    const codes = await distinctStaged<string>(tx, "city", [
+      lineOffset,
+      inputs[at + 1]?.lineOffset ?? Infinity,
+    ]);
     cities.set(source, [...new Set([...(cities.get(source) ?? []), ...codes])]);
   }
   return Object.fromEntries(cities);
@@ -62,7 +69,8 @@ export async function commitImport(
   const periods = spec.period ? await distinctStaged<number>(tx, spec.period) : [];
   const credited = await citiesBySource(tx, inputs);
   const touched = Object.values(credited).flat();
-  for (const table of tables) touched.push(...(await citiesChanging({ ...context, db: tx }, table)));
+  for (const table of tables)
+    touched.push(...(await citiesChanging({ ...context, db: tx }, table)));
   const cityCodes = [...new Set(touched)];
 
   if (prepared.replacesSample) await clearMarket(tx);

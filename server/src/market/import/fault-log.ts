@@ -68,7 +68,9 @@ export class FaultLog {
       const { header } = input.sheet;
       if (headed !== header.join()) yield ["import_fault", ...header];
       headed = header.join();
-      const causes = faults.map(({ column, cause }) => `${column} ${cause.en} / ${cause.zh}`.trim());
+      const causes = faults.map(({ column, cause }) =>
+        `${column} ${cause.en} / ${cause.zh}`.trim(),
+      );
       yield [`${input.name}:${faults[0].row} ${causes.join("; ")}`, ...cells];
     }
   }
@@ -83,6 +85,9 @@ export class FaultLog {
 function describe(input: Input, row: number, cells: string[], { field, cause }: Fault): RowFault {
   const indexes = columnsAtFault(input, field).map(({ index }) => index);
   const shown = (texts: string[]): string =>
-    indexes.map((index) => (texts[index] ?? "").trim()).join(", ").slice(0, MAX_VALUE_LENGTH);
+    indexes
+      .map((index) => (texts[index] ?? "").trim())
+      .join(", ")
+      .slice(0, MAX_VALUE_LENGTH);
   return { file: input.name, row, column: shown(input.sheet.header), value: shown(cells), cause };
 }

@@ -30,7 +30,8 @@ const NEEDS_DATUM = {
 };
 
 export function placeOfLine(inputs: Input[], line: number): RowPlace {
-  const { name, lineOffset } = inputs.filter((input) => input.lineOffset < line).at(-1) ?? inputs[0];
+  const { name, lineOffset } =
+    inputs.filter((input) => input.lineOffset < line).at(-1) ?? inputs[0];
   return { file: name, row: line - lineOffset };
 }
 
@@ -49,11 +50,17 @@ async function openSheet(
   reading: Reading,
 ): Promise<{ sha256: string; sheets: Sheet[]; sheet: Sheet }> {
   refuseUnknownFields(reading);
-  const opened = await openFile(file, knowsHeader(TABLE_SPECS[reading.table].fields, reading.columns));
-  const named = opened.sheets.filter(({ name }) => !name || !reading.sheet || name === reading.sheet);
+  const opened = await openFile(
+    file,
+    knowsHeader(TABLE_SPECS[reading.table].fields, reading.columns),
+  );
+  const named = opened.sheets.filter(
+    ({ name }) => !name || !reading.sheet || name === reading.sheet,
+  );
   const sheet = likeliest(named);
   if (sheet) return { ...opened, sheet };
-  if (opened.sheets.length === 0) throw refuseFile(file, { en: "the file is empty.", zh: "文件是空的。" });
+  if (opened.sheets.length === 0)
+    throw refuseFile(file, { en: "the file is empty.", zh: "文件是空的。" });
   const names = opened.sheets.map(({ name }) => name);
   throw refuseFile(file, {
     en: `there is no sheet "${reading.sheet}". Its sheets are: ${names.join(", ")}.`,
@@ -94,7 +101,9 @@ function refuseMissingColumns(file: InputFile, reading: Reading, sheet: Sheet): 
 
 function refuseRivalSheets(file: InputFile, reading: Reading, sheets: Sheet[]): void {
   const fitting = sheets
-    .filter((sheet) => missingKeys(TABLE_SPECS[reading.table], foundKeys(reading, sheet)).length === 0)
+    .filter(
+      (sheet) => missingKeys(TABLE_SPECS[reading.table], foundKeys(reading, sheet)).length === 0,
+    )
     .map(({ name }) => name);
   if (reading.sheet || fitting.length < 2) return;
   throw refuseFile(file, {
@@ -106,7 +115,12 @@ function refuseRivalSheets(file: InputFile, reading: Reading, sheets: Sheet[]): 
 export async function openInput(file: InputFile, options: ImportOptions): Promise<Input> {
   const { sha256, sheets, sheet } = await openSheet(file, options);
   refuseRivalSheets(file, options, sheets);
-  const matched = matchColumns(file, TABLE_SPECS[options.table].fields, sheet.header, options.columns);
+  const matched = matchColumns(
+    file,
+    TABLE_SPECS[options.table].fields,
+    sheet.header,
+    options.columns,
+  );
   refuseMissingColumns(file, options, sheet);
   const inUse = foundKeys(options, sheet);
   if (!options.datum && inUse.some((key) => COORDINATE_KEYS.includes(key))) {

@@ -33,7 +33,8 @@ function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields>
   const faults: Misread[] = [];
   for (const { key, field, index, exponent } of columns) {
     const cell = cleanCell(cells[index] ?? "");
-    const value = (cell ? field.read(cell, exponent) : null) ?? (field.required ? EMPTY : undefined);
+    const value =
+      (cell ? field.read(cell, exponent) : null) ?? (field.required ? EMPTY : undefined);
     if (value instanceof Misread) faults.push(new Misread(value.cause.en, value.cause.zh, key));
     else values[key] = value;
   }
@@ -44,7 +45,9 @@ function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields>
 function holdsNoData(cells: string[], header: string[]): boolean {
   const texts = cells.map(cleanCell);
   const first = texts.find(Boolean);
-  return !first || TOTALS.test(first) || texts.every((text, at) => text === cleanCell(header[at] ?? ""));
+  return (
+    !first || TOTALS.test(first) || texts.every((text, at) => text === cleanCell(header[at] ?? ""))
+  );
 }
 
 /** Gives the last line that it read. */

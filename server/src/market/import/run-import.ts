@@ -17,7 +17,14 @@ import type { InputFile } from "./files/sheet.ts";
 import { type Input, openInput, placeOfLine } from "./inputs.ts";
 import { readRows } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
-import { countRows, describeColumns, lateLines, listRepeats, NO_ROWS, notesOnSums } from "./summary.ts";
+import {
+  countRows,
+  describeColumns,
+  lateLines,
+  listRepeats,
+  NO_ROWS,
+  notesOnSums,
+} from "./summary.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import type { ImportContext } from "./tables/table-spec.ts";
 
@@ -47,7 +54,9 @@ async function findRepeatedFiles(
     .select({ id: imports.id, files: imports.files })
     .from(imports)
     .where(and(eq(imports.tableName, job.table), isNull(imports.undoneAt)));
-  const importIds = new Map(earlier.flatMap(({ id, files }) => files.map((file) => [file.fingerprint, id])));
+  const importIds = new Map(
+    earlier.flatMap(({ id, files }) => files.map((file) => [file.fingerprint, id])),
+  );
   return new Map(
     inputs.flatMap((input) => {
       const importId = importIds.get(input.fingerprint);
@@ -56,7 +65,11 @@ async function findRepeatedFiles(
   );
 }
 
-async function stageRows(job: ImportJob, context: ImportContext, inputs: Input[]): Promise<FaultLog> {
+async function stageRows(
+  job: ImportJob,
+  context: ImportContext,
+  inputs: Input[],
+): Promise<FaultLog> {
   const spec = TABLE_SPECS[job.table];
   const faults = new FaultLog(inputs);
   const staging = new Staging(context.db, MARKET_DATA[job.table], faults);
@@ -96,7 +109,8 @@ async function save(prepared: PreparedImport, summary: ImportSummary): Promise<v
   await prepared.context.db
     .transaction(async (tx) => {
       const { importId, settled } = await commitImport(tx, prepared);
-      if (settled.released + settled.outdated.length > 0) summary.notes.push(...notesOnSums(settled, restate));
+      if (settled.released + settled.outdated.length > 0)
+        summary.notes.push(...notesOnSums(settled, restate));
       if (confidential && period && !restate) {
         const lines = await lateLines(tx, MARKET_DATA[table], period, settled);
         summary.lateRows = lines.map((line) => placeOfLine(prepared.inputs, line));

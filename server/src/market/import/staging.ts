@@ -19,20 +19,34 @@ export class Staging {
     private readonly table: PgTable,
     private readonly faults: FaultLog,
   ) {
-    const own = Object.entries(getTableColumns(table)).map(([key, column]) => [key, column.getSQLType()]);
+    const own = Object.entries(getTableColumns(table)).map(([key, column]) => [
+      key,
+      column.getSQLType(),
+    ]);
     this.types = { ...Object.fromEntries(own), ...EXTRA_TYPES };
   }
 
   /** `merged` counts the other rows that a row stands for; `repeated` keeps those as they were. */
   async create(): Promise<void> {
-    const columns = Object.entries(this.types).map(([key, type]) => `"${toSnakeCase(key)}" ${type}`);
-    await this.db.execute(sql`create temp table staged (${sql.raw(columns.join(", "))}, merged integer default 0)`);
+    const columns = Object.entries(this.types).map(
+      ([key, type]) => `"${toSnakeCase(key)}" ${type}`,
+    );
+    await this.db.execute(
+      sql`create temp table staged (${sql.raw(columns.join(", "))}, merged integer default 0)`,
+    );
     await this.db.execute(sql`create temp table repeated (like staged)`);
   }
 
-  async add(rows: StagedRow[]): Promise<void> {
+  async add(staged: StagedRow[]): Promise<void> {
+    const rows = staged as Record<string, unknown>[];
     const keys = Object.keys(this.types).filter((key) => rows.some((row) => row[key] != null));
-    const arrays = keys.map((key) => sql`unnest(${arrayOf(rows.map((row) => row[key]), this.types[key])})`);
+    const arrays = keys.map(
+      (key) =>
+        sql`unnest(${arrayOf(
+          rows.map((row) => row[key]),
+          this.types[key],
+        )})`,
+    );
     await this.db.execute(
       sql`insert into staged (${nameList(keys.map(toSnakeCase))}) select ${sql.join(arrays, sql`, `)}`,
     );
@@ -57,7 +71,11 @@ export class Staging {
       await this.reject(
         sql`select line from repeated where (${key}) in (
           select ${key} from repeated group by ${key} having count(distinct ${nameList([name])}) > 1)`,
-        new Misread("differs between rows that are about the same thing", "与同一对象的其他行不一致", property),
+        new Misread(
+          "differs between rows that are about the same thing",
+          "与同一对象的其他行不一致",
+          property,
+        ),
         "repeated",
       );
     }

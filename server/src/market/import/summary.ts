@@ -28,7 +28,9 @@ export async function countRows(
   table: PgTable,
   geography: Geography,
 ): Promise<Pick<ImportSummary, "totals" | "cities">> {
-  const [{ code: _all, ...totals }, ...byCity] = await queryRows<RowCounts & { code: string | null }>(
+  const [{ code: _all, ...totals }, ...byCity] = await queryRows<
+    RowCounts & { code: string | null }
+  >(
     db,
     sql`select city as code, count(*) filter (where is_new) as added,
         count(*) filter (where not is_new) as changed,
@@ -49,13 +51,18 @@ export async function listRepeats(
   table: PgTable,
   inputs: Input[],
 ): Promise<ImportSummary["repeats"]> {
-  const name = columnNames(table).includes("name") ? sql`(array_agg(name order by line))[1]` : sql`null`;
+  const name = columnNames(table).includes("name")
+    ? sql`(array_agg(name order by line))[1]`
+    : sql`null`;
   const groups = await queryRows<{ name: string | null; lines: number[] }>(
     db,
     sql`select ${name} as name, to_json((array_agg(line order by line))[:10]) as lines
       from repeated group by ${nameList(keyNames(table))} order by min(line) limit ${LISTED_ROWS}`,
   );
-  return groups.map(({ name, lines }) => ({ name, rows: lines.map((line) => placeOfLine(inputs, line)) }));
+  return groups.map(({ name, lines }) => ({
+    name,
+    rows: lines.map((line) => placeOfLine(inputs, line)),
+  }));
 }
 
 /** The first lines that changed a hotel's figures for a period whose sum is frozen. */
@@ -66,8 +73,14 @@ export async function lateLines(
   { outdated }: Settled,
 ): Promise<number[]> {
   if (outdated.length === 0) return [];
-  const blockIds = arrayOf(outdated.map(({ blockId }) => blockId), "int");
-  const periods = arrayOf(outdated.map(({ period }) => period), "int");
+  const blockIds = arrayOf(
+    outdated.map(({ blockId }) => blockId),
+    "int",
+  );
+  const periods = arrayOf(
+    outdated.map(({ period }) => period),
+    "int",
+  );
   const rows = await queryRows<{ line: number }>(
     tx,
     sql`select distinct line from staged
@@ -82,7 +95,10 @@ export async function lateLines(
 
 export function notesOnSums({ released, outdated }: Settled, restated = false): Wording[] {
   const [fresh, stale] = [formatNumber(released), formatNumber(outdated.length)];
-  const restatedNote = { en: `Block periods restated: ${stale}.`, zh: `重述了 ${stale} 个分组期间的汇总数。` };
+  const restatedNote = {
+    en: `Block periods restated: ${stale}.`,
+    zh: `重述了 ${stale} 个分组期间的汇总数。`,
+  };
   const frozenNote = {
     en: `Block periods with late rows: ${stale}. The rows are kept, but the released sums stay as they were. Add --restate to change them.`,
     zh: `${stale} 个分组期间有迟到的数据：数据已保存，但已发布的汇总数不变。如需更新，请勾选“重述汇总数”。`,

@@ -57,7 +57,10 @@ export async function prepareChanges(
 
 /** A select list for `prepareChanges` that gives these columns, and leaves the others empty. */
 export const onlyColumns = (table: PgTable, values: Record<string, SQL>): SQL =>
-  selectList(columnNames(table), (name) => values[name] ?? sql`(null::${table}).${nameList([name])}`);
+  selectList(
+    columnNames(table),
+    (name) => values[name] ?? sql`(null::${table}).${nameList([name])}`,
+  );
 
 /** The cities of the rows that change, both where they were and where they will be. */
 export async function citiesChanging(workspace: Workspace, table: PgTable): Promise<string[]> {
@@ -74,13 +77,19 @@ export async function citiesChanging(workspace: Workspace, table: PgTable): Prom
 export async function applyChanges(tx: Database, table: PgTable, journal: Journal): Promise<void> {
   const [names, changes] = [columnNames(table), changesTo(table)];
   const replaces = sql`not is_new and ${sameOn(keyNames(table), "old", "change")}`;
-  await journal(table, "replaced", sql`select old.* from ${table} old, ${changes} change where ${replaces}`);
+  await journal(
+    table,
+    "replaced",
+    sql`select old.* from ${table} old, ${changes} change where ${replaces}`,
+  );
   await tx.execute(sql`
     update ${table} old set (${nameList(names)}) = row(${nameList(names, "change")})
     from ${changes} change where ${replaces}`);
   const added = sql`select ${nameList(names)} from ${changes} where is_new`;
   await journal(table, "added", added);
   // In key order, so that the index is filled from one end and a hotel's rows lie together.
-  await tx.execute(sql`insert into ${table} (${nameList(names)}) ${added} order by ${nameList(keyNames(table))}`);
+  await tx.execute(
+    sql`insert into ${table} (${nameList(names)}) ${added} order by ${nameList(keyNames(table))}`,
+  );
   await tx.execute(sql`analyze ${table}`);
 }

@@ -24,7 +24,13 @@ const CHANGES_SUMS = {
 };
 
 const inForce = (db: Database, skip: number): Promise<Import[]> =>
-  db.select().from(imports).where(isNull(imports.undoneAt)).orderBy(desc(imports.id)).offset(skip).limit(1);
+  db
+    .select()
+    .from(imports)
+    .where(isNull(imports.undoneAt))
+    .orderBy(desc(imports.id))
+    .offset(skip)
+    .limit(1);
 
 export async function importToUndo(db: Database): Promise<Import | undefined> {
   return (await inForce(db, 0)).find(({ undoable }) => undoable);
@@ -53,7 +59,10 @@ const tableOf = (entry: Entry, tables: PgTable[]): PgTable | undefined =>
   tables.find((table) => getTableName(table) === entry.tableName);
 
 /** Takes back the latest import. With `id`, only if that is still the latest. */
-export function undoImport(db: Database, asked: { id?: number; restate?: boolean }): Promise<Import> {
+export function undoImport(
+  db: Database,
+  asked: { id?: number; restate?: boolean },
+): Promise<Import> {
   return asMarketWriter(db, (session) =>
     session.transaction(async (tx) => {
       const latest = await importToUndo(tx);
@@ -73,7 +82,10 @@ export function undoImport(db: Database, asked: { id?: number; restate?: boolean
         if (table) await reverse(tx, table, entry);
       }
       await tx.delete(importJournal).where(eq(importId, latest.id));
-      await tx.update(imports).set({ undoneAt: sql`now()` }).where(eq(imports.id, latest.id));
+      await tx
+        .update(imports)
+        .set({ undoneAt: sql`now()` })
+        .where(eq(imports.id, latest.id));
       const boundariesChanged = latest.tableName === "boundaries";
       await publish(tx, { sample: false, cityCodes: latest.cityCodes, boundariesChanged });
       return latest;

@@ -15,22 +15,26 @@ export interface Chain {
 interface Spelling {
   /** Null for a look-alike. */
   chain: Chain | null;
-  everyday: boolean;
+  /** As in the directory. */
+  mark?: string;
 }
 
-const HOTEL_WORD = /^(?:大?酒店|大?饭店|度假|温泉度假|套房|(?:行政|服务|酒店)式?公寓|hotel|resort|$)/;
-const ENDS_AS_HOTEL = /(?:酒店|饭店|度假村)$/;
-/** Small inns borrow grand names, and give directions by grand neighbours. */
-const SMALL_INN = /宾馆|民宿|客栈|旅馆|旅社|旅店|招待所|电竞|快捷/;
+const HOTEL_WORD =
+  /^(?:(?:国际)?大?酒店|大?饭店|度假|温泉度假|套房|(?:行政|服务|酒店)式?公寓|hotel|resort|$)/;
+/** Small inns borrow grand names. */
+const SMALL_INN = /宾馆|民宿|客栈|旅馆|旅社|旅店|招待所|电竞|快捷|商务|主题|影[音院]/;
 
 const directory = lazy(() => {
   const spellings = new Map<string, Spelling>();
   for (const [group, byTier] of Object.entries(CHAINS_BY_GROUP)) {
     for (const tier of TIERS) {
       for (const written of byTier[tier]?.split(" ").map((entry) => entry.split("|")) ?? []) {
-        const chain = { name: written[0].replace("^", ""), group, tier };
+        const chain = { name: written[0].replace(/^[~^]/, ""), group, tier };
         for (const word of written) {
-          spellings.set(wordKey(word), { chain: word[0] === "-" ? null : chain, everyday: word[0] === "^" });
+          spellings.set(wordKey(word), {
+            chain: word[0] === "-" ? null : chain,
+            mark: /^[~^]/.exec(word)?.[0],
+          });
         }
       }
     }
@@ -50,14 +54,15 @@ export function chainNamed(brand: string): Chain | null {
 
 function isMeant(word: string, before: string, after: string): boolean {
   const { spellings, cities } = directory();
-  const { chain, everyday } = spellings.get(word) ?? {};
+  const { chain, mark } = spellings.get(word) ?? {};
   if (!chain) return false;
-  const namesAHotel = ENDS_AS_HOTEL.test(word) || HOTEL_WORD.test(after);
-  if (everyday) return namesAHotel && (before === "" || cities.has(before));
+  const namesAHotel = HOTEL_WORD.test(after);
+  if (mark && !namesAHotel) return false;
+  if (mark === "^") return before === "" || cities.has(before);
   // Not the tail of another word or number, as in 17天.
   if (/^[a-z\d]/.test(word) && /[a-z\d]$/.test(before) && !/^[a-z]{6}/.test(word)) return false;
   if (chain.tier === "economy" || chain.tier === "midscale") return true;
-  return namesAHotel && !SMALL_INN.test(before + after);
+  return (namesAHotel || word.length > 2) && !SMALL_INN.test(before + after);
 }
 
 export function recogniseChain(hotelName: string): Chain | null {

@@ -48,10 +48,7 @@ const FORMS: [RegExp, (...parts: string[]) => Month | Misread][] = [
     /^(\d{4})(\d\d)(\d\d)?(?:\.0)?$/,
     (year, month, day = "1") => dated(Number(year), Number(month), Number(day)),
   ],
-  [
-    /^(\d{5})(?:\.\d+)?$/,
-    (serial) => monthAt(new Date(SERIAL_EPOCH_MS + Number(serial) * DAY_MS)),
-  ],
+  [/^(\d{5})(?:\.\d+)?$/, (serial) => monthAt(new Date(SERIAL_EPOCH_MS + Number(serial) * DAY_MS))],
   [/^(\d\d?)[-/.](\d{4})$/, (month, year) => dated(Number(year), Number(month))],
   [
     /^(\d\d?)[-/.](\d\d?)[-/.](\d{4})$/,

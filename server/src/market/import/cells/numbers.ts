@@ -98,7 +98,8 @@ export const price = zeroIsUnknown(money(1e8));
 export const rating = zeroIsUnknown(upTo(5, quantity({ after: "分|/ ?5(?:\\.0)?分?" })));
 
 const decimalDegrees = quantity({ before: "[NE]|北纬|东经", after: "[°度]? ?[NE]?" });
-const SEXAGESIMAL = /^(\d{1,3})[°度] ?([0-5]?\d)['′分] ?([0-5]?\d(?:\.\d+)?)(?:["″秒]|′′|'')? ?[NE]?$/;
+const SEXAGESIMAL =
+  /^(\d{1,3})[°度] ?([0-5]?\d)['′分] ?([0-5]?\d(?:\.\d+)?)(?:["″秒]|′′|'')? ?[NE]?$/;
 
 export const degrees: CellReader<number> = (cell) => {
   const parts = SEXAGESIMAL.exec(cell);

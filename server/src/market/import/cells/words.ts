@@ -11,7 +11,8 @@ const tierWord = choice<Tier>({
 });
 
 const CHINESE_DIGITS = "一二三四五";
-const GRADE = /^(?:准|国家)?([1-5一二两三四五])(?:\.[05])?[ -]?(?:星级?|钻级?|stars?|diamonds?)?(?:及以下)?$/i;
+const GRADE =
+  /^(?:准|国家)?([1-5一二两三四五])(?:\.[05])?[ -]?(?:星级?|钻级?|stars?|diamonds?)?(?:及以下)?$/i;
 
 function gradeOf(cell: string): number | undefined {
   if (/^[★⭐◆💎]{1,5}☆*$/u.test(cell)) return [...cell.replaceAll("☆", "")].length;

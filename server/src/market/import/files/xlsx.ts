@@ -58,7 +58,9 @@ async function refuseIfTooLarge(file: InputFile): Promise<void> {
 
 // A date cell has no time zone. The reader gives its digits as UTC.
 const toCells = (row: Row): string[] =>
-  row.map((cell) => (cell instanceof Date ? (cell.toJSON() ?? "").slice(0, 10) : String(cell ?? "")));
+  row.map((cell) =>
+    cell instanceof Date ? (cell.toJSON() ?? "").slice(0, 10) : String(cell ?? ""),
+  );
 
 export async function openXlsx(file: InputFile, knows: KnowsHeader): Promise<Sheet[]> {
   const workbook = await refuseIfTooLarge(file)
@@ -68,6 +70,8 @@ export async function openXlsx(file: InputFile, knows: KnowsHeader): Promise<She
     });
   return workbook.flatMap(({ sheet: name, data }) => {
     const heading = findHeading(data.slice(0, HEADER_WINDOW).map(toCells), knows);
-    return heading ? { ...heading, name, rows: rowsOf(data.slice(heading.headerRow), toCells) } : [];
+    return heading
+      ? { ...heading, name, rows: rowsOf(data.slice(heading.headerRow), toCells) }
+      : [];
   });
 }

@@ -18,11 +18,25 @@ import { eachStored, type Known } from "./matching.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
 const LOCATED_TABLES = [hotels, places, companies, population, blocks];
-const PROVINCE = new Misread("is a province; give its districts", "是省级代码，请提供区县边界", "code");
-const EXAMPLE = [[121.46, 31.2], [121.5, 31.2], [121.5, 31.25], [121.46, 31.25], [121.46, 31.2]];
+const PROVINCE = new Misread(
+  "is a province; give its districts",
+  "是省级代码，请提供区县边界",
+  "code",
+);
+const EXAMPLE = [
+  [121.46, 31.2],
+  [121.5, 31.2],
+  [121.5, 31.25],
+  [121.46, 31.25],
+  [121.46, 31.2],
+];
 
 /** Prepares the rows' new cities and districts. Gives how many are in none, and so stay as they are. */
-async function relocate(context: ImportContext, table: PgTable, geography: Geography): Promise<number> {
+async function relocate(
+  context: ImportContext,
+  table: PgTable,
+  geography: Geography,
+): Promise<number> {
   const moves: [number, string, string | null][] = [];
   let outside = 0;
   await eachStored<Known & { city: string; district: string | null }>(
@@ -36,8 +50,17 @@ async function relocate(context: ImportContext, table: PgTable, geography: Geogr
       if (city !== row.city || district !== row.district) moves.push([row.id, city, district]);
     },
   );
-  const arrays = ["int", "text", "text"].map((type, at) => arrayOf(moves.map((move) => move[at]), type));
-  const given = onlyColumns(table, { id: sql`id`, city_code: sql`city`, district_code: sql`district` });
+  const arrays = ["int", "text", "text"].map((type, at) =>
+    arrayOf(
+      moves.map((move) => move[at]),
+      type,
+    ),
+  );
+  const given = onlyColumns(table, {
+    id: sql`id`,
+    city_code: sql`city`,
+    district_code: sql`district`,
+  });
   await prepareChanges(
     context,
     table,
@@ -49,9 +72,17 @@ async function relocate(context: ImportContext, table: PgTable, geography: Geogr
 
 export const boundariesSpec = tableSpec({
   fields: {
-    code: required("code 区划代码 adcode district_code 行政区划代码 区县代码 pac", areaCode, "310101"),
+    code: required(
+      "code 区划代码 adcode district_code 行政区划代码 区县代码 pac",
+      areaCode,
+      "310101",
+    ),
     name: required("name 名称 区县名称 区县 district_name", text(60), "黄浦区"),
-    polygons: required("geometry 边界", polygons, JSON.stringify({ type: "Polygon", coordinates: [EXAMPLE] })),
+    polygons: required(
+      "geometry 边界",
+      polygons,
+      JSON.stringify({ type: "Polygon", coordinates: [EXAMPLE] }),
+    ),
   },
   async rowMaker({ datum }) {
     function convert([lng, lat]: number[]): number[] {
@@ -61,7 +92,12 @@ export const boundariesSpec = tableSpec({
     return ({ code, name, polygons }) => {
       if (isMainland(code) && code.endsWith("0000") && !isMunicipality(code)) return PROVINCE;
       const converted = polygons.map((rings) => rings.map((ring) => ring.map(convert)));
-      return { code, name, polygons: converted, city: isMainland(code) ? cityCodeOf(code) : undefined };
+      return {
+        code,
+        name,
+        polygons: converted,
+        city: isMainland(code) ? cityCodeOf(code) : undefined,
+      };
     };
   },
   collapses: [{ by: ["code"], strict: true }],

@@ -17,13 +17,28 @@ export const brandsSpec = tableSpec({
     rank: required("rank 排名 名次 排行 ranking", count(100_000), "12"),
     storeCount: optional("store_count 门店数 门店数量 开业门店数 stores", count(1_000_000), "480"),
     franchiseFeeCents: optional("franchise_fee 加盟费 品牌加盟费", amount, "300000"),
-    feePerRoomCents: optional("fee_per_room 每间费用 单房费用 单房加盟费 每间加盟费", amount, "4000"),
+    feePerRoomCents: optional(
+      "fee_per_room 每间费用 单房费用 单房加盟费 每间加盟费",
+      amount,
+      "4000",
+    ),
     minRooms: optional("min_rooms 最少房间数 最低房量 最低房间数 房量要求", count(10_000), "70"),
-    profile: optional("profile 品牌简介 简介 品牌介绍 description", text(4000), "面向商旅客人的中档连锁。"),
-    policyText: optional("policy_text 加盟政策 政策 policy", text(4000), "合同期十年，管理费为营收的 5%。"),
+    profile: optional(
+      "profile 品牌简介 简介 品牌介绍 description",
+      text(4000),
+      "面向商旅客人的中档连锁。",
+    ),
+    policyText: optional(
+      "policy_text 加盟政策 政策 policy",
+      text(4000),
+      "合同期十年，管理费为营收的 5%。",
+    ),
   },
   async rowMaker({ db, stored }) {
-    const rows = await queryRows<{ id: string; name: string }>(db, sql`select id, name from ${stored(brands)} brand`);
+    const rows = await queryRows<{ id: string; name: string }>(
+      db,
+      sql`select id, name from ${stored(brands)} brand`,
+    );
     const known = new Map(rows.map((row) => [nameKey(row.name), row]));
     return (values) => {
       const brand = known.get(nameKey(values.name)) ?? { id: randomUUID(), name: values.name };

@@ -14,7 +14,11 @@ import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
-const hotelId = required("hotel_id 酒店ID 酒店编号 酒店代码 门店编号 门店ID id 编号", identifier, "H001");
+const hotelId = required(
+  "hotel_id 酒店ID 酒店编号 酒店代码 门店编号 门店ID id 编号",
+  identifier,
+  "H001",
+);
 const month = required("month 月份 年月 统计月份 月 日期 时间 date period", reportMonth, "2026-03");
 const nights = count(1_000_000);
 
@@ -22,7 +26,11 @@ const nights = count(1_000_000);
 const MIN_NIGHT_CENTS = 500;
 
 const REVENUE_FAULTS = {
-  noRevenue: new Misread("is needed beside nights sold", "填了已售间夜就必须填客房收入", "roomRevenue"),
+  noRevenue: new Misread(
+    "is needed beside nights sold",
+    "填了已售间夜就必须填客房收入",
+    "roomRevenue",
+  ),
   noNights: new Misread("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
   tooLittle: new Misread(
     "comes to under ¥5 a night; if it is in 万, end the header with (万元)",
@@ -70,14 +78,42 @@ export const hotelMonthsSpec = tableSpec({
     month,
     listPrice: LIST_PRICE,
     weekendPrice: optional("weekend_price 周末价 周末价格 周末房价", price, "368"),
-    holidayPrice: optional("holiday_price 节假日价 节假日价格 假日价 假日价格 节假日房价", price, "528"),
-    newReviews: optional("new_reviews 新增点评数 新增点评 新增评论数 新增评论", count(100_000), "42"),
-    sold: optional("sold 已售间夜 售出间夜 出租间夜 间夜数 间夜量 已售间夜数 已售房晚 rooms_sold nights_sold", nights, "2600"),
-    roomRevenue: optional("room_revenue 客房收入 房费收入 客房营收 房费 rooms_revenue", amount, "780000"),
-    available: optional("available 可售间夜 可售间夜数 可售房晚 可出租间夜 rooms_available nights_available", nights, "3720"),
+    holidayPrice: optional(
+      "holiday_price 节假日价 节假日价格 假日价 假日价格 节假日房价",
+      price,
+      "528",
+    ),
+    newReviews: optional(
+      "new_reviews 新增点评数 新增点评 新增评论数 新增评论",
+      count(100_000),
+      "42",
+    ),
+    sold: optional(
+      "sold 已售间夜 售出间夜 出租间夜 间夜数 间夜量 已售间夜数 已售房晚 rooms_sold nights_sold",
+      nights,
+      "2600",
+    ),
+    roomRevenue: optional(
+      "room_revenue 客房收入 房费收入 客房营收 房费 rooms_revenue",
+      amount,
+      "780000",
+    ),
+    available: optional(
+      "available 可售间夜 可售间夜数 可售房晚 可出租间夜 rooms_available nights_available",
+      nights,
+      "3720",
+    ),
     hourlySold: optional("hourly_sold 钟点房间数 钟点房 钟点房数 钟点房间夜", nights, "60"),
   },
-  needsOneOf: [["listPrice"], ["sold", "roomRevenue"], ["weekendPrice"], ["holidayPrice"], ["newReviews"], ["available"], ["hourlySold"]],
+  needsOneOf: [
+    ["listPrice"],
+    ["sold", "roomRevenue"],
+    ["weekendPrice"],
+    ["holidayPrice"],
+    ["newReviews"],
+    ["available"],
+    ["hourlySold"],
+  ],
   period: "month",
   async rowMaker(context) {
     const find = await hotelFinder(context);
@@ -161,7 +197,11 @@ export const costsSpec = tableSpec({
   fields: {
     hotelId,
     month,
-    revenue: required("revenue 营业收入 营收 总收入 总营收 收入 营业额 total_revenue", amount, "820000"),
+    revenue: required(
+      "revenue 营业收入 营收 总收入 总营收 收入 营业额 total_revenue",
+      amount,
+      "820000",
+    ),
     ...costFields,
   },
   needsOneOf: Object.keys(costFields).map((key) => [key]),

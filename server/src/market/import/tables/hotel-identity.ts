@@ -27,11 +27,15 @@ export async function hotelMatcher(
   context: ImportContext,
 ): Promise<(point: Point, name: string, sourceId?: string) => number> {
   const [byName, byId] = [new NearbyIndex(), new NearbyIndex()];
-  await eachStored<StoredHotel>(context.db, storedHotels(context), ({ id, name, lat, lng, ids }) => {
-    const known = { id, lat, lng };
-    byName.add(nameKey(name), known);
-    for (const [, sourceId] of ids ?? []) byId.add(sourceId, known);
-  });
+  await eachStored<StoredHotel>(
+    context.db,
+    storedHotels(context),
+    ({ id, name, lat, lng, ids }) => {
+      const known = { id, lat, lng };
+      byName.add(nameKey(name), known);
+      for (const [, sourceId] of ids ?? []) byId.add(sourceId, known);
+    },
+  );
   let nextId = await firstFreeId(context.db, hotels);
 
   return (point, name, sourceId) => {
@@ -63,7 +67,10 @@ function ambiguousId(sources: string[]): Misread {
   const names = [...new Set(sources)].sort();
   const [en, zh] =
     names.length > 1
-      ? [`choose with --source, one of: ${names.join(", ")}`, `请在“数据来源”中填写：${names.join("、")}之一`]
+      ? [
+          `choose with --source, one of: ${names.join(", ")}`,
+          `请在“数据来源”中填写：${names.join("、")}之一`,
+        ]
       : [`the source ${names[0]} gave it to each`, `来源“${names[0]}”中此 ID 不唯一`];
   return new Misread(`fits more than one hotel; ${en}`, `对应多家酒店，${zh}`, "hotelId");
 }
@@ -85,7 +92,9 @@ export async function hotelFinder(
   return (sourceId) => {
     const owners = bySourceId.get(sourceId);
     if (!owners) return UNKNOWN_ID;
-    const fitting = areOne(owners) ? owners : owners.filter(({ source }) => source === context.source);
+    const fitting = areOne(owners)
+      ? owners
+      : owners.filter(({ source }) => source === context.source);
     if (!areOne(fitting)) return ambiguousId(owners.map(({ source }) => source));
     return { hotelId: fitting[0].hotelId, city: fitting[0].city };
   };

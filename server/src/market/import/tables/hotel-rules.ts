@@ -47,7 +47,10 @@ export async function hotelRules(
     },
     derive: {
       joins: sql`
-        left join unnest(${sql.join(facts.map((values) => arrayOf(values, "text")), sql`, `)})
+        left join unnest(${sql.join(
+          facts.map((values) => arrayOf(values, "text")),
+          sql`, `,
+        )})
           chain (name, brand_group, tier) on chain.name = merged.brand
         left join ${stored(brands)} listed on listed.name = merged.brand`,
       columns: {

@@ -28,8 +28,16 @@ const INDEPENDENT = /^(?:单体|独立|无品牌|非连锁|其他|其它|indepen
 const CLOSED_FIRST = new Misread("is before the hotel opened", "早于开业时间", "closed");
 
 const fields = {
-  sourceId: optional("id 酒店ID hotel_id 酒店编号 酒店代码 门店编号 门店ID poi_id uid 编号", identifier, "H001"),
-  name: required("name 酒店名称 hotel_name 酒店名 名称 门店名称 店名 酒店 hotel title", text(200), "示例酒店(人民广场店)"),
+  sourceId: optional(
+    "id 酒店ID hotel_id 酒店编号 酒店代码 门店编号 门店ID poi_id uid 编号",
+    identifier,
+    "H001",
+  ),
+  name: required(
+    "name 酒店名称 hotel_name 酒店名 名称 门店名称 店名 酒店 hotel title",
+    text(200),
+    "示例酒店(人民广场店)",
+  ),
   ...POSITION_FIELDS,
   address: optional("address 地址 酒店地址 详细地址 addr", text(300), "黄浦区示例路1号"),
   listPrice: LIST_PRICE,
@@ -38,14 +46,30 @@ const fields = {
     zeroIsUnknown(count(10_000)),
     "120",
   ),
-  tier: optional("tier 档次 酒店档次 星级 酒店星级 钻级 等级 酒店等级 stars star star_rating", tier, "舒适型"),
+  tier: optional(
+    "tier 档次 酒店档次 星级 酒店星级 钻级 等级 酒店等级 stars star star_rating",
+    tier,
+    "舒适型",
+  ),
   brand: optional("brand 品牌 酒店品牌 品牌名称 所属品牌 brand_name", text(60), "示例品牌"),
   brandGroup: optional("group 集团 所属集团 酒店集团 集团名称 brand_group", text(60), "示例集团"),
   kind: optional("kind 业态 住宿类型", hotelKind, "酒店"),
   status: optional("status 状态 营业状态 经营状态", hotelStatus, "营业"),
-  opened: optional("opened 开业时间 开业日期 开业年月 开业年份 开业 opening_date open_date", eventMonth, "2019-05"),
-  renovated: optional("renovated 装修时间 装修日期 装修年份 最近装修 翻新时间 renovation_date", eventMonth, "2024-03"),
-  closed: optional("closed 停业时间 停业日期 关店时间 关店日期 关闭时间 closing_date", eventMonth, ""),
+  opened: optional(
+    "opened 开业时间 开业日期 开业年月 开业年份 开业 opening_date open_date",
+    eventMonth,
+    "2019-05",
+  ),
+  renovated: optional(
+    "renovated 装修时间 装修日期 装修年份 最近装修 翻新时间 renovation_date",
+    eventMonth,
+    "2024-03",
+  ),
+  closed: optional(
+    "closed 停业时间 停业日期 关店时间 关店日期 关闭时间 closing_date",
+    eventMonth,
+    "",
+  ),
   rating: optional("rating 评分 点评分 用户评分 酒店评分 综合评分 score", rating, "4.7"),
 };
 
@@ -70,15 +94,24 @@ async function noteEstimates({ db, notes }: ImportContext): Promise<void> {
 
 async function prepareHotels(context: ImportContext): Promise<void> {
   const { db, stored, asOf } = context;
-  const given = await queryRows<{ brand: string }>(db, sql`select distinct brand from staged where brand is not null`);
-  const { columns, derive } = await hotelRules(context, given.map(({ brand }) => brand));
+  const given = await queryRows<{ brand: string }>(
+    db,
+    sql`select distinct brand from staged where brand is not null`,
+  );
+  const { columns, derive } = await hotelRules(
+    context,
+    given.map(({ brand }) => brand),
+  );
   // Filling in an earlier month leaves today's price alone.
   const list_price = sql`case when exists (
       select from ${stored(hotelMonths)} later
       where hotel_id = old.id and month > ${asOf} and later.list_price is not null
     ) then coalesce(old.list_price, given.list_price)
     else coalesce(given.list_price, old.list_price) end`;
-  await prepareChanges(context, hotels, sql`table staged`, { columns: { ...columns, list_price }, derive });
+  await prepareChanges(context, hotels, sql`table staged`, {
+    columns: { ...columns, list_price },
+    derive,
+  });
 }
 
 export const hotelsSpec = tableSpec({
@@ -92,9 +125,16 @@ export const hotelsSpec = tableSpec({
       const { name, sourceId, opened, closed } = values;
       if (opened && closed && closed < opened) return CLOSED_FIRST;
       const brandEstimated = !file.has("brand");
-      const brand = brandEstimated ? recogniseChain(name)?.name : values.brand?.replace(INDEPENDENT, "");
+      const brand = brandEstimated
+        ? recogniseChain(name)?.name
+        : values.brand?.replace(INDEPENDENT, "");
       const id = idOf(placed, name, sourceId);
-      return Object.assign(values, placed, { id, source: file.source, brandEstimated, brand: brand || null });
+      return Object.assign(values, placed, {
+        id,
+        source: file.source,
+        brandEstimated,
+        brand: brand || null,
+      });
     };
   },
   collapses: [
@@ -110,7 +150,11 @@ export const hotelsSpec = tableSpec({
   async prepare(context) {
     await prepareHotels(context);
     await noteEstimates(context);
-    const price = { hotel_id: sql`id`, month: sql`${context.asOf}::smallint`, list_price: sql`list_price` };
+    const price = {
+      hotel_id: sql`id`,
+      month: sql`${context.asOf}::smallint`,
+      list_price: sql`list_price`,
+    };
     await prepareChanges(
       context,
       hotelMonths,
@@ -126,6 +170,8 @@ export const hotelsSpec = tableSpec({
       select * from ${hotelIds} where (hotel_id, source) in (select hotel_id, source from given)
       except table given`);
     await journal(hotelIds, "replaced", sql`table dropped_ids`);
-    await tx.execute(sql`delete from ${hotelIds} where (hotel_id, source, source_id) in (table dropped_ids)`);
+    await tx.execute(
+      sql`delete from ${hotelIds} where (hotel_id, source, source_id) in (table dropped_ids)`,
+    );
   },
 });

@@ -51,7 +51,7 @@ export async function eachStored<Row extends { id: number }>(
   query: SQL,
   visit: (row: Row) => void,
 ): Promise<void> {
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const page = await queryRows<Row>(
       db,
       sql`select * from (${query}) stored where id > ${after} order by id limit ${PAGE_ROWS}`,

@@ -43,8 +43,16 @@ export const populationSpec = tableSpec({
   fields: {
     year: required("year 年份 年度 年", year, "2025"),
     ...POSITION_FIELDS,
-    districtCode: optional("district_code 区县代码 行政区划代码 区划代码 adcode code", areaCode, ""),
-    residents: optional("residents 常住人口 居住人口 人口 总人口 人口数 population", headCount, "21000"),
+    districtCode: optional(
+      "district_code 区县代码 行政区划代码 区划代码 adcode code",
+      areaCode,
+      "",
+    ),
+    residents: optional(
+      "residents 常住人口 居住人口 人口 总人口 人口数 population",
+      headCount,
+      "21000",
+    ),
     workers: optional("workers 工作人口 就业人口 办公人口", headCount, "34000"),
     visitors: optional("visitors 日均访客 访客 到访人口 日均客流", headCount, "52000"),
     weekendVisitors: optional("weekend_visitors 周末访客 周末客流", headCount, "61000"),
@@ -53,7 +61,11 @@ export const populationSpec = tableSpec({
     age25To34: ageBand("25-34", "4400"),
     age35To44: ageBand("35-44", "3700"),
     age45To59: ageBand("45-59", "4200"),
-    age60Plus: optional("age_60_plus 60岁及以上 60岁以上 60岁及以上人口 age_60+ 60+", headCount, "4300"),
+    age60Plus: optional(
+      "age_60_plus 60岁及以上 60岁以上 60岁及以上人口 age_60+ 60+",
+      headCount,
+      "4300",
+    ),
     incomeLow: optional("income_low 低收入 低收入人口", headCount, "5000"),
     incomeMiddle: optional("income_middle 中等收入 中收入 中等收入人口", headCount, "11000"),
     incomeHigh: optional("income_high 高收入 高收入人口", headCount, "5000"),

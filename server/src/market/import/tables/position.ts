@@ -10,7 +10,11 @@ const spelt = (...names: string[]): string =>
     .join(" ");
 
 export const POSITION_FIELDS = {
-  lng: optional(`lng 经度 lon long ${spelt("longitude", "经度", "lng", "lon")} x`, degrees, "121.4737"),
+  lng: optional(
+    `lng 经度 lon long ${spelt("longitude", "经度", "lng", "lon")} x`,
+    degrees,
+    "121.4737",
+  ),
   lat: optional(`lat 纬度 ${spelt("latitude", "纬度", "lat")} y`, degrees, "31.2304"),
   lngLat: optional(
     "location 经纬度 lng_lat lon_lat longitude_latitude 经度纬度 坐标 经纬度坐标 coordinates 位置",

@@ -57,10 +57,18 @@ export const placesSpec = tableSpec({
 
 export const companiesSpec = tableSpec({
   fields: {
-    name: required("name 企业名称 公司名称 单位名称 名称 company_name company", text(200), "示例科技有限公司"),
+    name: required(
+      "name 企业名称 公司名称 单位名称 名称 company_name company",
+      text(200),
+      "示例科技有限公司",
+    ),
     ...POSITION_FIELDS,
     industry: optional("industry 行业 所属行业 行业门类 行业分类", text(60), "信息技术"),
-    staff: optional("staff 员工人数 员工数 参保人数 从业人数 人数 employees", count(5_000_000), "350"),
+    staff: optional(
+      "staff 员工人数 员工数 参保人数 从业人数 人数 employees",
+      count(5_000_000),
+      "350",
+    ),
   },
   needsOneOf: POSITION_FORMS,
   async rowMaker(context) {

@@ -28,7 +28,7 @@ export interface FileContext {
 }
 
 /** A stored row's properties, its key among them, and the `city` that it counts for. */
-export type StagedRow = Record<string, unknown> & { city?: string; spelling?: string };
+export type StagedRow = object & { city?: string; spelling?: string };
 
 /** How staged rows that agree on `by` become one. */
 export interface Collapse {
