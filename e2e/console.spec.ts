@@ -79,6 +79,23 @@ test.describe("signed in", () => {
     ).toHaveCount(1);
   });
 
+  test("a district is granted by its name", async ({ page, backend }) => {
+    const buyer = await backend.signUp();
+    await page.goto(`/admin/#/users/${buyer.id}/show`);
+    await page.getByRole("button", { name: "Grant a purchase" }).click();
+    await page.getByRole("combobox", { name: "Product" }).click();
+    await page.getByRole("option", { name: "District unlock" }).click();
+    await page.getByLabel("Payment reference").fill("ICBC-2032");
+    await page.getByRole("button", { name: "Confirm" }).click();
+    await expect(page.getByRole("dialog").getByText("Name the district to unlock")).toBeVisible();
+    await page.getByRole("combobox", { name: "City" }).fill("Shanghai");
+    await page.getByRole("option", { name: "Shanghai" }).click();
+    await page.getByRole("combobox", { name: /^District/ }).click();
+    await page.getByRole("option", { name: "Pudong" }).click();
+    await page.getByRole("button", { name: "Confirm" }).click();
+    await expect(page.getByRole("row", { name: "District unlock 1 310115" })).toBeVisible();
+  });
+
   test("a price is typed in yuan and reaches the app in fen", async ({ page, backend }) => {
     await page.goto("/admin/#/products/client-finder-year");
     await expect(page.getByLabel("Price", { exact: true })).toHaveValue("998");

@@ -1,4 +1,5 @@
 import type { Page } from "@hotel-invest/common";
+import { areaName, type City } from "@hotel-invest/common/geo";
 import { useQuery } from "@tanstack/react-query";
 import { api } from "../api.ts";
 import { useLanguage } from "../language.ts";
@@ -8,11 +9,8 @@ export function useCityChoices(): { id: string; name: string }[] {
   const language = useLanguage();
   const { data } = useQuery({
     queryKey: ["cities"],
-    queryFn: () => api<Page<{ code: string; name: string; nameEn: string }>>("/cities"),
+    queryFn: () => api<Page<City>>("/cities"),
     staleTime: Infinity,
   });
-  return (data?.items ?? []).map(({ code, name, nameEn }) => ({
-    id: code,
-    name: language === "zh" ? name : nameEn,
-  }));
+  return (data?.items ?? []).map((city) => ({ id: city.code, name: areaName(city, language) }));
 }

@@ -23,6 +23,7 @@ import { api } from "../../api.ts";
 import { useWording } from "../../language.ts";
 import { useAction } from "../../parts/use-action.ts";
 import { validateWith } from "../../parts/validate-with.ts";
+import { DistrictInput } from "./DistrictInput.tsx";
 
 const BLANK = { productId: "credit-10" };
 
@@ -50,7 +51,7 @@ export function GrantButton(): ReactElement {
       </Button>
       <Dialog open={open} maxWidth="xs" fullWidth>
         <DialogTitle>
-          {translate("resources.purchases.grantTo", { name: user?.displayName })}
+          {translate("resources.purchases.grantTo", { name: user?.phone ?? user?.email })}
         </DialogTitle>
         <Form
           resource="purchases"
@@ -70,12 +71,7 @@ export function GrantButton(): ReactElement {
             <FormDataConsumer>
               {({ formData }) =>
                 formData.productId === "district-unlock" ? (
-                  <TextInput
-                    source="scope"
-                    helperText="resources.purchases.scopeNote"
-                    shouldUnregister
-                    isRequired
-                  />
+                  <DistrictInput />
                 ) : (
                   <NumberInput
                     source="quantity"

@@ -30,7 +30,7 @@ function Summary(): ReactElement {
   const account = useRecordContext<Account & Partial<AccountDetail>>();
   const passes = account?.entitlements?.items.filter(({ kind }) => kind !== "queryCredit") ?? [];
   return (
-    <Card sx={{ p: 2, display: "flex", flexWrap: "wrap", gap: "16px 48px" }}>
+    <Card sx={{ p: 2, display: "flex", flexWrap: "wrap", gap: "16px 48px", typography: "body2" }}>
       <Labeled label="resources.users.fields.contact">
         <TextField source={account?.phone ? "phone" : "email"} />
       </Labeled>

@@ -6,6 +6,7 @@ export const usersStrings: Strings = {
   resources: {
     users: {
       name: { en: "User |||| Users", zh: "用户" },
+      page: { show: { en: "%{recordRepresentation}", zh: "%{recordRepresentation}" } },
       search: { en: "Name, phone or e-mail", zh: "昵称、手机号或邮箱" },
       noRows: { en: "None yet.", zh: "暂无记录。" },
       fields: {
@@ -35,10 +36,6 @@ export const usersStrings: Strings = {
         en: "For a payment received outside the app. A grant can't be taken back.",
         zh: "用于线下收到的付款。发放后不能撤回。",
       },
-      scopeNote: {
-        en: "Six digits, such as 310115 for Pudong",
-        zh: "六位行政区划代码，如浦东新区为 310115",
-      },
       referenceNote: {
         en: "Such as the transfer's number. Each grants once.",
         zh: "如转账流水号，每个凭证只能发放一次。",
@@ -47,6 +44,7 @@ export const usersStrings: Strings = {
         createdAt: time,
         productId: { en: "Product", zh: "产品" },
         quantity: { en: "Quantity", zh: "数量" },
+        cityCode: { en: "City", zh: "城市" },
         scope: { en: "District", zh: "区县" },
         reference: { en: "Payment reference", zh: "付款凭证" },
       },
