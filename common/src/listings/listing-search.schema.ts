@@ -10,17 +10,23 @@ const roomsSchema = z.int().min(0).max(1_000_000);
 const areaSchema = z.number().min(0).max(1e9);
 
 /** Ranges include their ends. Price is a transfer's price, or a lease's monthly rent. */
-export const listingFilterSchema = z
+export const listingRangesSchema = z
   .object({
-    q: textSchema(0, MAX_SEARCH_LENGTH),
-    type: z.enum(LISTING_TYPES),
-    city: areaCodeSchema,
     minPriceCents: queryNumber(centsSchema),
     maxPriceCents: queryNumber(centsSchema),
     minRooms: queryNumber(roomsSchema),
     maxRooms: queryNumber(roomsSchema),
     minAreaSqm: queryNumber(areaSchema),
     maxAreaSqm: queryNumber(areaSchema),
+  })
+  .partial();
+export type ListingRanges = z.infer<typeof listingRangesSchema>;
+
+export const listingFilterSchema = listingRangesSchema
+  .extend({
+    q: textSchema(0, MAX_SEARCH_LENGTH),
+    type: z.enum(LISTING_TYPES),
+    city: areaCodeSchema,
     south: queryNumber(latSchema),
     north: queryNumber(latSchema),
     west: queryNumber(lngSchema),

@@ -1,0 +1,18 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Button, type Action } from "@/components/ui";
+import { useStrings } from "@/i18n";
+import { useRequireSignIn } from "@/services/navigation";
+import { listingStrings } from "./listings.strings";
+
+export function usePublishAction(): Action {
+  const requireSignIn = useRequireSignIn();
+  return {
+    label: useStrings(listingStrings).publish,
+    onPress: () => requireSignIn(() => router.push("/publish")),
+  };
+}
+
+export function PublishButton(): ReactElement {
+  return <Button {...usePublishAction()} icon="add" variant="ghost" size="small" />;
+}

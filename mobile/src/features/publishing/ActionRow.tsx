@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button, type Action } from "@/components/ui";
+
+/** The buttons at the foot of a card. `false` stands for one that doesn't apply. */
+export function ActionRow({ actions }: { actions: (Action | false)[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap justify-end px-1">
+      {actions.map(
+        (action) => action && <Button key={action.label} {...action} variant="ghost" size="small" />,
+      )}
+    </View>
+  );
+}
