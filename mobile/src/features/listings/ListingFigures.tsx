@@ -19,7 +19,10 @@ export function ListingFigures({ listing }: { listing: Listing }): ReactElement 
   const price = {
     label: strings.price,
     value: yuan(priceCents),
-    note: priceCents && rooms ? strings.perRoom(formatYuanCompact(priceCents / rooms, language)) : undefined,
+    note:
+      priceCents && rooms
+        ? strings.perRoom(formatYuanCompact(priceCents / rooms, language))
+        : undefined,
   };
   const rent = {
     label: strings.rent,

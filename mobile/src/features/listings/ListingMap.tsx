@@ -17,9 +17,11 @@ const CLEAR_OF_PILLS = { top: 56, bottom: 72 };
 /** Zooming in helps only if a cluster is large and its pins would come apart. */
 const isWorthZooming = ({ count, bounds }: ListingCluster): boolean =>
   count > 3 &&
-  distanceKm({ lat: bounds.south, lng: bounds.west }, { lat: bounds.north, lng: bounds.east }) > 0.2;
+  distanceKm({ lat: bounds.south, lng: bounds.west }, { lat: bounds.north, lng: bounds.east }) >
+    0.2;
 
-const clamp = (degrees: number, limit: number): number => Math.max(-limit, Math.min(limit, degrees));
+const clamp = (degrees: number, limit: number): number =>
+  Math.max(-limit, Math.min(limit, degrees));
 
 /** A map that is zoomed far out reports a view beyond the edges of the world. */
 const onEarth = ({ south, north, west, east }: Bounds): Bounds => ({

@@ -15,7 +15,12 @@ export function ListingsScreen(): ReactElement {
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const [onMap, setOnMap] = useState(false);
   const q = [...useDebounced(criteria.text).trim()].slice(0, MAX_SEARCH_LENGTH).join("");
-  const filter = { q: q || undefined, type: criteria.type, city: criteria.city, ...criteria.ranges };
+  const filter = {
+    q: q || undefined,
+    type: criteria.type,
+    city: criteria.city,
+    ...criteria.ranges,
+  };
 
   const empty = Object.values(filter).some((value) => value !== undefined) ? (
     <EmptyState
@@ -25,19 +30,23 @@ export function ListingsScreen(): ReactElement {
       action={{ label: strings.clear, onPress: () => setCriteria(NO_CRITERIA) }}
     />
   ) : (
-    <EmptyState icon="business-outline" title={strings.none} message={strings.free} action={publish} />
+    <EmptyState
+      icon="business-outline"
+      title={strings.none}
+      message={strings.free}
+      action={publish}
+    />
   );
 
   return (
-    <Screen
-      tab
-      title={strings.title}
-      scroll={false}
-      actions={<PublishButton />}
-    >
+    <Screen tab title={strings.title} scroll={false} actions={<PublishButton />}>
       <FilterBar criteria={criteria} onChange={setCriteria} />
       <View className="flex-1">
-        {onMap ? <ListingMap key={filter.city} filter={filter} /> : <ListingList filter={filter} empty={empty} />}
+        {onMap ? (
+          <ListingMap key={filter.city} filter={filter} />
+        ) : (
+          <ListingList filter={filter} empty={empty} />
+        )}
       </View>
       <Button
         label={onMap ? strings.list : strings.map}

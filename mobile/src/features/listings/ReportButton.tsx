@@ -1,6 +1,14 @@
 import { newAbuseReportSchema } from "@hotel-invest/common/listings";
 import { useState, type ReactElement } from "react";
-import { Button, FormError, IconButton, Sheet, TextField, toast, useZodForm } from "@/components/ui";
+import {
+  Button,
+  FormError,
+  IconButton,
+  Sheet,
+  TextField,
+  toast,
+  useZodForm,
+} from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useRequireSignIn } from "@/services/navigation";
 import { useReportListingMutation } from "./listings.api";

@@ -1,4 +1,8 @@
-import { LISTING_STATUS_NAMES, type Listing, type ListingStatus } from "@hotel-invest/common/listings";
+import {
+  LISTING_STATUS_NAMES,
+  type Listing,
+  type ListingStatus,
+} from "@hotel-invest/common/listings";
 import type { ReactElement } from "react";
 import { Notice, type Tone } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";

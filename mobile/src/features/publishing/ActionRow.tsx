@@ -7,7 +7,8 @@ export function ActionRow({ actions }: { actions: (Action | false)[] }): ReactEl
   return (
     <View className="flex-row flex-wrap justify-end px-1">
       {actions.map(
-        (action) => action && <Button key={action.label} {...action} variant="ghost" size="small" />,
+        (action) =>
+          action && <Button key={action.label} {...action} variant="ghost" size="small" />,
       )}
     </View>
   );

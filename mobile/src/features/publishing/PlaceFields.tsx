@@ -31,7 +31,9 @@ export function PlaceFields(props: { form: ListingForm; pin: AddressPin }): Reac
       <Field label={strings.pin} error={error}>
         <PinField
           value={lat === null || lng === null ? null : { lat, lng }}
-          focus={lookup.state === "rough" ? boundsAround(lookup.match, DISTRICT_VIEW_KM) : undefined}
+          focus={
+            lookup.state === "rough" ? boundsAround(lookup.match, DISTRICT_VIEW_KM) : undefined
+          }
           onChange={placeByHand}
         />
       </Field>

@@ -23,7 +23,10 @@ function Publish({ id }: { id?: string }): ReactElement {
   const { jobs } = useListingOutbox();
   // Fixed once known, so that no later refetch or delivery can take the form away.
   const [start, setStart] = useState(() => startAtHand(id, jobs));
-  const query = useListingQuery(id ?? "", { skip: Boolean(start), refetchOnMountOrArgChange: true });
+  const query = useListingQuery(id ?? "", {
+    skip: Boolean(start),
+    refetchOnMountOrArgChange: true,
+  });
   const listing = query.currentData;
   if (!start && listing && !query.isFetching) {
     setStart({ id: listing.id, isNew: false, isLive: listing.status === "live", initial: listing });

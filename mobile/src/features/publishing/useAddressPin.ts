@@ -4,9 +4,7 @@ import { useRef, useState } from "react";
 import { useGeocode } from "@/features/places";
 import type { ListingForm } from "./listing-form.schema";
 
-type Lookup =
-  | { state: "none" | "missed" }
-  | { state: "rough" | "found"; match: PlaceMatch };
+type Lookup = { state: "none" | "missed" } | { state: "rough" | "found"; match: PlaceMatch };
 
 export interface AddressPin {
   lookup: Lookup;

@@ -60,7 +60,11 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <LabelledInput
       {...rest}
-      {...{ onBlur, ref, error }}
+      {...{ ref, error }}
+      onBlur={(event) => {
+        onBlur();
+        rest.onBlur?.(event);
+      }}
       value={value ?? ""}
       onChangeText={onChange}
     />
