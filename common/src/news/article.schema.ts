@@ -6,8 +6,8 @@ export const articleInputSchema = z.object({
   title: textSchema(1, 100),
   /** Plain text. Each line is a paragraph. */
   body: textSchema(1, 30_000),
-  /** Readers see it from then on. Now, if left out. */
-  publishedAt: plannedInstantSchema.optional(),
+  /** Readers see it from then on. Left out, it is now, or stays as it was. */
+  publishedAt: plannedInstantSchema.nullish().transform((time) => time ?? undefined),
 });
 
 const headlineSchema = z.object({

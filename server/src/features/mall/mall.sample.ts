@@ -1,14 +1,14 @@
 /** Invented suppliers, with something in every category and one item that awaits review. */
 import { MALL_CATEGORIES, type MallCategory, type MallKind } from "@hotel-invest/common/mall";
 import type { Services } from "../../http/services.ts";
-import { users } from "../accounts/accounts.table.ts";
+import { sampleUser } from "../accounts/accounts.sample.ts";
 import { mallItems } from "./mall.table.ts";
 
 type Item = [category: MallCategory, title: string, fromYuan: number | null, description: string];
 
-const SUPPLIERS: Record<MallKind, { displayName: string; email: string }> = {
-  product: { displayName: "示例酒店用品公司", email: "supplies@example.com" },
-  service: { displayName: "示例酒店服务公司", email: "services@example.com" },
+const SUPPLIERS: Record<MallKind, [handle: string, name: string]> = {
+  product: ["supplier", "示例酒店用品公司"],
+  service: ["services", "示例酒店服务公司"],
 };
 
 const AWAITING_REVIEW: Item = ["linen", "羽丝绒枕芯", 35, "高低两种规格，可整体水洗。100 只起订。"];
@@ -59,11 +59,8 @@ const ITEMS: Item[] = [
 ];
 
 export async function loadSampleMall({ db }: Services): Promise<void> {
-  for (const [kind, supplier] of Object.entries(SUPPLIERS)) {
-    const [{ id: supplierId }] = await db
-      .insert(users)
-      .values({ ...supplier, roles: ["supplier"] })
-      .returning();
+  for (const [kind, [handle, name]] of Object.entries(SUPPLIERS)) {
+    const supplierId = await sampleUser(db, handle, name, "supplier");
     const own = ITEMS.filter(([category]) => MALL_CATEGORIES[category].kind === kind);
     await db.insert(mallItems).values(
       own.map((item, index) => {

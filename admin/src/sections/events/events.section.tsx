@@ -1,0 +1,84 @@
+import { EVENT_STATUS_LABELS, eventInputSchema, type SalonEvent } from "@hotel-invest/common/events";
+import EventOutlined from "@mui/icons-material/EventOutlined";
+import type { ReactElement } from "react";
+import { AutocompleteInput, Create, DataTable, Edit, List, NumberInput, SaveButton, SimpleForm, TextInput, Toolbar } from "react-admin";
+import { useWording } from "../../language.ts";
+import { TimeField } from "../../parts/TimeField.tsx";
+import { TimeInput } from "../../parts/TimeInput.tsx";
+import { useCityChoices } from "../../parts/use-cities.ts";
+import { validateWith } from "../../parts/validate-with.ts";
+import type { ConsoleSection } from "../../section.ts";
+import { Attendees } from "./Attendees.tsx";
+import { CancelEventButton } from "./CancelEventButton.tsx";
+
+function EventList(): ReactElement {
+  const say = useWording();
+  return (
+    <List>
+      <DataTable>
+        <DataTable.Col source="title" />
+        <DataTable.Col<SalonEvent> source="city" render={({ cityName }) => say(cityName)} />
+        <DataTable.Col source="startsAt" field={TimeField} />
+        <DataTable.Col<SalonEvent>
+          source="registeredCount"
+          render={({ registeredCount, capacity }) => `${registeredCount} / ${capacity}`}
+        />
+        <DataTable.Col<SalonEvent> source="status" render={({ status }) => say(EVENT_STATUS_LABELS[status])} />
+      </DataTable>
+    </List>
+  );
+}
+
+function EventForm(): ReactElement {
+  const toolbar = (
+    <Toolbar sx={{ justifyContent: "space-between" }}>
+      <SaveButton />
+      <CancelEventButton />
+    </Toolbar>
+  );
+  return (
+    <SimpleForm validate={validateWith(eventInputSchema)} toolbar={toolbar} warnWhenUnsavedChanges sx={{ maxWidth: 760 }}>
+      <TextInput source="title" />
+      <AutocompleteInput source="city" choices={useCityChoices()} translateChoice={false} />
+      <TextInput source="venue" />
+      <TimeInput source="startsAt" />
+      <NumberInput source="capacity" />
+      <TextInput source="description" multiline minRows={4} parse={String} />
+    </SimpleForm>
+  );
+}
+
+const EventCreate = (): ReactElement => (
+  <Create redirect="list">
+    <EventForm />
+  </Create>
+);
+
+const EventEdit = (): ReactElement => (
+  <Edit>
+    <EventForm />
+    <Attendees />
+  </Edit>
+);
+
+export const eventsSection: ConsoleSection = {
+  order: 60,
+  resources: [{ name: "events", icon: EventOutlined, list: EventList, create: EventCreate, edit: EventEdit }],
+  strings: {
+    resources: {
+      events: {
+        name: { en: "Event |||| Events", zh: "活动" },
+        fields: {
+          title: { en: "Title", zh: "标题" },
+          city: { en: "City", zh: "城市" },
+          venue: { en: "Venue", zh: "地点" },
+          startsAt: { en: "Starts", zh: "开始时间" },
+          capacity: { en: "Seats", zh: "名额" },
+          description: { en: "Description", zh: "介绍" },
+          registeredCount: { en: "Registered", zh: "报名人数" },
+          status: { en: "Status", zh: "状态" },
+        },
+      },
+    },
+  },
+};
