@@ -1,14 +1,22 @@
 import type { ConsoleSection } from "../section.ts";
+import { articlesSection } from "./articles/articles.section.tsx";
 import { auditSection } from "./audit/audit.section.tsx";
 import { brandsSection } from "./brands/brands.section.tsx";
+import { coursesSection } from "./courses/courses.section.tsx";
+import { eventsSection } from "./events/events.section.tsx";
 import { listingsSection } from "./listings/listings.section.tsx";
+import { mallSection } from "./mall/mall.section.tsx";
 import { productsSection } from "./products/products.section.tsx";
 import { usersSection } from "./users/users.section.tsx";
 
 export const sections: ConsoleSection[] = [
+  articlesSection,
   auditSection,
   brandsSection,
+  coursesSection,
+  eventsSection,
   listingsSection,
+  mallSection,
   productsSection,
   usersSection,
 ];

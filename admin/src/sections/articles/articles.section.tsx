@@ -18,7 +18,11 @@ const ArticleList = (): ReactElement => (
 );
 
 const ArticleForm = (): ReactElement => (
-  <SimpleForm validate={validateWith(articleInputSchema)} warnWhenUnsavedChanges sx={{ maxWidth: 760 }}>
+  <SimpleForm
+    validate={validateWith(articleInputSchema)}
+    warnWhenUnsavedChanges
+    sx={{ maxWidth: 760 }}
+  >
     <TextInput source="title" />
     <TextInput source="body" multiline minRows={12} helperText="resources.articles.bodyNote" />
     <TimeInput source="publishedAt" helperText="resources.articles.timeNote" />
@@ -39,7 +43,15 @@ const ArticleEdit = (): ReactElement => (
 
 export const articlesSection: ConsoleSection = {
   order: 70,
-  resources: [{ name: "articles", icon: ArticleOutlined, list: ArticleList, create: ArticleCreate, edit: ArticleEdit }],
+  resources: [
+    {
+      name: "articles",
+      icon: ArticleOutlined,
+      list: ArticleList,
+      create: ArticleCreate,
+      edit: ArticleEdit,
+    },
+  ],
   strings: {
     resources: {
       articles: {

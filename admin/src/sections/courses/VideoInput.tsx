@@ -30,7 +30,10 @@ export function VideoInput(): ReactElement {
       const url = URL.createObjectURL(file);
       const length = await lengthOf(url);
       if (!Number.isFinite(length)) throw new Error(say(UNPLAYABLE));
-      const { id } = await api<{ id: string }>("/admin/videos", { body: file, onProgress: setSent });
+      const { id } = await api<{ id: string }>("/admin/videos", {
+        body: file,
+        onProgress: setSent,
+      });
       return { id, length, url };
     },
     // Set here, it is the latest render's, so the video follows a lesson that moved meanwhile.
@@ -40,12 +43,17 @@ export function VideoInput(): ReactElement {
       preview.onChange(url);
     },
   });
-  const fault = upload.error?.message ?? (videoId.fieldState.error ?? seconds.fieldState.error)?.message;
+  const fault =
+    upload.error?.message ?? (videoId.fieldState.error ?? seconds.fieldState.error)?.message;
   return (
     <Box sx={{ width: 240, my: 1 }}>
       {preview.value && <video src={preview.value} controls preload="metadata" width={240} />}
       <Button component="label" variant="outlined" fullWidth disabled={upload.isPending}>
-        {say(videoId.field.value ? { en: "Replace video", zh: "更换视频" } : { en: "Upload video (MP4)", zh: "上传视频（MP4）" })}
+        {say(
+          videoId.field.value
+            ? { en: "Replace video", zh: "更换视频" }
+            : { en: "Upload video (MP4)", zh: "上传视频（MP4）" },
+        )}
         <input
           type="file"
           accept="video/mp4"

@@ -1,4 +1,9 @@
-import { COURSE_STAGES, courseInputSchema, STAGE_LABELS, type Course } from "@hotel-invest/common/academy";
+import {
+  COURSE_STAGES,
+  courseInputSchema,
+  STAGE_LABELS,
+  type Course,
+} from "@hotel-invest/common/academy";
 import SchoolOutlined from "@mui/icons-material/SchoolOutlined";
 import type { ReactElement } from "react";
 import {
@@ -37,10 +42,17 @@ function CourseList(): ReactElement {
 function CourseForm(): ReactElement {
   const say = useWording();
   return (
-    <SimpleForm validate={validateWith(courseInputSchema)} warnWhenUnsavedChanges sx={{ maxWidth: 760 }}>
+    <SimpleForm
+      validate={validateWith(courseInputSchema)}
+      warnWhenUnsavedChanges
+      sx={{ maxWidth: 760 }}
+    >
       <TextInput source="title" />
       <TextInput source="teacher" parse={String} />
-      <SelectInput source="stage" choices={COURSE_STAGES.map((id) => ({ id, name: say(STAGE_LABELS[id]) }))} />
+      <SelectInput
+        source="stage"
+        choices={COURSE_STAGES.map((id) => ({ id, name: say(STAGE_LABELS[id]) }))}
+      />
       <TextInput source="description" multiline minRows={3} parse={String} />
       <BooleanInput source="locked" />
       <ArrayInput source="lessons">
@@ -69,7 +81,15 @@ const CourseEdit = (): ReactElement => (
 
 export const coursesSection: ConsoleSection = {
   order: 50,
-  resources: [{ name: "courses", icon: SchoolOutlined, list: CourseList, create: CourseCreate, edit: CourseEdit }],
+  resources: [
+    {
+      name: "courses",
+      icon: SchoolOutlined,
+      list: CourseList,
+      create: CourseCreate,
+      edit: CourseEdit,
+    },
+  ],
   strings: {
     resources: {
       courses: {

@@ -14,12 +14,21 @@ export function Attendees(): ReactNode {
       <Typography variant="h6">
         {say({ en: "Attendees", zh: "报名名单" })} ({event.registeredCount})
       </Typography>
-      <ListBase resource={`events/${event.id}/attendees`} perPage={50} disableSyncWithLocation storeKey={false}>
+      <ListBase
+        resource={`events/${event.id}/attendees`}
+        perPage={50}
+        disableSyncWithLocation
+        storeKey={false}
+      >
         <DataTable rowClick={false} empty={<span />}>
           <DataTable.Col source="displayName" label={say({ en: "Name", zh: "姓名" })} />
           <DataTable.Col source="phone" label={say({ en: "Phone", zh: "手机号" })} />
           <DataTable.Col source="email" label={say({ en: "E-mail", zh: "邮箱" })} />
-          <DataTable.Col source="registeredAt" label={say({ en: "Registered", zh: "报名时间" })} field={TimeField} />
+          <DataTable.Col
+            source="registeredAt"
+            label={say({ en: "Registered", zh: "报名时间" })}
+            field={TimeField}
+          />
         </DataTable>
         <Pagination rowsPerPageOptions={[]} />
       </ListBase>

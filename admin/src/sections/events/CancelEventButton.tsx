@@ -13,7 +13,10 @@ export function CancelEventButton(): ReactNode {
   const event = useRecordContext<SalonEvent>();
   const say = useWording();
   const [asking, setAsking] = useState(false);
-  const cancel = useAction(() => api(`/admin/events/${event?.id}/cancel`, { method: "POST" }), CANCELLED);
+  const cancel = useAction(
+    () => api(`/admin/events/${event?.id}/cancel`, { method: "POST" }),
+    CANCELLED,
+  );
   if (event?.status === "cancelled") return say(CANCELLED);
   if (!event?.id || event.status === "ended") return null;
   return (

@@ -1,7 +1,22 @@
-import { EVENT_STATUS_LABELS, eventInputSchema, type SalonEvent } from "@hotel-invest/common/events";
+import {
+  EVENT_STATUS_LABELS,
+  eventInputSchema,
+  type SalonEvent,
+} from "@hotel-invest/common/events";
 import EventOutlined from "@mui/icons-material/EventOutlined";
 import type { ReactElement } from "react";
-import { AutocompleteInput, Create, DataTable, Edit, List, NumberInput, SaveButton, SimpleForm, TextInput, Toolbar } from "react-admin";
+import {
+  AutocompleteInput,
+  Create,
+  DataTable,
+  Edit,
+  List,
+  NumberInput,
+  SaveButton,
+  SimpleForm,
+  TextInput,
+  Toolbar,
+} from "react-admin";
 import { useWording } from "../../language.ts";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { TimeInput } from "../../parts/TimeInput.tsx";
@@ -23,7 +38,10 @@ function EventList(): ReactElement {
           source="registeredCount"
           render={({ registeredCount, capacity }) => `${registeredCount} / ${capacity}`}
         />
-        <DataTable.Col<SalonEvent> source="status" render={({ status }) => say(EVENT_STATUS_LABELS[status])} />
+        <DataTable.Col<SalonEvent>
+          source="status"
+          render={({ status }) => say(EVENT_STATUS_LABELS[status])}
+        />
       </DataTable>
     </List>
   );
@@ -37,7 +55,12 @@ function EventForm(): ReactElement {
     </Toolbar>
   );
   return (
-    <SimpleForm validate={validateWith(eventInputSchema)} toolbar={toolbar} warnWhenUnsavedChanges sx={{ maxWidth: 760 }}>
+    <SimpleForm
+      validate={validateWith(eventInputSchema)}
+      toolbar={toolbar}
+      warnWhenUnsavedChanges
+      sx={{ maxWidth: 760 }}
+    >
       <TextInput source="title" />
       <AutocompleteInput source="city" choices={useCityChoices()} translateChoice={false} />
       <TextInput source="venue" />
@@ -63,7 +86,9 @@ const EventEdit = (): ReactElement => (
 
 export const eventsSection: ConsoleSection = {
   order: 60,
-  resources: [{ name: "events", icon: EventOutlined, list: EventList, create: EventCreate, edit: EventEdit }],
+  resources: [
+    { name: "events", icon: EventOutlined, list: EventList, create: EventCreate, edit: EventEdit },
+  ],
   strings: {
     resources: {
       events: {

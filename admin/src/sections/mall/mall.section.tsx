@@ -18,7 +18,10 @@ const MallQueue = (): ReactElement => (
     factsOf={({ kind, category, priceFromCents, supplierName }, say) => [
       [{ en: "Kind", zh: "类型" }, say(MALL_KIND_LABELS[kind])],
       [{ en: "Category", zh: "分类" }, say(MALL_CATEGORIES[category])],
-      [{ en: "Starting price", zh: "起价" }, priceFromCents === null ? "–" : formatYuan(priceFromCents, 2)],
+      [
+        { en: "Starting price", zh: "起价" },
+        priceFromCents === null ? "–" : formatYuan(priceFromCents, 2),
+      ],
       [{ en: "Supplier", zh: "供应商" }, supplierName],
     ]}
   />

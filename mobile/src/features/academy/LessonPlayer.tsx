@@ -1,0 +1,57 @@
+import type { Lesson } from "@hotel-invest/common/academy";
+import { useEvent } from "expo";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useLayoutEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Notice } from "@/components/ui";
+import { useStrings } from "@/i18n";
+import { absoluteUrl } from "@/services/config";
+import { useSaveProgressMutation } from "./academy.api";
+import { academyStrings } from "./academy.strings";
+import { followPlayback } from "./playback";
+
+interface LessonPlayerProps {
+  courseId: string;
+  lesson: Lesson;
+  startAt: number;
+  /** Should fetch a fresh URL, and mount the player anew. */
+  onRetry(): void;
+}
+
+export function LessonPlayer({ onRetry, ...props }: LessonPlayerProps): ReactElement {
+  const strings = useStrings(academyStrings);
+  // Held from the first render, so that a newly signed URL or a saved position doesn't restart it.
+  const [{ courseId, lesson, startAt }] = useState(props);
+  const player = useVideoPlayer(lesson.videoUrl && absoluteUrl(lesson.videoUrl));
+  const { status } = useEvent(player, "statusChange", { status: player.status });
+  const [saveProgress, saving] = useSaveProgressMutation();
+  // A layout effect is cleaned up before the player is released.
+  useLayoutEffect(() => {
+    const save = (positionSec: number): void =>
+      void saveProgress({ courseId, lessonId: lesson.id, positionSec });
+    return followPlayback(player, { startAt, seconds: lesson.seconds, save });
+  }, [player, courseId, lesson, startAt, saveProgress]);
+  return (
+    <View>
+      <View className="aspect-video bg-scrim">
+        <VideoView
+          player={player}
+          nativeControls
+          playsInline
+          style={{ width: "100%", height: "100%" }}
+        />
+      </View>
+      {status === "error" && (
+        <Notice
+          tone="destructive"
+          className="rounded-none"
+          message={strings.cannotPlay}
+          action={{ label: strings.retry, onPress: onRetry }}
+        />
+      )}
+      {saving.isError && status !== "error" && (
+        <Notice tone="warning" className="rounded-none" message={strings.notSaved} />
+      )}
+    </View>
+  );
+}
