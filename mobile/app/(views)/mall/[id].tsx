@@ -1,0 +1,1 @@
+export { MallItemScreen as default } from "@/features/mall/MallItemScreen";

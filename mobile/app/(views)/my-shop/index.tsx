@@ -1,0 +1,1 @@
+export { MyShopScreen as default } from "@/features/mall/MyShopScreen";

@@ -1,0 +1,48 @@
+import type { MallItem } from "@hotel-invest/common/mall";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Divider, EmptyState, PagedList } from "@/components/ui";
+import { ActionRow } from "@/features/publishing/ActionRow";
+import { useStrings } from "@/i18n";
+import { useDeleteMallItemMutation, useOwnMallItemsInfiniteQuery, useWithdrawMallItemMutation } from "./mall.api";
+import { mallStrings } from "./mall.strings";
+import { ItemState, MallItemCard } from "./MallItemCard";
+import { shopStrings } from "./shop.strings";
+import { useConfirmedAction } from "./useConfirmedAction";
+
+function OwnItemCard({ item }: { item: MallItem }): ReactElement {
+  const strings = useStrings(shopStrings);
+  const { edit } = useStrings(mallStrings);
+  const confirmed = useConfirmedAction();
+  const [withdrawItem] = useWithdrawMallItemMutation();
+  const [deleteItem] = useDeleteMallItemMutation();
+  const actions = [
+    { label: edit, onPress: () => router.push(`/my-shop/item?id=${item.id}`) },
+    item.status !== "hidden" && confirmed(strings.withdraw, () => withdrawItem(item.id)),
+    confirmed(strings.remove, () => deleteItem(item.id)),
+  ];
+  return (
+    <MallItemCard item={item}>
+      <Divider />
+      <View className={item.rejectReason ? undefined : "flex-row flex-wrap items-center justify-between"}>
+        <View className={item.rejectReason ? "px-3 pt-3" : "pl-3"}>
+          <ItemState item={item} />
+        </View>
+        <ActionRow actions={actions} />
+      </View>
+    </MallItemCard>
+  );
+}
+
+export function OwnItems(): ReactElement {
+  const strings = useStrings(shopStrings);
+  return (
+    <PagedList
+      query={useOwnMallItemsInfiniteQuery(undefined)}
+      keyOf={({ id }) => id}
+      renderItem={(item) => <OwnItemCard item={item} />}
+      empty={<EmptyState icon="storefront-outline" title={strings.noItems} message={strings.noItemsHint} />}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { confirm, toast, useErrorMessage, type Action } from "@/components/ui";
+
+type Question = Parameters<typeof confirm>[0];
+
+/** Makes a button that asks, then makes the call, and says why if it fails. */
+export function useConfirmedAction(): (question: Question, call: () => Promise<{ error?: unknown }>) => Action {
+  const messageOf = useErrorMessage();
+  return (question, call) => ({
+    label: question.confirmLabel,
+    async onPress() {
+      if (!(await confirm({ ...question, destructive: true }))) return;
+      const { error } = await call();
+      if (error) toast(messageOf(error));
+    },
+  });
+}
