@@ -13,7 +13,11 @@ function ChatImage({ url }: { url: string }): ReactElement {
   return (
     <>
       <Touchable aria-label={image} onPress={() => setOpen(true)}>
-        <Photo url={isLocalPhoto(url) ? url : thumbnailUrl(url)} label={image} className="h-44 w-44 rounded-lg" />
+        <Photo
+          url={isLocalPhoto(url) ? url : thumbnailUrl(url)}
+          label={image}
+          className="h-44 w-44 rounded-lg"
+        />
       </Touchable>
       <Sheet tall open={open} title={image} onClose={() => setOpen(false)}>
         <Photo url={url} label={image} fit="contain" className="flex-1" />
@@ -23,9 +27,20 @@ function ChatImage({ url }: { url: string }): ReactElement {
 }
 
 /** Children go below it. */
-export function Bubble({ text, imageUrl, own, children }: PropsWithChildren<Content & { own: boolean }>): ReactElement {
+export function Bubble({
+  text,
+  imageUrl,
+  own,
+  children,
+}: PropsWithChildren<Content & { own: boolean }>): ReactElement {
   return (
-    <View testID="message" className={cn("max-w-[82%] gap-1 py-1.5", own ? "items-end self-end" : "items-start self-start")}>
+    <View
+      testID="message"
+      className={cn(
+        "max-w-[82%] gap-1 py-1.5",
+        own ? "items-end self-end" : "items-start self-start",
+      )}
+    >
       {imageUrl ? <ChatImage url={imageUrl} /> : null}
       {text ? (
         <View className={cn("max-w-full rounded-lg px-3 py-2", own ? "bg-primary" : "bg-muted")}>

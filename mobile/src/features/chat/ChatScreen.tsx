@@ -14,7 +14,9 @@ function SubjectBar({ conversation }: { conversation: Conversation }): ReactElem
   const strings = useStrings(chatStrings);
   const { subjectType, subjectId, subjectTitle, subjectState } = conversation;
   const { icon, path } = SUBJECTS[subjectType];
-  const note = { live: undefined, inReview: strings.inReview, gone: strings.gone[subjectType] }[subjectState];
+  const note = { live: undefined, inReview: strings.inReview, gone: strings.gone[subjectType] }[
+    subjectState
+  ];
   return (
     <ListRow
       icon={icon}
@@ -30,8 +32,14 @@ export function ChatScreen(): ReactElement {
   const strings = useStrings(chatStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
   const polling = useIsFocused() ? INBOX_POLLING : {};
-  const query = useConversationQuery(id, { ...polling, refetchOnMountOrArgChange: true, skip: useUser() === null });
-  const title = query.currentData ? (query.currentData.peerName ?? strings.deletedUser) : strings.title;
+  const query = useConversationQuery(id, {
+    ...polling,
+    refetchOnMountOrArgChange: true,
+    skip: useUser() === null,
+  });
+  const title = query.currentData
+    ? (query.currentData.peerName ?? strings.deletedUser)
+    : strings.title;
   const skeleton = (
     <View className="p-4">
       <SkeletonRows />

@@ -12,7 +12,13 @@ import { UnsentMessages } from "./UnsentMessages";
 import { useSending } from "./useSending";
 import { useThread } from "./useThread";
 
-function SentMessage({ message, previous }: { message: Message; previous?: Message }): ReactElement {
+function SentMessage({
+  message,
+  previous,
+}: {
+  message: Message;
+  previous?: Message;
+}): ReactElement {
   const language = useLanguage();
   return (
     <View>
@@ -21,7 +27,11 @@ function SentMessage({ message, previous }: { message: Message; previous?: Messa
           {formatWhen(message.sentAt, language, "dateTime")}
         </Text>
       )}
-      <Bubble own={message.senderId === useUser()?.id} text={message.text} imageUrl={message.imageUrl} />
+      <Bubble
+        own={message.senderId === useUser()?.id}
+        text={message.text}
+        imageUrl={message.imageUrl}
+      />
     </View>
   );
 }
@@ -35,7 +45,8 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
   const start = showEarlier ? (
     <Button label={strings.earlier} variant="ghost" size="small" onPress={showEarlier} />
   ) : (
-    messages.length === 0 && !peerGone && (
+    messages.length === 0 &&
+    !peerGone && (
       <Text variant="caption" className="py-4 text-center">
         {strings.sayHello}
       </Text>
@@ -48,14 +59,29 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
         inverted
         data={messages}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => <SentMessage message={item} previous={messages[index + 1]} />}
+        renderItem={({ item, index }) => (
+          <SentMessage message={item} previous={messages[index + 1]} />
+        )}
         ListHeaderComponent={<UnsentMessages conversationId={conversation.id} shown={messages} />}
-        ListFooterComponent={<QueryView query={history} keepPrevious>{() => start}</QueryView>}
+        ListFooterComponent={
+          <QueryView query={history} keepPrevious>
+            {() => start}
+          </QueryView>
+        }
         initialNumToRender={20}
-        contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end", paddingHorizontal: 16, paddingVertical: 8 }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          justifyContent: "flex-end",
+          paddingHorizontal: 16,
+          paddingVertical: 8,
+        }}
         keyboardShouldPersistTaps="handled"
       />
-      {peerGone ? <Notice message={strings.peerGone} className="m-4 mb-8" /> : <Composer send={send} />}
+      {peerGone ? (
+        <Notice message={strings.peerGone} className="m-4 mb-8" />
+      ) : (
+        <Composer send={send} />
+      )}
     </>
   );
 }

@@ -35,7 +35,8 @@ export function Composer({ send }: { send(content: Content): Promise<void> }): R
   async function sendImage(): Promise<void> {
     const picked = await pickPhotos(1);
     setProblem(picked.problem);
-    for (const imageUrl of picked.uris) await send({ imageUrl }).catch((error) => setProblem(messageOf(error)));
+    for (const imageUrl of picked.uris)
+      await send({ imageUrl }).catch((error) => setProblem(messageOf(error)));
   }
 
   return (
@@ -56,7 +57,14 @@ export function Composer({ send }: { send(content: Content): Promise<void> }): R
           value={text}
           onChangeText={setText}
         />
-        <IconButton icon="arrow-up" label={strings.send} color="primary-foreground" className="ml-1 bg-primary" disabled={blank} onPress={sendText} />
+        <IconButton
+          icon="arrow-up"
+          label={strings.send}
+          color="primary-foreground"
+          className="ml-1 bg-primary"
+          disabled={blank}
+          onPress={sendText}
+        />
       </View>
     </View>
   );

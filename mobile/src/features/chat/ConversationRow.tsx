@@ -22,7 +22,10 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const last = unsent ?? lastMessage;
   const subject = [subjectState === "gone" && strings.gone[subjectType], subjectTitle];
   return (
-    <Touchable className="flex-row items-center gap-3 px-4 py-3" onPress={() => router.push(`/chat/${id}`)}>
+    <Touchable
+      className="flex-row items-center gap-3 px-4 py-3"
+      onPress={() => router.push(`/chat/${id}`)}
+    >
       <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
         <Icon name={SUBJECTS[subjectType].icon} size={22} color="primary" />
       </View>
@@ -42,11 +45,20 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
               {strings.notSent}
             </Text>
           )}
-          <Text variant="label" tone={unread > 0 ? "default" : "muted"} className="flex-1 font-normal" numberOfLines={1}>
+          <Text
+            variant="label"
+            tone={unread > 0 ? "default" : "muted"}
+            className="flex-1 font-normal"
+            numberOfLines={1}
+          >
             {last ? (last.text ?? `[${strings.image}]`) : strings.noMessages}
           </Text>
           {unread > 0 && (
-            <View role="img" aria-label={strings.unread(unread)} className="min-w-5 rounded-full bg-destructive px-1.5 py-px">
+            <View
+              role="img"
+              aria-label={strings.unread(unread)}
+              className="min-w-5 rounded-full bg-destructive px-1.5 py-px"
+            >
               <Text variant="caption" className="text-center font-semibold text-background">
                 {unread > 99 ? "99+" : unread}
               </Text>

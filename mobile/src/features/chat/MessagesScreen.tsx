@@ -16,7 +16,14 @@ function Inbox(): ReactElement {
       query={query}
       keyOf={({ id }) => id}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
-      empty={<EmptyState icon="chatbubbles-outline" title={strings.empty} message={strings.emptyHint} action={browse} />}
+      empty={
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={strings.empty}
+          message={strings.emptyHint}
+          action={browse}
+        />
+      }
     />
   );
 }

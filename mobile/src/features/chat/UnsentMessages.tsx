@@ -10,7 +10,13 @@ import { chatStrings } from "./chat.strings";
 import { useChatOutbox } from "./useSending";
 
 /** What waits in the outbox. A poll may bring a message before its sender hears that it arrived. */
-export function UnsentMessages({ conversationId, shown }: { conversationId: string; shown: Message[] }): ReactElement {
+export function UnsentMessages({
+  conversationId,
+  shown,
+}: {
+  conversationId: string;
+  shown: Message[];
+}): ReactElement {
   const strings = useStrings(chatStrings);
   const online = useOnline();
   const { jobs, retry, discard } = useChatOutbox(conversationId);

@@ -5,7 +5,9 @@ import { formatDate } from "@/i18n";
 /** Each message once, newest first, and none from an account that has since been deleted. */
 export function newestFirst(messages: Message[], { participantIds }: Conversation): Message[] {
   const bySeq = new Map(messages.map((message) => [message.seq, message]));
-  return [...bySeq.values()].filter(({ senderId }) => participantIds.includes(senderId)).sort((a, b) => b.seq - a.seq);
+  return [...bySeq.values()]
+    .filter(({ senderId }) => participantIds.includes(senderId))
+    .sort((a, b) => b.seq - a.seq);
 }
 
 const PAUSE_MS = 5 * 60_000;

@@ -24,7 +24,7 @@ const historyApi = api.enhanceEndpoints({ addTagTypes: ["ChatHistory"] }).inject
         const ownerId = selectOwnerId(getState() as AppState);
         const held = heldHistory(getState(), span);
         let history = held ?? [];
-        for (let more = true; more; ) {
+        for (let more = true; more;) {
           const params = { after: history.at(-1)?.seq ?? span.after };
           const { data, error } = await send({ url, params, offline: false });
           if (error) {

@@ -9,14 +9,21 @@ export const useChatOutbox = (conversationId: string): ReturnType<typeof useOutb
   useOutbox<MessageInput>(`message:${conversationId}`);
 
 /** `delivered` bridges the moment between a message leaving the outbox and the next poll. */
-export function useSending(conversationId: string): { delivered: Message[]; send(content: Content): Promise<void> } {
+export function useSending(conversationId: string): {
+  delivered: Message[];
+  send(content: Content): Promise<void>;
+} {
   const outbox = useChatOutbox(conversationId);
   const [delivered, setDelivered] = useState<Message[]>([]);
   async function send(content: Content): Promise<void> {
     const id = randomUUID();
     const outcome = await outbox.send<Message>({
       id,
-      request: { method: "POST", url: `/conversations/${conversationId}/messages`, data: { ...content, clientId: id } },
+      request: {
+        method: "POST",
+        url: `/conversations/${conversationId}/messages`,
+        data: { ...content, clientId: id },
+      },
       images: content.imageUrl ? [content.imageUrl] : [],
       invalidates: ["ChatHistory"],
     });

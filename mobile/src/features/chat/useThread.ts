@@ -21,11 +21,17 @@ export function useThread({ id, lastSeq }: Conversation): Thread {
   const focused = useIsFocused();
   const reachable = [useOnline(), useSignedIn()].every(Boolean);
   const polling = focused && reachable ? foregroundPolling(3) : {};
-  const history = useChatHistoryQuery({ id, after }, { ...polling, refetchOnMountOrArgChange: true });
+  const history = useChatHistoryQuery(
+    { id, after },
+    { ...polling, refetchOnMountOrArgChange: true },
+  );
   const [markRead] = useMarkReadMutation();
   const seq = history.data?.at(-1)?.seq;
   useEffect(() => {
     if (seq && focused && reachable) void markRead({ id, seq });
   }, [id, seq, focused, reachable, markRead]);
-  return { history, showEarlier: after > 0 && reachable ? () => setAfter(Math.max(0, after - STEP)) : undefined };
+  return {
+    history,
+    showEarlier: after > 0 && reachable ? () => setAfter(Math.max(0, after - STEP)) : undefined,
+  };
 }

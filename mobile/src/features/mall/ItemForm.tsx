@@ -2,7 +2,18 @@ import { mallItemInputSchema, type MallItem } from "@hotel-invest/common/mall";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { Button, confirm, FormError, Segmented, SelectField, TextField, toast, useLeaveGuard, useZodForm, YuanField } from "@/components/ui";
+import {
+  Button,
+  confirm,
+  FormError,
+  Segmented,
+  SelectField,
+  TextField,
+  toast,
+  useLeaveGuard,
+  useZodForm,
+  YuanField,
+} from "@/components/ui";
 import { isLocalPhoto, PhotoPickerField } from "@/features/uploads/PhotoPickerField";
 import { useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
@@ -16,7 +27,13 @@ import { useShelfOptions } from "./useShelfOptions";
 // Until the form is saved, a photo may still be a file on the phone.
 const formSchema = mallItemInputSchema.safeExtend({ photoUrls: z.array(z.string()).default([]) });
 
-const BLANK = { kind: "product" as const, title: "", description: "", priceFromCents: null, photoUrls: [] };
+const BLANK = {
+  kind: "product" as const,
+  title: "",
+  description: "",
+  priceFromCents: null,
+  photoUrls: [],
+};
 
 export function ItemForm({ item }: { item?: MallItem }): ReactElement {
   const strings = useStrings(shopStrings);
@@ -51,14 +68,29 @@ export function ItemForm({ item }: { item?: MallItem }): ReactElement {
 
   return (
     <>
-      <Segmented label={labels.kind} options={kinds} value={kind} onChange={(chosen) => form.setValue("kind", chosen, { shouldDirty: true })} />
+      <Segmented
+        label={labels.kind}
+        options={kinds}
+        value={kind}
+        onChange={(chosen) => form.setValue("kind", chosen, { shouldDirty: true })}
+      />
       <SelectField control={control} name="category" label={labels.category} options={categories} />
       <TextField control={control} name="title" label={strings.itemTitle} />
-      <YuanField control={control} name="priceFromCents" label={strings.price} hint={strings.priceHint} />
+      <YuanField
+        control={control}
+        name="priceFromCents"
+        label={strings.price}
+        hint={strings.priceHint}
+      />
       <TextField control={control} name="description" label={strings.description} multiline />
       <PhotoPickerField control={control} name="photoUrls" label={strings.photos} />
       <FormError form={form} />
-      <Button label={strings.submit} disabled={!online} loading={form.formState.isSubmitting} onPress={submit} />
+      <Button
+        label={strings.submit}
+        disabled={!online}
+        loading={form.formState.isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }

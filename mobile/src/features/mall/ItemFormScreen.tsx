@@ -15,7 +15,9 @@ export function ItemFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return (
     <Screen title={id ? strings.editItem : strings.publish}>
-      <SignedInOnly message={strings.signIn}>{id ? <EditItem id={id} /> : <ItemForm />}</SignedInOnly>
+      <SignedInOnly message={strings.signIn}>
+        {id ? <EditItem id={id} /> : <ItemForm />}
+      </SignedInOnly>
     </Screen>
   );
 }

@@ -4,7 +4,17 @@ import { thumbnailUrl } from "@hotel-invest/common/uploads";
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
-import { Badge, Card, Notice, Photo, SampleBadge, Text, Touchable, type IconName, type Tone } from "@/components/ui";
+import {
+  Badge,
+  Card,
+  Notice,
+  Photo,
+  SampleBadge,
+  Text,
+  Touchable,
+  type IconName,
+  type Tone,
+} from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
 import { mallStrings } from "./mall.strings";
 
@@ -23,9 +33,18 @@ export const CATEGORY_ICONS: Record<MallCategory, IconName> = {
   renovation: "color-palette-outline",
 };
 
-const STATE_TONES = { pending: "warning", live: "primary", withdrawn: "muted" } satisfies Record<string, Tone>;
+const STATE_TONES = { pending: "warning", live: "primary", withdrawn: "muted" } satisfies Record<
+  string,
+  Tone
+>;
 
-export function ItemPrice({ item, variant }: { item: MallItem; variant: "heading" | "title" }): ReactElement {
+export function ItemPrice({
+  item,
+  variant,
+}: {
+  item: MallItem;
+  variant: "heading" | "title";
+}): ReactElement {
   const { priceFrom, priceOnRequest } = useStrings(mallStrings);
   const cents = item.priceFromCents;
   return (
@@ -41,19 +60,27 @@ export function ItemPrice({ item, variant }: { item: MallItem; variant: "heading
 /** Where an item stands in review, for its supplier. */
 export function ItemState({ item: { status, rejectReason } }: { item: MallItem }): ReactElement {
   const { states } = useStrings(mallStrings);
-  if (rejectReason) return <Notice tone="destructive" title={states.rejected} message={rejectReason} />;
+  if (rejectReason)
+    return <Notice tone="destructive" title={states.rejected} message={rejectReason} />;
   const state = status === "hidden" ? "withdrawn" : status;
   return <Badge label={states[state]} tone={STATE_TONES[state]} />;
 }
 
 /** Opens the item. Children go below it, inside the card. */
-export function MallItemCard({ item, children }: PropsWithChildren<{ item: MallItem }>): ReactElement {
+export function MallItemCard({
+  item,
+  children,
+}: PropsWithChildren<{ item: MallItem }>): ReactElement {
   const say = useWording();
   const cover = item.photoUrls.at(0);
   return (
     <Card flush>
       <Touchable className="flex-row" onPress={() => router.push(`/mall/${item.id}`)}>
-        <Photo url={cover && thumbnailUrl(cover)} icon={CATEGORY_ICONS[item.category]} className="min-h-24 w-24" />
+        <Photo
+          url={cover && thumbnailUrl(cover)}
+          icon={CATEGORY_ICONS[item.category]}
+          className="min-h-24 w-24"
+        />
         <View className="flex-1 gap-0.5 p-3">
           <Text className="font-semibold" numberOfLines={2}>
             {item.title}

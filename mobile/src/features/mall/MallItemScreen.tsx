@@ -2,7 +2,16 @@ import { MALL_CATEGORIES, MALL_KIND_LABELS, type MallItem } from "@hotel-invest/
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, ListGroup, ListRow, Notice, QueryView, Screen, Section, Text } from "@/components/ui";
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
 import { usableData } from "@/components/ui/QueryView";
 import { useOpenChat } from "@/features/chat/useOpenChat";
 import { Gallery } from "@/features/listings/Gallery";
@@ -41,7 +50,10 @@ function ItemFacts({ item, own }: { item: MallItem; own: boolean }): ReactElemen
 function ItemActions({ item, own }: { item: MallItem; own: boolean }): ReactElement {
   const strings = useStrings(mallStrings);
   const { openChat, opening } = useOpenChat();
-  if (own) return <Button label={strings.edit} onPress={() => router.push(`/my-shop/item?id=${item.id}`)} />;
+  if (own)
+    return (
+      <Button label={strings.edit} onPress={() => router.push(`/my-shop/item?id=${item.id}`)} />
+    );
   return (
     <View className="flex-row gap-3">
       <Button

@@ -21,7 +21,14 @@ export function MallScreen(): ReactElement {
     <Screen
       title={strings.title}
       scroll={false}
-      actions={<Button label={strings.shop} variant="ghost" size="small" onPress={() => router.push("/my-shop")} />}
+      actions={
+        <Button
+          label={strings.shop}
+          variant="ghost"
+          size="small"
+          onPress={() => router.push("/my-shop")}
+        />
+      }
     >
       <PagedList
         query={useMallItemsInfiniteQuery({ kind, category })}
@@ -39,7 +46,9 @@ export function MallScreen(): ReactElement {
             />
           </>
         }
-        empty={<EmptyState icon="storefront-outline" title={strings.empty} message={strings.emptyHint} />}
+        empty={
+          <EmptyState icon="storefront-outline" title={strings.empty} message={strings.emptyHint} />
+        }
       />
     </Screen>
   );

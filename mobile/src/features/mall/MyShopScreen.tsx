@@ -21,7 +21,11 @@ export function MyShopScreen(): ReactElement {
     <Screen
       title={shop}
       scroll={false}
-      footer={mayPublish && <Button label={strings.publish} icon="add" onPress={() => router.push("/my-shop/item")} />}
+      footer={
+        mayPublish && (
+          <Button label={strings.publish} icon="add" onPress={() => router.push("/my-shop/item")} />
+        )
+      }
     >
       <SignedInOnly message={strings.signIn}>
         <View className="px-4 pt-3">

@@ -5,7 +5,11 @@ import { View } from "react-native";
 import { Divider, EmptyState, PagedList } from "@/components/ui";
 import { ActionRow } from "@/features/publishing/ActionRow";
 import { useStrings } from "@/i18n";
-import { useDeleteMallItemMutation, useOwnMallItemsInfiniteQuery, useWithdrawMallItemMutation } from "./mall.api";
+import {
+  useDeleteMallItemMutation,
+  useOwnMallItemsInfiniteQuery,
+  useWithdrawMallItemMutation,
+} from "./mall.api";
 import { mallStrings } from "./mall.strings";
 import { ItemState, MallItemCard } from "./MallItemCard";
 import { shopStrings } from "./shop.strings";
@@ -25,7 +29,11 @@ function OwnItemCard({ item }: { item: MallItem }): ReactElement {
   return (
     <MallItemCard item={item}>
       <Divider />
-      <View className={item.rejectReason ? undefined : "flex-row flex-wrap items-center justify-between"}>
+      <View
+        className={
+          item.rejectReason ? undefined : "flex-row flex-wrap items-center justify-between"
+        }
+      >
         <View className={item.rejectReason ? "px-3 pt-3" : "pl-3"}>
           <ItemState item={item} />
         </View>
@@ -42,7 +50,13 @@ export function OwnItems(): ReactElement {
       query={useOwnMallItemsInfiniteQuery(undefined)}
       keyOf={({ id }) => id}
       renderItem={(item) => <OwnItemCard item={item} />}
-      empty={<EmptyState icon="storefront-outline" title={strings.noItems} message={strings.noItemsHint} />}
+      empty={
+        <EmptyState
+          icon="storefront-outline"
+          title={strings.noItems}
+          message={strings.noItemsHint}
+        />
+      }
     />
   );
 }

@@ -27,15 +27,37 @@ export function QuoteButton({ itemId }: { itemId: string }): ReactElement {
   });
   return (
     <>
-      <Button label={strings.requestQuote} className="flex-1" disabled={!online} onPress={() => requireSignIn(() => setOpen(true))} />
+      <Button
+        label={strings.requestQuote}
+        className="flex-1"
+        disabled={!online}
+        onPress={() => requireSignIn(() => setOpen(true))}
+      />
       <Sheet
         open={open}
         title={strings.requestQuote}
         onClose={() => setOpen(false)}
-        footer={<Button label={strings.sendRequest} loading={form.formState.isSubmitting} onPress={send} />}
+        footer={
+          <Button
+            label={strings.sendRequest}
+            loading={form.formState.isSubmitting}
+            onPress={send}
+          />
+        }
       >
-        <TextField control={form.control} name="note" label={strings.quoteNote} hint={strings.quoteNoteHint} multiline />
-        <NumberField control={form.control} name="quantity" label={strings.quantity} inputMode="numeric" />
+        <TextField
+          control={form.control}
+          name="note"
+          label={strings.quoteNote}
+          hint={strings.quoteNoteHint}
+          multiline
+        />
+        <NumberField
+          control={form.control}
+          name="quantity"
+          label={strings.quantity}
+          inputMode="numeric"
+        />
         <FormError form={form} />
       </Sheet>
     </>

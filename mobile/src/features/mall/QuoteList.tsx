@@ -12,7 +12,11 @@ import { useConfirmedAction } from "./useConfirmedAction";
 
 type Side = Pick<QuoteQuery, "side">;
 
-const TONES: Record<Quote["status"], Tone> = { sent: "warning", answered: "primary", closed: "muted" };
+const TONES: Record<Quote["status"], Tone> = {
+  sent: "warning",
+  answered: "primary",
+  closed: "muted",
+};
 
 function QuoteCard({ quote, side }: Side & { quote: Quote }): ReactElement {
   const strings = useStrings(shopStrings);
@@ -50,7 +54,13 @@ export function QuoteList({ side }: Side): ReactElement {
       query={useQuotesInfiniteQuery(side)}
       keyOf={({ id }) => id}
       renderItem={(quote) => <QuoteCard quote={quote} side={side} />}
-      empty={<EmptyState icon="pricetag-outline" title={strings.noQuotes} message={strings.noQuotesHint[side]} />}
+      empty={
+        <EmptyState
+          icon="pricetag-outline"
+          title={strings.noQuotes}
+          message={strings.noQuotesHint[side]}
+        />
+      }
     />
   );
 }

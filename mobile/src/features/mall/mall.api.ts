@@ -1,5 +1,13 @@
 import type { Page } from "@hotel-invest/common";
-import type { MallCategory, MallItem, MallItemInput, MallKind, Quote, QuoteInput, QuoteQuery } from "@hotel-invest/common/mall";
+import type {
+  MallCategory,
+  MallItem,
+  MallItemInput,
+  MallKind,
+  Quote,
+  QuoteInput,
+  QuoteQuery,
+} from "@hotel-invest/common/mall";
 import { api, cursorPaging } from "@/redux/api";
 
 interface Shelf {
@@ -21,7 +29,10 @@ export const {
   endpoints: (build) => ({
     mallItems: build.infiniteQuery<Page<MallItem>, Shelf, string | null>({
       infiniteQueryOptions: cursorPaging,
-      query: ({ queryArg, pageParam: cursor }) => ({ url: "/mall-items", params: { ...queryArg, cursor } }),
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: "/mall-items",
+        params: { ...queryArg, cursor },
+      }),
       providesTags: ["Mall"],
     }),
     ownMallItems: build.infiniteQuery<Page<MallItem>, undefined, string | null>({
@@ -29,10 +40,15 @@ export const {
       query: ({ pageParam: cursor }) => ({ url: "/me/mall-items", params: { cursor } }),
       providesTags: ["Mall"],
     }),
-    mallItem: build.query<MallItem, string>({ query: (id) => `/mall-items/${id}`, providesTags: ["Mall"] }),
+    mallItem: build.query<MallItem, string>({
+      query: (id) => `/mall-items/${id}`,
+      providesTags: ["Mall"],
+    }),
     saveMallItem: build.mutation<MallItem, { id?: string; data: MallItemInput }>({
       query: ({ id, data }) =>
-        id ? { url: `/mall-items/${id}`, method: "PUT", data } : { url: "/mall-items", method: "POST", data },
+        id
+          ? { url: `/mall-items/${id}`, method: "PUT", data }
+          : { url: "/mall-items", method: "POST", data },
       invalidatesTags: ["Mall"],
     }),
     withdrawMallItem: build.mutation<MallItem, string>({
@@ -45,7 +61,10 @@ export const {
     }),
     quotes: build.infiniteQuery<Page<Quote>, QuoteQuery["side"], string | null>({
       infiniteQueryOptions: cursorPaging,
-      query: ({ queryArg: side, pageParam: cursor }) => ({ url: "/quotes", params: { side, cursor } }),
+      query: ({ queryArg: side, pageParam: cursor }) => ({
+        url: "/quotes",
+        params: { side, cursor },
+      }),
       providesTags: ["Quotes"],
     }),
     requestQuote: build.mutation<Quote, QuoteInput>({

@@ -3,7 +3,10 @@ import { confirm, toast, useErrorMessage, type Action } from "@/components/ui";
 type Question = Parameters<typeof confirm>[0];
 
 /** Makes a button that asks, then makes the call, and says why if it fails. */
-export function useConfirmedAction(): (question: Question, call: () => Promise<{ error?: unknown }>) => Action {
+export function useConfirmedAction(): (
+  question: Question,
+  call: () => Promise<{ error?: unknown }>,
+) => Action {
   const messageOf = useErrorMessage();
   return (question, call) => ({
     label: question.confirmLabel,
