@@ -12,3 +12,4 @@ export * from "./claim.ts";
 export { SEED_NAMES, type Seed } from "./seeds.ts";
 export * from "./sensitivity.ts";
 export type { LeaseTerms } from "./terms.ts";
+export * from "./to-roi.ts";

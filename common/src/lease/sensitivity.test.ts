@@ -8,6 +8,7 @@ import {
   paybackMonth,
   paybackThresholds,
   sensitivityGrid,
+  toRoiInputs,
   walkAwayYearlyRent,
 } from "./index.ts";
 
@@ -77,4 +78,14 @@ test("half a claim is still checked, and one with no market is not judged", () =
     "unknown",
   );
   expect(checkClaim(appraise(market, "midscale"))).toBeNull();
+});
+
+test("the ROI calculator is handed a 30-day month of 2,400 nights", () => {
+  expect(toRoiInputs(terms, 18_250_000)).toMatchObject({
+    otherIncomeCents: 2_160_000,
+    rentCents: 18_250_000,
+    franchiseCents: 10_382_400,
+    otherCostCents: 12_500_000 + 9_600_000,
+  });
+  expect(toRoiInputs(terms)).not.toHaveProperty("rentCents");
 });

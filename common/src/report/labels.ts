@@ -2,7 +2,7 @@
 import type { PlaceKind } from "../market/index.ts";
 import { TIER_NAMES } from "../tiers.ts";
 import type { Language, Wording } from "../wording.ts";
-import { INDICATORS, type IndicatorId } from "./catalogue/index.ts";
+import { INDICATORS, type Indicator, type IndicatorId } from "./catalogue/index.ts";
 import type { Reading, Reason } from "./reading.schema.ts";
 import type { Section } from "./report.schema.ts";
 
@@ -25,6 +25,20 @@ export const BASIS_NAMES: Record<Reading["basis"], Wording> = {
 export const NOTE_NAMES: Record<NonNullable<Reading["note"]>, Wording> = {
   by_hotels: { en: "Counts hotels, not rooms", zh: "按酒店数而非客房数计" },
   district: { en: "For the whole district", zh: "取自所在区县" },
+};
+
+export const SOURCE_NAMES: Record<Indicator["source"], Wording> = {
+  hotels: { en: "Hotel register", zh: "酒店名录" },
+  hotel_months: { en: "Monthly prices and results", zh: "月度价格与经营数据" },
+  guests: { en: "Guest records", zh: "客源数据" },
+  costs: { en: "Operating costs", zh: "经营成本" },
+  population: { en: "Population", zh: "人口数据" },
+  places: { en: "Places", zh: "周边设施" },
+  companies: { en: "Company register", zh: "企业名录" },
+  brands: { en: "Brands", zh: "品牌库" },
+  boundaries: { en: "Boundaries", zh: "行政区划" },
+  listings: { en: "Live listings in this app", zh: "本平台在线项目" },
+  plan: { en: "Your lease plan", zh: "你的租赁方案" },
 };
 
 export const SECTION_NAMES: Record<Section, Wording> = {

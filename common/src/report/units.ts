@@ -24,6 +24,12 @@ const signed = (rule: UnitRule): UnitRule => ({
   format: (value, language) => rule.format(value, language).replace(/^(?=[\d.,]*[1-9])/, "+"),
 });
 
+/** A count of whole months is shown without its ".0". */
+const trimmed = (rule: UnitRule): UnitRule => ({
+  ...rule,
+  format: (value, language) => rule.format(value, language).replace(".0 ", " "),
+});
+
 const large = (suffix: Wording): UnitRule => ({
   scale: 1,
   symbol: { en: suffix.en.trim(), zh: suffix.zh.trim() },
@@ -48,7 +54,7 @@ export const UNITS = {
   rating: plain(1, 1, same("")),
   km: plain(1, 2, same("km")),
   years: plain(1, 1, { en: "yr", zh: "年" }),
-  months: plain(1, 1, { en: "mo", zh: "个月" }),
+  months: trimmed(plain(1, 1, { en: "mo", zh: "个月" })),
   times: plain(1, 2, same("×"), ""),
   index: plain(100, 0, same("")),
   share: plain(100, 1, same("%"), ""),

@@ -1,0 +1,1 @@
+export { IndicatorsScreen as default } from "@/features/reports/report/IndicatorsScreen";

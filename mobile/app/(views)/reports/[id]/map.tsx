@@ -1,0 +1,1 @@
+export { HotelMapScreen as default } from "@/features/reports/report/HotelMap";

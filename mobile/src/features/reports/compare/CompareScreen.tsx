@@ -1,0 +1,166 @@
+import { appraise } from "@hotel-invest/common/lease";
+import { FlashList } from "@shopify/flash-list";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  Chips,
+  EmptyState,
+  Icon,
+  Notice,
+  QueryView,
+  SampleBadge,
+  Screen,
+  SignedInOnly,
+  Text,
+  Touchable,
+} from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { useUser } from "@/redux/hooks";
+import { Amount } from "../figures/Figure";
+import { reachOf, titleOf } from "../figures/headings";
+import { tierName } from "../figures/named-rows";
+import { TierSwitch } from "../figures/TierSwitch";
+import { hasTerms } from "../figures/verdict";
+import { useSite, type Site } from "../library/useReports";
+import { compareStrings } from "./compare.strings";
+import { comparisonRows, type Row } from "./comparison";
+
+function ComparisonRow({ row: { title, cells, key } }: { row: Row }): ReactElement {
+  const { leads } = useStrings(compareStrings);
+  if (!cells) {
+    return (
+      <Text variant="heading" role="heading" className="px-4 pt-5">
+        {title}
+      </Text>
+    );
+  }
+  return (
+    <View className="mx-4 gap-0.5 border-b border-border py-2.5" testID={`compare-${key}`}>
+      <Text variant="caption">{title}</Text>
+      <View className="flex-row gap-2">
+        {cells.map((cell, column) => (
+          <View key={column} className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-0.5">
+              <Amount
+                text={cell.value ?? "—"}
+                variant="heading"
+                tone={cell.leads ? "primary" : cell.value ? "default" : "muted"}
+              />
+              {cell.leads && (
+                <View accessible role="img" aria-label={leads}>
+                  <Icon name="checkmark" color="primary" size={14} />
+                </View>
+              )}
+            </View>
+            {cell.note ? <Text variant="caption">{cell.note}</Text> : null}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function ColumnHeads({ sites }: { sites: Site[] }): ReactElement {
+  const language = useLanguage();
+  return (
+    <View className="flex-row gap-2">
+      {sites.map(({ report, appraisal }) => (
+        <Touchable
+          key={report.id}
+          className="min-h-11 flex-1"
+          onPress={() => router.push(`/reports/${report.id}`)}
+        >
+          <Text variant="label" numberOfLines={2} className="font-semibold">
+            {titleOf(report, language)}
+          </Text>
+          <Text variant="caption">{`${tierName(appraisal.tier, language)} · ${reachOf(report, language)}`}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+function Comparison({ sites }: { sites: Site[] }): ReactElement {
+  const [strings, language, { bottom }] = [
+    useStrings(compareStrings),
+    useLanguage(),
+    useSafeAreaInsets(),
+  ];
+  const [tier, setTier] = useState(sites[0].appraisal.tier);
+  const planned = sites.map(({ report }) => hasTerms(report.plan));
+  const [ownPlans, setOwnPlans] = useState(planned.every(Boolean));
+  const compared = sites.map(({ report }) => ({
+    report,
+    appraisal: ownPlans
+      ? appraise(report, report.plan?.tier ?? tier, report.plan)
+      : appraise(report, tier),
+  }));
+  const plans = [
+    { value: false, label: strings.samePlan },
+    { value: true, label: strings.ownPlans },
+  ];
+  const header = (
+    <View className="gap-2 px-4 pt-3">
+      {planned.some(Boolean) && (
+        <Chips label={strings.plans} options={plans} value={ownPlans} onChange={setOwnPlans} />
+      )}
+      {!ownPlans && <TierSwitch value={tier} onChange={setTier} />}
+      {new Set(sites.map(({ report }) => report.radiusKm)).size > 1 && (
+        <Notice message={strings.unevenRadii} />
+      )}
+      <Text variant="caption">{strings.legend}</Text>
+    </View>
+  );
+  return (
+    <Screen
+      title={strings.title}
+      actions={sites.some(({ report }) => report.sample) && <SampleBadge />}
+      scroll={false}
+    >
+      <View className="border-b border-border bg-muted px-4 py-2">
+        <ColumnHeads sites={compared} />
+      </View>
+      <FlashList
+        data={comparisonRows(compared, language)}
+        keyExtractor={({ key }) => key}
+        getItemType={({ cells }) => typeof cells}
+        renderItem={({ item }) => <ComparisonRow row={item} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={{ paddingBottom: bottom + 24 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  const [strings, user] = [useStrings(compareStrings), useUser()];
+  const params = useLocalSearchParams<{ ids?: string }>();
+  const ids = user
+    ? [
+        ...new Set(
+          String(params.ids ?? "")
+            .split(",")
+            .filter(Boolean),
+        ),
+      ]
+    : [];
+  const queries = [useSite(ids[0]), useSite(ids[1]), useSite(ids[2])].slice(0, ids.length);
+  const sites = queries.flatMap((query) => query.currentData ?? []);
+  const awaited = queries.find((query) => !query.currentData);
+  if (!awaited && sites.length > 1) return <Comparison sites={sites} />;
+
+  const choose = { label: strings.choose, onPress: () => router.replace("/reports") };
+  const state: ReactNode = awaited ? (
+    <QueryView query={awaited}>{() => null}</QueryView>
+  ) : (
+    <EmptyState icon="git-compare-outline" title={strings.tooFew} action={choose} />
+  );
+  return (
+    <Screen title={strings.title}>
+      <SignedInOnly>{state}</SignedInOnly>
+    </Screen>
+  );
+}

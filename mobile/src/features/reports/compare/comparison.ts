@@ -1,0 +1,121 @@
+/** The rows of a side-by-side comparison, and which report leads each. */
+import type { Language, Wording } from "@hotel-invest/common";
+import { SEED_NAMES } from "@hotel-invest/common/lease";
+import {
+  formatFigure,
+  INDICATOR_GROUPS,
+  INDICATORS,
+  numberIn,
+  type IndicatorGroup,
+  type IndicatorId,
+} from "@hotel-invest/common/report";
+import { readingText } from "../figures/readings";
+import type { Site } from "../library/useReports";
+
+export const MAX_COMPARED = 3;
+
+export interface Cell {
+  value: string | null;
+  note: string | null;
+  leads: boolean;
+}
+
+export type Row = { key: string; title: string; cells?: Cell[] };
+
+const MORE = 1;
+const LESS = -1;
+
+/** Only where one way is plainly better for an investor, and the size of the circle doesn't decide it. */
+const BETTER: Partial<Record<IndicatorId, number>> = {
+  walk_away_rent: MORE,
+  tier_occ: MORE,
+  tier_adr: MORE,
+  tier_revpar: MORE,
+  tier_price: MORE,
+  revpar_vs_city: MORE,
+  revpar_rank: MORE,
+  revpar_yoy: MORE,
+  demand_growth: MORE,
+  trough_occ: MORE,
+  diluted_occ: MORE,
+  rent_cover: MORE,
+  irr: MORE,
+  stress_cash: MORE,
+  tier_pipeline: LESS,
+  closure_rate: LESS,
+  rivals_1km: LESS,
+  metro_km: LESS,
+  market_rent: LESS,
+  breakeven_occ: LESS,
+  payback_full: LESS,
+};
+
+const AT_A_GLANCE: IndicatorGroup = {
+  name: { en: "At a glance", zh: "关键指标" },
+  ids: [
+    "walk_away_rent",
+    "payback_full",
+    "irr",
+    "tier_occ",
+    "tier_adr",
+    "tier_revpar",
+    "tier_price",
+    "revpar_yoy",
+    "tier_pipeline",
+    "rivals_1km",
+    "metro_km",
+  ],
+};
+
+const ASSUMED: Wording = { en: "Occupancy and ADR behind that rent", zh: "测算所用的出租率和房价" };
+
+function indicatorCells(sites: Site[], id: IndicatorId, language: Language): Cell[] {
+  const texts = sites.map((site) => readingText(site, id, language));
+  const direction = BETTER[id] ?? 0;
+  const scores = sites.map(({ appraisal }) => {
+    const reading = appraisal.readings[id];
+    // "No payback" is a result, and the worst. Any other blank, or part of a year, is out of the running.
+    if (reading.reason === "no_payback") return -Infinity;
+    const value = reading.months === undefined ? numberIn(reading) : null;
+    return value === null ? null : value * direction;
+  });
+  const running = texts.filter((_, column) => scores[column] !== null);
+  const best = texts[scores.indexOf(Math.max(...scores.filter((score) => score !== null)))];
+  // Figures that read the same are level, whatever their further digits.
+  const decided = direction !== 0 && running.some((text) => text.value !== best.value);
+  return texts.map(({ value, reason, part, caveats }, column) => ({
+    value,
+    note: reason ?? part ?? caveats.at(-1) ?? null,
+    leads: decided && scores[column] !== null && value === best.value,
+  }));
+}
+
+function assumedCell({ appraisal: { occupancy, adr } }: Site, language: Language): Cell {
+  const figures =
+    adr &&
+    `${formatFigure(occupancy.value, "share", language)} ${formatFigure(adr.value, "yuan", language)}`;
+  return { value: figures, note: adr && SEED_NAMES[adr.from][language], leads: false };
+}
+
+/** The key figures, then every group. A row that is blank for all is left out. */
+export function comparisonRows(sites: Site[], language: Language): Row[] {
+  const groups = [AT_A_GLANCE, ...INDICATOR_GROUPS].map(({ name, ids }) => {
+    const told = ids.filter((id) =>
+      sites.some(
+        ({ appraisal: { readings } }) =>
+          readings[id].value !== null || readings[id].reason === "no_payback",
+      ),
+    );
+    const rows = told.map((id) => ({
+      key: `${name.en} ${id}`,
+      title: INDICATORS[id].name[language],
+      cells: indicatorCells(sites, id, language),
+    }));
+    return rows.length > 0 ? [{ key: name.en, title: name[language] }, ...rows] : [];
+  });
+  const rows: Row[] = groups.flat();
+  const afterRent = rows.findIndex(({ key }) => key.endsWith("walk_away_rent")) + 1;
+  const cells = sites.map((site) => assumedCell(site, language));
+  if (afterRent > 0) rows.splice(afterRent, 0, { key: "assumed", title: ASSUMED[language], cells });
+  return rows;
+}

@@ -1,0 +1,85 @@
+import type { IndicatorId } from "@hotel-invest/common/report";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { cn, Text, Touchable } from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { figureStrings } from "./figures.strings";
+import { blanksText, isBlank, readingText } from "./readings";
+import { useExplain, useShownSite } from "./site-context";
+
+const NUMBER_THEN_UNIT = /^([+−]?¥?[\d,.]+[万亿MB%×]?)(.*)$/;
+
+interface AmountProps {
+  text: string;
+  variant: "answer" | "title" | "heading";
+  tone?: "default" | "primary" | "muted" | "warning";
+  testID?: string;
+}
+
+/** A figure with its unit set small, so that three fit across a phone. */
+export function Amount({ text, variant, tone, testID }: AmountProps): ReactElement {
+  const [, number = text, unit] = NUMBER_THEN_UNIT.exec(text) ?? [];
+  return (
+    <Text variant={variant} tone={tone} testID={testID}>
+      {number}
+      {unit ? (
+        <Text
+          variant={variant === "answer" ? "label" : "caption"}
+          tone={tone}
+          className="font-normal"
+        >
+          {unit}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}
+
+/** A label, the value, then the city's. A tap explains it. */
+export function Figure({ id, large }: { id: IndicatorId; large?: boolean }): ReactElement {
+  const [site, explain, strings] = [useShownSite(), useExplain(), useStrings(figureStrings)];
+  const { name, value, reason, city, caveats, basis } = readingText(site, id, useLanguage());
+  const { basis: kind, months, note } = site.appraisal.readings[id];
+  // How many gave the figure is left to the explanation; what changes its meaning is not.
+  const warning = value !== null && (months !== undefined || note !== undefined) && caveats.at(-1);
+  const remark = reason ?? (warning || (kind === "estimated" && basis));
+  return (
+    <Touchable className="min-h-11 w-1/3 pr-2" onPress={() => explain(id)} testID={`figure-${id}`}>
+      <Text variant="caption">{name}</Text>
+      <Amount
+        text={value ?? "—"}
+        variant={large ? "title" : "heading"}
+        tone={value ? "default" : "muted"}
+      />
+      {city && <Text variant="caption">{`${strings.city} ${city}`}</Text>}
+      {remark ? <Text variant="caption">{remark}</Text> : null}
+    </Touchable>
+  );
+}
+
+interface FigureGridProps {
+  ids: readonly IndicatorId[];
+  /** Shown elsewhere, and named here only if blank. */
+  others?: readonly IndicatorId[];
+  large?: boolean;
+  className?: string;
+}
+
+/** Known figures, three to a row. Blanks are named under them with their reasons. */
+export function FigureGrid({ ids, others = [], large, className }: FigureGridProps): ReactElement {
+  const site = useShownSite();
+  const known = ids.filter((id) => !isBlank(site, id));
+  const blanks = blanksText(site, [...others, ...ids], useLanguage());
+  return (
+    <View className={cn("gap-3", className)}>
+      {known.length > 0 && (
+        <View className="-mr-2 flex-row flex-wrap gap-y-4">
+          {known.map((id) => (
+            <Figure key={id} id={id} large={large} />
+          ))}
+        </View>
+      )}
+      {blanks.length > 0 && <Text variant="caption">{blanks.join("\n")}</Text>}
+    </View>
+  );
+}

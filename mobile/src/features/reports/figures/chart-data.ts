@@ -1,0 +1,136 @@
+/** What each chart shows. The screens draw these with react-native-svg, and the printed report as SVG text. */
+import {
+  formatNumber,
+  formatYuanCompact,
+  TIER_NAMES,
+  tierSchema,
+  type Language,
+} from "@hotel-invest/common";
+import {
+  cashCurve,
+  paybackMonth,
+  targetMonth,
+  walkAwayYearlyRent,
+  type Appraisal,
+} from "@hotel-invest/common/lease";
+import { formatFigure, INDICATORS, type IndicatorId, type Unit } from "@hotel-invest/common/report";
+import { monthAxis, type ChartProps, type ShareItem } from "@/components/charts";
+import type { Site } from "../library/useReports";
+import { figureStrings } from "./figures.strings";
+import { tierColor } from "./named-rows";
+import { keyLabel, seriesIn } from "./readings";
+
+const formatsFor = (unit: Unit, language: Language): Pick<ChartProps, "format" | "formatTick"> => ({
+  format: (value) => formatFigure(value, unit, language),
+  formatTick: (value) => formatFigure(value, unit, language).replace(".0%", "%"),
+});
+
+/** Null with under two months, which are no trend. */
+export function priceChart({ report }: Site, language: Language): ChartProps | null {
+  if (report.priceTrend.length < 2) return null;
+  const strings = figureStrings[language];
+  const { valuesOf, ...axis } = monthAxis(report.priceTrend, language);
+  return {
+    ...axis,
+    ...formatsFor("yuan", language),
+    title: strings.priceChart,
+    series: [
+      { name: strings.allTiers, values: valuesOf(report.priceTrend, (row) => row.adrCents) },
+    ],
+  };
+}
+
+export const TREND_FIELDS = {
+  occupancy: "occupancy",
+  adr: "achievedAdrCents",
+  revpar: "revparCents",
+} as const;
+export type TrendMetric = keyof typeof TREND_FIELDS;
+export const TREND_METRICS = Object.keys(TREND_FIELDS) as TrendMetric[];
+
+export function performanceChart(
+  { report, appraisal: { tier } }: Site,
+  metric: TrendMetric,
+  language: Language,
+): ChartProps | null {
+  if (report.performanceTrend.length === 0) return null;
+  const strings = figureStrings[language];
+  const { valuesOf, ...axis } = monthAxis(report.performanceTrend, language);
+  const series = [
+    { name: TIER_NAMES[tier][language], rows: report.tierTrends[tier], color: tierColor(tier) },
+    { name: strings.allTiers, rows: report.performanceTrend, dashed: true },
+  ].map(({ rows, ...line }) => ({
+    ...line,
+    values: valuesOf(rows, (row) => row[TREND_FIELDS[metric]]),
+  }));
+  const { name, unit } = INDICATORS[metric];
+  return { ...axis, ...formatsFor(unit, language), title: strings.byMonth(name[language]), series };
+}
+
+/** An index by month, about its 100. */
+export function curveChart(
+  { appraisal }: Site,
+  id: IndicatorId,
+  language: Language,
+): ChartProps | null {
+  const rows = seriesIn(appraisal.readings[id].value).map(({ key, value }) => ({
+    month: key,
+    value,
+  }));
+  if (rows.length === 0) return null;
+  const { name, unit } = INDICATORS[id];
+  const title = id === "season_curve" ? figureStrings[language].seasonChart : name[language];
+  const { valuesOf, ...axis } = monthAxis(rows, language);
+  const series = [{ name: title, values: valuesOf(rows, (row) => row.value) }];
+  return { ...axis, ...formatsFor(unit, language), title, series, baseline: 1 };
+}
+
+export function mixItems(
+  { report, appraisal }: Site,
+  id: IndicatorId,
+  language: Language,
+): ShareItem[] {
+  const { value, cityValue } = appraisal.readings[id];
+  const inCity = seriesIn(report.radiusKm === null ? null : cityValue);
+  return seriesIn(value).map(({ key, value: share }) => ({
+    label: keyLabel(report, id, key, language),
+    value: share,
+    // The city's "other" is another remainder, and no comparison.
+    reference: key === "other" ? undefined : inCity.find((entry) => entry.key === key)?.value,
+    color:
+      id === "tier_mix"
+        ? tierColor(tierSchema.parse(key))
+        : key === "other"
+          ? "muted-foreground"
+          : undefined,
+  }));
+}
+
+/** At the user's rent and at the walk-away rent; with neither, rent-free, as the best case. */
+export function cashChart(
+  { terms, yearlyRentCents }: Appraisal,
+  language: Language,
+): ChartProps | null {
+  if (!terms) return null;
+  const strings = figureStrings[language];
+  const ceiling = walkAwayYearlyRent(terms);
+  const rents = [
+    { name: strings.atYourRent, rent: yearlyRentCents },
+    { name: strings.atWalkAway, rent: ceiling },
+    { name: strings.rentFree, rent: yearlyRentCents === null && ceiling === null ? 0 : null },
+  ].flatMap(({ name, rent }) => (rent === null ? [] : [{ name, rent }]));
+  const months = Array.from({ length: terms.leaseMonths + 1 }, (_, month) => month);
+  return {
+    title: strings.cashChart,
+    labels: months.map(strings.leaseMonth),
+    axisLabels: months.map((month) => formatNumber(month)),
+    series: rents.map(({ name, rent }, index) => ({
+      name,
+      values: cashCurve(terms, rent),
+      dashed: index > 0,
+    })),
+    format: (cents) => formatYuanCompact(cents, language),
+    baseline: 0,
+    initialSlot: paybackMonth(terms, rents[0].rent) ?? targetMonth(terms),
+  };
+}

@@ -1,0 +1,16 @@
+import type { IndicatorId } from "@hotel-invest/common/report";
+import { createContext, use } from "react";
+import type { Site } from "../library/useReports";
+
+export const SiteContext = createContext<Site | null>(null);
+export const ExplainContext = createContext<(id: IndicatorId) => void>(() => undefined);
+
+/** The report that the screen is about. Only for what is drawn inside a `SiteScreen`. */
+export function useShownSite(): Site {
+  const site = use(SiteContext);
+  if (!site) throw new Error("useShownSite needs a SiteScreen above it");
+  return site;
+}
+
+/** Opens an indicator's explanation. */
+export const useExplain = (): ((id: IndicatorId) => void) => use(ExplainContext);

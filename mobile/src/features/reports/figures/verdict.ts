@@ -1,0 +1,107 @@
+/** The answer in words: the rent that a site can bear, what that assumes, and how the user's compares. */
+import { formatYuanCompact, type Language } from "@hotel-invest/common";
+import {
+  dailyRentPerSqm,
+  paybackMonth,
+  paybackThresholds,
+  SEED_NAMES,
+  targetMonth,
+  walkAwayYearlyRent,
+  type Appraisal,
+  type LeaseTerms,
+} from "@hotel-invest/common/lease";
+import { formatFigure, type LeasePlan } from "@hotel-invest/common/report";
+import { verdictStrings } from "./verdict.strings";
+
+export interface Verdict {
+  /** The walk-away rent. Null if there is none, and `headline` then says so or is a dash. */
+  rent: string | null;
+  headline: string;
+  meaning: string;
+  assumes: string | null;
+  ownRent: { text: string; bearable: boolean } | null;
+}
+
+/** Choosing a tier alone doesn't make a plan. */
+export const hasTerms = (plan: LeasePlan | null): boolean =>
+  Object.keys(plan ?? {}).some((term) => term !== "tier");
+
+function meaningOf(terms: LeaseTerms, ceiling: number | null, language: Language): string {
+  const [strings, target] = [verdictStrings[language], targetMonth(terms)];
+  if (ceiling !== null) {
+    const area = formatFigure(terms.areaSqm, "area", language);
+    return strings.ceiling(formatYuanCompact(ceiling / 12, language), area, target);
+  }
+  const month = paybackMonth(terms, 0);
+  return month === null ? strings.neverEvenFree : strings.lateEvenFree(target, month);
+}
+
+function ownRentOf(
+  terms: LeaseTerms,
+  rent: number,
+  ceiling: number | null,
+  language: Language,
+): Verdict["ownRent"] {
+  const strings = verdictStrings[language];
+  const quoted = formatFigure(dailyRentPerSqm(rent, terms.areaSqm), "rent", language);
+  const month = paybackMonth(terms, rent);
+  const payback = month === null ? strings.neverBack : strings.backIn(month);
+  if (ceiling === null) return { text: strings.yourRent(quoted) + payback, bearable: false };
+
+  const gap = formatFigure(Math.abs(rent / ceiling - 1), "share", language);
+  const bearable = rent <= ceiling;
+  return { text: (bearable ? strings.under : strings.over)(quoted, gap) + payback, bearable };
+}
+
+export function verdictOn(
+  { terms, occupancy, adr, yearlyRentCents }: Appraisal,
+  language: Language,
+): Verdict {
+  const strings = verdictStrings[language];
+  if (!terms || !adr)
+    return { rent: null, headline: "—", meaning: strings.needsAdr, assumes: null, ownRent: null };
+
+  const ceiling = walkAwayYearlyRent(terms);
+  const rent =
+    ceiling === null
+      ? null
+      : formatFigure(dailyRentPerSqm(ceiling, terms.areaSqm), "rent", language);
+  return {
+    rent,
+    headline: rent ?? strings.noRent,
+    meaning: meaningOf(terms, ceiling, language),
+    assumes: strings.assumes({
+      rooms: formatFigure(terms.rooms, "rooms", language),
+      upfront: formatYuanCompact(terms.upfrontCents, language),
+      occupancy: formatFigure(occupancy.value, "share", language),
+      occupancyFrom: SEED_NAMES[occupancy.from][language],
+      adr: formatFigure(adr.value, "yuan", language),
+      adrFrom: SEED_NAMES[adr.from][language],
+    }),
+    ownRent: yearlyRentCents === null ? null : ownRentOf(terms, yearlyRentCents, ceiling, language),
+  };
+}
+
+/** How far ADR or occupancy may slip, or must rise. With no rent, it speaks only if none would do. */
+export function marginText(
+  { terms, yearlyRentCents }: Appraisal,
+  language: Language,
+): string | null {
+  if (!terms || (yearlyRentCents === null && walkAwayYearlyRent(terms) !== null)) return null;
+  const strings = verdictStrings[language];
+  const { adrCents, occupancy } = paybackThresholds(terms, yearlyRentCents ?? 0);
+  const ways: string[] = [];
+  if (adrCents !== null && terms.adrCents > 0) {
+    const say = adrCents <= terms.adrCents ? strings.adrCanFall : strings.adrMustRise;
+    const gap = formatFigure(adrCents / terms.adrCents - 1, "change", language);
+    ways.push(say(formatFigure(Math.ceil(adrCents / 100) * 100, "yuan", language), gap));
+  }
+  if (occupancy !== null) {
+    const say = occupancy <= terms.occupancy ? strings.occupancyCanFall : strings.occupancyMustRise;
+    const gap = formatFigure(occupancy - terms.occupancy, "points", language);
+    ways.push(say(formatFigure(occupancy, "share", language), gap));
+  }
+  return ways.length > 0
+    ? strings.margin(targetMonth(terms), yearlyRentCents === null, ways)
+    : null;
+}

@@ -1,0 +1,115 @@
+import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { LineChart } from "@/components/charts";
+import { Card, Notice, Section, Select, Text } from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { cashChart } from "../figures/chart-data";
+import { Amount, FigureGrid } from "../figures/Figure";
+import { readingText } from "../figures/readings";
+import { useShownSite } from "../figures/site-context";
+import { PLAN_RESULTS } from "../figures/topics";
+import { marginText, verdictOn } from "../figures/verdict";
+import { useEditReport } from "../library/useReports";
+import { planStrings } from "./plan.strings";
+
+/** Stays above the form, so that the answer moves in sight of whoever is typing. */
+export function AnswerBar({ faults }: { faults: string[] }): ReactElement {
+  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(planStrings)];
+  const { rent, headline, ownRent } = verdictOn(site.appraisal, language);
+  const payback = readingText(site, "payback_full", language);
+  return (
+    <View className="bg-accent px-4 py-2" aria-live="polite">
+      <View className="flex-row items-end gap-4">
+        <View className="flex-1">
+          <Text variant="caption">{INDICATORS.walk_away_rent.name[language]}</Text>
+          <Amount
+            text={headline}
+            variant={rent ? "answer" : "title"}
+            tone={rent ? "primary" : "warning"}
+            testID="plan-walk-away-rent"
+          />
+        </View>
+        {ownRent && (
+          <View className="items-end">
+            <Text variant="caption">{payback.name}</Text>
+            <Amount
+              text={payback.value ?? payback.reason ?? ""}
+              variant={payback.value ? "answer" : "title"}
+              tone={ownRent.bearable ? "default" : "warning"}
+              testID="plan-payback"
+            />
+          </View>
+        )}
+      </View>
+      {faults.length > 0 && (
+        <Text variant="caption" tone="destructive">
+          {strings.checkFields(faults)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function PlanResults(): ReactElement {
+  const [{ appraisal }, language, strings] = [
+    useShownSite(),
+    useLanguage(),
+    useStrings(planStrings),
+  ];
+  const { meaning, ownRent } = verdictOn(appraisal, language);
+  const [margin, chart] = [marginText(appraisal, language), cashChart(appraisal, language)];
+  return (
+    <Section title={strings.results} hint={strings.resultsHint}>
+      <Text>{meaning}</Text>
+      {ownRent && (
+        <Notice
+          tone={ownRent.bearable ? "primary" : "warning"}
+          title={ownRent.text}
+          message={margin ?? ""}
+        />
+      )}
+      {!ownRent && appraisal.terms && <Notice message={margin ?? strings.needsRent} />}
+      {ownRent && (
+        <Card>
+          <FigureGrid ids={PLAN_RESULTS} />
+        </Card>
+      )}
+      {chart && (
+        <Card className="gap-1">
+          <LineChart {...chart} />
+          <Text variant="caption">{strings.cashHint}</Text>
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+const STANDING: IndicatorId[] = ["mpi", "ari", "rgi", "fair_share", "diluted_occ", "market_rent"];
+
+export function MarketStanding(): ReactElement {
+  const [{ report, appraisal }, strings] = [useShownSite(), useStrings(planStrings)];
+  const edit = useEditReport(report.id);
+  const { brand = null, ...others } = appraisal.plan;
+  const nearby = [...report.hotels, ...report.pipelineHotels].flatMap((hotel) => hotel.brand ?? []);
+  const brands = [...new Set(nearby)].sort((a, b) => a.localeCompare(b, "zh"));
+  const options = [
+    { value: null, label: strings.noBrand },
+    ...brands.map((name) => ({ value: name, label: name })),
+  ];
+  return (
+    <Section title={strings.market}>
+      <Card>
+        <FigureGrid ids={brand ? [...STANDING, "brand_km"] : STANDING} />
+        {report.radiusKm !== null && brands.length > 0 && (
+          <Select<string | null>
+            label={strings.brand}
+            options={options}
+            value={brand}
+            onChange={(chosen) => edit({ plan: { ...others, ...(chosen && { brand: chosen }) } })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

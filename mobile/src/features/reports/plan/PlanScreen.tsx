@@ -1,0 +1,158 @@
+import { useCallback, useState, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  Button,
+  confirm,
+  IconButton,
+  ListGroup,
+  SampleBadge,
+  Screen,
+  Section,
+} from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { titleOf } from "../figures/headings";
+import { useShownSite } from "../figures/site-context";
+import { SiteScreen } from "../figures/SiteScreen";
+import { PlanTierSwitch } from "../figures/TierSwitch";
+import { useEditReport } from "../library/useReports";
+import { shareStrings } from "../share/share.strings";
+import { ShareSheet } from "../share/ShareSheet";
+import { dailyRentNotation, type Term } from "./plan-terms";
+import { planStrings } from "./plan.strings";
+import { AnswerBar, MarketStanding, PlanResults } from "./PlanResults";
+import { RoiRow } from "./RoiRow";
+import { SellersClaim } from "./SellersClaim";
+import { SensitivityGrid } from "./SensitivityGrid";
+import { FaultContext, TermField } from "./TermField";
+import { TermFields } from "./TermFields";
+
+const FINE_PRINT: Term[] = [
+  "yearlyFixedCostCents",
+  "costPerNightCents",
+  "revenueShare",
+  "otherIncomeShare",
+  "leaseMonths",
+  "rentFreeMonths",
+  "rentRise",
+  "rentRiseEveryMonths",
+  "rampStart",
+  "rampStep",
+];
+
+function Deal(): ReactElement {
+  const [{ costs }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  return (
+    <Section title={strings.deal} hint={strings.dealHint}>
+      <PlanTierSwitch />
+      <TermFields>
+        <TermField name="rooms" />
+        <TermField name="areaSqm" />
+        <TermField name="monthlyRentCents" />
+        <TermField
+          name="monthlyRentCents"
+          label={strings.dailyRent}
+          notation={dailyRentNotation(costs.areaSqm)}
+        />
+        <TermField name="upfrontCents" />
+        <TermField name="paybackYears" />
+        <TermField name="occupancy" />
+        <TermField name="adrCents" />
+      </TermFields>
+    </Section>
+  );
+}
+
+function FinePrint(): ReactElement {
+  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const [open, setOpen] = useState(FINE_PRINT.some((name) => plan[name] !== undefined));
+  const toggle = { label: open ? strings.hide : strings.show, onPress: () => setOpen(!open) };
+  return (
+    <Section title={strings.more} action={toggle}>
+      {open && (
+        <TermFields>
+          {FINE_PRINT.map((name) => (
+            <TermField key={name} name={name} />
+          ))}
+        </TermFields>
+      )}
+    </Section>
+  );
+}
+
+function Plan(): ReactElement {
+  const [{ report, appraisal }, language, strings] = [
+    useShownSite(),
+    useLanguage(),
+    useStrings(planStrings),
+  ];
+  const { share } = useStrings(shareStrings);
+  const edit = useEditReport(report.id);
+  const { bottom } = useSafeAreaInsets();
+  const [sharing, setSharing] = useState(false);
+  const [faults, setFaults] = useState<string[]>([]);
+  const [resets, setResets] = useState(0);
+  const onFault = useCallback((label: string, faulty: boolean) => {
+    setFaults((labels) => {
+      if (labels.includes(label) === faulty) return labels;
+      return faulty ? [...labels, label] : labels.filter((other) => other !== label);
+    });
+  }, []);
+
+  async function reset(): Promise<void> {
+    const question = {
+      title: strings.reset,
+      message: strings.resetMessage,
+      confirmLabel: strings.reset,
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    edit({ plan: { tier: appraisal.tier } });
+    setResets(resets + 1);
+  }
+
+  const actions = (
+    <>
+      {report.sample && <SampleBadge />}
+      <IconButton icon="share-outline" label={share} onPress={() => setSharing(true)} />
+    </>
+  );
+  return (
+    <Screen
+      title={strings.title}
+      subtitle={titleOf(report, language)}
+      actions={actions}
+      scroll={false}
+    >
+      <AnswerBar faults={faults} />
+      <ScrollView
+        key={resets}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + 24 }}
+      >
+        <FaultContext value={onFault}>
+          <View className="gap-4 px-4 pt-2">
+            <Deal />
+            <FinePrint />
+            <PlanResults />
+            <SensitivityGrid />
+            <SellersClaim />
+            <MarketStanding />
+            <ListGroup>
+              <RoiRow />
+            </ListGroup>
+            <Button label={strings.reset} variant="destructive" onPress={reset} />
+          </View>
+        </FaultContext>
+      </ScrollView>
+      {sharing && <ShareSheet onClose={() => setSharing(false)} />}
+    </Screen>
+  );
+}
+
+export function PlanScreen(): ReactElement {
+  return (
+    <SiteScreen title={useStrings(planStrings).title}>
+      <Plan />
+    </SiteScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import { toRoiInputs } from "@hotel-invest/common/lease";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ui";
+import { useStrings } from "@/i18n";
+import { useShownSite } from "../figures/site-context";
+import { planStrings } from "./plan.strings";
+
+export function RoiRow(): ReactElement {
+  const [{ terms, costs, plan }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const params = terms
+    ? toRoiInputs(terms, plan.monthlyRentCents)
+    : { rooms: costs.rooms, upfrontCents: costs.upfrontCents };
+  return (
+    <ListRow
+      icon="calculator-outline"
+      title={strings.roi}
+      subtitle={strings.roiHint}
+      onPress={() => router.push({ pathname: "/roi", params })}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { formatYuan } from "@hotel-invest/common";
+import { sensitivityGrid } from "@hotel-invest/common/lease";
+import { formatFigure, REASON_NAMES } from "@hotel-invest/common/report";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { cn, Section, Segmented, Text } from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { useShownSite } from "../figures/site-context";
+import { cellText, type GridMeasure } from "./grid-text";
+import { planStrings } from "./plan.strings";
+
+export function SensitivityGrid(): ReactElement | null {
+  const [{ terms, yearlyRentCents }, language] = [useShownSite().appraisal, useLanguage()];
+  const strings = useStrings(planStrings);
+  const [chosen, choose] = useState<GridMeasure>("paybackMonth");
+  if (!terms) return null;
+  const measure = yearlyRentCents === null ? "walkAwayRent" : chosen;
+  const { adrsCents, rows } = sensitivityGrid(terms, yearlyRentCents);
+  const adrs = adrsCents.map((cents) => formatYuan(cents));
+  const options = [
+    { value: "paybackMonth", label: strings.gridPayback },
+    { value: "walkAwayRent", label: strings.gridRent },
+  ] as const;
+
+  return (
+    <Section title={strings.grid} hint={strings.gridHint}>
+      {yearlyRentCents === null ? (
+        <Text variant="label">{strings.gridRent}</Text>
+      ) : (
+        <Segmented label={strings.gridShows} options={options} value={measure} onChange={choose} />
+      )}
+      <View className="gap-1" testID="sensitivity-grid">
+        <View className="flex-row gap-1 pl-[52px]" aria-hidden>
+          {adrs.map((adr, column) => (
+            <Text key={column} variant="caption" className="flex-1 text-center">
+              {adr}
+            </Text>
+          ))}
+        </View>
+        {rows.map(({ occupancy, cells }) => {
+          const share = formatFigure(occupancy, "share", language);
+          return (
+            <View key={occupancy} className="flex-row items-center gap-1">
+              <Text variant="caption" className="w-12" aria-hidden>
+                {share}
+              </Text>
+              {cells.map((cell, column) => {
+                const text = cellText(cell, measure);
+                const spoken = cell[measure] === null ? REASON_NAMES.no_payback[language] : text;
+                return (
+                  <View
+                    key={column}
+                    accessible
+                    role="img"
+                    aria-label={strings.gridCell(share, adrs[column], spoken)}
+                    className={cn(
+                      "min-h-9 flex-1 items-center justify-center rounded-md border-2",
+                      cell.onTarget ? "bg-accent" : "bg-muted",
+                      cell.isPlan ? "border-foreground" : "border-transparent",
+                    )}
+                  >
+                    <Text
+                      variant="caption"
+                      tone={cell.onTarget ? "primary" : "muted"}
+                      className={cn(cell.onTarget && "font-semibold")}
+                    >
+                      {text}
+                    </Text>
+                  </View>
+                );
+              })}
+            </View>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { formatYuanCompact, type Language } from "@hotel-invest/common";
+import {
+  checkClaim,
+  SEED_NAMES,
+  type Appraisal,
+  type ClaimedFigure,
+} from "@hotel-invest/common/lease";
+import {
+  formatFigure,
+  INDICATORS,
+  REASON_NAMES,
+  type IndicatorId,
+} from "@hotel-invest/common/report";
+import { planStrings } from "./plan.strings";
+
+export interface ClaimText {
+  verdict: string;
+  doubtful: boolean;
+  /** A name, the seller's figure and the market's. */
+  rows: [string, string, string][];
+  footnote: string | null;
+}
+
+export function claimText(appraisal: Appraisal, language: Language): ClaimText | null {
+  const check = checkClaim(appraisal);
+  if (!check) return null;
+  const strings = planStrings[language];
+  const { adr, occupancy, outcomes, excess, verdict, aboveCeiling } = check;
+  const show = (id: IndicatorId, value: number | undefined): string =>
+    value === undefined ? "—" : formatFigure(value, INDICATORS[id].unit, language);
+  const figureRow = (id: IndicatorId, figure: ClaimedFigure | null): ClaimText["rows"] =>
+    figure
+      ? [[INDICATORS[id].name[language], show(id, figure.claimed), show(id, figure.market?.value)]]
+      : [];
+
+  const rows = [...figureRow("adr", adr), ...figureRow("occupancy", occupancy)];
+  if (outcomes) {
+    const { claimed, market } = outcomes;
+    const rent = (cents: number | null): string =>
+      cents === null ? REASON_NAMES.no_payback[language] : show("walk_away_rent", cents);
+    const revenue = (cents: number): string => formatYuanCompact(cents, language);
+    rows.push(
+      [
+        INDICATORS.revenue.name[language],
+        revenue(claimed.revenueCents),
+        revenue(market.revenueCents),
+      ],
+      [
+        INDICATORS.walk_away_rent.name[language],
+        rent(claimed.walkAwayRent),
+        rent(market.walkAwayRent),
+      ],
+    );
+  }
+  const sources = new Set(
+    [adr, occupancy].flatMap((figure) =>
+      figure?.market ? SEED_NAMES[figure.market.from][language] : [],
+    ),
+  );
+  const judged = strings.claimVerdicts[verdict](
+    formatFigure(Math.abs(excess ?? 0), "share", language),
+  );
+  return {
+    verdict: aboveCeiling ? `${judged} ${strings.aboveCeiling}` : judged,
+    doubtful: verdict === "above" || aboveCeiling,
+    rows,
+    footnote: sources.size > 0 ? strings.marketIs([...sources]) : null,
+  };
+}

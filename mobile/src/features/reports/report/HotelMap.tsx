@@ -1,0 +1,138 @@
+import { boundsAround, TIERS, type Tier } from "@hotel-invest/common";
+import type { ReportHotel, SiteReport } from "@hotel-invest/common/report";
+import { router } from "expo-router";
+import { useMemo, useState, type ComponentProps, type ReactElement } from "react";
+import { View } from "react-native";
+import { MapView } from "@/components/map";
+import { Chips, IconButton, SampleBadge, Screen, Text } from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { useColors } from "@/theme";
+import { figureStrings } from "../figures/figures.strings";
+import { titleOf } from "../figures/headings";
+import { hotelRow, tierColor, tierCounts, tierName } from "../figures/named-rows";
+import { NamedLine } from "../figures/NamedRows";
+import { useShownSite } from "../figures/site-context";
+import { SiteScreen } from "../figures/SiteScreen";
+import { reportStrings } from "./report.strings";
+
+type SiteMapProps = Partial<ComponentProps<typeof MapView>> & {
+  report: SiteReport;
+  only?: Tier | null;
+};
+
+/** A dot's id is its hotel's place in the report. */
+function SiteMap({
+  report: { lat, lng, radiusKm, hotels },
+  only,
+  ...rest
+}: SiteMapProps): ReactElement {
+  const { mapTitle } = useStrings(reportStrings);
+  const dots = useMemo(
+    () =>
+      hotels.flatMap((hotel, index) =>
+        only && hotel.tier !== only
+          ? []
+          : [{ id: String(index), lat: hotel.lat, lng: hotel.lng, color: tierColor(hotel.tier) }],
+      ),
+    [hotels, only],
+  );
+  const circle = useMemo(() => {
+    const pin = { lat, lng };
+    return { pin, radiusKm: radiusKm ?? undefined, focus: boundsAround(pin, radiusKm ?? 10) };
+  }, [lat, lng, radiusKm]);
+  return <MapView label={mapTitle} dots={dots} {...circle} {...rest} />;
+}
+
+function Legend({ hotels }: { hotels: ReportHotel[] }): ReactElement {
+  const [colors, language] = [useColors(), useLanguage()];
+  return (
+    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+      {tierCounts(hotels).map(({ tier, count }) => (
+        <View key={tier ?? ""} className="flex-row items-center gap-1.5">
+          <View
+            className="h-2.5 w-2.5 rounded-full"
+            style={{ backgroundColor: colors[tierColor(tier)] }}
+          />
+          <Text variant="caption">{`${tierName(tier, language)} ${count}`}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function HotelMapPreview(): ReactElement {
+  const [{ report }, { openMap }] = [useShownSite(), useStrings(reportStrings)];
+  const open = (): void => router.push(`/reports/${report.id}/map`);
+  return (
+    <View className="gap-2">
+      <View className="overflow-hidden rounded-lg border border-border">
+        <SiteMap report={report} className="h-72" still onPressMap={open} onPressItem={open} />
+        <IconButton
+          floating
+          icon="expand-outline"
+          label={openMap}
+          className="absolute right-2 top-2"
+          onPress={open}
+        />
+      </View>
+      <Legend hotels={report.hotels} />
+    </View>
+  );
+}
+
+function HotelMap(): ReactElement {
+  const [{ report }, language, strings] = [
+    useShownSite(),
+    useLanguage(),
+    useStrings(reportStrings),
+  ];
+  const { allTiers } = useStrings(figureStrings);
+  const [only, setOnly] = useState<Tier | null>(null);
+  const [selectedId, select] = useState<string>();
+  const hotel = report.hotels[Number(selectedId)] as ReportHotel | undefined;
+  const options = [null, ...TIERS].map((value) => ({
+    value,
+    label: value ? tierName(value, language) : allTiers,
+  }));
+  const footer = (
+    <>
+      <View className="-mx-4 min-h-14 justify-center" aria-live="polite">
+        {hotel ? (
+          <NamedLine row={hotelRow(hotel, language)} />
+        ) : (
+          <Text variant="caption" className="px-4">
+            {strings.tapHotel}
+          </Text>
+        )}
+      </View>
+      <Legend hotels={report.hotels} />
+    </>
+  );
+  return (
+    <Screen
+      title={strings.mapTitle}
+      subtitle={titleOf(report, language)}
+      actions={report.sample && <SampleBadge />}
+      footer={footer}
+      scroll={false}
+    >
+      <View className="px-4 py-1">
+        <Chips label={allTiers} options={options} value={only} onChange={setOnly} />
+      </View>
+      <SiteMap
+        {...{ report, only, selectedId }}
+        className="flex-1"
+        onPressItem={select}
+        onPressMap={() => select(undefined)}
+      />
+    </Screen>
+  );
+}
+
+export function HotelMapScreen(): ReactElement {
+  return (
+    <SiteScreen title={useStrings(reportStrings).mapTitle}>
+      <HotelMap />
+    </SiteScreen>
+  );
+}

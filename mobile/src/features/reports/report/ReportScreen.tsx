@@ -1,0 +1,141 @@
+import { INDICATOR_IDS } from "@hotel-invest/common/report";
+import { router, useIsFocused } from "expo-router";
+import { useDeferredValue, useState, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  SampleBadge,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { goBack } from "@/services/navigation";
+import { figureStrings } from "../figures/figures.strings";
+import { staleNotice, subtitleOf, titleOf } from "../figures/headings";
+import { isBlank, sourceList } from "../figures/readings";
+import { SiteContext, useShownSite } from "../figures/site-context";
+import { SiteScreen } from "../figures/SiteScreen";
+import { PlanTierSwitch } from "../figures/TierSwitch";
+import { RoiRow } from "../plan/RoiRow";
+import { ManageSheet } from "../saved/ManageSheet";
+import { ShareSheet } from "../share/ShareSheet";
+import { AnswerCard } from "./AnswerCard";
+import { Chapters } from "./Chapters";
+import { FindingsView } from "./FindingsView";
+import { Headline } from "./Headline";
+import { reportStrings } from "./report.strings";
+
+function NextSteps(): ReactElement {
+  const [site, strings] = [useShownSite(), useStrings(reportStrings)];
+  const known = INDICATOR_IDS.filter((id) => !isBlank(site, id)).length;
+  const { id } = site.report;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="list-outline"
+        title={strings.allIndicators(INDICATOR_IDS.length)}
+        subtitle={strings.withValue(known)}
+        onPress={() => router.push(`/reports/${id}/indicators`)}
+      />
+      <ListRow
+        icon="git-compare-outline"
+        title={strings.compare}
+        onPress={() => router.push({ pathname: "/reports", params: { compare: id } })}
+      />
+      <RoiRow />
+    </ListGroup>
+  );
+}
+
+function Sources(): ReactElement {
+  const sources = sourceList(useShownSite().report, useLanguage());
+  return (
+    <Section title={useStrings(figureStrings).sources}>
+      <Text variant="caption">
+        {sources.map(({ kind, suppliers }) => `${kind} · ${suppliers}`).join("\n")}
+      </Text>
+    </Section>
+  );
+}
+
+const evidence = (
+  <>
+    <Chapters />
+    <NextSteps />
+    <Sources />
+  </>
+);
+
+/** The answer is drawn first and the evidence after it; none of it while a plan is typed over it. */
+function Evidence(): ReactElement | null {
+  const [site, focused] = [useShownSite(), useIsFocused()];
+  const [lastSeen, see] = useState(site);
+  if (focused && site !== lastSeen) see(site);
+  const deferred = useDeferredValue<typeof site | null>(lastSeen, null);
+  return deferred && <SiteContext value={deferred}>{evidence}</SiteContext>;
+}
+
+function Report(): ReactElement {
+  const [{ report }, language, strings] = [
+    useShownSite(),
+    useLanguage(),
+    useStrings(reportStrings),
+  ];
+  const [sheet, openSheet] = useState<"share" | "manage" | null>(null);
+  const { bottom } = useSafeAreaInsets();
+  const stale = staleNotice(report, language);
+  const close = (): void => openSheet(null);
+  const actions = (
+    <View className="flex-row">
+      <IconButton
+        icon="search-outline"
+        label={strings.searchIndicators}
+        onPress={() => router.push(`/reports/${report.id}/indicators`)}
+      />
+      <IconButton icon="share-outline" label={strings.share} onPress={() => openSheet("share")} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={strings.manage}
+        onPress={() => openSheet("manage")}
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={titleOf(report, language)} actions={actions} scroll={false}>
+      <View className="px-4 py-2">
+        <PlanTierSwitch />
+      </View>
+      <ScrollView testID="report-scroll" contentContainerStyle={{ paddingBottom: bottom + 24 }}>
+        <View className="gap-4 px-4">
+          <View className="-mb-1 flex-row items-center gap-2">
+            <Text variant="caption" className="flex-1">
+              {subtitleOf(report, language)}
+            </Text>
+            {report.sample && <SampleBadge />}
+          </View>
+          {stale && <Notice tone="warning" message={stale} />}
+          <Headline />
+          <AnswerCard />
+          <FindingsView />
+          <Evidence />
+        </View>
+      </ScrollView>
+      {sheet === "share" && <ShareSheet onClose={close} />}
+      {sheet === "manage" && <ManageSheet report={report} onClose={close} onDeleted={goBack} />}
+    </Screen>
+  );
+}
+
+export function ReportScreen(): ReactElement {
+  return (
+    <SiteScreen title={useStrings(reportStrings).title}>
+      <Report />
+    </SiteScreen>
+  );
+}
