@@ -1,21 +1,13 @@
 import type { ReportRequest } from "@hotel-invest/common/report";
-import { randomUUID } from "expo-crypto";
 import { router, useNavigation } from "expo-router";
 import { useRef, useState } from "react";
 import { useCreateReportMutation } from "@/features/reports/reports.api";
 import { useLanguage } from "@/i18n";
-import { useSignedIn, useStoredValue } from "@/redux/hooks";
+import { useSignedIn } from "@/redux/hooks";
+import { usePaidRequest } from "@/redux/usePaidRequest";
 import { failureOf, type ApiFailure } from "@/services/failure";
 import { openSignIn } from "@/services/navigation";
 
-/** A request that was sent, and whose report has not arrived. */
-interface Attempt {
-  body: string;
-  key: string;
-}
-
-const NO_ATTEMPTS: Attempt[] = [];
-const REMEMBERED_ATTEMPTS = 20;
 /** The client has already opened Sign-in or Membership for these. */
 const GATED = [401, 402];
 
@@ -35,7 +27,7 @@ export function useRunReport(request: ReportRequest | null, onDone?: () => void)
   const language = useLanguage();
   const navigation = useNavigation();
   const [createReport] = useCreateReportMutation();
-  const [attempts, storeAttempts] = useStoredValue("reportAttempts", NO_ATTEMPTS);
+  const sendOnce = usePaidRequest("siteReport");
   const [running, setRunning] = useState(false);
   const [failed, setFailed] = useState<{ body: string; failure: ApiFailure }>();
   // State alone would let two taps in one frame both through.
@@ -43,12 +35,9 @@ export function useRunReport(request: ReportRequest | null, onDone?: () => void)
   const body = JSON.stringify(request);
 
   async function send(asked: ReportRequest): Promise<void> {
-    const others = attempts.filter((attempt) => attempt.body !== body).slice(-REMEMBERED_ATTEMPTS);
-    const key = attempts.find((attempt) => attempt.body === body)?.key ?? randomUUID();
-    // On disk first: if the app dies now, the next try must carry the same key.
-    await storeAttempts([...others, { body, key }]);
-    const { id } = await createReport({ request: asked, idempotencyKey: key }).unwrap();
-    await storeAttempts(others);
+    const { id } = await sendOnce(asked, (idempotencyKey) =>
+      createReport({ request: asked, idempotencyKey }).unwrap(),
+    );
     onDone?.();
     if (navigation.isFocused()) router.push(`/reports/${id}`);
   }
