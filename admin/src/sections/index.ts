@@ -3,7 +3,9 @@ import { articlesSection } from "./articles/articles.section.tsx";
 import { auditSection } from "./audit/audit.section.tsx";
 import { brandsSection } from "./brands/brands.section.tsx";
 import { coursesSection } from "./courses/courses.section.tsx";
+import { coverageSection } from "./coverage/coverage.section.tsx";
 import { eventsSection } from "./events/events.section.tsx";
+import { importsSection } from "./imports/imports.section.tsx";
 import { listingsSection } from "./listings/listings.section.tsx";
 import { mallSection } from "./mall/mall.section.tsx";
 import { productsSection } from "./products/products.section.tsx";
@@ -14,7 +16,9 @@ export const sections: ConsoleSection[] = [
   auditSection,
   brandsSection,
   coursesSection,
+  coverageSection,
   eventsSection,
+  importsSection,
   listingsSection,
   mallSection,
   productsSection,

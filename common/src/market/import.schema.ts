@@ -115,7 +115,8 @@ export type ImportRecord = z.infer<typeof importRecordSchema>;
 
 export const cityCoverageSchema = z
   .object({
-    code: areaCodeSchema,
+    /** The city's code. */
+    id: areaCodeSchema,
     name: z.string(),
     nameEn: z.string(),
     openHotels: z.int(),

@@ -1,2 +1,3 @@
 export * from "./import.schema.ts";
+export * from "./table-names.ts";
 export * from "./vocabulary.ts";

@@ -10,6 +10,7 @@ import { eventsFeature } from "./events/events.feature.ts";
 import { favouritesFeature } from "./favourites/favourites.feature.ts";
 import { geoFeature } from "./geo/geo.feature.ts";
 import { healthFeature } from "./health/health.feature.ts";
+import { importsFeature } from "./imports/imports.feature.ts";
 import { industryFeature } from "./industry/industry.feature.ts";
 import { listingsFeature } from "./listings/listings.feature.ts";
 import { mallFeature } from "./mall/mall.feature.ts";
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   favouritesFeature,
   geoFeature,
   healthFeature,
+  importsFeature,
   industryFeature,
   listingsFeature,
   mallFeature,

@@ -1,0 +1,103 @@
+import { formatNumber, monthAt, parseMonth } from "@hotel-invest/common";
+import {
+  type CityCoverage,
+  COVERED_CITY_HOTELS,
+  MARKET_TABLE_NAMES,
+  type MarketTable,
+} from "@hotel-invest/common/market";
+import MapOutlined from "@mui/icons-material/MapOutlined";
+import { Chip, Typography } from "@mui/material";
+import type { ReactElement, ReactNode } from "react";
+import { DataTable, List, SearchInput, useListContext } from "react-admin";
+import { useWording } from "../../language.ts";
+import type { ConsoleSection } from "../../section.ts";
+
+/** For how many months each table's data counts as fresh. Yearly figures come out late. */
+const FRESH_MONTHS = {
+  hotels: 3,
+  hotel_months: 3,
+  guests: 18,
+  costs: 3,
+  population: 18,
+  places: 18,
+  companies: 18,
+} satisfies Partial<Record<MarketTable, number>>;
+const TABLES = Object.keys(FRESH_MONTHS) as (keyof typeof FRESH_MONTHS)[];
+
+const words = {
+  covered: { en: "Covered", zh: "已覆盖" },
+  notCovered: { en: "Not covered", zh: "未覆盖" },
+  old: { en: "old", zh: "过旧" },
+};
+
+function Headline(): ReactElement {
+  const say = useWording();
+  const { data = [] } = useListContext<CityCoverage>();
+  const covered = data.filter((city) => city.covered).length;
+  const hotels = formatNumber(data.reduce((sum, { openHotels }) => sum + openHotels, 0));
+  return (
+    <Typography variant="body2" sx={{ p: 2 }}>
+      {say({
+        en: `Covered: ${covered} of ${data.length} cities, which takes ${COVERED_CITY_HOTELS} open hotels each. Open hotels: ${hotels}. Each column shows the latest month of its data.`,
+        zh: `${data.length} 个城市中已覆盖 ${covered} 个（需 ${COVERED_CITY_HOTELS} 家在营酒店），在营酒店共 ${hotels} 家。各列为该类数据的最新月份。`,
+      })}
+    </Typography>
+  );
+}
+
+function CoverageList(): ReactElement {
+  const say = useWording();
+  function freshness(month: string | undefined, freshMonths: number): ReactNode {
+    if (!month || monthAt(new Date()) - parseMonth(month) <= freshMonths) return month ?? "–";
+    return (
+      <Chip size="small" color="warning" variant="outlined" label={`${month} ${say(words.old)}`} />
+    );
+  }
+  return (
+    <List filters={[<SearchInput key="q" source="q" alwaysOn />]} pagination={false}>
+      <Headline />
+      <DataTable rowClick={false} sx={{ "& td": { whiteSpace: "nowrap" } }}>
+        <DataTable.Col<CityCoverage>
+          source="name"
+          render={({ name, nameEn }) => say({ en: nameEn, zh: name })}
+        />
+        <DataTable.Col<CityCoverage>
+          source="covered"
+          render={({ covered }) => (
+            <Chip
+              size="small"
+              color={covered ? "primary" : "default"}
+              label={say(covered ? words.covered : words.notCovered)}
+            />
+          )}
+        />
+        <DataTable.NumberCol source="openHotels" />
+        {TABLES.map((table) => (
+          <DataTable.Col<CityCoverage>
+            key={table}
+            source={table}
+            render={({ latest }) => freshness(latest[table], FRESH_MONTHS[table])}
+          />
+        ))}
+      </DataTable>
+    </List>
+  );
+}
+
+export const coverageSection: ConsoleSection = {
+  order: 35,
+  resources: [{ name: "coverage", icon: MapOutlined, list: CoverageList }],
+  strings: {
+    resources: {
+      coverage: {
+        name: { en: "Coverage", zh: "数据覆盖" },
+        fields: {
+          name: { en: "City", zh: "城市" },
+          covered: { en: "Reports", zh: "选址报告" },
+          openHotels: { en: "Open hotels", zh: "在营酒店" },
+          ...MARKET_TABLE_NAMES,
+        },
+      },
+    },
+  },
+};

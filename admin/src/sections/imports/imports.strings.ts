@@ -1,0 +1,105 @@
+export const words = {
+  newImport: { en: "Import a file", zh: "导入文件" },
+  steps: {
+    file: { en: "1. Choose a file", zh: "1. 选择文件" },
+    columns: { en: "2. Match its columns", zh: "2. 对应列" },
+    options: { en: "3. Preview, then import", zh: "3. 预览并导入" },
+  },
+  table: { en: "What the file holds", zh: "数据类型" },
+  chooseFile: { en: "Choose a file", zh: "选择文件" },
+  template: { en: "Download a template", zh: "下载模板" },
+  formats: {
+    en: "CSV, TSV or xlsx; GeoJSON for boundaries. Up to 200 MB here, and 1 GB with the import command.",
+    zh: "支持 CSV、TSV、xlsx，行政边界用 GeoJSON。此处最大 200 MB，命令行导入最大 1 GB。",
+  },
+  tooLarge: {
+    en: "This file is over 200 MB. Split it, or use the import command.",
+    zh: "文件超过 200 MB，请拆分或改用命令行导入。",
+  },
+  sheet: { en: "Sheet", zh: "工作表" },
+  notUsed: { en: "Not in this file", zh: "文件中没有" },
+  firstRows: { en: "The file's first rows", zh: "文件的前几行" },
+  datum: { en: "Coordinate system", zh: "坐标系" },
+  datumHelp: {
+    en: "A wrong one moves every point by 400 to 1,400 m.",
+    zh: "选错会使每个点偏移 400 至 1,400 米。",
+  },
+  datums: {
+    gcj02: { en: "GCJ-02: Amap, Tencent, Ctrip, Meituan", zh: "GCJ-02：高德、腾讯、携程、美团" },
+    wgs84: { en: "WGS-84: GPS, OpenStreetMap, Tianditu", zh: "WGS-84：GPS、OpenStreetMap、天地图" },
+    bd09: { en: "BD-09: Baidu", zh: "BD-09：百度" },
+  },
+  source: { en: "Source", zh: "数据来源" },
+  sourceHelp: {
+    en: "Reports credit it. If empty, the file's name.",
+    zh: "会显示在报告中，默认为文件名。",
+  },
+  asOf: { en: "Month of the data", zh: "数据月份" },
+  asOfHelp: { en: "Such as 2026-03. If empty, this month.", zh: "如 2026-03，默认为本月。" },
+  switches: {
+    skipBadRows: { en: "Skip bad rows", zh: "跳过有误的行" },
+    replaceSample: { en: "Replace the sample data", zh: "替换示例数据" },
+    restate: { en: "Restate released sums", zh: "重述汇总数" },
+  },
+  holdsSample: {
+    en: "This database holds sample data, which is never mixed with real data. Tick “Replace the sample data” to remove it for good with this import.",
+    zh: "数据库中是示例数据，不能与真实数据混用。勾选“替换示例数据”后，本次导入会将其永久删除。",
+  },
+  preview: { en: "Preview", zh: "预览" },
+  commit: { en: "Import", zh: "确认导入" },
+  working: {
+    en: "Working. A large file takes a minute or more.",
+    zh: "处理中，大文件可能需要一分钟以上。",
+  },
+  toHistory: { en: "See all imports", zh: "查看导入记录" },
+  outcomes: {
+    previewed: {
+      en: "This is a preview. Nothing has changed yet.",
+      zh: "以下为预览，数据尚未改动。",
+    },
+    taken: { en: "Imported. Reports use it from now on.", zh: "导入完成，报告即刻生效。" },
+    faulty: {
+      en: "Nothing was imported. Mend the rows below and choose the file again, or skip bad rows.",
+      zh: "未导入任何数据。请修正下列各行后重新选择文件，或跳过有误的行。",
+    },
+    repeated: {
+      en: "This file was imported before, so nothing changes. To take it again, give the month of the data.",
+      zh: "此文件已导入过，数据不变。如需再次导入，请填写数据月份。",
+    },
+  },
+  counts: {
+    added: { en: "Added", zh: "新增" },
+    changed: { en: "Changed", zh: "更新" },
+    unchanged: { en: "Unchanged", zh: "未变" },
+    merged: { en: "Merged", zh: "合并" },
+  },
+  city: { en: "City", zh: "城市" },
+  total: { en: "All", zh: "合计" },
+  faults: { en: "Faults (up to 50)", zh: "有误的行（最多列出 50 处）" },
+  faultColumns: [
+    { en: "Row", zh: "行" },
+    { en: "Column", zh: "列" },
+    { en: "Value", zh: "内容" },
+    { en: "Cause", zh: "原因" },
+  ],
+  skipped: { en: "Download the skipped rows", zh: "下载跳过的行" },
+  repeats: { en: "Repeated rows, merged (up to 50 sets)", zh: "已合并的重复行（最多列出 50 组）" },
+  repeatColumns: [
+    { en: "Rows", zh: "行" },
+    { en: "Name", zh: "名称" },
+  ],
+  lateRows: { en: "Late rows (up to 50): ", zh: "迟到的行（最多列出 50 行）：" },
+  ignored: { en: "Columns ignored: ", zh: "未使用的列：" },
+  undo: { en: "Undo", zh: "撤销" },
+  undone: { en: "Undone", zh: "已撤销" },
+  undoTitle: { en: "Take back this import?", zh: "撤销这次导入？" },
+  undoText: {
+    en: "The rows that it added are removed, and those that it changed get their old values back. Saved reports stay as they are.",
+    zh: "新增的行将被删除，更新过的行恢复原值。已生成的报告不受影响。",
+  },
+  undoRestates: {
+    en: "This changes sums that reports may already have shown. Comparing reports from before and after could reveal one hotel's figures.",
+    zh: "这会改变已发布的汇总数，对比前后两份报告可能推算出单店数据。",
+  },
+  cancel: { en: "Cancel", zh: "取消" },
+};

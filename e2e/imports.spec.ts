@@ -1,0 +1,101 @@
+import { readFile } from "node:fs/promises";
+import AxeBuilder from "@axe-core/playwright";
+import { startBackend } from "./support/backend.ts";
+import { expect, test as sharedTest } from "./support/test.ts";
+
+// Importing replaces the sample, so it gets a server that no other test uses.
+const test = sharedTest.extend({
+  backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const backend = await startBackend();
+      await use(backend);
+      await backend.stop();
+    },
+    { scope: "worker", timeout: 600_000 },
+  ],
+});
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+const hotels = Array.from(
+  { length: 24 },
+  (_, n) => `${n},云杉酒店${n}号店,121.47,${31.2 + n / 400},¥${300 + n}`,
+);
+const FILE = [
+  "三月酒店清单",
+  "编号,酒店名称,经度,纬度,大床价",
+  ...hotels,
+  "99,=1+1,31.2,121.47,300",
+].join("\r\n");
+
+async function choose(page, label, option) {
+  await page.getByRole("combobox", { name: label }).click();
+  await page.getByRole("option", { name: option }).click();
+}
+
+async function downloaded(page, button) {
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: button }).click();
+  return readFile(await (await download).path(), "utf8");
+}
+
+test("an operator uploads, matches, previews, imports and takes back a file", async ({
+  page,
+  backend,
+  operator,
+}) => {
+  await page.addInitScript((token) => localStorage.setItem("console.token", token), operator.token);
+  const coverage = async () =>
+    (await backend.guest.get("/site-coverage?lat=31.23&lng=121.47&radiusKm=5")).body;
+  const preview = () => page.getByRole("button", { name: "Preview" }).click();
+
+  await page.goto("/admin/#/imports");
+  await page.getByRole("link", { name: "Import a file" }).click();
+  expect(await downloaded(page, "Download a template")).toContain(
+    "id,name,lng,lat,address,list_price",
+  );
+  await page
+    .locator("input[type=file]")
+    .setInputFiles({ name: "三月.csv", mimeType: "text/csv", buffer: Buffer.from(FILE) });
+  await expect(page.getByRole("combobox", { name: "name" })).toHaveText("酒店名称");
+  await choose(page, "list_price", "大床价");
+  await expect(page.getByRole("button", { name: "Preview" })).toBeDisabled();
+  await choose(page, "Coordinate system", "GCJ-02");
+
+  await preview();
+  await expect(page.getByText("This database holds sample data")).toBeVisible();
+  await page.getByLabel("Replace the sample data").check();
+  await preview();
+  await expect(
+    page.getByRole("row", {
+      name: "27 经度, 纬度 31.2, 121.47 has latitude and longitude swapped",
+    }),
+  ).toBeVisible();
+  await expect(page.getByRole("button", { name: "Import", exact: true })).toBeDisabled();
+
+  await page.getByLabel("Skip bad rows").check();
+  await preview();
+  await expect(page.getByRole("row", { name: "Shanghai 24 0 0 0" })).toBeVisible();
+  expect(await coverage()).toMatchObject({ sample: true });
+  expect(
+    (await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations,
+  ).toEqual([]);
+
+  await page.getByRole("button", { name: "Import", exact: true }).click();
+  await expect(page.getByText("Imported. Reports use it")).toBeVisible();
+  expect(await coverage()).toMatchObject({ sample: false, covered: true, hotelCount: 24 });
+  expect(await downloaded(page, "Download the skipped rows")).toContain("99,'=1+1,31.2");
+
+  await page.getByRole("menuitem", { name: "Coverage" }).click();
+  await expect(page.getByRole("row", { name: "Shanghai Covered 24" })).toBeVisible();
+
+  await page.getByRole("menuitem", { name: "Imports" }).click();
+  await page
+    .getByRole("row", { name: /Hotels 三月 .*operator@example.com/ })
+    .getByRole("button", { name: "Undo" })
+    .click();
+  await page.getByRole("dialog").getByRole("button", { name: "Undo" }).click();
+  await expect(page.getByText("Undone")).toBeVisible();
+  expect(await coverage()).toMatchObject({ covered: false });
+});
