@@ -1,0 +1,50 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { http } from "@/services/http";
+import { launchApp, rememberSession } from "@/test/app";
+import { codeAfter, LISTING, signUp } from "@/test/backend";
+
+async function liveListing() {
+  const [owner, operator] = [await signUp(), await signUp({ email: "operator@example.com" })];
+  const { data: listing } = await owner.client.post("/listings", LISTING);
+  await operator.client.post(`/admin/listings/${listing.id}/approve`, { version: listing.version });
+  return listing;
+}
+
+test("field case Sign-in: five 401s at once on a listing open one sign-in, which returns to it", async () => {
+  const [listing, user] = [await liveListing(), await signUp()];
+  rememberSession(user.session);
+  const { path } = await launchApp(`/listing/${listing.id}`);
+  await screen.findAllByText(LISTING.title);
+
+  await user.client.post("/auth/sign-out");
+  const calls = Array.from({ length: 5 }, () =>
+    http.post("/favourites", { targetType: "listing", targetId: listing.id }),
+  );
+  const outcomes = await act(() => Promise.allSettled(calls));
+  expect(outcomes.map(({ reason }) => reason.status)).toEqual([401, 401, 401, 401, 401]);
+  expect(
+    await screen.findAllByTestId("sign-in-address", { includeHiddenElements: true }),
+  ).toHaveLength(1);
+
+  fireEvent.changeText(screen.getByTestId("sign-in-address"), user.email);
+  const code = await codeAfter(user.email, () => {
+    fireEvent.press(screen.getByTestId("sign-in-send"));
+    return screen.findByTestId("sign-in-code");
+  });
+  fireEvent.changeText(screen.getByTestId("sign-in-code"), code);
+  await waitFor(() => expect(path()).toBe(`/listing/${listing.id}`));
+  await screen.findAllByText(LISTING.title);
+  expect(router.canGoBack()).toBe(false);
+});
+
+test("a 402 opens Membership at the district that was locked", async () => {
+  rememberSession((await signUp()).session);
+  await launchApp("/settings");
+  await act(() =>
+    http
+      .get("/indicators", { params: { cityCode: "310000", districtCode: "310115" } })
+      .catch(() => undefined),
+  );
+  await screen.findByLabelText("District: Pudong");
+});

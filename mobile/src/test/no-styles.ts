@@ -1,0 +1,2 @@
+// Styles are not applied under jest; the browser tests check them.
+export {};

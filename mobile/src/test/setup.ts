@@ -1,0 +1,24 @@
+/** Stand-ins for the native edges. The router, the store and the backend are real. */
+import { configure } from "@testing-library/react-native";
+
+jest.mock("@react-native-async-storage/async-storage", () => require("./disk").asyncStorage);
+jest.mock("@react-native-community/netinfo", () => require("./network").netInfo);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("expo-notifications", () => ({
+  setNotificationHandler: jest.fn(),
+  getAllScheduledNotificationsAsync: async () => [],
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("@/services/config", () => ({
+  ...jest.requireActual("@/services/config"),
+  API_URL: `${process.env.TEST_BACKEND_URL}/api`,
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A real backend answers when it likes, so React can't expect every update inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
