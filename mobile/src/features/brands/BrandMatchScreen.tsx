@@ -1,4 +1,3 @@
-import { TIER_NAMES, TIERS } from "@hotel-invest/common";
 import {
   brandMatchQuerySchema,
   roomsInArea,
@@ -17,7 +16,8 @@ import {
   useZodForm,
   YuanField,
 } from "@/components/ui";
-import { useStrings, useWording } from "@/i18n";
+import { useStrings } from "@/i18n";
+import { useTierOptions } from "@/i18n/useTierOptions";
 import { useUser } from "@/redux/hooks";
 import { useBrandSegmentsQuery } from "./brands.api";
 import { brandStrings } from "./brands.strings";
@@ -26,13 +26,12 @@ import { MatchResults } from "./MatchResults";
 
 export function BrandMatchScreen(): ReactElement {
   const strings = useStrings(brandStrings);
-  const say = useWording();
   const [project, setProject] = useState<BrandMatchQuery>();
   const form = useZodForm(brandMatchQuerySchema, { cityCode: useUser()?.city });
   const { control, setValue } = form;
   const segmentsQuery = useBrandSegmentsQuery(undefined);
   const segments = useSegmentOptions();
-  const tiers = TIERS.map((value) => ({ value, label: say(TIER_NAMES[value]) }));
+  const tiers = useTierOptions();
 
   const areaSqm = Number(useWatch({ control, name: "areaSqm" }));
   useEffect(

@@ -1,4 +1,4 @@
-import { formatNumber, TIER_NAMES, TIERS, type Tier } from "@hotel-invest/common";
+import { formatNumber, type Tier } from "@hotel-invest/common";
 import type { Brand } from "@hotel-invest/common/brands";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -16,7 +16,8 @@ import {
   useDebounced,
 } from "@/components/ui";
 import { roiStrings } from "@/features/roi/roi.strings";
-import { useLanguage, useStrings, useWording } from "@/i18n";
+import { useLanguage, useStrings } from "@/i18n";
+import { useTierOptions } from "@/i18n/useTierOptions";
 import { useBrandsInfiniteQuery } from "./brands.api";
 import { brandStrings } from "./brands.strings";
 import { positioning, useSegmentOptions } from "./brands.utils";
@@ -65,7 +66,6 @@ function Tools(): ReactElement {
 
 export function BrandsScreen(): ReactElement {
   const strings = useStrings(brandStrings);
-  const say = useWording();
   const [search, setSearch] = useState("");
   const [tier, setTier] = useState<Tier>();
   const [segment, setSegment] = useState<string>();
@@ -74,7 +74,7 @@ export function BrandsScreen(): ReactElement {
     tier,
     segment,
   });
-  const tiers = TIERS.map((value) => ({ value, label: say(TIER_NAMES[value]) }));
+  const tiers = useTierOptions();
   const segments = useSegmentOptions();
 
   return (

@@ -1,0 +1,1 @@
+export { ClientResultScreen as default } from "@/features/clients/ClientResultScreen";
