@@ -3,7 +3,15 @@ import type { ClientSearch, Company } from "@hotel-invest/common/clients";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { EmptyState, ListRow, PagedList, SampleBadge, Screen, SignedInOnly, Text } from "@/components/ui";
+import {
+  EmptyState,
+  ListRow,
+  PagedList,
+  SampleBadge,
+  Screen,
+  SignedInOnly,
+  Text,
+} from "@/components/ui";
 import { FavouriteButton } from "@/features/favourites/FavouriteButton";
 import { useStrings } from "@/i18n";
 import { useClientSearchQuery, useFoundCompaniesInfiniteQuery } from "./clients.api";
@@ -34,12 +42,18 @@ function Summary(search: ClientSearch): ReactElement {
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-2">
-        <Text variant="title" role="heading" className="flex-1">{place}</Text>
+        <Text variant="title" role="heading" className="flex-1">
+          {place}
+        </Text>
         {search.sample && <SampleBadge />}
       </View>
       <Text variant="caption">{scope}</Text>
-      <Text variant="heading" tone="primary" className="pt-2">{count}</Text>
-      <Text variant="caption">{search.radiusKm === null ? strings.largestFirst : strings.nearestFirst}</Text>
+      <Text variant="heading" tone="primary" className="pt-2">
+        {count}
+      </Text>
+      <Text variant="caption">
+        {search.radiusKm === null ? strings.largestFirst : strings.nearestFirst}
+      </Text>
     </View>
   );
 }

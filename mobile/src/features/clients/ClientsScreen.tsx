@@ -10,7 +10,13 @@ import { useSearchText } from "./useSearchText";
 
 function SearchRow(search: ClientSearch): ReactElement {
   const { place, scope, count } = useSearchText(search);
-  return <ListRow title={place} subtitle={`${scope}\n${count}`} onPress={() => router.push(`/clients/${search.id}`)} />;
+  return (
+    <ListRow
+      title={place}
+      subtitle={`${scope}\n${count}`}
+      onPress={() => router.push(`/clients/${search.id}`)}
+    />
+  );
 }
 
 function Finder(): ReactElement {

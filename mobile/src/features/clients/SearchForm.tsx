@@ -1,9 +1,21 @@
 import type { Point } from "@hotel-invest/common";
-import { LARGE_COMPANY_STAFF, MAX_COMPANIES_KEPT, type NewClientSearch } from "@hotel-invest/common/clients";
+import {
+  LARGE_COMPANY_STAFF,
+  MAX_COMPANIES_KEPT,
+  type NewClientSearch,
+} from "@hotel-invest/common/clients";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Button, CityPicker, Field, Notice, Segmented, Text, useErrorMessage } from "@/components/ui";
+import {
+  Button,
+  CityPicker,
+  Field,
+  Notice,
+  Segmented,
+  Text,
+  useErrorMessage,
+} from "@/components/ui";
 import { useEntitlements } from "@/features/membership/entitlements.api";
 import { PinField } from "@/features/places";
 import { useStrings } from "@/i18n";
@@ -15,7 +27,13 @@ import { clientStrings } from "./clients.strings";
 const RADII_KM = [1, 2, 3, 4, 5];
 
 /** The price, the button, and what went wrong with this very request. */
-function RunSearch({ request, missing }: { request: NewClientSearch | null; missing: string }): ReactElement {
+function RunSearch({
+  request,
+  missing,
+}: {
+  request: NewClientSearch | null;
+  missing: string;
+}): ReactElement {
   const strings = useStrings(clientStrings);
   const errorMessage = useErrorMessage();
   const online = useOnline();
@@ -25,7 +43,9 @@ function RunSearch({ request, missing }: { request: NewClientSearch | null; miss
   const [busy, setBusy] = useState(false);
   const [outcome, setOutcome] = useState<{ asked: string; problem: string }>();
   const asked = JSON.stringify([request, missing, holds("clientFinderYear"), creditsLeft]);
-  const price = holds("clientFinderYear") ? strings.withPass : creditsLeft !== undefined && strings.cost(creditsLeft);
+  const price = holds("clientFinderYear")
+    ? strings.withPass
+    : creditsLeft !== undefined && strings.cost(creditsLeft);
 
   async function run(): Promise<void> {
     if (!request) return setOutcome({ asked, problem: missing });
@@ -46,7 +66,9 @@ function RunSearch({ request, missing }: { request: NewClientSearch | null; miss
       {outcome?.asked === asked && <Notice tone="warning" message={outcome.problem} />}
       <Button label={strings.find} disabled={!online} loading={busy} onPress={run} />
       <Text variant="caption" className="text-center">
-        {online ? [price, strings.cap(MAX_COMPANIES_KEPT)].filter(Boolean).join("\n") : strings.offline}
+        {online
+          ? [price, strings.cap(MAX_COMPANIES_KEPT)].filter(Boolean).join("\n")
+          : strings.offline}
       </Text>
     </View>
   );
@@ -66,7 +88,11 @@ export function SearchForm(): ReactElement {
     <View className="gap-4">
       <Segmented label={strings.mode} options={modes} value={byCity} onChange={setByCity} />
       {byCity ? (
-        <CityPicker value={cityCode} onChange={setCityCode} hint={strings.cityHint(LARGE_COMPANY_STAFF)} />
+        <CityPicker
+          value={cityCode}
+          onChange={setCityCode}
+          hint={strings.cityHint(LARGE_COMPANY_STAFF)}
+        />
       ) : (
         <>
           <PinField

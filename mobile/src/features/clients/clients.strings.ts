@@ -17,7 +17,8 @@ export const clientStrings = defineStrings({
     cost: (credits: number) => `Uses 1 credit; you have ${credits}. Free if nothing is found.`,
     cap: (kept: number) => `A result keeps up to ${kept} companies, the largest first.`,
     offline: "A new search needs a connection.",
-    nothingFound: "No companies were found there, and no credit was used. Try a wider radius or another place.",
+    nothingFound:
+      "No companies were found there, and no credit was used. Try a wider radius or another place.",
     earlier: "Your results",
     noneYet: "Results stay here, free to open again.",
     largeFirms: "Large firms",

@@ -2,7 +2,18 @@ import type { OpsAnalysis } from "@hotel-invest/common/operations";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card, confirm, IconButton, QueryView, SampleBadge, Screen, Stat, Text, toast, useErrorMessage } from "@/components/ui";
+import {
+  Card,
+  confirm,
+  IconButton,
+  QueryView,
+  SampleBadge,
+  Screen,
+  Stat,
+  Text,
+  toast,
+  useErrorMessage,
+} from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
 import { CostComparison, EarningsComparison } from "./Comparisons";
@@ -16,7 +27,9 @@ function Analysis(analysis: OpsAnalysis): ReactElement {
     <>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="title" role="heading">{entry.hotelName}</Text>
+          <Text variant="title" role="heading">
+            {entry.hotelName}
+          </Text>
           <Text tone="muted">{formatDate(entry.month, useLanguage(), "month")}</Text>
         </View>
         {sample && <SampleBadge />}
@@ -51,7 +64,11 @@ export function AnalysisScreen(): ReactElement {
   const [deleteEntry] = useDeleteOpsEntryMutation();
 
   async function remove(): Promise<void> {
-    const question = { title: strings.deleteQuestion, confirmLabel: strings.delete, destructive: true };
+    const question = {
+      title: strings.deleteQuestion,
+      confirmLabel: strings.delete,
+      destructive: true,
+    };
     if (!(await confirm(question))) return;
     const { error } = await deleteEntry(id);
     if (error) toast(errorMessage(error));
@@ -60,7 +77,11 @@ export function AnalysisScreen(): ReactElement {
 
   const actions = (
     <>
-      <IconButton icon="create-outline" label={strings.edit} onPress={() => router.push(`/operations/${id}/edit`)} />
+      <IconButton
+        icon="create-outline"
+        label={strings.edit}
+        onPress={() => router.push(`/operations/${id}/edit`)}
+      />
       <IconButton icon="trash-outline" label={strings.delete} onPress={remove} />
     </>
   );

@@ -20,12 +20,19 @@ function useBasis(): (benchmark: CostBenchmark | TierBenchmark) => string {
   const { scopes } = useStrings(operationsStrings);
   const language = useLanguage();
   return ({ scope, fromMonth, toMonth }) => {
-    const months = [...new Set([fromMonth, toMonth])].map((month) => formatDate(month, language, "month"));
+    const months = [...new Set([fromMonth, toMonth])].map((month) =>
+      formatDate(month, language, "month"),
+    );
     return `${scopes[scope]} · ${months.join(" – ")}`;
   };
 }
 
-function CostRow({ category, ratio, benchmark, penalty }: OpsAnalysis["costs"][number]): ReactElement {
+function CostRow({
+  category,
+  ratio,
+  benchmark,
+  penalty,
+}: OpsAnalysis["costs"][number]): ReactElement {
   const strings = useStrings(operationsStrings);
   const language = useLanguage();
   const basisOf = useBasis();
@@ -36,13 +43,20 @@ function CostRow({ category, ratio, benchmark, penalty }: OpsAnalysis["costs"][n
       <View className="flex-row items-center gap-2">
         <Text className="shrink">{strings.categories[category]}</Text>
         {penalty !== null && (
-          <Badge tone={isOver ? "destructive" : "primary"} label={isOver ? strings.penalty(formatNumber(penalty, 1)) : strings.inLine} />
+          <Badge
+            tone={isOver ? "destructive" : "primary"}
+            label={isOver ? strings.penalty(formatNumber(penalty, 1)) : strings.inLine}
+          />
         )}
-        <Text variant="heading" className="grow text-right">{share(ratio)}</Text>
+        <Text variant="heading" className="grow text-right">
+          {share(ratio)}
+        </Text>
       </View>
       <View className="flex-row gap-3">
         <Text variant="caption" className="flex-1">
-          {benchmark ? `${basisOf(benchmark)} · ${strings.groups(benchmark.blockCount)}` : strings.noBenchmark}
+          {benchmark
+            ? `${basisOf(benchmark)} · ${strings.groups(benchmark.blockCount)}`
+            : strings.noBenchmark}
         </Text>
         {benchmark && <Text variant="caption">{strings.median(share(benchmark.ratio))}</Text>}
       </View>
@@ -60,18 +74,27 @@ export function CostComparison({ costs, blankCategories }: OpsAnalysis): ReactEl
         ))}
       </ListGroup>
       {blankCategories.length > 0 && (
-        <Notice message={strings.leftOut(blankCategories.map((name) => strings.categories[name]))} />
+        <Notice
+          message={strings.leftOut(blankCategories.map((name) => strings.categories[name]))}
+        />
       )}
     </Section>
   );
 }
 
-export function EarningsComparison({ own, tierBenchmark, nearbyLocked }: OpsAnalysis): ReactElement {
+export function EarningsComparison({
+  own,
+  tierBenchmark,
+  nearbyLocked,
+}: OpsAnalysis): ReactElement {
   const strings = useStrings(operationsStrings);
   const language = useLanguage();
   const basisOf = useBasis();
   return (
-    <Section title={strings.earnings} hint={tierBenchmark ? basisOf(tierBenchmark) : strings.noBenchmark}>
+    <Section
+      title={strings.earnings}
+      hint={tierBenchmark ? basisOf(tierBenchmark) : strings.noBenchmark}
+    >
       <Card className="flex-row flex-wrap">
         {EARNINGS.map(([name, unit]) => {
           const value = own[name];
@@ -91,7 +114,10 @@ export function EarningsComparison({ own, tierBenchmark, nearbyLocked }: OpsAnal
         })}
       </Card>
       {nearbyLocked && (
-        <Notice message={strings.nearbyLocked} action={{ label: strings.seePlans, onPress: () => openMembership() }} />
+        <Notice
+          message={strings.nearbyLocked}
+          action={{ label: strings.seePlans, onPress: () => openMembership() }}
+        />
       )}
     </Section>
   );

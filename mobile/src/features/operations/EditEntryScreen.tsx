@@ -10,7 +10,8 @@ import { operationsStrings } from "./operations.strings";
 export function EditEntryScreen(): ReactElement {
   const { edit } = useStrings(operationsStrings);
   const query = useOpsAnalysisQuery(useLocalSearchParams<{ id: string }>().id);
-  if (query.currentData) return <EntryForm title={edit} start={query.currentData.entry} onSaved={goBack} />;
+  if (query.currentData)
+    return <EntryForm title={edit} start={query.currentData.entry} onSaved={goBack} />;
   return (
     <Screen title={edit}>
       <QueryView query={query}>{() => null}</QueryView>

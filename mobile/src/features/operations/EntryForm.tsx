@@ -1,6 +1,11 @@
 import { faultText, monthAt, monthText } from "@hotel-invest/common";
 import { COST_CATEGORIES } from "@hotel-invest/common/market";
-import { COMPETITOR_RADIUS_KM, opsEntryFieldsSchema, type OpsEntry, type OpsEntryFields } from "@hotel-invest/common/operations";
+import {
+  COMPETITOR_RADIUS_KM,
+  opsEntryFieldsSchema,
+  type OpsEntry,
+  type OpsEntryFields,
+} from "@hotel-invest/common/operations";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import {
@@ -39,7 +44,12 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
   const language = useLanguage();
   const online = useOnline();
   const [thisMonth] = useState(() => monthAt(new Date()));
-  const form = useZodForm(opsEntryFieldsSchema, { hotelName: "", month: monthText(thisMonth - 1), costLines: {}, ...start });
+  const form = useZodForm(opsEntryFieldsSchema, {
+    hotelName: "",
+    month: monthText(thisMonth - 1),
+    costLines: {},
+    ...start,
+  });
   const { control, formState } = form;
   const lat = useField({ control, name: "lat" });
   const lng = useField({ control, name: "lng" });
@@ -66,7 +76,12 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
           {noCosts ? <Notice tone="destructive" message={faultText(noCosts, language)} /> : null}
           {lat.error ? <Notice tone="destructive" message={strings.needPin} /> : null}
           <FormError form={form} />
-          <Button label={strings.analyse} disabled={!online} loading={formState.isSubmitting} onPress={save} />
+          <Button
+            label={strings.analyse}
+            disabled={!online}
+            loading={formState.isSubmitting}
+            onPress={save}
+          />
         </>
       }
     >
@@ -89,7 +104,13 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
       </Section>
       <Section title={strings.books} hint={strings.privacy}>
         <View className="flex-row gap-3">
-          <SelectField {...half} name="month" label={strings.month} options={months} placeholder={start.month} />
+          <SelectField
+            {...half}
+            name="month"
+            label={strings.month}
+            options={months}
+            placeholder={start.month}
+          />
           <YuanField {...half} name="revenueCents" label={strings.revenue} />
         </View>
         <NumberField control={control} name="nightsSold" label={strings.nightsSold} />
@@ -97,7 +118,12 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
       <Section title={strings.costs} hint={strings.costsHint}>
         <View className="flex-row flex-wrap gap-3">
           {COST_CATEGORIES.map((category) => (
-            <YuanField key={category} {...half} name={`costLines.${category}`} label={strings.categories[category]} />
+            <YuanField
+              key={category}
+              {...half}
+              name={`costLines.${category}`}
+              label={strings.categories[category]}
+            />
           ))}
         </View>
       </Section>

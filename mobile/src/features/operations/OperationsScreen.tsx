@@ -33,7 +33,11 @@ export function OperationsScreen(): ReactElement {
     <Screen
       title={strings.title}
       scroll={false}
-      footer={useUser() && <Button label={strings.add} icon="add" onPress={() => router.push("/operations/new")} />}
+      footer={
+        useUser() && (
+          <Button label={strings.add} icon="add" onPress={() => router.push("/operations/new")} />
+        )
+      }
     >
       <SignedInOnly message={strings.signInReason}>
         <Entries />

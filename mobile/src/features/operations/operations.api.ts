@@ -23,7 +23,9 @@ export const {
     }),
     saveOpsEntry: build.mutation<OpsEntry, { id?: string; data: OpsEntryFields }>({
       query: ({ id, data }) =>
-        id ? { url: pathOf(id), method: "PUT", data } : { url: "/ops-entries", method: "POST", data },
+        id
+          ? { url: pathOf(id), method: "PUT", data }
+          : { url: "/ops-entries", method: "POST", data },
       invalidatesTags: ["OpsEntries", "OpsAnalysis"],
     }),
     deleteOpsEntry: build.mutation<unknown, string>({

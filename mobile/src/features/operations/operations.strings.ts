@@ -48,7 +48,11 @@ export const operationsStrings = defineStrings({
     penalty: (points: string) => `−${points} points`,
     leftOut: (names: string[]) => `Left blank, so not scored: ${names.join(", ")}.`,
     earnings: "Earnings against your tier",
-    figures: { revparCents: "Revenue per room", occupancy: "Occupancy", adrCents: "Revenue per night sold" },
+    figures: {
+      revparCents: "Revenue per room",
+      occupancy: "Occupancy",
+      adrCents: "Revenue per night sold",
+    },
     tierValue: (value: string) => `Tier ${value}`,
     needsNights: "Needs nights sold",
     nearbyLocked: `Members are compared with their tier within ${KM} km.`,
