@@ -1,5 +1,5 @@
 /** Answers geography's questions from an atlas, reading no more of it than they need. */
-import { boundsAround, type Bounds, type Point } from "@hotel-invest/common";
+import type { Bounds, Point } from "@hotel-invest/common";
 import { cityCodeOf, provinceCodeOf } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
@@ -10,6 +10,10 @@ import { overlap, type Shape } from "./shape.ts";
 
 /** Outlines are simplified, so a waterfront hotel can fall just outside every one of them. */
 const SNAP_KM = 1;
+/** More than that, even in longitude at the country's northern tip. */
+const SNAP_DEGREES = 0.016;
+/** Imports locate hundreds of thousands of points, so the candidates of each cell are kept. */
+const CELLS_PER_DEGREE = 8;
 
 interface Land {
   shape: Shape;
@@ -79,9 +83,16 @@ function nearestWithinSnap(lands: Land[], point: Point): Land | undefined {
 }
 
 function widened({ south, west, north, east }: Bounds): Bounds {
-  const margin = boundsAround({ lat: north, lng: 0 }, SNAP_KM).east;
+  const margin = SNAP_DEGREES;
   return { south: south - margin, west: west - margin, north: north + margin, east: east + margin };
 }
+
+const cellBounds = (row: number, column: number): Bounds => ({
+  south: row / CELLS_PER_DEGREE,
+  west: column / CELLS_PER_DEGREE,
+  north: (row + 1) / CELLS_PER_DEGREE,
+  east: (column + 1) / CELLS_PER_DEGREE,
+});
 
 export function indexAtlas(atlas: Atlas): Geography {
   const taken = new Set<string>();
@@ -99,6 +110,16 @@ export function indexAtlas(atlas: Atlas): Geography {
     return found;
   }
 
+  const landsByCell = new Map<number, Land[]>();
+  function landsNear({ lat, lng }: Point): Land[] {
+    const row = Math.floor(lat * CELLS_PER_DEGREE);
+    const column = Math.floor(lng * CELLS_PER_DEGREE);
+    const cell = row * 360 * CELLS_PER_DEGREE + column;
+    const lands = landsByCell.get(cell) ?? landsIn(widened(cellBounds(row, column)));
+    if (lands.length > 0) landsByCell.set(cell, lands);
+    return lands;
+  }
+
   return {
     cities: [...byCode.values()],
     city: (code) => byCode.get(code),
@@ -109,7 +130,7 @@ export function indexAtlas(atlas: Atlas): Geography {
     ],
     locate(point) {
       if (atlas.uncovered.some((shape) => shape.holds(point))) return null;
-      const near = landsIn(boundsAround(point, SNAP_KM));
+      const near = landsNear(point);
       const holders = near.filter(({ shape }) => shape.holds(point));
       const land = holders.length > 0 ? mostExact(holders) : nearestWithinSnap(near, point);
       return land?.location ?? null;

@@ -50,9 +50,9 @@ function rowsNamed(
 function areasNamed({ geography }: Sources, query: string, scope: Area | null): Candidate[] {
   const found: Candidate[] = [];
   for (const area of gazetteerOf(geography).areas) {
-    if (!liesIn(area, scope)) continue;
+    if (!liesIn(area, scope) || !area.keys.some((key) => key.includes(query))) continue;
     const [fit] = area.keys.flatMap((key) => fitOf(key, query) ?? []).sort();
-    if (fit !== undefined) found.push({ area, city: area.city, fit });
+    found.push({ area, city: area.city, fit });
   }
   return found;
 }

@@ -8,8 +8,6 @@ import type { StoredHotel } from "./trading.ts";
 
 type Shares = Record<string, number>;
 
-const OUTLYING = 0.03;
-
 /** Guests come from big cities, near ones, and those of the same province. */
 export function originsOf(host: SampleCity, towns: SampleCity[]): Shares {
   const { city, grade } = host;
@@ -65,9 +63,7 @@ export function* guestsOf(
 ): Generator<NewRow<"guests">> {
   const sold = hotel.row.rooms * 365 * hotel.occupancy;
   const mix = mixOf(town, hotel, origins);
-  // Hotels of outlying towns record less, which also spares the first start a third of its rows.
-  const dims =
-    town.centrality(hotel.row) > OUTLYING ? GUEST_DIMS : (["origin", "purpose"] as const);
+  const dims = town.isOutlying(hotel.row) ? (["origin"] as const) : GUEST_DIMS;
   for (const dim of dims) {
     const drawn = Object.entries(mix[dim]).map(([value, share]) => ({
       value,

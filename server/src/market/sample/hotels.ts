@@ -11,7 +11,7 @@ export interface SampleHotel {
   occupancy: number;
   /** The rate that it achieves, over its list price. */
   realisation: number;
-  /** Whether it gives confidential figures. Those that do give all of them, for every month. */
+  /** Whether it gives confidential figures. Those that do miss no month. */
   reports: boolean;
 }
 

@@ -4,7 +4,7 @@ import type { NewRow } from "../store/rows.ts";
 import type { SampleCity, Spot } from "./sample-city.ts";
 
 const CELL_DEGREES = 0.009;
-const TOWN = { radiusKm: 1.5, density: 8000 };
+const TOWN = { radiusKm: 1.2, density: 9000 };
 
 /** Cells lie on one lattice, so that neighbouring towns share theirs. */
 function* cellsAround(hub: Point, radiusKm: number): Generator<Point> {

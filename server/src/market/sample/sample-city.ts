@@ -78,6 +78,11 @@ export class SampleCity {
     return Math.exp(-distanceKm(this.city.centre, point) / (this.grade.reachKm * 1.2));
   }
 
+  /** Hotels of outlying towns record less, which also spares the first start many of its rows. */
+  isOutlying(point: Point): boolean {
+    return this.centrality(point) < 0.03;
+  }
+
   /** From -1 to 1, in patches a few kilometres wide: good and bad quarters at any distance. */
   quarter({ lat, lng }: Point): number {
     return (Math.sin(lat * 61 + lng * 23) + Math.sin(lng * 53 - lat * 17)) / 2;

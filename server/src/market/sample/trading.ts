@@ -88,6 +88,7 @@ export function costsOf(
   { row }: StoredHotel,
   months: NewRow<"hotel_months">[],
 ): NewRow<"costs">[] {
+  if (town.isOutlying(row)) return [];
   const { dice } = town;
   const rentShare = 0.22 * Math.sqrt(town.rateAt(row)) * dice.wobble(0.15);
   return months.slice(-COSTED_MONTHS).map(({ hotelId, month, roomRevenue }) => {

@@ -54,9 +54,11 @@ function placeLabels(map: L.Map, labels: MapLabel[], language: Language): L.Mark
     .flatMap((label) => {
       const text = (language === "en" && label.nameEn) || label.name;
       const box = boxOf(map.project(label), text);
-      // A station with no room for its name still shows where the line runs.
-      if (taken.some((other) => other.intersects(box)))
-        return label.kind === "metro" ? labelMarker(label, "") : [];
+      if (taken.some((other) => other.intersects(box))) {
+        // A station with no room for its name still shows where the line runs.
+        const isClear = !taken.some((other) => other.contains(map.project(label)));
+        return label.kind === "metro" && isClear ? labelMarker(label, "") : [];
+      }
       taken.push(box);
       return labelMarker(label, text);
     });

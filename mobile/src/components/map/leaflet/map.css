@@ -1,6 +1,5 @@
 /* The --ink-* colours are the theme's tokens, which LeafletMap sets on the frame. */
 .map-frame,
-.map-frame > .leaflet-container,
 .map-frame > div {
   position: absolute !important;
   inset: 0;
@@ -31,6 +30,7 @@
 }
 
 .map-frame .leaflet-control-scale-line {
+  color: inherit;
   border-color: currentColor;
   border-width: 0 1px 1px;
   background: none;
