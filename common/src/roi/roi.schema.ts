@@ -36,7 +36,7 @@ const roiResultSchema = z.object({
 export type RoiResult = z.infer<typeof roiResultSchema>;
 
 export const newRoiScenarioSchema = z.object({
-  name: textSchema(0, 40).default(""),
+  name: textSchema(0, 60).default(""),
   inputs: roiInputsSchema,
 });
 export type NewRoiScenario = z.infer<typeof newRoiScenarioSchema>;

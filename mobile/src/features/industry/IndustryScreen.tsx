@@ -25,6 +25,8 @@ export function IndustryScreen(): ReactElement {
       label: areaName(district, language),
     }),
   );
+  // Nobody is offered a district of a city that has nothing to show.
+  const cityHasData = Boolean(useIndustryDataQuery({ cityCode }).currentData?.items.length);
   const isLocked = query.isError && failureOf(query.error, language).status === 402;
 
   return (
@@ -46,7 +48,7 @@ export function IndustryScreen(): ReactElement {
           value={cityCode}
           onChange={(code) => setArea({ cityCode: code ?? undefined })}
         />
-        {cityCode && districts.length > 0 && (
+        {cityCode && cityHasData && districts.length > 0 && (
           <Select<string | undefined>
             className="flex-1"
             label={strings.district}

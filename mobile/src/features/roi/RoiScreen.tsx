@@ -30,14 +30,19 @@ const HALF = "grow basis-[45%]";
 
 export function RoiScreen(): ReactElement {
   const strings = useStrings(roiStrings);
-  const params = useLocalSearchParams<{ name?: string; feesOnly?: string }>();
+  const params = useLocalSearchParams<{
+    name?: string;
+    feesOnly?: string;
+    upfrontCents?: string;
+  }>();
   const form = useZodForm(
     newRoiScenarioSchema,
     { name: String(params.name ?? ""), inputs: startingInputs(params) },
     { mode: "onChange" },
   );
   const { control, formState } = form;
-  const inputs = roiInputsSchema.safeParse(useWatch({ control, name: "inputs" })).data;
+  const typed = useWatch({ control, name: "inputs" });
+  const inputs = roiInputsSchema.safeParse(typed).data;
   const [saveScenario] = useSaveRoiScenarioMutation();
   const requireSignIn = useRequireSignIn();
   const online = useOnline();
@@ -79,7 +84,7 @@ export function RoiScreen(): ReactElement {
               />
               <YuanField {...half} name="inputs.upfrontCents" label={strings.upfront} />
             </View>
-            {params.feesOnly && !formState.dirtyFields.inputs?.upfrontCents ? (
+            {params.feesOnly && typed.upfrontCents === Number(params.upfrontCents) ? (
               <Notice tone="warning" message={strings.feesOnly} />
             ) : null}
           </Section>
