@@ -1,3 +1,7 @@
+CREATE TABLE "discarded_files" (
+	"path" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
@@ -359,6 +363,7 @@ CREATE TABLE "audit_log" (
 	"operator_id" uuid NOT NULL,
 	"action" text NOT NULL,
 	"detail" jsonb,
+	"finished" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

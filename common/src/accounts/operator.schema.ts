@@ -45,6 +45,8 @@ export const auditEntrySchema = z
     operator: z.string().nullable(),
     action: z.string(),
     detail: z.unknown(),
+    /** False while the action runs, and for good if a fault left its outcome unknown. */
+    finished: z.boolean(),
     createdAt: instantSchema,
   })
   .meta({ id: "AuditEntry" });

@@ -20,9 +20,10 @@ interface ServerPlan {
 
 const SWEEP_EVERY_MS = 10 * 60_000;
 
-function keepSweeping({ db, log }: Services): NodeJS.Timeout {
-  const warn = (error: unknown): void => log.warn({ failure: failureCode(error) }, "sweep failed");
-  return setInterval(() => sweepExpired(db).catch(warn), SWEEP_EVERY_MS);
+function keepSweeping(services: Services): NodeJS.Timeout {
+  const warn = (error: unknown): void =>
+    services.log.warn({ failure: failureCode(error) }, "sweep failed");
+  return setInterval(() => sweepExpired(services).catch(warn), SWEEP_EVERY_MS);
 }
 
 export async function runServer(plan: ServerPlan): Promise<void> {

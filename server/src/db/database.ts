@@ -25,6 +25,9 @@ export async function queryRows<Row>(db: Database, query: SQL): Promise<Row[]> {
   return (await db.execute(query)).rows as Row[];
 }
 
+export const FOREIGN_KEY_VIOLATION = "23503";
+export const DEADLOCK = "40P01";
+
 /** The SQLSTATE of a failed query, which drizzle keeps in the error's cause. */
 export function sqlState(error: unknown): string | undefined {
   const cause = error instanceof Error ? error.cause : undefined;

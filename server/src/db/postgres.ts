@@ -3,7 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths.ts";
 import { Refusal } from "../refusal.ts";
-import type { Connection } from "./database.ts";
+import type { Connection, Database } from "./database.ts";
 import { refuseNewerSchema } from "./schema-version.ts";
 
 // The embedded database gives bigint as a number, and every stored amount fits one.
@@ -12,6 +12,23 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A connection that breaks fails its query, and the pool replaces it. Unheard, the same event
 // would end the process.
 const survive = (): void => {};
+
+/**
+ * drizzle's own transactions never give their connection back if `begin` fails, as it does when the
+ * database restarts, and ten such failures would leave the pool empty for good.
+ */
+function pooledDatabase(pool: pg.Pool): Database {
+  const options = { casing: "snake_case" } as const;
+  const sessions = new WeakMap<pg.PoolClient, Database>();
+  const db: Database = drizzle(pool, options);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzle(client, options);
+    sessions.set(client, session);
+    return session.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
 
 export async function connectPostgres(url: string): Promise<Connection> {
   const pool = new pg.Pool({
@@ -33,5 +50,5 @@ export async function connectPostgres(url: string): Promise<Connection> {
   } finally {
     client.release(true);
   }
-  return { db: drizzle(pool, { casing: "snake_case" }), close: () => pool.end() };
+  return { db: pooledDatabase(pool), close: () => pool.end() };
 }

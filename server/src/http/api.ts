@@ -4,6 +4,7 @@ import { errorBodySchema } from "@hotel-invest/common";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import type { z } from "zod";
+import { isDatabaseDown } from "./error-reply.ts";
 import { ApiError, notFound } from "./errors.ts";
 import type { Access, Caller, RouteSpec, Services } from "./services.ts";
 
@@ -86,7 +87,13 @@ export function createApi(services: Services, authenticate: Authenticate): OpenA
         await next();
       },
       limitBody(spec.upload?.maxBytes ?? MAX_JSON_BYTES),
-      (http) => run(http, http.get("caller"), services),
+      (http) =>
+        run(http, http.get("caller"), services).catch(async (error: Error) => {
+          // A request fails in odd ways if its account is deleted while it runs. That is a 401.
+          const unexplained = !(error instanceof ApiError) && !isDatabaseDown(error);
+          if (unexplained) await admit(http, spec.access, authenticate);
+          throw error;
+        }),
     );
   }
   api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {

@@ -1,4 +1,4 @@
-import { bigserial, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigserial, boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { created } from "../db/columns.ts";
 
 export const auditLog = pgTable("audit_log", {
@@ -7,5 +7,7 @@ export const auditLog = pgTable("audit_log", {
   operatorId: uuid().notNull(),
   action: text().notNull(),
   detail: jsonb(),
+  /** False while the action runs, and for good if a fault left its outcome unknown. */
+  finished: boolean().notNull().default(false),
   ...created,
 });

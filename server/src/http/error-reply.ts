@@ -3,7 +3,7 @@ import type { ErrorBody, Language } from "@hotel-invest/common";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { Context } from "hono";
 import type { Logger } from "pino";
-import { sqlState } from "../db/database.ts";
+import { DEADLOCK, FOREIGN_KEY_VIOLATION, sqlState } from "../db/database.ts";
 import { ApiError } from "./errors.ts";
 
 export const languageOf = (http: Context): Language =>
@@ -12,7 +12,7 @@ export const languageOf = (http: Context): Language =>
 // SQLSTATE classes for a lost connection or a server going down, and the system's own codes.
 const DATABASE_DOWN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;
 
-function isDatabaseDown(error: Error): boolean {
+export function isDatabaseDown(error: Error): boolean {
   const cause = error.cause instanceof Error ? error.cause : error;
   const code = "code" in cause ? String(cause.code) : "";
   return (
@@ -26,7 +26,13 @@ function explain(error: Error, log: Logger): ApiError {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   const frames = cause?.stack?.split("\n").filter((line) => line.startsWith("    at "));
   log.error({ sqlState: sqlState(error), reason: cause?.message, frames }, "request failed");
-  return isDatabaseDown(error)
+  if (sqlState(error) === FOREIGN_KEY_VIOLATION) {
+    return new ApiError(409, "deleted_meanwhile", {
+      en: "Something that this needs was deleted just now",
+      zh: "相关内容刚刚已被删除",
+    });
+  }
+  return isDatabaseDown(error) || sqlState(error) === DEADLOCK
     ? new ApiError(503, "unavailable", {
         en: "The service is briefly unavailable. Try again shortly.",
         zh: "服务暂时不可用，请稍后重试。",

@@ -1,11 +1,5 @@
 /** Pages by the last row's sort key, so the last page is as quick as the first. */
-import {
-  idSchema,
-  instantSchema,
-  textSchema,
-  type Page,
-  type PageQuery,
-} from "@hotel-invest/common";
+import { idSchema, textSchema, type Page, type PageQuery } from "@hotel-invest/common";
 import { asc, desc, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
@@ -26,7 +20,7 @@ const KEY_SCHEMAS: Record<string, z.ZodType> = {
   bigint: z.int(),
   bigserial: z.int(),
   "double precision": z.number(),
-  "timestamp(3) with time zone": instantSchema.refine((text) => text >= "1000"),
+  "timestamp(3) with time zone": z.iso.datetime({ precision: 3 }).refine((text) => text >= "0001"),
 };
 
 function readCursor(cursor: string, columns: PgColumn[]): unknown[] {

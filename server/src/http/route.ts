@@ -2,7 +2,7 @@
 import { describeIssue, faultText, type Wording } from "@hotel-invest/common";
 import type { Context } from "hono";
 import type { z } from "zod";
-import { recordAudit } from "./audit.ts";
+import { audited } from "./audit.ts";
 import { ApiError, invalidFields, notFound } from "./errors.ts";
 import type { Caller, Route, RouteSpec, Services } from "./services.ts";
 
@@ -58,11 +58,12 @@ export function route<const Spec extends RouteSpec>(spec: Spec, handle: Handler<
       user,
       http,
     };
-    const result = await handle(request as RouteRequest<Spec>, services);
-    if (user && spec.access === "operator" && spec.method !== "get") {
-      const action = `${http.req.method} ${http.req.path}`;
-      await recordAudit(services.db, user.id, action, request.body ?? request.query);
-    }
+    const act = (): Promise<unknown> => handle(request as RouteRequest<Spec>, services);
+    const action = `${http.req.method} ${http.req.path}`;
+    const input = request.body ?? request.query;
+    const result = await (user && spec.access === "operator" && spec.method !== "get"
+      ? audited(services.db, { operatorId: user.id, action, input }, act)
+      : act());
     if (result instanceof Response) return result;
     // Parsing drops every field that the schema doesn't name, so a row can't leak one.
     return spec.reply ? http.json(spec.reply.parse(result), spec.status) : http.body(null, 204);

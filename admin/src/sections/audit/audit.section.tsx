@@ -21,6 +21,11 @@ function AuditList(): ReactElement {
         />
         <DataTable.Col source="action" sx={CODE} />
         <DataTable.Col<AuditEntry>
+          source="finished"
+          render={({ finished }) => translate(`resources.audit.${finished ? "done" : "unknown"}`)}
+          sx={{ whiteSpace: "nowrap" }}
+        />
+        <DataTable.Col<AuditEntry>
           source="detail"
           render={({ detail }) => (detail ? JSON.stringify(detail, null, 1) : "–")}
           sx={CODE}
@@ -42,10 +47,13 @@ export const auditSection: ConsoleSection = {
           zh: "后台的每次修改都会记录在这里。",
         },
         deletedOperator: { en: "Deleted user", zh: "已注销用户" },
+        done: { en: "Done", zh: "已完成" },
+        unknown: { en: "Not confirmed", zh: "未确认" },
         fields: {
           createdAt: { en: "Time", zh: "时间" },
           operator: { en: "Operator", zh: "操作人" },
           action: { en: "Action", zh: "操作" },
+          finished: { en: "Outcome", zh: "结果" },
           detail: { en: "Detail", zh: "内容" },
         },
       },

@@ -1,6 +1,7 @@
 import { profileSchema, userSchema } from "@hotel-invest/common/accounts";
 import { route } from "../../http/route.ts";
-import { deleteAccount, readUser, updateProfile } from "./users.service.ts";
+import { deleteAccount } from "./deletion.service.ts";
+import { readUser, updateProfile } from "./users.service.ts";
 
 const read = route(
   { method: "get", path: "/me", summary: "Own account", access: "user", reply: userSchema },

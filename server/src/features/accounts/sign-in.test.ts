@@ -109,14 +109,14 @@ describe("on demo", () => {
       server.db.execute(sql`update sessions set created_at = now() - ${by}::interval`);
     expect((await operator.get("/admin/me")).status).toBe(200);
     await age("13 hours");
-    await sweepExpired(server.db);
+    await sweepExpired(server.services);
     expect((await operator.get("/admin/me")).status).toBe(403);
     expect((await operator.get("/me")).status).toBe(200);
     await age("31 days");
     expect((await operator.get("/me")).status).toBe(401);
     await server.db.execute(sql`update sign_in_codes set expires_at = now() - interval '1 s'`);
     await server.db.execute(sql`update usage_counters set resets_at = now() - interval '1 s'`);
-    await sweepExpired(server.db);
+    await sweepExpired(server.services);
     const { rows } = await server.db.execute(sql`
       select 1 from sessions union select 1 from sign_in_codes union select 1 from usage_counters`);
     expect(rows).toEqual([]);

@@ -3,7 +3,6 @@ import type { Language } from "@hotel-invest/common";
 import type { Profile, User } from "@hotel-invest/common/accounts";
 import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { eraseAuditDetail } from "../../http/audit.ts";
 import { found, invalidFields } from "../../http/errors.ts";
 import type { Services } from "../../http/services.ts";
 import { users } from "./accounts.table.ts";
@@ -43,15 +42,4 @@ export async function updateProfile(
     await db.update(users).set(changes).where(eq(users.id, userId));
   }
   return readUser(db, userId);
-}
-
-export function deleteAccount(services: Services, userId: string): Promise<void> {
-  return services.db.transaction(async (tx) => {
-    // The lock holds back any write that would add a row for this user behind the features' backs.
-    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("update");
-    if (!user) return;
-    for (const feature of services.features) await feature.eraseUser?.(tx, userId, services);
-    await eraseAuditDetail(tx, userId);
-    await tx.delete(users).where(eq(users.id, userId));
-  });
 }
