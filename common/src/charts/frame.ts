@@ -29,10 +29,13 @@ export interface ChartFrame {
 export const CHART_FONT_SIZE = 11;
 const TICK_COUNT = 4;
 const GAP = 6;
+const WIDE = /[%M−\u2e80-\uffff]/;
+/** Labels are mostly months, so they are thinned to whole quarters, halves and years. */
+const STRIDES = [1, 2, 3, 4, 6];
 
 /** SVG can't measure text before it is drawn, so widths are estimated from the characters. */
 function textWidth(text: string): number {
-  const ems = [...text].reduce((sum, letter) => sum + (letter > "\u2e7f" ? 1 : 0.62), 0);
+  const ems = [...text].reduce((sum, letter) => sum + (WIDE.test(letter) ? 1 : 0.64), 0);
   return ems * CHART_FONT_SIZE;
 }
 
@@ -51,7 +54,8 @@ function fittingLabels(
   slots: number[],
   slotWidth: number,
 ): ChartFrame["labels"] {
-  const stride = Math.ceil((widest(input.labels) + GAP) / slotWidth);
+  const least = (widest(input.labels) + GAP) / slotWidth;
+  const stride = STRIDES.find((step) => step >= least) ?? 12 * Math.ceil(least / 12);
   const last = input.labels.length - 1;
   // Counted from the end, so that the latest slot is always named.
   return input.labels.flatMap((text, slot) =>

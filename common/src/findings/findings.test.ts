@@ -4,7 +4,7 @@ import type { LeasePlan } from "../report/index.ts";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
 import { findingsFor, type Finding } from "./index.ts";
 
-const findingsOn = (given: Parameters<typeof reportWith>[0], plan?: LeasePlan) =>
+const findingsOn = (given: Parameters<typeof reportWith>[0], plan: LeasePlan = { occupancy: 0.625 }) =>
   findingsFor(appraise(reportWith(given), "midscale", plan));
 const ids = (findings: Finding[]) => findings.map((finding) => finding.id);
 
@@ -19,11 +19,21 @@ test("findings are ranked by capped steps times weight, three a side", () => {
     ota_share: 0.45, // under a step
   });
   expect(ids(strengths)).toEqual(["tier_revpar", "metro_km", "tier_occ"]);
-  expect(ids(risks)).toEqual(["tier_pipeline", "rivals_1km"]);
+  expect(ids(risks)).toEqual(["tier_pipeline", "rivals_1km", "ota_share"]);
+  expect(risks[2].headline.en).toBe("Hotels depend on OTAs (slight)");
   expect(strengths[0].evidence).toEqual({
     en: "Midscale RevPAR is ¥224, against ¥200 across the city.",
     zh: "中档酒店单房收益 ¥224，全市为 ¥200。",
   });
+});
+
+test("a slight gap never outranks a full step, and a tiny one is no finding", () => {
+  const { risks } = findingsOn({ revpar_yoy: -0.027, ota_share: 0.48, metro_km: 0.95 });
+  expect(ids(risks)).toEqual(["ota_share", "revpar_yoy"]);
+});
+
+test("an occupancy that is only a rule of thumb is the first risk", () => {
+  expect(ids(findingsOn({ rivals_1km: 20 }, {}).risks)).toEqual(["tier_occ", "rivals_1km"]);
 });
 
 test("a theme speaks once, so findings never repeat or contradict each other", () => {

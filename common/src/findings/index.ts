@@ -28,9 +28,22 @@ const SHOWN = 3;
 /** So that one extreme of a minor signal can't outrank what decides the return. */
 const MAX_STEPS = 3;
 
+/** A gap of this much, but under a step, fills a spare place and is called slight. */
+const SLIGHT_STEPS = 1 / 3;
+
 export const FINDINGS_RULE: Wording = {
-  en: "Each signal is measured in fixed steps from its city’s value or a norm. Those a full step or more away are ranked by steps (at most 3) × weight, one for each theme.",
-  zh: "每项信号按固定步长衡量其偏离全市水平或经验基准的程度；偏离满一步的，按步数（至多 3）× 权重排序，同一主题只取一项。",
+  en: "Each signal is measured in fixed steps from its city’s value or a norm, and ranked by steps (at most 3) × weight, one for each theme. A gap of under one step only fills a spare place, and is marked slight.",
+  zh: "每项信号按固定步长衡量其偏离全市水平或经验基准的程度，按步数（至多 3）× 权重排序，同一主题只取一项。偏离不足一步的仅用于补位，并标为“轻微”。",
+};
+
+/** Where the return rests on a guess, no measured risk is bigger. */
+const GUESSED_OCCUPANCY: Finding = {
+  id: "tier_occ",
+  headline: { en: "Occupancy is a guess", zh: "出租率缺少依据" },
+  evidence: {
+    en: "No full year of hotel results is on file. Ask nearby hotels before you sign.",
+    zh: "没有完整一年的酒店经营数据，签约前请实地了解周边酒店。",
+  },
 };
 
 interface Judgement {
@@ -53,12 +66,18 @@ function judge(signal: Signal, appraisal: Appraisal): Judgement[] {
 const score = ({ signal, steps }: Judgement): number =>
   Math.min(MAX_STEPS, Math.abs(steps)) * signal.weight;
 
+const isSlight = ({ steps }: Pick<Judgement, "steps">): boolean => Math.abs(steps) < 1;
+
+const byRank = (a: Judgement, b: Judgement): number =>
+  Number(isSlight(a)) - Number(isSlight(b)) || score(b) - score(a);
+
 function toFinding(
   { signal, value, benchmark, steps }: Judgement,
   site: Appraisal,
 ): Finding | null {
-  const headline = steps > 0 ? signal.strength : signal.risk;
-  if (!headline || Math.abs(steps) < 1) return null;
+  const side = steps > 0 ? signal.strength : signal.risk;
+  if (!side || Math.abs(steps) < SLIGHT_STEPS) return null;
+  const headline = isSlight({ steps }) ? { en: `${side.en} (slight)`, zh: `${side.zh}（轻微）` } : side;
   const fill = (language: Language): string =>
     signal.evidence[language]
       .replace("{tier}", TIER_NAMES[site.tier][language])
@@ -69,10 +88,11 @@ function toFinding(
 
 export function findingsFor(appraisal: Appraisal): Findings {
   const judgements = SIGNALS.flatMap((signal) => judge(signal, appraisal));
-  const [strengths, risks]: Finding[][] = [[], []];
+  const strengths: Finding[] = [];
+  const risks = appraisal.occupancy.from === "ruleOfThumb" ? [GUESSED_OCCUPANCY] : [];
   const themes = new Set<string>();
 
-  for (const judgement of judgements.sort((a, b) => score(b) - score(a))) {
+  for (const judgement of judgements.sort(byRank)) {
     const finding = toFinding(judgement, appraisal);
     if (!finding || themes.has(judgement.signal.theme)) continue;
     themes.add(judgement.signal.theme);

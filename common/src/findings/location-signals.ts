@@ -10,8 +10,8 @@ export const LOCATION_SIGNALS: Signal[] = [
     strength: { en: "Few rivals are close", zh: "近身竞品少" },
     risk: { en: "Rivals crowd the site", zh: "近身竞品密集" },
     evidence: {
-      en: "{tier} hotels within 1 km: {value}.",
-      zh: "1 公里内有 {value} 家{tier}酒店。",
+      en: "{tier} hotels on file within 1 km: {value}.",
+      zh: "1 公里内已收录 {value} 家{tier}酒店。",
     },
   },
   {

@@ -77,6 +77,14 @@ export const MARKET_SIGNALS: Signal[] = [
     },
   },
   {
+    ...againstNorm("supply_growth", 0.03),
+    theme: "growth",
+    weight: 2,
+    step: -0.04,
+    risk: { en: "Supply has grown fast", zh: "供给增长较快" },
+    evidence: { en: "The room count moved {value} in a year.", zh: "客房总数同比 {value}。" },
+  },
+  {
     ...againstNorm("closure_rate", 0.04),
     theme: "closures",
     weight: 2,
@@ -97,6 +105,17 @@ export const MARKET_SIGNALS: Signal[] = [
     evidence: {
       en: "Occupancy in the worst month was {value}.",
       zh: "最淡月份的出租率为 {value}。",
+    },
+  },
+  {
+    ...againstNorm("cny_effect", -0.1),
+    theme: "season",
+    weight: 1,
+    step: -0.1,
+    risk: { en: "New Year empties the area", zh: "春节前后明显走弱" },
+    evidence: {
+      en: "January and February’s RevPAR is {value} against the year’s.",
+      zh: "一、二月单房收益较全年 {value}。",
     },
   },
   {

@@ -20,6 +20,8 @@ export interface ClaimCheck {
   /** The excess of whatever can be compared; that of RevPAR when both can. */
   excess: number | null;
   verdict: "above" | "inLine" | "below" | "unknown";
+  /** One figure is far above the market, though the two together are not. */
+  lopsided: boolean;
   /** The claimed ADR is more than nine in ten of the tier even ask. */
   aboveCeiling: boolean;
   /** The plan on the seller's word and on the market's figures. Null unless both are whole. */
@@ -60,6 +62,7 @@ export function checkClaim({ plan, costs, readings }: Appraisal): ClaimCheck | n
     occupancy,
     excess,
     verdict: verdictOn(excess),
+    lopsided: verdictOn(excess) !== "above" && known.some((part) => part > TOLERANCE),
     aboveCeiling: (adr?.claimed ?? 0) > (numberIn(readings.price_ceiling) ?? Infinity),
     outcomes:
       adr?.market && occupancy?.market

@@ -68,6 +68,14 @@ test("a seller's claim is set against the tier's undiluted results", () => {
   expect(check.outcomes!.market.revenueCents / 100).toBeCloseTo(36_500 * 233.34 * 1.03, 0);
 });
 
+test("a high occupancy isn't hidden by a low ADR", () => {
+  const claim = { claimedAdrCents: 27000, claimedOccupancy: 0.9 };
+  expect(checkClaim(appraise(market, "midscale", claim))).toMatchObject({
+    verdict: "inLine",
+    lopsided: true,
+  });
+});
+
 test("half a claim is still checked, and one with no market is not judged", () => {
   expect(checkClaim(appraise(market, "midscale", { claimedAdrCents: 42000 }))).toMatchObject({
     verdict: "above",

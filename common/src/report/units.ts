@@ -30,10 +30,17 @@ const trimmed = (rule: UnitRule): UnitRule => ({
   format: (value, language) => rule.format(value, language).replace(".0 ", " "),
 });
 
+/** From a million up, digits past the fourth are noise, and make the figure too wide. */
+const coarse = (value: number): number =>
+  Math.abs(value) < 1e6 ? value : Number(value.toPrecision(4));
+
+const largeYuan: UnitRule["format"] = (cents, language) =>
+  formatYuanCompact(100 * coarse(cents / 100), language);
+
 const large = (suffix: Wording): UnitRule => ({
   scale: 1,
   symbol: { en: suffix.en.trim(), zh: suffix.zh.trim() },
-  format: (value, language) => formatCompact(value, language) + suffix[language],
+  format: (value, language) => formatCompact(coarse(value), language) + suffix[language],
 });
 
 const money = (suffix: Wording, format: UnitRule["format"]): UnitRule => ({
@@ -59,10 +66,10 @@ export const UNITS = {
   index: plain(100, 0, same("")),
   share: plain(100, 1, same("%"), ""),
   change: signed(plain(100, 1, same("%"), "")),
-  points: signed(plain(100, 1, { en: "pt", zh: "个百分点" })),
+  points: signed(plain(100, 1, { en: "pt", zh: "个点" })),
   yuan: money(same(""), (cents) => formatYuan(cents)),
-  yuanPerYear: money({ en: "/yr", zh: "/年" }, formatYuanCompact),
-  yuanPerRoom: money({ en: "/room", zh: "/间" }, formatYuanCompact),
+  yuanPerYear: money({ en: "/yr", zh: "/年" }, largeYuan),
+  yuanPerRoom: money({ en: "/room", zh: "/间" }, largeYuan),
   rent: money({ en: "/m²/day", zh: "/m²/天" }, (cents) => formatYuan(cents, 2)),
 } satisfies Record<string, UnitRule>;
 export type Unit = keyof typeof UNITS;

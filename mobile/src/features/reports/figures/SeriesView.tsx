@@ -2,7 +2,7 @@ import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
 import type { ReactElement } from "react";
 import { ColumnChart, LineChart, ShareBars } from "@/components/charts";
 import { useLanguage, useStrings } from "@/i18n";
-import { curveChart, mixItems } from "./chart-data";
+import { bandsChart, curveChart, mixItems } from "./chart-data";
 import { figureStrings } from "./figures.strings";
 import { mixTitle } from "./readings";
 import { useShownSite } from "./site-context";
@@ -10,6 +10,10 @@ import { useShownSite } from "./site-context";
 /** A mix as bars, or a curve as a chart. Nothing for a blank or a single number. */
 export function SeriesView({ id }: { id: IndicatorId }): ReactElement | null {
   const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(figureStrings)];
+  if (id === "price_bands") {
+    const chart = bandsChart(site, language);
+    return chart && <ColumnChart {...chart} />;
+  }
   if (INDICATORS[id].keys === "month") {
     const chart = curveChart(site, id, language);
     return chart && (id === "season_curve" ? <ColumnChart {...chart} /> : <LineChart {...chart} />);

@@ -85,6 +85,21 @@ export function curveChart(
   return { ...axis, ...formatsFor(unit, language), title, series, baseline: 1 };
 }
 
+/** A histogram, which opens on its tallest band. */
+export function bandsChart(site: Site, language: Language): ChartProps | null {
+  const bands = mixItems(site, "price_bands", language);
+  if (bands.length === 0) return null;
+  const [title, values] = [INDICATORS.price_bands.name[language], bands.map(({ value }) => value)];
+  return {
+    ...formatsFor("share", language),
+    title,
+    labels: bands.map(({ label }) => label),
+    axisLabels: bands.map(({ label }) => label.split("–")[0]),
+    series: [{ name: title, values }],
+    initialSlot: values.indexOf(Math.max(...values)),
+  };
+}
+
 export function mixItems(
   { report, appraisal }: Site,
   id: IndicatorId,

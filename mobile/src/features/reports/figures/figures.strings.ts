@@ -3,8 +3,9 @@ import { defineStrings } from "@/i18n";
 /** What the screens and both exports say about a report's figures. */
 export const figureStrings = defineStrings({
   en: {
+    sample: "Sample data",
     wholeCity: "Whole city",
-    radius: (km: number) => `${km} km radius`,
+    radius: (km: number) => `Within ${km} km`,
     city: "City",
     here: "Here",
     allTiers: "All tiers",
@@ -40,6 +41,7 @@ export const figureStrings = defineStrings({
     rentFree: "With no rent",
   },
   zh: {
+    sample: "示例数据",
     wholeCity: "全市",
     radius: (km) => `半径 ${km} 公里`,
     city: "全市",

@@ -37,11 +37,11 @@ export const tierCounts = (hotels: ReportHotel[]): { tier: Tier | null; count: n
 
 const joined = (parts: (string | false | null)[]): string => parts.filter(Boolean).join(" · ");
 
-function hotelFacts({ brand, rooms, rating }: ReportHotel, language: Language): string {
+function hotelFacts({ name, brand, rooms, rating }: ReportHotel, language: Language): string {
   return joined([
-    brand,
     rooms !== null && formatFigure(rooms, "rooms", language),
-    rating !== null && `★ ${formatFigure(rating, "rating", language)}`,
+    rating !== null && `★${formatFigure(rating, "rating", language)}`,
+    brand !== null && !name.includes(brand) && brand,
   ]);
 }
 

@@ -13,6 +13,8 @@ import {
 import { formatFigure, type LeasePlan } from "@hotel-invest/common/report";
 import { verdictStrings } from "./verdict.strings";
 
+const HUNDRED_YUAN = 10_000;
+
 export interface Verdict {
   /** The walk-away rent. Null if there is none, and `headline` then says so or is a dash. */
   rent: string | null;
@@ -30,7 +32,9 @@ function meaningOf(terms: LeaseTerms, ceiling: number | null, language: Language
   const [strings, target] = [verdictStrings[language], targetMonth(terms)];
   if (ceiling !== null) {
     const area = formatFigure(terms.areaSqm, "area", language);
-    return strings.ceiling(formatYuanCompact(ceiling / 12, language), area, target);
+    // A limit is rounded down, so that the sum that is shown is itself safe.
+    const monthly = Math.floor(ceiling / 12 / HUNDRED_YUAN) * HUNDRED_YUAN;
+    return strings.ceiling(formatYuanCompact(monthly, language), area, target);
   }
   const month = paybackMonth(terms, 0);
   return month === null ? strings.neverEvenFree : strings.lateEvenFree(target, month);

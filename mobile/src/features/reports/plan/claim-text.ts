@@ -1,4 +1,4 @@
-import { formatYuanCompact, type Language } from "@hotel-invest/common";
+import type { Language } from "@hotel-invest/common";
 import {
   checkClaim,
   SEED_NAMES,
@@ -25,7 +25,7 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
   const check = checkClaim(appraisal);
   if (!check) return null;
   const strings = planStrings[language];
-  const { adr, occupancy, outcomes, excess, verdict, aboveCeiling } = check;
+  const { adr, occupancy, outcomes, excess, verdict, lopsided, aboveCeiling } = check;
   const show = (id: IndicatorId, value: number | undefined): string =>
     value === undefined ? "—" : formatFigure(value, INDICATORS[id].unit, language);
   const figureRow = (id: IndicatorId, figure: ClaimedFigure | null): ClaimText["rows"] =>
@@ -38,7 +38,7 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
     const { claimed, market } = outcomes;
     const rent = (cents: number | null): string =>
       cents === null ? REASON_NAMES.no_payback[language] : show("walk_away_rent", cents);
-    const revenue = (cents: number): string => formatYuanCompact(cents, language);
+    const revenue = (cents: number): string => show("revenue", cents);
     rows.push(
       [
         INDICATORS.revenue.name[language],
@@ -61,8 +61,8 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
     formatFigure(Math.abs(excess ?? 0), "share", language),
   );
   return {
-    verdict: aboveCeiling ? `${judged} ${strings.aboveCeiling}` : judged,
-    doubtful: verdict === "above" || aboveCeiling,
+    verdict: [judged, lopsided && strings.lopsided, aboveCeiling && strings.aboveCeiling].filter(Boolean).join(" "),
+    doubtful: verdict === "above" || lopsided || aboveCeiling,
     rows,
     footnote: sources.size > 0 ? strings.marketIs([...sources]) : null,
   };

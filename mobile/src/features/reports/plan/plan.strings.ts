@@ -27,11 +27,12 @@ export const planStrings = defineStrings({
     claimVerdicts: {
       above: (gap: string) =>
         `The claim is ${gap} above the market. Ask for 12 months of PMS and bank records.`,
-      inLine: (gap: string) => `The claim is within ${gap} of the market.`,
+      inLine: (gap: string) => `Taken as a whole, the claim is within ${gap} of the market.`,
       below: (gap: string) =>
         `The claim is ${gap} below the market. Find out whether it is the management or the building.`,
       unknown: () => "This report has no market figure to check that against.",
     },
+    lopsided: "But one of its two figures is over 10% above: ask for the records.",
     aboveCeiling: "Nine in ten hotels of the tier don’t even ask that ADR.",
     more: "Costs, lease and ramp-up",
     show: "Show",
@@ -74,10 +75,11 @@ export const planStrings = defineStrings({
     marketIs: (sources) => `市场取值：${sources.join("；")}。`,
     claimVerdicts: {
       above: (gap) => `卖方的说法比市场高 ${gap}，请索要 12 个月的 PMS 报表和银行流水。`,
-      inLine: (gap) => `卖方的说法与市场相差 ${gap}，基本相符。`,
+      inLine: (gap) => `卖方的说法总体与市场相差 ${gap}。`,
       below: (gap) => `卖方的说法比市场低 ${gap}，请弄清是经营问题还是物业问题。`,
       unknown: () => "报告中没有可供核对的市场数据。",
     },
+    lopsided: "但其中一项比市场高出 10% 以上，请索要经营报表。",
     aboveCeiling: "九成同档酒店的挂牌价都达不到这个房价。",
     more: "成本、租约与爬坡",
     show: "展开",

@@ -66,14 +66,8 @@ function Prices(): ReactElement {
   const chart = priceChart(useShownSite(), useLanguage());
   return (
     <Chapter topic={TOPICS.prices} hint={strings.pricesHint}>
-      {chart ? (
-        <LineChart {...chart} />
-      ) : (
-        <>
-          <Text variant="caption">{strings.onePriceMonth}</Text>
-          <SeriesView id="price_bands" />
-        </>
-      )}
+      {chart ? <LineChart {...chart} /> : <Text variant="caption">{strings.onePriceMonth}</Text>}
+<SeriesView id="price_bands" />
     </Chapter>
   );
 }

@@ -1,6 +1,7 @@
 /** What both exports say about themselves. */
 import type { Language } from "@hotel-invest/common";
 import { formatDate } from "@/i18n";
+import { figureStrings } from "../figures/figures.strings";
 import { placeOf, reachOf, titleOf } from "../figures/headings";
 import { tierName } from "../figures/named-rows";
 import type { Site } from "../library/useReports";
@@ -33,7 +34,7 @@ export function fileNameOf({ report }: Site, language: Language): string {
       .replace(/[^\p{L}\p{N}]+/gu, " ")
       .trim(),
   ].slice(0, NAME_LENGTH);
-  return [strings.documentTitle, title.join(""), report.sample && strings.sample]
+  return [strings.documentTitle, title.join(""), report.sample && figureStrings[language].sample]
     .filter(Boolean)
     .join(" - ");
 }

@@ -6,12 +6,14 @@ const { colors } = PALETTES.light;
 export const PRINT_STYLE = new Markup(`
 @page { size: A4; margin: 14mm; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; color: ${colors.foreground}; font: 11px/1.5 system-ui, "PingFang SC", "Noto Sans CJK SC", sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
+body { margin: 0; color: ${colors.foreground}; font: 11px/1.5 system-ui, "PingFang SC", "Noto Sans CJK SC", sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word; }
 h1 { margin: 0 0 4px; font-size: 24px; line-height: 1.25; }
 h2 { margin: 0 0 6px; font-size: 14px; break-after: avoid; }
 p { margin: 3px 0; }
 section { margin-top: 16px; break-inside: avoid; }
-.page { break-before: page; }
+.catalogue h1 { margin-top: 24px; font-size: 18px; break-after: avoid; }
+.catalogue section { break-inside: auto; }
+.term { white-space: nowrap; }
 .note, th, .figure small { color: ${colors["muted-foreground"]}; font-size: 10px; font-weight: 400; }
 .fact { display: inline-block; margin-right: 14px; }
 .warning { margin: 8px 0; padding: 6px 10px; border-radius: 6px; color: ${colors.warning}; background: ${colors["warning-ground"]}; }
@@ -20,7 +22,7 @@ section { margin-top: 16px; break-inside: avoid; }
 .figures { display: grid; grid-template-columns: repeat(auto-fill, minmax(104px, 1fr)); gap: 8px 6px; margin: 6px 0; }
 .figure small, .figure b { display: block; }
 .figure b { font-size: 14px; }
-.pair { display: grid; grid-template-columns: 1fr 1fr; gap: 10px 22px; }
+.pair { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 10px 22px; }
 .pair section { margin-top: 0; }
 figure { margin: 4px 0; break-inside: avoid; }
 figcaption { margin-bottom: 2px; font-weight: 600; }
@@ -38,7 +40,7 @@ th, td { padding: 2px 8px 2px 0; border-bottom: 1px solid ${colors.border}; text
 .is-plan { padding: 0 3px; outline: 1px solid ${colors.foreground}; }
 .catalogue table { table-layout: fixed; font-size: 10px; }
 .catalogue .number { white-space: normal; }
-.catalogue th:nth-child(-n + 3) { width: 14%; }
-.catalogue th:nth-child(4) { width: 7%; }
-.catalogue th:nth-child(5) { width: 17%; }
+.catalogue th:nth-child(-n + 3) { width: 13%; }
+.catalogue th:nth-child(4) { width: 9%; }
+.catalogue th:nth-child(5) { width: 14%; }
 `);

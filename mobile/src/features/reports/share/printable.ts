@@ -1,10 +1,9 @@
 /** The printable report: one self-contained HTML document, with no script and nothing to fetch. */
-import { formatNumber, type Language } from "@hotel-invest/common";
+import type { Language } from "@hotel-invest/common";
 import { FINDINGS_RULE, findingsFor } from "@hotel-invest/common/findings";
-import { INDICATOR_GROUPS, INDICATORS, rivalsIn } from "@hotel-invest/common/report";
+import { formatFigure, INDICATOR_GROUPS, INDICATORS, rivalsIn } from "@hotel-invest/common/report";
 import {
-  curveChart,
-  mixItems,
+  bandsChart, curveChart, mixItems,
   performanceChart,
   priceChart,
   TREND_METRICS,
@@ -89,7 +88,7 @@ function evidence(site: Site, language: Language): Content {
     chapter(
       TOPICS.prices,
       lineFigure(priceChart(site, language)),
-      lineFigure(curveChart(site, "price_trend", language)),
+      columnFigure(bandsChart(site, language)),
     ),
     chapter(
       TOPICS.performance,
@@ -124,17 +123,14 @@ function catalogue(site: Site, language: Language): Content {
         name,
         value ?? "—",
         city,
-        n > 0 && formatNumber(n),
+        n > 0 && formatFigure(n, "count", language),
         notes,
         INDICATORS[id].explanation[language],
       ];
     });
     return block(group[language], table(heading, rows, [1, 3]));
   });
-  return html`<div class="page catalogue">
-    <h1>${indicators}</h1>
-    ${groups}
-  </div>`;
+  return html`<div class="catalogue"><h1>${indicators}</h1>${groups}</div>`;
 }
 
 export function printableReport(site: Site, language: Language): string {

@@ -235,7 +235,7 @@ export function workbookSheets(site: Site, language: Language): WriteSheet[] {
         ? { style: { alignment: { wrapText: true, vertical: "top" as const } } }
         : {};
     return {
-      name: site.report.sample ? `${strings.sheets[key]} (${strings.sample})` : strings.sheets[key],
+      name: site.report.sample ? `${strings.sheets[key]} (${figureStrings[language].sample})` : strings.sheets[key],
       rows,
       columns: widths.map((width) => ({ width, ...wraps })),
       cells: new Map(
