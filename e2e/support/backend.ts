@@ -4,7 +4,7 @@ import { testReceipt, type ProductId, type Session } from "@hotel-invest/common/
 import { expect } from "@playwright/test";
 import { apiClient, type Client } from "../../server/src/test/client.ts";
 import { startServerProcess } from "../../server/src/test/process.ts";
-import { createStorage } from "../../server/src/test/storage.ts";
+import { createStorage, type TestStorage } from "../../server/src/test/storage.ts";
 
 export interface Grants {
   email?: string;
@@ -17,8 +17,9 @@ export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 
-export async function startBackend() {
-  const storage = await createStorage({ sample: true });
+/** On the sample, unless given a database that holds other data. */
+export async function startBackend(filled?: TestStorage) {
+  const storage = filled ?? (await createStorage({ sample: true }));
   const server = await startServerProcess(storage, ["demo"]);
   const guest = apiClient(server.url);
   const codesTaken = new Map<string, number>();

@@ -223,6 +223,23 @@ function months({ report, appraisal: { tier } }: Site, language: Language): Shee
   return { widths: [10, 16, ...trends.map(() => 25)], rows: [heading, ...rows] };
 }
 
+/** The heading is bold. A name such as "#N/A" goes in as rich text, or it would become an error value. */
+function specialCells(rows: Row[]): WriteSheet["cells"] {
+  const cells: WriteSheet["cells"] = new Map();
+  rows.forEach((row, line) =>
+    row.forEach((value, column) => {
+      const looksLikeError = typeof value === "string" && value.startsWith("#");
+      if (line > 0 && !looksLikeError) return;
+      cells.set(`${line},${column}`, {
+        value,
+        ...(line === 0 && { style: { font: { bold: true } } }),
+        ...(looksLikeError && { richText: [{ text: value }] }),
+      });
+    }),
+  );
+  return cells;
+}
+
 const SHEETS = { summary, indicators, plan, cash, hotels, months };
 
 export function workbookSheets(site: Site, language: Language): WriteSheet[] {
@@ -238,9 +255,7 @@ export function workbookSheets(site: Site, language: Language): WriteSheet[] {
       name: site.report.sample ? `${strings.sheets[key]} (${figureStrings[language].sample})` : strings.sheets[key],
       rows,
       columns: widths.map((width) => ({ width, ...wraps })),
-      cells: new Map(
-        rows[0].map((value, column) => [`0,${column}`, { value, style: { font: { bold: true } } }]),
-      ),
+      cells: specialCells(rows),
       freezePane: { rows: 1 },
     };
   });

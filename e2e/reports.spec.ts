@@ -1,0 +1,171 @@
+import type { SiteReport } from "@hotel-invest/common/report";
+import type { Page } from "@playwright/test";
+import readWorkbook from "read-excel-file/node";
+import type { TestUser } from "./support/backend.ts";
+import { expect, test } from "./support/test.ts";
+
+const SHANGHAI = { lat: 31.2304, lng: 121.4737, radiusKm: 3 };
+const CHENGDU = { lat: 30.657, lng: 104.08, radiusKm: 3 };
+
+const buy = async (user: TestUser, request: object) =>
+  (await user.post<SiteReport>("/site-reports", request)).body;
+const onServer = async (user: TestUser, id: string) =>
+  (await user.get<SiteReport>(`/site-reports/${id}`)).body;
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+const savedReports = (page: Page) => page.getByTestId("saved-report");
+
+/** A phone has the app installed, so only the API goes away: the page can still be started again. */
+async function cutOff(page: Page) {
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText("You're offline").last()).toBeVisible();
+}
+
+const storedReports = (page: Page) =>
+  page.evaluate(`new Promise((resolve) => {
+    indexedDB.open("keyval-store").onsuccess = ({ target: { result } }) => {
+      const keys = result.transaction("keyval").objectStore("keyval").getAllKeys();
+      keys.onsuccess = () => resolve(keys.result.filter((key) => key.includes("/reports/")).length);
+    };
+  })`);
+
+test("a pin leads to a walk-away rent, and a typed lease gives the worked figures", async ({ page, signIn }) => {
+  const user = await signIn({ credits: 1 });
+  await page.goto("/evaluate?lat=31.2304&lng=121.4737");
+  await button(page, "Run report").click();
+  await expect(page.getByTestId("walk-away-rent")).toHaveText(/^¥\d+\.\d\d\/m²\/day$/);
+  const id = page.url().split("/").at(-1)!;
+  const { tiers } = await onServer(user, id);
+  const adr = (tier: "economy" | "midscale") => `¥${Math.round(Number(tiers[tier].tier_adr.value) / 100)}`;
+  await expect(page.getByTestId("figure-tier_adr")).toContainText(adr("midscale"));
+  await expect(page.getByTestId("strengths").getByRole("button")).toHaveCount(3);
+  await page.getByRole("radio", { name: "Economy" }).click();
+  await expect(page.getByTestId("figure-tier_adr")).toContainText(adr("economy"));
+  await page.getByRole("radio", { name: "Midscale" }).click();
+
+  const readOut = page.getByTestId("chart-read-out").first();
+  const latest = await readOut.innerText();
+  await page.getByRole("img", { name: /^Median list price by month\. All tiers: from/ }).click({ position: { x: 60, y: 60 } });
+  await expect(readOut).not.toHaveText(latest, { useInnerText: true });
+
+  await button(page, "Enter your own deal").click();
+  await field(page, "Occupancy").fill("180");
+  await expect(page.getByText("Must be at most 100")).toBeVisible();
+  await expect(page.getByText("Not used until corrected: Occupancy")).toBeVisible();
+  await field(page, "Occupancy").fill("80");
+  await field(page, "ADR").pressSequentially("３００");
+  await field(page, "or rent per m² a day").pressSequentially("1.50");
+  await expect(field(page, "Monthly rent")).toHaveValue("182500");
+  await expect(page.getByTestId("plan-walk-away-rent")).toHaveText("¥1.58/m²/day");
+  await expect(page.getByTestId("plan-payback")).toHaveText("58 mo");
+  await expect(page.getByTestId("figure-irr")).toContainText("19.9%");
+  await expect(page.getByRole("img", { name: "70.0% at ¥270: 125" })).toBeVisible();
+  await field(page, "Claimed ADR").fill("2000");
+  await expect(page.getByTestId("sellers-claim")).toContainText("above the market");
+  await expect
+    .poll(async () => (await onServer(user, id)).plan)
+    .toEqual({ tier: "midscale", occupancy: 0.8, adrCents: 30000, monthlyRentCents: 18_250_000, claimedAdrCents: 200_000 });
+
+  await page.getByRole("button", { name: /^Open in the ROI calculator/ }).last().click();
+  await expect(field(page, "Average daily rate")).toHaveValue("300");
+});
+
+test("acceptance check 9: offline, a saved report opens after a restart, a new one can't be run, and edits wait", async ({ page, signIn }) => {
+  const user = await signIn({ credits: 2 });
+  // Bought on another phone, and never opened on this one.
+  const { id } = await buy(user, { ...SHANGHAI, name: "People's Square" });
+  await page.goto("/reports");
+  await expect(savedReports(page)).toHaveCount(1);
+  await expect.poll(() => storedReports(page)).toBe(1);
+
+  await cutOff(page);
+  await savedReports(page).click();
+  await expect(page.getByTestId("walk-away-rent")).toContainText("¥");
+  await expect(page.getByRole("heading", { name: "Guest sources" })).toBeAttached();
+  await button(page, "Enter your own deal").click();
+  await field(page, "Rooms").fill("88");
+  await page.waitForFunction(`localStorage.getItem("persist:values").includes("rooms")`);
+  await page.reload();
+  await expect(field(page, "Rooms")).toHaveValue("88");
+  await page.goto("/evaluate?lat=30.657&lng=104.08");
+  await expect(button(page, "Run report")).toBeDisabled();
+  expect((await onServer(user, id)).plan).toBeNull();
+
+  await page.unroute("**/api/**");
+  await page.evaluate(`dispatchEvent(new Event("online"))`);
+  await expect.poll(async () => (await onServer(user, id)).plan).toMatchObject({ rooms: 88 });
+});
+
+test("saved reports are named, searched, compared and deleted", async ({ page, signIn }) => {
+  const user = await signIn({ credits: 3 });
+  const plan = { adrCents: 30000, occupancy: 0.8 };
+  const shanghai = await buy(user, { ...SHANGHAI, plan });
+  await buy(user, { ...CHENGDU, plan: { adrCents: 27000, occupancy: 0.7 } });
+  const city = await buy(user, { cityCode: "330100" });
+  await page.goto("/reports");
+
+  await page.getByRole("button", { name: /^Rename or delete Huangpu/ }).click();
+  await field(page, "Name").fill("Old cinema");
+  await button(page, "Save").click();
+  await page.getByRole("searchbox").fill("cinema 上海");
+  await expect(savedReports(page)).toHaveText([/^Old cinema/]);
+  await expect.poll(async () => (await onServer(user, shanghai.id)).name).toBe("Old cinema");
+  await page.getByRole("searchbox").clear();
+
+  await button(page, "Compare").click();
+  await page.getByRole("checkbox", { name: /Chengdu/ }).click();
+  await page.getByRole("checkbox", { name: /Old cinema/ }).click();
+  await button(page, "Compare 2 reports").click();
+  const rents = page.getByTestId("compare-At a glance walk_away_rent");
+  await expect(rents).toContainText(/¥0\.60.*¥1\.58/);
+  await expect(rents.getByRole("img", { name: "leads" })).toHaveCount(1);
+
+  await page.goto(`/reports/${city.id}/indicators`);
+  await page.getByRole("searchbox").fill("nearest rival");
+  await expect(page.getByTestId("indicator-rival_km")).toContainText("Doesn't apply");
+
+  await page.goto(`/reports/${city.id}`);
+  await expect(page.getByText(/^Whole city/)).toBeVisible();
+  await button(page, "Rename or delete").click();
+  await button(page, "Delete report").click();
+  await button(page, "Delete").click();
+  await expect(page.getByText("Report deleted")).toBeVisible();
+  await page.goto("/reports");
+  await expect(savedReports(page)).toHaveCount(2);
+  expect((await user.get(`/site-reports/${city.id}`)).status).toBe(404);
+  await expect.poll(() => storedReports(page)).toBe(2);
+});
+
+test("both exports give the answer, sources and assumptions, and a user's text stays text", async ({ page, signIn }) => {
+  const name = '=1+1 <b id="typed">&';
+  const plan = { adrCents: 30000, occupancy: 0.8, brand: "#N/A" };
+  const report = await buy(await signIn({ credits: 1 }), { ...SHANGHAI, name, plan });
+  await page.goto(`/reports/${report.id}`);
+
+  await button(page, "Share").click();
+  await page.getByText("Printable report").click();
+  const printed = page.frameLocator("#printable-report");
+  await expect(printed.locator("h1").first()).toHaveText(name);
+  await expect(printed.locator("#typed")).toHaveCount(0);
+  for (const text of ["¥1.58/m²/day", "Sample data", "Assumptions", "Sources", report.hotels.find(({ tier }) => tier === "midscale")!.name]) {
+    await expect(printed.locator("body")).toContainText(text);
+  }
+  await expect(printed.locator(".catalogue tbody tr")).toHaveCount(119);
+
+  await expect(page.getByText("Printable report")).toHaveCount(0);
+  await button(page, "Share").click();
+  const downloading = page.waitForEvent("download");
+  await page.getByText("Spreadsheet").click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe("Site report - 1 1 b id typed - Sample data.xlsx");
+  const sheets = await readWorkbook(await download.path());
+  const rowsOf = (title: string) => sheets.find(({ sheet }) => sheet === `${title} (Sample data)`)!.data;
+  const rowNamed = (title: string, label: string) => rowsOf(title).find((row) => row.includes(label))!;
+  expect(rowsOf("Summary")[0]).toEqual(["Site report", name]);
+  expect(rowNamed("Indicators", "Walk-away rent").slice(3, 6)).toEqual([1.58, null, "¥/m²/day"]);
+  expect(rowNamed("Lease plan", "Upfront cost").slice(1, 4)).toEqual([12_000_000, "yuan", "Assumed"]);
+  expect(rowNamed("Lease plan", "Your brand")[1]).toBe("#N/A");
+  expect(rowsOf("Hotels")).toHaveLength(1 + report.hotels.length + report.pipelineHotels.length);
+});

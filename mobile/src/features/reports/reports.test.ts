@@ -1,0 +1,81 @@
+import { appraise } from "@hotel-invest/common/lease";
+import { reportWith, WORKED_MARKET, WORKED_PLAN } from "@hotel-invest/common/test";
+import { comparisonRows } from "./compare/comparison";
+import { performanceChart } from "./figures/chart-data";
+import { staleNotice } from "./figures/headings";
+import { blanksText } from "./figures/readings";
+import { marginText, verdictOn } from "./figures/verdict";
+import { readTerm, TERMS, writeTerm } from "./plan/plan-terms";
+
+function siteWith(given, plan = {}, rest = {}) {
+  const report = reportWith(given, rest);
+  return { report, appraisal: appraise(report, "midscale", plan) };
+}
+
+test("a rent is judged against the limit, with the room there is for error", () => {
+  const { appraisal } = siteWith(WORKED_MARKET, WORKED_PLAN);
+  expect(verdictOn(appraisal, "en")).toMatchObject({
+    meaning: "Up to ¥192,600 a month for 4,000 m² gets your money back by month 60.",
+    ownRent: {
+      text: "Your rent, ¥1.50/m²/day, is 5.3% under the limit. The money is back in month 58.",
+      bearable: true,
+    },
+  });
+  expect(marginText(appraisal, "en")).toBe(
+    "To pay back by month 60, ADR can fall to ¥296 (−1.6%), or occupancy can fall to 78.5% (−1.5 pt).",
+  );
+});
+
+test("a site that can bear no rent says what it would take", () => {
+  const { appraisal } = siteWith(WORKED_MARKET, { adrCents: 20000, occupancy: 0.7 });
+  expect(verdictOn(appraisal, "en")).toMatchObject({ rent: null, headline: "No rent pays back" });
+  expect(marginText(appraisal, "en")).toMatch(/with no rent, ADR must reach ¥2\d\d/);
+});
+
+test.each([
+  ["upfrontCents", "300万", { value: 300_000_000 }],
+  ["occupancy", "７２。５%", { value: 0.725 }],
+  ["occupancy", " ", { value: undefined }],
+  ["occupancy", "101", { fault: "Must be at most 100" }],
+  ["rooms", "80.5", { fault: "Enter a whole number" }],
+  ["adrCents", "1。2。3", { fault: "Enter a number" }],
+])("%s typed as %j", (name, text, outcome) => {
+  expect(readTerm(name, text, TERMS[name].notation, "en")).toEqual(outcome);
+});
+
+test("a term is written without needless zeros, and zero as 0", () => {
+  expect([0, 0.7, 0.625, 1].map((share) => writeTerm(share, TERMS.occupancy.notation))).toEqual(["0", "70", "62.5", "100"]);
+});
+
+test("data is called old from its fourth month", () => {
+  const { report } = siteWith({}, {}, { latest: { priceMonth: "2026-10", performanceMonth: "2026-09" } });
+  expect(staleNotice(report, "en", new Date("2026-12-15"))).toBeNull();
+  expect(staleNotice(report, "en", new Date("2027-01-15"))).toBe("Some data is over 3 months old: results to Sep 2026.");
+});
+
+test("blanks are named by reason, and a month with no release is a gap", () => {
+  const performanceTrend = ["2026-01", "2026-03"].map((month) => ({ month, occupancy: 0.7 }));
+  const site = siteWith({ adr: { value: null, reason: "confidential" }, occupancy: 0.7 }, {}, { performanceTrend });
+  expect(blanksText(site, ["occupancy", "adr", "residents", "workers"], "en")).toEqual([
+    "Too few report to show it: ADR",
+    "No data: Residents, Workers",
+  ]);
+  expect(performanceChart(site, "occupancy", "en").series[1].values).toEqual([0.7, null, 0.7]);
+});
+
+test("a comparison marks the leader, and none among ties, blanks or part-years", () => {
+  const sites = [
+    siteWith({ tier_occ: 0.7, metro_km: 0.3, tier_adr: 30010, tier_price: 100, tier_revpar: 200 }),
+    siteWith({ tier_occ: 0.8, metro_km: 0.9, tier_adr: 30020, tier_revpar: { value: 900, months: 2 } }),
+  ];
+  const rows = comparisonRows(sites, "en");
+  const leaders = (title) => rows.find((row) => row.title === title).cells.map((cell) => cell.leads);
+  expect(["Tier occupancy", "Metro", "Tier ADR", "Tier price", "Tier RevPAR"].map(leaders)).toEqual([
+    [false, true],
+    [true, false],
+    [false, false],
+    [false, false],
+    [false, false],
+  ]);
+  expect(rows.map((row) => row.title)).not.toContain("Residents");
+});
