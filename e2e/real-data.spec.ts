@@ -18,7 +18,12 @@ const test = onSample.extend({
     async ({}, use) => {
       const storage = await createStorage();
       for (const [table, file, ...options] of IMPORTS) {
-        const outcome = await runCommand(storage, ["import", table, join(FOLDER!, file), ...options]);
+        const outcome = await runCommand(storage, [
+          "import",
+          table,
+          join(FOLDER!, file),
+          ...options,
+        ]);
         expect(outcome.code, outcome.stderr).toBe(0);
       }
       const backend = await startBackend(storage);
@@ -32,7 +37,10 @@ const test = onSample.extend({
 test.skip(!FOLDER, "REAL_DATA_DIR is not set");
 test.use({ locale: "zh-CN" });
 
-test("on real files, 陆家嘴 has its hotels, prices and census, and what they lack is marked", async ({ page, signIn }) => {
+test("on real files, 陆家嘴 has its hotels, prices and census, and what they lack is marked", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn({ credits: 1 });
   await page.goto("/evaluate");
   await page.getByRole("searchbox").fill("陆家嘴");
@@ -45,7 +53,9 @@ test("on real files, 陆家嘴 has its hotels, prices and census, and what they 
   expect(body.hotels.length).toBeGreaterThan(50);
   await expect(page.getByTestId("figure-hotel_count")).toContainText(String(body.hotels.length));
   await expect(screen).toContainText(body.hotels.find(({ tier }) => tier === "midscale")!.name);
-  await expect(screen.getByRole("img", { name: /^年龄结构 · 取自所在区县; 0–14 岁 \d/ })).toBeAttached();
+  await expect(
+    screen.getByRole("img", { name: /^年龄结构 · 取自所在区县; 0–14 岁 \d/ }),
+  ).toBeAttached();
   await expect(screen).toContainText("本区同档挂牌价的九折");
   await expect(screen).toContainText("暂无数据：同档出租率、同档房价、同档收益");
   await expect(page.getByTestId("risks")).toContainText("出租率缺少依据");

@@ -31,14 +31,18 @@ const storedReports = (page: Page) =>
     };
   })`);
 
-test("a pin leads to a walk-away rent, and a typed lease gives the worked figures", async ({ page, signIn }) => {
+test("a pin leads to a walk-away rent, and a typed lease gives the worked figures", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn({ credits: 1 });
   await page.goto("/evaluate?lat=31.2304&lng=121.4737");
   await button(page, "Run report").click();
   await expect(page.getByTestId("walk-away-rent")).toHaveText(/^¥\d+\.\d\d\/m²\/day$/);
   const id = page.url().split("/").at(-1)!;
   const { tiers } = await onServer(user, id);
-  const adr = (tier: "economy" | "midscale") => `¥${Math.round(Number(tiers[tier].tier_adr.value) / 100)}`;
+  const adr = (tier: "economy" | "midscale") =>
+    `¥${Math.round(Number(tiers[tier].tier_adr.value) / 100)}`;
   await expect(page.getByTestId("figure-tier_adr")).toContainText(adr("midscale"));
   await expect(page.getByTestId("strengths").getByRole("button")).toHaveCount(3);
   await page.getByRole("radio", { name: "Economy" }).click();
@@ -47,7 +51,9 @@ test("a pin leads to a walk-away rent, and a typed lease gives the worked figure
 
   const readOut = page.getByTestId("chart-read-out").first();
   const latest = await readOut.innerText();
-  await page.getByRole("img", { name: /^Median list price by month\. All tiers: from/ }).click({ position: { x: 60, y: 60 } });
+  await page
+    .getByRole("img", { name: /^Median list price by month\. All tiers: from/ })
+    .click({ position: { x: 60, y: 60 } });
   await expect(readOut).not.toHaveText(latest, { useInnerText: true });
 
   await button(page, "Enter your own deal").click();
@@ -66,13 +72,25 @@ test("a pin leads to a walk-away rent, and a typed lease gives the worked figure
   await expect(page.getByTestId("sellers-claim")).toContainText("above the market");
   await expect
     .poll(async () => (await onServer(user, id)).plan)
-    .toEqual({ tier: "midscale", occupancy: 0.8, adrCents: 30000, monthlyRentCents: 18_250_000, claimedAdrCents: 200_000 });
+    .toEqual({
+      tier: "midscale",
+      occupancy: 0.8,
+      adrCents: 30000,
+      monthlyRentCents: 18_250_000,
+      claimedAdrCents: 200_000,
+    });
 
-  await page.getByRole("button", { name: /^Open in the ROI calculator/ }).last().click();
+  await page
+    .getByRole("button", { name: /^Open in the ROI calculator/ })
+    .last()
+    .click();
   await expect(field(page, "Average daily rate")).toHaveValue("300");
 });
 
-test("acceptance check 9: offline, a saved report opens after a restart, a new one can't be run, and edits wait", async ({ page, signIn }) => {
+test("acceptance check 9: offline, a saved report opens after a restart, a new one can't be run, and edits wait", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn({ credits: 2 });
   // Bought on another phone, and never opened on this one.
   const { id } = await buy(user, { ...SHANGHAI, name: "People's Square" });
@@ -105,6 +123,7 @@ test("saved reports are named, searched, compared and deleted", async ({ page, s
   await buy(user, { ...CHENGDU, plan: { adrCents: 27000, occupancy: 0.7 } });
   const city = await buy(user, { cityCode: "330100" });
   await page.goto("/reports");
+  await expect.poll(() => storedReports(page)).toBe(3);
 
   await page.getByRole("button", { name: /^Rename or delete Huangpu/ }).click();
   await field(page, "Name").fill("Old cinema");
@@ -138,7 +157,10 @@ test("saved reports are named, searched, compared and deleted", async ({ page, s
   await expect.poll(() => storedReports(page)).toBe(2);
 });
 
-test("both exports give the answer, sources and assumptions, and a user's text stays text", async ({ page, signIn }) => {
+test("both exports give the answer, sources and assumptions, and a user's text stays text", async ({
+  page,
+  signIn,
+}) => {
   const name = '=1+1 <b id="typed">&';
   const plan = { adrCents: 30000, occupancy: 0.8, brand: "#N/A" };
   const report = await buy(await signIn({ credits: 1 }), { ...SHANGHAI, name, plan });
@@ -149,7 +171,13 @@ test("both exports give the answer, sources and assumptions, and a user's text s
   const printed = page.frameLocator("#printable-report");
   await expect(printed.locator("h1").first()).toHaveText(name);
   await expect(printed.locator("#typed")).toHaveCount(0);
-  for (const text of ["¥1.58/m²/day", "Sample data", "Assumptions", "Sources", report.hotels.find(({ tier }) => tier === "midscale")!.name]) {
+  for (const text of [
+    "¥1.58/m²/day",
+    "Sample data",
+    "Assumptions",
+    "Sources",
+    report.hotels.find(({ tier }) => tier === "midscale")!.name,
+  ]) {
     await expect(printed.locator("body")).toContainText(text);
   }
   await expect(printed.locator(".catalogue tbody tr")).toHaveCount(119);
@@ -161,11 +189,17 @@ test("both exports give the answer, sources and assumptions, and a user's text s
   const download = await downloading;
   expect(download.suggestedFilename()).toBe("Site report - 1 1 b id typed - Sample data.xlsx");
   const sheets = await readWorkbook(await download.path());
-  const rowsOf = (title: string) => sheets.find(({ sheet }) => sheet === `${title} (Sample data)`)!.data;
-  const rowNamed = (title: string, label: string) => rowsOf(title).find((row) => row.includes(label))!;
+  const rowsOf = (title: string) =>
+    sheets.find(({ sheet }) => sheet === `${title} (Sample data)`)!.data;
+  const rowNamed = (title: string, label: string) =>
+    rowsOf(title).find((row) => row.includes(label))!;
   expect(rowsOf("Summary")[0]).toEqual(["Site report", name]);
   expect(rowNamed("Indicators", "Walk-away rent").slice(3, 6)).toEqual([1.58, null, "¥/m²/day"]);
-  expect(rowNamed("Lease plan", "Upfront cost").slice(1, 4)).toEqual([12_000_000, "yuan", "Assumed"]);
+  expect(rowNamed("Lease plan", "Upfront cost").slice(1, 4)).toEqual([
+    12_000_000,
+    "yuan",
+    "Assumed",
+  ]);
   expect(rowNamed("Lease plan", "Your brand")[1]).toBe("#N/A");
   expect(rowsOf("Hotels")).toHaveLength(1 + report.hotels.length + report.pipelineHotels.length);
 });

@@ -4,8 +4,10 @@ import type { LeasePlan } from "../report/index.ts";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
 import { findingsFor, type Finding } from "./index.ts";
 
-const findingsOn = (given: Parameters<typeof reportWith>[0], plan: LeasePlan = { occupancy: 0.625 }) =>
-  findingsFor(appraise(reportWith(given), "midscale", plan));
+const findingsOn = (
+  given: Parameters<typeof reportWith>[0],
+  plan: LeasePlan = { occupancy: 0.625 },
+) => findingsFor(appraise(reportWith(given), "midscale", plan));
 const ids = (findings: Finding[]) => findings.map((finding) => finding.id);
 
 test("findings are ranked by capped steps times weight, three a side", () => {

@@ -77,7 +77,9 @@ function toFinding(
 ): Finding | null {
   const side = steps > 0 ? signal.strength : signal.risk;
   if (!side || Math.abs(steps) < SLIGHT_STEPS) return null;
-  const headline = isSlight({ steps }) ? { en: `${side.en} (slight)`, zh: `${side.zh}（轻微）` } : side;
+  const headline = isSlight({ steps })
+    ? { en: `${side.en} (slight)`, zh: `${side.zh}（轻微）` }
+    : side;
   const fill = (language: Language): string =>
     signal.evidence[language]
       .replace("{tier}", TIER_NAMES[site.tier][language])

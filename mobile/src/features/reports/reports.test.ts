@@ -44,18 +44,33 @@ test.each([
 });
 
 test("a term is written without needless zeros, and zero as 0", () => {
-  expect([0, 0.7, 0.625, 1].map((share) => writeTerm(share, TERMS.occupancy.notation))).toEqual(["0", "70", "62.5", "100"]);
+  expect([0, 0.7, 0.625, 1].map((share) => writeTerm(share, TERMS.occupancy.notation))).toEqual([
+    "0",
+    "70",
+    "62.5",
+    "100",
+  ]);
 });
 
 test("data is called old from its fourth month", () => {
-  const { report } = siteWith({}, {}, { latest: { priceMonth: "2026-10", performanceMonth: "2026-09" } });
+  const { report } = siteWith(
+    {},
+    {},
+    { latest: { priceMonth: "2026-10", performanceMonth: "2026-09" } },
+  );
   expect(staleNotice(report, "en", new Date("2026-12-15"))).toBeNull();
-  expect(staleNotice(report, "en", new Date("2027-01-15"))).toBe("Some data is over 3 months old: results to Sep 2026.");
+  expect(staleNotice(report, "en", new Date("2027-01-15"))).toBe(
+    "Some data is over 3 months old: results to Sep 2026.",
+  );
 });
 
 test("blanks are named by reason, and a month with no release is a gap", () => {
   const performanceTrend = ["2026-01", "2026-03"].map((month) => ({ month, occupancy: 0.7 }));
-  const site = siteWith({ adr: { value: null, reason: "confidential" }, occupancy: 0.7 }, {}, { performanceTrend });
+  const site = siteWith(
+    { adr: { value: null, reason: "confidential" }, occupancy: 0.7 },
+    {},
+    { performanceTrend },
+  );
   expect(blanksText(site, ["occupancy", "adr", "residents", "workers"], "en")).toEqual([
     "Too few report to show it: ADR",
     "No data: Residents, Workers",
@@ -66,16 +81,24 @@ test("blanks are named by reason, and a month with no release is a gap", () => {
 test("a comparison marks the leader, and none among ties, blanks or part-years", () => {
   const sites = [
     siteWith({ tier_occ: 0.7, metro_km: 0.3, tier_adr: 30010, tier_price: 100, tier_revpar: 200 }),
-    siteWith({ tier_occ: 0.8, metro_km: 0.9, tier_adr: 30020, tier_revpar: { value: 900, months: 2 } }),
+    siteWith({
+      tier_occ: 0.8,
+      metro_km: 0.9,
+      tier_adr: 30020,
+      tier_revpar: { value: 900, months: 2 },
+    }),
   ];
   const rows = comparisonRows(sites, "en");
-  const leaders = (title) => rows.find((row) => row.title === title).cells.map((cell) => cell.leads);
-  expect(["Tier occupancy", "Metro", "Tier ADR", "Tier price", "Tier RevPAR"].map(leaders)).toEqual([
-    [false, true],
-    [true, false],
-    [false, false],
-    [false, false],
-    [false, false],
-  ]);
+  const leaders = (title) =>
+    rows.find((row) => row.title === title).cells.map((cell) => cell.leads);
+  expect(["Tier occupancy", "Metro", "Tier ADR", "Tier price", "Tier RevPAR"].map(leaders)).toEqual(
+    [
+      [false, true],
+      [true, false],
+      [false, false],
+      [false, false],
+      [false, false],
+    ],
+  );
   expect(rows.map((row) => row.title)).not.toContain("Residents");
 });

@@ -1,11 +1,11 @@
 import type { IndicatorId } from "@hotel-invest/common/report";
-import { useLocalSearchParams } from "expo-router";
-import { useState, type PropsWithChildren, type ReactElement } from "react";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { useDeferredValue, useState, type PropsWithChildren, type ReactElement } from "react";
 import { QueryView, Screen, SignedInOnly } from "@/components/ui";
 import { useUser } from "@/redux/hooks";
-import { useSite } from "../library/useReports";
+import { useSite, type Site } from "../library/useReports";
 import { IndicatorSheet } from "./IndicatorSheet";
-import { ExplainContext, SiteContext } from "./site-context";
+import { ExplainContext, SiteContext, useShownSite } from "./site-context";
 
 /** Loads the route's report for a screen about it. `title` heads the screen until then. */
 export function SiteScreen({
@@ -15,7 +15,12 @@ export function SiteScreen({
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSite(useUser() ? id : undefined);
   const [explained, explain] = useState<IndicatorId | null>(null);
-  if (!query.currentData) {
+  // A screen that is covered, as the report is while its plan is typed, isn't drawn again.
+  const [site, show] = useState(query.currentData);
+  const covered = !useIsFocused() && site !== undefined && query.currentData !== undefined;
+  if (!covered && site !== query.currentData) show(query.currentData);
+
+  if (!site) {
     return (
       <Screen title={title}>
         <SignedInOnly>
@@ -25,9 +30,15 @@ export function SiteScreen({
     );
   }
   return (
-    <SiteContext value={query.currentData}>
+    <SiteContext value={site}>
       <ExplainContext value={explain}>{children}</ExplainContext>
       {explained && <IndicatorSheet id={explained} onClose={() => explain(null)} />}
     </SiteContext>
   );
+}
+
+/** Drawn after the rest of the screen, so that charts never hold up the answer or a keystroke. */
+export function Unhurried({ children }: PropsWithChildren): ReactElement | null {
+  const site = useDeferredValue<Site | null>(useShownSite(), null);
+  return site && <SiteContext value={site}>{children}</SiteContext>;
 }

@@ -113,7 +113,9 @@ export function blanksText(site: Site, ids: readonly IndicatorId[], language: La
 function suppliersOf(report: ReportFigures, kind: Indicator["source"], language: Language): string {
   return report.sources
     .filter(({ table }) => table === kind)
-    .map(({ source, asOf }) => figureStrings[language].asOf(report.sample ? figureStrings[language].sample : source, asOf))
+    .map(({ source, asOf }) =>
+      figureStrings[language].asOf(report.sample ? figureStrings[language].sample : source, asOf),
+    )
     .join("; ");
 }
 

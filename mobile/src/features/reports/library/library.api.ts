@@ -19,7 +19,7 @@ let lastTask: Promise<unknown> = Promise.resolve();
 
 /** One at a time, so that a list fetched before a rename can't be stored after it. */
 export function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task);
+  const result = lastTask.then(() => task());
   lastTask = result.catch(() => undefined);
   return result;
 }

@@ -13,7 +13,7 @@ import {
 import { useLanguage, useStrings } from "@/i18n";
 import { titleOf } from "../figures/headings";
 import { useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { useEditReport } from "../library/useReports";
 import { shareStrings } from "../share/share.strings";
@@ -80,6 +80,22 @@ function FinePrint(): ReactElement {
   );
 }
 
+// Made once, so that a keystroke draws only the parts that read the report at once.
+const form = (
+  <>
+    <Deal />
+    <FinePrint />
+    <Unhurried>
+      <PlanResults />
+      <SensitivityGrid />
+    </Unhurried>
+    <SellersClaim />
+    <Unhurried>
+      <MarketStanding />
+    </Unhurried>
+  </>
+);
+
 function Plan(): ReactElement {
   const [{ report, appraisal }, language, strings] = [
     useShownSite(),
@@ -131,12 +147,7 @@ function Plan(): ReactElement {
       >
         <FaultContext value={onFault}>
           <View className="gap-4 px-4 pt-2">
-            <Deal />
-            <FinePrint />
-            <PlanResults />
-            <SensitivityGrid />
-            <SellersClaim />
-            <MarketStanding />
+            {form}
             <ListGroup>
               <RoiRow />
             </ListGroup>

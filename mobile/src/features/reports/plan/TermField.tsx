@@ -42,24 +42,21 @@ export function TermField({ name, ...custom }: TermFieldProps): ReactElement {
   const { label = TERMS[name].label[language], notation = TERMS[name].notation } = custom;
   const [entered, inUse] = [appraisal.plan[name], termInUse(appraisal, name)];
 
-  // The text stays as it was typed for as long as the plan holds what it left there.
-  const [typed, setTyped] = useState<{ text: string; left: number | undefined; fault?: string }>();
-  const current =
-    typed &&
-    typed.left === entered &&
-    (typed.fault || readTerm(name, typed.text, notation, language).value === entered)
-      ? typed
-      : undefined;
-  const faulty = Boolean(current?.fault);
+  // The text stays as it was typed for as long as the plan holds what it stands for.
+  const [typed, setTyped] = useState("");
+  const { value: meant, fault } = readTerm(name, typed, notation, language);
+  const isCurrent = meant === entered;
+  const written = entered === undefined ? "" : writeTerm(entered, notation).replaceAll(",", "");
+  const faulty = isCurrent && fault !== undefined;
   useEffect(() => {
     onFault(label, faulty);
     return () => onFault(label, false);
   }, [onFault, label, faulty]);
 
   function type(text: string): void {
-    const { value, fault } = readTerm(name, text, notation, language);
+    setTyped(text);
     // Half of a mistyped number must not stay in the plan, so a fault clears the term.
-    setTyped({ text, left: value, fault });
+    const { value } = readTerm(name, text, notation, language);
     const { [name]: _before, ...others } = appraisal.plan;
     edit({
       plan: { ...others, tier: appraisal.tier, ...(value !== undefined && { [name]: value }) },
@@ -76,7 +73,7 @@ export function TermField({ name, ...custom }: TermFieldProps): ReactElement {
     <Field
       label={label}
       hint={hint.filter(Boolean).join(" · ")}
-      error={current?.fault}
+      error={faulty ? fault : undefined}
       className="w-1/2 px-1.5"
     >
       <Input
@@ -84,10 +81,7 @@ export function TermField({ name, ...custom }: TermFieldProps): ReactElement {
         unit={notation.unit[language]}
         inputMode="decimal"
         invalid={faulty}
-        value={
-          current?.text ??
-          (entered === undefined ? "" : writeTerm(entered, notation).replaceAll(",", ""))
-        }
+        value={isCurrent ? typed : written}
         placeholder={inUse === undefined ? undefined : writeTerm(inUse, notation)}
         onChangeText={type}
       />

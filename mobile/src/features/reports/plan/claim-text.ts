@@ -61,7 +61,9 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
     formatFigure(Math.abs(excess ?? 0), "share", language),
   );
   return {
-    verdict: [judged, lopsided && strings.lopsided, aboveCeiling && strings.aboveCeiling].filter(Boolean).join(" "),
+    verdict: [judged, lopsided && strings.lopsided, aboveCeiling && strings.aboveCeiling]
+      .filter(Boolean)
+      .join(" "),
     doubtful: verdict === "above" || lopsided || aboveCeiling,
     rows,
     footnote: sources.size > 0 ? strings.marketIs([...sources]) : null,

@@ -67,7 +67,7 @@ function Prices(): ReactElement {
   return (
     <Chapter topic={TOPICS.prices} hint={strings.pricesHint}>
       {chart ? <LineChart {...chart} /> : <Text variant="caption">{strings.onePriceMonth}</Text>}
-<SeriesView id="price_bands" />
+      <SeriesView id="price_bands" />
     </Chapter>
   );
 }

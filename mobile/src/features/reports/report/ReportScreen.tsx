@@ -1,6 +1,6 @@
 import { INDICATOR_IDS } from "@hotel-invest/common/report";
-import { router, useIsFocused } from "expo-router";
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -18,8 +18,8 @@ import { goBack } from "@/services/navigation";
 import { figureStrings } from "../figures/figures.strings";
 import { staleNotice, subtitleOf, titleOf } from "../figures/headings";
 import { isBlank, sourceList } from "../figures/readings";
-import { SiteContext, useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { useShownSite } from "../figures/site-context";
+import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { RoiRow } from "../plan/RoiRow";
 import { ManageSheet } from "../saved/ManageSheet";
@@ -63,22 +63,14 @@ function Sources(): ReactElement {
   );
 }
 
+// Made once, so that it is drawn again only when the deferred report changes.
 const evidence = (
-  <>
+  <Unhurried>
     <Chapters />
     <NextSteps />
     <Sources />
-  </>
+  </Unhurried>
 );
-
-/** The answer is drawn first and the evidence after it; none of it while a plan is typed over it. */
-function Evidence(): ReactElement | null {
-  const [site, focused] = [useShownSite(), useIsFocused()];
-  const [lastSeen, see] = useState(site);
-  if (focused && site !== lastSeen) see(site);
-  const deferred = useDeferredValue<typeof site | null>(lastSeen, null);
-  return deferred && <SiteContext value={deferred}>{evidence}</SiteContext>;
-}
 
 function Report(): ReactElement {
   const [{ report }, language, strings] = [
@@ -123,7 +115,7 @@ function Report(): ReactElement {
           <Headline />
           <AnswerCard />
           <FindingsView />
-          <Evidence />
+          {evidence}
         </View>
       </ScrollView>
       {sheet === "share" && <ShareSheet onClose={close} />}

@@ -46,8 +46,8 @@ export function planResults(site: Site, language: Language): Content {
 export function planAssumptions({ appraisal }: Site, language: Language): Content {
   const strings = planStrings[language];
   const rows = termRows(appraisal, language).map(({ label, text, unit, origin }) => [
- html`<span class="term">${label}</span>`,
- `${text} ${unit}`,
+    html`<span class="term">${label}</span>`,
+    `${text} ${unit}`,
     html`<span class="note">${origin}</span>`,
   ]);
   const half = Math.ceil(rows.length / 2);

@@ -3,7 +3,9 @@ import type { Language } from "@hotel-invest/common";
 import { FINDINGS_RULE, findingsFor } from "@hotel-invest/common/findings";
 import { formatFigure, INDICATOR_GROUPS, INDICATORS, rivalsIn } from "@hotel-invest/common/report";
 import {
-  bandsChart, curveChart, mixItems,
+  bandsChart,
+  curveChart,
+  mixItems,
   performanceChart,
   priceChart,
   TREND_METRICS,
@@ -130,7 +132,10 @@ function catalogue(site: Site, language: Language): Content {
     });
     return block(group[language], table(heading, rows, [1, 3]));
   });
-  return html`<div class="catalogue"><h1>${indicators}</h1>${groups}</div>`;
+  return html`<div class="catalogue">
+    <h1>${indicators}</h1>
+    ${groups}
+  </div>`;
 }
 
 export function printableReport(site: Site, language: Language): string {

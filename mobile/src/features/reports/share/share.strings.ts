@@ -11,7 +11,7 @@ export const shareStrings = defineStrings({
     workbookHint: "xlsx, with every indicator, hotel and month",
     failed: "The file couldn’t be made. Check that there is free space, and try again.",
     documentTitle: "Site report",
-    
+
     sampleWarning: "Sample data: these figures are invented. Don’t base a decision on them.",
     made: "Report made",
     exported: "Exported",
@@ -63,7 +63,7 @@ export const shareStrings = defineStrings({
     workbookHint: "xlsx，含全部指标、酒店和逐月数据",
     failed: "文件生成失败，请确认存储空间充足后重试。",
     documentTitle: "选址报告",
-    
+
     sampleWarning: "示例数据：以下数字均为虚构，请勿据此决策。",
     made: "报告生成于",
     exported: "导出于",

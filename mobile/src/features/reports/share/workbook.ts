@@ -252,7 +252,9 @@ export function workbookSheets(site: Site, language: Language): WriteSheet[] {
         ? { style: { alignment: { wrapText: true, vertical: "top" as const } } }
         : {};
     return {
-      name: site.report.sample ? `${strings.sheets[key]} (${figureStrings[language].sample})` : strings.sheets[key],
+      name: site.report.sample
+        ? `${strings.sheets[key]} (${figureStrings[language].sample})`
+        : strings.sheets[key],
       rows,
       columns: widths.map((width) => ({ width, ...wraps })),
       cells: specialCells(rows),
