@@ -10,6 +10,7 @@ export type Month = number;
 // China keeps UTC+8 all year.
 const CHINA_OFFSET_MS = 8 * 3_600_000;
 const DAY_MS = 86_400_000;
+const MONTH_SUFFIXES = Array.from({ length: 12 }, (_, at) => `-${String(at + 1).padStart(2, "0")}`);
 
 export const monthTextSchema = z
   .string()
@@ -26,8 +27,7 @@ export const monthOfYear = (month: Month): number => (month % 12) + 1;
 export const parseMonth = (text: string): Month =>
   toMonth(Number(text.slice(0, 4)), Number(text.slice(5, 7)));
 
-export const monthText = (month: Month): string =>
-  `${yearOf(month)}-${String(monthOfYear(month)).padStart(2, "0")}`;
+export const monthText = (month: Month): string => yearOf(month) + MONTH_SUFFIXES[month % 12];
 
 export function monthAt(instant: Date): Month {
   const clock = new Date(instant.getTime() + CHINA_OFFSET_MS);

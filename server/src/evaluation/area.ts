@@ -3,6 +3,7 @@ import { distanceKm, type Month, type Point } from "@hotel-invest/common";
 import type { Circle } from "@hotel-invest/common/report";
 import type { Located } from "../market/snapshot/point-index.ts";
 import type { Block, CitySnapshot, Hotel } from "../market/snapshot/snapshot.ts";
+import { selectionOf, type Selection } from "./price-quantile.ts";
 
 /** Hotels and, side by side, their distances from the pin. A city has no distances. */
 export interface HotelSet {
@@ -17,14 +18,14 @@ export interface Area {
   snapshots: CitySnapshot[];
   /** Null for a whole city. */
   circle: Circle | null;
-  /** Of any kind and status. */
-  lodgings: HotelSet;
   /** Open, and no homestays. */
   open: HotelSet;
+  /** The open hotels again, as the price index wants them. */
+  selection: Selection;
+  /** Homestays, and hotels that are coming or closed. */
+  others: HotelSet;
   blocks: Block[];
 }
-
-const isOpenHotel = (hotel: Hotel): boolean => hotel.status === "open" && !hotel.homestay;
 
 /** A hotel with no opening month counts as long open; one closed at an unknown time, as long gone. */
 export function wasOpenIn(
@@ -45,17 +46,25 @@ export function subset({ hotels, km }: HotelSet, keep: (hotel: Hotel) => boolean
   return kept;
 }
 
-export function nearestFirst(set: HotelSet): HotelSet {
-  if (set.km.length === 0) return set;
-  const order = set.km.map((_, at) => at).sort((a, b) => set.km[a] - set.km[b]);
-  return { hotels: order.map((at) => set.hotels[at]), km: order.map((at) => set.km[at]) };
+export function nearestFirst({ hotels, km }: HotelSet): HotelSet {
+  // Distance and position packed in one number, because only a sort with no comparator is quick.
+  const keys = new Float64Array(km.length);
+  for (let at = 0; at < km.length; at++) keys[at] = Math.round(km[at] * 1e8) * km.length + at;
+  keys.sort();
+  const sorted: HotelSet = { hotels: [], km: [] };
+  for (let rank = 0; rank < keys.length; rank++) {
+    const at = keys[rank] - Math.floor(keys[rank] / km.length) * km.length;
+    sorted.hotels.push(hotels[at]);
+    sorted.km.push(km[at]);
+  }
+  return sorted;
 }
 
 /** Whole blocks only: those centred in the circle whose members all lie within twice its radius. */
 export function blocksInCircle(snapshots: CitySnapshot[], circle: Circle): Block[] {
   const reach = 2 * circle.radiusKm;
-  return snapshots
-    .flatMap(({ blocks }) => blocks.within(circle, circle.radiusKm))
+  return ([] as Block[])
+    .concat(...snapshots.map(({ blocks }) => blocks.within(circle, circle.radiusKm)))
     .filter(
       (block) =>
         // Most blocks are so compact that their spread settles it.
@@ -67,29 +76,37 @@ export function blocksInCircle(snapshots: CitySnapshot[], circle: Circle): Block
 export const blocksInDistrict = (city: CitySnapshot, districtCode: string): Block[] =>
   city.blocks.items.filter((block) => block.districtCode === districtCode);
 
-function lodgingsInCircle(snapshots: CitySnapshot[], circle: Circle): HotelSet {
-  let found: HotelSet = { hotels: [], km: [] };
-  for (const { hotels } of snapshots) {
-    const rows = hotels.index.rowsWithin(circle, circle.radiusKm);
-    found = {
-      hotels: found.hotels.concat(rows.map((row) => hotels.items[row])),
-      km: found.km.concat(hotels.index.distancesKm(circle, rows)),
-    };
-  }
-  return found;
+function hotelsInCircle(cities: Located<Hotel>[], circle: Circle): HotelSet {
+  const [own, ...neighbours] = cities.map((city) => city.around(circle, circle.radiusKm));
+  return {
+    hotels: own.items.concat(...neighbours.map(({ items }) => items)),
+    km: own.km.concat(...neighbours.map(({ km }) => km)),
+  };
 }
 
+/** `snapshots` includes `city`. */
 export function circleArea(city: CitySnapshot, snapshots: CitySnapshot[], circle: Circle): Area {
-  const lodgings = lodgingsInCircle(snapshots, circle);
-  const open = subset(lodgings, isOpenHotel);
-  return { city, snapshots, circle, lodgings, open, blocks: blocksInCircle(snapshots, circle) };
+  const open = hotelsInCircle(
+    snapshots.map(({ hotels }) => hotels),
+    circle,
+  );
+  const others = hotelsInCircle(
+    snapshots.map(({ others }) => others),
+    circle,
+  );
+  const blocks = blocksInCircle(snapshots, circle);
+  return { city, snapshots, circle, open, selection: selectionOf(open.hotels), others, blocks };
 }
 
-export function cityArea(city: CitySnapshot): Area {
-  const lodgings = { hotels: city.hotels.items, km: [] };
-  const open = subset(lodgings, isOpenHotel);
-  return { city, snapshots: [city], circle: null, lodgings, open, blocks: city.blocks.items };
-}
+export const cityArea = (city: CitySnapshot): Area => ({
+  city,
+  snapshots: [city],
+  circle: null,
+  open: { hotels: city.hotels.items, km: [] },
+  selection: selectionOf(city.hotels.items),
+  others: { hotels: city.others.items, km: [] },
+  blocks: city.blocks.items,
+});
 
 /** What the area holds of the places or cells that `pick` takes from each city. */
 export function itemsIn<Item extends Point>(

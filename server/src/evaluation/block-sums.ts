@@ -2,7 +2,8 @@
 import { monthText, type Month } from "@hotel-invest/common";
 import type { PerformanceTrend } from "@hotel-invest/common/report";
 import { UNKNOWN } from "../market/snapshot/month-grid.ts";
-import type { Block } from "../market/snapshot/snapshot.ts";
+import type { Block, BlockHistory } from "../market/snapshot/snapshot.ts";
+import { groupBy } from "../statistics.ts";
 import type { Window } from "./windows.ts";
 
 export interface Sums {
@@ -29,32 +30,31 @@ export function addBlockMonth(sums: Sums, { history, row }: Block, month: Month)
   sums.revenue += history.revenue.at(row, month);
 }
 
+function addRows(sums: Sums, history: BlockHistory, rows: number[], month: Month): void {
+  const available = history.available.in(month);
+  const sold = history.sold.in(month);
+  const revenue = history.revenue.in(month);
+  if (!available || !sold || !revenue) return;
+  for (let at = 0; at < rows.length; at++) {
+    const row = rows[at];
+    if (available[row] === UNKNOWN) continue;
+    sums.available += available[row];
+    sums.sold += sold[row];
+    sums.revenue += revenue[row];
+  }
+}
+
 /** Oldest first. A month with nothing released is left out. */
 export function sumByMonth(blocks: Block[], { first, last }: Window): MonthSums[] {
-  const width = Math.max(0, last - first + 1);
-  const totals = new Float64Array(width * 3);
-  for (const { history, row } of blocks) {
-    const { first: gridFirst, width: gridWidth, cells: available } = history.available;
-    const [sold, revenue] = [history.sold.cells, history.revenue.cells];
-    const end = Math.min(last, gridFirst + gridWidth - 1);
-    for (let month = Math.max(first, gridFirst); month <= end; month++) {
-      const cell = row * gridWidth + month - gridFirst;
-      if (available[cell] === UNKNOWN) continue;
-      const at = (month - first) * 3;
-      totals[at] += available[cell];
-      totals[at + 1] += sold[cell];
-      totals[at + 2] += revenue[cell];
-    }
-  }
+  const cities = [...groupBy(blocks, (block) => block.history)].map(([history, own]) => ({
+    history,
+    rows: own.map(({ row }) => row),
+  }));
   const months: MonthSums[] = [];
-  for (let at = 0; at < totals.length; at += 3) {
-    if (totals[at] === 0) continue;
-    months.push({
-      month: first + at / 3,
-      available: totals[at],
-      sold: totals[at + 1],
-      revenue: totals[at + 2],
-    });
+  for (let month = first; month <= last; month++) {
+    const sums = { month, available: 0, sold: 0, revenue: 0 };
+    for (const { history, rows } of cities) addRows(sums, history, rows, month);
+    if (sums.available > 0) months.push(sums);
   }
   return months;
 }

@@ -35,7 +35,10 @@ function cityBaseline(city: CitySnapshot, areaKm2: number): Baseline {
   let baseline = baselines.get(city);
   if (!baseline) {
     const area = cityArea(city);
-    baseline = baselineOf(measure(area, { areaKm2, districtCode: null, hubs: {} }), area);
+    baseline = baselineOf(
+      measure(area, area.open, { areaKm2, districtCode: null, hubs: {} }),
+      area,
+    );
     baselines.set(city, baseline);
   }
   return baseline;
@@ -46,12 +49,14 @@ const mapOf = (mix: Reading): Record<string, number> =>
   Object.fromEntries(seriesIn(mix).map(({ key, value }) => [key, value]));
 const textOf = (month: Month | null): string | null => (month === null ? null : monthText(month));
 
-export function evaluate(unsorted: Area, around: Surroundings): Evaluation {
-  const area = { ...unsorted, open: nearestFirst(unsorted.open) };
+export function evaluate(area: Area, around: Surroundings): Evaluation {
   const { circle, open } = area;
+  const sorted = nearestFirst(open);
   const { priceMonth, performanceMonth, guestYear } = area.city.latest;
   const city = cityBaseline(area.city, around.cityAreaKm2);
-  const own = circle ? measure(area, { ...around, areaKm2: Math.PI * circle.radiusKm ** 2 }) : city;
+  const own = circle
+    ? measure(area, sorted, { ...around, areaKm2: Math.PI * circle.radiusKm ** 2 })
+    : city;
   const indicators = presentReadings(
     AREA_INDICATOR_IDS,
     {
@@ -76,7 +81,7 @@ export function evaluate(unsorted: Area, around: Surroundings): Evaluation {
         circle ? city.tiers[tier] : {},
       ),
     ),
-    priceTrend: medianPriceByMonth(unsorted.open.hotels, priceMonth),
+    priceTrend: medianPriceByMonth(area),
     performanceTrend: performanceTrend(own.months),
     tierTrends: byTier((tier) => performanceTrend(own.tierMonths[tier])),
     guestSources: seriesIn(indicators.top_origins).map(({ key, value }) => ({
@@ -85,7 +90,7 @@ export function evaluate(unsorted: Area, around: Surroundings): Evaluation {
     })),
     crowd: { ageBands: mapOf(indicators.age_mix), incomeBands: mapOf(indicators.income_mix) },
     places: own.places,
-    pipelineHotels: circle ? presentHotels(nearestFirst(subset(area.lodgings, isComing))) : [],
-    hotels: circle ? presentHotels(open) : [],
+    pipelineHotels: circle ? presentHotels(nearestFirst(subset(area.others, isComing))) : [],
+    hotels: circle ? presentHotels(sorted) : [],
   };
 }

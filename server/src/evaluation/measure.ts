@@ -2,7 +2,7 @@
 import { byTier, type Tier } from "@hotel-invest/common";
 import type { AreaIndicatorId, ReportPlace, TierIndicatorId } from "@hotel-invest/common/report";
 import type { PlacesByKind } from "../market/snapshot/snapshot.ts";
-import type { Area } from "./area.ts";
+import type { Area, HotelSet } from "./area.ts";
 import type { MonthSums } from "./block-sums.ts";
 import { companies } from "./groups/companies.ts";
 import { competition } from "./groups/competition.ts";
@@ -11,7 +11,13 @@ import { demand } from "./groups/demand.ts";
 import { guests } from "./groups/guests.ts";
 import type { OfferId } from "./groups/offers.ts";
 import { performance, tierPerformance } from "./groups/performance.ts";
-import { pipeline, tierPipeline } from "./groups/pipeline.ts";
+import {
+  pastRooms,
+  pipeline,
+  supplyYearBefore,
+  tierPipeline,
+  type PastSupply,
+} from "./groups/pipeline.ts";
 import { price, tierPrice } from "./groups/price.ts";
 import { supply, tierIsEstimated } from "./groups/supply.ts";
 import { demandGrowth, trend } from "./groups/trend.ts";
@@ -39,7 +45,11 @@ export interface Measurement {
   populationYear: number | null;
 }
 
-function measureTier(segment: TierSegment, nextUp: TierSegment | undefined): Readings<OwnTierId> {
+function measureTier(
+  segment: TierSegment,
+  nextUp: TierSegment | undefined,
+  past: PastSupply,
+): Readings<OwnTierId> {
   const rivals = competition(segment);
   const rooms = rivals.tier_rooms;
   const ofHotels = { ...rivals, ...tierPipeline(segment, rooms), ...tierPrice(segment, nextUp) };
@@ -51,22 +61,32 @@ function measureTier(segment: TierSegment, nextUp: TierSegment | undefined): Rea
   return {
     ...ofHotels,
     ...results,
-    demand_growth: demandGrowth(segment, results.market_nights, rooms),
+    demand_growth: demandGrowth(
+      segment,
+      results.market_nights,
+      rooms,
+      pastRooms(past, segment.tier),
+    ),
   };
 }
 
-/** In a circle, `area.open` is sorted nearest first. */
-export function measure(area: Area, { areaKm2, districtCode, hubs }: Setting): Measurement {
+/** `sorted` is the open hotels, nearest first if there is a pin. */
+export function measure(
+  area: Area,
+  sorted: HotelSet,
+  { areaKm2, districtCode, hubs }: Setting,
+): Measurement {
   const whole = wholeSegment(area);
-  const segments = tierSegments(area);
+  const segments = tierSegments({ ...area, open: sorted });
   const stock = supply(area, areaKm2);
+  const past = supplyYearBefore(area);
   const results = performance(whole, stock.room_count);
   const people = crowd(area, districtCode, stock.room_count);
   const generators = demand(area, hubs);
   return {
     indicators: {
       ...stock,
-      ...pipeline(area, stock.room_count),
+      ...pipeline(area, stock.room_count, past),
       ...price(area),
       ...results,
       ...trend(whole, results.occupancy),
@@ -75,7 +95,7 @@ export function measure(area: Area, { areaKm2, districtCode, hubs }: Setting): M
       ...generators.readings,
       ...companies(area),
     },
-    tiers: byTier((_, rank) => measureTier(segments[rank], segments[rank + 1])),
+    tiers: byTier((_, rank) => measureTier(segments[rank], segments[rank + 1], past)),
     months: whole.months,
     tierMonths: byTier((_, rank) => segments[rank].months),
     places: generators.places,

@@ -1,65 +1,70 @@
 /** List prices month by month. */
 import { monthText, type Month } from "@hotel-invest/common";
 import type { ReportFigures, Series } from "@hotel-invest/common/report";
-import { UNKNOWN } from "../market/snapshot/month-grid.ts";
+import type { MonthGrid } from "../market/snapshot/month-grid.ts";
 import { HISTORY_MONTHS, type Hotel } from "../market/snapshot/snapshot.ts";
+import type { Area } from "./area.ts";
+import { priceQuantile } from "./price-quantile.ts";
 import { MIN_FOR_MEDIAN } from "./readings.ts";
-import { median } from "./statistics.ts";
+import { groupBy, sum } from "../statistics.ts";
 import { windowEnding } from "./windows.ts";
 
-export function medianPriceByMonth(
-  hotels: Hotel[],
-  last: Month | null,
-): ReportFigures["priceTrend"] {
-  if (last === null) return [];
-  const { first } = windowEnding(last, HISTORY_MONTHS);
-  const counts = new Int32Array(HISTORY_MONTHS);
-  const byMonth = new Float64Array(HISTORY_MONTHS * hotels.length);
-  for (const { prices, row } of hotels) {
-    for (let column = 0; column < HISTORY_MONTHS; column++) {
-      const price = prices.list.at(row, first + column);
-      if (price !== UNKNOWN) byMonth[column * hotels.length + counts[column]++] = price;
-    }
+export function medianPriceByMonth({ city, selection }: Area): ReportFigures["priceTrend"] {
+  const { first, last } = windowEnding(city.latest.priceMonth, HISTORY_MONTHS);
+  const trend: ReportFigures["priceTrend"] = [];
+  for (let month = first; month <= last; month++) {
+    const { cents, n } = priceQuantile(selection, (index) => index.monthly.get(month), 0.5);
+    if (n >= MIN_FOR_MEDIAN) trend.push({ month: monthText(month), adrCents: Math.round(cents) });
   }
-  return [...counts].flatMap((count, column) => {
-    if (count < MIN_FOR_MEDIAN) return [];
-    const prices = byMonth.subarray(column * hotels.length, column * hotels.length + count);
-    return { month: monthText(first + column), adrCents: Math.round(median(prices)) };
-  });
+  return trend;
+}
+
+/** Of the hotels priced in `month` and the one before: how many, and the logarithm of all their changes. */
+function changeInto(
+  month: Month,
+  grid: MonthGrid<Int32Array>,
+  rows: number[],
+): { pairs: number; log: number } {
+  const [prices, earlier] = [grid.in(month), grid.in(month - 1)];
+  if (!prices || !earlier) return { pairs: 0, log: 0 };
+  let pairs = 0;
+  let log = 0;
+  // Logarithms are slow, so one is taken for every 32 prices: as many as can't overflow a product.
+  for (let start = 0; start < rows.length; start += 32) {
+    let now = 1;
+    let before = 1;
+    for (let at = start, end = Math.min(start + 32, rows.length); at < end; at++) {
+      const price = prices[rows[at]];
+      const last = earlier[rows[at]];
+      if (price < 0 || last < 0) continue;
+      now *= price;
+      before *= last;
+      pairs++;
+    }
+    log += Math.log(now / before);
+  }
+  return { pairs, log };
 }
 
 /**
  * Chains each month to the last by the hotels priced in both. A month with too few breaks the
  * chain, and only the newest unbroken run is given, starting at 1.
  */
-export function chainedPriceIndex(hotels: Hotel[], last: Month): { curve: Series; n: number } {
-  const { first } = windowEnding(last, HISTORY_MONTHS);
-  const pairs = new Int32Array(HISTORY_MONTHS);
-  const products = new Float64Array(HISTORY_MONTHS).fill(1);
-  const logs = new Float64Array(HISTORY_MONTHS);
-  for (const { prices, row } of hotels) {
-    let before = UNKNOWN;
-    for (let column = 0; column < HISTORY_MONTHS; column++) {
-      const price = prices.list.at(row, first + column);
-      if (price !== UNKNOWN && before !== UNKNOWN) {
-        pairs[column]++;
-        products[column] *= price / before;
-        // A logarithm for every ratio is slow, so one is taken only before the product overflows.
-        if (products[column] > 1e200 || products[column] < 1e-200) {
-          logs[column] += Math.log(products[column]);
-          products[column] = 1;
-        }
-      }
-      before = price;
-    }
+export function chainedPriceIndex(hotels: Hotel[], latest: Month): { curve: Series; n: number } {
+  const cities = [...groupBy(hotels, (hotel) => hotel.prices.list)].map(([grid, own]) => ({
+    grid,
+    rows: own.map(({ row }) => row),
+  }));
+  let run: { curve: Series; n: number } = { curve: [], n: 0 };
+  for (let month = latest - HISTORY_MONTHS + 2; month <= latest; month++) {
+    const changes = cities.map(({ grid, rows }) => changeInto(month, grid, rows));
+    const n = sum(changes.map(({ pairs }) => pairs));
+    if (n < MIN_FOR_MEDIAN) continue;
+    const before = monthText(month - 1);
+    const curve = run.curve.at(-1)?.key === before ? run.curve : [{ key: before, value: 1 }];
+    const step = Math.exp(sum(changes.map(({ log }) => log)) / n);
+    curve.push({ key: monthText(month), value: curve[curve.length - 1].value * step });
+    run = { curve, n };
   }
-  const end = pairs.findLastIndex((count) => count >= MIN_FOR_MEDIAN);
-  if (end < 0) return { curve: [], n: 0 };
-  const start = pairs.findLastIndex((count, column) => column < end && count < MIN_FOR_MEDIAN);
-  const curve = [{ key: monthText(first + start), value: 1 }];
-  for (let column = start + 1, level = 1; column <= end; column++) {
-    level *= Math.exp((logs[column] + Math.log(products[column])) / pairs[column]);
-    curve.push({ key: monthText(first + column), value: level });
-  }
-  return { curve, n: pairs[end] };
+  return run;
 }

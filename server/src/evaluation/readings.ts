@@ -7,7 +7,7 @@ import {
   type Series,
   type TierIndicatorId,
 } from "@hotel-invest/common/report";
-import { knownValues, quantile, sum } from "./statistics.ts";
+import { knownValues, quantile } from "../statistics.ts";
 
 export type Readings<Id extends AreaIndicatorId | TierIndicatorId> = Record<Id, Reading>;
 
@@ -31,7 +31,7 @@ export const counted = (count: number): Reading => measured(count, count);
 export const estimatedIf = (isEstimate: boolean, reading: Reading): Reading =>
   isEstimate && reading.value !== null ? { ...reading, basis: "estimated" } : reading;
 
-export function quantileReading(values: Float64Array, fraction: number): Reading {
+export function quantileReading(values: number[], fraction: number): Reading {
   const needed = fraction === 0.5 ? MIN_FOR_MEDIAN : MIN_FOR_QUANTILE;
   return values.length < needed
     ? tooFew(values.length)
@@ -47,10 +47,16 @@ export function sumOf<Item>(
   pick: (item: Item, at: number) => number | null,
   imported: boolean,
 ): Reading {
-  const values = knownValues(items, pick);
-  if (!imported && values.length === 0) return blank("no_data");
-  if (!mostlyKnown(values.length, items.length)) return tooFew(values.length);
-  return measured(sum(values), values.length, items.length);
+  let known = 0;
+  let total = 0;
+  for (let at = 0; at < items.length; at++) {
+    const value = pick(items[at], at);
+    if (value === null) continue;
+    known++;
+    total += value;
+  }
+  if (!imported && known === 0) return blank("no_data");
+  return mostlyKnown(known, items.length) ? measured(total, known, items.length) : tooFew(known);
 }
 
 /** A figure worked out from others. It is blank if any of them is, and rests on the first. */

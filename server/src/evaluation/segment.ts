@@ -1,7 +1,7 @@
 /** The part of an area that one tier, or all tiers together, makes up. */
 import { TIERS, type Tier } from "@hotel-invest/common";
 import { HISTORY_MONTHS, type Block } from "../market/snapshot/snapshot.ts";
-import { subset, type Area, type HotelSet } from "./area.ts";
+import type { Area, HotelSet } from "./area.ts";
 import { sumByMonth, type MonthSums } from "./block-sums.ts";
 import { windowEnding } from "./windows.ts";
 
@@ -18,21 +18,33 @@ export interface TierSegment extends Segment {
 
 function segmentOf(area: Area, set: HotelSet, blocks: Block[]): Segment {
   const history = windowEnding(area.city.latest.performanceMonth, HISTORY_MONTHS);
-  return { ...set, area, blocks, months: sumByMonth(blocks, history) };
+  return { hotels: set.hotels, km: set.km, area, blocks, months: sumByMonth(blocks, history) };
 }
 
 export const wholeSegment = (area: Area): Segment => segmentOf(area, area.open, area.blocks);
 
 /** In the order of `TIERS`. */
-export const tierSegments = (area: Area): TierSegment[] =>
-  TIERS.map((tier) => ({
-    tier,
-    ...segmentOf(
-      area,
-      subset(area.open, (hotel) => hotel.tier === tier),
-      area.blocks.filter((block) => block.tier === tier),
-    ),
+export function tierSegments(area: Area): TierSegment[] {
+  const { hotels, km } = area.open;
+  const sizes = TIERS.map(() => 0);
+  for (let at = 0; at < hotels.length; at++)
+    if (hotels[at].tierRank >= 0) sizes[hotels[at].tierRank]++;
+  const sets = sizes.map((size): HotelSet => ({
+    hotels: new Array(size),
+    km: new Array(km.length && size),
   }));
+  for (let at = hotels.length - 1; at >= 0; at--) {
+    const rank = hotels[at].tierRank;
+    if (rank < 0) continue;
+    const place = --sizes[rank];
+    sets[rank].hotels[place] = hotels[at];
+    if (km.length > 0) sets[rank].km[place] = km[at];
+  }
+  return TIERS.map((tier, rank) => {
+    const blocks = area.blocks.filter((block) => block.tier === tier);
+    return { tier, ...segmentOf(area, sets[rank], blocks) };
+  });
+}
 
 /** The released months among the 12 up to the city's latest. */
 export function lastYear({ area, months }: Segment): MonthSums[] {

@@ -14,7 +14,7 @@ import {
   tooFew,
   type Readings,
 } from "../readings.ts";
-import { countWhere } from "../statistics.ts";
+import { countWhere } from "../../statistics.ts";
 import { windowEnding } from "../windows.ts";
 import { tierMix } from "./supply.ts";
 

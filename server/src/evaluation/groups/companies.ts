@@ -10,21 +10,25 @@ import {
   tooFew,
   type Readings,
 } from "../readings.ts";
-import { addTo, ranked, sum } from "../statistics.ts";
+import { addTo, ranked, sum } from "../../statistics.ts";
 
 const TOP_INDUSTRIES = 5;
 const IDS = ["companies", "large_firms", "industry_mix"] as const;
 
 export function companies({ city, snapshots, circle }: Area): Readings<(typeof IDS)[number]> {
   if (city.companies.index.size === 0) return allOf(IDS, blank("no_data"));
-  let [count, staffKnown, large] = [0, 0, 0];
+  let count = 0;
+  let staffKnown = 0;
+  let large = 0;
   const byIndustry = new Map<string, number>();
   for (const { index, staff, industry, industries } of snapshots.map(
     (snapshot) => snapshot.companies,
   )) {
     const counts = new Int32Array(industries.length);
-    for (const row of circle ? index.rowsWithin(circle, circle.radiusKm) : staff.keys()) {
-      count++;
+    const rows = circle ? index.search(circle, circle.radiusKm).rows : staff.map((_, row) => row);
+    count += rows.length;
+    for (let at = 0; at < rows.length; at++) {
+      const row = rows[at];
       if (staff[row] >= 0) staffKnown++;
       if (staff[row] >= LARGE_COMPANY_STAFF) large++;
       if (industry[row] >= 0) counts[industry[row]]++;

@@ -11,7 +11,7 @@ import {
 } from "../readings.ts";
 import { roomShare, roomsOf } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { countWhere, knownValues, sum } from "../statistics.ts";
+import { countWhere, knownValues, sum } from "../../statistics.ts";
 
 const WEAK_UNDER_RATING = 4.5;
 const NEED_A_PIN = [

@@ -8,7 +8,7 @@ import {
 } from "../../market/snapshot/snapshot.ts";
 import { itemsIn, type Area } from "../area.ts";
 import { derived, measured, sharesOf, sumOf, type Readings } from "../readings.ts";
-import { knownValues, sum } from "../statistics.ts";
+import { knownValues, sum } from "../../statistics.ts";
 
 type Id =
   | "residents"

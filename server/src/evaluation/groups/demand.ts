@@ -28,11 +28,8 @@ type Id =
   keyof typeof HUBS | keyof typeof SIZED | "metro_stations" | "dining_500m" | "planned_places";
 
 function nearestHub(hubs: PlacesByKind, kind: PlaceKind, pin: Point): Place | undefined {
-  const located = hubs[kind];
-  if (!located) return undefined;
-  const rows = located.index.rowsWithin(pin, HUB_REACH_KM);
-  const km = located.index.distancesKm(pin, rows);
-  return located.items[rows[km.indexOf(Math.min(...km))]];
+  const near = hubs[kind]?.around(pin, HUB_REACH_KM);
+  return near?.items[near.km.indexOf(Math.min(...near.km))];
 }
 
 const largest = (places: Place[], count: number): Place[] =>

@@ -4,7 +4,7 @@ import { provinceCodeOf } from "../../geo/area-codes.ts";
 import type { GuestValue } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
 import { measured, sharesOf, type Readings } from "../readings.ts";
-import { addTo, ranked, sum } from "../statistics.ts";
+import { addTo, ranked, sum } from "../../statistics.ts";
 
 type Id =
   | "top_origins"

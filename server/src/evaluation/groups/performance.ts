@@ -30,7 +30,8 @@ function results(segment: Segment): Readings<"occupancy" | "adr" | "revpar"> {
 /** The reporters' rooms, and those rooms at list price; null unless every one of them has both. */
 function listedIn(block: Block, month: Month): { rooms: number; value: number } | null {
   const seats = seatsIn(block, month);
-  let [rooms, value] = [0, 0];
+  let rooms = 0;
+  let value = 0;
   for (let seat = 0; seats >> seat > 0; seat++) {
     if (!(seats & (1 << seat))) continue;
     const hotel = block.members[seat];
@@ -44,7 +45,8 @@ function listedIn(block: Block, month: Month): { rooms: number; value: number } 
 
 function realisation(blocks: Block[], { first, last }: Window): number {
   const sums = noSums();
-  let [rooms, value] = [0, 0];
+  let rooms = 0;
+  let value = 0;
   for (const block of blocks) {
     for (let month = first; month <= last; month++) {
       const listed = listedIn(block, month);
@@ -58,7 +60,8 @@ function realisation(blocks: Block[], { first, last }: Window): number {
 }
 
 function hourlyRatio(blocks: Block[], { first, last }: Window): number {
-  let [hourly, sold] = [0, 0];
+  let hourly = 0;
+  let sold = 0;
   for (const { history, row } of blocks) {
     for (let month = first; month <= last; month++) {
       if (history.hourlySold.at(row, month) === UNKNOWN) continue;

@@ -14,7 +14,7 @@ import {
 } from "../readings.ts";
 import { roomShare, roomsOf } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { countWhere } from "../statistics.ts";
+import { countWhere } from "../../statistics.ts";
 
 const FRESH_UNDER_YEARS = 3;
 const AGED_FROM_YEARS = 8;
@@ -29,32 +29,33 @@ export function isFresh(hotel: Hotel, area: Area): boolean | null {
   return age === null ? null : age < FRESH_UNDER_YEARS;
 }
 
-/** `figure` if most opening months are known. Without them, nothing could seem to have changed. */
-function givenOpenings(area: Area, figure: () => Reading): Reading {
-  const dated = countWhere(area.open.hotels, (hotel) => hotel.opened !== null);
-  return mostlyKnown(dated, area.open.hotels.length) ? figure() : tooFew(dated);
+/** Supply a year ago. Without opening months, nothing would seem to have changed since. */
+export interface PastSupply {
+  hotels: Hotel[];
+  /** Set if too few opening months are known. */
+  unknown: Reading | null;
 }
 
-const openYearBefore = (area: Area): Hotel[] =>
-  area.lodgings.hotels.filter((hotel) => wasOpenIn(hotel, area.city.latest.hotelMonth - 12));
+export function supplyYearBefore({ open, others, city }: Area): PastSupply {
+  const month = city.latest.hotelMonth - 12;
+  const dated = countWhere(open.hotels, (hotel) => hotel.opened !== null);
+  return {
+    hotels: open.hotels.concat(others.hotels).filter((hotel) => wasOpenIn(hotel, month)),
+    unknown: mostlyKnown(dated, open.hotels.length) ? null : tooFew(dated),
+  };
+}
 
-export const roomsYearBefore = (area: Area, tier?: Tier): Reading =>
-  givenOpenings(area, () => {
-    const hotels = openYearBefore(area).filter((hotel) => !tier || hotel.tier === tier);
-    return sumOf(hotels, roomsOf, area.city.knows.rooms);
-  });
+export const pastRooms = ({ hotels, unknown }: PastSupply, tier?: Tier): Reading =>
+  unknown ?? sumOf(tier ? hotels.filter((hotel) => hotel.tier === tier) : hotels, roomsOf, false);
 
-function comingRooms({ lodgings, city }: Area, tier?: Tier): Reading {
+function comingRooms({ others, city }: Area, tier?: Tier): Reading {
   if (!city.knows.status) return blank("no_data");
-  const coming = lodgings.hotels.filter(
-    (hotel) => isComing(hotel) && (!tier || hotel.tier === tier),
-  );
+  const coming = others.hotels.filter((hotel) => isComing(hotel) && (!tier || hotel.tier === tier));
   return sumOf(coming, roomsOf, true);
 }
 
-function closureRate(area: Area): Reading {
+function closureRate(area: Area, atStart: Hotel[]): Reading {
   if (!area.city.knows.closed) return blank("no_data");
-  const atStart = openYearBefore(area);
   return measured(
     countWhere(atStart, (hotel) => hotel.status === "closed") / atStart.length,
     atStart.length,
@@ -64,15 +65,14 @@ function closureRate(area: Area): Reading {
 export function pipeline(
   area: Area,
   rooms: Reading,
+  past: PastSupply,
 ): Readings<"opened_rooms" | "closure_rate" | "supply_growth" | "pipeline_rooms" | "median_age"> {
   const { hotels } = area.open;
   const isNew = (hotel: Hotel): boolean => (hotel.opened ?? 0) > area.city.latest.hotelMonth - 12;
   return {
-    opened_rooms: givenOpenings(area, () =>
-      sumOf(hotels.filter(isNew), roomsOf, area.city.knows.rooms),
-    ),
-    closure_rate: closureRate(area),
-    supply_growth: premium(rooms, roomsYearBefore(area)),
+    opened_rooms: past.unknown ?? sumOf(hotels.filter(isNew), roomsOf, area.city.knows.rooms),
+    closure_rate: closureRate(area, past.hotels),
+    supply_growth: premium(rooms, pastRooms(past)),
     pipeline_rooms: comingRooms(area),
     median_age: medianOf(hotels, (hotel) => ageOf(hotel, area)),
   };

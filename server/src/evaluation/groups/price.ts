@@ -1,6 +1,7 @@
 import { blank, type Reading } from "@hotel-invest/common/report";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
+import { latestPrices, priceQuantile } from "../price-quantile.ts";
 import {
   derived,
   measured,
@@ -13,8 +14,7 @@ import {
   type Readings,
 } from "../readings.ts";
 import type { TierSegment } from "../segment.ts";
-import { knownValues, median } from "../statistics.ts";
-import { windowEnding } from "../windows.ts";
+import { knownValues } from "../../statistics.ts";
 import { isFresh } from "./pipeline.ts";
 
 const BAND_YUAN = 100;
@@ -22,13 +22,13 @@ const BAND_YUAN = 100;
 const TOP_BAND = 20;
 const PRAISED_FROM_RATING = 4.7;
 
-export const priceOf = (hotel: Hotel): number | null => hotel.price;
+const priceOf = (hotel: Hotel): number | null => hotel.price;
 
 // Cutting a tier by price and then measuring its prices would only give back the cuts.
 const priceIfTierKnown = (hotel: Hotel): number | null =>
   hotel.tierOrigin === "price" ? null : hotel.price;
 
-function priceBands(prices: Float64Array): Reading {
+function priceBands(prices: number[]): Reading {
   if (prices.length === 0) return tooFew(0);
   const counts = new Array<number>(TOP_BAND + 1).fill(0);
   for (const cents of prices) counts[Math.min(TOP_BAND, Math.floor(cents / 100 / BAND_YUAN))]++;
@@ -40,40 +40,29 @@ function priceBands(prices: Float64Array): Reading {
   return measured(sharesOf(used, prices.length), prices.length);
 }
 
-/** The median, over the last 12 months of every hotel, of that kind of night's price to the list's. */
-function lift({ open, city }: Area, night: "weekend" | "holiday"): Reading {
-  const { first, last } = windowEnding(city.latest.priceMonth, 12);
-  const ratios = new Float64Array(open.hotels.length * 12);
-  let [count, hotelCount] = [0, 0];
-  for (const { prices, row } of open.hotels) {
-    const [grid, before] = [prices[night], count];
-    for (let month = first; month <= last; month++) {
-      const price = grid.at(row, month);
-      if (price > 0) ratios[count++] = price / prices.list.at(row, month);
-    }
-    if (count > before) hotelCount++;
-  }
-  if (count < MIN_FOR_MEDIAN) return tooFew(hotelCount);
-  return measured(median(ratios.subarray(0, count)) - 1, hotelCount);
-}
-
 export function price(
   area: Area,
 ): Readings<"price_median" | "price_bands" | "weekend_premium" | "holiday_premium"> {
-  const prices = knownValues(area.open.hotels, priceOf);
+  const { hotels } = area.open;
+  const { cents, n } = priceQuantile(area.selection, latestPrices, 0.5);
+  const lift = (pick: (hotel: Hotel) => number | null): Reading =>
+    derived([medianOf(hotels, pick)], (ratio) => ratio - 1);
   return {
-    price_median: quantileReading(prices, 0.5),
-    price_bands: priceBands(prices),
-    weekend_premium: lift(area, "weekend"),
-    holiday_premium: lift(area, "holiday"),
+    price_median: n < MIN_FOR_MEDIAN ? tooFew(n) : measured(cents, n),
+    price_bands: priceBands(knownValues(hotels, priceOf)),
+    weekend_premium: lift((hotel) => hotel.weekendRatio),
+    holiday_premium: lift((hotel) => hotel.holidayRatio),
   };
 }
 
 /** Hotels for which `test` is unknown are on neither side. */
 function premiumFor(hotels: Hotel[], test: (hotel: Hotel) => boolean | null): Reading {
-  const side = (wanted: boolean): Reading =>
-    medianOf(hotels, (hotel) => (test(hotel) === wanted ? hotel.price : null));
-  const [those, others] = [side(true), side(false)];
+  const sides: number[][] = [[], []];
+  for (const hotel of hotels) {
+    const passes = test(hotel);
+    if (passes !== null && hotel.price !== null) sides[passes ? 0 : 1].push(hotel.price);
+  }
+  const [those, others] = sides.map((prices) => quantileReading(prices, 0.5));
   const n = those.n + others.n;
   return those.value === null || others.value === null
     ? tooFew(n)

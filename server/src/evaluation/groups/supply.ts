@@ -12,7 +12,7 @@ import {
   type Readings,
 } from "../readings.ts";
 import { roomMix, roomShare, roomsOf } from "../room-shares.ts";
-import { countWhere } from "../statistics.ts";
+import { countWhere } from "../../statistics.ts";
 
 type Id =
   | "hotel_count"
@@ -36,11 +36,14 @@ export const tierIsEstimated = (hotel: Hotel): boolean =>
 export const tierMix = (hotels: Hotel[], byRooms?: boolean): Reading =>
   estimatedIf(
     hotels.some(tierIsEstimated),
-    roomMix(hotels, TIERS, (hotel) => hotel.tier, byRooms),
+    roomMix(hotels, TIERS, (hotel) => hotel.tierRank, byRooms),
   );
 
 function topGroup(hotels: Hotel[]): Reading {
-  const mix = roomMix(hotels, [], (hotel) => hotel.group ?? hotel.brand ?? INDEPENDENT);
+  const owners = hotels.map((hotel) => hotel.group ?? hotel.brand ?? INDEPENDENT);
+  const keys = [...new Set(owners)];
+  const positions = new Map(keys.map((key, position) => [key, position]));
+  const mix = roomMix(hotels, keys, (_, at) => positions.get(owners[at]) ?? -1);
   if (!Array.isArray(mix.value)) return mix;
   const groups = mix.value.filter(({ key }) => key !== INDEPENDENT);
   return { ...mix, value: groups.reduce((top, { value }) => Math.max(top, value), 0) };
@@ -51,7 +54,7 @@ function ringMix({ circle, open }: Area): Reading {
   const rings = RINGS.slice(0, circle.radiusKm);
   // Like the circle itself, each ring includes its outer edge.
   const ringAt = (km: number): number => Math.min(rings.length, Math.max(1, Math.ceil(km))) - 1;
-  return roomMix(open.hotels, rings, (_, at) => rings[ringAt(open.km[at])]);
+  return roomMix(open.hotels, rings, (_, at) => ringAt(open.km[at]));
 }
 
 export function supply(area: Area, areaKm2: number): Readings<Id> {
@@ -62,7 +65,7 @@ export function supply(area: Area, areaKm2: number): Readings<Id> {
   brands.delete(null);
   const brandsGuessed = hotels.some((hotel) => hotel.brandEstimated);
   const homestays = countWhere(
-    area.lodgings.hotels,
+    area.others.hotels,
     (hotel) => hotel.homestay && hotel.status === "open",
   );
   return {

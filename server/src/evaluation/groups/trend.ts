@@ -7,10 +7,9 @@ import { addBlockMonth, adrOf, noSums, occupancyOf, revparOf, total } from "../b
 import { chainedPriceIndex } from "../price-trend.ts";
 import { allOf, derived, estimatedIf, measured, medianOf, type Readings } from "../readings.ts";
 import { hotelsAt, seatsIn } from "../reporters.ts";
-import { lastYear, type Segment, type TierSegment } from "../segment.ts";
-import { countWhere } from "../statistics.ts";
+import { lastYear, type Segment } from "../segment.ts";
+import { countWhere } from "../../statistics.ts";
 import { comparisonWindow, type Window } from "../windows.ts";
-import { roomsYearBefore } from "./pipeline.ts";
 
 const SETTLED_AFTER_MONTHS = 6;
 const FULL_FROM_OCCUPANCY = 0.85;
@@ -22,7 +21,8 @@ const wasSettled = (hotel: Hotel | undefined, month: Month): boolean =>
   (hotel?.opened ?? 0) <= month - SETTLED_AFTER_MONTHS;
 
 function priceChange(hotel: Hotel, { first, last }: Window): number | null {
-  let [now, before] = [0, 0];
+  let now = 0;
+  let before = 0;
   for (let month = first; month <= last; month++) {
     const price = hotel.prices.list.at(hotel.row, month);
     const earlier = hotel.prices.list.at(hotel.row, month - 12);
@@ -132,9 +132,10 @@ export function trend(
 
 /** Compares only months that are released in both years, so that a season can't pass for growth. */
 export function demandGrowth(
-  { area, tier, months }: TierSegment,
+  { area, months }: Segment,
   nights: Reading,
   rooms: Reading,
+  roomsBefore: Reading,
 ): Reading {
   if (nights.value === null) return nights;
   const { first, last } = comparisonWindow(area.city.latest.performanceMonth, 12);
@@ -145,9 +146,6 @@ export function demandGrowth(
   if (recent.length === 0) return blank("short_history");
   const earlier = recent.flatMap(({ month }) => byMonth.get(month - 12) ?? []);
   const occupancyGain = occupancyOf(total(recent)) / occupancyOf(total(earlier));
-  const growth = derived(
-    [rooms, roomsYearBefore(area, tier)],
-    (now, before) => (occupancyGain * now) / before - 1,
-  );
+  const growth = derived([rooms, roomsBefore], (now, before) => (occupancyGain * now) / before - 1);
   return estimatedIf(true, recent.length < 12 ? { ...growth, months: recent.length } : growth);
 }

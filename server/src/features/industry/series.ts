@@ -53,7 +53,7 @@ export const performanceFigures = (months: MonthSums[]): Figure[] =>
 /** Of a whole city, or of one of its districts. */
 export function cityFigures(city: CitySnapshot, districtCode: string | undefined): Figure[] {
   const { hotelMonth, performanceMonth } = city.latest;
-  const hotels = city.hotels.items.filter(
+  const hotels = [...city.hotels.items, ...city.others.items].filter(
     (hotel) => !districtCode || hotel.districtCode === districtCode,
   );
   const blocks = districtCode ? blocksInDistrict(city, districtCode) : city.blocks.items;

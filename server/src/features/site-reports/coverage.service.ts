@@ -25,7 +25,7 @@ function sectionsOf({ area, district }: Site, view: MarketView): SiteCoverage["s
   return {
     hotels: area.open.hotels.length >= MIN_REPORT_HOTELS,
     // One month is a price, not yet a trend.
-    priceTrend: medianPriceByMonth(area.open.hotels, area.city.latest.priceMonth).length > 1,
+    priceTrend: medianPriceByMonth(area).length > 1,
     guestSources: anyKnown([guests(area).top_origins]),
     crowd: anyKnown([age_mix, income_mix]),
     performance: lastYear(wholeSegment(area)).length > 0,

@@ -33,7 +33,8 @@ const guests = (dim, value) => `select share from g where dim = '${dim}' and val
 const nearest = (kind) => `select min(km) from open_places where kind = '${kind}'`;
 const size = (kind) => `select sum(size) from near where kind = '${kind}'`;
 const lift = (column) =>
-  `select med(${column}::float8 / list_price) - 1 from prices where month > last() - 12`;
+  `select med(ratio) - 1 from (
+    select med(${column}::float8 / list_price) as ratio from prices where month > last() - 12 group by hotel_id) h`;
 const sameStore = (formula) => `select ${formula} from same_store where month >= fair_start(12)`;
 const offers = (formula, type) =>
   `select ${formula} from listings where status = 'live' and type = '${type}' and km_to_pin(lat, lng) <= 5`;

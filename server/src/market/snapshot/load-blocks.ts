@@ -6,6 +6,7 @@ import type { LoadedHotels } from "./load-hotels.ts";
 import { MonthGrid } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
 import { southFirst } from "./point-index.ts";
+import { shared } from "./shared-texts.ts";
 import { HISTORY_MONTHS, type Block, type BlockHistory, type GuestValue } from "./snapshot.ts";
 
 export interface LoadedBlocks {
@@ -71,7 +72,7 @@ export async function loadBlocks(
     id,
     lat,
     lng,
-    tier,
+    tier: shared(tier),
     districtCode,
     members: [],
     spreadKm: 0,
@@ -97,10 +98,10 @@ export async function loadBlocks(
     .where(and(ofCityBlocks, eq(blockGuests.year, year ?? 0)));
   const values = new Map<string, GuestValue>();
   for (const { blockId, dim, value, nights } of guestRows) {
-    const shared = values.get(`${dim} ${value}`) ?? { dim, value };
-    values.set(`${dim} ${value}`, shared);
+    const known = values.get(`${dim} ${value}`) ?? { dim, value };
+    values.set(`${dim} ${value}`, known);
     const { guests } = blockWith(blockId);
-    guests.values.push(shared);
+    guests.values.push(known);
     guests.nights.push(nights);
   }
   return { blocks: loaded, performanceMonth, guestYear: year };

@@ -1,12 +1,22 @@
-import type { Month } from "@hotel-invest/common";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { TIERS, type Month } from "@hotel-invest/common";
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { median } from "../../statistics.ts";
 import { hotelMonths, hotels } from "../market.table.ts";
 import { MonthGrid, UNKNOWN } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
 import { southFirst } from "./point-index.ts";
-import { sharedTexts } from "./shared-texts.ts";
-import { HISTORY_MONTHS, statusOf, type Hotel, type PriceHistory } from "./snapshot.ts";
+import { shared } from "./shared-texts.ts";
+import { PricePlanes } from "./price-planes.ts";
+import {
+  HISTORY_MONTHS,
+  isOpenHotel,
+  statusOf,
+  type Hotel,
+  type PriceHistory,
+  type PriceIndex,
+} from "./snapshot.ts";
 
 type HotelRow = typeof hotels.$inferSelect;
 
@@ -32,19 +42,25 @@ const MONTH_COLUMNS = [
 const [ID, MONTH, LIST, WEEKEND, HOLIDAY, REVIEWS, REPORTED] = MONTH_COLUMNS.keys();
 const WIDTH = MONTH_COLUMNS.length;
 
-function toHotels(rows: HotelRow[], prices: PriceHistory): Map<number, Hotel> {
-  const shared = sharedTexts();
-  const toHotel = (stored: HotelRow, row: number): Hotel => ({
+const standingOf = (stored: HotelRow): Pick<Hotel, "status" | "homestay"> => ({
+  status: shared(statusOf(stored)),
+  homestay: stored.kind === "homestay",
+});
+
+function toHotel(stored: HotelRow, row: number, prices: PriceHistory): Hotel {
+  const { status, homestay } = standingOf(stored);
+  return {
     name: stored.name,
     lat: stored.lat,
     lng: stored.lng,
     districtCode: shared(stored.districtCode),
-    homestay: stored.kind === "homestay",
-    status: shared(statusOf(stored)),
+    homestay,
+    status,
     rooms: stored.rooms,
-    price: stored.listPrice,
+    price: stored.listPrice || null,
     rating: stored.rating,
     tier: shared(stored.tier),
+    tierRank: TIERS.findIndex((tier) => tier === stored.tier),
     tierOrigin: shared(stored.tierOrigin),
     brand: shared(stored.brand),
     brandEstimated: stored.brandEstimated,
@@ -53,10 +69,11 @@ function toHotels(rows: HotelRow[], prices: PriceHistory): Map<number, Hotel> {
     refreshed: Math.max(stored.opened ?? 0, stored.renovated ?? 0) || null,
     closed: stored.closed,
     yearReviews: null,
+    weekendRatio: null,
+    holidayRatio: null,
     prices,
     row,
-  });
-  return new Map(rows.map((stored, row) => [stored.id, toHotel(stored, row)]));
+  };
 }
 
 function fillPrices(byId: Map<number, Hotel>, batches: Float64Array[]): void {
@@ -68,13 +85,34 @@ function fillPrices(byId: Map<number, Hotel>, batches: Float64Array[]): void {
       // A price of 0 is a sold-out or broken listing, and can't be divided by.
       if (batch[at + LIST] <= 0) continue;
       hotel.prices.list.set(hotel.row, month, batch[at + LIST]);
-      hotel.prices.weekend.set(hotel.row, month, batch[at + WEEKEND]);
-      hotel.prices.holiday.set(hotel.row, month, batch[at + HOLIDAY]);
       if (month < pricedIn[hotel.row]) continue;
       pricedIn[hotel.row] = month;
       hotel.price = batch[at + LIST] | 0;
     }
   }
+}
+
+/** For each hotel id, the median of `column` ÷ the same month's list price. */
+function ratiosToList(batches: Float64Array[], column: number, last: Month): Map<number, number> {
+  const ratios = new Map<number, number[]>();
+  for (const batch of batches) {
+    for (let at = 0; at < batch.length; at += WIDTH) {
+      if (batch[at + MONTH] <= last - 12 || batch[at + column] <= 0 || batch[at + LIST] <= 0)
+        continue;
+      const own = ratios.get(batch[at + ID]) ?? [];
+      own.push(batch[at + column] / batch[at + LIST]);
+      ratios.set(batch[at + ID], own);
+    }
+  }
+  return new Map([...ratios].map(([id, own]) => [id, median(own)]));
+}
+
+function indexPrices(open: Hotel[], list: MonthGrid<Int32Array>): PriceIndex {
+  const planesOf = (prices: Int32Array): PricePlanes => new PricePlanes(open.length, prices);
+  return {
+    latest: planesOf(Int32Array.from(open, ({ price }) => price ?? UNKNOWN)),
+    monthly: new Map(list.months.map((month) => [month, planesOf(list.in(month) as Int32Array)])),
+  };
 }
 
 /** Gives the number of months that the counts cover. */
@@ -105,15 +143,23 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
     MONTH_COLUMNS,
   );
   const priceMonth = latestWith(batches, WIDTH, MONTH, LIST);
-  const grid = (width: number): MonthGrid<Int32Array> =>
-    new MonthGrid(Int32Array, rows.length, priceMonth, width);
-  // In the order that a circle visits them, so that it reads memory forwards.
-  const byId = toHotels(rows.sort(southFirst), {
-    list: grid(HISTORY_MONTHS),
-    weekend: grid(12),
-    holiday: grid(12),
-  });
+  const list = new MonthGrid(Int32Array, rows.length, priceMonth, HISTORY_MONTHS);
+  const prices = { list, index: indexPrices([], list) };
+  // Open hotels first and from the south, so that a circle's rows are close together.
+  const lateness = (stored: HotelRow): number => Number(!isOpenHotel(standingOf(stored)));
+  rows.sort((a, b) => lateness(a) - lateness(b) || southFirst(a, b));
+  const byId = new Map(rows.map((stored, row) => [stored.id, toHotel(stored, row, prices)]));
   fillPrices(byId, batches);
+  await yieldToEventLoop();
+  prices.index = indexPrices([...byId.values()].filter(isOpenHotel), list);
+  await yieldToEventLoop();
+  const [weekend, holiday] = [WEEKEND, HOLIDAY].map((column) =>
+    ratiosToList(batches, column, priceMonth ?? 0),
+  );
+  for (const [id, hotel] of byId) {
+    hotel.weekendRatio = weekend.get(id) ?? null;
+    hotel.holidayRatio = holiday.get(id) ?? null;
+  }
   const given = (field: keyof HotelRow): boolean => rows.some((row) => row[field] !== null);
   return {
     byId,

@@ -5,17 +5,19 @@ import { loadBlocks } from "./load-blocks.ts";
 import { loadHotels } from "./load-hotels.ts";
 import { loadCompanies, loadPeople, loadPlaces } from "./load-surroundings.ts";
 import { Located } from "./point-index.ts";
-import type { CitySnapshot } from "./snapshot.ts";
+import { isOpenHotel, type CitySnapshot } from "./snapshot.ts";
 
 async function read(tx: Database, cityCode: string, sources: DataSource[]): Promise<CitySnapshot> {
   const hotels = await loadHotels(tx, cityCode);
   const { blocks, performanceMonth, guestYear } = await loadBlocks(tx, cityCode, hotels);
   const { knowsPlanned, ...places } = await loadPlaces(tx, cityCode);
+  const lodgings = [...hotels.byId.values()];
   const monthsOf = (table: string): number[] =>
     sources.filter((source) => source.table === table).map(({ asOf }) => parseMonth(asOf));
   return {
     cityCode,
-    hotels: new Located([...hotels.byId.values()]),
+    hotels: new Located(lodgings.filter(isOpenHotel)),
+    others: new Located(lodgings.filter((hotel) => !isOpenHotel(hotel))),
     blocks: new Located(blocks),
     ...places,
     ...(await loadPeople(tx, cityCode)),
@@ -48,11 +50,18 @@ export const loadSnapshot = (
   });
 
 /** Roughly what a snapshot takes in memory. */
-export function snapshotBytes({ hotels, blocks, cells, places, companies }: CitySnapshot): number {
+export function snapshotBytes({
+  hotels,
+  others,
+  blocks,
+  cells,
+  places,
+  companies,
+}: CitySnapshot): number {
   const placeCount = Object.values(places).reduce((count, { items }) => count + items.length, 0);
   return (
     10_000 +
-    hotels.items.length * 600 +
+    (hotels.items.length + others.items.length) * 600 +
     blocks.items.length * 2500 +
     cells.items.length * 300 +
     placeCount * 200 +

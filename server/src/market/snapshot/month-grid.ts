@@ -3,11 +3,10 @@ import type { Month } from "@hotel-invest/common";
 /** No stored figure is negative. */
 export const UNKNOWN = -1;
 
-/** One figure for each hotel or block (a row) and each month, with a row's months side by side. */
-export class MonthGrid<Cells extends Int32Array | Float64Array = Int32Array | Float64Array> {
-  readonly first: Month;
-  readonly width: number;
-  readonly cells: Cells;
+/** One figure for each month and each hotel or block (a row). */
+export class MonthGrid<Cells extends Int32Array | Float64Array> {
+  private readonly first: Month;
+  private readonly columns: Cells[];
 
   /** With no `last` month the grid is empty, and takes no memory. */
   constructor(
@@ -16,20 +15,32 @@ export class MonthGrid<Cells extends Int32Array | Float64Array = Int32Array | Fl
     last: Month | null,
     width: number,
   ) {
-    this.width = last === null ? 0 : width;
-    this.first = (last ?? 0) - this.width + 1;
-    this.cells = new Storage(rows * this.width);
-    this.cells.fill(UNKNOWN);
+    const months = last === null ? 0 : width;
+    const cells = new Storage(rows * months).fill(UNKNOWN);
+    this.first = (last ?? 0) - months + 1;
+    this.columns = Array.from(
+      { length: months },
+      (_, at) => cells.subarray(at * rows, (at + 1) * rows) as Cells,
+    );
+  }
+
+  get months(): Month[] {
+    return this.columns.map((_, at) => this.first + at);
+  }
+
+  /** Every row's figure, if the grid reaches that month. */
+  in(month: Month): Cells | undefined {
+    const at = month - this.first;
+    return at >= 0 && at < this.columns.length ? this.columns[at] : undefined;
   }
 
   at(row: number, month: Month): number {
-    const column = month - this.first;
-    return column >= 0 && column < this.width ? this.cells[row * this.width + column] : UNKNOWN;
+    return this.in(month)?.[row] ?? UNKNOWN;
   }
 
   /** Months outside the grid are dropped. */
   set(row: number, month: Month, value: number): void {
-    const column = month - this.first;
-    if (column >= 0 && column < this.width) this.cells[row * this.width + column] = value;
+    const column = this.in(month);
+    if (column) column[row] = value;
   }
 }

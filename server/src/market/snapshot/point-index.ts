@@ -17,7 +17,23 @@ function unitVector({ lat, lng }: Point): [number, number, number] {
   return [Math.cos(north) * Math.cos(east), Math.cos(north) * Math.sin(east), Math.sin(north)];
 }
 
+/** 2R·asin(chord ÷ 2) by its series, which is several times as quick, and as exact within 100 km. */
+const arcKm = (chordSquared: number): number =>
+  EARTH_RADIUS_KM *
+  Math.sqrt(chordSquared) *
+  (1 + chordSquared * (1 / 24 + (chordSquared * 3) / 640));
+
 export const southFirst = (a: Point, b: Point): number => a.lat - b.lat;
+
+let scratch = { rows: new Int32Array(0), chordsSquared: new Float64Array(0) };
+
+/** Allocating for each search would take longer than the search. */
+function roomFor(size: number): typeof scratch {
+  if (scratch.rows.length < size) {
+    scratch = { rows: new Int32Array(size), chordsSquared: new Float64Array(size) };
+  }
+  return scratch;
+}
 
 export class PointIndex {
   private readonly vectors: Float64Array;
@@ -34,7 +50,8 @@ export class PointIndex {
 
   private firstNorthOf(lat: number): number {
     const height = Math.sin(lat * RADIANS_PER_DEGREE);
-    let [low, high] = [0, this.size];
+    let low = 0;
+    let high = this.size;
     while (low < high) {
       const middle = (low + high) >>> 1;
       if (this.vectors[middle * 3 + 2] < height) low = middle + 1;
@@ -43,30 +60,25 @@ export class PointIndex {
     return low;
   }
 
-  rowsWithin(centre: Point, radiusKm: number): number[] {
+  /** Both arrays are overwritten by the next search of any index. */
+  search(centre: Point, radiusKm: number): { rows: Int32Array; chordsSquared: Float64Array } {
     const { vectors } = this;
     const [x, y, z] = unitVector(centre);
     const reach = (2 * Math.sin((radiusKm + EDGE_KM) / (2 * EARTH_RADIUS_KM))) ** 2;
     const { south, north } = boundsAround(centre, radiusKm);
-    const rows: number[] = [];
+    const { rows, chordsSquared } = roomFor(this.size);
+    let count = 0;
     for (let row = this.firstNorthOf(south), end = this.firstNorthOf(north); row < end; row++) {
       const dx = vectors[row * 3] - x;
       const dy = vectors[row * 3 + 1] - y;
       const dz = vectors[row * 3 + 2] - z;
-      if (dx * dx + dy * dy + dz * dz <= reach) rows.push(row);
+      const chordSquared = dx * dx + dy * dy + dz * dz;
+      // Written whether or not it counts, since a branch here would be mispredicted half the time.
+      rows[count] = row;
+      chordsSquared[count] = chordSquared;
+      count += Number(chordSquared <= reach);
     }
-    return rows;
-  }
-
-  distancesKm(centre: Point, rows: number[]): number[] {
-    const { vectors } = this;
-    const [x, y, z] = unitVector(centre);
-    return rows.map((row) => {
-      const dx = vectors[row * 3] - x;
-      const dy = vectors[row * 3 + 1] - y;
-      const dz = vectors[row * 3 + 2] - z;
-      return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(dx * dx + dy * dy + dz * dz) / 2);
-    });
+    return { rows: rows.subarray(0, count), chordsSquared };
   }
 }
 
@@ -80,7 +92,19 @@ export class Located<Item extends Point> {
     this.index = new PointIndex(this.items);
   }
 
+  /** The items in the circle and, side by side, their distances. */
+  around(centre: Point, radiusKm: number): { items: Item[]; km: number[] } {
+    const { rows, chordsSquared } = this.index.search(centre, radiusKm);
+    const items = new Array<Item>(rows.length);
+    const km = new Array<number>(rows.length);
+    for (let at = 0; at < rows.length; at++) {
+      items[at] = this.items[rows[at]];
+      km[at] = arcKm(chordsSquared[at]);
+    }
+    return { items, km };
+  }
+
   within(centre: Point, radiusKm: number): Item[] {
-    return this.index.rowsWithin(centre, radiusKm).map((row) => this.items[row]);
+    return this.around(centre, radiusKm).items;
   }
 }

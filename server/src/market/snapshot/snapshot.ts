@@ -7,12 +7,22 @@ import type {
   TIER_ORIGINS,
 } from "@hotel-invest/common/market";
 import type { MonthGrid } from "./month-grid.ts";
+import type { PricePlanes } from "./price-planes.ts";
 import type { Located, PointIndex } from "./point-index.ts";
 
 /** How far back a report's charts go. */
 export const HISTORY_MONTHS = 36;
 
-export type PriceHistory = Record<"list" | "weekend" | "holiday", MonthGrid<Int32Array>>;
+/** Over a city's open hotels. */
+export interface PriceIndex {
+  latest: PricePlanes;
+  monthly: Map<Month, PricePlanes>;
+}
+
+export interface PriceHistory {
+  list: MonthGrid<Int32Array>;
+  index: PriceIndex;
+}
 
 export interface Hotel extends Point {
   name: string;
@@ -24,6 +34,8 @@ export interface Hotel extends Point {
   price: number | null;
   rating: number | null;
   tier: Tier | null;
+  /** The tier's position in `TIERS`, or -1. */
+  tierRank: number;
   tierOrigin: (typeof TIER_ORIGINS)[number] | null;
   brand: string | null;
   brandEstimated: boolean;
@@ -34,7 +46,10 @@ export interface Hotel extends Point {
   closed: Month | null;
   /** New reviews in the city's latest 12 months of them. */
   yearReviews: number | null;
-  /** The whole city's prices, and this hotel's row in them. */
+  /** Over the city's last 12 priced months, the median of that price ÷ the month's list price. */
+  weekendRatio: number | null;
+  holidayRatio: number | null;
+  /** The whole city's prices, and this hotel's row in them. Open hotels come first. */
   prices: PriceHistory;
   row: number;
 }
@@ -104,7 +119,10 @@ export interface Companies {
 
 export interface CitySnapshot {
   cityCode: string;
+  /** Open, and no homestays. */
   hotels: Located<Hotel>;
+  /** Homestays, and hotels that are coming or closed. */
+  others: Located<Hotel>;
   blocks: Located<Block>;
   cells: Located<People & Point>;
   districts: People[];
@@ -129,3 +147,6 @@ export const statusOf = (stored: {
   status: Hotel["status"] | null;
   closed: Month | null;
 }): Hotel["status"] => stored.status ?? (stored.closed === null ? "open" : "closed");
+
+export const isOpenHotel = ({ status, homestay }: Pick<Hotel, "status" | "homestay">): boolean =>
+  status === "open" && !homestay;
