@@ -38,7 +38,7 @@ export const publishingStrings = defineStrings({
     withdrawTitle: "Withdraw this listing?",
     withdrawMessage: "It leaves search. Bringing it back takes a new review.",
     resubmit: "Resubmit",
-    close: "Close",
+    close: "Close listing",
     closeTitle: "Close this listing for good?",
     closeMessage: "It leaves search, and can't be edited or submitted again.",
     delete: "Delete",

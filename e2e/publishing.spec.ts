@@ -1,0 +1,173 @@
+import type { Page as Paged } from "@hotel-invest/common";
+import type { Listing } from "@hotel-invest/common/listings";
+import type { Page } from "@playwright/test";
+import { blankImage, liveListing, submitListing } from "../server/src/test/listings.ts";
+import type { TestUser } from "./support/backend.ts";
+import {
+  button,
+  cards,
+  decideWithReason,
+  field,
+  openConsole,
+  searchFor,
+  uniqueTitle,
+} from "./support/listings.ts";
+import { expect, test } from "./support/test.ts";
+
+const submit = (page: Page) => button(page, "Submit for review").last().click();
+const listingsOf = async (user: TestUser) =>
+  (await user.get<Paged<Listing>>("/listings/mine")).body.items;
+
+async function fillIn(page: Page, values: Record<string, string> = {}) {
+  const usual = { Title: uniqueTitle(), Price: "500万", Rooms: "80", Area: "3,200" };
+  for (const [name, text] of Object.entries({ ...usual, Address: "成都市春熙路", ...values })) {
+    await field(page, name).fill(text);
+  }
+}
+
+async function addFile(page: Page, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Add photos").click();
+  await (await chooser).setFiles({ name, mimeType: "image/png", buffer });
+}
+
+const addPhoto = async (page: Page) => addFile(page, "front.png", await blankImage(60, 40).png().toBuffer());
+
+test("acceptance check 2: a transfer with no price is blocked, and the price field is marked", async ({ page, signIn }) => {
+  const user = await signIn();
+  await page.goto("/my-listings");
+  await expect(page.getByText("You have no listings")).toBeVisible();
+  await button(page, "Publish").last().click();
+  await fillIn(page, { Price: "" });
+  await submit(page);
+  await expect(page.getByText("A transfer needs a price")).toBeVisible();
+  await expect(field(page, "Price")).toHaveAttribute("aria-invalid", "true");
+  await expect(field(page, "Price")).toBeFocused();
+  expect(await listingsOf(user)).toEqual([]);
+
+  await button(page, "Save draft").click();
+  await expect(cards(page)).toContainText("Draft");
+  await button(page, "Edit").click();
+  await expect(field(page, "Area")).toHaveValue("3200");
+});
+
+test("acceptance check 3: a listing is pending and unlisted until the console approves it", async ({ page, signIn, operator, openAs }) => {
+  const [user, title] = [await signIn(), uniqueTitle()];
+  await page.goto("/publish");
+  await fillIn(page, { Title: title });
+  await addFile(page, "contract.png", Buffer.from("not a picture"));
+  await expect(page.getByText("That file is not a JPEG, PNG or WebP image")).toBeVisible();
+  await addPhoto(page);
+  await expect(button(page, "Remove photo 1")).toBeVisible();
+  await submit(page);
+  await expect(cards(page)).toContainText("Pending");
+  expect(await listingsOf(user)).toMatchObject([{ title, city: "510100", priceCents: 500_000_000 }]);
+  await searchFor(page, title);
+  await expect(page.getByText("No listings match")).toBeVisible();
+
+  const desk = await openAs();
+  await openConsole(desk, operator.token, "listings");
+  const card = desk.getByRole("article").filter({ hasText: title });
+  await expect(card.getByRole("img", { name: "Photo 1" })).toHaveJSProperty("naturalWidth", 60);
+  await card.getByRole("button", { name: "Approve" }).click();
+  await expect(card).toHaveCount(0);
+
+  await searchFor(page, title);
+  await expect(cards(page)).toHaveText([new RegExp(title)]);
+});
+
+test("acceptance check 4: editing a live listing's title returns it to pending", async ({ page, signIn, operator }) => {
+  const user = await signIn();
+  const { lat, lng } = await liveListing(user, operator);
+  await page.goto("/my-listings");
+  await expect(cards(page)).toContainText("Live");
+  await button(page, "Edit").click();
+  await field(page, "Title").fill("A better title");
+  await submit(page);
+  await page.getByRole("dialog").getByRole("button", { name: "Submit for review" }).click();
+  await expect(cards(page)).toContainText(/A better title.*Pending/);
+  expect(await listingsOf(user)).toMatchObject([{ status: "pending", lat, lng }]);
+});
+
+test("an owner sees why a listing was rejected, resubmits, withdraws, closes and deletes it", async ({ page, signIn, operator, openAs }) => {
+  const [user, title] = [await signIn(), uniqueTitle()];
+  await submitListing(user, { title });
+  const desk = await openAs();
+  await openConsole(desk, operator.token, "listings");
+  await decideWithReason(desk, title, "Reject", "The price lacks a zero");
+
+  await page.goto("/my-listings");
+  await expect(cards(page)).toContainText("The price lacks a zero");
+  await button(page, "Edit").click();
+  await field(page, "Price").fill("5000万");
+  await submit(page);
+  await expect(cards(page)).toContainText("Pending");
+  for (const [verb, outcome] of [
+    ["Withdraw", "Withdrawn"],
+    ["Close listing", "Closed"],
+    ["Delete", "You have no listings"],
+  ]) {
+    await button(page, verb).click();
+    await page.getByRole("dialog").getByRole("button", { name: verb }).click();
+    await expect(page.getByText(outcome, { exact: true })).toBeVisible();
+  }
+});
+
+test("field case Map: with no native map and an address that isn't found, a tap sets the pin", async ({ page, signIn }) => {
+  const user = await signIn();
+  await page.goto("/publish");
+  await fillIn(page, { Address: "Nowhere Lane 404" });
+  await submit(page);
+  await expect(page.getByText("This address wasn't found")).toBeVisible();
+  await expect(page.getByText("Place the pin on the map")).toBeVisible();
+
+  await field(page, "Address").fill("成都市武侯区");
+  await submit(page);
+  await expect(page.getByText("Only the area was found")).toBeVisible();
+  expect(await listingsOf(user)).toEqual([]);
+
+  await page.getByLabel("Map. Tap to place the pin.").click();
+  await submit(page);
+  await expect(cards(page)).toContainText("Pending");
+  expect(await listingsOf(user)).toMatchObject([{ address: "成都市武侯区", city: "510100" }]);
+});
+
+test("field case Typing: pinyin after 59 characters composes into the 60th", async ({ page, context, signIn }) => {
+  const user = await signIn();
+  const start = "酒".repeat(59);
+  await page.goto("/publish");
+  await fillIn(page, { Title: start });
+  await field(page, "Title").press("End");
+  const keyboard = await context.newCDPSession(page);
+  await keyboard.send("Input.imeSetComposition", { text: "dian", selectionStart: 4, selectionEnd: 4 });
+  await expect(field(page, "Title")).toHaveValue(`${start}dian`);
+  await keyboard.send("Input.insertText", { text: "店" });
+  await submit(page);
+  await expect(cards(page)).toContainText("Pending");
+  expect(await listingsOf(user)).toMatchObject([{ title: `${start}店` }]);
+});
+
+test("a listing published offline survives a restart, and arrives once with its photo", async ({ page, context, signIn }) => {
+  const [user, title] = [await signIn(), uniqueTitle()];
+  await page.goto("/publish");
+  await fillIn(page, { Title: title });
+  await addPhoto(page);
+  await expect(page.getByText(/^Found: /)).toBeVisible();
+  // Only the API goes away: a phone has the app installed, where a browser must load it again.
+  await context.route("**/api/**", (route) => route.abort());
+  await submit(page);
+  await expect(page.getByTestId("unsent-listing")).toContainText("Waiting to be sent");
+  await page.reload();
+  await expect(page.getByTestId("unsent-listing")).toContainText(title);
+
+  // The first attempt is stored, but its answer is lost.
+  await page.route(
+    "**/api/listings",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await context.unroute("**/api/**");
+  await expect(page.getByTestId("unsent-listing")).toHaveCount(0, { timeout: 45_000 });
+  await expect(cards(page)).toContainText("Pending");
+  expect(await listingsOf(user)).toMatchObject([{ title, photoUrls: [expect.any(String)] }]);
+});

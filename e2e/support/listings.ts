@@ -1,0 +1,31 @@
+/** Steps that the tests of browsing and of publishing share. */
+import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
+import { expect } from "./test.ts";
+
+/** Tests share one backend, so each finds its own listing by a word of its own. */
+export const uniqueTitle = () => `Hotel ${randomUUID().slice(0, 8)}`;
+
+export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+export const cards = (page: Page) => page.getByTestId("listing-card").filter({ visible: true });
+
+export async function searchFor(page: Page, text: string) {
+  await page.goto("/listings");
+  await page.getByRole("searchbox").fill(text);
+}
+
+export async function openConsole(page: Page, token: string, resource: string) {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.addInitScript((value) => localStorage.setItem("console.token", value), token);
+  await page.goto(`/admin/#/${resource}`);
+}
+
+/** Presses a console button that asks for a reason, and gives one. */
+export async function decideWithReason(page: Page, title: string, verb: string, reason: string) {
+  const card = page.getByRole("article").filter({ hasText: title });
+  await card.getByRole("button", { name: verb }).click();
+  await page.getByLabel("Reason, shown to the owner").fill(reason);
+  await page.getByRole("dialog").getByRole("button", { name: verb }).click();
+  await expect(page.getByText("The owner will see the reason")).toBeVisible();
+}
