@@ -12,7 +12,10 @@ import {
 } from "./support/listings.ts";
 import { expect, test } from "./support/test.ts";
 
-test("acceptance check 1: a guest's Contact asks for sign-in, and then opens the chat", async ({ page, completeSignIn }) => {
+test("acceptance check 1: a guest's Contact asks for sign-in, and then opens the chat", async ({
+  page,
+  completeSignIn,
+}) => {
   await page.goto("/listings");
   await cards(page).first().click();
   await button(page, "Contact").click();
@@ -22,7 +25,10 @@ test("acceptance check 1: a guest's Contact asks for sign-in, and then opens the
   await expect(field(page, "Message")).toBeVisible();
 });
 
-test("filters narrow the list and the map alike, and a cluster opens its listings", async ({ page, backend }) => {
+test("filters narrow the list and the map alike, and a cluster opens its listings", async ({
+  page,
+  backend,
+}) => {
   const path = "/listings?city=510100&type=transfer&minRooms=60&maxPriceCents=700000000";
   const { items } = (await backend.guest.get<Page<Listing>>(path)).body;
   expect(items.length).toBeGreaterThan(1);
@@ -53,7 +59,11 @@ test("filters narrow the list and the map alike, and a cluster opens its listing
 test.describe("in Chinese", () => {
   test.use({ locale: "zh-CN" });
 
-  test("field case Money: 2,500,000,000 fen is shown as ¥2,500万", async ({ page, backend, operator }) => {
+  test("field case Money: 2,500,000,000 fen is shown as ¥2,500万", async ({
+    page,
+    backend,
+    operator,
+  }) => {
     const priceCents = 2_500_000_000;
     const listing = await liveListing(await backend.signUp(), operator, { priceCents });
     expect(listing.priceCents).toBe(priceCents);
@@ -62,7 +72,12 @@ test.describe("in Chinese", () => {
   });
 });
 
-test("Evaluate this site makes a report at the pin, with the listing's terms as its plan", async ({ page, backend, operator, signIn }) => {
+test("Evaluate this site makes a report at the pin, with the listing's terms as its plan", async ({
+  page,
+  backend,
+  operator,
+  signIn,
+}) => {
   const terms = { rooms: 96, areaSqm: 4100, monthlyRentCents: 38_000_000 };
   const { id, lat, lng } = await liveListing(await backend.signUp(), operator, terms);
   const user = await signIn({ credits: 1 });
@@ -82,7 +97,13 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
     });
 });
 
-test("a favourite that is reported and taken down is no longer available", async ({ page, backend, operator, completeSignIn, openAs }) => {
+test("a favourite that is reported and taken down is no longer available", async ({
+  page,
+  backend,
+  operator,
+  completeSignIn,
+  openAs,
+}) => {
   const title = uniqueTitle();
   await liveListing(await backend.signUp(), operator, { title });
   await searchFor(page, title);

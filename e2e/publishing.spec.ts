@@ -31,9 +31,13 @@ async function addFile(page: Page, name: string, buffer: Buffer) {
   await (await chooser).setFiles({ name, mimeType: "image/png", buffer });
 }
 
-const addPhoto = async (page: Page) => addFile(page, "front.png", await blankImage(60, 40).png().toBuffer());
+const addPhoto = async (page: Page) =>
+  addFile(page, "front.png", await blankImage(60, 40).png().toBuffer());
 
-test("acceptance check 2: a transfer with no price is blocked, and the price field is marked", async ({ page, signIn }) => {
+test("acceptance check 2: a transfer with no price is blocked, and the price field is marked", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn();
   await page.goto("/my-listings");
   await expect(page.getByText("You have no listings")).toBeVisible();
@@ -51,7 +55,12 @@ test("acceptance check 2: a transfer with no price is blocked, and the price fie
   await expect(field(page, "Area")).toHaveValue("3200");
 });
 
-test("acceptance check 3: a listing is pending and unlisted until the console approves it", async ({ page, signIn, operator, openAs }) => {
+test("acceptance check 3: a listing is pending and unlisted until the console approves it", async ({
+  page,
+  signIn,
+  operator,
+  openAs,
+}) => {
   const [user, title] = [await signIn(), uniqueTitle()];
   await page.goto("/publish");
   await fillIn(page, { Title: title });
@@ -61,7 +70,9 @@ test("acceptance check 3: a listing is pending and unlisted until the console ap
   await expect(button(page, "Remove photo 1")).toBeVisible();
   await submit(page);
   await expect(cards(page)).toContainText("Pending");
-  expect(await listingsOf(user)).toMatchObject([{ title, city: "510100", priceCents: 500_000_000 }]);
+  expect(await listingsOf(user)).toMatchObject([
+    { title, city: "510100", priceCents: 500_000_000 },
+  ]);
   await searchFor(page, title);
   await expect(page.getByText("No listings match")).toBeVisible();
 
@@ -76,7 +87,11 @@ test("acceptance check 3: a listing is pending and unlisted until the console ap
   await expect(cards(page)).toHaveText([new RegExp(title)]);
 });
 
-test("acceptance check 4: editing a live listing's title returns it to pending", async ({ page, signIn, operator }) => {
+test("acceptance check 4: editing a live listing's title returns it to pending", async ({
+  page,
+  signIn,
+  operator,
+}) => {
   const user = await signIn();
   const { lat, lng } = await liveListing(user, operator);
   await page.goto("/my-listings");
@@ -89,7 +104,12 @@ test("acceptance check 4: editing a live listing's title returns it to pending",
   expect(await listingsOf(user)).toMatchObject([{ status: "pending", lat, lng }]);
 });
 
-test("an owner sees why a listing was rejected, resubmits, withdraws, closes and deletes it", async ({ page, signIn, operator, openAs }) => {
+test("an owner sees why a listing was rejected, resubmits, withdraws, closes and deletes it", async ({
+  page,
+  signIn,
+  operator,
+  openAs,
+}) => {
   const [user, title] = [await signIn(), uniqueTitle()];
   await submitListing(user, { title });
   const desk = await openAs();
@@ -113,7 +133,10 @@ test("an owner sees why a listing was rejected, resubmits, withdraws, closes and
   }
 });
 
-test("field case Map: with no native map and an address that isn't found, a tap sets the pin", async ({ page, signIn }) => {
+test("field case Map: with no native map and an address that isn't found, a tap sets the pin", async ({
+  page,
+  signIn,
+}) => {
   const user = await signIn();
   await page.goto("/publish");
   await fillIn(page, { Address: "Nowhere Lane 404" });
@@ -132,14 +155,22 @@ test("field case Map: with no native map and an address that isn't found, a tap 
   expect(await listingsOf(user)).toMatchObject([{ address: "成都市武侯区", city: "510100" }]);
 });
 
-test("field case Typing: pinyin after 59 characters composes into the 60th", async ({ page, context, signIn }) => {
+test("field case Typing: pinyin after 59 characters composes into the 60th", async ({
+  page,
+  context,
+  signIn,
+}) => {
   const user = await signIn();
   const start = "酒".repeat(59);
   await page.goto("/publish");
   await fillIn(page, { Title: start });
   await field(page, "Title").press("End");
   const keyboard = await context.newCDPSession(page);
-  await keyboard.send("Input.imeSetComposition", { text: "dian", selectionStart: 4, selectionEnd: 4 });
+  await keyboard.send("Input.imeSetComposition", {
+    text: "dian",
+    selectionStart: 4,
+    selectionEnd: 4,
+  });
   await expect(field(page, "Title")).toHaveValue(`${start}dian`);
   await keyboard.send("Input.insertText", { text: "店" });
   await submit(page);
@@ -147,7 +178,11 @@ test("field case Typing: pinyin after 59 characters composes into the 60th", asy
   expect(await listingsOf(user)).toMatchObject([{ title: `${start}店` }]);
 });
 
-test("a listing published offline survives a restart, and arrives once with its photo", async ({ page, context, signIn }) => {
+test("a listing published offline survives a restart, and arrives once with its photo", async ({
+  page,
+  context,
+  signIn,
+}) => {
   const [user, title] = [await signIn(), uniqueTitle()];
   await page.goto("/publish");
   await fillIn(page, { Title: title });
@@ -161,11 +196,9 @@ test("a listing published offline survives a restart, and arrives once with its 
   await expect(page.getByTestId("unsent-listing")).toContainText(title);
 
   // The first attempt is stored, but its answer is lost.
-  await page.route(
-    "**/api/listings",
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await page.route("**/api/listings", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await context.unroute("**/api/**");
   await expect(page.getByTestId("unsent-listing")).toHaveCount(0, { timeout: 45_000 });
   await expect(cards(page)).toContainText("Pending");

@@ -101,6 +101,7 @@ export const listingSchema = listingFieldsSchema
     cityName: z.string().nullable(),
     cityNameEn: z.string().nullable(),
     districtName: z.string().nullable(),
+    districtNameEn: z.string().nullable(),
     status: z.enum(LISTING_STATUSES),
     rejectReason: z.string().nullable(),
     version: z.int(),

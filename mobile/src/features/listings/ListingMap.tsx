@@ -73,7 +73,7 @@ export function ListingMap({ filter }: { filter: ListingFilter }): ReactElement 
         onViewport={({ bounds }) => setView(onEarth(bounds))}
       />
       {(error || total !== undefined) && (
-        <View className="pointer-events-none absolute top-3 mx-4 self-center rounded-full bg-card px-3 py-1.5 shadow-md">
+        <View className="pointer-events-none absolute top-3 mx-4 self-center rounded-full border border-border bg-card px-3 py-1.5 shadow-md">
           <Text variant="label" role="status" tone={error ? "destructive" : "default"}>
             {error ? errorMessage(error) : strings.inView(formatNumber(total ?? 0))}
           </Text>

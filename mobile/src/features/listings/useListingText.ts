@@ -20,9 +20,12 @@ export function useListingText(listing: Listing): ListingText {
   const { type, rooms, areaSqm } = listing;
   const cents = type === "transfer" ? listing.priceCents : listing.monthlyRentCents;
   const amount = cents === null ? null : formatYuanCompact(cents, language);
-  const city = language === "en" ? listing.cityNameEn : listing.cityName;
+  const places = {
+    en: [listing.cityNameEn, listing.districtNameEn],
+    zh: [listing.cityName, listing.districtName],
+  };
   return {
-    place: joinFacts(city, listing.districtName) || null,
+    place: joinFacts(...places[language]) || null,
     rooms: rooms === null ? null : strings.roomCount(formatNumber(rooms)),
     area: areaSqm === null ? null : `${formatNumber(areaSqm, areaSqm % 1 ? 1 : 0)} ${strings.sqm}`,
     asking: amount && type === "lease" ? strings.perMonth(amount) : amount,

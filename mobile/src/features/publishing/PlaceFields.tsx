@@ -16,13 +16,14 @@ export function PlaceFields(props: { form: ListingForm; pin: AddressPin }): Reac
   const { lookup, followAddress, placeByHand } = props.pin;
   const { error } = useField({ control, name: "lat" });
   const [lat, lng] = useWatch({ control, name: ["lat", "lng"] });
+  const usualHint = lat === null ? strings.addressHint : strings.pinStays;
   return (
     <>
       <TextField
         control={control}
         name="address"
         label={strings.address}
-        hint={lookup.state === "found" ? strings.pinFound(lookup.match.label) : strings.addressHint}
+        hint={lookup.state === "found" ? strings.pinFound(lookup.match.label) : usualHint}
         onBlur={followAddress}
       />
       {(lookup.state === "missed" || lookup.state === "rough") && (

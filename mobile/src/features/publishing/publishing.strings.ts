@@ -13,6 +13,7 @@ export const publishingStrings = defineStrings({
     monthsUnit: "months",
     address: "Address",
     addressHint: "With the city and a landmark, it sets the pin below.",
+    pinStays: "Changing the address won't move the pin.",
     pin: "Position",
     lookups: {
       missed: "This address wasn't found. Tap the map to place the pin.",
@@ -57,6 +58,7 @@ export const publishingStrings = defineStrings({
     monthsUnit: "个月",
     address: "地址",
     addressHint: "写明城市和地标，即可自动定位。",
+    pinStays: "修改地址不会移动已标注的位置。",
     pin: "位置",
     lookups: {
       missed: "没有找到这个地址，请点击地图标出位置。",

@@ -36,7 +36,14 @@ export function listingContent(
 ): ListingContent {
   const facts = validate(status === "pending" ? completeFactsSchema : factsSchema, given);
   const { city, district } = locatePin(geography, facts) ?? {};
-  const words = [facts.title, city?.name, city?.nameEn, district?.name, facts.address];
+  const words = [
+    facts.title,
+    city?.name,
+    city?.nameEn,
+    district?.name,
+    district?.nameEn,
+    facts.address,
+  ];
   return {
     ...facts,
     city: city?.code ?? null,

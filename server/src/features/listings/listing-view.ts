@@ -14,6 +14,7 @@ export async function presentListings(services: Services, rows: ListingRow[]): P
       cityName: city?.name ?? null,
       cityNameEn: city?.nameEn ?? null,
       districtName: district?.name ?? null,
+      districtNameEn: district?.nameEn ?? null,
       photoUrls: photoUrlsOf(services.secret, row),
     };
   });

@@ -4,5 +4,5 @@ import { erasePhotos } from "./uploads.service.ts";
 
 export const uploadsFeature: Feature = {
   routes: uploadRoutes,
-  eraseUser: (_, userId, services) => erasePhotos(services, userId),
+  eraseUser: erasePhotos,
 };

@@ -4,14 +4,15 @@ import { join } from "node:path";
 import { uploadIdOf, type Upload } from "@hotel-invest/common/uploads";
 import { and, eq, exists, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { found, invalidFields } from "../../http/errors.ts";
+import { discardOnCommit } from "../../db/discarded-files.ts";
+import { found, invalidFields, notFound } from "../../http/errors.ts";
 import type { Services } from "../../http/services.ts";
 import { encodePhoto, PHOTO_SIZES, type PhotoSize } from "./photo-encoding.ts";
 import { signedPhotoUrl } from "./photo-urls.ts";
 import { publicUploads, uploads } from "./uploads.table.ts";
 
-const folderOf = ({ config }: Services, userId: string): string =>
-  join(config.dataDir, "uploads", userId);
+/** Within the data folder. */
+const folderOf = (userId: string): string => join("uploads", userId);
 
 const fileName = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
 
@@ -23,7 +24,7 @@ export async function storePhoto(
 ): Promise<Upload> {
   const photo = await encodePhoto(bytes);
   const id = randomUUID();
-  const folder = folderOf(services, userId);
+  const folder = join(services.config.dataDir, folderOf(userId));
   const pathOf = (size: PhotoSize): string => join(folder, fileName(id, size));
   await mkdir(folder, { recursive: true });
   try {
@@ -47,7 +48,11 @@ export async function readPhoto(
     .from(uploads)
     .where(and(eq(uploads.id, id), publicOnly ? isPublic : undefined));
   const upload = found(row);
-  return readFile(join(folderOf(services, upload.userId), fileName(upload.id, size)));
+  const path = join(services.config.dataDir, folderOf(upload.userId), fileName(upload.id, size));
+  return readFile(path).catch((error: NodeJS.ErrnoException) => {
+    // Its owner's account may have been deleted since the row was read.
+    throw error.code === "ENOENT" ? notFound() : error;
+  });
 }
 
 /** The ids behind `urls`, each once, or a 400 on `field` unless this user uploaded them all. */
@@ -77,5 +82,5 @@ export async function setPublicPhotos(
   await tx.insert(publicUploads).values(uploadIds.map((uploadId) => ({ uploadId, itemId })));
 }
 
-export const erasePhotos = (services: Services, userId: string): Promise<void> =>
-  rm(folderOf(services, userId), { recursive: true, force: true });
+export const erasePhotos = (tx: Database, userId: string): Promise<void> =>
+  discardOnCommit(tx, folderOf(userId));

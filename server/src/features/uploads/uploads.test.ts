@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import type { ErrorBody } from "@hotel-invest/common";
 import type { Listing } from "@hotel-invest/common/listings";
@@ -99,6 +99,12 @@ test("a listing takes only its owner's uploads, and at most nine", async () => {
     const { body } = await owner.post<ErrorBody>("/listings", { ...TRANSFER, photoUrls });
     expect(Object.keys(body.fields ?? {})).toEqual([expect.stringMatching(/^photoUrls/)]);
   }
+});
+
+test("a photo whose file is gone is not found", async () => {
+  const { id, url } = await uploadPhoto(owner);
+  rmSync(join(server.storage.dataDir, "uploads", owner.id, `${id}.full.jpg`));
+  expect(await statusOf(url)).toBe(404);
 });
 
 test("deleting an account erases its photos and listings", async () => {

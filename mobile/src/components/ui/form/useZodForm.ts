@@ -40,7 +40,7 @@ function resolverFor<Input extends FieldValues, Output>(
     const blanked = copyOf(values) as Input;
     for (const issue of schema.safeParse(values).error?.issues ?? []) {
       const path = issue.path.join(".");
-      if (get(values, path) === null) set(blanked, path, undefined);
+      if (issue.code !== "custom" && get(values, path) === null) set(blanked, path, undefined);
     }
     return resolve(blanked, context, options);
   };
