@@ -8,7 +8,7 @@ import {
   type Series,
 } from "@hotel-invest/common/report";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
-import { cityArea, nearestFirst, subset, type Area } from "./area.ts";
+import { cityArea, nearestFirst, subset, type Area, type HotelSet } from "./area.ts";
 import { performanceTrend } from "./block-sums.ts";
 import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/against-city.ts";
 import { offers, type Offer } from "./groups/offers.ts";
@@ -25,7 +25,15 @@ export interface Surroundings extends Omit<Setting, "areaKm2"> {
 
 export type Evaluation = Omit<
   ReportFigures,
-  "lat" | "lng" | "radiusKm" | "cityCode" | "districtCode" | "areaNames" | "sample" | "sources"
+  | "lat"
+  | "lng"
+  | "radiusKm"
+  | "cityCode"
+  | "districtCode"
+  | "areaNames"
+  | "sample"
+  | "sources"
+  | "hotels"
 >;
 
 const baselines = new WeakMap<CitySnapshot, Baseline>();
@@ -49,9 +57,9 @@ const mapOf = (mix: Reading): Record<string, number> =>
   Object.fromEntries(seriesIn(mix).map(({ key, value }) => [key, value]));
 const textOf = (month: Month | null): string | null => (month === null ? null : monthText(month));
 
-export function evaluate(area: Area, around: Surroundings): Evaluation {
+/** `sorted` is the open hotels, nearest first. The caller lists them in the report. */
+export function evaluate(area: Area, sorted: HotelSet, around: Surroundings): Evaluation {
   const { circle, open } = area;
-  const sorted = nearestFirst(open);
   const { priceMonth, performanceMonth, guestYear } = area.city.latest;
   const city = cityBaseline(area.city, around.cityAreaKm2);
   const own = circle
@@ -91,6 +99,5 @@ export function evaluate(area: Area, around: Surroundings): Evaluation {
     crowd: { ageBands: mapOf(indicators.age_mix), incomeBands: mapOf(indicators.income_mix) },
     places: own.places,
     pipelineHotels: circle ? presentHotels(nearestFirst(subset(area.others, isComing))) : [],
-    hotels: circle ? presentHotels(sorted) : [],
   };
 }

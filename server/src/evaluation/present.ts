@@ -6,6 +6,7 @@ import {
   type Reading,
   type ReportHotel,
 } from "@hotel-invest/common/report";
+import type { Hotel } from "../market/snapshot/snapshot.ts";
 import type { HotelSet } from "./area.ts";
 
 function rounded(id: IndicatorId, value: Reading["value"]): Reading["value"] {
@@ -35,15 +36,20 @@ export function presentReadings<Id extends IndicatorId>(
   return Object.fromEntries(entries) as Record<Id, Reading>;
 }
 
+export const roundKm = (km: number): number => Math.round(km * 1000) / 1000;
+
+/** `km` must stay last: the server encodes all before it just once. */
+export const presentHotel = (hotel: Hotel, km: number): ReportHotel => ({
+  name: hotel.name,
+  brand: hotel.brand,
+  tier: hotel.tier,
+  rooms: hotel.rooms,
+  rating: hotel.rating,
+  adrCents: hotel.price,
+  lat: Math.round(hotel.lat * 1e6) / 1e6,
+  lng: Math.round(hotel.lng * 1e6) / 1e6,
+  km: roundKm(km),
+});
+
 export const presentHotels = ({ hotels, km }: HotelSet): ReportHotel[] =>
-  hotels.map((hotel, at) => ({
-    name: hotel.name,
-    brand: hotel.brand,
-    tier: hotel.tier,
-    rooms: hotel.rooms,
-    rating: hotel.rating,
-    adrCents: hotel.price,
-    lat: Math.round(hotel.lat * 1e6) / 1e6,
-    lng: Math.round(hotel.lng * 1e6) / 1e6,
-    km: Math.round(km[at] * 1000) / 1000,
-  }));
+  hotels.map((hotel, at) => presentHotel(hotel, km[at]));

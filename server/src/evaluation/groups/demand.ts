@@ -3,6 +3,7 @@ import type { PlaceKind } from "@hotel-invest/common/market";
 import { blank, type Reading, type ReportPlace } from "@hotel-invest/common/report";
 import type { Place, PlacesByKind } from "../../market/snapshot/snapshot.ts";
 import { itemsIn, type Area } from "../area.ts";
+import { roundKm } from "../present.ts";
 import { counted, estimatedIf, measured, sumOf, type Readings } from "../readings.ts";
 
 const HUB_REACH_KM = 50;
@@ -86,7 +87,7 @@ export function demand(
   const places = circle
     ? [...named, ...largest(planned, PLANNED_LISTED)].map(
         ({ name, kind, size, planned, lat, lng }) => {
-          const km = Math.round(distanceKm(circle, { lat, lng }) * 1000) / 1000;
+          const km = roundKm(distanceKm(circle, { lat, lng }));
           return { name, kind, size, planned: planned === true, lat, lng, km };
         },
       )

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { preparedOnce } from "../../db/prepared.ts";
 import type { Caller } from "../../http/services.ts";
 import { operators, sessions } from "./accounts.table.ts";
 
@@ -14,8 +15,8 @@ export async function startSession(db: Database, userId: string): Promise<string
   return token;
 }
 
-export async function findCaller(db: Database, token: string): Promise<Caller | null> {
-  const [caller] = await db
+const callerQuery = preparedOnce((db) =>
+  db
     .select({
       id: sessions.userId,
       isOperator: sql<boolean>`${operators.userId} is not null
@@ -23,7 +24,17 @@ export async function findCaller(db: Database, token: string): Promise<Caller | 
     })
     .from(sessions)
     .leftJoin(operators, eq(operators.userId, sessions.userId))
-    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.createdAt, oldestValid)));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
+        gt(sessions.createdAt, oldestValid),
+      ),
+    )
+    .prepare("caller"),
+);
+
+export async function findCaller(db: Database, token: string): Promise<Caller | null> {
+  const [caller] = await callerQuery(db).execute({ tokenHash: hashToken(token) });
   return caller ?? null;
 }
 

@@ -1,7 +1,8 @@
 /** Makes a paid request safe to send twice: the key commits with the result and its debit. */
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "../../db/database.ts";
+import { preparedOnce } from "../../db/prepared.ts";
 import { ApiError } from "../../http/errors.ts";
 import { idempotencyKeys } from "./credits.table.ts";
 
@@ -16,16 +17,26 @@ export interface PaidRequest {
   request: string;
 }
 
+const keyQuery = preparedOnce((db) =>
+  db
+    .select()
+    .from(idempotencyKeys)
+    .where(
+      and(
+        eq(idempotencyKeys.userId, sql.placeholder("userId")),
+        eq(idempotencyKeys.key, sql.placeholder("key")),
+      ),
+    )
+    .prepare("idempotency_key"),
+);
+
 /** The id of what this key already bought. Ask before doing any work that could now fail. */
 export async function earlierResult(
   db: Database,
   { userId, key, request }: PaidRequest,
 ): Promise<string | undefined> {
   if (key === undefined) return undefined;
-  const [earlier] = await db
-    .select()
-    .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
+  const [earlier] = await keyQuery(db).execute({ userId, key });
   if (earlier && earlier.request !== request) {
     throw new ApiError(422, "idempotency_key_reused", {
       en: "This Idempotency-Key was used for a different request",

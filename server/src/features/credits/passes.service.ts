@@ -1,9 +1,25 @@
 import type { PassKind } from "@hotel-invest/common/accounts";
 import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { preparedOnce } from "../../db/prepared.ts";
 import { passes } from "./credits.table.ts";
 
 export const passIsCurrent = sql`coalesce(${passes.expiresAt} > now(), true)`;
+
+const passQuery = preparedOnce((db) =>
+  db
+    .select({ kind: passes.kind })
+    .from(passes)
+    .where(
+      and(
+        eq(passes.userId, sql.placeholder("userId")),
+        eq(passes.kind, sql.placeholder("kind")),
+        eq(passes.scope, sql.placeholder("scope")),
+        passIsCurrent,
+      ),
+    )
+    .prepare("current_pass"),
+);
 
 export async function holdsPass(
   db: Database,
@@ -11,8 +27,7 @@ export async function holdsPass(
   kind: PassKind,
   scope = "",
 ): Promise<boolean> {
-  const held = and(eq(passes.userId, userId), eq(passes.kind, kind), eq(passes.scope, scope));
-  return (await db.$count(passes, and(held, passIsCurrent))) > 0;
+  return (await passQuery(db).execute({ userId, kind, scope })).length > 0;
 }
 
 /** Calendar months, by China's calendar. */

@@ -8,15 +8,16 @@ import {
 } from "@hotel-invest/common/report";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../../db/database.ts";
-import { cityArea, type Area } from "../../evaluation/area.ts";
-import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
+import { nearestFirst, type Area, type HotelSet } from "../../evaluation/area.ts";
+import { evaluate, type Evaluation, type Surroundings } from "../../evaluation/evaluate.ts";
 import { offers, type Offer } from "../../evaluation/groups/offers.ts";
+import { presentHotels } from "../../evaluation/present.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import { liveOffers } from "../listings/listing-offers.ts";
-import { areaNames, findSite } from "./site.ts";
+import { areaNames, findSite, type Site } from "./site.ts";
 
 // A city's medians barely move with one listing, and reading all of them would slow every report.
 const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Database>({
@@ -25,7 +26,7 @@ const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Databa
   ttlAutopurge: true,
   ignoreFetchAbort: true,
   fetchMethod: async (city, _stale, { context: db }) =>
-    offers(await liveOffers(db, city), cityArea(city).open.hotels.length),
+    offers(await liveOffers(db, city), city.hotels.items.length),
 });
 
 async function offersInCircle(db: Database, circle: Circle): Promise<Offer[]> {
@@ -49,28 +50,31 @@ function sourcesOf(view: MarketView, { city, snapshots, circle }: Area): ReportF
   return [...distinct.values()].filter(({ table }) => table !== "costs" && table !== "brands");
 }
 
-export async function makeFigures(
-  db: Database,
-  view: MarketView,
-  scope: ReportScope,
-): Promise<ReportFigures> {
+/** A report that is sure to succeed, in two parts so that they can be packed side by side. */
+export interface Draft {
+  /** Nearest first; none in a city report. */
+  hotels: HotelSet;
+  workOutRest(): Omit<ReportFigures, "hotels">;
+}
+
+async function siteToReportOn(view: MarketView, scope: ReportScope): Promise<Site> {
   const site = await findSite(view, scope);
   if (!site) throw areaNotCovered();
-  const { area, city, district, centre } = site;
-  const hotelCount = area.open.hotels.length;
+  const hotelCount = site.area.open.hotels.length;
   if (hotelCount < MIN_REPORT_HOTELS) {
     throw new ApiError(422, "too_few_hotels", {
       en: `A report needs ${MIN_REPORT_HOTELS} hotels and this circle has ${hotelCount}. Widen it or move the pin.`,
       zh: `生成报告至少需要 ${MIN_REPORT_HOTELS} 家酒店，此范围内只有 ${hotelCount} 家。请扩大半径或移动选址点。`,
     });
   }
-  const evaluation = evaluate(area, {
-    cityAreaKm2: city.areaKm2,
-    districtCode: district?.code ?? null,
-    hubs: view.hubs,
-    offers: await (area.circle ? offersInCircle(db, area.circle) : liveOffers(db, area.city)),
-    cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
-  });
+  return site;
+}
+
+function withHead(
+  view: MarketView,
+  { area, city, district, centre }: Site,
+  evaluation: Evaluation,
+): Omit<ReportFigures, "hotels"> {
   const { value, cityValue } = evaluation.indicators.top_origins;
   const origins = [value, cityValue].flatMap((mix) =>
     Array.isArray(mix) ? mix.map(({ key }) => key) : [],
@@ -86,4 +90,31 @@ export async function makeFigures(
     sources: sourcesOf(view, area),
     ...evaluation,
   };
+}
+
+export async function draftReport(
+  db: Database,
+  view: MarketView,
+  scope: ReportScope,
+): Promise<Draft> {
+  const site = await siteToReportOn(view, scope);
+  const { area, city, district } = site;
+  const around = {
+    cityAreaKm2: city.areaKm2,
+    districtCode: district?.code ?? null,
+    hubs: view.hubs,
+    offers: await (area.circle ? offersInCircle(db, area.circle) : liveOffers(db, area.city)),
+    cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
+  };
+  const hotels = nearestFirst(area.open);
+  return { hotels, workOutRest: () => withHead(view, site, evaluate(area, hotels, around)) };
+}
+
+export async function makeFigures(
+  db: Database,
+  view: MarketView,
+  scope: ReportScope,
+): Promise<ReportFigures> {
+  const { hotels, workOutRest } = await draftReport(db, view, scope);
+  return { ...workOutRest(), hotels: presentHotels(hotels) };
 }

@@ -13,8 +13,9 @@ import type { Services } from "../../http/services.ts";
 import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
 import { spendCredit } from "../credits/ledger.service.ts";
 import { holdsPass } from "../credits/passes.service.ts";
-import { makeFigures } from "./figures.service.ts";
-import { BODY_FORMAT, packReport } from "./report-body.ts";
+import { draftReport } from "./figures.service.ts";
+import { hotelsJson } from "./hotel-json.ts";
+import { BODY_FORMAT, startPacking } from "./report-body.ts";
 import { readReport } from "./site-reports.service.ts";
 import { siteReports, type ReportHead } from "./site-reports.table.ts";
 
@@ -28,7 +29,7 @@ const MEMBER_REPORTS: Limit = {
   },
 };
 
-function headOf(figures: ReportFigures): ReportHead {
+function headOf(figures: Omit<ReportFigures, "hotels">): ReportHead {
   const { lat, lng, radiusKm, cityCode, districtCode, sample } = figures;
   const ownNames = Object.entries(figures.areaNames).filter(
     ([code]) => code === cityCode || code === districtCode,
@@ -68,7 +69,7 @@ export async function buyReport(
   ]);
   if (earlierId) return readReport(db, userId, earlierId);
 
-  const figures = await makeFigures(db, view, scope);
+  const draft = await draftReport(db, view, scope);
   const row = {
     id: randomUUID(),
     userId,
@@ -77,7 +78,9 @@ export async function buyReport(
     saved: true,
     plan: plan ?? null,
   };
-  const packing = packReport({ ...row, ...figures });
+  const finishPacking = startPacking(hotelsJson(draft.hotels));
+  const figures = draft.workOutRest();
+  const packing = finishPacking({ ...row, ...figures });
   const boughtId = await commitOnce(db, paid, row.id, async (tx) => {
     await pay(tx, userId, isMember, row.id);
     await tx

@@ -1,13 +1,27 @@
 /** A report is packed once, and the same bytes are both stored and sent. */
 import { promisify } from "node:util";
-import { constants, gunzip, gzip } from "node:zlib";
+import { constants, createGzip, gunzip, gzip } from "node:zlib";
 import type { SiteReport } from "@hotel-invest/common/report";
 import type { Context } from "hono";
+import { acceptsGzip } from "../../http/compression.ts";
 
 export const BODY_FORMAT = 1;
 
+// One chunk holds a dense report, so zlib's thread never has to wait for this one.
+const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
+
+/** Compresses the hotel list on another thread, and gives the function that adds the rest. */
+export function startPacking(
+  hotels: Buffer,
+): (rest: Omit<SiteReport, "hotels">) => Promise<Buffer> {
+  const packer = createGzip(PACKING);
+  packer.write(Buffer.concat([Buffer.from('{"hotels":'), hotels]));
+  return async (rest) =>
+    Buffer.concat(await packer.end(`,${JSON.stringify(rest).slice(1)}`).toArray());
+}
+
 export const packReport = (report: SiteReport): Promise<Buffer> =>
-  promisify(gzip)(JSON.stringify(report), { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 });
+  promisify(gzip)(JSON.stringify(report), PACKING);
 
 export const unpackReport = async (body: Buffer): Promise<SiteReport> =>
   JSON.parse((await promisify(gunzip)(body)).toString());
@@ -18,7 +32,7 @@ export async function sendPacked(
   status: 200 | 201,
 ): Promise<Response> {
   const headers = { "Content-Type": "application/json", Vary: "Accept-Encoding" };
-  return http.req.header("accept-encoding")?.includes("gzip")
+  return acceptsGzip(http)
     ? http.body(new Uint8Array(body), status, { ...headers, "Content-Encoding": "gzip" })
     : http.body(new Uint8Array(await promisify(gunzip)(body)), status, headers);
 }
