@@ -1,0 +1,46 @@
+import { distanceKm } from "@hotel-invest/common";
+import { act, renderHook } from "@testing-library/react-native";
+import * as Location from "expo-location";
+import { useLocate } from "./useLocate";
+
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+function device(granted: boolean, position: () => Promise<unknown>) {
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted });
+  jest.mocked(Location.getCurrentPositionAsync).mockImplementation(position);
+  return renderHook(useLocate).result;
+}
+
+const inShanghai = async () => ({ coords: { latitude: 31.2304, longitude: 121.4737 } });
+
+afterEach(() => jest.useRealTimers());
+
+test("field case Map: the device's WGS-84 position becomes GCJ-02, within 2 m", async () => {
+  const locator = device(true, inShanghai);
+  const point = await act(() => locator.current.locate());
+  expect(distanceKm(point, { lat: 31.228458, lng: 121.478223 })).toBeLessThan(0.002);
+  expect(locator.current).toMatchObject({ locating: false, failed: false });
+});
+
+test.each([
+  ["is denied", false, inShanghai],
+  ["fails", true, () => Promise.reject(new Error("No provider"))],
+])("a position that %s is null", async (_, granted, position) => {
+  const locator = device(granted, position);
+  expect(await act(() => locator.current.locate())).toBeNull();
+  expect(locator.current.failed).toBe(true);
+});
+
+test("field case Location: a position that never comes is given up at 8 s", async () => {
+  jest.useFakeTimers();
+  const locator = device(true, () => new Promise(() => {}));
+  await act(async () => void locator.current.locate());
+  await act(() => jest.advanceTimersByTimeAsync(7999));
+  expect(locator.current.locating).toBe(true);
+  await act(() => jest.advanceTimersByTimeAsync(1));
+  expect(locator.current).toMatchObject({ locating: false, failed: true });
+});
