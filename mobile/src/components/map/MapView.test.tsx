@@ -82,10 +82,20 @@ test("the native map's region is reported as bounds and a web zoom", async () =>
   const onViewport = jest.fn();
   const map = await showNativeMap({ onViewport });
   const longitudeDelta = (360 / 2 ** 10) * (400 / 256);
-  fireEvent(map(), "regionChangeComplete", { latitude: 31, longitude: 121, latitudeDelta: 1, longitudeDelta });
+  fireEvent(map(), "regionChangeComplete", {
+    latitude: 31,
+    longitude: 121,
+    latitudeDelta: 1,
+    longitudeDelta,
+  });
   expect(onViewport).toHaveBeenCalledWith({
     zoom: 10,
-    bounds: { south: 30.5, north: 31.5, west: 121 - longitudeDelta / 2, east: 121 + longitudeDelta / 2 },
+    bounds: {
+      south: 30.5,
+      north: 31.5,
+      west: 121 - longitudeDelta / 2,
+      east: 121 + longitudeDelta / 2,
+    },
   });
 });
 
@@ -94,7 +104,9 @@ test("field case Map: Android with no Google key draws its own map from the back
   await showMap();
   const map = () => screen.getByTestId("leaflet-map");
   fireEvent(map(), "viewport", { bounds: FOCUS, zoom: 13 });
-  await waitFor(() => expect(map().props.sheet?.labels.map(({ name }) => name)).toContain("黄浦区"));
+  await waitFor(() =>
+    expect(map().props.sheet?.labels.map(({ name }) => name)).toContain("黄浦区"),
+  );
   expect(screen.queryByTestId("native-map")).toBeNull();
   platform.restore();
 });

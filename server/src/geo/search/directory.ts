@@ -32,6 +32,10 @@ const SPELT_KINDS: PlaceKind[] = ["metro", "rail", "airport", "landmark", "sceni
 
 const oneLine = (column: Column): SQL => sql`translate(coalesce(${column}, ''), E'\\n\\t', '  ')`;
 
+/** Metro stations are listed bare, as 陆家嘴, while people add 站 or 地铁站. */
+const placeNames = sql`case when ${places.kind} = 'metro'
+  then format(E'%1$s\\t%1$s站\\t%1$s地铁站', ${oneLine(places.name)}) else ${oneLine(places.name)} end`;
+
 /** Joined by the database, since 350,000 rows as objects would take seconds and much memory. */
 function readCities(db: Database, rows: SQL): Promise<CityRows[]> {
   return queryRows(
@@ -45,7 +49,7 @@ function readCities(db: Database, rows: SQL): Promise<CityRows[]> {
 
 export async function loadDirectory(db: Database): Promise<Directory> {
   const tables = {
-    place: sql`select id, city_code, district_code, ${oneLine(places.name)} as names,
+    place: sql`select id, city_code, district_code, ${placeNames} as names,
       case when ${inArray(places.kind, SPELT_KINDS)} then ${oneLine(places.name)} else '' end
         as to_spell from ${places}`,
     hotel: sql`select id, city_code, district_code, '' as to_spell,

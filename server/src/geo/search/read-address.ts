@@ -32,7 +32,8 @@ function readOn(gazetteer: Gazetteer, reading: Reading): Reading[] {
     for (const area of gazetteer.byKey.get(key) ?? []) {
       const inFull = key === area.name && area.keys.length > 2;
       if (!mayFollow(area, reading.path) || (!inFull && ROAD_ENDING.test(rest))) continue;
-      const isKnownByShortName = area.level === "city" || reading.path.length > 0;
+      const isKnownByShortName =
+        area.level === "city" || area.name.endsWith("市") || reading.path.length > 0;
       const sure = inFull || (isKnownByShortName && /^\p{Script=Han}/u.test(key));
       further.push(...readOn(gazetteer, { path: [...reading.path, area], rest, sure }));
     }

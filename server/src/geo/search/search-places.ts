@@ -18,10 +18,10 @@ import { readAddress, type Reading } from "./read-address.ts";
 /** Lower is better, and equal ranks are a tie. */
 export type RankedMatch = PlaceMatch & { rank: number };
 
-const ORDER = ["city", "province", "district", "place", "town", "hotel"];
+const ORDER = { province: 0, city: 0, district: 1, place: 2, town: 3, hotel: 4 };
 
 const rankOf = (found: Candidate): number =>
-  found.fit * ORDER.length + ORDER.indexOf("area" in found ? found.area.level : found.table);
+  found.fit * 10 + ORDER["area" in found ? found.area.level : found.table];
 
 const directories = new WeakMap<MarketView, Promise<Directory>>();
 
