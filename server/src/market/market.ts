@@ -37,7 +37,7 @@ export function snapshotsAround(
   );
 }
 
-const SNAPSHOT_BUDGET_BYTES = 450 * 2 ** 20;
+const SNAPSHOT_BUDGET_BYTES = 400 * 2 ** 20;
 
 export class Market {
   // Both caches share a load among those who wait for it, and forget one that failed.

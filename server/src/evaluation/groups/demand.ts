@@ -2,6 +2,7 @@ import { distanceKm, type Point } from "@hotel-invest/common";
 import type { PlaceKind } from "@hotel-invest/common/market";
 import { blank, type Reading, type ReportPlace } from "@hotel-invest/common/report";
 import type { Place, PlacesByKind } from "../../market/snapshot/snapshot.ts";
+import { sum } from "../../statistics.ts";
 import { itemsIn, type Area } from "../area.ts";
 import { roundKm } from "../present.ts";
 import { counted, estimatedIf, measured, sumOf, type Readings } from "../readings.ts";
@@ -33,6 +34,10 @@ function nearestHub(hubs: PlacesByKind, kind: PlaceKind, pin: Point): Place | un
   return near?.items[near.km.indexOf(Math.min(...near.km))];
 }
 
+/** None is only an answer where that kind of place was imported. */
+const countOf = (count: number, imported: boolean): Reading =>
+  count > 0 || imported ? counted(count) : blank("no_data");
+
 const largest = (places: Place[], count: number): Place[] =>
   places.toSorted((a, b) => (b.size ?? 0) - (a.size ?? 0)).slice(0, count);
 
@@ -44,8 +49,6 @@ export function demand(
   const { city, circle, snapshots } = area;
   const named: Place[] = [];
   const placesOf = (kind: PlaceKind): Place[] => itemsIn(area, ({ places }) => places[kind]);
-  const countOf = (kind: PlaceKind, count: number): Reading =>
-    count > 0 || city.places[kind] ? counted(count) : blank("no_data");
 
   function distanceTo(kind: PlaceKind): Reading {
     if (!circle) return blank("not_applicable");
@@ -63,10 +66,10 @@ export function demand(
 
   function dining(): Reading {
     if (!circle) return blank("not_applicable");
-    const near = snapshots.flatMap(
-      ({ places }) => places.dining?.within(circle, DINING_REACH_KM) ?? [],
+    const count = sum(
+      snapshots.map(({ dining }) => dining.search(circle, DINING_REACH_KM).rows.length),
     );
-    return countOf("dining", near.length);
+    return countOf(count, city.dining.size > 0);
   }
 
   const each = <Key extends string>(
@@ -80,9 +83,9 @@ export function demand(
   const readings = {
     ...each(HUBS, distanceTo),
     ...each(SIZED, sizeOf),
-    metro_stations: countOf("metro", placesOf("metro").length),
+    metro_stations: countOf(placesOf("metro").length, "metro" in city.places),
     dining_500m: dining(),
-    planned_places: city.knows.planned ? counted(planned.length) : blank("no_data"),
+    planned_places: countOf(planned.length, city.knows.planned),
   };
   const places = circle
     ? [...named, ...largest(planned, PLANNED_LISTED)].map(

@@ -56,6 +56,7 @@ export function snapshotBytes({
   blocks,
   cells,
   places,
+  dining,
   companies,
 }: CitySnapshot): number {
   const placeCount = Object.values(places).reduce((count, { items }) => count + items.length, 0);
@@ -65,6 +66,6 @@ export function snapshotBytes({
     blocks.items.length * 2500 +
     cells.items.length * 300 +
     placeCount * 200 +
-    companies.index.size * 32
+    (companies.index.size + dining.size) * 32
   );
 }

@@ -3,24 +3,46 @@ import type { Point } from "@hotel-invest/common";
 import type { PlaceKind } from "@hotel-invest/common/market";
 import { and, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { groupBy } from "../../statistics.ts";
 import { companies, places, population } from "../market.table.ts";
 import { Located, PointIndex } from "./point-index.ts";
+import { shared } from "./shared-texts.ts";
 import type { CitySnapshot, Companies, People, Place, PlacesByKind } from "./snapshot.ts";
 
 type PopulationRow = typeof population.$inferSelect;
 
+/** Written out, because a spread or a driver's row takes four times the memory. */
+const toPeople = (row: PopulationRow): People & Point => ({
+  lat: row.lat ?? NaN,
+  lng: row.lng ?? NaN,
+  districtCode: shared(row.districtCode),
+  year: row.year,
+  residents: row.residents,
+  residentsYearBefore: null,
+  workers: row.workers,
+  visitors: row.visitors,
+  weekendVisitors: row.weekendVisitors,
+  age0To14: row.age0To14,
+  age15To24: row.age15To24,
+  age25To34: row.age25To34,
+  age35To44: row.age35To44,
+  age45To59: row.age45To59,
+  age60Plus: row.age60Plus,
+  incomeLow: row.incomeLow,
+  incomeMiddle: row.incomeMiddle,
+  incomeHigh: row.incomeHigh,
+});
+
 /** `rows` are newest first. Each cell or district keeps its latest year, and last year's residents. */
-function latestYears<Row extends PopulationRow>(
-  rows: Row[],
-  keyOf: (row: Row) => string,
-): (Row & People)[] {
-  const latest = new Map<string, Row & People>();
-  for (const row of rows) {
-    const newer = latest.get(keyOf(row));
-    if (!newer) latest.set(keyOf(row), { ...row, residentsYearBefore: null });
-    else if (newer.year === row.year + 1) newer.residentsYearBefore = row.residents;
-  }
-  return [...latest.values()];
+function latestYears(
+  rows: PopulationRow[],
+  keyOf: (row: PopulationRow) => string | null,
+): (People & Point)[] {
+  return [...groupBy(rows, keyOf).values()].map(([latest, before]) => {
+    const people = toPeople(latest);
+    if (before?.year === latest.year - 1) people.residentsYearBefore = before.residents;
+    return people;
+  });
 }
 
 export async function loadPeople(
@@ -32,7 +54,7 @@ export async function loadPeople(
     .from(population)
     .where(eq(population.cityCode, cityCode))
     .orderBy(desc(population.year), population.id);
-  const cellRows = rows.filter((row): row is PopulationRow & Point => row.lat !== null);
+  const cellRows = rows.filter((row) => row.lat !== null);
   // A supplier's grid may shift between years, so older cells would count people twice.
   const cells = latestYears(cellRows, ({ lat, lng }) => `${lat},${lng}`).filter(
     ({ year }) => year === cellRows[0].year,
@@ -40,44 +62,55 @@ export async function loadPeople(
   const districtRows = rows.filter((row) => row.lat === null);
   return {
     cells: new Located(cells),
-    districts: latestYears(districtRows, (row) => row.districtCode ?? `${row.id}`),
+    districts: latestYears(districtRows, (row) => row.districtCode),
   };
 }
 
-const readPlaces = (db: Database, where: SQL | undefined): Promise<Place[]> => {
-  const { name, kind, lat, lng, size, planned, approximate } = places;
-  return db
-    .select({ name, kind, lat, lng, size, planned, approximate })
-    .from(places)
-    .where(where)
-    .orderBy(places.id);
-};
-
-function byKind(open: Place[]): PlacesByKind {
-  const kinds = [...new Set(open.map(({ kind }) => kind))];
-  return Object.fromEntries(
-    kinds.map((kind) => [kind, new Located(open.filter((place) => place.kind === kind))]),
-  );
+async function readPlaces(db: Database, where: SQL | undefined): Promise<Place[]> {
+  const rows = await db.select().from(places).where(where).orderBy(places.id);
+  return rows.map(({ name, kind, lat, lng, size, planned, approximate }) => ({
+    name,
+    kind: shared(kind),
+    lat,
+    lng,
+    size,
+    planned,
+    approximate,
+  }));
 }
+
+const byKind = (open: Place[]): PlacesByKind =>
+  Object.fromEntries(
+    [...groupBy(open, ({ kind }) => kind)].map(([kind, own]) => [kind, new Located(own)]),
+  );
+
+const isOpen = sql`${places.planned} is not true`;
 
 export async function loadPlaces(
   db: Database,
   cityCode: string,
-): Promise<Pick<CitySnapshot, "places" | "planned"> & { knowsPlanned: boolean }> {
-  const rows = await readPlaces(db, eq(places.cityCode, cityCode));
+): Promise<Pick<CitySnapshot, "places" | "planned" | "dining"> & { knowsPlanned: boolean }> {
+  const inCity = eq(places.cityCode, cityCode);
+  const isDining = sql`${places.kind} = 'dining' and ${isOpen}`;
+  const named = await readPlaces(db, and(inCity, sql`not (${isDining})`));
+  const { lat, lng, planned } = places;
+  const dining = await db
+    .select({ lat, lng, planned })
+    .from(places)
+    .where(and(inCity, isDining))
+    .orderBy(lat);
   return {
-    places: byKind(rows.filter(({ planned }) => !planned)),
-    planned: new Located(rows.filter(({ planned }) => planned)),
-    knowsPlanned: rows.some(({ planned }) => planned !== null),
+    places: byKind(named.filter((place) => !place.planned)),
+    planned: new Located(named.filter((place) => place.planned)),
+    dining: new PointIndex(dining),
+    knowsPlanned: [named, dining].some((rows) => rows.some((place) => place.planned !== null)),
   };
 }
 
 /** The whole country's, since the nearest airport is often in the next city. */
 export async function loadHubs(db: Database): Promise<PlacesByKind> {
   const kinds: PlaceKind[] = ["metro", "rail", "airport", "convention"];
-  return byKind(
-    await readPlaces(db, and(inArray(places.kind, kinds), sql`${places.planned} is not true`)),
-  );
+  return byKind(await readPlaces(db, and(inArray(places.kind, kinds), isOpen)));
 }
 
 export async function loadCompanies(db: Database, cityCode: string): Promise<Companies> {

@@ -128,6 +128,8 @@ export interface CitySnapshot {
   districts: People[];
   places: PlacesByKind;
   planned: Located<Place>;
+  /** Most places are these, and they are only ever counted. */
+  dining: PointIndex;
   companies: Companies;
   /** What any import gave for this city. Without it, a count of 0 would be a guess. */
   knows: Record<"kind" | "status" | "closed" | "rooms" | "planned" | "results" | "guests", boolean>;
