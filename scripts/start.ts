@@ -1,6 +1,6 @@
-/** `npm start [-- demo's options]` */
-import { BUILD_NAMES, buildIfStale } from "./web-builds.ts";
+/** `npm start [-- demo's options]`. The web builds run while the sample loads. */
+import { createDemoCommand } from "../server/src/cli/demo.command.ts";
+import { runProgram } from "../server/src/cli/run-program.ts";
+import { buildWebIfStale } from "./web-builds.ts";
 
-await Promise.all(BUILD_NAMES.map(buildIfStale));
-process.argv.splice(2, 0, "demo");
-await import("../server/src/cli/main.ts");
+await runProgram(createDemoCommand(buildWebIfStale));

@@ -1,7 +1,8 @@
 /** `npm test [-- SUITE…]`: every suite that this machine can run, then what it left out and why. */
 import { findChromium } from "../e2e/support/chromium.ts";
 import { run } from "./run.ts";
-import { BUILD_NAMES, buildIfStale } from "./web-builds.ts";
+import { bundleServer } from "./server-bundle.ts";
+import { buildWebIfStale } from "./web-builds.ts";
 
 interface Suite {
   run(): Promise<unknown>;
@@ -19,7 +20,7 @@ const SUITES: Record<string, Suite> = {
   },
   app: { run: () => run("jest", { folder: "mobile" }) },
   browser: {
-    run: () => Promise.all(BUILD_NAMES.map(buildIfStale)).then(() => run("playwright test -c e2e")),
+    run: () => buildWebIfStale().then(() => run("playwright test -c e2e")),
     needs: !findChromium() && "Install Chromium and a CJK font, or set CHROMIUM_PATH.",
   },
   bundles: {
@@ -36,6 +37,7 @@ const unknown = asked.find((name) => !(name in SUITES));
 if (unknown)
   throw new Error(`No suite is called ${unknown}. There are: ${Object.keys(SUITES).join(", ")}.`);
 
+await bundleServer();
 const outcomes: string[] = [];
 for (const [name, suite] of Object.entries(SUITES)) {
   if (asked.length > 0 && !asked.includes(name)) continue;

@@ -11,8 +11,6 @@ const BUILDS = {
   app: { folder: "mobile", command: "expo export --platform web" },
   console: { folder: "admin", command: "vite build" },
 };
-export type BuildName = keyof typeof BUILDS;
-export const BUILD_NAMES = Object.keys(BUILDS) as BuildName[];
 
 const NOT_SOURCE = /^(node_modules|dist|\..*)$|\.test\.tsx?$|\.tsbuildinfo$|-env\.d\.ts$/;
 
@@ -42,7 +40,7 @@ async function precompress(folder: string): Promise<void> {
     await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path)));
 }
 
-export async function buildIfStale(name: BuildName): Promise<void> {
+export async function buildIfStale(name: keyof typeof BUILDS): Promise<void> {
   const { folder, command } = BUILDS[name];
   const output = join(ROOT, folder, "dist");
   const stamp = join(output, ".sources");
@@ -53,3 +51,6 @@ export async function buildIfStale(name: BuildName): Promise<void> {
   await precompress(output);
   await writeFile(stamp, sources);
 }
+
+export const buildWebIfStale = (): Promise<unknown> =>
+  Promise.all([buildIfStale("app"), buildIfStale("console")]);

@@ -14,7 +14,7 @@ interface ServerPlan {
   log: Logger;
   host: string;
   port: number;
-  prepare?(services: Services): Promise<void>;
+  prepare?(services: Services): Promise<unknown>;
   announce?(listener: Listener): void;
 }
 

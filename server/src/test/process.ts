@@ -4,7 +4,11 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import type { Storage } from "../db/connect.ts";
 
-const MAIN = fileURLToPath(new URL("../cli/main.ts", import.meta.url));
+// `npm test` and the benchmarks run the bundle that ships. A test run by itself runs the source.
+const entry = (): string[] =>
+  process.env.SERVER_BUNDLE
+    ? [process.env.SERVER_BUNDLE]
+    : ["--import", "tsx", fileURLToPath(new URL("../cli/main.ts", import.meta.url))];
 
 export interface Running {
   child: ChildProcessWithoutNullStreams;
@@ -15,11 +19,9 @@ export interface Running {
 }
 
 export function spawnCommand(storage: Storage, args: string[], env = {}): Running {
-  const child = spawn(
-    process.execPath,
-    ["--import", "tsx", MAIN, ...args, "--data-dir", storage.dataDir],
-    { env: { ...process.env, DATABASE_URL: storage.databaseUrl ?? "", ...env } },
-  );
+  const child = spawn(process.execPath, [...entry(), ...args, "--data-dir", storage.dataDir], {
+    env: { ...process.env, DATABASE_URL: storage.databaseUrl ?? "", ...env },
+  });
   const output = { stdout: "", stderr: "" };
   child.stdout.setEncoding("utf8").on("data", (text: string) => (output.stdout += text));
   child.stderr.setEncoding("utf8").on("data", (text: string) => (output.stderr += text));
