@@ -1,7 +1,8 @@
 import { articleInputSchema } from "@hotel-invest/common/news";
 import ArticleOutlined from "@mui/icons-material/ArticleOutlined";
 import type { ReactElement } from "react";
-import { BooleanField, Create, DataTable, Edit, List, SimpleForm, TextInput } from "react-admin";
+import { BooleanField, Create, DataTable, List, SimpleForm, TextInput } from "react-admin";
+import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { TimeInput } from "../../parts/TimeInput.tsx";
 import { validateWith } from "../../parts/validate-with.ts";
@@ -36,9 +37,9 @@ const ArticleCreate = (): ReactElement => (
 );
 
 const ArticleEdit = (): ReactElement => (
-  <Edit>
+  <FreshEdit>
     <ArticleForm />
-  </Edit>
+  </FreshEdit>
 );
 
 export const articlesSection: ConsoleSection = {

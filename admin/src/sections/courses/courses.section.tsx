@@ -12,7 +12,7 @@ import {
   BooleanInput,
   Create,
   DataTable,
-  Edit,
+ 
   List,
   SelectInput,
   SimpleForm,
@@ -20,6 +20,7 @@ import {
   TextInput,
 } from "react-admin";
 import { useWording } from "../../language.ts";
+import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { validateWith } from "../../parts/validate-with.ts";
 import type { ConsoleSection } from "../../section.ts";
 import { VideoInput } from "./VideoInput.tsx";
@@ -74,9 +75,9 @@ const CourseCreate = (): ReactElement => (
 );
 
 const CourseEdit = (): ReactElement => (
-  <Edit>
+  <FreshEdit>
     <CourseForm />
-  </Edit>
+  </FreshEdit>
 );
 
 export const coursesSection: ConsoleSection = {

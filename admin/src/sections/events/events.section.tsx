@@ -9,7 +9,7 @@ import {
   AutocompleteInput,
   Create,
   DataTable,
-  Edit,
+ 
   List,
   NumberInput,
   SaveButton,
@@ -18,6 +18,7 @@ import {
   Toolbar,
 } from "react-admin";
 import { useWording } from "../../language.ts";
+import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { TimeInput } from "../../parts/TimeInput.tsx";
 import { useCityChoices } from "../../parts/use-cities.ts";
@@ -78,10 +79,10 @@ const EventCreate = (): ReactElement => (
 );
 
 const EventEdit = (): ReactElement => (
-  <Edit>
+  <FreshEdit>
     <EventForm />
     <Attendees />
-  </Edit>
+  </FreshEdit>
 );
 
 export const eventsSection: ConsoleSection = {

@@ -18,7 +18,7 @@ export const {
     }),
     // A membership unlocks its videos.
     course: build.query<Course, string>({
-      query: (id) => `/courses/${id}`,
+      query: (id) => `/courses/${encodeURIComponent(id)}`,
       providesTags: ["Entitlements"],
     }),
     courseProgress: build.query<Page<Progress>, string>({

@@ -31,7 +31,7 @@ export const {
       providesTags: ["Events"],
     }),
     event: build.query<SalonEvent, string>({
-      query: (id) => `/events/${id}`,
+      query: (id) => `/events/${encodeURIComponent(id)}`,
       providesTags: ["Events"],
     }),
     heldSeats: build.query<Page<HeldSeat>, undefined>({

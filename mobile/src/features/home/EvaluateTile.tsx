@@ -23,7 +23,7 @@ const HOTEL_DOTS = [
 function RadiusArt(): ReactElement {
   const ink = useColors()["primary-foreground"];
   return (
-    <View aria-hidden className="absolute -right-10 bottom-0 top-0 items-center justify-center">
+    <View aria-hidden className="absolute -right-14 bottom-0 top-0 items-center justify-center">
       <View>
         <Svg width={SIZE} height={SIZE}>
           {RING_RADII.map((r) => (

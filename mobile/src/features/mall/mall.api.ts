@@ -41,7 +41,7 @@ export const {
       providesTags: ["Mall"],
     }),
     mallItem: build.query<MallItem, string>({
-      query: (id) => `/mall-items/${id}`,
+      query: (id) => `/mall-items/${encodeURIComponent(id)}`,
       providesTags: ["Mall"],
     }),
     saveMallItem: build.mutation<MallItem, { id?: string; data: MallItemInput }>({

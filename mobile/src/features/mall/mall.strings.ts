@@ -35,7 +35,7 @@ export const mallStrings = defineStrings({
     priceOnRequest: "价格面议",
     supplier: "供应商",
     details: "详情",
-    settleOffline: "条款由双方商定，货款线下结算，平台不收取佣金。",
+    settleOffline: "双方线下结算，平台不收取佣金。",
     enquire: "咨询",
     requestQuote: "询价",
     edit: "编辑",

@@ -8,6 +8,6 @@ export const { useArticlesInfiniteQuery, useArticleQuery } = api.injectEndpoints
       infiniteQueryOptions: cursorPaging,
       query: ({ pageParam }) => ({ url: "/articles", params: { cursor: pageParam } }),
     }),
-    article: build.query<Article, string>({ query: (id) => `/articles/${id}` }),
+    article: build.query<Article, string>({ query: (id) => `/articles/${encodeURIComponent(id)}` }),
   }),
 });
