@@ -14,16 +14,6 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** The phone asks its owner the first time only. */
-export async function requestReminderAccess(channelName: string): Promise<ReminderAccess> {
-  // Android shows its question only once there is a channel. Elsewhere this does nothing.
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: channelName,
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-  return (await Notifications.requestPermissionsAsync()).granted ? "granted" : "blocked";
-}
-
 async function replaceAll(wanted: Reminder[]): Promise<void> {
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (identifier.startsWith(ID_PREFIX))
@@ -43,11 +33,27 @@ async function replaceAll(wanted: Reminder[]): Promise<void> {
   }
 }
 
+let lastWanted: Reminder[] | undefined;
 let lastChange: Promise<unknown> = Promise.resolve();
 
 /** Leaves the phone holding exactly `wanted`. Calls take turns, so the last one wins. */
 export function setReminders(wanted: Reminder[]): Promise<void> {
+  lastWanted = wanted;
   const change = lastChange.then(() => replaceAll(wanted));
   lastChange = change.catch(() => undefined);
   return change;
 }
+
+/** The phone asks its owner the first time only. */
+export async function requestReminderAccess(channelName: string): Promise<ReminderAccess> {
+  // Android shows its question only once there is a channel. Elsewhere this does nothing.
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: channelName,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  if (!(await Notifications.requestPermissionsAsync()).granted) return "blocked";
+  // iOS refuses what is scheduled before it has leave.
+  if (lastWanted) await setReminders(lastWanted);
+  return "granted";
+}
+
