@@ -47,13 +47,14 @@ export async function loadSampleCourses(services: Services): Promise<void> {
     services,
     createReadStream(join(ASSETS_DIR, "sample-lesson.mp4")),
   );
-  for (const { lessons, ...course } of COURSES) {
+  for (const [index, { lessons, ...course }] of COURSES.entries()) {
     await saveCourse(services.db, {
       ...course,
       teacher: "示例讲师",
       description: `本课程依次讲解：${lessons.join("、")}。示例课程的每一课都播放同一段演示视频。`,
       lessons: lessons.map((title) => ({ title, videoId, seconds: CLIP_SECONDS })),
       sample: true,
+      createdAt: new Date(Date.now() - (COURSES.length - index) * 60_000).toISOString(),
     });
   }
 }

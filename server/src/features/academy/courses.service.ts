@@ -95,7 +95,7 @@ async function replaceLessons(
 /** Creates the course, or replaces the one with `id`. */
 export function saveCourse(
   db: Database,
-  { lessons: wanted, ...course }: CourseInput & { sample?: boolean },
+  { lessons: wanted, ...course }: CourseInput & Partial<Pick<CourseRow, "sample" | "createdAt">>,
   id?: string,
 ): Promise<FullCourse> {
   return db.transaction(async (tx) => {

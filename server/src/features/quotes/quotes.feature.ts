@@ -1,4 +1,5 @@
 import type { Feature } from "../../http/services.ts";
 import { quoteRoutes } from "./quotes.routes.ts";
+import { loadSampleEnquiries } from "./quotes.sample.ts";
 
-export const quotesFeature: Feature = { routes: quoteRoutes };
+export const quotesFeature: Feature = { routes: quoteRoutes, loadSample: loadSampleEnquiries };
