@@ -1,0 +1,124 @@
+import { randomUUID } from "node:crypto";
+import { blankImage, liveListing } from "../server/src/test/listings.ts";
+import { expect, test } from "./support/test.ts";
+
+async function startChat(buyer, seller, operator) {
+  const listing = await liveListing(seller, operator);
+  const { id } = (await buyer.post("/conversations", { subjectType: "listing", subjectId: listing.id })).body;
+  const path = `/conversations/${id}/messages`;
+  return {
+    id,
+    listing,
+    say: (user, text) => user.post(path, { clientId: randomUUID(), text }),
+    stored: async () => (await buyer.get(path)).body.items.map(({ text }) => text),
+  };
+}
+
+async function type(page, text) {
+  await page.getByRole("textbox", { name: "Message" }).fill(text);
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+}
+
+async function attach(page, name, mimeType, buffer) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Send an image" }).click();
+  await (await chooser).setFiles({ name, mimeType, buffer });
+}
+
+const bubble = (page, text) => page.getByTestId("message").filter({ hasText: text });
+
+test("two people talk with text and images, and unread counts clear", async ({ page, signIn, openAs, backend, operator }) => {
+  const seller = await backend.signUp();
+  const chat = await startChat(await signIn(), seller, operator);
+  await page.goto(`/chat/${chat.id}`);
+  await type(page, "长".repeat(2001));
+  await expect(page.getByRole("alert")).toHaveText("Must be at most 2000 characters");
+  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("长".repeat(2001));
+  await type(page, "<b>Is it available?</b>");
+  await attach(page, "notes.png", "image/png", Buffer.from("not an image"));
+  await expect(page.getByRole("alert")).toContainText("not a JPEG, PNG or WebP");
+  await attach(page, "lobby.png", "image/png", await blankImage(60, 40).png().toBuffer());
+  await expect.poll(chat.stored).toEqual(["<b>Is it available?</b>", null]);
+
+  const other = await openAs(seller);
+  await other.goto("/messages");
+  await expect(other.getByRole("tab", { name: "Messages" })).toContainText("2");
+  await other.getByLabel("2 unread").click();
+  await expect(bubble(other, "<b>Is it available?</b>")).toBeVisible();
+  await expect(other.getByTestId("message").locator("img")).toHaveJSProperty("naturalWidth", 60);
+  await type(other, "Yes, come and see");
+  await expect(bubble(page, "Yes, come and see")).toBeVisible();
+  await expect(page.getByTestId("message")).toHaveCount(3);
+
+  await other.getByRole("button", { name: "Back" }).click();
+  await expect(other.getByRole("button", { name: "Yes, come and see" })).toBeVisible();
+  await expect(other.getByLabel("2 unread")).toHaveCount(0);
+  await expect(other.getByRole("tab", { name: "Messages" })).not.toContainText("2");
+});
+
+test("a chat reads offline, and what was typed is sent once, in order, after a restart", async ({ page, signIn, backend, operator }) => {
+  const seller = await backend.signUp();
+  const chat = await startChat(await signIn(), seller, operator);
+  await chat.say(seller, "Welcome");
+  await page.goto(`/chat/${chat.id}`);
+  await expect(bubble(page, "Welcome")).toBeVisible();
+
+  await page.route("**/api/**", (route) => route.abort());
+  await type(page, "First");
+  await type(page, "Second");
+  await expect(bubble(page, "Second")).toContainText("Will be sent when you're online");
+  await page.reload();
+  await expect(bubble(page, "Welcome")).toBeVisible();
+  await expect(bubble(page, "First")).toContainText("Will be sent");
+
+  await page.unrouteAll();
+  await expect.poll(chat.stored).toEqual(["Welcome", "First", "Second"]);
+  await expect(page.getByTestId("message")).toHaveText(["Second", "First", "Welcome"]);
+});
+
+test("a chat outlives its listing and its seller, and a refused message keeps its text", async ({ page, signIn, backend, operator }) => {
+  const [buyer, seller] = [await signIn(), await backend.signUp()];
+  const chat = await startChat(buyer, seller, operator);
+  await chat.say(buyer, "Mine");
+  await chat.say(seller, "Theirs");
+  await seller.delete(`/listings/${chat.listing.id}`);
+  await page.goto(`/chat/${chat.id}`);
+  await expect(page.getByText("Listing no longer available")).toBeVisible();
+  await expect(bubble(page, "Theirs")).toBeVisible();
+
+  await seller.delete("/me");
+  await type(page, "Still there?");
+  await expect(bubble(page, "Still there?")).toContainText("Not sent · This user has deleted their account");
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "Deleted user" })).toBeVisible();
+  await expect(bubble(page, "Still there?")).toContainText("Not sent");
+  await page.getByRole("button", { name: "Discard" }).click();
+  await expect(page.getByTestId("message")).toHaveText(["Mine"]);
+});
+
+test("a long chat opens at its end, and polls only in the foreground", async ({ page, signIn, backend, operator }) => {
+  const seller = await backend.signUp();
+  const chat = await startChat(await signIn(), seller, operator);
+  for (let count = 1; count <= 55; count++) await chat.say(seller, `Line ${count}.`);
+  await page.clock.install();
+  await page.goto(`/chat/${chat.id}`);
+  await expect(bubble(page, "Line 55.")).toBeInViewport();
+  await page.getByRole("button", { name: "Earlier messages" }).click();
+  await expect(bubble(page, "Line 1.")).toHaveCount(1);
+
+  const becomes = (value) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }, value);
+  await becomes("hidden");
+  const asked = [];
+  page.on("request", (request) => /messages|unread/.test(request.url()) && asked.push(request.url()));
+  await page.clock.fastForward(60_000);
+  await chat.say(seller, "While away");
+  await page.clock.fastForward(60_000);
+  expect(asked).toEqual([]);
+  await becomes("visible");
+  await expect.poll(() => asked.join()).toContain("messages?after=55");
+  await expect(bubble(page, "While away")).toHaveCount(1);
+});
