@@ -28,7 +28,6 @@ export async function loadSampleEnquiries({ db }: Services): Promise<void> {
   await requestQuote(db, investorId, request, "zh");
 
   const [listing] = await db.select().from(listings).where(isLive).orderBy(desc(listings.updatedAt)).limit(1);
-  if (!listing) return;
   await db.transaction(async (tx) => {
     const conversationId = await openConversation(tx, investorId, { subjectType: "listing", subjectId: listing.id });
     for (const [turn, text] of DIALOGUE.entries()) {
