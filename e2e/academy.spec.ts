@@ -5,9 +5,13 @@ import { expect, test } from "./support/test.ts";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const playedTo = (page) => page.locator("video").evaluate((video) => video.currentTime);
-const seek = (page, seconds) => page.locator("video").evaluate((video, to) => void (video.currentTime = to), seconds);
+const seek = (page, seconds) =>
+  page.locator("video").evaluate((video, to) => void (video.currentTime = to), seconds);
 
-test("a lesson really plays, resumes where it was left, and is marked finished", async ({ page, signIn }) => {
+test("a lesson really plays, resumes where it was left, and is marked finished", async ({
+  page,
+  signIn,
+}) => {
   await signIn();
   await page.goto("/academy");
   await page.getByRole("radio", { name: "Invest" }).click();
@@ -26,7 +30,10 @@ test("a lesson really plays, resumes where it was left, and is marked finished",
   await expect(page.getByRole("button", { name: "看懂商圈" })).toContainText("Finished");
 });
 
-test("a locked course shows its outline, and plays after buying a membership", async ({ page, signIn }) => {
+test("a locked course shows its outline, and plays after buying a membership", async ({
+  page,
+  signIn,
+}) => {
   await signIn();
   await page.goto("/academy");
   await page.getByRole("button", { name: "合伙与融资结构设计" }).click();
@@ -37,7 +44,11 @@ test("a locked course shows its outline, and plays after buying a membership", a
   await expect.poll(() => playedTo(page)).toBeGreaterThan(0);
 });
 
-test("an operator publishes a course with an uploaded video, and edits it", async ({ page, backend, operator }) => {
+test("an operator publishes a course with an uploaded video, and edits it", async ({
+  page,
+  backend,
+  operator,
+}) => {
   await openConsole(page, operator, "courses/create");
   await page.getByLabel("Title", { exact: true }).fill("Reading a lease");
   await page.getByRole("combobox", { name: "Stage" }).click();
@@ -58,5 +69,7 @@ test("an operator publishes a course with an uploaded video, and edits it", asyn
   expect(lesson).toMatchObject({ title: "Rent steps", seconds: 30 });
   await page.getByLabel("Lesson title").fill("Rent increases");
   await button(page, "Save").click();
-  await expect.poll(newest).toMatchObject({ lessons: [{ id: lesson.id, title: "Rent increases" }] });
+  await expect
+    .poll(newest)
+    .toMatchObject({ lessons: [{ id: lesson.id, title: "Rent increases" }] });
 });

@@ -4,7 +4,9 @@ import { expect, test } from "./support/test.ts";
 
 async function startChat(buyer, seller, operator) {
   const listing = await liveListing(seller, operator);
-  const { id } = (await buyer.post("/conversations", { subjectType: "listing", subjectId: listing.id })).body;
+  const { id } = (
+    await buyer.post("/conversations", { subjectType: "listing", subjectId: listing.id })
+  ).body;
   const path = `/conversations/${id}/messages`;
   return {
     id,
@@ -27,7 +29,13 @@ async function attach(page, name, mimeType, buffer) {
 
 const bubble = (page, text) => page.getByTestId("message").filter({ hasText: text });
 
-test("two people talk with text and images, and unread counts clear", async ({ page, signIn, openAs, backend, operator }) => {
+test("two people talk with text and images, and unread counts clear", async ({
+  page,
+  signIn,
+  openAs,
+  backend,
+  operator,
+}) => {
   const seller = await backend.signUp();
   const chat = await startChat(await signIn(), seller, operator);
   await page.goto(`/chat/${chat.id}`);
@@ -56,7 +64,12 @@ test("two people talk with text and images, and unread counts clear", async ({ p
   await expect(other.getByRole("tab", { name: "Messages" })).not.toContainText("2");
 });
 
-test("a chat reads offline, and what was typed is sent once, in order, after a restart", async ({ page, signIn, backend, operator }) => {
+test("a chat reads offline, and what was typed is sent once, in order, after a restart", async ({
+  page,
+  signIn,
+  backend,
+  operator,
+}) => {
   const seller = await backend.signUp();
   const chat = await startChat(await signIn(), seller, operator);
   await chat.say(seller, "Welcome");
@@ -76,7 +89,12 @@ test("a chat reads offline, and what was typed is sent once, in order, after a r
   await expect(page.getByTestId("message")).toHaveText(["Second", "First", "Welcome"]);
 });
 
-test("a chat outlives its listing and its seller, and a refused message keeps its text", async ({ page, signIn, backend, operator }) => {
+test("a chat outlives its listing and its seller, and a refused message keeps its text", async ({
+  page,
+  signIn,
+  backend,
+  operator,
+}) => {
   const [buyer, seller] = [await signIn(), await backend.signUp()];
   const chat = await startChat(buyer, seller, operator);
   await chat.say(buyer, "Mine");
@@ -88,7 +106,9 @@ test("a chat outlives its listing and its seller, and a refused message keeps it
 
   await seller.delete("/me");
   await type(page, "Still there?");
-  await expect(bubble(page, "Still there?")).toContainText("Not sent · This user has deleted their account");
+  await expect(bubble(page, "Still there?")).toContainText(
+    "Not sent · This user has deleted their account",
+  );
   await page.reload();
   await expect(page.getByRole("heading", { name: "Deleted user" })).toBeVisible();
   await expect(bubble(page, "Still there?")).toContainText("Not sent");
@@ -96,7 +116,12 @@ test("a chat outlives its listing and its seller, and a refused message keeps it
   await expect(page.getByTestId("message")).toHaveText(["Mine"]);
 });
 
-test("a long chat opens at its end, and polls only in the foreground", async ({ page, signIn, backend, operator }) => {
+test("a long chat opens at its end, and polls only in the foreground", async ({
+  page,
+  signIn,
+  backend,
+  operator,
+}) => {
   const seller = await backend.signUp();
   const chat = await startChat(await signIn(), seller, operator);
   for (let count = 1; count <= 55; count++) await chat.say(seller, `Line ${count}.`);
@@ -113,7 +138,10 @@ test("a long chat opens at its end, and polls only in the foreground", async ({ 
     }, value);
   await becomes("hidden");
   const asked = [];
-  page.on("request", (request) => /messages|unread/.test(request.url()) && asked.push(request.url()));
+  page.on(
+    "request",
+    (request) => /messages|unread/.test(request.url()) && asked.push(request.url()),
+  );
   await page.clock.fastForward(60_000);
   await chat.say(seller, "While away");
   await page.clock.fastForward(60_000);

@@ -4,7 +4,10 @@ import { expect, test } from "./support/test.ts";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
-test("acceptance check 10: an event at capacity has its Register button disabled, showing Full", async ({ page, signIn }) => {
+test("acceptance check 10: an event at capacity has its Register button disabled, showing Full", async ({
+  page,
+  signIn,
+}) => {
   await signIn();
   await page.goto("/events");
   await page.getByRole("button", { name: "闭门交流会" }).click();
@@ -18,7 +21,12 @@ test("acceptance check 10: an event at capacity has its Register button disabled
   await expect(button(page, "Ended")).toBeDisabled();
 });
 
-test("a guest registers by way of sign-in, cancels, and then loses the last seat", async ({ page, completeSignIn, backend, operator }) => {
+test("a guest registers by way of sign-in, cancels, and then loses the last seat", async ({
+  page,
+  completeSignIn,
+  backend,
+  operator,
+}) => {
   const event = await announceEvent(operator, { capacity: 1, startsAt: "2090-05-01T06:00:00Z" });
   await page.goto(`/events/${event.id}`);
   await button(page, "Register").click();
@@ -34,7 +42,12 @@ test("a guest registers by way of sign-in, cancels, and then loses the last seat
   await expect(button(page, "Full")).toBeDisabled();
 });
 
-test("an operator announces an event, sees who is coming, and cancels it with a notice", async ({ page, signIn, openAs, operator }) => {
+test("an operator announces an event, sees who is coming, and cancels it with a notice", async ({
+  page,
+  signIn,
+  openAs,
+  operator,
+}) => {
   const desk = await openConsole(await openAs(), operator, "events/create");
   await desk.getByLabel("Title").fill("Lease clinic");
   await desk.getByRole("combobox", { name: "City" }).fill("Hangzhou");

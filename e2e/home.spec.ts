@@ -25,7 +25,9 @@ test("each of Home's nine tiles opens its module, Site evaluation first", async 
   }
 });
 
-test("Home shows listings, the next event and news, also when the backend can't be reached", async ({ page }) => {
+test("Home shows listings, the next event and news, also when the backend can't be reached", async ({
+  page,
+}) => {
   async function expectContent() {
     await expect(page.getByTestId("listing-card")).toHaveCount(3);
     await expect(page.getByRole("button", { name: "酒店选址与租金谈判" })).toBeVisible();
@@ -39,7 +41,11 @@ test("Home shows listings, the next event and news, also when the backend can't 
   await expectContent();
 });
 
-test("an article written in the console is read in the app, as text", async ({ page, openAs, operator }) => {
+test("an article written in the console is read in the app, as text", async ({
+  page,
+  openAs,
+  operator,
+}) => {
   const desk = await openConsole(await openAs(), operator, "articles/create");
   await desk.getByLabel("Title").fill("Rents level off");
   await desk.getByLabel("Text").fill("First paragraph.\n\n<i>Second</i> paragraph.");

@@ -5,7 +5,10 @@ import { expect, test } from "./support/test.ts";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
-test("a guest browses the six service categories, and enquires after signing in", async ({ page, completeSignIn }) => {
+test("a guest browses the six service categories, and enquires after signing in", async ({
+  page,
+  completeSignIn,
+}) => {
   await page.goto("/mall");
   await page.getByRole("radio", { name: "Services" }).click();
   await expect(page.getByRole("radiogroup", { name: "Category" }).getByRole("radio")).toHaveText([
@@ -26,7 +29,13 @@ test("a guest browses the six service categories, and enquires after signing in"
   await expect(page.getByRole("heading", { name: "示例酒店服务公司" })).toBeVisible();
 });
 
-test("a supplier publishes an item, and an operator approves it in the console", async ({ page, signIn, openAs, backend, operator }) => {
+test("a supplier publishes an item, and an operator approves it in the console", async ({
+  page,
+  signIn,
+  openAs,
+  backend,
+  operator,
+}) => {
   await signIn();
   await page.goto("/my-shop");
   await button(page, "Publish an item").click();
@@ -38,7 +47,13 @@ test("a supplier publishes an item, and an operator approves it in the console",
   await page.getByLabel("Description").fill("Washable, in three sizes");
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Add photos").click();
-  await (await chooser).setFiles({ name: "a.png", mimeType: "image/png", buffer: await blankImage(60, 40).png().toBuffer() });
+  await (
+    await chooser
+  ).setFiles({
+    name: "a.png",
+    mimeType: "image/png",
+    buffer: await blankImage(60, 40).png().toBuffer(),
+  });
   await expect(button(page, "Remove photo 1")).toBeVisible();
   await button(page, "Submit for review").click();
   await expect(page.getByText("In review")).toBeVisible();
@@ -46,8 +61,15 @@ test("a supplier publishes an item, and an operator approves it in the console",
 
   const desk = await openConsole(await openAs(), operator, "mall-items");
   await button(desk.getByRole("article").filter({ hasText: "Bamboo slippers" }), "Approve").click();
-  const newest = async () => (await backend.guest.get("/mall-items?category=amenities")).body.items[0];
-  await expect.poll(newest).toMatchObject({ title: "Bamboo slippers", priceFromCents: 350, photoUrls: [expect.any(String)] });
+  const newest = async () =>
+    (await backend.guest.get("/mall-items?category=amenities")).body.items[0];
+  await expect
+    .poll(newest)
+    .toMatchObject({
+      title: "Bamboo slippers",
+      priceFromCents: 350,
+      photoUrls: [expect.any(String)],
+    });
 
   await page.reload();
   await button(page, "Edit").click();
@@ -60,7 +82,13 @@ test("a supplier publishes an item, and an operator approves it in the console",
   await expect(page.getByText("You have no items yet")).toBeVisible();
 });
 
-test("a quote request reaches the supplier, whose reply answers it", async ({ page, signIn, openAs, backend, operator }) => {
+test("a quote request reaches the supplier, whose reply answers it", async ({
+  page,
+  signIn,
+  openAs,
+  backend,
+  operator,
+}) => {
   const supplier = await backend.signUp();
   const item = await liveMallItem(supplier, operator);
   await signIn();

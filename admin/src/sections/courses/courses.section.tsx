@@ -12,7 +12,6 @@ import {
   BooleanInput,
   Create,
   DataTable,
- 
   List,
   SelectInput,
   SimpleForm,

@@ -9,7 +9,6 @@ import {
   AutocompleteInput,
   Create,
   DataTable,
- 
   List,
   NumberInput,
   SaveButton,

@@ -16,7 +16,11 @@ function play(startAt) {
     },
   };
   const saved = [];
-  const stop = followPlayback(player, { startAt, seconds: 300, save: (position) => saved.push(position) });
+  const stop = followPlayback(player, {
+    startAt,
+    seconds: 300,
+    save: (position) => saved.push(position),
+  });
   const report = (...times) => {
     for (const currentTime of times) {
       if (player.timeUpdateEventInterval > 0) events.emit("timeUpdate", { currentTime });
@@ -63,7 +67,11 @@ test("learning continues at the lesson watched last, or the next unfinished one"
   const after = (...watched) =>
     nextLesson(
       lessons,
-      watched.map(([lessonId, positionSec], day) => ({ lessonId, positionSec, updatedAt: `2027-01-0${day + 1}` })),
+      watched.map(([lessonId, positionSec], day) => ({
+        lessonId,
+        positionSec,
+        updatedAt: `2027-01-0${day + 1}`,
+      })),
     ).id;
   expect(after()).toBe("a");
   expect(after(["a", 10], ["b", 10])).toBe("b");

@@ -13,7 +13,9 @@ export const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] })
       query: ({ pageParam }) => ({ url: "/conversations", params: { cursor: pageParam } }),
       providesTags: ["Inbox"],
     }),
-    conversation: build.query<Conversation, string>({ query: (id) => `/conversations/${encodeURIComponent(id)}` }),
+    conversation: build.query<Conversation, string>({
+      query: (id) => `/conversations/${encodeURIComponent(id)}`,
+    }),
     unreadTotal: build.query<UnreadTotal, undefined>({
       query: () => "/me/unread",
       providesTags: ["Inbox"],

@@ -56,4 +56,3 @@ export async function requestReminderAccess(channelName: string): Promise<Remind
   if (lastWanted) await setReminders(lastWanted);
   return "granted";
 }
-

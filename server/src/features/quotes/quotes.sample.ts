@@ -24,12 +24,24 @@ export async function loadSampleEnquiries({ db }: Services): Promise<void> {
     .where(and(isOnSale, eq(mallItems.category, "linen")))
     .orderBy(desc(mallItems.updatedAt))
     .limit(1);
-  const request = { itemId: item.id, note: "（示例询价）白色，1.8 米床，下月底前送到上海。", quantity: 200 };
+  const request = {
+    itemId: item.id,
+    note: "（示例询价）白色，1.8 米床，下月底前送到上海。",
+    quantity: 200,
+  };
   await requestQuote(db, investorId, request, "zh");
 
-  const [listing] = await db.select().from(listings).where(isLive).orderBy(desc(listings.updatedAt)).limit(1);
+  const [listing] = await db
+    .select()
+    .from(listings)
+    .where(isLive)
+    .orderBy(desc(listings.updatedAt))
+    .limit(1);
   await db.transaction(async (tx) => {
-    const conversationId = await openConversation(tx, investorId, { subjectType: "listing", subjectId: listing.id });
+    const conversationId = await openConversation(tx, investorId, {
+      subjectType: "listing",
+      subjectId: listing.id,
+    });
     for (const [turn, text] of DIALOGUE.entries()) {
       const userId = turn % 2 ? listing.ownerId : investorId;
       await appendMessage(tx, { conversationId, userId }, { clientId: `sample-${turn}`, text });
