@@ -1,5 +1,11 @@
 import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
 import { useStoredValue } from "./hooks";
+
+interface Pending {
+  request: string;
+  key: string;
+}
 
 type SendOnce = <Reply>(request: object, send: (key: string) => Promise<Reply>) => Promise<Reply>;
 
@@ -8,16 +14,18 @@ type SendOnce = <Reply>(request: object, send: (key: string) => Promise<Reply>) 
  * until it succeeds, so asking again after a lost reply, or a restart, is not charged again.
  */
 export function usePaidRequest(name: string): SendOnce {
-  const [pending, storePending] = useStoredValue<{ request: string; key: string } | null>(
-    `paidRequest.${name}`,
-    null,
-  );
+  const [stored, store] = useStoredValue<Pending | null>(`paidRequest.${name}`, null);
+  // A second tap in the same frame doesn't see the stored key yet.
+  const sent = useRef<Pending | null>(null);
   return async (body, send) => {
     const request = JSON.stringify(body);
-    const key = pending?.request === request ? pending.key : randomUUID();
-    await storePending({ request, key });
+    const earlier = sent.current ?? stored;
+    const key = earlier?.request === request ? earlier.key : randomUUID();
+    sent.current = { request, key };
+    await store(sent.current);
     const reply = await send(key);
-    await storePending(undefined);
+    sent.current = null;
+    await store(undefined);
     return reply;
   };
 }

@@ -4,7 +4,7 @@ import {
   MAX_COMPANIES_KEPT,
   type NewClientSearch,
 } from "@hotel-invest/common/clients";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import {
@@ -37,6 +37,7 @@ function RunSearch({
   const strings = useStrings(clientStrings);
   const errorMessage = useErrorMessage();
   const online = useOnline();
+  const navigation = useNavigation();
   const { creditsLeft, holds } = useEntitlements();
   const sendOnce = usePaidRequest("clientSearch");
   const [runSearch] = useRunClientSearchMutation();
@@ -53,8 +54,8 @@ function RunSearch({
     setBusy(true);
     try {
       const search = await sendOnce(request, (key) => runSearch({ data: request, key }).unwrap());
-      if (search.keptCount > 0) router.push(`/clients/${search.id}`);
-      else setOutcome({ asked, problem: strings.nothingFound });
+      if (search.keptCount === 0) setOutcome({ asked, problem: strings.nothingFound });
+      else if (navigation.isFocused()) router.push(`/clients/${search.id}`);
     } catch (error) {
       setOutcome({ asked, problem: errorMessage(error) });
     }
