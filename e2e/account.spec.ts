@@ -119,3 +119,16 @@ test("an account is deleted only after a confirmation, and leaves nothing on the
   expect((await user.get("/me")).status).toBe(401);
   await expect.poll(() => storage(page)).not.toContain(user.id);
 });
+
+test("a session that ended while the app was closed opens one sign-in over the first screen", async ({
+  page,
+  signIn,
+  completeSignIn,
+}) => {
+  const user = await signIn({ credits: 1 });
+  await user.post("/auth/sign-out");
+  await page.goto("/credit-history");
+  await completeSignIn(user.email);
+  await expect(page).toHaveURL("/credit-history");
+  await expect(page.getByText("+1", { exact: true })).toBeVisible();
+});

@@ -85,3 +85,13 @@ test("field case Network: with only the backend reachable the app is online, unt
   await context.setOffline(false);
   await expect(page.getByTestId("buy-credit-1")).toBeEnabled();
 });
+
+test("a call that hangs shows a skeleton, gives up after 15 s, and can be retried", async ({
+  page,
+}) => {
+  await page.route("**/api/products", () => undefined, { times: 1 });
+  await page.goto("/membership");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await page.getByRole("button", { name: "Retry" }).click({ timeout: 30_000 });
+  await expect(page.getByText("Yearly membership")).toBeVisible();
+});

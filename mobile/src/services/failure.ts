@@ -23,6 +23,9 @@ const MESSAGES = {
 export const isUnanswered = ({ status, code }: ApiFailure): boolean =>
   status >= 502 || ["timeout", "unreachable", OWNER_CHANGED].includes(code);
 
+/** It is gone, or barred to this user, so an earlier copy should not be shown either. */
+export const isWithdrawn = ({ status }: ApiFailure): boolean => [402, 403, 404].includes(status);
+
 /** A failure that the app itself raises, with its message already in the user's language. */
 export const localFailure = (code: string, message: string): ApiFailure => ({
   status: 0,

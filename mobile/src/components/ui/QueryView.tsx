@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { failureOf } from "@/services/failure";
+import { failureOf, isWithdrawn } from "@/services/failure";
 import { ErrorState, SkeletonRows } from "./states";
 
 /** What an RTK Query hook returns. */
@@ -21,8 +21,7 @@ interface QueryViewProps<Data> {
 
 /** What was fetched before outlives a failed refresh, unless the server says it is gone or barred. */
 export function usableData<Data>(query: Query<Data>, keepPrevious = false): Data | undefined {
-  if (query.error && [402, 403, 404].includes(failureOf(query.error, "en").status))
-    return undefined;
+  if (query.error && isWithdrawn(failureOf(query.error, "en"))) return undefined;
   return keepPrevious && query.isFetching ? query.data : query.currentData;
 }
 

@@ -1,7 +1,7 @@
 import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLanguage, useStrings } from "@/i18n";
-import { useOnline, useUser } from "@/redux/hooks";
+import { useOnline, useSignedIn, useUser } from "@/redux/hooks";
 import { failureOf } from "@/services/failure";
 import { openMembership, openSignIn } from "@/services/navigation";
 import { Button, type Action } from "./Button";
@@ -77,7 +77,8 @@ export function SignedInOnly({
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
   const { retry, seePlans } = useStrings(kitStrings);
   const { status, message } = failureOf(error, useLanguage());
-  if (status === 401) return <SignInPrompt />;
+  const signedIn = useSignedIn();
+  if (status === 401 && !signedIn) return <SignInPrompt />;
   if (status === 404) return <EmptyState icon="help-circle-outline" title={message} />;
   if (status === 402) {
     const action = { label: seePlans, onPress: () => openMembership() };

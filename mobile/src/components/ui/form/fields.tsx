@@ -9,6 +9,7 @@ import {
 } from "react-hook-form";
 import { useLanguage, useStrings } from "@/i18n";
 import { Notice } from "../Badge";
+import { Chip } from "../Chips";
 import { CityPicker, type CityPickerProps } from "../CityPicker";
 import { Field, type FieldProps } from "../Field";
 import { Input, type InputProps } from "../Input";
@@ -83,14 +84,16 @@ interface Notation {
 function useTypedNumber(
   { value, onChange }: { value?: number | null; onChange(value: number | null): void },
   { read, write }: Notation,
-): Pick<InputProps, "value" | "onChangeText"> {
+): { text: string; isFresh: boolean; change(text: string): void } {
   const [typed, setTyped] = useState("");
   const numberIn = (text: string): number | null =>
     text.trim() === "" ? null : (read(text) ?? NaN);
   const written = value == null ? "" : write(value);
+  const isFresh = Object.is(numberIn(typed), value ?? null) || Number.isNaN(value);
   return {
-    value: Object.is(numberIn(typed), value ?? null) || Number.isNaN(value) ? typed : written,
-    onChangeText(text) {
+    text: isFresh ? typed : written,
+    isFresh,
+    change(text) {
       setTyped(text);
       onChange(numberIn(text));
     },
@@ -107,17 +110,20 @@ export function NumberField<Values extends FieldValues, Output>({
 }: Bound<Values, Output> & TypedProps): ReactElement {
   const field = useField({ control, name });
   const { onBlur, ref, error } = field;
+  const { text, change } = useTypedNumber(field, PLAIN);
   return (
     <LabelledInput
       inputMode="decimal"
       {...rest}
       {...{ onBlur, ref, error }}
-      {...useTypedNumber(field, PLAIN)}
+      value={text}
+      onChangeText={change}
     />
   );
 }
 
 const ECHO_FROM_CENTS = 1_000_000;
+const SHORT_NUMBER = /^\d{1,4}(\.\d+)?$/;
 
 /** Typed in yuan, with 万 and 亿 if wanted, and held in fen. A large sum is read back below. */
 export function YuanField<Values extends FieldValues, Output>({
@@ -131,13 +137,22 @@ export function YuanField<Values extends FieldValues, Output>({
   const language = useLanguage();
   const { notAnAmount, yuan } = useStrings(kitStrings);
   const echo = value >= ECHO_FROM_CENTS ? formatYuanCompact(value, language) : undefined;
+  const typed = useTypedNumber(field, YUAN);
+  // A number pad has no 万, so it is offered beside a short number that has just been typed.
+  const offersWan = language === "zh" && typed.isFresh && SHORT_NUMBER.test(typed.text);
   return (
     <LabelledInput
       unit={yuan}
+      trailing={
+        offersWan && (
+          <Chip label="万" tabIndex={-1} onPress={() => typed.change(`${typed.text}万`)} />
+        )
+      }
       inputMode="decimal"
       {...rest}
       {...{ onBlur, ref }}
-      {...useTypedNumber(field, YUAN)}
+      value={typed.text}
+      onChangeText={typed.change}
       hint={[echo, hint].filter(Boolean).join(" · ")}
       error={error && Number.isNaN(value) ? notAnAmount : error}
     />
