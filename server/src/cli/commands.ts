@@ -1,12 +1,12 @@
 import type { Command } from "commander";
-import { createDemoCommand } from "./demo.command.ts";
+import { demoCommand } from "./demo.command.ts";
 import { importCommand } from "./import.command.ts";
 import { operatorCommand } from "./operator.command.ts";
 import { reportCommand } from "./report.command.ts";
 import { serveCommand } from "./serve.command.ts";
 
 export const commands: Command[] = [
-  createDemoCommand,
+  demoCommand,
   importCommand,
   operatorCommand,
   reportCommand,
