@@ -6,7 +6,7 @@ import { useSignedIn } from "@/redux/hooks";
 
 export const INBOX_POLLING = foregroundPolling(30);
 
-export const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] }).injectEndpoints({
+const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] }).injectEndpoints({
   endpoints: (build) => ({
     conversations: build.infiniteQuery<Page<Conversation>, undefined, string | null>({
       infiniteQueryOptions: cursorPaging,
