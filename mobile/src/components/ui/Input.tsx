@@ -8,6 +8,7 @@ import { controlClasses } from "./Field";
 import { Icon } from "./Icon";
 import { kitStrings } from "./kit.strings";
 import { Text } from "./Text";
+import { useDebounced } from "./useDebounced";
 
 /** There is no `maxLength`: it would cut off pinyin that is still being composed. */
 export interface InputProps extends Omit<TextInputProps, "maxLength"> {
@@ -15,6 +16,8 @@ export interface InputProps extends Omit<TextInputProps, "maxLength"> {
   label: string;
   invalid?: boolean;
   unit?: string;
+  /** Shown before the unit while the field is being typed in. */
+  shortcut?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -24,8 +27,7 @@ export function Input(props: InputProps): ReactElement {
   const {
     label,
     invalid = false,
-    unit,
-    leading,
+    unit, shortcut, leading,
     trailing,
     className,
     onFocus,
@@ -33,6 +35,8 @@ export function Input(props: InputProps): ReactElement {
     ...rest
   } = props;
   const [focused, setFocused] = useState(false);
+  // In a browser, pressing the shortcut blurs the field before the press has ended.
+  const wasFocused = useDebounced(focused);
   return (
     <View
       className={cn(controlClasses(invalid), className, focused && !invalid && "border-primary")}
@@ -54,6 +58,7 @@ export function Input(props: InputProps): ReactElement {
         }}
         {...rest}
       />
+      {(focused || wasFocused) && shortcut}
       {unit ? <Text tone="muted">{unit}</Text> : null}
       {trailing}
     </View>

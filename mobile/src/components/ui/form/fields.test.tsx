@@ -3,6 +3,7 @@ import { Picker } from "@react-native-picker/picker";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { z } from "zod";
 import { launchApp } from "@/test/app";
+import { disk } from "@/test/disk";
 import { Button, FormError, NumberField, Screen, SelectField, useZodForm, YuanField } from "..";
 
 const schema = z.object({ radiusKm: z.int(), rentCents: centsSchema, rooms: z.int().optional() });
@@ -90,4 +91,15 @@ test("the server's refusal shows beside the field that it names, or else by the 
   expect(screen.queryByText("Not accepted")).toBeNull();
   press("Save");
   await screen.findByText("Not accepted");
+});
+
+test("in Chinese, 万 can be added without leaving the number pad", async () => {
+  disk.set("persist:settings", JSON.stringify({ language: '"zh"' }));
+  const save = await openForm();
+  fireEvent(screen.getByLabelText("Rent"), "focus");
+  type("Rent", "2500");
+  fireEvent.press(await screen.findByText("万"));
+  await screen.findByText("¥2,500万");
+  press("Save");
+  await saved(save, { rentCents: 2_500_000_000 });
 });

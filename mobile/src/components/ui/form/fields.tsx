@@ -143,7 +143,7 @@ export function YuanField<Values extends FieldValues, Output>({
   return (
     <LabelledInput
       unit={yuan}
-      trailing={
+      shortcut={
         offersWan && (
           <Chip label="万" tabIndex={-1} onPress={() => typed.change(`${typed.text}万`)} />
         )
