@@ -16,7 +16,7 @@ const PATTERNS = {
   month: { en: "MMM yyyy", zh: "yyyy年M月" },
   shortMonth: { en: "MMM", zh: "M月" },
 };
-export type DateStyle = keyof typeof PATTERNS;
+type DateStyle = keyof typeof PATTERNS;
 
 /** An instant, or a month such as "2026-03", in China's time wherever the phone is. */
 export function formatDate(

@@ -1,2 +1,2 @@
-export { formatDate, type DateStyle } from "./dates";
+export { formatDate } from "./dates";
 export { defineStrings, useLanguage, useStrings, useWording } from "./strings";

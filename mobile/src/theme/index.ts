@@ -1,3 +1,3 @@
-export { PALETTES, type Colors, type Scheme } from "./palettes";
+export { PALETTES, type Colors } from "./palettes";
 export { ThemeRoot, useColors, useScheme } from "./theme";
 export type { ColorName } from "./tokens";

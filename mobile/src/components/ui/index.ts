@@ -11,7 +11,6 @@ export {
   FormError,
   NumberField,
   SelectField,
-  SwitchField,
   TextField,
   useField,
   YuanField,
@@ -21,7 +20,6 @@ export { useLeaveGuard } from "./form/useLeaveGuard";
 export { useZodForm, type ZodForm } from "./form/useZodForm";
 export { Icon, type IconName } from "./Icon";
 export { Input, SearchField } from "./Input";
-export { AboveKeyboard } from "./keyboard";
 export { ListGroup, ListRow } from "./ListRow";
 export { PagedList } from "./PagedList";
 export { Photo } from "./Photo";
@@ -32,7 +30,6 @@ export { Sheet } from "./Sheet";
 export { ProgressBar, Stat } from "./Stat";
 export {
   EmptyState,
-  ErrorState,
   OfflineBanner,
   SignedInOnly,
   Skeleton,

@@ -15,7 +15,6 @@ import { Field, type FieldProps } from "../Field";
 import { Input, type InputProps } from "../Input";
 import { kitStrings } from "../kit.strings";
 import { Select, type SelectProps } from "../Select";
-import { SwitchRow } from "../SwitchRow";
 
 export interface Bound<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -175,15 +174,6 @@ export function CityField<Values extends FieldValues, Output>({
 }: Bound<Values, Output> & Unbound<CityPickerProps>): ReactElement {
   const { value, onChange, error } = useField({ control, name });
   return <CityPicker {...rest} {...{ value, onChange, error }} />;
-}
-
-export function SwitchField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...rest
-}: Bound<Values, Output> & Unbound<FieldProps>): ReactElement {
-  const { value, onChange } = useField({ control, name });
-  return <SwitchRow className="px-0" {...rest} value={Boolean(value)} onChange={onChange} />;
 }
 
 /** Goes beside the submit button. */
