@@ -56,6 +56,8 @@ export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
     followConnection(store),
     followForeground(store),
     ...[sessionSaga, ...featureSagas].map((saga) => sagas.run(saga).cancel),
+    // Clears the timers that would later drop unused data.
+    () => store.dispatch(api.util.resetApiState()),
   ];
   return { store, stop: () => stoppers.forEach((stop) => stop()) };
 }

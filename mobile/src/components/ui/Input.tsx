@@ -27,7 +27,9 @@ export function Input(props: InputProps): ReactElement {
   const {
     label,
     invalid = false,
-    unit, shortcut, leading,
+    unit,
+    shortcut,
+    leading,
     trailing,
     className,
     onFocus,

@@ -8,19 +8,23 @@ interface SwitchRowProps {
   hint?: string;
   value: boolean;
   onChange(value: boolean): void;
+  className?: string;
 }
 
 export function SwitchRow({
   label,
   hint,
   value,
-  onChange }: SwitchRowProps): ReactElement {
+  onChange,
+  className,
+}: SwitchRowProps): ReactElement {
   const colors = useColors();
   const thumb = colors["scrim-foreground"];
   return (
     <ListRow
       title={label}
       subtitle={hint}
+      className={className}
       trailing={
         <Switch
           aria-label={label}
