@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { Agent, request } from "node:http";
 import { pageQuerySchema } from "@hotel-invest/common";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { users } from "../features/accounts/accounts.table.ts";
@@ -20,6 +22,23 @@ test("health names the mode, and OpenAPI describes every route", async () => {
 test("an error is in the caller's language", async () => {
   const reply = await server.guest.get("/nowhere", undefined, { "accept-language": "zh-CN" });
   expect(reply).toMatchObject({ status: 404, body: { code: "not_found", message: "内容不存在" } });
+});
+
+test("a body that is refused unread leaves its connection fit for the next request", async () => {
+  const { token } = await server.signUp();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  async function patch(path, bytes, more) {
+    const headers = { authorization: `Bearer ${token}`, ...more };
+    const sent = request(`${server.url}/api${path}`, { method: "PATCH", agent, headers });
+    const [reply] = await once(sent.end("{}".padEnd(bytes)), "response");
+    await once(reply.resume(), "end");
+    return [reply.statusCode, sent.reusedSocket];
+  }
+  expect(await patch("/listings/none", 200_000)).toEqual([404, false]);
+  expect(await patch("/me", 400_000)).toEqual([413, true]);
+  expect(await patch("/me", 2)).toEqual([200, true]);
+  expect((await patch("/me", 400_000, { "transfer-encoding": "chunked" }))[0]).toBe(413);
+  agent.destroy();
 });
 
 test("pages hold each row once, and a foreign cursor is refused", async () => {

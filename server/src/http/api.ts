@@ -47,12 +47,16 @@ function describe(spec: RouteSpec): RouteConfig {
 
 function limitBody(maxSize: number): MiddlewareHandler {
   const size = maxSize < 2 ** 20 ? `${maxSize / 1024} KB` : `${Math.round(maxSize / 2 ** 20)} MB`;
-  return bodyLimit({
-    maxSize,
-    onError: () => {
-      throw new ApiError(413, "too_large", { en: `The limit is ${size}`, zh: `不能超过 ${size}` });
-    },
-  });
+  function refuse(): never {
+    throw new ApiError(413, "too_large", { en: `The limit is ${size}`, zh: `不能超过 ${size}` });
+  }
+  const countBytes = bodyLimit({ maxSize, onError: refuse });
+  // `bodyLimit` opens the body's stream. One that is opened and left unread stalls the connection,
+  // and fails the next request on it, which behind a proxy is someone else's.
+  return (http, next) => {
+    if (http.req.header("transfer-encoding")) return countBytes(http, next);
+    return Number(http.req.header("content-length")) > maxSize ? refuse() : next();
+  };
 }
 
 async function admit(
