@@ -61,8 +61,9 @@ interface Header {
 /** Sets a unit aside, as in 营收(万元). Any other note, as in 价格(美元), is part of the name. */
 function readHeader(cell: string): Header {
   const text = cell.normalize("NFKC").trim();
-  const [, name, note = ""] =
+  const [, name, bracketed, suffix = ""] =
     /^(.+?)(?:[([【](.*)[)\]】]|[/_ ]?((?:百万|[千万亿])元|万人|cents|fen))$/i.exec(text) ?? [];
+  const note = bracketed ?? suffix;
   const noteKey = wordKey(note);
   // Map services nest their fields, as in biz_ext.rating.
   const keys = [wordKey(text), wordKey(text.replace(/^biz_ext\./, ""))];

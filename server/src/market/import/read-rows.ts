@@ -14,7 +14,7 @@ export interface RowReading {
   stage(rows: StagedRow[]): Promise<void>;
 }
 
-const BATCH_ROWS = 5000;
+const BATCH_ROWS = 2000;
 /** So that a server which is importing goes on answering. */
 const ROWS_PER_TURN = 500;
 

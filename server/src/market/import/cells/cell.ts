@@ -1,4 +1,5 @@
 /** What every kind of cell has in common. */
+import { stripVTControlCharacters } from "node:util";
 import type { Wording } from "@hotel-invest/common";
 
 /** Why a cell or row can't be taken. Returned, not thrown: a file may hold millions. */
@@ -27,7 +28,7 @@ const EMPTY = /^(?:[-–—－/]*|\[\]|暂无.{0,4}|无|未知|不详|#?n\/a|na|
 /** The text without padding, or the wrappers that keep a spreadsheet from changing it. */
 export function cleanCell(raw: string): string {
   if (PLAIN_NUMBER.test(raw)) return raw;
-  const text = raw
+  const text = stripVTControlCharacters(raw)
     .replace(/[\u200b\ufeff]/g, "")
     .replace(/[\p{Control}\s]+/gu, " ")
     .trim()

@@ -1,6 +1,6 @@
 import { OTHER, OVERSEAS } from "@hotel-invest/common/market";
 import type { Geography } from "../../../geo/geography.ts";
-import { shortName } from "../../../geo/names.ts";
+import { englishName, shortName } from "../../../geo/names.ts";
 import { type CellReader, choice, Misread, wordKey } from "./cell.ts";
 
 const elsewhere = choice({
@@ -33,7 +33,7 @@ function byName(areas: { names: string[]; cityCode: string }[]): Map<string, str
 export function originReader(geography: Geography): CellReader<string> {
   const cities = byName(
     geography.cities.map(({ code, name, nameEn }) => ({
-      names: [name, shortName(name), `${shortName(name)}州`, nameEn],
+      names: [name, shortName(name), `${shortName(name)}州`, nameEn, englishName(name)],
       cityCode: code,
     })),
   );

@@ -35,6 +35,22 @@ function firstRecords(head: string, delimiter: string): { record: string[]; info
   return parseText(head, { ...DIALECT, ...options }) as unknown as ReturnType<typeof firstRecords>;
 }
 
+const unclosedQuote = (file: InputFile, row: number): Error =>
+  refuseFile(file, {
+    en: `row ${row} opens a quotation mark (") and doesn't close it.`,
+    zh: `第 ${row} 行的引号（"）没有闭合。`,
+  });
+
+/** A stray quotation mark draws the following rows into its cell, up to the next one. */
+function holdsWholeRow(cell: string, delimiter: string, width: number): boolean {
+  if (!cell.includes("\n")) return false;
+  return cell
+    .split("\n")
+    .slice(1)
+    .map((line) => line.split(delimiter))
+    .some((parts) => parts.length >= width && parts.filter((part) => Number(part)).length > 1);
+}
+
 export function openCsv(file: TextFile, knows: KnowsHeader): Sheet[] {
   const best = likeliest(
     SEPARATORS.flatMap((delimiter) => {
@@ -57,15 +73,19 @@ export function openCsv(file: TextFile, knows: KnowsHeader): Sheet[] {
     const parser = parse({ ...DIALECT, delimiter, from_line: linesAbove + 1, from: 2 });
     pipeline(bytes, iconv.decodeStream(file.encoding), parser, () => {});
     bytes.on("data", () => onProgress?.(bytes.bytesRead / file.bytes));
+    let row = heading.headerRow + 1;
     try {
-      yield* parser;
+      for await (const cells of parser as AsyncIterable<string[]>) {
+        if (cells.some((cell) => holdsWholeRow(cell, delimiter, heading.header.length))) {
+          throw unclosedQuote(file, row);
+        }
+        yield cells;
+        row++;
+      }
     } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
-      const row = heading.headerRow + parser.info.records;
-      throw refuseFile(file, {
-        en: `row ${row} opens a quotation mark (") that is never closed.`,
-        zh: `第 ${row} 行的引号（"）没有闭合。`,
-      });
+      throw error instanceof CsvError
+        ? unclosedQuote(file, heading.headerRow + parser.info.records)
+        : error;
     }
   }
   return [{ ...heading, rows }];

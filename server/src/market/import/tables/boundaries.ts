@@ -14,7 +14,8 @@ import { areaCode } from "../cells/area-code.ts";
 import { Misread, text } from "../cells/cell.ts";
 import { polygons } from "../cells/polygons.ts";
 import { required } from "../fields.ts";
-import { eachStored, type Known } from "./matching.ts";
+import { eachStored } from "./each-stored.ts";
+import type { Known } from "./matching.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
 const LOCATED_TABLES = [hotels, places, companies, population, blocks];

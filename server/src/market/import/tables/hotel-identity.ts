@@ -5,7 +5,8 @@ import { hotels } from "../../market.table.ts";
 import { firstFreeId } from "../../store/ids.ts";
 import { hotelIds } from "../../store/imports.table.ts";
 import { Misread } from "../cells/cell.ts";
-import { eachStored, type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
+import { eachStored } from "./each-stored.ts";
+import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
 import type { ImportContext } from "./table-spec.ts";
 
 const SAME_NAME_AND_ID_KM = 5;
@@ -41,9 +42,7 @@ export async function hotelMatcher(
   return (point, name, sourceId) => {
     const key = nameKey(name);
     const sameId = (km: number): Known[] => (sourceId ? byId.within(sourceId, point, km) : []);
-    const known = sameId(SAME_NAME_AND_ID_KM).find((other) =>
-      byName.within(key, other, 0).includes(other),
-    ) ??
+    const known = sameId(SAME_NAME_AND_ID_KM).find((other) => byName.has(key, other)) ??
       byName.within(key, point, SAME_SPOT_KM)[0] ??
       sameId(SAME_SPOT_KM)[0] ?? { id: nextId++, lat: point.lat, lng: point.lng };
     byName.add(key, known);

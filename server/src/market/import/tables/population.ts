@@ -7,7 +7,7 @@ import { Misread } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
 import { headCount } from "../cells/numbers.ts";
 import { type Field, optional, required } from "../fields.ts";
-import { eachStored } from "./matching.ts";
+import { eachStored } from "./each-stored.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
 import { tableSpec } from "./table-spec.ts";
 

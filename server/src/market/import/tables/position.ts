@@ -51,7 +51,13 @@ export function place(
   const location = onEarth && geography.locate(point);
   if (location) {
     const city = location.city.code;
-    return { ...point, city, cityCode: city, districtCode: location.district?.code ?? null };
+    return {
+      lat: point.lat,
+      lng: point.lng,
+      city,
+      cityCode: city,
+      districtCode: location.district?.code ?? null,
+    };
   }
   const swapped = Math.abs(given.lng) <= 90 && geography.locate({ lat: given.lng, lng: given.lat });
   return swapped ? new Misread(...SWAPPED, "position") : new Misread(...OUTSIDE, "position");

@@ -8,7 +8,8 @@ import { Misread, text } from "../cells/cell.ts";
 import { count, size } from "../cells/numbers.ts";
 import { flag, placeKind } from "../cells/words.ts";
 import { optional, required } from "../fields.ts";
-import { eachStored, type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
+import { eachStored } from "./each-stored.ts";
+import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
