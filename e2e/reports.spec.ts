@@ -24,7 +24,9 @@ async function cutOff(page: Page) {
 }
 
 const storedReports = (page: Page) =>
-  page.evaluate(`new Promise((resolve) => {
+  page.evaluate(`new Promise(async (resolve) => {
+    // Opening it before the app has would create it without its store.
+    if ((await indexedDB.databases()).length === 0) return resolve(0);
     indexedDB.open("keyval-store").onsuccess = ({ target: { result } }) => {
       const keys = result.transaction("keyval").objectStore("keyval").getAllKeys();
       keys.onsuccess = () => resolve(keys.result.filter((key) => key.includes("/reports/")).length);
@@ -155,6 +157,19 @@ test("saved reports are named, searched, compared and deleted", async ({ page, s
   await expect(savedReports(page)).toHaveCount(2);
   expect((await user.get(`/site-reports/${city.id}`)).status).toBe(404);
   await expect.poll(() => storedReports(page)).toBe(2);
+});
+
+test("on a full disk, reports are still listed and opened from the server", async ({
+  page,
+  signIn,
+}) => {
+  await buy(await signIn({ credits: 1 }), SHANGHAI);
+  await page.addInitScript(`IDBObjectStore.prototype.put = () => {
+    throw new DOMException("The disk is full", "QuotaExceededError");
+  };`);
+  await page.goto("/reports");
+  await savedReports(page).click();
+  await expect(page.getByTestId("walk-away-rent")).toContainText("¥");
 });
 
 test("both exports give the answer, sources and assumptions, and a user's text stays text", async ({

@@ -13,7 +13,7 @@ export interface Indicator<Of extends Level = Level> {
   unit: Unit;
   name: Wording;
   explanation: Wording;
-  formula: string;
+  formula: Wording;
   /** What it mainly rests on; look it up in the report's `sources`. */
   source: MarketTable | "listings" | "plan";
   /** Present on a mix or curve: what its keys are. A `month` is YYYY-MM. */
@@ -30,14 +30,14 @@ export const restingOn =
     unit: Unit,
     name: Pair,
     explanation: Pair,
-    formula: string,
+    formula: Pair,
     keys?: Indicator["keys"],
   ): Indicator<Of> => ({
     level,
     unit,
     name: { en: name[0], zh: name[1] },
     explanation: { en: explanation[0], zh: explanation[1] },
-    formula,
+    formula: { en: formula[0], zh: formula[1] },
     source,
     keys,
   });

@@ -25,7 +25,7 @@ export function IndicatorSheet({
     [strings.sampleSize, [n > 0 && formatNumber(n), ...caveats].filter(Boolean).join(" · ")],
     [strings.basis, basis],
     [strings.source, sourceText(site.report, id, language)],
-    [strings.formula, formula],
+    [strings.formula, formula[language]],
   ].filter(([, text]) => text);
   const title = level === "area" ? name : `${name} · ${TIER_NAMES[site.appraisal.tier][language]}`;
 

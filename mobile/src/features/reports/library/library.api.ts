@@ -41,7 +41,10 @@ export function openLibrary({
   const [ownerId, shelf] = [currentOwner(), openShelf(getState)];
 
   async function revise(change: Revision = (same) => same): Promise<void> {
-    const before = await shelf.library();
+    // What is on screen comes first: on a full disk, the stored index lags behind it.
+    const shown = libraryApi.endpoints.reportLibrary.select(ownerId)(getState() as never).data;
+    const onDisk = await shelf.library();
+    const before = { ...onDisk, reports: shown?.reports ?? onDisk.reports };
     const reports = change(before.reports);
     if (reports !== before.reports) await shelf.putIndex(reports);
 

@@ -20,10 +20,11 @@ export interface Library {
 
 export interface Shelf {
   library(): Promise<Library>;
-  putIndex(reports: ReportSummary[]): Promise<void>;
-  report(id: string): Promise<SiteReport | undefined>;
-  /** Resolves to false if there is no room. The report is then still on the server. */
+  /** Both resolve to false if there is no room. The server still has its copy. */
+  putIndex(reports: ReportSummary[]): Promise<boolean>;
   putReport(report: SiteReport): Promise<boolean>;
+  report(id: string): Promise<SiteReport | undefined>;
+
   removeReport(id: string): Promise<void>;
 }
 
@@ -35,6 +36,12 @@ async function contentOf<Content>(
   return stored?.format === FORMAT ? stored.content : undefined;
 }
 
+const succeeds = (writing: Promise<void>): Promise<boolean> =>
+  writing.then(
+    () => true,
+    () => false,
+  );
+
 export function openShelf(getState: () => unknown): Shelf {
   const index = openDocuments<Stored<ReportSummary[]>>("report-index", getState);
   const bodies = openDocuments<Stored<SiteReport>>("reports", getState);
@@ -43,13 +50,9 @@ export function openShelf(getState: () => unknown): Shelf {
       reports: (await contentOf(index.get(INDEX))) ?? [],
       storedIds: await bodies.ids().catch(() => []),
     }),
-    putIndex: (content) => index.put(INDEX, { format: FORMAT, content }),
+    putIndex: (content) => succeeds(index.put(INDEX, { format: FORMAT, content })),
     report: (id) => contentOf(bodies.get(id)),
-    putReport: (content) =>
-      bodies.put(content.id, { format: FORMAT, content }).then(
-        () => true,
-        () => false,
-      ),
+    putReport: (content) => succeeds(bodies.put(content.id, { format: FORMAT, content })),
     removeReport: bodies.remove,
   };
 }

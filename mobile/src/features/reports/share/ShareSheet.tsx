@@ -1,5 +1,5 @@
 import type { Language } from "@hotel-invest/common";
-import { writeXlsx } from "hucre/xlsx";
+
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { ListGroup, ListRow, Notice, Sheet, Text } from "@/components/ui";
@@ -11,7 +11,7 @@ import { fileNameOf } from "./cover";
 import { deliverFile, deliverPrintable } from "./deliver";
 import { printableReport } from "./printable";
 import { shareStrings } from "./share.strings";
-import { workbookSheets } from "./workbook";
+import { workbookBytes } from "./workbook";
 
 const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
@@ -19,7 +19,7 @@ const EXPORTS = {
   printable: (site: Site, language: Language) =>
     deliverPrintable(fileNameOf(site, language), printableReport(site, language)),
   async workbook(site: Site, language: Language) {
-    const bytes = await writeXlsx({ sheets: workbookSheets(site, language) });
+    const bytes = await workbookBytes(site, language);
     await deliverFile(`${fileNameOf(site, language)}.xlsx`, bytes, XLSX);
   },
 };

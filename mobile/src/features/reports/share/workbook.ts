@@ -1,227 +1,10 @@
-/** The spreadsheet's sheets. Figures are numbers in the units that people read; all text stays text. */
-import { monthSpan } from "@hotel-invest/common/charts";
+/** Lays the sheets out as an xlsx file. */
 import type { Language } from "@hotel-invest/common";
-import { findingsFor } from "@hotel-invest/common/findings";
-import { sensitivityGrid } from "@hotel-invest/common/lease";
-import {
-  INDICATOR_GROUPS,
-  INDICATORS,
-  UNITS,
-  type IndicatorId,
-  type ReportHotel,
-  type Unit,
-} from "@hotel-invest/common/report";
-import type { WriteSheet } from "hucre/xlsx";
-import { cashChart, TREND_FIELDS, TREND_METRICS } from "../figures/chart-data";
+import { writeXlsx, type WriteSheet } from "hucre/xlsx";
 import { figureStrings } from "../figures/figures.strings";
-import { staleNotice, titleOf } from "../figures/headings";
-import { tierName } from "../figures/named-rows";
-import { keyLabel, readingText, seriesIn, sourceList, sourceText } from "../figures/readings";
-import { marginText, verdictOn } from "../figures/verdict";
 import type { Site } from "../library/useReports";
-import { claimText } from "../plan/claim-text";
-import { termRows } from "../plan/plan-terms";
-import { planStrings } from "../plan/plan.strings";
-import { coverFacts } from "./cover";
 import { shareStrings } from "./share.strings";
-
-type Row = (string | number | null)[];
-
-interface Sheet {
-  widths: number[];
-  /** The first is the heading. */
-  rows: Row[];
-}
-
-const amount = (value: unknown, unit: Unit): number | null =>
-  typeof value === "number" ? Number((value * UNITS[unit].scale).toFixed(2)) : null;
-
-const withUnit = (name: string, unit: Unit, language: Language): string =>
-  `${name} (${UNITS[unit].symbol[language]})`;
-
-function summary(site: Site, language: Language): Sheet {
-  const [{ report, appraisal }, strings, words] = [
-    site,
-    shareStrings[language],
-    figureStrings[language],
-  ];
-  const verdict = verdictOn(appraisal, language);
-  const findings = findingsFor(appraisal);
-  const remarks = (...texts: (string | false | null | undefined)[]): Row[] =>
-    texts.flatMap((text) => (text ? [[null, text]] : []));
-  const sides = (["strengths", "risks"] as const).flatMap((side) =>
-    findings[side].map(({ headline, evidence }) => [
-      words[side],
-      `${headline[language]} · ${evidence[language]}`,
-    ]),
-  );
-  const rows = [
-    [strings.documentTitle, titleOf(report, language)],
-    ...remarks(report.sample && strings.sampleWarning, staleNotice(report, language)),
-    ...coverFacts(site, language),
-    [],
-    [INDICATORS.walk_away_rent.name[language], verdict.headline],
-    ...remarks(
-      verdict.meaning,
-      verdict.ownRent?.text,
-      marginText(appraisal, language),
-      verdict.assumes,
-    ),
-    ...remarks(claimText(appraisal, language)?.verdict),
-    [],
-    ...sides,
-    [],
-    ...sourceList(report, language).map(({ kind, suppliers }) => [
-      words.source,
-      `${kind} · ${suppliers}`,
-    ]),
-    ...remarks(strings.disclaimer),
-  ];
-  return { widths: [20, 100], rows };
-}
-
-/** One row for a figure, and one for each part of a mix or curve. */
-function indicatorRows(site: Site, id: IndicatorId, language: Language): Row[] {
-  const [{ value, cityValue, n }, { unit, explanation, formula }] = [
-    site.appraisal.readings[id],
-    INDICATORS[id],
-  ];
-  const { name, reason, caveats, basis } = readingText(site, id, language);
-  const parts = seriesIn(value).map((entry) => ({
-    part: keyLabel(site.report, id, entry.key, language),
-    here: entry.value,
-    city: seriesIn(cityValue).find(({ key }) => key === entry.key)?.value,
-  }));
-  const notes = [reason, ...caveats].filter(Boolean).join("; ") || null;
-  return (parts.length > 0 ? parts : [{ part: null, here: value, city: cityValue }]).map(
-    ({ part, here, city }) => [
-      ...[name, part, amount(here, unit), amount(city, unit), UNITS[unit].symbol[language] || null],
-      ...[
-        notes,
-        n || null,
-        basis,
-        sourceText(site.report, id, language),
-        explanation[language],
-        formula,
-      ],
-    ],
-  );
-}
-
-function indicators(site: Site, language: Language): Sheet {
-  const [{ columns }, words] = [shareStrings[language], figureStrings[language]];
-  const heading = [
-    ...[
-      columns.group,
-      columns.indicator,
-      columns.part,
-      columns.value,
-      words.city,
-      columns.unit,
-      columns.notes,
-    ],
-    ...[words.sampleSize, words.basis, words.source, columns.explanation, words.formula],
-  ];
-  const rows = INDICATOR_GROUPS.flatMap(({ name, ids }) =>
-    ids.flatMap((id) => indicatorRows(site, id, language)).map((row) => [name[language], ...row]),
-  );
-  return { widths: [20, 18, 16, 13, 13, 11, 26, 11, 10, 44, 60, 60], rows: [heading, ...rows] };
-}
-
-function plan({ appraisal }: Site, language: Language): Sheet {
-  const [{ columns }, words] = [shareStrings[language], figureStrings[language]];
-  const rows: Row[] = [
-    [columns.term, columns.value, columns.unit, words.basis],
-    ...termRows(appraisal, language).map((row) => [row.label, row.amount, row.unit, row.origin]),
-  ];
-  if (appraisal.plan.brand) rows.push([planStrings[language].brand, appraisal.plan.brand]);
-  if (appraisal.terms) {
-    const grid = sensitivityGrid(appraisal.terms, appraisal.yearlyRentCents);
-    const { occupancy, adr } = INDICATORS;
-    const axes = `${withUnit(occupancy.name[language], "share", language)} × ${withUnit(adr.name[language], "yuan", language)}`;
-    rows.push(
-      [],
-      [planStrings[language].gridRent],
-      [axes, ...grid.adrsCents.map((cents) => amount(cents, "yuan"))],
-      ...grid.rows.map((row) => [
-        amount(row.occupancy, "share"),
-        ...row.cells.map((cell) => amount(cell.walkAwayRent, "rent") ?? "—"),
-      ]),
-    );
-  }
-  return { widths: [30, 14, 14, 14, 14, 14], rows };
-}
-
-function cash({ appraisal }: Site, language: Language): Sheet {
-  const chart = cashChart(appraisal, language);
-  const series = chart?.series ?? [];
-  const heading = series.map(({ name }) => withUnit(`${chart?.title} · ${name}`, "yuan", language));
-  const rows = (chart?.labels ?? []).map((_, month) => [
-    month,
-    ...series.map(({ values }) => amount(Math.round((values[month] ?? 0) / 100) * 100, "yuan")),
-  ]);
-  return {
-    widths: [10, 42, 42],
-    rows: [[shareStrings[language].columns.month, ...heading], ...rows],
-  };
-}
-
-function hotels({ report }: Site, language: Language): Sheet {
-  const { columns, open, coming } = shareStrings[language];
-  const price = withUnit(figureStrings[language].listPrice, "yuan", language);
-  const rowFor =
-    (status: string) =>
-    (hotel: ReportHotel): Row => [
-      ...[
-        hotel.name,
-        status,
-        tierName(hotel.tier, language),
-        hotel.brand,
-        hotel.rooms,
-        hotel.rating,
-      ],
-      ...[
-        amount(hotel.adrCents, "yuan"),
-        report.radiusKm === null ? null : hotel.km,
-        hotel.lat,
-        hotel.lng,
-      ],
-    ];
-  const heading = [
-    ...[columns.name, columns.status, columns.tier, columns.brand, columns.rooms, columns.rating],
-    ...[price, columns.km, columns.lat, columns.lng],
-  ];
-  const rows = [...report.hotels.map(rowFor(open)), ...report.pipelineHotels.map(rowFor(coming))];
-  return { widths: [44, 10, 12, 20, 9, 9, 14, 14, 12, 12], rows: [heading, ...rows] };
-}
-
-function months({ report, appraisal: { tier } }: Site, language: Language): Sheet {
-  const words = figureStrings[language];
-  const trends = [
-    { scope: words.allTiers, trend: report.performanceTrend },
-    { scope: tierName(tier, language), trend: report.tierTrends[tier] },
-  ].flatMap((one) =>
-    TREND_METRICS.map((metric) => ({ ...one, ...INDICATORS[metric], field: TREND_FIELDS[metric] })),
-  );
-  const heading = [
-    shareStrings[language].columns.month,
-    withUnit(words.listPrice, "yuan", language),
-    ...trends.map(({ scope, name, unit }) =>
-      withUnit(`${scope} · ${name[language]}`, unit, language),
-    ),
-  ];
-  const span = monthSpan(
-    [...report.priceTrend, ...report.performanceTrend].map(({ month }) => month),
-  );
-  const rows = span.map((month) => [
-    month,
-    amount(report.priceTrend.find((row) => row.month === month)?.adrCents, "yuan"),
-    ...trends.map(({ trend, field, unit }) =>
-      amount(trend.find((row) => row.month === month)?.[field], unit),
-    ),
-  ]);
-  return { widths: [10, 16, ...trends.map(() => 25)], rows: [heading, ...rows] };
-}
+import { SHEETS, type Row } from "./sheets";
 
 /** The heading is bold. A name such as "#N/A" goes in as rich text, or it would become an error value. */
 function specialCells(rows: Row[]): WriteSheet["cells"] {
@@ -240,9 +23,7 @@ function specialCells(rows: Row[]): WriteSheet["cells"] {
   return cells;
 }
 
-const SHEETS = { summary, indicators, plan, cash, hotels, months };
-
-export function workbookSheets(site: Site, language: Language): WriteSheet[] {
+function workbookSheets(site: Site, language: Language): WriteSheet[] {
   const strings = shareStrings[language];
   return (Object.keys(SHEETS) as (keyof typeof SHEETS)[]).flatMap((key) => {
     const { widths, rows } = SHEETS[key](site, language);
@@ -262,3 +43,6 @@ export function workbookSheets(site: Site, language: Language): WriteSheet[] {
     };
   });
 }
+
+export const workbookBytes = (site: Site, language: Language): Promise<Uint8Array> =>
+  writeXlsx({ sheets: workbookSheets(site, language) });
