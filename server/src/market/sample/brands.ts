@@ -55,8 +55,9 @@ export function inventBrands(): Record<Tier, SampleBrand[]> {
   ) as Record<SampleBrand["segment"], number>;
   let made = 0;
   const brandsOf = (tier: Tier): SampleBrand[] =>
-    Array.from({ length: TERMS[tier].brands }, () => {
-      const drawn = dice.weighted(shares);
+    Array.from({ length: TERMS[tier].brands }, (_, index) => {
+      // A tier's first brands get the most hotels, and the biggest chains are business ones.
+      const drawn = index < 3 ? "商务" : dice.weighted(shares);
       const segment = drawn === "电竞" && TIERS.indexOf(tier) > 1 ? "度假" : drawn;
       const sign = wordAt(made++) + SEGMENTS[segment].sign;
       const group = dice.favourite(GROUP_NAMES);

@@ -59,8 +59,9 @@ function lifeOf(
     return { status: fate, opened: lastMonth + dice.whole(2, 15), renovated: null, closed: null };
   }
   const isEstablished = fate === "reporting" || fate === "closed";
-  const opened =
-    (isEstablished ? firstMonth - 6 : lastMonth) - Math.floor(dice.between(0, 1) ** 1.5 * 170);
+  const opened = isEstablished
+    ? firstMonth - 6 - dice.whole(0, 200)
+    : lastMonth - Math.floor(dice.between(0, 1) ** 1.5 * 150);
   const isRenovated = lastMonth - opened > 84 && fate !== "closed" && dice.chance(0.45);
   return {
     status: fate === "closed" ? fate : "open",

@@ -4,6 +4,14 @@ import type { Colors } from "@/theme";
 import { MAX_ZOOM } from "../geometry";
 import type { MapSheet } from "../map.api";
 
+/** Well inside Asia's coasts, so that the countries to the north and west aren't taken for sea. */
+// prettier-ignore
+const INLAND_ASIA: L.LatLngTuple[] = [
+  [66, 50], [66, 135], [51, 138], [44.5, 134], [43.5, 130], [41.5, 128], [40.6, 125], [42, 118],
+  [24, 106], [21, 105], [18, 104], [15, 105], [15, 99], [21, 95], [24.5, 91], [23, 86], [22, 78],
+  [26, 70], [28, 58], [42, 57], [50, 55],
+];
+
 export const tileLayer = (url: string): L.Layer => L.tileLayer(url, { maxZoom: MAX_ZOOM });
 
 export function groundLayer({ land, bounds }: MapSheet, colors: Colors): L.Layer {
@@ -16,6 +24,7 @@ export function groundLayer({ land, bounds }: MapSheet, colors: Colors): L.Layer
       fillColor: colors["map-water"],
     },
   );
+  const abroad = L.polygon(INLAND_ASIA, { ...flat, stroke: false, fillColor: colors.border });
   const areas = land.map((rings) =>
     L.polygon(rings, {
       ...flat,
@@ -26,5 +35,5 @@ export function groundLayer({ land, bounds }: MapSheet, colors: Colors): L.Layer
   );
   // With no streets, only a grid shows that the map is moving under a finger.
   const grid = L.gridLayer({ pane: "grid", tileSize: 64, minZoom: 10, className: "map-grid" });
-  return L.layerGroup([water, ...areas, grid]);
+  return L.layerGroup([water, abroad, ...areas, grid]);
 }

@@ -19,8 +19,8 @@
 .map-frame .leaflet-container .leaflet-control-scale {
   order: 1;
   margin: 0 0 0 8px;
-  padding: 0;
-  background: none;
+  padding: 0 2px;
+  background: color-mix(in srgb, var(--ink-map-land) 80%, transparent);
   color: var(--ink-muted-foreground);
   font-size: 10px;
 }
@@ -93,7 +93,7 @@
 }
 
 .map-label-metro::before {
-  border: 1.5px solid var(--ink-chart-1);
+  border: 1.5px solid var(--ink-muted-foreground);
   background: var(--ink-card);
 }
 
