@@ -651,9 +651,10 @@ CREATE INDEX "notices_event_id_index" ON "notices" USING btree ("event_id");--> 
 CREATE INDEX "registrations_event_id_created_at_user_id_index" ON "registrations" USING btree ("event_id","created_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_owner_id_client_id_index" ON "listings" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "listings_review_queue" ON "listings" USING btree ("status","updated_at","id") WHERE status <> 'live';--> statement-breakpoint
-CREATE INDEX "listings_live_newest" ON "listings" USING btree ("updated_at","id","lat","lng","city","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_newest" ON "listings" USING btree ("updated_at","id","city","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "listings_live_city" ON "listings" USING btree ("city","updated_at","id","lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
-CREATE INDEX "listings_live_position" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_position" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_position_text" ON "listings" USING btree ("lat","lng","type","price_cents","monthly_rent_cents","rooms","area_sqm","search_text") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "mall_items_status_updated_at_id_index" ON "mall_items" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "mall_items_status_kind_updated_at_id_index" ON "mall_items" USING btree ("status","kind","updated_at","id");--> statement-breakpoint
 CREATE INDEX "mall_items_status_category_updated_at_id_index" ON "mall_items" USING btree ("status","category","updated_at","id");--> statement-breakpoint

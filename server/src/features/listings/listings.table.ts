@@ -46,15 +46,14 @@ export const listings = pgTable(
     ...created,
   },
   (table) => {
-    // Each index of live rows holds all that can be filtered on, so a scan never visits the table.
-    const { lat, lng, city, updatedAt, id } = table;
+    // Each index of live rows holds what its queries filter on, so a long scan never visits the table.
+    const { lat, lng, city, updatedAt, id, searchText } = table;
     const facts = [
       table.type,
       table.priceCents,
       table.monthlyRentCents,
       table.rooms,
       table.areaSqm,
-      table.searchText,
     ];
     return [
       uniqueIndex().on(table.ownerId, table.clientId),
@@ -62,13 +61,17 @@ export const listings = pgTable(
         .on(table.status, updatedAt, id)
         .where(sql`status <> 'live'`),
       index("listings_live_newest")
-        .on(updatedAt, id, lat, lng, city, ...facts)
+        .on(updatedAt, id, city, ...facts, searchText)
         .where(isLive),
       index("listings_live_city")
-        .on(city, updatedAt, id, lat, lng, ...facts)
+        .on(city, updatedAt, id, lat, lng, ...facts, searchText)
         .where(isLive),
       index("listings_live_position")
         .on(lat, lng, ...facts)
+        .where(isLive),
+      // Much larger than the last, so kept apart for maps that have a search word.
+      index("listings_live_position_text")
+        .on(lat, lng, ...facts, searchText)
         .where(isLive),
     ];
   },
