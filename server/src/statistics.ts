@@ -42,11 +42,13 @@ export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): M
   return groups;
 }
 
-export function sum(values: number[]): number {
+export function sumBy<Item>(items: Item[], pick: (item: Item) => number): number {
   let total = 0;
-  for (let at = 0; at < values.length; at++) total += values[at];
+  for (const item of items) total += pick(item);
   return total;
 }
+
+export const sum = (values: number[]): number => sumBy(values, (value) => value);
 
 export function countWhere<Item>(items: Item[], test: (item: Item) => boolean): number {
   let count = 0;

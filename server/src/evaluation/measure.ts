@@ -2,6 +2,7 @@
 import { byTier, type Tier } from "@hotel-invest/common";
 import type { AreaIndicatorId, ReportPlace, TierIndicatorId } from "@hotel-invest/common/report";
 import type { PlacesByKind } from "../market/snapshot/snapshot.ts";
+import { sumBy } from "../statistics.ts";
 import type { Area, HotelSet } from "./area.ts";
 import type { MonthSums } from "./block-sums.ts";
 import { companies } from "./groups/companies.ts";
@@ -45,12 +46,12 @@ export interface Measurement {
   populationYear: number | null;
 }
 
-function measureTier(
-  segment: TierSegment,
-  nextUp: TierSegment | undefined,
-  past: PastSupply,
-): Readings<OwnTierId> {
-  const rivals = competition(segment);
+function measureTier(segments: TierSegment[], rank: number, past: PastSupply): Readings<OwnTierId> {
+  const [segment, nextUp] = [segments[rank], segments.at(rank + 1)];
+  const rivals = competition(
+    segment,
+    sumBy(segments, ({ hotels }) => hotels.length),
+  );
   const rooms = rivals.tier_rooms;
   const ofHotels = { ...rivals, ...tierPipeline(segment, rooms), ...tierPrice(segment, nextUp) };
   const tierGuessed = segment.hotels.some(tierIsEstimated);
@@ -95,7 +96,7 @@ export function measure(
       ...generators.readings,
       ...companies(area),
     },
-    tiers: byTier((_, rank) => measureTier(segments[rank], segments[rank + 1], past)),
+    tiers: byTier((_, rank) => measureTier(segments, rank, past)),
     months: whole.months,
     tierMonths: byTier((_, rank) => segments[rank].months),
     places: generators.places,

@@ -34,6 +34,15 @@ export function selectionOf(hotels: Hotel[]): Selection {
   return parts;
 }
 
+export function isSelected(selection: Selection, { prices, row }: Hotel): boolean {
+  for (const { index, from, chosen } of selection) {
+    const word = (row >> 5) - from;
+    if (index === prices.index && word >= 0 && word < chosen.length)
+      return (chosen[word] & (1 << row)) !== 0;
+  }
+  return false;
+}
+
 /**
  * Leaves in those whose bit in plane `by` is set (with `flip` 0) or clear (with -1), and counts how
  * many of them have their bit in plane `next` set.

@@ -15,8 +15,3 @@ export function comparisonWindow(latest: Month | null, months: number): Window {
   const { first, last } = windowEnding(monthOfYear(latest) === 1 ? latest - 1 : latest, months);
   return { first: monthOfYear(first) === 2 ? first - 1 : first, last };
 }
-
-export const yearBefore = ({ first, last }: Window): Window => ({
-  first: first - 12,
-  last: last - 12,
-});

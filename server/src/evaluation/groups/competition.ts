@@ -11,7 +11,7 @@ import {
 } from "../readings.ts";
 import { roomShare, roomsOf } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { countWhere, knownValues, sum } from "../../statistics.ts";
+import { countWhere, sumBy } from "../../statistics.ts";
 
 const WEAK_UNDER_RATING = 4.5;
 const NEED_A_PIN = [
@@ -42,15 +42,20 @@ function reviewPace({ area, hotels }: TierSegment): Reading {
   const reviewed = hotels.filter((hotel) => hotel.yearReviews !== null && hotel.rooms !== null);
   if (reviewed.length === 0) return blank("no_data");
   if (area.city.reviewMonths < 12) return blank("short_history", reviewed.length);
-  const reviews = sum(knownValues(reviewed, (hotel) => hotel.yearReviews));
-  return measured(reviews / sum(knownValues(reviewed, roomsOf)), reviewed.length, hotels.length);
+  const reviews = sumBy(reviewed, (hotel) => hotel.yearReviews ?? 0);
+  return measured(
+    reviews / sumBy(reviewed, (hotel) => hotel.rooms ?? 0),
+    reviewed.length,
+    hotels.length,
+  );
 }
 
+/** `tiered` is how many of the area's hotels have any tier. */
 export function competition(
   segment: TierSegment,
+  tiered: number,
 ): Readings<(typeof NEED_A_PIN)[number] | "tier_rooms" | "weak_share" | "review_pace"> {
   const { area, hotels } = segment;
-  const tiered = countWhere(area.open.hotels, (hotel) => hotel.tier !== null);
   // Where many hotels have no tier, finding few rivals proves nothing.
   const unsure = !mostlyKnown(tiered, area.open.hotels.length) && tooFew(tiered);
   const withheld = area.circle ? unsure : blank("not_applicable");

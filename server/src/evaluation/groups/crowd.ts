@@ -8,7 +8,7 @@ import {
 } from "../../market/snapshot/snapshot.ts";
 import { itemsIn, type Area } from "../area.ts";
 import { derived, measured, sharesOf, sumOf, type Readings } from "../readings.ts";
-import { knownValues, sum } from "../../statistics.ts";
+import { sum, sumBy } from "../../statistics.ts";
 
 type Id =
   | "residents"
@@ -22,8 +22,7 @@ type Id =
   | "rooms_per_1k";
 type Count = PeopleCount | "residentsYearBefore";
 
-const totalOf = (rows: People[], count: Count): number =>
-  sum(knownValues(rows, (row) => row[count]));
+const totalOf = (rows: People[], count: Count): number => sumBy(rows, (row) => row[count] ?? 0);
 
 function ratioOf(rows: People[], above: Count, below: Count): Reading {
   const complete = rows.filter((row) => row[above] !== null && row[below] !== null);

@@ -1,24 +1,20 @@
-import { monthOfYear, monthText, type Month } from "@hotel-invest/common";
+import { monthOfYear, monthText } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
 import { UNKNOWN } from "../../market/snapshot/month-grid.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
-import { addBlockMonth, adrOf, noSums, occupancyOf, revparOf, total } from "../block-sums.ts";
+import { adrOf, occupancyOf, revparOf, total } from "../block-sums.ts";
 import { chainedPriceIndex } from "../price-trend.ts";
 import { allOf, derived, estimatedIf, measured, medianOf, type Readings } from "../readings.ts";
-import { hotelsAt, seatsIn } from "../reporters.ts";
+import { wasSettled, type SameStore } from "../block-year.ts";
 import { lastYear, type Segment } from "../segment.ts";
-import { countWhere } from "../../statistics.ts";
+import { countWhere, sumBy } from "../../statistics.ts";
 import { comparisonWindow, type Window } from "../windows.ts";
+import { blockYears } from "./performance.ts";
 
-const SETTLED_AFTER_MONTHS = 6;
 const FULL_FROM_OCCUPANCY = 0.85;
 const SAME_STORE = ["occ_yoy", "adr_yoy", "revpar_yoy"] as const;
 const SEASON = ["season_curve", "trough_occ", "full_months", "cny_effect"] as const;
-
-/** A hotel that was still ramping up would make the year after look like growth. */
-const wasSettled = (hotel: Hotel | undefined, month: Month): boolean =>
-  (hotel?.opened ?? 0) <= month - SETTLED_AFTER_MONTHS;
 
 function priceChange(hotel: Hotel, { first, last }: Window): number | null {
   let now = 0;
@@ -45,37 +41,18 @@ function priceTrends({ city, open }: Area): Readings<"price_yoy" | "price_trend"
   };
 }
 
-/** Pairs each block-month with the one a year before, if the same settled hotels are in both. */
-function sameStore(
-  { area, blocks }: Segment,
-  length: number,
-): Readings<(typeof SAME_STORE)[number]> {
-  const { first, last } = comparisonWindow(area.city.latest.performanceMonth, length);
-  const [now, before] = [noSums(), noSums()];
-  const months = new Set<Month>();
-  let n = 0;
-  for (const block of blocks) {
-    let paired = 0;
-    for (let month = first; month <= last; month++) {
-      const seats = seatsIn(block, month);
-      if (seats === 0 || seats !== seatsIn(block, month - 12)) continue;
-      // Hotels that were settled for an earlier month still are.
-      if (
-        seats & ~paired &&
-        !hotelsAt(block, seats).every((hotel) => wasSettled(hotel, month - 12))
-      )
-        continue;
-      addBlockMonth(now, block, month);
-      addBlockMonth(before, block, month - 12);
-      months.add(month);
-      paired |= seats;
-    }
-    n += hotelsAt(block, paired).length;
-  }
+function sameStore(pairs: SameStore[], length: number): Readings<(typeof SAME_STORE)[number]> {
+  const n = sumBy(pairs, ({ hotels }) => hotels);
   if (n === 0) return allOf(SAME_STORE, blank("short_history"));
+  const [now, before] = [
+    total(pairs.map((pair) => pair.now)),
+    total(pairs.map((pair) => pair.before)),
+  ];
+  const monthBits = pairs.reduce((bits, pair) => bits | pair.months, 0);
+  const months = monthBits.toString(2).replaceAll("0", "").length;
   const reading = (value: number): Reading => ({
     ...measured(value, n),
-    ...(months.size < length && { months: months.size }),
+    ...(months < length && { months }),
   });
   return {
     occ_yoy: reading(occupancyOf(now) - occupancyOf(before)),
@@ -110,8 +87,15 @@ function resultTrends(
   occupancy: Reading,
 ): Readings<(typeof SAME_STORE | typeof SEASON)[number] | "momentum"> {
   if (occupancy.value === null) return allOf([...SAME_STORE, "momentum", ...SEASON], occupancy);
-  const year = sameStore(segment, 12);
-  const quarter = sameStore(segment, 3);
+  const pairs = blockYears(segment).map((block) => block.sameStore);
+  const year = sameStore(
+    pairs.map((pair) => pair.year),
+    12,
+  );
+  const quarter = sameStore(
+    pairs.map((pair) => pair.quarter),
+    3,
+  );
   // With only a quarter's pairs, the two windows are the same months.
   const tooShort = (year.revpar_yoy.months ?? 12) <= 3;
   return {

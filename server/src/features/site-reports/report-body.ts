@@ -15,7 +15,7 @@ export function startPacking(
   hotels: Buffer,
 ): (rest: Omit<SiteReport, "hotels">) => Promise<Buffer> {
   const packer = createGzip(PACKING);
-  packer.write(Buffer.concat([Buffer.from('{"hotels":'), hotels]));
+  packer.write(hotels);
   return async (rest) =>
     Buffer.concat(await packer.end(`,${JSON.stringify(rest).slice(1)}`).toArray());
 }
