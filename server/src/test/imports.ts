@@ -18,8 +18,10 @@ export function useImports() {
   const skippedPath = () => join(server.storage.dataDir, "skipped.csv");
 
   async function reset() {
-    await clearMarket(server.db);
-    await publish(server.db, { sample: false, cityCodes: [], boundariesChanged: true });
+    await server.db.transaction(async (tx) => {
+      await clearMarket(tx);
+      await publish(tx, { sample: false, cityCodes: [], boundariesChanged: true });
+    });
   }
 
   async function write(content: Content, name = "data.csv") {

@@ -11,7 +11,7 @@ const sums = () =>
     "select available, sold, room_revenue / 100 as yuan, hourly_sold from block_months order by month, block_id",
   );
 
-const hotels = (rooms: number[], tierOf = (_id: number) => "midscale,hotel") =>
+const hotels = (rooms: number[], tierOf: (id: number) => string = () => "midscale,hotel") =>
   take("hotels", [
     "id,name,lat,lng,rooms,tier,kind",
     ...rooms.map(
