@@ -1,4 +1,3 @@
-import { userInfo } from "node:os";
 import { basename, join } from "node:path";
 import { DATUMS, describeIssue, faultText, LANGUAGES, type Language } from "@hotel-invest/common";
 import {
@@ -48,7 +47,7 @@ async function importFiles(table: string, paths: string[], flags: Flags): Promis
     const summary = await runImport(db, {
       ...options,
       files: paths.map((path) => ({ path, name: basename(path) })),
-      ranBy: `${userInfo().username} (command line)`,
+      ranBy: `${process.env.USER ?? process.env.USERNAME ?? "operator"} (command line)`,
       skippedPath,
       onProgress: (step, share) => bar.update(share, { step }),
     }).finally(() => bar.stop());

@@ -56,7 +56,10 @@ function CoverageList(): ReactElement {
   return (
     <List filters={[<SearchInput key="q" source="q" alwaysOn />]} pagination={false}>
       <Headline />
-      <DataTable rowClick={false} sx={{ "& td": { whiteSpace: "nowrap" } }}>
+      <DataTable
+        rowClick={false}
+        sx={{ "& td": { whiteSpace: "nowrap" }, "& td, & th": { px: 1 } }}
+      >
         <DataTable.Col<CityCoverage>
           source="name"
           render={({ name, nameEn }) => say({ en: nameEn, zh: name })}
