@@ -3,7 +3,6 @@ import { parse as parsePath } from "node:path";
 import type { FileOutline, ImportOptions, RowPlace } from "@hotel-invest/common/market";
 import { MarketRefusal } from "../store/refusal.ts";
 import { type Column, findColumns, knowsHeader, matchColumns } from "./fields.ts";
-import { openFile } from "./files/open-file.ts";
 import { type InputFile, likeliest, refuseFile, type Sheet } from "./files/sheet.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import { POSITION_FORMS } from "./tables/position.ts";
@@ -50,6 +49,8 @@ async function openSheet(
   reading: Reading,
 ): Promise<{ sha256: string; sheets: Sheet[]; sheet: Sheet }> {
   refuseUnknownFields(reading);
+  // Loaded late: its encoding tables would slow the start of every command.
+  const { openFile } = await import("./files/open-file.ts");
   const opened = await openFile(
     file,
     knowsHeader(TABLE_SPECS[reading.table].fields, reading.columns),
