@@ -14,7 +14,7 @@ import type { Site } from "../library/useReports";
 
 export const MAX_COMPARED = 3;
 
-export interface Cell {
+interface Cell {
   value: string | null;
   note: string | null;
   leads: boolean;

@@ -41,7 +41,8 @@ function hotelFacts({ name, brand, rooms, rating }: ReportHotel, language: Langu
   return joined([
     rooms !== null && formatFigure(rooms, "rooms", language),
     rating !== null && `★${formatFigure(rating, "rating", language)}`,
-    brand !== null && !name.includes(brand) && brand,
+    // Most names already hold their brand, less any remark in brackets.
+    brand !== null && !name.includes(brand.split(/[（(]/)[0]) && brand,
   ]);
 }
 

@@ -63,7 +63,7 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
   return {
     verdict: [judged, lopsided && strings.lopsided, aboveCeiling && strings.aboveCeiling]
       .filter(Boolean)
-      .join(" "),
+      .join(language === "zh" ? "" : " "),
     doubtful: verdict === "above" || lopsided || aboveCeiling,
     rows,
     footnote: sources.size > 0 ? strings.marketIs([...sources]) : null,
