@@ -1,13 +1,15 @@
 import { PRODUCTS, type Product } from "@hotel-invest/common/accounts";
+import { skipToken } from "@reduxjs/toolkit/query";
 import { useState, type ReactElement } from "react";
 import { EmptyState, ListGroup, Section } from "@/components/ui";
-import { useStrings, useWording } from "@/i18n";
+import { useIndustryDataQuery } from "@/features/industry/industry.api";
+import { useLanguage, useStrings, useWording } from "@/i18n";
+import { failureOf } from "@/services/failure";
 import type { Billing } from "./billing";
 import { DistrictChoice } from "./DistrictChoice";
 import { membershipStrings } from "./membership.strings";
 import { OfferRow } from "./OfferRow";
 import { TestStoreSheet } from "./TestStoreSheet";
-import { useDistrict } from "./useDistrict";
 import { usePurchase } from "./usePurchase";
 
 type Kind = Product["kind"];
@@ -24,11 +26,16 @@ interface OffersProps {
 export function Offers({ products, billing, askedDistrict }: OffersProps): ReactElement {
   const strings = useStrings(membershipStrings);
   const say = useWording();
+  const language = useLanguage();
   const { buying, buy } = usePurchase();
   const [district, setDistrict] = useState(askedDistrict);
   const [districtMissed, setDistrictMissed] = useState(false);
-  // A code from a link is paid for only once it has turned out to name a district.
-  const scope = useDistrict(district).name ? district : undefined;
+  const figures = useIndustryDataQuery(district ? { districtCode: district } : skipToken);
+  const isEmpty = figures.currentData?.items.length === 0;
+  const isLocked = figures.isError && failureOf(figures.error, language).status === 402;
+  // A district is paid for only once it has turned out to have figures.
+  const scope = isLocked || (figures.currentData && !isEmpty) ? district : undefined;
+  const unchosen = districtMissed && !scope ? strings.chooseDistrict : undefined;
 
   function order(store: Billing, { id, kind }: Product): void {
     if (kind !== "districtUnlock") buy(store, id);
@@ -54,13 +61,14 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
               <DistrictChoice
                 value={district}
                 onChange={setDistrict}
-                error={districtMissed && !scope ? strings.chooseDistrict : undefined}
+                error={isEmpty ? strings.emptyDistrict : unchosen}
               />
             )}
             {offers.map((product) => (
               <OfferRow
                 key={product.id}
-                {...{ product, scope, buying }}
+                {...{ product, scope }}
+                buying={kind === "districtUnlock" && figures.isFetching ? product.id : buying}
                 onBuy={billing && (() => order(billing, product))}
               />
             ))}

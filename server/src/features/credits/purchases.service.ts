@@ -7,6 +7,7 @@ import type { Database } from "../../db/database.ts";
 import { ApiError, invalidFields } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
+import { cityFigures } from "../industry/series.ts";
 import { purchases } from "./credits.table.ts";
 import { addCredits } from "./ledger.service.ts";
 import { extendPass } from "./passes.service.ts";
@@ -32,9 +33,17 @@ async function checkedScope({ market }: Services, payment: Payment): Promise<str
       quantity: { en: "A district is unlocked once", zh: "一个区县只需解锁一次" },
     });
   }
-  const { geography } = await market.view();
-  if (payment.scope && geography.district(payment.scope)) return payment.scope;
-  throw invalidFields({ scope: { en: "Name the district to unlock", zh: "请选择要解锁的区县" } });
+  const view = await market.view();
+  const district = payment.scope && view.geography.district(payment.scope);
+  if (!district) {
+    throw invalidFields({ scope: { en: "Name the district to unlock", zh: "请选择要解锁的区县" } });
+  }
+  if (cityFigures(await view.snapshot(district.cityCode), district.code).length === 0) {
+    throw invalidFields({
+      scope: { en: "This district has no data to unlock yet", zh: "该区县暂无数据，无需解锁" },
+    });
+  }
+  return district.code;
 }
 
 async function deliver(

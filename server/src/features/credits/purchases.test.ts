@@ -1,15 +1,26 @@
 import { randomUUID } from "node:crypto";
+import { parseMonth } from "@hotel-invest/common";
 import { PRODUCT_IDS, testReceipt } from "@hotel-invest/common/accounts";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { loadMarket } from "../../market/store/load-market.ts";
 import { startTestServer } from "../../test/server.ts";
 import { spendCredit } from "./ledger.service.ts";
 
 const PUDONG = "310115";
 const HUANGPU = "310101";
+const WITHOUT_DATA = "310151";
 
 let server;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+  await loadMarket(server.db, { source: "test", asOf: parseMonth("2026-06") }, async (loader) => {
+    await loader.addHotels([
+      { name: "Pudong Inn", lat: 31.22, lng: 121.55 },
+      { name: "Huangpu Inn", lat: 31.225, lng: 121.48 },
+    ]);
+  });
+});
 afterAll(() => server.stop());
 
 const receiptFor = (productId) => testReceipt(productId, randomUUID());
@@ -68,6 +79,7 @@ describe("receipts", () => {
     const receipt = receiptFor("district-unlock");
     expect((await confirm(user, receipt)).body.fields).toHaveProperty("scope");
     expect((await confirm(user, receipt, "999999")).status).toBe(400);
+    expect((await confirm(user, receipt, WITHOUT_DATA)).body.fields.scope).toContain("no data");
     expect((await confirm(user, receipt, PUDONG)).body.code).toBe("already_unlocked");
     expect((await confirm(user, receipt, HUANGPU)).body.items).toHaveLength(2);
   });

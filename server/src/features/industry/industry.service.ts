@@ -38,16 +38,18 @@ export async function readIndustryData(
   const view = await market.view();
   const cityCode = cityAskedFor(view.geography, area);
   const { districtCode } = area;
-  if (districtCode && !(user && (await mayReadDistrict(db, user.id, districtCode)))) {
+  const figures =
+    cityCode === COUNTRY_CODE
+      ? await countryFigures(view, db)
+      : cityFigures(await view.snapshot(cityCode), districtCode);
+  // A district with nothing to show is not locked, so that nobody is asked to pay for it.
+  const isPaid = districtCode && figures.length > 0;
+  if (isPaid && !(user && (await mayReadDistrict(db, user.id, districtCode)))) {
     throw paymentRequired({
       en: "District data needs an unlock or a membership",
       zh: "区县数据需要单独解锁或开通会员",
     });
   }
-  const figures =
-    cityCode === COUNTRY_CODE
-      ? await countryFigures(view, db)
-      : cityFigures(await view.snapshot(cityCode), districtCode);
   const items = figures.map((figure) => ({
     cityCode,
     districtCode: districtCode ?? null,

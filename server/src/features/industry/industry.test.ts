@@ -88,6 +88,13 @@ test("a district opens for its own unlock or a member, and for nobody else", asy
   }
 });
 
+test("a district with no data says so, and asks for no payment", async () => {
+  expect(await server.guest.get("/indicators?districtCode=310151")).toMatchObject({
+    status: 200,
+    body: { items: [] },
+  });
+});
+
 test.each(["cityCode=310101", "cityCode=110000&districtCode=310101", "districtCode=310000"])(
   "%s is refused",
   async (query) => expect((await server.guest.get(`/indicators?${query}`)).status).toBe(400),
