@@ -1,6 +1,7 @@
 /** The app's teal on neutral greys: flat, with hairline borders and the system's own typeface. */
 import { defaultTheme, type RaThemeOptions } from "react-admin";
 import { PageControls } from "../parts/PageControls.tsx";
+import { OperatorMenu } from "./OperatorMenu.tsx";
 
 const LIGHT = {
   background: "hsl(0, 0%, 100%)",
@@ -58,6 +59,7 @@ function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions 
     components: {
       ...defaultTheme.components,
       ...BEHAVIOUR,
+      RaAppBar: { defaultProps: { userMenu: <OperatorMenu /> } },
       MuiAppBar: {
         defaultProps: { elevation: 0 },
         styleOverrides: {

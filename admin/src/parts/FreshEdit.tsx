@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { Edit, Loading, useEditContext } from "react-admin";
+import { Edit, Loading, useEditContext, type EditProps } from "react-admin";
 
 const NO_REFETCH = { refetchOnWindowFocus: false, refetchOnReconnect: false };
 
@@ -14,9 +14,9 @@ function OnceFetched({ children }: PropsWithChildren): ReactNode {
  * react-admin resets a form whenever its record changes, which would wipe what was typed. So this
  * waits for the fresh record, and doesn't fetch it again by itself.
  */
-export function FreshEdit({ children }: PropsWithChildren): ReactElement {
+export function FreshEdit({ children, ...props }: EditProps): ReactElement {
   return (
-    <Edit queryOptions={NO_REFETCH}>
+    <Edit {...props} queryOptions={NO_REFETCH}>
       <OnceFetched>{children}</OnceFetched>
     </Edit>
   );

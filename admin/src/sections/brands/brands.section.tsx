@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import {
   Create,
   DataTable,
-  Edit,
   List,
   NumberInput,
   SaveButton,
@@ -17,6 +16,7 @@ import {
   Toolbar,
 } from "react-admin";
 import { useWording } from "../../language.ts";
+import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { YuanField, YuanInput } from "../../parts/money.tsx";
 import { validateWith } from "../../parts/validate-with.ts";
 import type { ConsoleSection } from "../../section.ts";
@@ -82,9 +82,9 @@ const BrandCreate = (): ReactElement => (
 );
 
 const BrandEdit = (): ReactElement => (
-  <Edit sx={{ maxWidth: 640 }}>
+  <FreshEdit sx={{ maxWidth: 640 }}>
     <BrandForm />
-  </Edit>
+  </FreshEdit>
 );
 
 export const brandsSection: ConsoleSection = {

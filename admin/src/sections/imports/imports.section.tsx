@@ -35,7 +35,10 @@ function ImportHistory(): ReactElement {
         <DataTable.Col source="asOf" sx={ONE_LINE} />
         <DataTable.NumberCol source="added" />
         <DataTable.NumberCol source="changed" />
-        <DataTable.Col source="ranBy" />
+        <DataTable.Col<ImportRecord>
+          source="ranBy"
+          render={({ ranBy }) => (ranBy === "system" ? say(words.system) : ranBy)}
+        />
         <DataTable.Col<ImportRecord> source="undo" render={undoCell} />
       </DataTable>
     </List>

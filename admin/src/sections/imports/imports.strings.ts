@@ -91,6 +91,7 @@ export const words = {
   lateRows: { en: "Late rows (up to 50): ", zh: "迟到的行（最多列出 50 行）：" },
   ignored: { en: "Columns ignored: ", zh: "未使用的列：" },
   undo: { en: "Undo", zh: "撤销" },
+  system: { en: "System", zh: "系统" },
   undone: { en: "Undone", zh: "已撤销" },
   undoTitle: { en: "Take back this import?", zh: "撤销这次导入？" },
   undoText: {

@@ -5,7 +5,6 @@ import {
   BooleanField,
   BooleanInput,
   DataTable,
-  Edit,
   EditButton,
   List,
   SaveButton,
@@ -13,6 +12,7 @@ import {
   Toolbar,
 } from "react-admin";
 import { useWording } from "../../language.ts";
+import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { YuanField, YuanInput } from "../../parts/money.tsx";
 import { ProductName } from "../../parts/ProductName.tsx";
 import { validateWith } from "../../parts/validate-with.ts";
@@ -43,7 +43,7 @@ function ProductList(): ReactElement {
 
 function ProductEdit(): ReactElement {
   return (
-    <Edit title={<ProductName source="id" />} sx={{ maxWidth: 480 }}>
+    <FreshEdit title={<ProductName source="id" />} sx={{ maxWidth: 480 }}>
       <SimpleForm
         validate={validateWith(productOfferSchema)}
         toolbar={
@@ -56,7 +56,7 @@ function ProductEdit(): ReactElement {
         <YuanInput source="priceCents" helperText="resources.products.priceNote" />
         <BooleanInput source="onSale" />
       </SimpleForm>
-    </Edit>
+    </FreshEdit>
   );
 }
 
