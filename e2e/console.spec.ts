@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { newEmail } from "./support/backend.ts";
+import { openConsole } from "./support/console.ts";
 import { expect, test } from "./support/test.ts";
 
 test.use({ viewport: { width: 1280, height: 800 } });
@@ -43,16 +44,13 @@ test("only an operator gets in, at the page that they asked for", async ({ page,
 });
 
 test.describe("signed in", () => {
-  test.beforeEach(({ page, operator }) =>
-    page.addInitScript((token) => localStorage.setItem("console.token", token), operator.token),
-  );
-
   test("a payment is granted once, and lands in the ledger and the audit log", async ({
     page,
+    operator,
     backend,
   }) => {
     const buyer = await backend.signUp();
-    await page.goto("/admin/#/users");
+    await openConsole(page, operator, "users");
     await page.getByPlaceholder("Name, phone or e-mail").fill(buyer.email);
     await expect(page.getByRole("row")).toHaveCount(2);
     await page.getByRole("cell", { name: buyer.email }).click();
@@ -79,9 +77,9 @@ test.describe("signed in", () => {
     ).toHaveCount(1);
   });
 
-  test("a district is granted by its name", async ({ page, backend }) => {
+  test("a district is granted by its name", async ({ page, operator, backend }) => {
     const buyer = await backend.signUp();
-    await page.goto(`/admin/#/users/${buyer.id}/show`);
+    await openConsole(page, operator, `users/${buyer.id}/show`);
     await page.getByRole("button", { name: "Grant a purchase" }).click();
     await page.getByRole("combobox", { name: "Product" }).click();
     await page.getByRole("option", { name: "District unlock" }).click();
@@ -96,8 +94,12 @@ test.describe("signed in", () => {
     await expect(page.getByRole("row", { name: "District unlock 1 310115" })).toBeVisible();
   });
 
-  test("a price is typed in yuan and reaches the app in fen", async ({ page, backend }) => {
-    await page.goto("/admin/#/products/client-finder-year");
+  test("a price is typed in yuan and reaches the app in fen", async ({
+    page,
+    operator,
+    backend,
+  }) => {
+    await openConsole(page, operator, "products/client-finder-year");
     await expect(page.getByLabel("Price", { exact: true })).toHaveValue("998");
     await page.getByLabel("Price", { exact: true }).fill("1。2。3");
     await page.getByRole("button", { name: "Save" }).click();
@@ -108,10 +110,10 @@ test.describe("signed in", () => {
     expect((await backend.guest.get("/products")).body.items.at(-1).priceCents).toBe(101_999);
   });
 
-  test("a later page of a list survives a reload", async ({ page, backend }) => {
+  test("a later page of a list survives a reload", async ({ page, operator, backend }) => {
     const emails = Array.from({ length: 11 }, (_, n) => `paged-${n}@example.com`);
     for (const email of emails) await backend.signUp({ email });
-    await page.goto(`/admin/#/users?filter={"q":"paged-"}&perPage=5&page=2`);
+    await openConsole(page, operator, `users?filter={"q":"paged-"}&perPage=5&page=2`);
     await expect(page.getByRole("cell", { name: "paged-" })).toHaveText(
       emails.slice(1, 6).reverse(),
     );

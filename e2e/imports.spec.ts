@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
 import { startBackend } from "./support/backend.ts";
+import { openConsole } from "./support/console.ts";
 import { expect, test as sharedTest } from "./support/test.ts";
 
 // Importing replaces the sample, so it gets a server that no other test uses.
@@ -15,8 +16,6 @@ const test = sharedTest.extend({
     { scope: "worker", timeout: 600_000 },
   ],
 });
-
-test.use({ viewport: { width: 1280, height: 800 } });
 
 const hotels = Array.from(
   { length: 24 },
@@ -45,12 +44,11 @@ test("an operator uploads, matches, previews, imports and takes back a file", as
   backend,
   operator,
 }) => {
-  await page.addInitScript((token) => localStorage.setItem("console.token", token), operator.token);
   const coverage = async () =>
     (await backend.guest.get("/site-coverage?lat=31.23&lng=121.47&radiusKm=5")).body;
   const preview = () => page.getByRole("button", { name: "Preview" }).click();
 
-  await page.goto("/admin/#/imports");
+  await openConsole(page, operator, "imports");
   await page.getByRole("link", { name: "Import a file" }).click();
   expect(await downloaded(page, "Download a template")).toContain(
     "id,name,lng,lat,address,list_price",

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { openConsole } from "./support/console.ts";
 import { expect, test } from "./support/test.ts";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
@@ -40,8 +41,7 @@ test("a brand that an operator creates is found, read, and handed to the calcula
   page,
   operator,
 }) => {
-  await page.addInitScript((token) => localStorage.setItem("console.token", token), operator.token);
-  await page.goto("/admin/#/brands/create");
+  await openConsole(page, operator, "brands/create");
   const fields = {
     name: "Harbour Test Inn",
     segment: "商务",
