@@ -22,8 +22,8 @@ export const CHAINS_BY_GROUP: Record<string, Partial<Record<Tier, string>>> = {
     midscale:
       "维也纳|ViennaHotel 维也纳国际 维也纳智好 维也纳3好|维也纳三好 维也纳好眠 维纳斯皇家|维纳斯国际 麗枫|丽枫|Lavande 喆啡|JamesJoyce 希岸|Xana " +
       "^白玉兰 锦江都城|Metropolo 凯里亚德|Kyriad 康铂|Campanile ~潮漫 ZMAX|满兮 ~丽怡|CountryInn 非繁城品|非繁 欢朋|希尔顿欢朋|HamptonbyHilton " +
-      "郁锦香|GoldenTulip 枫渡 憬黎 欧暇地中海 ^云居 丽柏|ParkInn",
-    upscale: "丽筠 丽笙|RadissonBlu 丽亭|ParkPlaza 丽芮|RadissonRED 暻阁",
+      "郁锦香|GoldenTulip 枫渡 憬黎 原拓 欧暇地中海 ^云居 丽柏|ParkInn",
+    upscale: "丽筠 丽笙|RadissonBlu 丽亭|ParkPlaza 丽芮|RadissonRED 暻阁 锦江大酒店|锦江饭店",
   },
   首旅如家: {
     economy:
@@ -51,7 +51,7 @@ export const CHAINS_BY_GROUP: Record<string, Partial<Record<Tier, string>>> = {
   清沐: { economy: "清沐" },
   雅斯特: { midscale: "雅斯特 雅斯菲尔" },
   美豪: { midscale: "美豪 美豪丽致 美豪雅致 美豪怡致" },
-  艺龙: { midscale: "艺龙 艺龙安悦 艺龙安云 艺龙壹棠 艺选 ~壹棠" },
+  艺龙: { midscale: "艺龙 艺龙安悦 艺龙安云 艺龙壹棠 艺选 ~壹棠 ~同派" },
   丽呈: { midscale: "丽呈 丽呈睿轩 丽呈東谷|丽呈东谷" },
   秋果: { midscale: "秋果" },
   柏高: { midscale: "柏高" },
@@ -59,6 +59,13 @@ export const CHAINS_BY_GROUP: Record<string, Partial<Record<Tier, string>>> = {
   时光漫步: { midscale: "时光漫步" },
   云和夜泊: { midscale: "云和夜泊" },
   格雷斯: { midscale: "格雷斯" },
+  麦新格: { midscale: "麦新格" },
+  星河湾: { upscale: "~星河湾" },
+  城市名人: { upscale: "~城市名人" },
+  逸米: { economy: "~逸米" },
+  香雪海: { midscale: "~香雪海" },
+  珀丽: { upscale: "~珀丽|Rosedale" },
+  莎玛: { upscale: "莎玛|Shama" },
   唯庭: { midscale: "唯庭" },
   蔚徕: { midscale: "蔚徕" },
   希诺: { midscale: "CityNote|希诺酒店" },

@@ -20,7 +20,7 @@ interface Spelling {
 }
 
 const HOTEL_WORD =
-  /^(?:(?:国际)?大?酒店|大?饭店|度假|温泉度假|套房|(?:行政|服务|酒店)式?公寓|hotel|resort|$)/;
+  /^(?:(?:国际)?大?酒店|大?饭店|度假|温泉度假|套房|府邸|(?:行政|服务|酒店)式?公寓|hotel|resort|$)/;
 /** Small inns borrow grand names. */
 const SMALL_INN = /宾馆|民宿|客栈|旅馆|旅社|旅店|招待所|电竞|快捷|商务|主题|影[音院]/;
 
@@ -62,7 +62,7 @@ function isMeant(word: string, before: string, after: string): boolean {
   // Not the tail of another word or number, as in 17天.
   if (/^[a-z\d]/.test(word) && /[a-z\d]$/.test(before) && !/^[a-z]{6}/.test(word)) return false;
   if (chain.tier === "economy" || chain.tier === "midscale") return true;
-  return (namesAHotel || word.length > 2) && !SMALL_INN.test(before + after);
+  return (namesAHotel || word.length > 2 || /服务式?公寓$/.test(after)) && !SMALL_INN.test(before + after);
 }
 
 export function recogniseChain(hotelName: string): Chain | null {
