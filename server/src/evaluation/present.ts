@@ -36,8 +36,6 @@ export function presentReadings<Id extends IndicatorId>(
   return Object.fromEntries(entries) as Record<Id, Reading>;
 }
 
-export const roundKm = (km: number): number => Math.round(km * 1000) / 1000;
-
 /** `km` must stay last: the server encodes all before it just once. */
 export const presentHotel = (hotel: Hotel, km: number): ReportHotel => ({
   name: hotel.name,
@@ -48,7 +46,7 @@ export const presentHotel = (hotel: Hotel, km: number): ReportHotel => ({
   adrCents: hotel.price,
   lat: Math.round(hotel.lat * 1e6) / 1e6,
   lng: Math.round(hotel.lng * 1e6) / 1e6,
-  km: roundKm(km),
+  km: Math.round(km * 1000) / 1000,
 });
 
 export const presentHotels = ({ hotels, km }: HotelSet): ReportHotel[] =>

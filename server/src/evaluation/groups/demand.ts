@@ -1,10 +1,9 @@
 import { distanceKm, type Point } from "@hotel-invest/common";
 import type { PlaceKind } from "@hotel-invest/common/market";
-import { blank, type Reading, type ReportPlace } from "@hotel-invest/common/report";
+import { blank, roundFigure, type Reading, type ReportPlace } from "@hotel-invest/common/report";
 import type { Place, PlacesByKind } from "../../market/snapshot/snapshot.ts";
 import { sum } from "../../statistics.ts";
 import { itemsIn, type Area } from "../area.ts";
-import { roundKm } from "../present.ts";
 import { counted, estimatedIf, measured, sumOf, type Readings } from "../readings.ts";
 
 const HUB_REACH_KM = 50;
@@ -90,7 +89,7 @@ export function demand(
   const places = circle
     ? [...named, ...largest(planned, PLANNED_LISTED)].map(
         ({ name, kind, size, planned, lat, lng }) => {
-          const km = roundKm(distanceKm(circle, { lat, lng }));
+          const km = roundFigure(distanceKm(circle, { lat, lng }), "km");
           return { name, kind, size, planned: planned === true, lat, lng, km };
         },
       )

@@ -62,7 +62,10 @@ function isMeant(word: string, before: string, after: string): boolean {
   // Not the tail of another word or number, as in 17天.
   if (/^[a-z\d]/.test(word) && /[a-z\d]$/.test(before) && !/^[a-z]{6}/.test(word)) return false;
   if (chain.tier === "economy" || chain.tier === "midscale") return true;
-  return (namesAHotel || word.length > 2 || /服务式?公寓$/.test(after)) && !SMALL_INN.test(before + after);
+  return (
+    (namesAHotel || word.length > 2 || /服务式?公寓$/.test(after)) &&
+    !SMALL_INN.test(before + after)
+  );
 }
 
 export function recogniseChain(hotelName: string): Chain | null {
