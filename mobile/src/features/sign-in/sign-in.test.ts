@@ -38,6 +38,28 @@ test("field case Sign-in: five 401s at once on a listing open one sign-in, which
   expect(router.canGoBack()).toBe(false);
 });
 
+test("a wrong code and an expired one each show their error beside the field", async () => {
+  const { email, client } = await signUp();
+  const { path } = await launchApp("/sign-in");
+  fireEvent.changeText(await screen.findByTestId("sign-in-address"), email);
+  const code = await codeAfter(email, () => {
+    fireEvent.press(screen.getByTestId("sign-in-send"));
+    return screen.findByTestId("sign-in-code");
+  });
+  const wrong = code === "000000" ? "000001" : "000000";
+  fireEvent.changeText(screen.getByTestId("sign-in-code"), wrong);
+  await screen.findByText("That code is wrong");
+
+  // A code expires with its fifth guess, as it does with its fifth minute.
+  for (let guess = 2; guess <= 5; guess++) {
+    await client.post("/auth/verify", { email, code: wrong }, { validateStatus: null });
+  }
+  fireEvent.changeText(screen.getByTestId("sign-in-code"), code);
+  await screen.findByText("That code has expired. Ask for a new one.");
+  expect(screen.getByTestId("sign-in-code")).toHaveProp("aria-invalid", true);
+  expect(path()).toBe("/sign-in");
+});
+
 test("a 402 opens Membership at the district that was locked", async () => {
   rememberSession((await signUp()).session);
   await launchApp("/settings");
