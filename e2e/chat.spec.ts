@@ -89,6 +89,36 @@ test("a chat reads offline, and what was typed is sent once, in order, after a r
   await expect(page.getByTestId("message")).toHaveText(["Second", "First", "Welcome"]);
 });
 
+test("two tabs keep each other's unsent messages, and sign out together", async ({
+  page,
+  context,
+  signIn,
+  backend,
+  operator,
+}) => {
+  const chat = await startChat(await signIn(), await backend.signUp(), operator);
+  const [first, second] = [page, await context.newPage()];
+  for (const tab of [first, second]) {
+    await tab.goto(`/chat/${chat.id}`);
+    await expect(tab.getByRole("textbox", { name: "Message" })).toBeVisible();
+  }
+  await context.route("**/api/**", (route) => route.abort());
+  await type(first, "From the first");
+  await expect(bubble(second, "From the first")).toContainText("Will be sent");
+  await type(second, "From the second");
+  await expect(bubble(first, "From the second")).toContainText("Will be sent");
+  await first.close();
+  await second.reload();
+  await context.unroute("**/api/**");
+  await expect.poll(chat.stored).toEqual(["From the first", "From the second"]);
+  await expect(second.getByTestId("message")).toHaveText(["From the second", "From the first"]);
+
+  const third = await context.newPage();
+  await third.goto("/settings");
+  await third.getByRole("button", { name: "Sign out" }).click();
+  await expect(second.getByTestId("message")).toHaveCount(0);
+});
+
 test("a chat outlives its listing and its seller, and a refused message keeps its text", async ({
   page,
   signIn,

@@ -20,7 +20,7 @@ type Reducers = typeof storedReducers & typeof passingReducers;
 export type AppState = { [Name in keyof Reducers]: ReturnType<Reducers[Name]> };
 
 export interface Persistence {
-  /** Resolves once every change so far is on disk. */
+  /** Resolves once every change so far is on disk, or the user has been told that it is full. */
   flush(): Promise<unknown>;
 }
 

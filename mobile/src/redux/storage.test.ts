@@ -1,12 +1,15 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { selectOwnJobs } from "@/features/outbox/outbox.saga";
 import { sendJob } from "@/features/outbox/useOutbox";
+import * as files from "@/services/files";
 import { openDocuments } from "@/services/documents";
+import { offlineCache } from "@/services/offline-cache";
 import { launchApp, rememberSession } from "@/test/app";
 import { LISTING, signUp } from "@/test/backend";
 import { bytesOnDisk, disk } from "@/test/disk";
 import { network } from "@/test/network";
 import { api } from "./api";
+import { receiptHeld } from "./receipts.slice";
 import { signedIn, signedOut, tokenRefused } from "./session.slice";
 
 const { longList } = api.injectEndpoints({
@@ -66,6 +69,38 @@ test("on a full disk, cached lists make way for the outbox", async () => {
   disk.set("another app's share", "x".repeat(6e6 - bytesOnDisk() - 30));
   await act(() => store.dispatch(sendJob(job)));
   expect(disk.get("persist:outbox")).toContain(LISTING.title);
+});
+
+const FULL = "This device's storage is full";
+
+test.each([
+  ["outbox", () => sendJob(job), LISTING.title],
+  ["receipts", (ownerId) => receiptHeld({ ownerId, receipt: "paid-for" }), "paid-for"],
+])("with no room for the %s the user is told, until it is stored", async (slice, change, trace) => {
+  const { store, user } = await launchAs();
+  await balance(0);
+  await act(() => network.setOnline(false));
+  await offlineCache.clear();
+  disk.set("another app's share", "x".repeat(6e6 - bytesOnDisk() - 30));
+  await act(async () => store.dispatch(change(user.id)));
+  await screen.findByText(FULL);
+  expect(disk.get(`persist:${slice}`)).not.toContain(trace);
+
+  disk.delete("another app's share");
+  await waitFor(() => expect(screen.queryByText(FULL)).toBeNull());
+  expect(disk.get(`persist:${slice}`)).toContain(trace);
+});
+
+test("with no room for a report the user is told, until it is stored", async () => {
+  const { store } = await launchAs();
+  const documents = openDocuments("kept", store.getState);
+  const writing = jest.spyOn(files, "writeDocument").mockRejectedValue(new Error("Disk full"));
+  await expect(documents.put("report", "paid for")).rejects.toThrow("No room");
+  await screen.findByText(FULL);
+
+  writing.mockRestore();
+  await waitFor(() => expect(screen.queryByText(FULL)).toBeNull());
+  expect(await documents.get("report")).toBe("paid for");
 });
 
 test("field case Storage: a fetch that the app was closed in the middle of is made again", async () => {

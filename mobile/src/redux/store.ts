@@ -1,28 +1,18 @@
-import { configureStore, type Reducer, type Store } from "@reduxjs/toolkit";
-import { persistReducer, persistStore } from "redux-persist";
+import { configureStore, type Store } from "@reduxjs/toolkit";
+import { persistStore } from "redux-persist";
 import createSagaMiddleware, { type Saga } from "redux-saga";
 import { watchConnection } from "@/services/connection";
-import { durableStorage } from "@/services/durable-storage";
 import { connectHttp } from "@/services/http";
 import { api, refetchAll } from "./api";
 import { connectionChanged, selectOnline } from "./connection.slice";
 import { followForeground } from "./foreground";
+import { persistSlices } from "./persistence";
 import { sessionSaga } from "./session.saga";
-import { passingReducers, storedReducers, type AppState, type Persistence } from "./state";
+import { passingReducers, type AppState, type Persistence } from "./state";
 
 export interface RunningStore {
   store: Store<AppState>;
   stop(): void;
-}
-
-/** Each slice has a key of its own, so that no one value grows large. */
-function persisted(reducers: typeof storedReducers): typeof storedReducers {
-  const entries = Object.entries(reducers).map(([key, reducer]) => [
-    key,
-    // With a timeout, a slow disk would start the slice empty and then overwrite what was stored.
-    persistReducer({ key, storage: durableStorage, timeout: 0 }, reducer as Reducer),
-  ]);
-  return Object.fromEntries(entries);
 }
 
 function followConnection(store: Store<AppState>): () => void {
@@ -36,9 +26,10 @@ function followConnection(store: Store<AppState>): () => void {
 /** Resolves once what was stored has been read back and the sagas run. */
 export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
   const persistence: Persistence = { flush: async () => undefined };
+  const slices = persistSlices();
   const sagas = createSagaMiddleware();
   const store = configureStore({
-    reducer: { ...persisted(storedReducers), ...passingReducers, [api.reducerPath]: api.reducer },
+    reducer: { ...slices.reducers, ...passingReducers, [api.reducerPath]: api.reducer },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: persistence },
@@ -55,6 +46,7 @@ export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
     connectHttp(store),
     followConnection(store),
     followForeground(store),
+    slices.followOtherTabs(store, persistence),
     ...[sessionSaga, ...featureSagas].map((saga) => sagas.run(saga).cancel),
     // Clears the timers that would later drop unused data.
     () => store.dispatch(api.util.resetApiState()),

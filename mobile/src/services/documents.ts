@@ -1,10 +1,11 @@
 import { selectOwnerId } from "@/redux/session.slice";
 import type { AppState } from "@/redux/state";
+import { writeDurably } from "./durable-writes";
 import { documentIds, readDocument, removeDocument, writeDocument } from "./files";
 
 export interface Documents<Value> {
   get(id: string): Promise<Value | undefined>;
-  /** Rejects when the disk is full. Nothing is evicted from here. */
+  /** Rejects when the disk is full, and is then stored once there is room. Nothing is evicted. */
   put(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;
   ids(): Promise<string[]>;
@@ -19,12 +20,16 @@ export function openDocuments<Value>(
   const shelf = { ownerId: currentOwner(), collection };
   // Ids come from links too, and must not name a path.
   const nameOf = encodeURIComponent;
+  async function change(id: string, write: () => Promise<void>): Promise<void> {
+    const isStored = await writeDurably(`${shelf.ownerId}/${collection}/${id}`, async () => {
+      if (currentOwner() === shelf.ownerId) await write();
+    });
+    if (!isStored) throw new Error(`No room for ${collection}`);
+  }
   return {
     get: (id) => readDocument(shelf, nameOf(id)) as Promise<Value | undefined>,
-    async put(id, value) {
-      if (currentOwner() === shelf.ownerId) await writeDocument(shelf, nameOf(id), value);
-    },
-    remove: (id) => removeDocument(shelf, nameOf(id)),
+    put: (id, value) => change(id, () => writeDocument(shelf, nameOf(id), value)),
+    remove: (id) => change(id, () => removeDocument(shelf, nameOf(id))),
     ids: async () => (await documentIds(shelf)).map(decodeURIComponent),
   };
 }

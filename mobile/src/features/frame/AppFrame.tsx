@@ -11,6 +11,7 @@ import { reportsSaga } from "@/features/reports/library/reports.saga";
 import { startStore, type RunningStore } from "@/redux/store";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
 import { PlatformRoot } from "./PlatformRoot";
+import { StorageFullBanner } from "./StorageFullBanner";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -43,6 +44,7 @@ export function AppFrame(): ReactElement | null {
         <ThemeRoot>
           <RootSiblingParent>
             <Navigator />
+            <StorageFullBanner />
             <ConfirmHost />
           </RootSiblingParent>
         </ThemeRoot>

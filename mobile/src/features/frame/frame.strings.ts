@@ -12,11 +12,17 @@ export const frameStrings = defineStrings({
     notFound: "Page not found",
     notFoundHint: "The link may be old or mistyped.",
     goHome: "Go to Home",
+    storageFull: "This device's storage is full",
+    storageFullHint:
+      "Free some space before closing the app. Until then, what is unsent or unconfirmed can be lost, and new reports won't open offline.",
   },
   zh: {
     tabs: { index: "首页", listings: "项目", evaluate: "选址", messages: "消息", me: "我的" },
     notFound: "页面不存在",
     notFoundHint: "链接可能已失效或输入有误。",
     goHome: "回到首页",
+    storageFull: "设备存储空间已满",
+    storageFullHint:
+      "请先清理空间再关闭应用，否则未发送的内容和未确认的购买可能丢失，新报告也无法离线查看。",
   },
 });

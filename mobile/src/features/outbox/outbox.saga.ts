@@ -1,6 +1,6 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, type Action } from "@reduxjs/toolkit";
 import type { SagaIterator } from "redux-saga";
-import { call, put, select, takeEvery } from "redux-saga/effects";
+import { call, put, putResolve, select, takeEvery } from "redux-saga/effects";
 import { api } from "@/redux/api";
 import { connectionChanged } from "@/redux/connection.slice";
 import {
@@ -12,10 +12,11 @@ import {
   type KeptImage,
   type QueuedJob,
 } from "@/redux/outbox.slice";
+import { sliceAdopted } from "@/redux/persistence";
 import { createWaiters, drain } from "@/redux/queue.saga";
 import { selectOwnerId } from "@/redux/session.slice";
 import { selectLanguage } from "@/redux/settings.slice";
-import type { AppState } from "@/redux/state";
+import type { AppState, AppThunk } from "@/redux/state";
 import { failureOf, isUnanswered, type ApiFailure } from "@/services/failure";
 import { readCopy, removeDocument, type Shelf } from "@/services/files";
 import { http } from "@/services/http";
@@ -34,11 +35,15 @@ export const selectOwnJobs = createSelector(
   (jobs, owner) => jobs.filter(({ ownerId }) => ownerId === owner),
 );
 
+const flushed: AppThunk<Promise<unknown>> = (_dispatch, _getState, { flush }) => flush();
+
 function* upload({ id, ownerId }: QueuedJob, { uri, copy }: KeptImage): SagaIterator {
   const bytes: ArrayBuffer = yield call(readCopy, imageShelf(ownerId), copy);
   if ((yield select(selectOwnerId)) !== ownerId) return;
   const url: string = yield call(uploadBytes, bytes);
   yield put(imageUploaded({ id, uri, url }));
+  // The stored job must stop needing the copy before the copy goes.
+  yield putResolve(flushed as unknown as Action);
   yield call(removeDocument, imageShelf(ownerId), copy);
 }
 
@@ -60,6 +65,10 @@ function* advance(job: QueuedJob): SagaIterator<boolean> {
       outcomes.settleAll({ status: "queued" });
       return false;
     }
+    // Another tab may have taken this step meanwhile, and used up the image.
+    const jobs: QueuedJob[] = yield select(selectOwnJobs);
+    if (jobs.some(({ id, images }) => id === job.id && images.length < job.images.length))
+      return true;
     yield put(jobRefused({ id: job.id, failure }));
     outcomes.settle(job.id, { status: "failed", failure });
   }
@@ -69,6 +78,10 @@ function* advance(job: QueuedJob): SagaIterator<boolean> {
 export function* outboxSaga(): SagaIterator {
   yield takeEvery(connectionChanged.match, ({ payload: online }) => {
     if (!online) outcomes.settleAll({ status: "queued" });
+  });
+  // Another tab may be the one to send a job, and its answer then never comes here.
+  yield takeEvery(sliceAdopted.match, ({ payload: slice }) => {
+    if (slice === "outbox") outcomes.settleAll({ status: "queued" });
   });
   yield call(drain<QueuedJob>, {
     selectNext: (state) => selectOwnJobs(state).find(({ failure }) => !failure),

@@ -17,6 +17,11 @@ const FULL = {
   zh: "待发送的内容过多，请联网或删除部分内容后重试。",
 };
 
+const PHOTO_NOT_KEPT = {
+  en: "A photo could not be stored. Free some space on this device, or choose it again.",
+  zh: "照片保存失败，请清理设备存储空间或重新选择。",
+};
+
 const discardJob =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
@@ -38,7 +43,11 @@ export const sendJob =
     const images = [];
     for (const uri of new Set(uris)) {
       const image = kept.find((known) => known.uri === uri) ?? { uri, copy: randomUUID() };
-      if (!kept.includes(image)) await keepCopy(imageShelf(ownerId), image.copy, uri);
+      if (!kept.includes(image)) {
+        await keepCopy(imageShelf(ownerId), image.copy, uri).catch(() => {
+          throw localFailure("photo_not_kept", PHOTO_NOT_KEPT[selectLanguage(getState())]);
+        });
+      }
       images.push(image);
     }
     const canSend = selectOnline(getState()) && selectSignedIn(getState());
@@ -53,7 +62,7 @@ interface Outbox<Data> {
   jobs: QueuedJob<Data>[];
   /**
    * Stores the job, replacing one with the same id, and resolves when it is sent, refused, or left
-   * to wait for the network. It rejects only if the job could not be stored.
+   * to wait for the network. It rejects only if the queue, or the disk for its images, is full.
    */
   send<Reply>(job: Omit<Job<Data>, "kind">): Promise<Outcome<Reply>>;
   retry(id: string): void;
