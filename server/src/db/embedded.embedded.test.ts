@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import { syncBuiltinESMExports } from "node:module";
+import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { startServerProcess } from "../test/process.ts";
@@ -15,6 +16,20 @@ test("a second process is refused, and a crash frees the folder", async () => {
   await expect(connect(storage)).rejects.toThrow(/Another process .* console/);
   await first.stop("SIGKILL");
   await (await connect(storage)).close();
+});
+
+test("the log shrinks again within a minute of a large write", async () => {
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+  const { db, close } = await connect(storage);
+  const segments = () =>
+    fs.readdirSync(join(storage.dataDir, "database/pg_wal")).filter((name) => /^\d/.test(name));
+  await db.execute(
+    sql`create table probe as select repeat('x', 1000) from generate_series(1, 50000)`,
+  );
+  expect(segments().length).toBeGreaterThan(2);
+  vi.advanceTimersByTime(60_000).useRealTimers();
+  await expect.poll(() => segments().length).toBe(1);
+  await close();
 });
 
 test("each commit is synced to disk", async () => {
