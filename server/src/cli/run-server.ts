@@ -1,7 +1,6 @@
 /** What `demo` and `serve` have in common: open, prepare, listen, and stop cleanly on a signal. */
 import { once } from "node:events";
 import type { Logger } from "pino";
-import { createApp, createServices } from "../app.ts";
 import type { Config } from "../config.ts";
 import { connect } from "../db/connect.ts";
 import { sweepExpired } from "../features/accounts/sweep.service.ts";
@@ -27,6 +26,8 @@ function keepSweeping(services: Services): NodeJS.Timeout {
 }
 
 export async function runServer(plan: ServerPlan): Promise<void> {
+  // Loaded here, so that the commands that serve nothing don't wait for every route.
+  const { createApp, createServices } = await import("../app.ts");
   const { db, close } = await connect(plan.config);
   try {
     const services = await createServices(db, plan.config, plan.log);

@@ -1,6 +1,5 @@
 /** How `serve` delivers sign-in codes. */
 import { createHmac } from "node:crypto";
-import { createTransport } from "nodemailer";
 import type { CodeMessage, CodeSender } from "../../config.ts";
 import { CODE_MINUTES } from "./sign-in.limits.ts";
 
@@ -17,13 +16,15 @@ const textOf = ({ code, language }: CodeMessage): string =>
   })[language];
 
 export function smtpSender(url: string, from: string): CodeSender {
-  const transport = createTransport({
-    url,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
   return async (message) => {
+    // Loaded here, so that no command waits for it to start.
+    const { createTransport } = await import("nodemailer");
+    const transport = createTransport({
+      url,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    });
     await transport.sendMail({
       from,
       to: message.to,
