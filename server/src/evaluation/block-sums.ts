@@ -35,13 +35,19 @@ function addRows(sums: Sums, history: BlockHistory, rows: number[], month: Month
   const sold = history.sold.in(month);
   const revenue = history.revenue.in(month);
   if (!available || !sold || !revenue) return;
+  let availableSum = 0;
+  let soldSum = 0;
+  let revenueSum = 0;
   for (let at = 0; at < rows.length; at++) {
     const row = rows[at];
     if (available[row] === UNKNOWN) continue;
-    sums.available += available[row];
-    sums.sold += sold[row];
-    sums.revenue += revenue[row];
+    availableSum += available[row];
+    soldSum += sold[row];
+    revenueSum += revenue[row];
   }
+  sums.available += availableSum;
+  sums.sold += soldSum;
+  sums.revenue += revenueSum;
 }
 
 /** Oldest first. A month with nothing released is left out. */

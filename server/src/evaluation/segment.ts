@@ -1,6 +1,6 @@
 /** The part of an area that one tier, or all tiers together, makes up. */
 import { TIERS, type Tier } from "@hotel-invest/common";
-import { HISTORY_MONTHS, type Block } from "../market/snapshot/snapshot.ts";
+import { HISTORY_MONTHS, type Block, type Hotel } from "../market/snapshot/snapshot.ts";
 import type { Area, HotelSet } from "./area.ts";
 import { sumByMonth, type MonthSums } from "./block-sums.ts";
 import { windowEnding } from "./windows.ts";
@@ -8,7 +8,6 @@ import { windowEnding } from "./windows.ts";
 export interface Segment extends HotelSet {
   area: Area;
   blocks: Block[];
-  /** Released sums for each month of the history. */
   months: MonthSums[];
 }
 
@@ -16,19 +15,34 @@ export interface TierSegment extends Segment {
   tier: Tier;
 }
 
-function segmentOf(area: Area, set: HotelSet, blocks: Block[]): Segment {
-  const history = windowEnding(area.city.latest.performanceMonth, HISTORY_MONTHS);
-  return { hotels: set.hotels, km: set.km, area, blocks, months: sumByMonth(blocks, history) };
-}
+/** Released sums for each month of the history. */
+export const historyOf = ({ city }: Area, blocks: Block[]): MonthSums[] =>
+  sumByMonth(blocks, windowEnding(city.latest.performanceMonth, HISTORY_MONTHS));
+
+export const blocksOfTier = ({ blocks }: Area, tier: Tier): Block[] =>
+  blocks.filter((block) => block.tier === tier);
+
+const segmentOf = (area: Area, { hotels, km }: HotelSet, blocks: Block[]): Segment => ({
+  hotels,
+  km,
+  area,
+  blocks,
+  months: historyOf(area, blocks),
+});
 
 export const wholeSegment = (area: Area): Segment => segmentOf(area, area.open, area.blocks);
 
 /** In the order of `TIERS`. */
+export function tierSizes(hotels: Hotel[]): number[] {
+  const sizes = TIERS.map(() => 0);
+  for (const { tierRank } of hotels) if (tierRank >= 0) sizes[tierRank]++;
+  return sizes;
+}
+
+/** In the order of `TIERS`, each keeping the area's order of hotels. */
 export function tierSegments(area: Area): TierSegment[] {
   const { hotels, km } = area.open;
-  const sizes = TIERS.map(() => 0);
-  for (let at = 0; at < hotels.length; at++)
-    if (hotels[at].tierRank >= 0) sizes[hotels[at].tierRank]++;
+  const sizes = tierSizes(hotels);
   const sets = sizes.map((size): HotelSet => ({
     hotels: new Array(size),
     km: new Array(km.length && size),
@@ -40,10 +54,10 @@ export function tierSegments(area: Area): TierSegment[] {
     sets[rank].hotels[place] = hotels[at];
     if (km.length > 0) sets[rank].km[place] = km[at];
   }
-  return TIERS.map((tier, rank) => {
-    const blocks = area.blocks.filter((block) => block.tier === tier);
-    return { tier, ...segmentOf(area, sets[rank], blocks) };
-  });
+  return TIERS.map((tier, rank) => ({
+    tier,
+    ...segmentOf(area, sets[rank], blocksOfTier(area, tier)),
+  }));
 }
 
 /** The released months among the 12 up to the city's latest. */

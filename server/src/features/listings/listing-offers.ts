@@ -1,8 +1,9 @@
 /** What live listings ask, for the site report's rent and transfer indicators. */
 import type { Bounds } from "@hotel-invest/common";
 import type { ListingType } from "@hotel-invest/common/listings";
-import { and, between, eq } from "drizzle-orm";
+import { and, between, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { preparedOnce } from "../../db/prepared.ts";
 import { isLive, listings } from "./listings.table.ts";
 
 export interface LiveOffer {
@@ -17,19 +18,26 @@ export interface LiveOffer {
   monthlyRentCents: number | null;
 }
 
+const { type, lat, lng, rooms, areaSqm, priceCents, monthlyRentCents } = listings;
+const OFFER_COLUMNS = { type, lat, lng, rooms, areaSqm, priceCents, monthlyRentCents };
+
+const boundsQuery = preparedOnce((db) => {
+  const [south, north, west, east] = ["south", "north", "west", "east"].map(sql.placeholder);
+  const within = and(between(lat, south, north), between(lng, west, east));
+  return db.select(OFFER_COLUMNS).from(listings).where(and(isLive, within)).prepare("live_offers");
+});
+
 export async function liveOffers(
   db: Database,
   scope: Bounds | { cityCode: string },
 ): Promise<LiveOffer[]> {
-  const { type, lat, lng, rooms, areaSqm, priceCents, monthlyRentCents } = listings;
-  const within =
+  const rows =
     "cityCode" in scope
-      ? eq(listings.city, scope.cityCode)
-      : and(between(lat, scope.south, scope.north), between(lng, scope.west, scope.east));
-  const rows = await db
-    .select({ type, lat, lng, rooms, areaSqm, priceCents, monthlyRentCents })
-    .from(listings)
-    .where(and(isLive, within));
+      ? await db
+          .select(OFFER_COLUMNS)
+          .from(listings)
+          .where(and(isLive, eq(listings.city, scope.cityCode)))
+      : await boundsQuery(db).execute({ ...scope });
   // Only a complete listing can be submitted, and so go live.
   return rows as LiveOffer[];
 }

@@ -97,13 +97,16 @@ export async function draftReport(
   view: MarketView,
   scope: ReportScope,
 ): Promise<Draft> {
-  const site = await siteToReportOn(view, scope);
+  const [site, ownOffers] = await Promise.all([
+    siteToReportOn(view, scope),
+    "cityCode" in scope ? liveOffers(db, scope) : offersInCircle(db, scope),
+  ]);
   const { area, city, district } = site;
   const around = {
     cityAreaKm2: city.areaKm2,
     districtCode: district?.code ?? null,
     hubs: view.hubs,
-    offers: await (area.circle ? offersInCircle(db, area.circle) : liveOffers(db, area.city)),
+    offers: ownOffers,
     cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
   };
   const hotels = nearestFirst(area.open);
