@@ -18,7 +18,7 @@ export const useSignedIn = (): boolean => useAppSelector(selectSignedIn);
 /** Whether the backend can be reached. */
 export const useOnline = (): boolean => useAppSelector(selectOnline);
 
-const storeValue =
+export const storeValue =
   (ownerId: string, key: string, value: unknown): AppThunk<Promise<void>> =>
   async (dispatch, getState, { flush }) => {
     // A reply that arrives after its user has left must not write their value back.
