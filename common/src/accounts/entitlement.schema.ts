@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantSchema } from "../api.schema.ts";
+import { idSchema, instantSchema } from "../api.schema.ts";
 
 /** Entitlements that are held for a time. Credits are counted in a ledger instead. */
 export const PASS_KINDS = ["member", "districtUnlock", "clientFinderYear"] as const;
@@ -10,6 +10,7 @@ export const entitlementsSchema = z
     creditsLeft: z.int(),
     items: z.array(
       z.object({
+        userId: idSchema,
         kind: z.enum([...PASS_KINDS, "queryCredit"]),
         expiresAt: instantSchema.nullable(),
         creditsLeft: z.int().nullable(),

@@ -3,7 +3,6 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
-  queryNumber,
   textSchema,
 } from "../api.schema.ts";
 import { fault } from "../faults.ts";
@@ -48,7 +47,8 @@ export const messageSchema = z
 export type Message = z.infer<typeof messageSchema>;
 
 export const messageQuerySchema = pageQuerySchema.extend({
-  after: queryNumber(seqSchema).default(0),
+  /** Left empty, as by a client that has seen no message yet, it is 0. */
+  after: z.preprocess(Number, seqSchema).default(0),
   limit: pageQuerySchema.shape.limit.unwrap().default(100),
 });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;

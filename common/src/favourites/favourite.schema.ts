@@ -13,6 +13,7 @@ export type FavouriteTarget = z.infer<typeof favouriteTargetSchema>;
 
 export const favouriteSchema = favouriteTargetSchema
   .extend({
+    userId: idSchema,
     createdAt: instantSchema,
     /** Null once the target is gone or hidden. */
     title: z.string().nullable(),

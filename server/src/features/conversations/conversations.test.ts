@@ -69,6 +69,7 @@ test("a poll gives what follows a seq, and a replayed send adds nothing", async 
   expect((await send(seller, "two", { clientId: "a" })).body.seq).toBe(2);
   expect((await send(buyer, "one", { clientId: "a" })).body).toEqual(first);
   expect(await texts(seller)).toEqual(["one", "two"]);
+  expect(await texts(seller, "")).toEqual(["one", "two"]);
   expect(await texts(seller, 1)).toEqual(["two"]);
   expect(await unread(seller)).toBe(1);
 });

@@ -14,13 +14,14 @@ export async function readEntitlements(db: Database, userId: string): Promise<En
     .where(and(eq(passes.userId, userId), passIsCurrent))
     .orderBy(passes.kind, passes.scope);
   const items: Entitlements["items"] = held.map(({ kind, expiresAt, scope }) => ({
+    userId,
     kind,
     expiresAt,
     creditsLeft: null,
     scope: scope || null,
   }));
   if (credits > 0) {
-    items.push({ kind: "queryCredit", expiresAt: null, creditsLeft: credits, scope: null });
+    items.push({ userId, kind: "queryCredit", expiresAt: null, creditsLeft: credits, scope: null });
   }
   return { creditsLeft: credits, items };
 }

@@ -37,7 +37,7 @@ describe("receipts", () => {
     const held = (await user.get("/entitlements")).body;
     const [finder, district, member, credits] = held.items;
     expect(held.creditsLeft).toBe(11);
-    expect(credits).toMatchObject({ kind: "queryCredit", creditsLeft: 11 });
+    expect(credits).toMatchObject({ userId: user.id, kind: "queryCredit", creditsLeft: 11 });
     expect(district).toMatchObject({ kind: "districtUnlock", scope: PUDONG, expiresAt: null });
     expect([365, 366]).toContain(daysLeft(finder));
     expect(daysLeft(member)).toBeGreaterThanOrEqual(365 + 28);
