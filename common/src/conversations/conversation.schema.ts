@@ -1,10 +1,5 @@
 import { z } from "zod";
-import {
-  idSchema,
-  instantSchema,
-  pageQuerySchema,
-  textSchema,
-} from "../api.schema.ts";
+import { idSchema, instantSchema, pageQuerySchema, textSchema } from "../api.schema.ts";
 import { fault } from "../faults.ts";
 import { photoUrlSchema } from "../uploads/upload.schema.ts";
 

@@ -4,7 +4,7 @@ import { sendOnce } from "./usePaidRequest";
 
 /** Asks for a report on a city, and gives the key that the request carried. */
 async function keyFor(store, cityCode, failure?) {
-  const send = jest.fn((_key) => (failure ? Promise.reject(failure) : Promise.resolve()));
+  const send = jest.fn(() => (failure ? Promise.reject(failure) : Promise.resolve()));
   await act(() => store.dispatch(sendOnce("siteReport", { cityCode }, send)).catch(() => null));
   return send.mock.calls[0][0];
 }
