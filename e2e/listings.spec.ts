@@ -79,7 +79,11 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
   signIn,
 }) => {
   const terms = { rooms: 96, areaSqm: 4100, monthlyRentCents: 38_000_000 };
-  const { id, lat, lng } = await liveListing(await backend.signUp(), operator, terms);
+  const { id, lat, lng } = await liveListing(await backend.signUp(), operator, {
+    ...terms,
+    priceCents: 800_000_000,
+    leaseRemainingMonths: 84,
+  });
   const user = await signIn({ credits: 1 });
   await page.goto(`/listing/${id}`);
   await page.getByRole("button", { name: "Evaluate this site" }).click();
@@ -92,7 +96,7 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
     .toMatchObject({
       lat,
       lng,
-      plan: terms,
+      plan: { ...terms, upfrontCents: 800_000_000, leaseMonths: 84 },
       indicators: { market_rent: known, transfer_price: known, transfer_rate: known },
     });
 });

@@ -9,7 +9,7 @@ export interface Site extends Point {
   /** Only the centre of a district or city, which the user has yet to confirm. */
   rough?: boolean;
   /** What a listing handed over, for the report's lease plan. */
-  plan?: Pick<LeasePlan, "rooms" | "areaSqm" | "monthlyRentCents">;
+  plan?: Pick<LeasePlan, "rooms" | "areaSqm" | "monthlyRentCents" | "upfrontCents" | "leaseMonths">;
 }
 
 /** Moved no further than this, the pin is still on the same site. */
@@ -35,6 +35,8 @@ const paramsSchema = z.object({
   rooms: ifValid(planSchema.shape.rooms),
   areaSqm: ifValid(planSchema.shape.areaSqm),
   monthlyRentCents: ifValid(planSchema.shape.monthlyRentCents),
+  upfrontCents: ifValid(planSchema.shape.upfrontCents),
+  leaseMonths: ifValid(planSchema.shape.leaseMonths),
 });
 
 function readSite(params: unknown): Site | null {
@@ -65,6 +67,8 @@ export function useSite(): [Site | null, (site: Site) => void] {
       rooms: plan?.rooms?.toString(),
       areaSqm: plan?.areaSqm?.toString(),
       monthlyRentCents: plan?.monthlyRentCents?.toString(),
+      upfrontCents: plan?.upfrontCents?.toString(),
+      leaseMonths: plan?.leaseMonths?.toString(),
     });
   return [readSite(useLocalSearchParams()), setSite];
 }

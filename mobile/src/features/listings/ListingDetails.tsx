@@ -10,8 +10,13 @@ import { listingStrings } from "./listings.strings";
 import { joinFacts, useListingText } from "./useListingText";
 
 /** Opens Evaluate at the pin, with what the listing gives for the lease plan. */
-function evaluate({ lat, lng, address, rooms, areaSqm, monthlyRentCents }: Listing): void {
-  const given = Object.entries({ lat, lng, label: address, rooms, areaSqm, monthlyRentCents });
+function evaluate(listing: Listing): void {
+  const { lat, lng, address, rooms, areaSqm, monthlyRentCents } = listing;
+  const given = Object.entries({
+    ...{ lat, lng, label: address, rooms, areaSqm, monthlyRentCents },
+    upfrontCents: listing.type === "transfer" ? listing.priceCents : null,
+    leaseMonths: listing.leaseRemainingMonths,
+  });
   const params = Object.fromEntries(given.filter(([, value]) => value !== null));
   router.navigate({ pathname: "/evaluate", params });
 }
