@@ -210,7 +210,7 @@ test("both exports give the answer, sources and assumptions, and a user's text s
     rowsOf(title).find((row) => row.includes(label))!;
   expect(rowsOf("Summary")[0]).toEqual(["Site report", name]);
   expect(rowNamed("Indicators", "Walk-away rent").slice(3, 6)).toEqual([1.58, null, "¥/m²/day"]);
-  expect(rowNamed("Lease plan", "Upfront cost").slice(1, 4)).toEqual([
+  expect(rowNamed("Lease plan", "Upfront investment").slice(1, 4)).toEqual([
     12_000_000,
     "yuan",
     "Assumed",

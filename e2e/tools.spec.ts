@@ -37,6 +37,23 @@ test("industry data charts the country and a city, and a district once it is unl
   await expect(button(page, "Unlock this district")).toBeVisible();
 });
 
+test("a district with no data is neither locked nor sold", async ({ page, signIn }) => {
+  await signIn();
+  // The server's answer for an empty district, whatever the sample holds there.
+  await page.route("**/api/indicators?*districtCode=310151*", (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null, sample: true } }),
+  );
+  await page.goto("/industry");
+  await chooseShanghai(page);
+  await field(page, "District").selectOption("310151");
+  await expect(page.getByText("No data for this area yet")).toBeVisible();
+
+  await page.goto("/membership?district=310151");
+  await expect(page.getByText("This district has no data to unlock yet.")).toBeVisible();
+  await page.getByTestId("buy-district-unlock").click();
+  await expect(button(page, /^Pay/)).toHaveCount(0);
+});
+
 test("a brand that an operator creates is found, read, and handed to the calculator", async ({
   page,
   operator,

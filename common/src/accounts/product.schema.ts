@@ -70,7 +70,7 @@ export const PRODUCTS: Record<ProductId, ProductTerms> = {
     listPriceCents: 9800,
   },
   "client-finder-year": {
-    name: { en: "Client finder for a year", zh: "企业客户查询年卡" },
+    name: { en: "Client finder for a year", zh: "企业客户年卡" },
     description: {
       en: "Search for corporate clients without spending credits.",
       zh: "一年内查询企业客户不消耗查询次数。",

@@ -22,7 +22,7 @@ export const PLAN_SIGNALS: Signal[] = [
     risk: { en: "Your rent is too high", zh: "租金过高" },
     evidence: {
       en: "It is {value}, and the site can bear {benchmark}.",
-      zh: "你的租金为 {value}，该址可承受 {benchmark}。",
+      zh: "您的租金为 {value}，该址可承受 {benchmark}。",
     },
   },
   {
@@ -39,7 +39,7 @@ export const PLAN_SIGNALS: Signal[] = [
     risk: { en: "Asking rents are out of reach", zh: "市场租金高于上限" },
     evidence: {
       en: "Landlords ask {value}, and the site can bear {benchmark}.",
-      zh: "业主报价 {value}，该址可承受 {benchmark}。",
+      zh: "招租物业报价 {value}，该址可承受 {benchmark}。",
     },
   },
   {

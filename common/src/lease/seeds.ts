@@ -7,10 +7,10 @@ import { DAYS_A_YEAR } from "./cash.ts";
 export type TierReadings = ReportFigures["tiers"][Tier];
 
 export const SEED_NAMES = {
-  entered: { en: "your figure", zh: "你填写的数值" },
+  entered: { en: "your figure", zh: "您填写的数值" },
   diluted: {
     en: "the tier here, diluted by coming rooms and yours",
-    zh: "本区同档水平，已计入筹建及你的客房的稀释",
+    zh: "本区同档水平，计入筹建客房和本项目后",
   },
   tier: { en: "the tier here", zh: "本区同档水平" },
   city: { en: "the tier across the city", zh: "全市同档水平" },

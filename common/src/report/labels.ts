@@ -38,7 +38,7 @@ export const SOURCE_NAMES: Record<Indicator["source"], Wording> = {
   brands: { en: "Brands", zh: "品牌库" },
   boundaries: { en: "Boundaries", zh: "行政区划" },
   listings: { en: "Live listings in this app", zh: "本平台在线项目" },
-  plan: { en: "Your lease plan", zh: "你的租赁方案" },
+  plan: { en: "Your lease plan", zh: "您的租赁方案" },
 };
 
 export const SECTION_NAMES: Record<Section, Wording> = {

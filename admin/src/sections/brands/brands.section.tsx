@@ -122,7 +122,7 @@ export const brandsSection: ConsoleSection = {
           storeCount: { en: "Stores", zh: "门店数" },
           franchiseFeeCents: { en: "Franchise fee", zh: "加盟费" },
           feePerRoomCents: { en: "Fee per room", zh: "单房费用" },
-          minRooms: { en: "Minimum rooms", zh: "最少房间数" },
+          minRooms: { en: "Minimum rooms", zh: "最少客房数" },
           profile: { en: "Profile", zh: "品牌简介" },
           policyText: { en: "Franchise policy", zh: "加盟政策" },
         },

@@ -15,7 +15,7 @@ export function listingFacts(listing: Listing, say: (wording: Wording) => string
     [{ en: "Price", zh: "转让价" }, yuan(listing.priceCents)],
     [{ en: "Monthly rent", zh: "月租金" }, yuan(listing.monthlyRentCents)],
     [{ en: "Rooms", zh: "客房数" }, listing.rooms],
-    [{ en: "Area (m²)", zh: "面积（㎡）" }, listing.areaSqm],
+    [{ en: "Area (m²)", zh: "面积（m²）" }, listing.areaSqm],
     [{ en: "Lease left (months)", zh: "剩余租期（月）" }, listing.leaseRemainingMonths],
     [{ en: "Address", zh: "地址" }, address],
     [

@@ -9,7 +9,7 @@ export const competition = {
     "tier",
     "count",
     ["Tier rooms", "同档客房"],
-    ["The rooms that you would compete with directly.", "与你直接竞争的客房数。"],
+    ["The rooms that you would compete with directly.", "与您直接竞争的客房数。"],
     ["Σ rooms in the tier", "Σ 同档客房"],
   ),
   rival_km: fromHotels(
@@ -102,9 +102,9 @@ export const competition = {
     ["Fair share", "公平份额"],
     [
       "Your part of the tier's demand if every room sold alike.",
-      "若各店出租率相同，你能分到的同档需求份额。",
+      "若各店出租率相同，您能分到的同档需求份额。",
     ],
-    ["your rooms ÷ (your rooms + tier_rooms)", "你的客房 ÷（你的客房 + 同档客房）"],
+    ["your rooms ÷ (your rooms + tier_rooms)", "您的客房 ÷（您的客房 + 同档客房）"],
   ),
   mpi: fromPlan(
     "plan",
@@ -114,14 +114,14 @@ export const competition = {
       "Your planned occupancy against the tier's; 100 is level.",
       "计划出租率与同档水平之比，100 为持平。",
     ],
-    ["your occupancy ÷ tier_occ", "你的出租率 ÷ 同档出租率"],
+    ["your occupancy ÷ tier_occ", "您的出租率 ÷ 同档出租率"],
   ),
   ari: fromPlan(
     "plan",
     "index",
     ["ARI", "房价指数"],
     ["Your planned ADR against the tier's; 100 is level.", "计划房价与同档水平之比，100 为持平。"],
-    ["your ADR ÷ tier_adr", "你的平均房价 ÷ 同档房价"],
+    ["your ADR ÷ tier_adr", "您的平均房价 ÷ 同档房价"],
   ),
   rgi: fromPlan(
     "plan",
@@ -131,6 +131,6 @@ export const competition = {
       "Your planned RevPAR against the tier's; 100 is level.",
       "计划单房收益与同档水平之比，100 为持平。",
     ],
-    ["your occupancy × ADR ÷ tier_revpar", "你的出租率 × 平均房价 ÷ 同档收益"],
+    ["your occupancy × ADR ÷ tier_revpar", "您的出租率 × 平均房价 ÷ 同档收益"],
   ),
 };

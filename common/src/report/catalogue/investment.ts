@@ -41,11 +41,11 @@ export const investment = {
     ["Diluted occ.", "稀释出租率"],
     [
       "Today's demand spread over today's rooms, the pipeline and yours.",
-      "现有需求分摊到在营、筹建和你的客房后的出租率。",
+      "现有需求分摊到在营、筹建和您的客房后的出租率。",
     ],
     [
       "market_nights ÷ 365 ÷ (tier_rooms + tier's pipeline + your rooms)",
-      "估算间夜 ÷ 365 ÷（同档客房 + 同档筹建客房 + 你的客房）",
+      "估算间夜 ÷ 365 ÷（同档客房 + 同档筹建客房 + 您的客房）",
     ],
   ),
   revenue: fromPlan(
@@ -98,14 +98,14 @@ export const investment = {
   payback_simple: fromPlan(
     "plan",
     "months",
-    ["Simple payback", "静态回收期"],
+    ["Simple payback", "静态回本周期"],
     ["Months to earn back the upfront cost at a steady pace.", "按稳定期利润收回投资所需的月数。"],
     ["12 × upfront cost ÷ (earnings before rent − rent)", "12 × 前期投入 ÷（付租前利润 − 租金）"],
   ),
   payback_full: fromPlan(
     "plan",
     "months",
-    ["Cash payback", "现金回收期"],
+    ["Cash payback", "现金回本周期"],
     [
       "The same, counting the works, the ramp-up and rent rises.",
       "计入装修期、爬坡期和租金递增后的回本月数。",
@@ -117,7 +117,7 @@ export const investment = {
     "months",
     ["Lease left", "回本后租期"],
     ["The months of the lease that remain after payback.", "回本之后还剩多少个月租期。"],
-    ["lease months − payback_full", "租期月数 − 现金回收期"],
+    ["lease months − payback_full", "租期月数 − 现金回本周期"],
   ),
   irr: fromPlan(
     "plan",

@@ -34,7 +34,7 @@ export const supply = {
   tier_mix: fromHotels(
     "area",
     "share",
-    ["Tier mix", "档次结构"],
+    ["Rooms by tier", "客房档次结构"],
     ["How the rooms divide among the four tiers.", "客房在四个档次间的分布。"],
     ["rooms of each tier ÷ rooms with a tier", "各档次客房 ÷ 已知档次的客房"],
     "name",

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, View, type PressableProps } from "react-native";
+import { ScrollView, useWindowDimensions, View, type PressableProps } from "react-native";
 import { cn } from "./cn";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -42,14 +42,19 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
+const WIDEST_PHONE = 600;
+
 /** One of several, in a row that scrolls or wraps. For "All", add an option whose value is null. */
 export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): ReactElement {
-  const { label, options, value, onChange, wrap } = props;
+  const { label, options, value, onChange } = props;
+  // A mouse can't swipe a row sideways.
+  const isWide = useWindowDimensions().width > WIDEST_PHONE;
+  const wrap = props.wrap || isWide;
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={cn("flex-row gap-x-2", wrap && "flex-wrap")}
+      className={cn("flex-row gap-x-2", wrap ? "flex-wrap" : "px-4")}
     >
       {options.map((option) => (
         <Chip
@@ -69,7 +74,8 @@ export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): Re
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
+      // Through the gutters, so that a chip cut by the screen's edge shows that there are more.
+      className="-mx-4 shrink-0 grow-0"
     >
       {chips}
     </ScrollView>

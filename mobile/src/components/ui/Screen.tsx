@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
+import { SampleBadge } from "./Badge";
 import { IconButton } from "./Button";
 import { cn, COLUMN } from "./cn";
 import { AboveKeyboard, FormScroll } from "./keyboard";
@@ -16,6 +17,8 @@ interface HeaderProps {
   subtitle?: string;
   /** The first screen of a tab: a large title, and no way back. */
   tab?: boolean;
+  /** The screen's figures are invented. */
+  sample?: boolean;
   /** Icon buttons at the header's end. */
   actions?: ReactNode;
 }
@@ -29,7 +32,7 @@ interface ScreenProps extends HeaderProps, PropsWithChildren {
   onRefresh?(): unknown;
 }
 
-function Header({ title, subtitle, tab, actions }: HeaderProps): ReactElement {
+function Header({ title, subtitle, tab, sample, actions }: HeaderProps): ReactElement {
   const { back } = useStrings(kitStrings);
   return (
     <View className="border-b border-border">
@@ -47,6 +50,11 @@ function Header({ title, subtitle, tab, actions }: HeaderProps): ReactElement {
             </Text>
           ) : null}
         </View>
+        {sample && (
+          <View className={cn(!actions && "pr-2")}>
+            <SampleBadge />
+          </View>
+        )}
         {actions}
       </View>
     </View>

@@ -12,7 +12,7 @@ export const accountStrings = defineStrings({
     links: {
       "/reports": "Saved reports",
       "/favourites": "Favourites",
-      "/scenarios": "Return scenarios",
+      "/scenarios": "Saved scenarios",
       "/my-listings": "My listings",
       "/my-shop": "My shop",
     },
@@ -71,8 +71,8 @@ export const accountStrings = defineStrings({
     links: {
       "/reports": "我的报告",
       "/favourites": "我的收藏",
-      "/scenarios": "回报测算",
-      "/my-listings": "我发布的项目",
+      "/scenarios": "我的测算方案",
+      "/my-listings": "我的项目",
       "/my-shop": "我的店铺",
     },
     settings: "设置",

@@ -9,7 +9,6 @@ import {
   EmptyState,
   ListRow,
   PagedList,
-  SampleBadge,
   Screen,
   SearchField,
   Text,
@@ -45,7 +44,7 @@ function BrandRow(brand: Brand): ReactElement {
 }
 
 function Tools(): ReactElement {
-  const look = { variant: "secondary", className: "flex-1" } as const;
+  const look = { variant: "secondary", size: "small", className: "flex-1" } as const;
   return (
     <View className="flex-row gap-3">
       <Button
@@ -78,17 +77,7 @@ export function BrandsScreen(): ReactElement {
   const segments = useSegmentOptions();
 
   return (
-    <Screen
-      title={strings.title}
-      scroll={false}
-      actions={
-        query.data?.pages[0].items[0]?.sample && (
-          <View className="pr-2">
-            <SampleBadge />
-          </View>
-        )
-      }
-    >
+    <Screen title={strings.title} scroll={false} sample={query.data?.pages[0].items[0]?.sample}>
       <PagedList
         variant="rows"
         query={query}

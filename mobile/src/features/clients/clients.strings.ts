@@ -42,7 +42,7 @@ export const clientStrings = defineStrings({
     needPin: "请搜索您的酒店，或在地图上点选位置。",
     needCity: "请选择城市。",
     find: "查询企业",
-    withPass: "已开通企业客户查询年卡，不扣次数。",
+    withPass: "已开通企业客户年卡，不扣次数。",
     cost: (credits) => `消耗 1 次查询，当前剩余 ${credits} 次。无结果不扣次数。`,
     cap: (kept) => `每次最多保留规模最大的 ${kept} 家企业。`,
     offline: "联网后才能发起新的查询。",

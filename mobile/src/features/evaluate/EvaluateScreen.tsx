@@ -67,7 +67,7 @@ export function EvaluateScreen(): ReactElement {
       <View className="absolute right-3 gap-2" style={{ bottom: panelHeight + 12 }}>
         <IconButton
           floating
-          icon="documents-outline"
+          icon="document-text-outline"
           label={strings.savedReports}
           onPress={() => router.push("/reports")}
         />

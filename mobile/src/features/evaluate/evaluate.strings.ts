@@ -40,11 +40,11 @@ export const evaluateStrings = defineStrings({
   },
   zh: {
     title: "选址评估",
-    intro: "搜索地址或点击地图，查看周边的酒店、房价、客源和人群。",
+    intro: "搜索地址或点击地图，查看周边酒店、房价和客源。",
     locating: "正在获取当前位置…",
     searchInstead: "搜索",
     droppedPin: "所选位置",
-    savedReports: "已保存的报告",
+    savedReports: "我的报告",
     radius: "半径",
     km: (km) => `${km} 公里`,
     checking: "正在查询此处的数据",

@@ -34,7 +34,7 @@ export const homeStrings = defineStrings({
       industry: "行业数据",
       brands: "品牌加盟",
       operations: "经营分析",
-      clients: "企业拓客",
+      clients: "企业客户",
       mall: "酒店商城",
       academy: "酒店学院",
       events: "行业活动",

@@ -3,7 +3,7 @@ import type { IndustryArea } from "@hotel-invest/common/industry";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { CityPicker, EmptyState, QueryView, SampleBadge, Screen, Select } from "@/components/ui";
+import { CityPicker, EmptyState, QueryView, Screen, Select } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useDistrictsQuery } from "@/redux/cities.api";
 import { failureOf } from "@/services/failure";
@@ -30,17 +30,7 @@ export function IndustryScreen(): ReactElement {
   const isLocked = query.isError && failureOf(query.error, language).status === 402;
 
   return (
-    <Screen
-      title={strings.title}
-      onRefresh={query.refetch}
-      actions={
-        query.data?.sample && (
-          <View className="pr-2">
-            <SampleBadge />
-          </View>
-        )
-      }
-    >
+    <Screen title={strings.title} onRefresh={query.refetch} sample={query.data?.sample}>
       <View className="flex-row gap-3">
         <CityPicker
           className="flex-1"

@@ -70,7 +70,7 @@ export const operationsStrings = defineStrings({
     hotelName: "酒店名称",
     location: "位置",
     needPin: "请搜索您的酒店，或在地图上点选位置",
-    rooms: "房间数",
+    rooms: "客房数",
     tier: "档次",
     books: "月度经营",
     privacy: "这些数据仅您可见，不会计入任何对标基准。",

@@ -20,13 +20,14 @@
   order: 1;
   margin: 0 0 0 8px;
   padding: 0 2px;
-  background: color-mix(in srgb, var(--ink-map-land) 80%, transparent);
+  background: color-mix(in srgb, var(--ink-map-land) 92%, transparent);
   color: var(--ink-muted-foreground);
   font-size: 10px;
 }
 
 .map-frame .leaflet-container .leaflet-control-scale {
   order: 0;
+  color: var(--ink-foreground);
 }
 
 .map-frame .leaflet-control-scale-line {

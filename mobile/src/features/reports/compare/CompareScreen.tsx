@@ -10,7 +10,6 @@ import {
   Icon,
   Notice,
   QueryView,
-  SampleBadge,
   Screen,
   SignedInOnly,
   Text,
@@ -114,11 +113,7 @@ function Comparison({ sites }: { sites: Site[] }): ReactElement {
     </View>
   );
   return (
-    <Screen
-      title={strings.title}
-      actions={sites.some(({ report }) => report.sample) && <SampleBadge />}
-      scroll={false}
-    >
+    <Screen title={strings.title} sample={sites.some(({ report }) => report.sample)} scroll={false}>
       <View className="border-b border-border bg-muted px-4 py-2">
         <ColumnHeads sites={compared} />
       </View>

@@ -8,6 +8,8 @@ import { blanksText, isBlank, readingText } from "./readings";
 import { useExplain, useShownSite } from "./site-context";
 
 const NUMBER_THEN_UNIT = /^([+−]?¥?[\d,.]+[万亿MB%×]?)(.*)$/;
+/** Such as ¥3.31/m²/day, which is too long for a third of a small phone. */
+const MONEY_PER_UNIT = /¥.*\//;
 
 interface AmountProps {
   text: string;
@@ -35,8 +37,14 @@ export function Amount({ text, variant, tone, testID }: AmountProps): ReactEleme
   );
 }
 
+interface FigureProps {
+  id: IndicatorId;
+  large?: boolean;
+  wide?: boolean;
+}
+
 /** A label, the value, then the city's. A tap explains it. */
-export function Figure({ id, large }: { id: IndicatorId; large?: boolean }): ReactElement {
+export function Figure({ id, large, wide }: FigureProps): ReactElement {
   const [site, explain, strings] = [useShownSite(), useExplain(), useStrings(figureStrings)];
   const { name, value, reason, city, caveats, basis } = readingText(site, id, useLanguage());
   const { basis: kind, months, note } = site.appraisal.readings[id];
@@ -44,7 +52,11 @@ export function Figure({ id, large }: { id: IndicatorId; large?: boolean }): Rea
   const warning = value !== null && (months !== undefined || note !== undefined) && caveats.at(-1);
   const remark = reason ?? (warning || (kind === "estimated" && basis));
   return (
-    <Touchable className="min-h-11 w-1/3 pr-2" onPress={() => explain(id)} testID={`figure-${id}`}>
+    <Touchable
+      className={cn("min-h-11 pr-2", wide ? "w-1/2" : "w-1/3")}
+      onPress={() => explain(id)}
+      testID={`figure-${id}`}
+    >
       <Text variant="caption">{name}</Text>
       <Amount
         text={value ?? "—"}
@@ -65,17 +77,19 @@ interface FigureGridProps {
   className?: string;
 }
 
-/** Known figures, three to a row. Blanks are named under them with their reasons. */
+/** Known figures, three to a row if they fit. Blanks are named under them with their reasons. */
 export function FigureGrid({ ids, others = [], large, className }: FigureGridProps): ReactElement {
   const site = useShownSite();
   const known = ids.filter((id) => !isBlank(site, id));
-  const blanks = blanksText(site, [...others, ...ids], useLanguage());
+  const language = useLanguage();
+  const blanks = blanksText(site, [...others, ...ids], language);
+  const wide = known.some((id) => MONEY_PER_UNIT.test(readingText(site, id, language).value ?? ""));
   return (
     <View className={cn("gap-3", className)}>
       {known.length > 0 && (
         <View className="-mr-2 flex-row flex-wrap gap-y-4">
           {known.map((id) => (
-            <Figure key={id} id={id} large={large} />
+            <Figure key={id} id={id} large={large} wide={wide} />
           ))}
         </View>
       )}

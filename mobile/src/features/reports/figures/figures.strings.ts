@@ -74,7 +74,7 @@ export const figureStrings = defineStrings({
     seasonChart: "季节指数（全年单房收益 = 100）",
     cashChart: "累计现金流",
     leaseMonth: (month) => `第 ${month} 个月`,
-    atYourRent: "按你的租金",
+    atYourRent: "按您的租金",
     atWalkAway: "按租金上限",
     rentFree: "按零租金",
   },

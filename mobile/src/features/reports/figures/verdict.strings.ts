@@ -34,7 +34,7 @@ export const verdictStrings = defineStrings({
   },
   zh: {
     noRent: "零租金也难回本",
-    needsAdr: "报告中没有该档次的价格，请填写你预期的平均房价。",
+    needsAdr: "报告中没有该档次的价格，请填写您预期的平均房价。",
     ceiling: (monthly, area, months) =>
       `${area} 月租不超过 ${monthly}，即可在 ${months} 个月内回本。`,
     lateEvenFree: (target, month) =>
@@ -42,9 +42,9 @@ export const verdictStrings = defineStrings({
     neverEvenFree: "即使免租，租期内也无法回本。",
     assumes: ({ rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }) =>
       `按 ${rooms}、前期投入 ${upfront}、出租率 ${occupancy}（${occupancyFrom}）、平均房价 ${adr}（${adrFrom}）测算，未计税费和贷款。`,
-    under: (rent, gap) => `你的租金 ${rent}，比上限低 ${gap}。`,
-    over: (rent, gap) => `你的租金 ${rent}，比上限高 ${gap}。`,
-    yourRent: (rent) => `你的租金为 ${rent}。`,
+    under: (rent, gap) => `您的租金 ${rent}，比上限低 ${gap}。`,
+    over: (rent, gap) => `您的租金 ${rent}，比上限高 ${gap}。`,
+    yourRent: (rent) => `您的租金为 ${rent}。`,
     backIn: (month) => `第 ${month} 个月回本。`,
     neverBack: "租期内无法回本。",
     adrCanFall: (adr, gap) => `平均房价最低可到 ${adr}（${gap}）`,

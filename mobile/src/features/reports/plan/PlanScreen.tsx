@@ -1,15 +1,7 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import {
-  Button,
-  confirm,
-  IconButton,
-  ListGroup,
-  SampleBadge,
-  Screen,
-  Section,
-} from "@/components/ui";
+import { Button, confirm, IconButton, ListGroup, Screen, Section } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { titleOf } from "../figures/headings";
 import { useShownSite } from "../figures/site-context";
@@ -126,17 +118,12 @@ function Plan(): ReactElement {
     setResets(resets + 1);
   }
 
-  const actions = (
-    <>
-      {report.sample && <SampleBadge />}
-      <IconButton icon="share-outline" label={share} onPress={() => setSharing(true)} />
-    </>
-  );
   return (
     <Screen
       title={strings.title}
       subtitle={titleOf(report, language)}
-      actions={actions}
+      sample={report.sample}
+      actions={<IconButton icon="share-outline" label={share} onPress={() => setSharing(true)} />}
       scroll={false}
     >
       <AnswerBar faults={faults} />

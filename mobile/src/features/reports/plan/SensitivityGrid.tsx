@@ -23,7 +23,10 @@ export function SensitivityGrid(): ReactElement | null {
   ] as const;
 
   return (
-    <Section title={strings.grid} hint={strings.gridHint}>
+    <Section
+      title={strings.grid}
+      hint={yearlyRentCents === null ? strings.ceilingsHint : strings.gridHint}
+    >
       {yearlyRentCents === null ? (
         <Text variant="label">{strings.gridRent}</Text>
       ) : (

@@ -59,7 +59,7 @@ export const TERMS = {
   rooms: term("Rooms", "客房数", counted("rooms", "间")),
   areaSqm: term("Floor area", "租赁面积", counted("m²", "m²")),
   monthlyRentCents: term("Monthly rent", "月租金", YUAN),
-  upfrontCents: term("Upfront cost", "前期投入", YUAN),
+  upfrontCents: term("Upfront investment", "前期投入", YUAN),
   paybackYears: term("Target payback", "目标回本年限", counted("years", "年")),
   occupancy: term("Occupancy", "出租率", PERCENT),
   adrCents: term("ADR", "平均房价", YUAN),

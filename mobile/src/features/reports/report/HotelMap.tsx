@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { useMemo, useState, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
 import { MapView } from "@/components/map";
-import { Chips, IconButton, SampleBadge, Screen, Text } from "@/components/ui";
+import { Chips, IconButton, Screen, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useColors } from "@/theme";
 import { figureStrings } from "../figures/figures.strings";
@@ -112,7 +112,7 @@ function HotelMap(): ReactElement {
     <Screen
       title={strings.mapTitle}
       subtitle={titleOf(report, language)}
-      actions={report.sample && <SampleBadge />}
+      sample={report.sample}
       footer={footer}
       scroll={false}
     >

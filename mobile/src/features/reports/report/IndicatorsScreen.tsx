@@ -9,7 +9,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EmptyState, SampleBadge, Screen, SearchField, Text, Touchable } from "@/components/ui";
+import { EmptyState, Screen, SearchField, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings, useWording } from "@/i18n";
 import { Amount } from "../figures/Figure";
 import { figureStrings } from "../figures/figures.strings";
@@ -75,7 +75,7 @@ function Indicators(): ReactElement {
     <Screen
       title={strings.allIndicators(INDICATOR_IDS.length)}
       subtitle={titleOf(report, language)}
-      actions={report.sample && <SampleBadge />}
+      sample={report.sample}
       scroll={false}
     >
       <View className="gap-2 px-4 py-2">

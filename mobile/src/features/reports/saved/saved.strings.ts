@@ -35,7 +35,7 @@ export const savedStrings = defineStrings({
   },
   zh: {
     title: "我的报告",
-    signIn: "报告保存在你的账号中，可随时免费重看。",
+    signIn: "报告保存在您的账号中，可随时免费重看。",
     search: "按名称或地点搜索",
     hotels: (count) => `${count} 家酒店`,
     hasPlan: "已有方案",

@@ -56,9 +56,9 @@ export const shareStrings = defineStrings({
   },
   zh: {
     share: "分享",
-    intro: (tier) => `按${tier}档次和你的租赁方案导出，附数据来源、日期和假设。`,
+    intro: (tier) => `按“${tier}”和您的租赁方案导出，附数据来源、日期和假设。`,
     printable: "打印版报告",
-    printableHint: "PDF，可发给合伙人或资方，内含你的租金上限",
+    printableHint: "PDF，可发给合伙人或资方，内含您的租金上限",
     workbook: "电子表格",
     workbookHint: "xlsx，含全部指标、酒店和逐月数据",
     failed: "文件生成失败，请确认存储空间充足后重试。",
