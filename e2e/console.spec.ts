@@ -38,7 +38,7 @@ test("only an operator gets in, at the page that they asked for", async ({ page,
   await page.getByRole("button", { name: "English" }).click();
   await page.getByRole("menuitem", { name: "中文" }).click();
   await expect(page.getByRole("cell", { name: "年度会员" })).toBeVisible();
-  await page.getByRole("button", { name: "账号" }).click();
+  await page.getByRole("button", { name: "operator@example.com" }).click();
   await page.getByRole("menuitem", { name: "退出登录" }).click();
   await expect(page.getByLabel("手机号或邮箱")).toBeVisible();
 });
