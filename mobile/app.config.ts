@@ -37,6 +37,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "Your position places the pin on the site you are visiting.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     [

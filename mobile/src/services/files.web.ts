@@ -17,7 +17,8 @@ export async function keepCopy(shelf: Shelf, id: string, uri: string): Promise<v
   await set(keyOf(shelf, id), await readLocalFile(uri));
 }
 
-export const readCopy = readDocument;
+export const readCopy = (shelf: Shelf, id: string): Promise<ArrayBuffer | undefined> =>
+  get(keyOf(shelf, id));
 
 export const removeDocument = (shelf: Shelf, id: string): Promise<void> => del(keyOf(shelf, id));
 
