@@ -22,7 +22,7 @@ export const phoneSchema = z
     return z.NEVER;
   });
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .overwrite((text) => halfWidth(text).toLowerCase())
   .max(254)

@@ -15,8 +15,7 @@ export const geocodeRequestSchema = z.object({
 export type GeocodeRequest = z.infer<typeof geocodeRequestSchema>;
 
 /** From finest to roughest. */
-export const PRECISIONS = ["place", "town", "district", "city"] as const;
-export type Precision = (typeof PRECISIONS)[number];
+const PRECISIONS = ["place", "town", "district", "city"] as const;
 
 export const placeMatchSchema = pointSchema
   .extend({

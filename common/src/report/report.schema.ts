@@ -48,7 +48,6 @@ const notesSchema = z.object({
   plan: planSchema.nullable(),
 });
 export const reportChangesSchema = notesSchema.partial();
-export type ReportNotes = z.infer<typeof notesSchema>;
 export type ReportChanges = z.infer<typeof reportChangesSchema>;
 
 const hotelSchema = z

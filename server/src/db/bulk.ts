@@ -20,7 +20,7 @@ export const arrayOf = (values: unknown[], type: string): SQL =>
   sql`${`{${values.map(arrayElement).join(",")}}`}::text::${sql.raw(type)}[]`;
 
 /** Column names, and a set of `rows` for a FROM clause. Only for scalar and JSON columns. */
-export function unnestRows<Table extends PgTable>(
+function unnestRows<Table extends PgTable>(
   table: Table,
   rows: Partial<Table["$inferInsert"]>[],
   keys: KeyOf<Table>[],
