@@ -80,6 +80,10 @@ test("the profile is saved, typed text isn't lost unasked, and the language stay
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await button(page, /^City/).click();
+  await page.getByRole("combobox", { name: "Province" }).selectOption("Jiangsu");
+  await page.getByRole("combobox", { name: "City" }).selectOption("Wuxi");
+  await button(page, "Done").click();
+  await button(page, /^City.*Wuxi/).click();
   await page.getByRole("searchbox").fill("xian");
   await button(page, /^Xi.?an$/).click();
   await page.getByRole("checkbox", { name: "Owner" }).click();

@@ -7,7 +7,7 @@ const field = (page: Page, label: string) => page.getByLabel(label, { exact: tru
 
 async function chooseShanghai(page: Page) {
   await button(page, /^City:/).click();
-  await page.getByRole("dialog").getByText("Shanghai", { exact: true }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Shanghai" }).click();
 }
 
 async function pinTheBund(page: Page) {

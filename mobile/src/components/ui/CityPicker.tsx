@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useLanguage, useStrings } from "@/i18n";
 import { useCities, useCityName } from "@/redux/cities.api";
+import { CityByProvince } from "./CityByProvince";
 import { Chip } from "./Chips";
 import { Field, Opener, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
@@ -27,7 +28,7 @@ export interface CityPickerProps extends CityChoice, Partial<FieldProps> {
   variant?: "field" | "chip";
 }
 
-// Beijing, Shanghai, Guangzhou, Shenzhen, Chengdu and Hangzhou head the list.
+// Beijing, Shanghai, Guangzhou, Shenzhen, Chengdu and Hangzhou are a tap away, and head a search.
 const MOST_ASKED = ["110000", "310000", "440100", "440300", "510100", "330100"];
 const rankOf = (code: string): number =>
   MOST_ASKED.includes(code) ? MOST_ASKED.indexOf(code) : Number(code);
@@ -39,7 +40,9 @@ function CityList({ value, onChange, anyLabel }: CityChoice): ReactElement {
   const cities = useCities();
   const [search, setSearch] = useState("");
   const matches = (cities.data ?? [])
-    .filter(({ name, nameEn }) => bare(name + nameEn).includes(bare(search)))
+    .filter(({ code, name, nameEn }) =>
+      search ? bare(name + nameEn).includes(bare(search)) : MOST_ASKED.includes(code),
+    )
     .sort((a, b) => rankOf(a.code) - rankOf(b.code))
     .map((city) => ({ code: city.code, label: areaName(city, language) }));
   const rows = [...(anyLabel && !search ? [{ code: null, label: anyLabel }] : []), ...matches];
@@ -52,13 +55,16 @@ function CityList({ value, onChange, anyLabel }: CityChoice): ReactElement {
         className="mx-4 mb-2"
       />
       <QueryView query={cities}>
-        {() => (
+        {(all) => (
           <FlashList
             data={rows}
             keyExtractor={({ code }) => String(code)}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={<EmptyState icon="search-outline" title={strings.noCity} />}
+            ListFooterComponent={
+              search ? null : <CityByProvince cities={all} value={value} onChange={onChange} />
+            }
             renderItem={({ item: { code, label } }) => (
               <ListRow
                 title={label}
