@@ -131,7 +131,7 @@ test("a chat outlives its listing and its seller, and a refused message keeps it
   await chat.say(seller, "Theirs");
   await seller.delete(`/listings/${chat.listing.id}`);
   await page.goto(`/chat/${chat.id}`);
-  await expect(page.getByText("Listing no longer available")).toBeVisible();
+  await expect(page.getByText("listing no longer available")).toBeVisible();
   await expect(bubble(page, "Theirs")).toBeVisible();
 
   await seller.delete("/me");

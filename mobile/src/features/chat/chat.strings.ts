@@ -9,7 +9,7 @@ export const chatStrings = defineStrings({
     browse: "Browse listings",
     deletedUser: "Deleted user",
     peerGone: "This user has deleted their account, so you can't send them messages.",
-    gone: { listing: "Listing no longer available", mallItem: "Item no longer available" },
+    gone: { listing: "listing no longer available", mallItem: "item no longer available" },
     inReview: "Being reviewed after a change",
     noMessages: "No messages yet",
     sayHello: "Say hello. Contact is free, and the platform takes no commission.",
