@@ -69,7 +69,8 @@ async function visitAll(page: Page, screens: Screen[], { ids }: Content, languag
       ...(verbatim ? [] : await untranslated(page, language, traffic.content)),
     ];
     if (await page.locator("[data-markup]").count()) found.push("Text became markup");
-    if (markup && !(await page.getByText(MARKUP).count())) found.push("The text is missing");
+    if (markup && !(await page.getByText(MARKUP).filter({ visible: true }).count()))
+      found.push("The text is missing");
     findings.push(...found.map((finding) => `${path}: ${finding}`));
     if (SCREENSHOT_DIR) await keepPicture(page, SCREENSHOT_DIR, path);
   }
