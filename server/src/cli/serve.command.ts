@@ -1,17 +1,24 @@
 import { Command } from "commander";
 import { liveLog } from "../http/request-log.ts";
 import type { Services } from "../http/services.ts";
+import { holdsSample } from "../market/store/state.ts";
 import { liveSettings } from "./environment.ts";
 import { dataDirOption, portOption, storageOf, type StorageOptions } from "./options.ts";
 import { runServer } from "./run-server.ts";
 
-async function warnOfGaps({ config, log }: Services): Promise<void> {
+function warnOfGaps({ config, log }: Services): void {
   if (!config.codeSenders?.email && !config.codeSenders?.phone) {
     log.warn("No code can be sent, so nobody can sign in. Set SMTP_URL or SMS_GATEWAY_URL.");
   }
   if (!config.verifyReceipt && !config.contact) {
     log.warn("Users have no way to buy. Set OPERATOR_CONTACT or RECEIPT_VERIFIER.");
   }
+}
+
+async function prepare(services: Services): Promise<void> {
+  warnOfGaps(services);
+  const isEmpty = (await holdsSample(services.db)) === undefined;
+  if (!isEmpty) await (await import("./warm-up.ts")).warmUp(services);
 }
 
 export const serveCommand = new Command("serve")
@@ -25,6 +32,6 @@ export const serveCommand = new Command("serve")
       log: liveLog(logLevel),
       host,
       port: options.port,
-      prepare: warnOfGaps,
+      prepare,
     });
   });

@@ -1,0 +1,15 @@
+import { storeCounts } from "../features/brands/store-counts.ts";
+import { countryFigures } from "../features/industry/country.ts";
+import { searchPlaces } from "../geo/search/search-places.ts";
+import type { Services } from "../http/services.ts";
+
+/** Works out what a process keeps about the whole country, so that no user waits seconds for it. */
+export async function warmUp({ db, market }: Services): Promise<void> {
+  const view = await market.view();
+  await Promise.all([
+    countryFigures(view, db),
+    storeCounts(view, db),
+    // In pinyin, which also spells out the names of stations and sights.
+    searchPlaces(db, view, { address: "huochezhan" }),
+  ]);
+}
