@@ -63,13 +63,11 @@ test("a supplier publishes an item, and an operator approves it in the console",
   await button(desk.getByRole("article").filter({ hasText: "Bamboo slippers" }), "Approve").click();
   const newest = async () =>
     (await backend.guest.get("/mall-items?category=amenities")).body.items[0];
-  await expect
-    .poll(newest)
-    .toMatchObject({
-      title: "Bamboo slippers",
-      priceFromCents: 350,
-      photoUrls: [expect.any(String)],
-    });
+  await expect.poll(newest).toMatchObject({
+    title: "Bamboo slippers",
+    priceFromCents: 350,
+    photoUrls: [expect.any(String)],
+  });
 
   await page.reload();
   await button(page, "Edit").click();
