@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AxiosError } from "axios";
 import { router } from "expo-router";
 import { http } from "@/services/http";
 import { launchApp, rememberSession } from "@/test/app";
 import { codeAfter, LISTING, signUp } from "@/test/backend";
+import { network } from "@/test/network";
 
 async function liveListing() {
   const [owner, operator] = [await signUp(), await signUp({ email: "operator@example.com" })];
@@ -61,6 +63,12 @@ test("a wrong code and an expired one each show their error beside the field", a
 });
 
 test("a 402 opens Membership at the district that was locked", async () => {
+  // This backend has no market data, and a district without data is never locked.
+  network.meddle("/indicators", async (forward, config) => {
+    const data = { code: "payment_required", message: "Locked" };
+    const reply = { ...(await forward()), status: 402, data };
+    throw new AxiosError("Locked", "ERR_BAD_REQUEST", config, undefined, reply);
+  });
   rememberSession((await signUp()).session);
   await launchApp("/settings");
   await act(() =>
