@@ -1,6 +1,7 @@
 /** A process's view of the market data, refreshed when an import moves its version. */
 import { boundsAround, type Point } from "@hotel-invest/common";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import type { Database } from "../db/database.ts";
 import type { Geography } from "../geo/geography.ts";
 import { loadGeography } from "../geo/load-geography.ts";
@@ -51,8 +52,11 @@ export class Market {
     maxSize: SNAPSHOT_BUDGET_BYTES,
     sizeCalculation: snapshotBytes,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: load }) => load(),
+    fetchMethod: (_key, _stale, { context: load }) => this.loadingSlots(load),
   });
+
+  // Each load holds a connection, and a burst of them must leave some for other requests.
+  private readonly loadingSlots = pLimit(3);
 
   private readonly readState;
 
