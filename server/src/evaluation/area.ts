@@ -1,9 +1,9 @@
 /** Chooses what a circle, district or city holds. */
 import { distanceKm, type Month, type Point } from "@hotel-invest/common";
 import type { Circle } from "@hotel-invest/common/report";
-import type { Located } from "../market/snapshot/point-index.ts";
+import type { Found, Located } from "../market/snapshot/point-index.ts";
 import type { Block, CitySnapshot, Hotel } from "../market/snapshot/snapshot.ts";
-import { selectionOf, type Selection } from "./price-quantile.ts";
+import { selectRows, type Selection } from "./selection.ts";
 
 /** Hotels and, side by side, their distances from the pin. A city has no distances. */
 export interface HotelSet {
@@ -76,26 +76,29 @@ export function blocksInCircle(snapshots: CitySnapshot[], circle: Circle): Block
 export const blocksInDistrict = (city: CitySnapshot, districtCode: string): Block[] =>
   city.blocks.items.filter((block) => block.districtCode === districtCode);
 
-function hotelsInCircle(cities: Located<Hotel>[], circle: Circle): HotelSet {
-  const [own, ...neighbours] = cities.map((city) => city.around(circle, circle.radiusKm));
+function joined(parts: Found<Hotel>[]): HotelSet {
+  if (parts.length === 1) return { hotels: parts[0].items, km: parts[0].km };
   return {
-    hotels: own.items.concat(...neighbours.map(({ items }) => items)),
-    km: own.km.concat(...neighbours.map(({ km }) => km)),
+    hotels: ([] as Hotel[]).concat(...parts.map(({ items }) => items)),
+    km: ([] as number[]).concat(...parts.map(({ km }) => km)),
   };
 }
 
+const foundIn = (cities: Located<Hotel>[], circle: Circle): Found<Hotel>[] =>
+  cities.map((city) => city.around(circle, circle.radiusKm)).filter(({ rows }) => rows.length > 0);
+
 /** `snapshots` includes `city`. */
 export function circleArea(city: CitySnapshot, snapshots: CitySnapshot[], circle: Circle): Area {
-  const open = hotelsInCircle(
-    snapshots.map(({ hotels }) => hotels),
+  const open = foundIn(snapshots.map(({ hotels }) => hotels), circle);
+  return {
+    city,
+    snapshots,
     circle,
-  );
-  const others = hotelsInCircle(
-    snapshots.map(({ others }) => others),
-    circle,
-  );
-  const blocks = blocksInCircle(snapshots, circle);
-  return { city, snapshots, circle, open, selection: selectionOf(open.hotels), others, blocks };
+    open: joined(open),
+    selection: open.map(({ items, rows }) => selectRows(items[0].prices.index, rows)),
+    others: joined(foundIn(snapshots.map(({ others }) => others), circle)),
+    blocks: blocksInCircle(snapshots, circle),
+  };
 }
 
 export const cityArea = (city: CitySnapshot): Area => ({
@@ -103,7 +106,7 @@ export const cityArea = (city: CitySnapshot): Area => ({
   snapshots: [city],
   circle: null,
   open: { hotels: city.hotels.items, km: [] },
-  selection: selectionOf(city.hotels.items),
+  selection: city.hotels.items.slice(0, 1).map(({ prices }) => selectRows(prices.index, Int32Array.from(city.hotels.items.keys()))),
   others: { hotels: city.others.items, km: [] },
   blocks: city.blocks.items,
 });

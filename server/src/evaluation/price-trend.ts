@@ -4,7 +4,7 @@ import type { ReportFigures, Series } from "@hotel-invest/common/report";
 import type { MonthGrid } from "../market/snapshot/month-grid.ts";
 import { HISTORY_MONTHS, type Hotel } from "../market/snapshot/snapshot.ts";
 import type { Area } from "./area.ts";
-import { priceQuantile } from "./price-quantile.ts";
+import { priceQuantile } from "./selection.ts";
 import { MIN_FOR_MEDIAN } from "./readings.ts";
 import { groupBy, sum } from "../statistics.ts";
 import { windowEnding } from "./windows.ts";

@@ -1,8 +1,9 @@
 /** The part of an area that one tier, or all tiers together, makes up. */
 import { TIERS, type Tier } from "@hotel-invest/common";
-import { HISTORY_MONTHS, type Block, type Hotel } from "../market/snapshot/snapshot.ts";
+import { HISTORY_MONTHS, type Block } from "../market/snapshot/snapshot.ts";
 import type { Area, HotelSet } from "./area.ts";
 import { sumByMonth, type MonthSums } from "./block-sums.ts";
+import { tierSizes } from "./selection.ts";
 import { windowEnding } from "./windows.ts";
 
 export interface Segment extends HotelSet {
@@ -32,17 +33,10 @@ const segmentOf = (area: Area, { hotels, km }: HotelSet, blocks: Block[]): Segme
 
 export const wholeSegment = (area: Area): Segment => segmentOf(area, area.open, area.blocks);
 
-/** In the order of `TIERS`. */
-export function tierSizes(hotels: Hotel[]): number[] {
-  const sizes = TIERS.map(() => 0);
-  for (const { tierRank } of hotels) if (tierRank >= 0) sizes[tierRank]++;
-  return sizes;
-}
-
 /** In the order of `TIERS`, each keeping the area's order of hotels. */
 export function tierSegments(area: Area): TierSegment[] {
   const { hotels, km } = area.open;
-  const sizes = tierSizes(hotels);
+  const sizes = tierSizes(area.selection);
   const sets = sizes.map((size): HotelSet => ({
     hotels: new Array(size),
     km: new Array(km.length && size),

@@ -3,7 +3,7 @@ import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { sumBy } from "../../statistics.ts";
 import { adrOf, occupancyOf, revparOf, total } from "../block-sums.ts";
 import { yearOfBlock, type BlockYear } from "../block-year.ts";
-import { isSelected } from "../price-quantile.ts";
+import { isSelected } from "../selection.ts";
 import { allOf, derived, estimatedIf, measured, ratio, sumOf, type Readings } from "../readings.ts";
 import { roomsOf } from "../room-shares.ts";
 import { lastYear, type Segment } from "../segment.ts";

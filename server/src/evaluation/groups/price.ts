@@ -1,7 +1,7 @@
 import { blank, type Reading } from "@hotel-invest/common/report";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
-import { latestPrices, priceQuantile } from "../price-quantile.ts";
+import { latestPrices, priceQuantile } from "../selection.ts";
 import {
   derived,
   measured,

@@ -109,7 +109,10 @@ function ratiosToList(batches: Float64Array[], column: number, last: Month): Map
 
 function indexPrices(open: Hotel[], list: MonthGrid<Int32Array>): PriceIndex {
   const planesOf = (prices: Int32Array): PricePlanes => new PricePlanes(open.length, prices);
+  const tiers = TIERS.map(() => new Int32Array((open.length + 31) >> 5));
+  for (const { tierRank, row } of open) if (tierRank >= 0) tiers[tierRank][row >> 5] |= 1 << row;
   return {
+    tiers,
     latest: planesOf(Int32Array.from(open, ({ price }) => price ?? UNKNOWN)),
     monthly: new Map(list.months.map((month) => [month, planesOf(list.in(month) as Int32Array)])),
   };

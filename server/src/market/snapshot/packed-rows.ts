@@ -5,7 +5,7 @@ import { queryRows, type Database } from "../../db/database.ts";
 import { UNKNOWN } from "./month-grid.ts";
 
 // Small enough that neither a query nor decoding its result holds up other requests.
-const IDS_PER_QUERY = 500;
+const IDS_PER_QUERY = 250;
 
 /** `columns` of the rows whose `owner` is in `ids`: flat batches, with UNKNOWN for null. */
 export async function readPacked(

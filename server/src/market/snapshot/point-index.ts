@@ -82,6 +82,13 @@ export class PointIndex {
   }
 }
 
+/** Side by side: what a circle holds, how far each is, and its position among all the items. */
+export interface Found<Item> {
+  items: Item[];
+  km: number[];
+  rows: Int32Array;
+}
+
 /** Things with a position, and their index. */
 export class Located<Item extends Point> {
   readonly items: Item[];
@@ -92,8 +99,7 @@ export class Located<Item extends Point> {
     this.index = new PointIndex(this.items);
   }
 
-  /** The items in the circle and, side by side, their distances. */
-  around(centre: Point, radiusKm: number): { items: Item[]; km: number[] } {
+  around(centre: Point, radiusKm: number): Found<Item> {
     const { rows, chordsSquared } = this.index.search(centre, radiusKm);
     const items = new Array<Item>(rows.length);
     const km = new Array<number>(rows.length);
@@ -101,7 +107,7 @@ export class Located<Item extends Point> {
       items[at] = this.items[rows[at]];
       km[at] = arcKm(chordsSquared[at]);
     }
-    return { items, km };
+    return { items, km, rows: rows.slice() };
   }
 
   within(centre: Point, radiusKm: number): Item[] {

@@ -15,6 +15,8 @@ export const HISTORY_MONTHS = 36;
 
 /** Over a city's open hotels. */
 export interface PriceIndex {
+  /** For each of `TIERS`, a bit for each hotel in it. */
+  tiers: Int32Array[];
   latest: PricePlanes;
   monthly: Map<Month, PricePlanes>;
 }
@@ -54,10 +56,9 @@ export interface Hotel extends Point {
   row: number;
 }
 
-export type BlockHistory = Record<
-  "reporters" | "available" | "sold" | "hourlySold" | "revenue",
-  MonthGrid<Float64Array>
->;
+export interface BlockHistory extends Record<"reporters" | "available" | "sold" | "hourlySold", MonthGrid<Int32Array>> {
+  revenue: MonthGrid<Float64Array>;
+}
 
 export interface GuestValue {
   dim: GuestDim;

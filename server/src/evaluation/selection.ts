@@ -1,7 +1,8 @@
-/** Exact price quantiles of a set of hotels, through each city's `PricePlanes`. */
+/** A set of open hotels as bits, which gives tier counts and exact price quantiles 32 hotels at a time. */
+import { TIERS } from "@hotel-invest/common";
 import { PLANES, type PricePlanes } from "../market/snapshot/price-planes.ts";
 import type { Hotel, PriceIndex } from "../market/snapshot/snapshot.ts";
-import { valueAt } from "../statistics.ts";
+import { sumBy, valueAt } from "../statistics.ts";
 
 // Picking among this few is quicker than another pass.
 const FEW = 32;
@@ -17,22 +18,32 @@ interface Part {
 
 export type Selection = Part[];
 
-/** `hotels` are open ones in the order of a scan: city by city, and by row within each. */
-export function selectionOf(hotels: Hotel[]): Selection {
-  const parts: Part[] = [];
-  for (let at = 0; at < hotels.length;) {
-    const { prices, row: firstRow } = hotels[at];
-    const words = new Int32Array(prices.index.latest.words);
-    let row = firstRow;
-    for (; at < hotels.length && hotels[at].prices === prices; at++) {
-      row = hotels[at].row;
-      words[row >> 5] |= 1 << row;
-    }
-    const chosen = words.subarray(firstRow >> 5, (row >> 5) + 1);
-    parts.push({ index: prices.index, from: firstRow >> 5, chosen, left: chosen.slice() });
-  }
-  return parts;
+/** One city's part of a selection. `rows` ascend, and there is at least one. */
+export function selectRows(index: PriceIndex, rows: Int32Array): Part {
+  const from = rows[0] >> 5;
+  const chosen = new Int32Array((rows[rows.length - 1] >> 5) - from + 1);
+  for (let at = 0; at < rows.length; at++) chosen[(rows[at] >> 5) - from] |= 1 << rows[at];
+  return { index, from, chosen, left: new Int32Array(chosen.length) };
 }
+
+function bitCount(word: number): number {
+  const pairs = (word - ((word >> 1) & 0x55555555)) | 0;
+  const nibbles = ((pairs & 0x33333333) + ((pairs >> 2) & 0x33333333)) | 0;
+  return Math.imul((nibbles + (nibbles >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
+}
+
+/** How many of the chosen have their bit in `bits` set. It leaves just those in. */
+function startWith({ chosen, left, from }: Part, bits: Int32Array): number {
+  let count = 0;
+  for (let word = 0; word < chosen.length; word++) {
+    count = (count + bitCount((left[word] = chosen[word] & bits[(from + word) | 0]))) | 0;
+  }
+  return count;
+}
+
+/** In the order of `TIERS`. */
+export const tierSizes = (selection: Selection): number[] =>
+  TIERS.map((_, rank) => sumBy(selection, (part) => startWith(part, part.index.tiers[rank])));
 
 export function isSelected(selection: Selection, { prices, row }: Hotel): boolean {
   for (const { index, from, chosen } of selection) {
@@ -58,12 +69,9 @@ function sift(
   const nextStart = next * words + from;
   let count = 0;
   for (let word = 0; word < left.length; word++) {
-    let set = left[word] & (bits[byStart + word] ^ flip);
-    left[word] = set;
-    set &= bits[nextStart + word];
-    set = (set - ((set >> 1) & 0x55555555)) | 0;
-    set = ((set & 0x33333333) + ((set >> 2) & 0x33333333)) | 0;
-    count += Math.imul((set + (set >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
+    const kept = left[word] & (bits[(byStart + word) | 0] ^ flip);
+    left[word] = kept;
+    count = (count + bitCount(kept & bits[(nextStart + word) | 0])) | 0;
   }
   return count;
 }
@@ -95,10 +103,7 @@ export function priceQuantile(
   const parts = selection.filter(({ index }) => pick(index));
   const planes = parts.map(({ index }) => pick(index) as PricePlanes);
   let n = 0;
-  for (let at = 0; at < parts.length; at++) {
-    parts[at].left.set(parts[at].chosen);
-    n += sift(parts[at], planes[at], 0, 0, 0);
-  }
+  for (let at = 0; at < parts.length; at++) n += startWith(parts[at], planes[at].bits);
   let position = (n - 1) * fraction;
   let plane = 0;
   let flip = 0;

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { UNKNOWN } from "../market/snapshot/month-grid.ts";
 import { PricePlanes } from "../market/snapshot/price-planes.ts";
-import { latestPrices, priceQuantile, selectionOf } from "./price-quantile.ts";
+import { latestPrices, priceQuantile, selectRows } from "./selection.ts";
 
 // Ordinary prices, many equal ones, and ones beyond either end of the index's scale.
 const price = fc.oneof(
@@ -18,21 +18,15 @@ test("a quantile through the price index equals one by sorting, across cities", 
       fc.array(city, { maxLength: 3 }),
       fc.constantFrom(0, 0.25, 0.5, 0.9, 1),
       (cities, fraction) => {
-        const hotels = cities.flatMap((rows) => {
-          const latest = new PricePlanes(
-            rows.length,
-            Int32Array.from(rows, ([cents]) => cents),
-          );
-          const prices = { index: { latest } };
-          return rows.flatMap(([cents, chosen], row) => (chosen ? { cents, row, prices } : []));
-        });
-        const sorted = hotels
-          .map(({ cents }) => cents)
-          .filter((cents) => cents !== UNKNOWN)
-          .sort((a, b) => a - b);
-        const position = (sorted.length - 1) * fraction;
+        const selection = cities.flatMap((rows) => {
+  const latest = new PricePlanes(rows.length, Int32Array.from(rows, ([cents]) => cents));
+  const chosen = rows.flatMap(([, isChosen], row) => (isChosen ? row : []));
+  return chosen.length > 0 ? selectRows({ latest }, Int32Array.from(chosen)) : [];
+});
+const sorted = cities.flat().flatMap(([cents, isChosen]) => (isChosen && cents !== UNKNOWN ? cents : [])).sort((a, b) => a - b);
+const position = (sorted.length - 1) * fraction;
         const [below, above] = [sorted[Math.floor(position)], sorted[Math.ceil(position)]];
-        const found = priceQuantile(selectionOf(hotels), latestPrices, fraction);
+        const found = priceQuantile(selection, latestPrices, fraction);
         expect(found.n).toBe(sorted.length);
         if (found.n > 0)
           expect(found.cents).toBeCloseTo(below + (above - below) * (position % 1), 3);
