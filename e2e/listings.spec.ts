@@ -1,12 +1,12 @@
 import type { Page } from "@hotel-invest/common";
 import type { Listing } from "@hotel-invest/common/listings";
 import { liveListing } from "../server/src/test/listings.ts";
+import { openConsole } from "./support/console.ts";
 import {
   button,
   cards,
   decideWithReason,
   field,
-  openConsole,
   searchFor,
   uniqueTitle,
 } from "./support/listings.ts";
@@ -123,7 +123,7 @@ test("a favourite that is reported and taken down is no longer available", async
   await expect(page.getByText(title)).toBeVisible();
 
   const desk = await openAs();
-  await openConsole(desk, operator.token, "reports");
+  await openConsole(desk, operator, "reports");
   await expect(desk.getByText("<b>Sold</b> last year")).toBeVisible();
   await decideWithReason(desk, title, "Take down", "Already sold");
   await expect(desk.getByText(title)).toHaveCount(0);

@@ -3,12 +3,12 @@ import type { Listing } from "@hotel-invest/common/listings";
 import type { Page } from "@playwright/test";
 import { blankImage, liveListing, submitListing } from "../server/src/test/listings.ts";
 import type { TestUser } from "./support/backend.ts";
+import { openConsole } from "./support/console.ts";
 import {
   button,
   cards,
   decideWithReason,
   field,
-  openConsole,
   searchFor,
   uniqueTitle,
 } from "./support/listings.ts";
@@ -77,7 +77,7 @@ test("acceptance check 3: a listing is pending and unlisted until the console ap
   await expect(page.getByText("No listings match")).toBeVisible();
 
   const desk = await openAs();
-  await openConsole(desk, operator.token, "listings");
+  await openConsole(desk, operator, "listings");
   const card = desk.getByRole("article").filter({ hasText: title });
   await expect(card.getByRole("img", { name: "Photo 1" })).toHaveJSProperty("naturalWidth", 60);
   await card.getByRole("button", { name: "Approve" }).click();
@@ -113,7 +113,7 @@ test("an owner sees why a listing was rejected, resubmits, withdraws, closes and
   const [user, title] = [await signIn(), uniqueTitle()];
   await submitListing(user, { title });
   const desk = await openAs();
-  await openConsole(desk, operator.token, "listings");
+  await openConsole(desk, operator, "listings");
   await decideWithReason(desk, title, "Reject", "The price lacks a zero");
 
   await page.goto("/my-listings");

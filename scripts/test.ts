@@ -10,6 +10,9 @@ interface Suite {
   needs?: string | false;
 }
 
+// Hermes ships no compiler for Linux on Arm.
+const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? "--no-bytecode" : "";
+
 const SUITES: Record<string, Suite> = {
   server: { run: () => run("vitest run --project common --project embedded") },
   postgres: {
@@ -25,7 +28,7 @@ const SUITES: Record<string, Suite> = {
   },
   bundles: {
     run: () =>
-      run("expo export --platform ios --platform android --output-dir .expo/native", {
+      run(`expo export --platform ios --platform android --output-dir .expo/native ${BYTECODE}`, {
         folder: "mobile",
         quiet: true,
       }),

@@ -15,12 +15,6 @@ export async function searchFor(page: Page, text: string) {
   await page.getByRole("searchbox").fill(text);
 }
 
-export async function openConsole(page: Page, token: string, resource: string) {
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await page.addInitScript((value) => localStorage.setItem("console.token", value), token);
-  await page.goto(`/admin/#/${resource}`);
-}
-
 /** Presses a console button that asks for a reason, and gives one. */
 export async function decideWithReason(page: Page, title: string, verb: string, reason: string) {
   const card = page.getByRole("article").filter({ hasText: title });

@@ -89,14 +89,22 @@ const foundIn = (cities: Located<Hotel>[], circle: Circle): Found<Hotel>[] =>
 
 /** `snapshots` includes `city`. */
 export function circleArea(city: CitySnapshot, snapshots: CitySnapshot[], circle: Circle): Area {
-  const open = foundIn(snapshots.map(({ hotels }) => hotels), circle);
+  const open = foundIn(
+    snapshots.map(({ hotels }) => hotels),
+    circle,
+  );
   return {
     city,
     snapshots,
     circle,
     open: joined(open),
     selection: open.map(({ items, rows }) => selectRows(items[0].prices.index, rows)),
-    others: joined(foundIn(snapshots.map(({ others }) => others), circle)),
+    others: joined(
+      foundIn(
+        snapshots.map(({ others }) => others),
+        circle,
+      ),
+    ),
     blocks: blocksInCircle(snapshots, circle),
   };
 }
@@ -106,7 +114,9 @@ export const cityArea = (city: CitySnapshot): Area => ({
   snapshots: [city],
   circle: null,
   open: { hotels: city.hotels.items, km: [] },
-  selection: city.hotels.items.slice(0, 1).map(({ prices }) => selectRows(prices.index, Int32Array.from(city.hotels.items.keys()))),
+  selection: city.hotels.items
+    .slice(0, 1)
+    .map(({ prices }) => selectRows(prices.index, Int32Array.from(city.hotels.items.keys()))),
   others: { hotels: city.others.items, km: [] },
   blocks: city.blocks.items,
 });

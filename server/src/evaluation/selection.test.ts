@@ -19,12 +19,18 @@ test("a quantile through the price index equals one by sorting, across cities", 
       fc.constantFrom(0, 0.25, 0.5, 0.9, 1),
       (cities, fraction) => {
         const selection = cities.flatMap((rows) => {
-  const latest = new PricePlanes(rows.length, Int32Array.from(rows, ([cents]) => cents));
-  const chosen = rows.flatMap(([, isChosen], row) => (isChosen ? row : []));
-  return chosen.length > 0 ? selectRows({ latest }, Int32Array.from(chosen)) : [];
-});
-const sorted = cities.flat().flatMap(([cents, isChosen]) => (isChosen && cents !== UNKNOWN ? cents : [])).sort((a, b) => a - b);
-const position = (sorted.length - 1) * fraction;
+          const latest = new PricePlanes(
+            rows.length,
+            Int32Array.from(rows, ([cents]) => cents),
+          );
+          const chosen = rows.flatMap(([, isChosen], row) => (isChosen ? row : []));
+          return chosen.length > 0 ? selectRows({ latest }, Int32Array.from(chosen)) : [];
+        });
+        const sorted = cities
+          .flat()
+          .flatMap(([cents, isChosen]) => (isChosen && cents !== UNKNOWN ? cents : []))
+          .sort((a, b) => a - b);
+        const position = (sorted.length - 1) * fraction;
         const [below, above] = [sorted[Math.floor(position)], sorted[Math.ceil(position)]];
         const found = priceQuantile(selection, latestPrices, fraction);
         expect(found.n).toBe(sorted.length);

@@ -36,7 +36,12 @@ function readHistory(
   last: Month | null,
 ): BlockHistory {
   const grids = Object.keys(FIGURES).map((figure, position) => {
-    const grid = new MonthGrid<Int32Array | Float64Array>(figure === "revenue" ? Float64Array : Int32Array, rowOf.size, last, HISTORY_MONTHS);
+    const grid = new MonthGrid<Int32Array | Float64Array>(
+      figure === "revenue" ? Float64Array : Int32Array,
+      rowOf.size,
+      last,
+      HISTORY_MONTHS,
+    );
     for (const batch of batches) {
       for (let at = 0; at < batch.length; at += COLUMNS.length) {
         const row = rowOf.get(batch[at + ID]) as number;

@@ -56,7 +56,10 @@ export interface Hotel extends Point {
   row: number;
 }
 
-export interface BlockHistory extends Record<"reporters" | "available" | "sold" | "hourlySold", MonthGrid<Int32Array>> {
+export interface BlockHistory extends Record<
+  "reporters" | "available" | "sold" | "hourlySold",
+  MonthGrid<Int32Array>
+> {
   revenue: MonthGrid<Float64Array>;
 }
 
