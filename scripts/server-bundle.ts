@@ -1,18 +1,16 @@
 /** The `hotel-invest` command as it is installed: all but the root package's dependencies in one bundle. */
 import { rm } from "node:fs/promises";
 import { join } from "node:path";
+import { pathToFileURL } from "node:url";
 import { build } from "esbuild";
 import manifest from "../package.json" with { type: "json" };
 import { ROOT } from "./run.ts";
 
-const OUTPUT = join(ROOT, "server/dist");
-
-/** Also makes the servers that tests and benchmarks start run from it. */
-export async function bundleServer(): Promise<void> {
-  await rm(OUTPUT, { recursive: true, force: true });
+async function bundle(source: string, name: string, folder: string): Promise<string> {
+  await rm(folder, { recursive: true, force: true });
   await build({
-    entryPoints: { "hotel-invest": join(ROOT, "server/src/cli/main.ts") },
-    outdir: OUTPUT,
+    entryPoints: { [name]: join(ROOT, source) },
+    outdir: folder,
     bundle: true,
     splitting: true,
     platform: "node",
@@ -25,5 +23,19 @@ export async function bundleServer(): Promise<void> {
       js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
     },
   });
-  process.env.SERVER_BUNDLE = join(ROOT, manifest.bin["hotel-invest"]);
+  return join(folder, `${name}.js`);
+}
+
+/** Also makes the servers that tests and benchmarks start run from it. */
+export async function bundleServer(): Promise<void> {
+  process.env.SERVER_BUNDLE = await bundle(
+    "server/src/cli/main.ts",
+    "hotel-invest",
+    join(ROOT, "server/dist"),
+  );
+}
+
+/** A module compiled as the server ships, so that a benchmark doesn't time the development loader. */
+export async function importBundled<Module>(source: string): Promise<Module> {
+  return import(pathToFileURL(await bundle(source, "module", join(ROOT, "bench/dist"))).href);
 }
