@@ -1,11 +1,7 @@
+import { memoised } from "../memo.ts";
 import type { Database } from "./database.ts";
 
 /** For queries on every paid request: building and planning one costs more than running it. */
-export function preparedOnce<Query>(prepare: (db: Database) => Query): (db: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
-  return (db) => {
-    const query = queries.get(db) ?? prepare(db);
-    queries.set(db, query);
-    return query;
-  };
-}
+export const preparedOnce: <Query extends object>(
+  prepare: (db: Database) => Query,
+) => (db: Database) => Query = memoised;

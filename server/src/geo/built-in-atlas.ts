@@ -8,7 +8,7 @@ import { dirname, join } from "node:path";
 import type { FeatureCollection, MultiPolygon, Polygon } from "geojson";
 import { isMainland, isMunicipality } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
-import { lazy } from "./lazy.ts";
+import { lazy } from "../memo.ts";
 import { Shape } from "./shape.ts";
 
 type MapFile = FeatureCollection<

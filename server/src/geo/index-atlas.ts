@@ -4,7 +4,7 @@ import { cityCodeOf, provinceCodeOf } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
 import type { City, District, Geography, Location } from "./geography.ts";
-import { lazy } from "./lazy.ts";
+import { lazy } from "../memo.ts";
 import { englishName } from "./names.ts";
 import { overlap, type Shape } from "./shape.ts";
 

@@ -5,7 +5,7 @@ import { builtInAtlas } from "./built-in-atlas.ts";
 import type { Geography } from "./geography.ts";
 import { importedAtlas, type Boundary } from "./imported-atlas.ts";
 import { indexAtlas } from "./index-atlas.ts";
-import { lazy } from "./lazy.ts";
+import { lazy } from "../memo.ts";
 
 export const builtInGeography: () => Geography = lazy(() => indexAtlas(builtInAtlas()));
 

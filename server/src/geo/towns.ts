@@ -4,7 +4,7 @@ import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import { toGcj02, type Point } from "@hotel-invest/common";
 import type { Geography, Location } from "./geography.ts";
-import { memoised } from "./lazy.ts";
+import { memoised } from "../memo.ts";
 import { shortName } from "./names.ts";
 
 export interface Town extends Location {

@@ -2,7 +2,7 @@ import { and, count, isNotNull, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { hotels } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
-import { rememberFor } from "../../market/remember.ts";
+import { rememberFor } from "../../memo.ts";
 
 /** Each brand's open hotels by city code, counted in one pass over the country after an import. */
 export const storeCounts = rememberFor(async (_: MarketView, db: Database) => {

@@ -10,7 +10,7 @@ import { windowEnding } from "../../evaluation/windows.ts";
 import { blockMonths, blocks } from "../../market/blocks.table.ts";
 import { hotels } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
-import { rememberFor } from "../../market/remember.ts";
+import { rememberFor } from "../../memo.ts";
 import { HISTORY_MONTHS, statusOf } from "../../market/snapshot/snapshot.ts";
 import { hotelCounts, performanceFigures, type Figure } from "./series.ts";
 

@@ -3,7 +3,7 @@ import type { PlaceKind } from "@hotel-invest/common/market";
 import { inArray, sql, type Column, type SQL } from "drizzle-orm";
 import { queryRows, type Database } from "../../db/database.ts";
 import { hotels, places } from "../../market/market.table.ts";
-import { lazy } from "../lazy.ts";
+import { lazy } from "../../memo.ts";
 import { spellOut } from "../names.ts";
 import { NameIndex } from "./name-index.ts";
 

@@ -3,7 +3,7 @@ import type { Point } from "@hotel-invest/common";
 import { isMunicipality, provinceCodeOf } from "../area-codes.ts";
 import { provinces } from "../built-in-atlas.ts";
 import type { Geography, Location } from "../geography.ts";
-import { memoised } from "../lazy.ts";
+import { memoised } from "../../memo.ts";
 import { englishName, shortName } from "../names.ts";
 import { townsOf } from "../towns.ts";
 import { fold } from "./name-index.ts";

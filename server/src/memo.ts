@@ -1,3 +1,23 @@
+/** Ways to work something out only once. */
+
+/** Calls `make` on first use, and keeps what it gave. */
+export function lazy<Value>(make: () => Value): () => Value {
+  let made: { value: Value } | undefined;
+  return () => (made ??= { value: make() }).value;
+}
+
+/** Calls `make` once for each key, and keeps what it gave for as long as the key lives. */
+export function memoised<Key extends object, Value extends object>(
+  make: (key: Key) => Value,
+): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = made.get(key);
+    if (!value) made.set(key, (value = make(key)));
+    return value;
+  };
+}
+
 /**
  * Works something out once for each immutable owner, such as a `MarketView`, so that it is dropped
  * when an import replaces the owner. A failure is not remembered.
