@@ -16,21 +16,6 @@ export const quantile = (values: number[], fraction: number): number =>
 
 export const median = (values: number[]): number => quantile(values, 0.5);
 
-/** What `pick` gives for the items that have it. */
-export function knownValues<Item>(
-  items: Item[],
-  pick: (item: Item, at: number) => number | null,
-): number[] {
-  // Starting from a fraction keeps every such array unboxed and of one kind, which V8 rewards.
-  const values = [0.5];
-  values.pop();
-  for (let at = 0; at < items.length; at++) {
-    const value = pick(items[at], at);
-    if (value !== null) values.push(value);
-  }
-  return values;
-}
-
 export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

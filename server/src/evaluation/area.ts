@@ -3,10 +3,10 @@ import { distanceKm, type Month, type Point } from "@hotel-invest/common";
 import type { Circle } from "@hotel-invest/common/report";
 import type { Found, Located } from "../market/snapshot/point-index.ts";
 import type { Block, CitySnapshot, Hotel } from "../market/snapshot/snapshot.ts";
-import { selectRows, type Selection } from "./selection.ts";
+import { HotelSet } from "./sets/hotel-set.ts";
 
-/** Hotels and, side by side, their distances from the pin. A city has no distances. */
-export interface HotelSet {
+/** Hotels and, side by side, their distances from the pin. */
+export interface HotelList {
   hotels: Hotel[];
   km: number[];
 }
@@ -20,8 +20,8 @@ export interface Area {
   circle: Circle | null;
   /** Open, and no homestays. */
   open: HotelSet;
-  /** The open hotels again, as the price index wants them. */
-  selection: Selection;
+  /** The open hotels again with their distances, for each of `snapshots`. Empty for a whole city. */
+  found: Found<Hotel>[];
   /** Homestays, and hotels that are coming or closed. */
   others: HotelSet;
   blocks: Block[];
@@ -36,22 +36,27 @@ export function wasOpenIn(
   return hotel.status === "open" || (hotel.closed ?? 0) > month;
 }
 
-export function subset({ hotels, km }: HotelSet, keep: (hotel: Hotel) => boolean): HotelSet {
-  const kept: HotelSet = { hotels: [], km: [] };
+export function subset({ hotels, km }: HotelList, keep: (hotel: Hotel) => boolean): HotelList {
+  const kept: HotelList = { hotels: [], km: [] };
   for (let at = 0; at < hotels.length; at++) {
     if (!keep(hotels[at])) continue;
     kept.hotels.push(hotels[at]);
-    if (km.length > 0) kept.km.push(km[at]);
+    kept.km.push(km[at]);
   }
   return kept;
 }
 
-export function nearestFirst({ hotels, km }: HotelSet): HotelSet {
+export function nearestFirst(found: Found<Hotel>[]): HotelList {
+  const hotels: Hotel[] = [];
+  for (const { among, rows } of found) {
+    for (let at = 0; at < rows.length; at++) hotels.push(among[rows[at]]);
+  }
+  const km = ([] as number[]).concat(...found.map((part) => part.km));
   // Distance and position packed in one number, because only a sort with no comparator is quick.
   const keys = new Float64Array(km.length);
   for (let at = 0; at < km.length; at++) keys[at] = Math.round(km[at] * 1e8) * km.length + at;
   keys.sort();
-  const sorted: HotelSet = { hotels: [], km: [] };
+  const sorted: HotelList = { hotels: [], km: [] };
   for (let rank = 0; rank < keys.length; rank++) {
     const at = keys[rank] - Math.floor(keys[rank] / km.length) * km.length;
     sorted.hotels.push(hotels[at]);
@@ -76,48 +81,38 @@ export function blocksInCircle(snapshots: CitySnapshot[], circle: Circle): Block
 export const blocksInDistrict = (city: CitySnapshot, districtCode: string): Block[] =>
   city.blocks.items.filter((block) => block.districtCode === districtCode);
 
-function joined(parts: Found<Hotel>[]): HotelSet {
-  if (parts.length === 1) return { hotels: parts[0].items, km: parts[0].km };
-  return {
-    hotels: ([] as Hotel[]).concat(...parts.map(({ items }) => items)),
-    km: ([] as number[]).concat(...parts.map(({ km }) => km)),
-  };
-}
-
-const foundIn = (cities: Located<Hotel>[], circle: Circle): Found<Hotel>[] =>
-  cities.map((city) => city.around(circle, circle.radiusKm)).filter(({ rows }) => rows.length > 0);
+/** The hotels of each city's `list` that are within `km` of the pin. */
+export const hotelsWithin = (
+  snapshots: CitySnapshot[],
+  list: "hotels" | "others",
+  pin: Point,
+  km: number,
+): Found<Hotel>[] => snapshots.map((snapshot) => snapshot[list].around(pin, km));
 
 /** `snapshots` includes `city`. */
 export function circleArea(city: CitySnapshot, snapshots: CitySnapshot[], circle: Circle): Area {
-  const open = foundIn(
-    snapshots.map(({ hotels }) => hotels),
-    circle,
-  );
+  const found = hotelsWithin(snapshots, "hotels", circle, circle.radiusKm);
   return {
     city,
     snapshots,
     circle,
-    open: joined(open),
-    selection: open.map(({ items, rows }) => selectRows(items[0].prices.index, rows)),
-    others: joined(
-      foundIn(
-        snapshots.map(({ others }) => others),
-        circle,
-      ),
-    ),
+    open: HotelSet.of(found),
+    found,
+    others: HotelSet.of(hotelsWithin(snapshots, "others", circle, circle.radiusKm)),
     blocks: blocksInCircle(snapshots, circle),
   };
 }
+
+const everyOne = ({ items }: Located<Hotel>): HotelSet =>
+  HotelSet.of([{ among: items, rows: Int32Array.from(items.keys()) }]);
 
 export const cityArea = (city: CitySnapshot): Area => ({
   city,
   snapshots: [city],
   circle: null,
-  open: { hotels: city.hotels.items, km: [] },
-  selection: city.hotels.items
-    .slice(0, 1)
-    .map(({ prices }) => selectRows(prices.index, Int32Array.from(city.hotels.items.keys()))),
-  others: { hotels: city.others.items, km: [] },
+  open: everyOne(city.hotels),
+  found: [],
+  others: everyOne(city.others),
   blocks: city.blocks.items,
 });
 

@@ -61,7 +61,7 @@ function addIfAllPriced(year: BlockYear, block: Block, month: Month): void {
   let rooms = 0;
   let value = 0;
   for (const hotel of hotelsAt(block, seatsIn(block, month))) {
-    const price = hotel?.prices.list.at(hotel.row, month) ?? UNKNOWN;
+    const price = hotel?.prices.at(hotel.row, month) ?? UNKNOWN;
     if (price === UNKNOWN || !hotel?.rooms) return;
     rooms += hotel.rooms;
     value += hotel.rooms * price;

@@ -8,7 +8,7 @@ import {
   type Series,
 } from "@hotel-invest/common/report";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
-import { cityArea, nearestFirst, subset, type Area, type HotelSet } from "./area.ts";
+import { cityArea, hotelsWithin, nearestFirst, subset, type Area, type HotelList } from "./area.ts";
 import { performanceTrend } from "./block-sums.ts";
 import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/against-city.ts";
 import { offers, type Offer } from "./groups/offers.ts";
@@ -44,7 +44,7 @@ function cityBaseline(city: CitySnapshot, areaKm2: number): Baseline {
   if (!baseline) {
     const area = cityArea(city);
     baseline = baselineOf(
-      measure(area, area.open, { areaKm2, districtCode: null, hubs: {} }),
+      measure(area, { hotels: [], km: [] }, { areaKm2, districtCode: null, hubs: {} }),
       area,
     );
     baselines.set(city, baseline);
@@ -57,8 +57,14 @@ const mapOf = (mix: Reading): Record<string, number> =>
   Object.fromEntries(seriesIn(mix).map(({ key, value }) => [key, value]));
 const textOf = (month: Month | null): string | null => (month === null ? null : monthText(month));
 
+function comingHotels({ snapshots, circle }: Area): ReportFigures["pipelineHotels"] {
+  if (!circle) return [];
+  const others = nearestFirst(hotelsWithin(snapshots, "others", circle, circle.radiusKm));
+  return presentHotels(subset(others, isComing));
+}
+
 /** `sorted` is the open hotels, nearest first. The caller lists them in the report. */
-export function evaluate(area: Area, sorted: HotelSet, around: Surroundings): Evaluation {
+export function evaluate(area: Area, sorted: HotelList, around: Surroundings): Evaluation {
   const { circle, open } = area;
   const { priceMonth, performanceMonth, guestYear } = area.city.latest;
   const city = cityBaseline(area.city, around.cityAreaKm2);
@@ -69,7 +75,7 @@ export function evaluate(area: Area, sorted: HotelSet, around: Surroundings): Ev
     AREA_INDICATOR_IDS,
     {
       ...own.indicators,
-      ...offers(around.offers, open.hotels.length),
+      ...offers(around.offers, open.size),
       affluence: affluence(area, own, city),
     },
     circle ? { ...city.indicators, ...around.cityOffers } : {},
@@ -98,6 +104,6 @@ export function evaluate(area: Area, sorted: HotelSet, around: Surroundings): Ev
     })),
     crowd: { ageBands: mapOf(indicators.age_mix), incomeBands: mapOf(indicators.income_mix) },
     places: own.places,
-    pipelineHotels: circle ? presentHotels(nearestFirst(subset(area.others, isComing))) : [],
+    pipelineHotels: comingHotels(area),
   };
 }

@@ -3,7 +3,8 @@ import { byTier, type Tier } from "@hotel-invest/common";
 import type { AreaIndicatorId, ReportPlace, TierIndicatorId } from "@hotel-invest/common/report";
 import type { PlacesByKind } from "../market/snapshot/snapshot.ts";
 import { sumBy } from "../statistics.ts";
-import type { Area, HotelSet } from "./area.ts";
+import type { Area, HotelList } from "./area.ts";
+import { TIER_ESTIMATED } from "./attributes.ts";
 import type { MonthSums } from "./block-sums.ts";
 import { companies } from "./groups/companies.ts";
 import { competition } from "./groups/competition.ts";
@@ -20,7 +21,7 @@ import {
   type PastSupply,
 } from "./groups/pipeline.ts";
 import { price, tierPrice } from "./groups/price.ts";
-import { supply, tierIsEstimated } from "./groups/supply.ts";
+import { supply } from "./groups/supply.ts";
 import { demandGrowth, trend } from "./groups/trend.ts";
 import { estimatedIf, type Readings } from "./readings.ts";
 import { tierSegments, wholeSegment, type TierSegment } from "./segment.ts";
@@ -46,15 +47,21 @@ export interface Measurement {
   populationYear: number | null;
 }
 
-function measureTier(segments: TierSegment[], rank: number, past: PastSupply): Readings<OwnTierId> {
+function measureTier(
+  segments: TierSegment[],
+  rank: number,
+  sorted: HotelList,
+  past: PastSupply,
+): Readings<OwnTierId> {
   const [segment, nextUp] = [segments[rank], segments.at(rank + 1)];
   const rivals = competition(
     segment,
-    sumBy(segments, ({ hotels }) => hotels.length),
+    sorted,
+    sumBy(segments, ({ hotels }) => hotels.size),
   );
   const rooms = rivals.tier_rooms;
   const ofHotels = { ...rivals, ...tierPipeline(segment, rooms), ...tierPrice(segment, nextUp) };
-  const tierGuessed = segment.hotels.some(tierIsEstimated);
+  const tierGuessed = segment.hotels.where(TIER_ESTIMATED).size > 0;
   for (const id of Object.keys(ofHotels) as (keyof typeof ofHotels)[]) {
     ofHotels[id] = estimatedIf(tierGuessed, ofHotels[id]);
   }
@@ -71,14 +78,14 @@ function measureTier(segments: TierSegment[], rank: number, past: PastSupply): R
   };
 }
 
-/** `sorted` is the open hotels, nearest first if there is a pin. */
+/** `sorted` is the open hotels nearest first, or none if there is no pin. */
 export function measure(
   area: Area,
-  sorted: HotelSet,
+  sorted: HotelList,
   { areaKm2, districtCode, hubs }: Setting,
 ): Measurement {
   const whole = wholeSegment(area);
-  const segments = tierSegments({ ...area, open: sorted });
+  const segments = tierSegments(area);
   const stock = supply(area, areaKm2);
   const past = supplyYearBefore(area);
   const results = performance(whole, stock.room_count);
@@ -96,7 +103,7 @@ export function measure(
       ...generators.readings,
       ...companies(area),
     },
-    tiers: byTier((_, rank) => measureTier(segments, rank, past)),
+    tiers: byTier((_, rank) => measureTier(segments, rank, sorted, past)),
     months: whole.months,
     tierMonths: byTier((_, rank) => segments[rank].months),
     places: generators.places,

@@ -7,7 +7,7 @@ import {
   type ReportHotel,
 } from "@hotel-invest/common/report";
 import type { Hotel } from "../market/snapshot/snapshot.ts";
-import type { HotelSet } from "./area.ts";
+import type { HotelList } from "./area.ts";
 
 function rounded(id: IndicatorId, value: Reading["value"]): Reading["value"] {
   const { unit } = INDICATORS[id];
@@ -49,5 +49,5 @@ export const presentHotel = (hotel: Hotel, km: number): ReportHotel => ({
   km: Math.round(km * 1000) / 1000,
 });
 
-export const presentHotels = ({ hotels, km }: HotelSet): ReportHotel[] =>
+export const presentHotels = ({ hotels, km }: HotelList): ReportHotel[] =>
   hotels.map((hotel, at) => presentHotel(hotel, km[at]));

@@ -1,30 +1,27 @@
 /** List prices month by month. */
 import { monthText, type Month } from "@hotel-invest/common";
 import type { ReportFigures, Series } from "@hotel-invest/common/report";
-import type { MonthGrid } from "../market/snapshot/month-grid.ts";
-import { HISTORY_MONTHS, type Hotel } from "../market/snapshot/snapshot.ts";
+import { HISTORY_MONTHS } from "../market/snapshot/snapshot.ts";
+import { sumBy } from "../statistics.ts";
 import type { Area } from "./area.ts";
-import { priceQuantile } from "./selection.ts";
+import { priceIn } from "./attributes.ts";
 import { MIN_FOR_MEDIAN } from "./readings.ts";
-import { groupBy, sum } from "../statistics.ts";
+import type { HotelRows, HotelSet } from "./sets/hotel-set.ts";
 import { windowEnding } from "./windows.ts";
 
-export function medianPriceByMonth({ city, selection }: Area): ReportFigures["priceTrend"] {
+export function medianPriceByMonth({ city, open }: Area): ReportFigures["priceTrend"] {
   const { first, last } = windowEnding(city.latest.priceMonth, HISTORY_MONTHS);
   const trend: ReportFigures["priceTrend"] = [];
   for (let month = first; month <= last; month++) {
-    const { cents, n } = priceQuantile(selection, (index) => index.monthly.get(month), 0.5);
-    if (n >= MIN_FOR_MEDIAN) trend.push({ month: monthText(month), adrCents: Math.round(cents) });
+    const { value, n } = open.quantile(priceIn(month), 0.5);
+    if (n >= MIN_FOR_MEDIAN) trend.push({ month: monthText(month), adrCents: Math.round(value) });
   }
   return trend;
 }
 
 /** Of the hotels priced in `month` and the one before: how many, and the logarithm of all their changes. */
-function changeInto(
-  month: Month,
-  grid: MonthGrid<Int32Array>,
-  rows: number[],
-): { pairs: number; log: number } {
+function changeInto(month: Month, { among, rows }: HotelRows): { pairs: number; log: number } {
+  const grid = among[0].prices;
   const [prices, earlier] = [grid.in(month), grid.in(month - 1)];
   if (!prices || !earlier) return { pairs: 0, log: 0 };
   let pairs = 0;
@@ -50,19 +47,16 @@ function changeInto(
  * Chains each month to the last by the hotels priced in both. A month with too few breaks the
  * chain, and only the newest unbroken run is given, starting at 1.
  */
-export function chainedPriceIndex(hotels: Hotel[], latest: Month): { curve: Series; n: number } {
-  const cities = [...groupBy(hotels, (hotel) => hotel.prices.list)].map(([grid, own]) => ({
-    grid,
-    rows: own.map(({ row }) => row),
-  }));
+export function chainedPriceIndex(hotels: HotelSet, latest: Month): { curve: Series; n: number } {
+  const cities = hotels.parts();
   let run: { curve: Series; n: number } = { curve: [], n: 0 };
   for (let month = latest - HISTORY_MONTHS + 2; month <= latest; month++) {
-    const changes = cities.map(({ grid, rows }) => changeInto(month, grid, rows));
-    const n = sum(changes.map(({ pairs }) => pairs));
+    const changes = cities.map((city) => changeInto(month, city));
+    const n = sumBy(changes, ({ pairs }) => pairs);
     if (n < MIN_FOR_MEDIAN) continue;
     const before = monthText(month - 1);
     const curve = run.curve.at(-1)?.key === before ? run.curve : [{ key: before, value: 1 }];
-    const step = Math.exp(sum(changes.map(({ log }) => log)) / n);
+    const step = Math.exp(sumBy(changes, ({ log }) => log) / n);
     curve.push({ key: monthText(month), value: curve[curve.length - 1].value * step });
     run = { curve, n };
   }

@@ -7,7 +7,9 @@ import {
   type Series,
   type TierIndicatorId,
 } from "@hotel-invest/common/report";
-import { knownValues, quantile } from "../statistics.ts";
+import { median } from "../statistics.ts";
+import type { Gauge } from "./sets/columns.ts";
+import type { HotelSet, Sum } from "./sets/hotel-set.ts";
 
 export type Readings<Id extends AreaIndicatorId | TierIndicatorId> = Record<Id, Reading>;
 
@@ -31,32 +33,43 @@ export const counted = (count: number): Reading => measured(count, count);
 export const estimatedIf = (isEstimate: boolean, reading: Reading): Reading =>
   isEstimate && reading.value !== null ? { ...reading, basis: "estimated" } : reading;
 
-export function quantileReading(values: number[], fraction: number): Reading {
-  const needed = fraction === 0.5 ? MIN_FOR_MEDIAN : MIN_FOR_QUANTILE;
-  return values.length < needed
-    ? tooFew(values.length)
-    : measured(quantile(values, fraction), values.length);
+export function quantileIn(hotels: HotelSet, gauge: Gauge, fraction: number): Reading {
+  const { value, n } = hotels.quantile(gauge, fraction);
+  return n < (fraction === 0.5 ? MIN_FOR_MEDIAN : MIN_FOR_QUANTILE)
+    ? tooFew(n)
+    : measured(value, n);
 }
 
-export const medianOf = <Item>(items: Item[], pick: (item: Item) => number | null): Reading =>
-  quantileReading(knownValues(items, pick), 0.5);
+export const medianIn = (hotels: HotelSet, gauge: Gauge): Reading => quantileIn(hotels, gauge, 0.5);
+
+export function medianOf<Item>(items: Item[], pick: (item: Item) => number | null): Reading {
+  const values = items.map(pick).filter((value) => value !== null);
+  const n = values.length;
+  return n < MIN_FOR_MEDIAN ? tooFew(n) : measured(median(values), n);
+}
 
 /** `imported` says whether a sum over no items is truly 0. */
+function summed({ total, known }: Sum, all: number, imported: boolean): Reading {
+  if (!imported && known === 0) return blank("no_data");
+  return mostlyKnown(known, all) ? measured(total, known, all) : tooFew(known);
+}
+
+export const sumIn = (hotels: HotelSet, gauge: Gauge, imported: boolean): Reading =>
+  summed(hotels.sum(gauge), hotels.size, imported);
+
 export function sumOf<Item>(
   items: Item[],
   pick: (item: Item, at: number) => number | null,
   imported: boolean,
 ): Reading {
-  let known = 0;
-  let total = 0;
+  const sum = { total: 0, known: 0 };
   for (let at = 0; at < items.length; at++) {
     const value = pick(items[at], at);
     if (value === null) continue;
-    known++;
-    total += value;
+    sum.known++;
+    sum.total += value;
   }
-  if (!imported && known === 0) return blank("no_data");
-  return mostlyKnown(known, items.length) ? measured(total, known, items.length) : tooFew(known);
+  return summed(sum, items.length, imported);
 }
 
 /** A figure worked out from others. It is blank if any of them is, and rests on the first. */

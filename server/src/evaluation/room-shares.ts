@@ -1,44 +1,54 @@
 /** Shares of supply. They weigh hotels by their rooms where most rooms are known, else count hotels. */
-import type { Reading } from "@hotel-invest/common/report";
-import type { Hotel } from "../market/snapshot/snapshot.ts";
+import type { Reading, Series } from "@hotel-invest/common/report";
+import { sumBy } from "../statistics.ts";
+import { ROOMS } from "./attributes.ts";
 import { measured, mostlyKnown, partOf, tooFew } from "./readings.ts";
-import { sum } from "../statistics.ts";
+import type { Grouping, Trait } from "./sets/columns.ts";
+import type { HotelSet, Sum } from "./sets/hotel-set.ts";
 
-export const roomsOf = (hotel: Hotel): number | null => hotel.rooms;
+const roomsMostlyKnown = (hotels: HotelSet): boolean =>
+  mostlyKnown(hotels.whereKnown(ROOMS).size, hotels.size);
 
-function roomsMostlyKnown(hotels: Hotel[]): boolean {
-  let known = 0;
-  for (let at = 0; at < hotels.length; at++) if (hotels[at].rooms !== null) known++;
-  return mostlyKnown(known, hotels.length);
-}
+const weigh = (hotels: HotelSet, byRooms: boolean): Sum =>
+  byRooms ? hotels.sum(ROOMS) : { total: hotels.size, known: hotels.size };
 
-/** Each key's share among the hotels that `classify` gives a position in `keys`, and not -1. */
-export function roomMix(
-  hotels: Hotel[],
-  keys: readonly string[],
-  classify: (hotel: Hotel, at: number) => number,
-  byRooms = roomsMostlyKnown(hotels),
+function shareReading(
+  value: number | Series,
+  whole: Sum,
+  all: HotelSet,
+  byRooms: boolean,
 ): Reading {
-  const totals = keys.map(() => 0);
-  let known = 0;
-  for (let at = 0; at < hotels.length; at++) {
-    const position = classify(hotels[at], at);
-    const weight = byRooms ? hotels[at].rooms : 1;
-    if (position < 0 || weight === null) continue;
-    totals[position] += weight;
-    known++;
-  }
-  const whole = sum(totals);
-  if (whole === 0) return tooFew(0);
-  const shares = keys.map((key, position) => ({ key, value: totals[position] / whole }));
-  const mix = measured(shares, known, hotels.length);
-  return byRooms ? mix : { ...mix, note: "by_hotels" };
+  if (whole.total === 0) return tooFew(0);
+  const reading = measured(value, whole.known, all.size);
+  return byRooms ? reading : { ...reading, note: "by_hotels" };
 }
 
-export function roomShare(hotels: Hotel[], test: (hotel: Hotel) => boolean | null): Reading {
-  const mix = roomMix(hotels, ["no", "yes"], (hotel) => {
-    const passes = test(hotel);
-    return passes === null ? -1 : passes ? 1 : 0;
-  });
-  return partOf(mix, "yes");
+/** Each part's share of all the parts together, which need not cover `all`. */
+export function roomMix(
+  all: HotelSet,
+  parts: [key: string, hotels: HotelSet][],
+  byRooms = roomsMostlyKnown(all),
+): Reading {
+  const sums = parts.map(([, hotels]) => weigh(hotels, byRooms));
+  const whole = { total: sumBy(sums, (sum) => sum.total), known: sumBy(sums, (sum) => sum.known) };
+  const shares = parts.map(([key], at) => ({ key, value: sums[at].total / whole.total }));
+  return shareReading(shares, whole, all, byRooms);
+}
+
+export function roomShare(hotels: HotelSet, trait: Trait): Reading {
+  const sides = roomMix(hotels, [
+    ["yes", hotels.where(trait)],
+    ["no", hotels.whereNot(trait)],
+  ]);
+  return partOf(sides, "yes");
+}
+
+/** The largest group's share of all the hotels, grouped or not. */
+export function topShare(hotels: HotelSet, grouping: Grouping): Reading {
+  const byRooms = roomsMostlyKnown(hotels);
+  const whole = weigh(hotels, byRooms);
+  let top = 0;
+  for (const total of hotels.totalsBy(grouping, byRooms ? ROOMS : undefined).values())
+    top = Math.max(top, total);
+  return shareReading(top / whole.total, whole, hotels, byRooms);
 }

@@ -31,7 +31,7 @@ export function baselineOf(measurement: Measurement, { city, blocks, open }: Are
   const blockRevpars = blocks
     .map((block) => ({ tier: block.tier, revpar: revparOf(total(sumByMonth([block], year))) }))
     .filter(({ revpar }) => Number.isFinite(revpar));
-  return { ...measurement, blockRevpars, tierMixByHotels: tierMix(open.hotels, false) };
+  return { ...measurement, blockRevpars, tierMixByHotels: tierMix(open, false) };
 }
 
 function tierGap(area: Area, own: Measurement, city: Baseline, tier: Tier): Reading {
@@ -39,7 +39,7 @@ function tierGap(area: Area, own: Measurement, city: Baseline, tier: Tier): Read
   const mixes =
     own.indicators.tier_mix.note === city.indicators.tier_mix.note
       ? [own.indicators.tier_mix, city.indicators.tier_mix]
-      : [tierMix(area.open.hotels, false), city.tierMixByHotels];
+      : [tierMix(area.open, false), city.tierMixByHotels];
   return derived(
     mixes.map((mix) => partOf(mix, tier)),
     (here, citywide) => citywide - here,

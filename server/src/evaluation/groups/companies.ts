@@ -1,5 +1,6 @@
 import { LARGE_COMPANY_STAFF } from "@hotel-invest/common/clients";
 import { blank } from "@hotel-invest/common/report";
+import { addByCategory } from "../../market/snapshot/categories.ts";
 import type { Area } from "../area.ts";
 import {
   allOf,
@@ -10,7 +11,7 @@ import {
   tooFew,
   type Readings,
 } from "../readings.ts";
-import { addTo, ranked, sum } from "../../statistics.ts";
+import { ranked, sum } from "../../statistics.ts";
 
 const TOP_INDUSTRIES = 5;
 const IDS = ["companies", "large_firms", "industry_mix"] as const;
@@ -21,19 +22,15 @@ export function companies({ city, snapshots, circle }: Area): Readings<(typeof I
   let staffKnown = 0;
   let large = 0;
   const byIndustry = new Map<string, number>();
-  for (const { index, staff, industry, industries } of snapshots.map(
-    (snapshot) => snapshot.companies,
-  )) {
-    const counts = new Int32Array(industries.length);
+  for (const { index, staff, industries } of snapshots.map((snapshot) => snapshot.companies)) {
     const rows = circle ? index.search(circle, circle.radiusKm).rows : staff.map((_, row) => row);
     count += rows.length;
     for (let at = 0; at < rows.length; at++) {
       const row = rows[at];
       if (staff[row] >= 0) staffKnown++;
       if (staff[row] >= LARGE_COMPANY_STAFF) large++;
-      if (industry[row] >= 0) counts[industry[row]]++;
     }
-    counts.forEach((firms, at) => firms > 0 && addTo(byIndustry, industries[at], firms));
+    addByCategory(byIndustry, industries, rows);
   }
   const classified = sum([...byIndustry.values()]);
   const top = ranked(byIndustry).slice(0, TOP_INDUSTRIES);

@@ -1,19 +1,25 @@
 import { blank, RIVAL_COUNT, type Reading } from "@hotel-invest/common/report";
+import { countWhere } from "../../statistics.ts";
+import { subset, type HotelList } from "../area.ts";
+import { ROOMS } from "../attributes.ts";
 import {
   allOf,
   counted,
   measured,
   medianOf,
   mostlyKnown,
+  sumIn,
   sumOf,
   tooFew,
   type Readings,
 } from "../readings.ts";
-import { roomShare, roomsOf } from "../room-shares.ts";
+import { roomShare } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { countWhere, sumBy } from "../../statistics.ts";
+import { gauge, trait } from "../sets/columns.ts";
 
 const WEAK_UNDER_RATING = 4.5;
+const WEAK = trait(({ rating }) => (rating === null ? null : rating < WEAK_UNDER_RATING));
+const YEAR_REVIEWS = gauge([1, 10_000], (hotel) => hotel.yearReviews);
 const NEED_A_PIN = [
   "rival_km",
   "rivals_1km",
@@ -22,8 +28,11 @@ const NEED_A_PIN = [
   "comp_rating",
 ] as const;
 
-/** The segment is sorted nearest first. */
-function rivals({ area, hotels, km }: TierSegment): Readings<(typeof NEED_A_PIN)[number]> {
+function rivals(
+  { area, tier }: TierSegment,
+  sorted: HotelList,
+): Readings<(typeof NEED_A_PIN)[number]> {
+  const { hotels, km } = subset(sorted, (hotel) => hotel.tier === tier);
   const nearest = hotels.slice(0, RIVAL_COUNT);
   return {
     rival_km: hotels.length > 0 ? measured(km[0], hotels.length) : blank("not_applicable"),
@@ -39,32 +48,27 @@ function rivals({ area, hotels, km }: TierSegment): Readings<(typeof NEED_A_PIN)
 }
 
 function reviewPace({ area, hotels }: TierSegment): Reading {
-  const reviewed = hotels.filter((hotel) => hotel.yearReviews !== null && hotel.rooms !== null);
-  if (reviewed.length === 0) return blank("no_data");
-  if (area.city.reviewMonths < 12) return blank("short_history", reviewed.length);
-  const reviews = sumBy(reviewed, (hotel) => hotel.yearReviews ?? 0);
-  return measured(
-    reviews / sumBy(reviewed, (hotel) => hotel.rooms ?? 0),
-    reviewed.length,
-    hotels.length,
-  );
+  const reviewed = hotels.whereKnown(YEAR_REVIEWS).whereKnown(ROOMS);
+  if (reviewed.size === 0) return blank("no_data");
+  if (area.city.reviewMonths < 12) return blank("short_history", reviewed.size);
+  const pace = reviewed.sum(YEAR_REVIEWS).total / reviewed.sum(ROOMS).total;
+  return measured(pace, reviewed.size, hotels.size);
 }
 
-/** `tiered` is how many of the area's hotels have any tier. */
+/** `sorted` is the area's hotels, nearest first, and `tiered` is how many of them have any tier. */
 export function competition(
   segment: TierSegment,
+  sorted: HotelList,
   tiered: number,
 ): Readings<(typeof NEED_A_PIN)[number] | "tier_rooms" | "weak_share" | "review_pace"> {
   const { area, hotels } = segment;
   // Where many hotels have no tier, finding few rivals proves nothing.
-  const unsure = !mostlyKnown(tiered, area.open.hotels.length) && tooFew(tiered);
+  const unsure = !mostlyKnown(tiered, area.open.size) && tooFew(tiered);
   const withheld = area.circle ? unsure : blank("not_applicable");
   return {
-    tier_rooms: unsure || sumOf(hotels, roomsOf, area.city.knows.rooms),
-    ...(withheld ? allOf(NEED_A_PIN, withheld) : rivals(segment)),
-    weak_share: roomShare(hotels, ({ rating }) =>
-      rating === null ? null : rating < WEAK_UNDER_RATING,
-    ),
+    tier_rooms: unsure || sumIn(hotels, ROOMS, area.city.knows.rooms),
+    ...(withheld ? allOf(NEED_A_PIN, withheld) : rivals(segment, sorted)),
+    weak_share: roomShare(hotels, WEAK),
     review_pace: reviewPace(segment),
   };
 }

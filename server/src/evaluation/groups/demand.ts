@@ -2,11 +2,12 @@ import { distanceKm, type Point } from "@hotel-invest/common";
 import type { PlaceKind } from "@hotel-invest/common/market";
 import { blank, roundFigure, type Reading, type ReportPlace } from "@hotel-invest/common/report";
 import type { Place, PlacesByKind } from "../../market/snapshot/snapshot.ts";
-import { sum } from "../../statistics.ts";
+import { sum, valueAt } from "../../statistics.ts";
 import { itemsIn, type Area } from "../area.ts";
 import { counted, estimatedIf, measured, sumOf, type Readings } from "../readings.ts";
 
-const HUB_REACH_KM = 50;
+// A short search usually finds one, and spares measuring a whole metro network.
+const HUB_REACHES_KM = [3, 50];
 const DINING_REACH_KM = 0.5;
 const LARGEST_LISTED = 3;
 const PLANNED_LISTED = 10;
@@ -29,16 +30,24 @@ type Id =
   keyof typeof HUBS | keyof typeof SIZED | "metro_stations" | "dining_500m" | "planned_places";
 
 function nearestHub(hubs: PlacesByKind, kind: PlaceKind, pin: Point): Place | undefined {
-  const near = hubs[kind]?.around(pin, HUB_REACH_KM);
-  return near?.items[near.km.indexOf(Math.min(...near.km))];
+  for (const reachKm of HUB_REACHES_KM) {
+    const near = hubs[kind]?.around(pin, reachKm);
+    if (near?.km.length) return near.among[near.rows[near.km.indexOf(Math.min(...near.km))]];
+  }
+  return undefined;
 }
 
 /** None is only an answer where that kind of place was imported. */
 const countOf = (count: number, imported: boolean): Reading =>
   count > 0 || imported ? counted(count) : blank("no_data");
 
-const largest = (places: Place[], count: number): Place[] =>
-  places.toSorted((a, b) => (b.size ?? 0) - (a.size ?? 0)).slice(0, count);
+function largest(places: Place[], count: number): Place[] {
+  const sizeOf = (place: Place): number => place.size ?? 0;
+  // Sorting only those that can be among them is several times as quick.
+  const least = places.length > count ? valueAt(places.map(sizeOf), places.length - count) : 0;
+  const contenders = places.filter((place) => sizeOf(place) >= least);
+  return contenders.sort((a, b) => sizeOf(b) - sizeOf(a)).slice(0, count);
+}
 
 /** The figures, and the places that a report names. */
 export function demand(

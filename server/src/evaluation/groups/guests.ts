@@ -1,10 +1,11 @@
 import { AGE_BANDS, GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
 import { blank, type Reading, type Series } from "@hotel-invest/common/report";
 import { provinceCodeOf } from "../../geo/area-codes.ts";
-import type { GuestValue } from "../../market/snapshot/snapshot.ts";
+import { addByCategory } from "../../market/snapshot/categories.ts";
+import type { Block } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
 import { measured, sharesOf, type Readings } from "../readings.ts";
-import { addTo, ranked, sum } from "../../statistics.ts";
+import { groupBy, ranked, sum, sumBy } from "../../statistics.ts";
 
 type Id =
   | "top_origins"
@@ -25,18 +26,25 @@ const TOP_ORIGINS = 10;
 /** One dim's values with their nights, largest first. */
 type Nights = [value: string, nights: number][];
 
-function nightsByDim({ blocks, city }: Area): Record<GuestDim, Nights> {
-  const byValue = new Map<GuestValue, number>();
-  for (const { guests } of blocks) {
-    if (guests.year !== city.latest.guestYear) continue;
-    guests.values.forEach((value, at) => addTo(byValue, value, guests.nights[at]));
+function guestRowsOf(blocks: Block[]): Int32Array {
+  const rows = new Int32Array(sumBy(blocks, (block) => block.guestsTo - block.guestsFrom));
+  let count = 0;
+  for (const { guestsFrom, guestsTo } of blocks) {
+    for (let row = guestsFrom; row < guestsTo; row++) rows[count++] = row;
   }
-  const nightsOf = (wanted: GuestDim): Nights => {
-    const totals = new Map<string, number>();
-    for (const [{ dim, value }, nights] of byValue)
-      if (dim === wanted) addTo(totals, value, nights);
-    return ranked(totals);
-  };
+  return rows;
+}
+
+function nightsByDim({ blocks, city }: Area): Record<GuestDim, Nights> {
+  const totals = new Map<string, number>();
+  for (const [{ year, values, nights }, own] of groupBy(blocks, (block) => block.guests)) {
+    if (year === city.latest.guestYear) addByCategory(totals, values, guestRowsOf(own), nights);
+  }
+  const largestFirst = ranked(totals);
+  const nightsOf = (dim: GuestDim): Nights =>
+    largestFirst
+      .filter(([name]) => name.startsWith(`${dim} `))
+      .map(([name, nights]) => [name.slice(dim.length + 1), nights]);
   return Object.fromEntries(GUEST_DIMS.map((dim) => [dim, nightsOf(dim)])) as Record<
     GuestDim,
     Nights

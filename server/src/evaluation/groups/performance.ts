@@ -3,9 +3,7 @@ import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { sumBy } from "../../statistics.ts";
 import { adrOf, occupancyOf, revparOf, total } from "../block-sums.ts";
 import { yearOfBlock, type BlockYear } from "../block-year.ts";
-import { isSelected } from "../selection.ts";
 import { allOf, derived, estimatedIf, measured, ratio, sumOf, type Readings } from "../readings.ts";
-import { roomsOf } from "../room-shares.ts";
 import { lastYear, type Segment } from "../segment.ts";
 
 export const blockYears = ({ area, blocks }: Segment): BlockYear[] =>
@@ -43,10 +41,12 @@ function coverage({ area }: Segment, years: BlockYear[], rooms: Reading): Readin
   if (!area.city.knows.results) return blank("no_data");
   const reporting: Hotel[] = [];
   for (const { reporters } of years) {
-    for (const hotel of reporters)
-      if (hotel && isSelected(area.selection, hotel)) reporting.push(hotel);
+    for (const hotel of reporters) if (hotel && area.open.has(hotel)) reporting.push(hotel);
   }
-  return ratio(sumOf(reporting, roomsOf, true), rooms);
+  return ratio(
+    sumOf(reporting, (hotel) => hotel.rooms, true),
+    rooms,
+  );
 }
 
 export function performance(

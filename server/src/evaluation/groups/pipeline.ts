@@ -2,79 +2,83 @@ import type { Tier } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { wasOpenIn, type Area } from "../area.ts";
+import { freshIn, IN_TIER, ROOMS } from "../attributes.ts";
 import {
   measured,
-  medianOf,
+  medianIn,
   mostlyKnown,
   premium,
   ratio,
-  sumOf,
+  sumIn,
   tooFew,
   type Readings,
 } from "../readings.ts";
-import { roomShare, roomsOf } from "../room-shares.ts";
+import { roomShare } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { countWhere } from "../../statistics.ts";
+import { gauge, monthly, trait } from "../sets/columns.ts";
+import type { HotelSet } from "../sets/hotel-set.ts";
 
-const FRESH_UNDER_YEARS = 3;
-const AGED_FROM_YEARS = 8;
+const AGED_FROM_MONTHS = 8 * 12;
 
 export const isComing = (hotel: Hotel): boolean => hotel.status === "pipeline" && !hotel.homestay;
 
-const ageOf = (hotel: Hotel, { city }: Area): number | null =>
-  hotel.refreshed === null ? null : Math.max(0, city.latest.hotelMonth - hotel.refreshed) / 12;
-
-export function isFresh(hotel: Hotel, area: Area): boolean | null {
-  const age = ageOf(hotel, area);
-  return age === null ? null : age < FRESH_UNDER_YEARS;
-}
+const COMING = trait(isComing);
+const CLOSED = trait((hotel) => hotel.status === "closed");
+const DATED = trait((hotel) => hotel.opened !== null);
+const openIn = monthly((month) => trait((hotel) => wasOpenIn(hotel, month)));
+const openedAfter = monthly((month) => trait((hotel) => (hotel.opened ?? 0) > month));
+const agedIn = monthly((month) =>
+  trait(({ refreshed }) => (refreshed === null ? null : month - refreshed >= AGED_FROM_MONTHS)),
+);
+const yearsOldIn = monthly((month) =>
+  gauge([0.5, 50], ({ refreshed }) =>
+    refreshed === null ? null : Math.max(0, month - refreshed) / 12,
+  ),
+);
 
 /** Supply a year ago. Without opening months, nothing would seem to have changed since. */
 export interface PastSupply {
-  hotels: Hotel[];
+  hotels: HotelSet;
   /** Set if too few opening months are known. */
   unknown: Reading | null;
 }
 
 export function supplyYearBefore({ open, others, city }: Area): PastSupply {
-  const month = city.latest.hotelMonth - 12;
-  const dated = countWhere(open.hotels, (hotel) => hotel.opened !== null);
+  const dated = open.where(DATED).size;
   return {
-    hotels: open.hotels.concat(others.hotels).filter((hotel) => wasOpenIn(hotel, month)),
-    unknown: mostlyKnown(dated, open.hotels.length) ? null : tooFew(dated),
+    hotels: open.plus(others).where(openIn(city.latest.hotelMonth - 12)),
+    unknown: mostlyKnown(dated, open.size) ? null : tooFew(dated),
   };
 }
 
+const ofTier = (hotels: HotelSet, tier?: Tier): HotelSet =>
+  tier ? hotels.where(IN_TIER[tier]) : hotels;
+
 export const pastRooms = ({ hotels, unknown }: PastSupply, tier?: Tier): Reading =>
-  unknown ?? sumOf(tier ? hotels.filter((hotel) => hotel.tier === tier) : hotels, roomsOf, false);
+  unknown ?? sumIn(ofTier(hotels, tier), ROOMS, false);
 
-function comingRooms({ others, city }: Area, tier?: Tier): Reading {
-  if (!city.knows.status) return blank("no_data");
-  const coming = others.hotels.filter((hotel) => isComing(hotel) && (!tier || hotel.tier === tier));
-  return sumOf(coming, roomsOf, true);
-}
+const comingRooms = ({ others, city }: Area, tier?: Tier): Reading =>
+  city.knows.status ? sumIn(ofTier(others.where(COMING), tier), ROOMS, true) : blank("no_data");
 
-function closureRate(area: Area, atStart: Hotel[]): Reading {
-  if (!area.city.knows.closed) return blank("no_data");
-  return measured(
-    countWhere(atStart, (hotel) => hotel.status === "closed") / atStart.length,
-    atStart.length,
-  );
-}
+const closureRate = ({ city }: Area, atStart: HotelSet): Reading =>
+  city.knows.closed
+    ? measured(atStart.where(CLOSED).size / atStart.size, atStart.size)
+    : blank("no_data");
 
 export function pipeline(
   area: Area,
   rooms: Reading,
   past: PastSupply,
 ): Readings<"opened_rooms" | "closure_rate" | "supply_growth" | "pipeline_rooms" | "median_age"> {
-  const { hotels } = area.open;
-  const isNew = (hotel: Hotel): boolean => (hotel.opened ?? 0) > area.city.latest.hotelMonth - 12;
+  const { open, city } = area;
+  const { hotelMonth } = city.latest;
   return {
-    opened_rooms: past.unknown ?? sumOf(hotels.filter(isNew), roomsOf, area.city.knows.rooms),
+    opened_rooms:
+      past.unknown ?? sumIn(open.where(openedAfter(hotelMonth - 12)), ROOMS, city.knows.rooms),
     closure_rate: closureRate(area, past.hotels),
     supply_growth: premium(rooms, pastRooms(past)),
     pipeline_rooms: comingRooms(area),
-    median_age: medianOf(hotels, (hotel) => ageOf(hotel, area)),
+    median_age: medianIn(open, yearsOldIn(hotelMonth)),
   };
 }
 
@@ -82,12 +86,10 @@ export function tierPipeline(
   { area, tier, hotels }: TierSegment,
   rooms: Reading,
 ): Readings<"tier_pipeline" | "aged_share" | "fresh_share"> {
+  const { hotelMonth } = area.city.latest;
   return {
     tier_pipeline: ratio(comingRooms(area, tier), rooms),
-    aged_share: roomShare(hotels, (hotel) => {
-      const age = ageOf(hotel, area);
-      return age === null ? null : age >= AGED_FROM_YEARS;
-    }),
-    fresh_share: roomShare(hotels, (hotel) => isFresh(hotel, area)),
+    aged_share: roomShare(hotels, agedIn(hotelMonth)),
+    fresh_share: roomShare(hotels, freshIn(hotelMonth)),
   };
 }

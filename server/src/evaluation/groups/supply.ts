@@ -1,18 +1,19 @@
 import { TIERS } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
-import type { Hotel } from "../../market/snapshot/snapshot.ts";
-import type { Area } from "../area.ts";
+import { hotelsWithin, type Area } from "../area.ts";
+import { BRANDED, IN_TIER, ROOMS, TIER_ESTIMATED } from "../attributes.ts";
 import {
   counted,
   derived,
   estimatedIf,
   measured,
-  medianOf,
-  sumOf,
+  medianIn,
+  sumIn,
   type Readings,
 } from "../readings.ts";
-import { roomMix, roomShare, roomsOf } from "../room-shares.ts";
-import { countWhere } from "../../statistics.ts";
+import { roomMix, roomShare, topShare } from "../room-shares.ts";
+import { gauge, grouping, trait } from "../sets/columns.ts";
+import { HotelSet } from "../sets/hotel-set.ts";
 
 type Id =
   | "hotel_count"
@@ -27,61 +28,51 @@ type Id =
   | "homestays"
   | "ring_mix";
 
-const INDEPENDENT = "";
-const RINGS = ["0-1", "1-2", "2-3", "3-4", "4-5"];
+const RATING = gauge([3, 5.01], (hotel) => hotel.rating);
+const BRAND = grouping((hotel) => hotel.brand);
+const OWNER = grouping((hotel) => hotel.group ?? hotel.brand);
+const BRAND_ESTIMATED = trait((hotel) => hotel.brandEstimated);
+const OPEN_HOMESTAY = trait((hotel) => hotel.homestay && hotel.status === "open");
 
-export const tierIsEstimated = (hotel: Hotel): boolean =>
-  hotel.tier !== null && hotel.tierOrigin !== "stated";
-
-export const tierMix = (hotels: Hotel[], byRooms?: boolean): Reading =>
+export const tierMix = (hotels: HotelSet, byRooms?: boolean): Reading =>
   estimatedIf(
-    hotels.some(tierIsEstimated),
-    roomMix(hotels, TIERS, (hotel) => hotel.tierRank, byRooms),
+    hotels.where(TIER_ESTIMATED).size > 0,
+    roomMix(
+      hotels,
+      TIERS.map((tier) => [tier, hotels.where(IN_TIER[tier])]),
+      byRooms,
+    ),
   );
 
-function topGroup(hotels: Hotel[]): Reading {
-  const owners = hotels.map((hotel) => hotel.group ?? hotel.brand ?? INDEPENDENT);
-  const keys = [...new Set(owners)];
-  const positions = new Map(keys.map((key, position) => [key, position]));
-  const mix = roomMix(hotels, keys, (_, at) => positions.get(owners[at]) ?? -1);
-  if (!Array.isArray(mix.value)) return mix;
-  const groups = mix.value.filter(({ key }) => key !== INDEPENDENT);
-  return { ...mix, value: groups.reduce((top, { value }) => Math.max(top, value), 0) };
-}
-
-function ringMix({ circle, open }: Area): Reading {
+function ringMix({ snapshots, circle, open }: Area): Reading {
   if (!circle) return blank("not_applicable");
-  const rings = RINGS.slice(0, circle.radiusKm);
-  // Like the circle itself, each ring includes its outer edge.
-  const ringAt = (km: number): number => Math.min(rings.length, Math.max(1, Math.ceil(km))) - 1;
-  return roomMix(open.hotels, rings, (_, at) => ringAt(open.km[at]));
+  const discs = Array.from({ length: circle.radiusKm }, (_, km) =>
+    km + 1 === circle.radiusKm
+      ? open
+      : HotelSet.of(hotelsWithin(snapshots, "hotels", circle, km + 1)),
+  );
+  return roomMix(
+    open,
+    discs.map((disc, km) => [`${km}-${km + 1}`, km === 0 ? disc : disc.minus(discs[km - 1])]),
+  );
 }
 
 export function supply(area: Area, areaKm2: number): Readings<Id> {
-  const { hotels } = area.open;
+  const { open, others } = area;
   const { knows } = area.city;
-  const rooms = sumOf(hotels, roomsOf, knows.rooms);
-  const brands = new Set(hotels.map((hotel) => hotel.brand));
-  brands.delete(null);
-  const brandsGuessed = hotels.some((hotel) => hotel.brandEstimated);
-  const homestays = countWhere(
-    area.others.hotels,
-    (hotel) => hotel.homestay && hotel.status === "open",
-  );
+  const rooms = sumIn(open, ROOMS, knows.rooms);
+  const brandsGuessed = open.where(BRAND_ESTIMATED).size > 0;
   return {
-    hotel_count: counted(hotels.length),
+    hotel_count: counted(open.size),
     room_count: rooms,
     room_density: derived([rooms], (count) => count / areaKm2),
-    median_size: medianOf(hotels, roomsOf),
-    tier_mix: tierMix(hotels),
-    chain_rate: estimatedIf(
-      brandsGuessed,
-      roomShare(hotels, (hotel) => hotel.brand !== null),
-    ),
-    brand_count: estimatedIf(brandsGuessed, measured(brands.size, hotels.length)),
-    top_group: estimatedIf(brandsGuessed, topGroup(hotels)),
-    rating_median: medianOf(hotels, (hotel) => hotel.rating),
-    homestays: knows.kind ? counted(homestays) : blank("no_data"),
+    median_size: medianIn(open, ROOMS),
+    tier_mix: tierMix(open),
+    chain_rate: estimatedIf(brandsGuessed, roomShare(open, BRANDED)),
+    brand_count: estimatedIf(brandsGuessed, measured(open.totalsBy(BRAND).size, open.size)),
+    top_group: estimatedIf(brandsGuessed, topShare(open, OWNER)),
+    rating_median: medianIn(open, RATING),
+    homestays: knows.kind ? counted(others.where(OPEN_HOMESTAY).size) : blank("no_data"),
     ring_mix: ringMix(area),
   };
 }

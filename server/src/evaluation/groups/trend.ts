@@ -5,9 +5,11 @@ import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
 import { adrOf, occupancyOf, revparOf, total } from "../block-sums.ts";
 import { chainedPriceIndex } from "../price-trend.ts";
-import { allOf, derived, estimatedIf, measured, medianOf, type Readings } from "../readings.ts";
+import { allOf, derived, estimatedIf, measured, medianIn, type Readings } from "../readings.ts";
 import { wasSettled, type SameStore } from "../block-year.ts";
 import { lastYear, type Segment } from "../segment.ts";
+import { bitCount } from "../sets/bits.ts";
+import { gauge, monthly } from "../sets/columns.ts";
 import { countWhere, sumBy } from "../../statistics.ts";
 import { comparisonWindow, type Window } from "../windows.ts";
 import { blockYears } from "./performance.ts";
@@ -16,25 +18,29 @@ const FULL_FROM_OCCUPANCY = 0.85;
 const SAME_STORE = ["occ_yoy", "adr_yoy", "revpar_yoy"] as const;
 const SEASON = ["season_curve", "trough_occ", "full_months", "cny_effect"] as const;
 
-function priceChange(hotel: Hotel, { first, last }: Window): number | null {
+function priceGain(hotel: Hotel, { first, last }: Window): number | null {
   let now = 0;
   let before = 0;
   for (let month = first; month <= last; month++) {
-    const price = hotel.prices.list.at(hotel.row, month);
-    const earlier = hotel.prices.list.at(hotel.row, month - 12);
+    const price = hotel.prices.at(hotel.row, month);
+    const earlier = hotel.prices.at(hotel.row, month - 12);
     if (price === UNKNOWN || earlier === UNKNOWN) return null;
     now += price;
     before += earlier;
   }
-  return wasSettled(hotel, first - 12) ? now / before - 1 : null;
+  return wasSettled(hotel, first - 12) ? now / before : null;
 }
+
+const priceGainTo = monthly((month) => {
+  const window = comparisonWindow(month, 1);
+  return gauge([0.6, 1.6], (hotel) => priceGain(hotel, window));
+});
 
 function priceTrends({ city, open }: Area): Readings<"price_yoy" | "price_trend"> {
   const { priceMonth } = city.latest;
   if (priceMonth === null) return allOf(["price_yoy", "price_trend"], blank("no_data"));
-  const window = comparisonWindow(priceMonth, 1);
-  const change = medianOf(open.hotels, (hotel) => priceChange(hotel, window));
-  const { curve, n } = chainedPriceIndex(open.hotels, priceMonth);
+  const change = derived([medianIn(open, priceGainTo(priceMonth))], (gain) => gain - 1);
+  const { curve, n } = chainedPriceIndex(open, priceMonth);
   return {
     price_yoy: change.n === 0 ? blank("short_history") : change,
     price_trend: n === 0 ? blank("short_history") : measured(curve, n),
@@ -48,8 +54,7 @@ function sameStore(pairs: SameStore[], length: number): Readings<(typeof SAME_ST
     total(pairs.map((pair) => pair.now)),
     total(pairs.map((pair) => pair.before)),
   ];
-  const monthBits = pairs.reduce((bits, pair) => bits | pair.months, 0);
-  const months = monthBits.toString(2).replaceAll("0", "").length;
+  const months = bitCount(pairs.reduce((bits, pair) => bits | pair.months, 0));
   const reading = (value: number): Reading => ({
     ...measured(value, n),
     ...(months < length && { months }),

@@ -23,7 +23,7 @@ const anyKnown = (readings: Reading[]): boolean => readings.some(({ value }) => 
 function sectionsOf({ area, district }: Site, view: MarketView): SiteCoverage["sections"] {
   const { age_mix, income_mix } = crowd(area, district?.code ?? null, blank("no_data")).readings;
   return {
-    hotels: area.open.hotels.length >= MIN_REPORT_HOTELS,
+    hotels: area.open.size >= MIN_REPORT_HOTELS,
     // One month is a price, not yet a trend.
     priceTrend: medianPriceByMonth(area).length > 1,
     guestSources: anyKnown([guests(area).top_origins]),
@@ -46,7 +46,7 @@ export async function checkCoverage(view: MarketView, circle: Circle): Promise<S
     cityCode: city?.code ?? null,
     districtCode: district?.code ?? null,
     areaNames: areaNames(view.geography, [city?.code, district?.code]),
-    hotelCount: site?.area.open.hotels.length ?? 0,
+    hotelCount: site?.area.open.size ?? 0,
     asOf: latest ? monthText(latest.priceMonth ?? latest.hotelMonth) : null,
     sample: view.sample,
     sections: site ? sectionsOf(site, view) : NO_SECTIONS,

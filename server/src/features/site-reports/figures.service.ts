@@ -8,7 +8,7 @@ import {
 } from "@hotel-invest/common/report";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../../db/database.ts";
-import { nearestFirst, type Area, type HotelSet } from "../../evaluation/area.ts";
+import { nearestFirst, type Area, type HotelList } from "../../evaluation/area.ts";
 import { evaluate, type Evaluation, type Surroundings } from "../../evaluation/evaluate.ts";
 import { offers, type Offer } from "../../evaluation/groups/offers.ts";
 import { presentHotels } from "../../evaluation/present.ts";
@@ -35,11 +35,8 @@ async function offersInCircle(db: Database, circle: Circle): Promise<Offer[]> {
 }
 
 /** Of the pin's city, and of each neighbour that has a hotel in the circle. */
-function sourcesOf(view: MarketView, { city, snapshots, circle }: Area): ReportFigures["sources"] {
-  const used = snapshots.filter(
-    (snapshot) =>
-      snapshot === city || (circle && snapshot.hotels.within(circle, circle.radiusKm).length > 0),
-  );
+function sourcesOf(view: MarketView, { city, snapshots, found }: Area): ReportFigures["sources"] {
+  const used = snapshots.filter((snapshot, at) => snapshot === city || found[at].rows.length > 0);
   const sources = used.flatMap(({ cityCode }) => view.cities.get(cityCode)?.sources ?? []);
   const distinct = new Map(
     sources.map(({ table, source, asOf }) => [
@@ -53,14 +50,14 @@ function sourcesOf(view: MarketView, { city, snapshots, circle }: Area): ReportF
 /** A report that is sure to succeed, in two parts so that they can be packed side by side. */
 export interface Draft {
   /** Nearest first; none in a city report. */
-  hotels: HotelSet;
+  hotels: HotelList;
   workOutRest(): Omit<ReportFigures, "hotels">;
 }
 
 async function siteToReportOn(view: MarketView, scope: ReportScope): Promise<Site> {
   const site = await findSite(view, scope);
   if (!site) throw areaNotCovered();
-  const hotelCount = site.area.open.hotels.length;
+  const hotelCount = site.area.open.size;
   if (hotelCount < MIN_REPORT_HOTELS) {
     throw new ApiError(422, "too_few_hotels", {
       en: `A report needs ${MIN_REPORT_HOTELS} hotels and this circle has ${hotelCount}. Widen it or move the pin.`,
@@ -109,7 +106,7 @@ export async function draftReport(
     offers: ownOffers,
     cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
   };
-  const hotels = nearestFirst(area.open);
+  const hotels = nearestFirst(area.found);
   return { hotels, workOutRest: () => withHead(view, site, evaluate(area, hotels, around)) };
 }
 

@@ -3,7 +3,7 @@
  * every pin, so each hotel is encoded once for as long as its snapshot lives.
  */
 import { RADII_KM } from "@hotel-invest/common/report";
-import type { HotelSet } from "../../evaluation/area.ts";
+import type { HotelList } from "../../evaluation/area.ts";
 import { presentHotel } from "../../evaluation/present.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 
@@ -18,7 +18,7 @@ function encodeUpToKm(hotel: Hotel): string {
 function encodedHotel(hotel: Hotel): string {
   let encoded = encodedByCity.get(hotel.prices);
   if (!encoded) {
-    encoded = new Array<string>(hotel.prices.index.latest.prices.length);
+    encoded = new Array<string>(hotel.prices.rows);
     encodedByCity.set(hotel.prices, encoded);
   }
   return (encoded[hotel.row] ??= encodeUpToKm(hotel));
@@ -30,7 +30,7 @@ const KM_TEXTS = Array.from(
 );
 
 /** The start of a report's JSON, up to the end of its hotel list. */
-export function hotelsJson({ hotels, km }: HotelSet): Buffer {
+export function hotelsJson({ hotels, km }: HotelList): Buffer {
   const pieces = ['{"hotels":['];
   for (let at = 0; at < hotels.length; at++) {
     const ending = at + 1 < hotels.length ? "}," : "}";

@@ -2,12 +2,13 @@ import { distanceKm, type Month } from "@hotel-invest/common";
 import { and, eq, inArray, max } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { blockGuests, blockMembers, blockMonths, blocks } from "../blocks.table.ts";
+import { categorise } from "./categories.ts";
 import type { LoadedHotels } from "./load-hotels.ts";
 import { MonthGrid } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
 import { southFirst } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
-import { HISTORY_MONTHS, type Block, type BlockHistory, type GuestValue } from "./snapshot.ts";
+import { HISTORY_MONTHS, type Block, type BlockHistory, type GuestNights } from "./snapshot.ts";
 
 export interface LoadedBlocks {
   blocks: Block[];
@@ -73,6 +74,16 @@ export async function loadBlocks(
     .select({ year: max(blockGuests.year) })
     .from(blockGuests)
     .where(ofCityBlocks);
+  const guestRows = await db
+    .select()
+    .from(blockGuests)
+    .where(and(ofCityBlocks, eq(blockGuests.year, year ?? 0)))
+    .orderBy(blockGuests.blockId);
+  const guests: GuestNights = {
+    year,
+    values: categorise(guestRows.map(({ dim, value }) => `${dim} ${value}`)),
+    nights: new Float64Array(guestRows.map(({ nights }) => nights)),
+  };
   const loaded = rows.map(({ id, lat, lng, tier, districtCode }, row): Block => ({
     id,
     lat,
@@ -83,7 +94,9 @@ export async function loadBlocks(
     spreadKm: 0,
     history,
     row,
-    guests: { year, values: [], nights: [] },
+    guests,
+    guestsFrom: 0,
+    guestsTo: 0,
   }));
   const blockWith = (id: number): Block => loaded[rowOf.get(id) as number];
 
@@ -97,17 +110,10 @@ export async function loadBlocks(
     if (hotel) block.spreadKm = Math.max(block.spreadKm, distanceKm(block, hotel));
   }
 
-  const guestRows = await db
-    .select()
-    .from(blockGuests)
-    .where(and(ofCityBlocks, eq(blockGuests.year, year ?? 0)));
-  const values = new Map<string, GuestValue>();
-  for (const { blockId, dim, value, nights } of guestRows) {
-    const known = values.get(`${dim} ${value}`) ?? { dim, value };
-    values.set(`${dim} ${value}`, known);
-    const { guests } = blockWith(blockId);
-    guests.values.push(known);
-    guests.nights.push(nights);
-  }
+  guestRows.forEach(({ blockId }, at) => {
+    const block = blockWith(blockId);
+    if (block.guestsTo === 0) block.guestsFrom = at;
+    block.guestsTo = at + 1;
+  });
   return { blocks: loaded, performanceMonth, guestYear: year };
 }

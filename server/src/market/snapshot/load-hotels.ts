@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { TIERS, type Month } from "@hotel-invest/common";
+import type { Month } from "@hotel-invest/common";
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { median } from "../../statistics.ts";
@@ -8,15 +8,7 @@ import { MonthGrid, UNKNOWN } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
 import { southFirst } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
-import { PricePlanes } from "./price-planes.ts";
-import {
-  HISTORY_MONTHS,
-  isOpenHotel,
-  statusOf,
-  type Hotel,
-  type PriceHistory,
-  type PriceIndex,
-} from "./snapshot.ts";
+import { HISTORY_MONTHS, isOpenHotel, statusOf, type Hotel } from "./snapshot.ts";
 
 type HotelRow = typeof hotels.$inferSelect;
 
@@ -47,7 +39,7 @@ const standingOf = (stored: HotelRow): Pick<Hotel, "status" | "homestay"> => ({
   homestay: stored.kind === "homestay",
 });
 
-function toHotel(stored: HotelRow, row: number, prices: PriceHistory): Hotel {
+function toHotel(stored: HotelRow, row: number, prices: Hotel["prices"]): Hotel {
   const { status, homestay } = standingOf(stored);
   return {
     name: stored.name,
@@ -60,7 +52,6 @@ function toHotel(stored: HotelRow, row: number, prices: PriceHistory): Hotel {
     price: stored.listPrice || null,
     rating: stored.rating,
     tier: shared(stored.tier),
-    tierRank: TIERS.findIndex((tier) => tier === stored.tier),
     tierOrigin: shared(stored.tierOrigin),
     brand: shared(stored.brand),
     brandEstimated: stored.brandEstimated,
@@ -84,7 +75,7 @@ function fillPrices(byId: Map<number, Hotel>, batches: Float64Array[]): void {
       const month = batch[at + MONTH];
       // A price of 0 is a sold-out or broken listing, and can't be divided by.
       if (batch[at + LIST] <= 0) continue;
-      hotel.prices.list.set(hotel.row, month, batch[at + LIST]);
+      hotel.prices.set(hotel.row, month, batch[at + LIST]);
       if (month < pricedIn[hotel.row]) continue;
       pricedIn[hotel.row] = month;
       hotel.price = batch[at + LIST] | 0;
@@ -105,17 +96,6 @@ function ratiosToList(batches: Float64Array[], column: number, last: Month): Map
     }
   }
   return new Map([...ratios].map(([id, own]) => [id, median(own)]));
-}
-
-function indexPrices(open: Hotel[], list: MonthGrid<Int32Array>): PriceIndex {
-  const planesOf = (prices: Int32Array): PricePlanes => new PricePlanes(open.length, prices);
-  const tiers = TIERS.map(() => new Int32Array((open.length + 31) >> 5));
-  for (const { tierRank, row } of open) if (tierRank >= 0) tiers[tierRank][row >> 5] |= 1 << row;
-  return {
-    tiers,
-    latest: planesOf(Int32Array.from(open, ({ price }) => price ?? UNKNOWN)),
-    monthly: new Map(list.months.map((month) => [month, planesOf(list.in(month) as Int32Array)])),
-  };
 }
 
 /** Gives the number of months that the counts cover. */
@@ -146,15 +126,12 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
     MONTH_COLUMNS,
   );
   const priceMonth = latestWith(batches, WIDTH, MONTH, LIST);
-  const list = new MonthGrid(Int32Array, rows.length, priceMonth, HISTORY_MONTHS);
-  const prices = { list, index: indexPrices([], list) };
+  const prices = new MonthGrid(Int32Array, rows.length, priceMonth, HISTORY_MONTHS);
   // Open hotels first and from the south, so that a circle's rows are close together.
   const lateness = (stored: HotelRow): number => Number(!isOpenHotel(standingOf(stored)));
   rows.sort((a, b) => lateness(a) - lateness(b) || southFirst(a, b));
   const byId = new Map(rows.map((stored, row) => [stored.id, toHotel(stored, row, prices)]));
   fillPrices(byId, batches);
-  await yieldToEventLoop();
-  prices.index = indexPrices([...byId.values()].filter(isOpenHotel), list);
   await yieldToEventLoop();
   const [weekend, holiday] = [WEEKEND, HOLIDAY].map((column) =>
     ratiosToList(batches, column, priceMonth ?? 0),

@@ -5,6 +5,7 @@ import { and, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { groupBy } from "../../statistics.ts";
 import { companies, places, population } from "../market.table.ts";
+import { categorise } from "./categories.ts";
 import { Located, PointIndex } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
 import type { CitySnapshot, Companies, People, Place, PlacesByKind } from "./snapshot.ts";
@@ -120,14 +121,9 @@ export async function loadCompanies(db: Database, cityCode: string): Promise<Com
     .from(companies)
     .where(eq(companies.cityCode, cityCode))
     .orderBy(lat);
-  const industries = [...new Set(rows.map((row) => row.industry))].filter((name) => name !== null);
-  const positionOf = new Map<string | null, number>(
-    industries.map((name, position) => [name, position]),
-  );
   return {
     index: new PointIndex(rows),
     staff: Int32Array.from(rows.map((row) => row.staff ?? -1)),
-    industry: Int32Array.from(rows.map((row) => positionOf.get(row.industry) ?? -1)),
-    industries,
+    industries: categorise(rows.map((row) => row.industry)),
   };
 }

@@ -11,7 +11,7 @@ export class MonthGrid<Cells extends Int32Array | Float64Array> {
   /** With no `last` month the grid is empty, and takes no memory. */
   constructor(
     Storage: new (length: number) => Cells,
-    rows: number,
+    readonly rows: number,
     last: Month | null,
     width: number,
   ) {

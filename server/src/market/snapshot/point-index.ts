@@ -82,11 +82,11 @@ export class PointIndex {
   }
 }
 
-/** Side by side: what a circle holds, how far each is, and its position among all the items. */
+/** What a circle holds: positions `among` all the items and, side by side, their distances. */
 export interface Found<Item> {
-  items: Item[];
-  km: number[];
+  among: Item[];
   rows: Int32Array;
+  km: number[];
 }
 
 /** Things with a position, and their index. */
@@ -101,16 +101,15 @@ export class Located<Item extends Point> {
 
   around(centre: Point, radiusKm: number): Found<Item> {
     const { rows, chordsSquared } = this.index.search(centre, radiusKm);
-    const items = new Array<Item>(rows.length);
     const km = new Array<number>(rows.length);
-    for (let at = 0; at < rows.length; at++) {
-      items[at] = this.items[rows[at]];
-      km[at] = arcKm(chordsSquared[at]);
-    }
-    return { items, km, rows: rows.slice() };
+    for (let at = 0; at < rows.length; at++) km[at] = arcKm(chordsSquared[at]);
+    return { among: this.items, rows: rows.slice(), km };
   }
 
   within(centre: Point, radiusKm: number): Item[] {
-    return this.around(centre, radiusKm).items;
+    const { rows } = this.index.search(centre, radiusKm);
+    const items = new Array<Item>(rows.length);
+    for (let at = 0; at < rows.length; at++) items[at] = this.items[rows[at]];
+    return items;
   }
 }

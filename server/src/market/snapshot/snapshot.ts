@@ -1,30 +1,12 @@
 /** One city's market data, in memory and never changed. It holds no hotel's own results. */
 import type { Month, Point, Tier } from "@hotel-invest/common";
-import type {
-  GuestDim,
-  HOTEL_STATUSES,
-  PlaceKind,
-  TIER_ORIGINS,
-} from "@hotel-invest/common/market";
+import type { HOTEL_STATUSES, PlaceKind, TIER_ORIGINS } from "@hotel-invest/common/market";
+import type { Categories } from "./categories.ts";
 import type { MonthGrid } from "./month-grid.ts";
-import type { PricePlanes } from "./price-planes.ts";
 import type { Located, PointIndex } from "./point-index.ts";
 
 /** How far back a report's charts go. */
 export const HISTORY_MONTHS = 36;
-
-/** Over a city's open hotels. */
-export interface PriceIndex {
-  /** For each of `TIERS`, a bit for each hotel in it. */
-  tiers: Int32Array[];
-  latest: PricePlanes;
-  monthly: Map<Month, PricePlanes>;
-}
-
-export interface PriceHistory {
-  list: MonthGrid<Int32Array>;
-  index: PriceIndex;
-}
 
 export interface Hotel extends Point {
   name: string;
@@ -36,8 +18,6 @@ export interface Hotel extends Point {
   price: number | null;
   rating: number | null;
   tier: Tier | null;
-  /** The tier's position in `TIERS`, or -1. */
-  tierRank: number;
   tierOrigin: (typeof TIER_ORIGINS)[number] | null;
   brand: string | null;
   brandEstimated: boolean;
@@ -51,8 +31,8 @@ export interface Hotel extends Point {
   /** Over the city's last 12 priced months, the median of that price ÷ the month's list price. */
   weekendRatio: number | null;
   holidayRatio: number | null;
-  /** The whole city's prices, and this hotel's row in them. Open hotels come first. */
-  prices: PriceHistory;
+  /** The whole city's list prices, and this hotel's row in them. Open hotels come first. */
+  prices: MonthGrid<Int32Array>;
   row: number;
 }
 
@@ -63,9 +43,12 @@ export interface BlockHistory extends Record<
   revenue: MonthGrid<Float64Array>;
 }
 
-export interface GuestValue {
-  dim: GuestDim;
-  value: string;
+/** A city's released guest nights in its latest year of them. A block's rows are consecutive. */
+export interface GuestNights {
+  year: number | null;
+  /** Each is a dim, a space, and one of its values. */
+  values: Categories;
+  nights: Float64Array;
 }
 
 export interface Block extends Point {
@@ -78,8 +61,10 @@ export interface Block extends Point {
   spreadKm: number;
   history: BlockHistory;
   row: number;
-  /** Side by side, for the city's latest guest year. Equal values are one object within a city. */
-  guests: { year: number | null; values: GuestValue[]; nights: number[] };
+  guests: GuestNights;
+  /** Its rows in `guests`, the end not included. */
+  guestsFrom: number;
+  guestsTo: number;
 }
 
 export const HEAD_COUNTS = ["residents", "workers", "visitors", "weekendVisitors"] as const;
@@ -116,9 +101,7 @@ export interface Companies {
   index: PointIndex;
   /** -1 where unknown. */
   staff: Int32Array;
-  /** A position in `industries`, or -1. */
-  industry: Int32Array;
-  industries: string[];
+  industries: Categories;
 }
 
 export interface CitySnapshot {

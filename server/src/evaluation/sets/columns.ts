@@ -1,0 +1,50 @@
+/**
+ * Questions about a hotel. Each is declared once as a plain function, and answered for a whole
+ * city's hotels when first asked, so that a report reads packed answers instead of hotels.
+ */
+import type { Month } from "@hotel-invest/common";
+import { categorise, type Categories } from "../../market/snapshot/categories.ts";
+import { UNKNOWN } from "../../market/snapshot/month-grid.ts";
+import type { Hotel } from "../../market/snapshot/snapshot.ts";
+import { memoised } from "../../memo.ts";
+import { BitPlanes, type Scale } from "./bit-planes.ts";
+import { wordsFor } from "./bits.ts";
+
+/** Yes or no, a bit for each hotel. One for which it is unknown is on neither side. */
+export type Trait = (hotels: Hotel[]) => Record<"yes" | "no", Int32Array>;
+/** A figure that is never negative. */
+export type Gauge = (hotels: Hotel[]) => BitPlanes;
+export type Grouping = (hotels: Hotel[]) => Categories;
+
+export const trait = (test: (hotel: Hotel) => boolean | null): Trait =>
+  memoised((hotels) => {
+    const words = wordsFor(hotels.length);
+    const sides = { yes: new Int32Array(words), no: new Int32Array(words) };
+    hotels.forEach((hotel, row) => {
+      const passes = test(hotel);
+      if (passes !== null) sides[passes ? "yes" : "no"][row >> 5] |= 1 << row;
+    });
+    return sides;
+  });
+
+/** For values that the snapshot already holds side by side. */
+export const packedGauge = (
+  scale: Scale,
+  valuesOf: (hotels: Hotel[]) => BitPlanes["values"],
+): Gauge => memoised((hotels) => new BitPlanes(hotels.length, valuesOf(hotels), scale));
+
+export const gauge = (scale: Scale, pick: (hotel: Hotel) => number | null): Gauge =>
+  packedGauge(scale, (hotels) => new Float64Array(hotels.map((hotel) => pick(hotel) ?? UNKNOWN)));
+
+export const grouping = (nameOf: (hotel: Hotel) => string | null): Grouping =>
+  memoised((hotels) => categorise(hotels.map(nameOf)));
+
+/** For a question that depends on a month. Across a border that is the pin's city's month. */
+export function monthly<Column>(columnIn: (month: Month) => Column): (month: Month) => Column {
+  const columns = new Map<Month, Column>();
+  return (month) => {
+    let column = columns.get(month);
+    if (!column) columns.set(month, (column = columnIn(month)));
+    return column;
+  };
+}
