@@ -22,14 +22,14 @@ export const competition = {
   rivals_1km: fromHotels(
     "tier",
     "count",
-    ["Close rivals", "近身竞品"],
+    ["Rivals in 1 km", "1公里内竞品"],
     ["Hotels of your tier within a 1 km walk.", "1 公里内的同档酒店数。"],
     ["tier's hotels within 1 km", "1 公里内同档酒店计数"],
   ),
   rival_pressure: fromHotels(
     "tier",
     "rooms",
-    ["Pressure", "竞争压力"],
+    ["Rival pressure", "竞争压力"],
     [
       "Rival rooms, each counting less the farther away it is.",
       "按距离衰减后的同档客房数，越近权重越高。",
@@ -42,24 +42,24 @@ export const competition = {
     ["Tier gap", "档次缺口"],
     [
       "Above zero, your tier is scarcer here than in the city.",
-      "大于零表示该档次在本区比全市更稀缺。",
+      "大于零表示该档次在范围内比全市更稀缺。",
     ],
     [
       "tier's share of the city's rooms − its share here",
-      "该档次在全市客房中的占比 − 在本区的占比",
+      "该档次在全市客房中的占比 − 在范围内的占比",
     ],
   ),
   comp_price: fromHotels(
     "tier",
     "yuan",
-    ["Comp price", "竞品挂牌价"],
+    ["Rivals' price", "竞品挂牌价"],
     ["What the eight nearest rivals ask for a night.", "最近八家同档酒店的挂牌价中位数。"],
     ["median list price of the 8 nearest in the tier", "最近 8 家同档酒店挂牌价的中位数"],
   ),
   comp_rating: fromHotels(
     "tier",
     "rating",
-    ["Comp rating", "竞品评分"],
+    ["Rivals' rating", "竞品评分"],
     ["How guests rate the eight nearest rivals.", "最近八家同档酒店的评分中位数。"],
     ["median rating of the 8 nearest in the tier", "最近 8 家同档酒店评分的中位数"],
   ),
@@ -109,7 +109,7 @@ export const competition = {
   mpi: fromPlan(
     "plan",
     "index",
-    ["MPI", "渗透指数"],
+    ["Occupancy index (MPI)", "渗透指数"],
     [
       "Your planned occupancy against the tier's; 100 is level.",
       "计划出租率与同档水平之比，100 为持平。",
@@ -119,14 +119,14 @@ export const competition = {
   ari: fromPlan(
     "plan",
     "index",
-    ["ARI", "房价指数"],
+    ["Rate index (ARI)", "房价指数"],
     ["Your planned ADR against the tier's; 100 is level.", "计划房价与同档水平之比，100 为持平。"],
     ["your ADR ÷ tier_adr", "您的平均房价 ÷ 同档房价"],
   ),
   rgi: fromPlan(
     "plan",
     "index",
-    ["RGI", "收益指数"],
+    ["RevPAR index (RGI)", "收益指数"],
     [
       "Your planned RevPAR against the tier's; 100 is level.",
       "计划单房收益与同档水平之比，100 为持平。",

@@ -64,7 +64,7 @@ export const crowd = {
   affluence: fromPopulation(
     "area",
     "index",
-    ["Affluence", "高收入指数"],
+    ["Income index", "高收入指数"],
     ["High earners here against the city; 100 is level.", "高收入人群占比与全市之比，100 为持平。"],
     ["high-income share ÷ the city's", "高收入人群占比 ÷ 全市该占比"],
   ),

@@ -42,7 +42,7 @@ export const demand = {
   hospital_beds: fromPlaces(
     "area",
     "count",
-    ["Beds", "医院床位"],
+    ["Hospital beds", "医院床位"],
     ["Hospital beds, whose patients' families need rooms.", "医院床位数，带来就医和陪护住宿。"],
     ["Σ hospital beds", "Σ 医院床位"],
   ),
@@ -115,7 +115,7 @@ export const demand = {
   planned_places: fromPlaces(
     "area",
     "count",
-    ["Planned", "规划项目"],
+    ["Planned places", "规划项目"],
     ["Stations, malls and the like that are not yet open.", "尚未建成的车站、商场等项目数。"],
     ["planned places", "规划项目计数"],
   ),

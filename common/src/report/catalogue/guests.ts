@@ -24,7 +24,7 @@ export const guests = {
   local_share: fromGuests(
     "area",
     "share",
-    ["Local", "本市客"],
+    ["Local guests", "本市客"],
     ["Nights booked by people of the same city.", "本市住客的间夜占比。"],
     ["nights from the same city ÷ nights with an origin", "本市客人的间夜 ÷ 已知客源地的间夜"],
   ),
@@ -55,7 +55,7 @@ export const guests = {
   ota_share: fromGuests(
     "area",
     "share",
-    ["OTA", "OTA占比"],
+    ["Through OTAs", "OTA占比"],
     [
       "Nights sold through booking platforms, which take commission.",
       "经在线预订平台售出、需付佣金的间夜占比。",

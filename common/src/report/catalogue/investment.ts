@@ -15,30 +15,30 @@ export const investment = {
     "area",
     "rent",
     ["Asking rent", "市场租金"],
-    ["What landlords ask in live lease listings here.", "本区在租物业的报价中位数。"],
+    ["What landlords ask in live lease listings here.", "范围内在租物业的报价中位数。"],
     ["median of 12 × monthly rent ÷ area ÷ 365", "（12 × 月租金 ÷ 面积 ÷ 365）的中位数"],
   ),
   transfer_price: fromListings(
     "area",
     "yuanPerRoom",
-    ["Transfer ask", "单房转让价"],
+    ["Asking price", "单房转让价"],
     [
       "What sellers ask per room in live transfer listings here.",
-      "本区在售酒店的单房转让报价中位数。",
+      "范围内在售酒店的单房转让报价中位数。",
     ],
     ["median of price ÷ rooms", "（转让价 ÷ 客房数）的中位数"],
   ),
   transfer_rate: fromListings(
     "area",
     "share",
-    ["For sale", "挂牌转让率"],
+    ["Hotels for sale", "挂牌转让率"],
     ["The part of the area's hotels that is up for transfer.", "正在挂牌转让的酒店占比。"],
     ["live transfers ÷ hotel_count", "在线转让项目 ÷ 酒店数"],
   ),
   diluted_occ: fromPlan(
     "plan",
     "share",
-    ["Diluted occ.", "稀释出租率"],
+    ["Diluted occupancy", "稀释出租率"],
     [
       "Today's demand spread over today's rooms, the pipeline and yours.",
       "现有需求分摊到在营、筹建和您的客房后的出租率。",
@@ -61,7 +61,7 @@ export const investment = {
   rent_ratio: fromPlan(
     "plan",
     "share",
-    ["Rent ratio", "租金占比"],
+    ["Rent to revenue", "租金占比"],
     ["The part of revenue that goes to the landlord.", "租金占营收的比例。"],
     ["yearly rent ÷ revenue", "年租金 ÷ 年营收"],
   ),
@@ -75,7 +75,7 @@ export const investment = {
   breakeven_occ: fromPlan(
     "plan",
     "share",
-    ["Break-even", "保本出租率"],
+    ["Break-even occupancy", "保本出租率"],
     ["Below this occupancy the hotel loses money.", "出租率低于此值即亏损。"],
     [
       "(fixed cost + rent) ÷ (365 × rooms × margin on a sold night)",
@@ -115,7 +115,7 @@ export const investment = {
   lease_margin: fromPlan(
     "plan",
     "months",
-    ["Lease left", "回本后租期"],
+    ["Lease after payback", "回本后租期"],
     ["The months of the lease that remain after payback.", "回本之后还剩多少个月租期。"],
     ["lease months − payback_full", "租期月数 − 现金回本周期"],
   ),
@@ -132,7 +132,7 @@ export const investment = {
   stress_cash: fromPlan(
     "plan",
     "yuanPerYear",
-    ["Stress cash", "压力现金流"],
+    ["Cash in a bad year", "压力现金流"],
     [
       "A year's cash if ADR falls 10% and occupancy 10 points.",
       "房价降 10% 且出租率降 10 个百分点时的年现金流。",

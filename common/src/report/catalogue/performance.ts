@@ -61,10 +61,10 @@ export const performance = {
   revpar_rank: fromMonths(
     "tier",
     "share",
-    ["Location rank", "区位排名"],
+    ["Areas beaten", "跑赢全市片区"],
     [
       "How many of the city's hotel clusters this area out-earns.",
-      "本区同档收益超过了全市多少比例的酒店片区。",
+      "范围内同档收益超过了全市多少比例的酒店片区。",
     ],
     [
       "city's blocks of the tier with a lower RevPAR ÷ all of them",
@@ -75,7 +75,7 @@ export const performance = {
     "tier",
     "perYear",
     ["Est. demand", "估算间夜"],
-    ["Nights that your whole tier sells here in a year.", "本区同档酒店一年售出的间夜数。"],
+    ["Nights that your whole tier sells here in a year.", "范围内同档酒店一年售出的间夜数。"],
     ["tier_occ × tier_rooms × 365", "同档出租率 × 同档客房 × 365"],
   ),
   realisation: fromMonths(
@@ -98,11 +98,11 @@ export const performance = {
   coverage: fromMonths(
     "area",
     "share",
-    ["Coverage", "样本覆盖率"],
+    ["Data coverage", "样本覆盖率"],
     [
       "The part of supply whose results stand behind these figures.",
-      "经营数据覆盖了本区多少比例的客房。",
+      "经营数据覆盖了范围内多少比例的客房。",
     ],
-    ["reporting rooms in the area ÷ rooms", "本区上报数据的客房 ÷ 全部客房"],
+    ["reporting rooms in the area ÷ rooms", "范围内上报数据的客房 ÷ 全部客房"],
   ),
 };

@@ -27,7 +27,7 @@ export const pipeline = {
   pipeline_rooms: fromHotels(
     "area",
     "count",
-    ["Pipeline", "筹建客房"],
+    ["Rooms coming", "筹建客房"],
     ["Rooms that are signed or being built.", "已签约或在建的客房数。"],
     ["Σ rooms in the pipeline", "Σ 筹建客房"],
   ),

@@ -66,7 +66,7 @@ export const supply = {
     ["Typical rating", "评分中位数"],
     [
       "The review score, out of 5, that guests are used to here.",
-      "本区酒店常见的点评分数，满分 5 分。",
+      "范围内酒店常见的点评分数，满分 5 分。",
     ],
     ["median rating", "评分的中位数"],
   ),
@@ -80,7 +80,7 @@ export const supply = {
   ring_mix: fromHotels(
     "area",
     "share",
-    ["Ring mix", "圈层分布"],
+    ["Supply by distance", "圈层分布"],
     ["Whether supply sits close to the pin or at the edge.", "供给集中在选址点附近还是外围。"],
     ["rooms in each 1 km ring ÷ rooms", "每 1 公里圈层的客房 ÷ 全部客房"],
     "km",

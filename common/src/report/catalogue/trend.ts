@@ -27,7 +27,7 @@ export const trend = {
   occ_yoy: fromMonths(
     "area",
     "points",
-    ["Occupancy YoY", "出租率同比"],
+    ["Occ. YoY", "出租率同比"],
     ["How the same hotels' occupancy moved in a year.", "同一批酒店出租率的同比变化。"],
     ["same-store occupancy − a year earlier", "同店出租率 − 一年前同店出租率"],
   ),
@@ -76,7 +76,7 @@ export const trend = {
   trough_occ: fromMonths(
     "area",
     "share",
-    ["Low season", "淡季出租率"],
+    ["Worst month", "淡季出租率"],
     ["Occupancy in the year's worst month.", "一年中最淡月份的出租率。"],
     ["least monthly occupancy", "各月出租率的最小值"],
   ),
