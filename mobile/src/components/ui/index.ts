@@ -40,4 +40,5 @@ export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
 export { toast } from "./toast";
 export { Touchable } from "./Touchable";
+export { useConfirmedAction } from "./useConfirmedAction";
 export { useDebounced } from "./useDebounced";

@@ -2,7 +2,7 @@ import type { MallItem } from "@hotel-invest/common/mall";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Divider, EmptyState, PagedList } from "@/components/ui";
+import { Divider, EmptyState, PagedList, useConfirmedAction } from "@/components/ui";
 import { ActionRow } from "@/features/publishing/ActionRow";
 import { useStrings } from "@/i18n";
 import {
@@ -13,7 +13,6 @@ import {
 import { mallStrings } from "./mall.strings";
 import { ItemState, MallItemCard } from "./MallItemCard";
 import { shopStrings } from "./shop.strings";
-import { useConfirmedAction } from "./useConfirmedAction";
 
 function OwnItemCard({ item }: { item: MallItem }): ReactElement {
   const strings = useStrings(shopStrings);

@@ -3,12 +3,20 @@ import type { Quote, QuoteQuery } from "@hotel-invest/common/mall";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Badge, Card, Divider, EmptyState, PagedList, Text, type Tone } from "@/components/ui";
+import {
+  Badge,
+  Card,
+  Divider,
+  EmptyState,
+  PagedList,
+  Text,
+  useConfirmedAction,
+  type Tone,
+} from "@/components/ui";
 import { ActionRow } from "@/features/publishing/ActionRow";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { useCloseQuoteMutation, useQuotesInfiniteQuery } from "./mall.api";
 import { shopStrings } from "./shop.strings";
-import { useConfirmedAction } from "./useConfirmedAction";
 
 type Side = Pick<QuoteQuery, "side">;
 

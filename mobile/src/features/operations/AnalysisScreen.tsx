@@ -4,15 +4,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import {
   Card,
-  confirm,
   IconButton,
   QueryView,
   SampleBadge,
   Screen,
   Stat,
   Text,
-  toast,
-  useErrorMessage,
+  useConfirmedAction,
 } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
@@ -60,20 +58,11 @@ export function AnalysisScreen(): ReactElement {
   const strings = useStrings(operationsStrings);
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOpsAnalysisQuery(id);
-  const errorMessage = useErrorMessage();
+  const confirmed = useConfirmedAction();
   const [deleteEntry] = useDeleteOpsEntryMutation();
 
-  async function remove(): Promise<void> {
-    const question = {
-      title: strings.deleteQuestion,
-      confirmLabel: strings.delete,
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    const { error } = await deleteEntry(id);
-    if (error) toast(errorMessage(error));
-    else goBack();
-  }
+  const question = { title: strings.deleteQuestion, confirmLabel: strings.delete };
+  const remove = confirmed(question, () => deleteEntry(id), goBack);
 
   const actions = (
     <>
@@ -82,7 +71,7 @@ export function AnalysisScreen(): ReactElement {
         label={strings.edit}
         onPress={() => router.push(`/operations/${id}/edit`)}
       />
-      <IconButton icon="trash-outline" label={strings.delete} onPress={remove} />
+      <IconButton icon="trash-outline" {...remove} />
     </>
   );
   return (

@@ -5,15 +5,13 @@ import { View } from "react-native";
 import {
   Button,
   Card,
-  confirm,
   EmptyState,
   IconButton,
   PagedList,
   Screen,
   SignedInOnly,
   Text,
-  toast,
-  useErrorMessage,
+  useConfirmedAction,
 } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { openRoi } from "./prefill";
@@ -24,20 +22,12 @@ import { RoiFigures } from "./RoiFigures";
 function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): ReactElement {
   const strings = useStrings(roiStrings);
   const savedAt = formatDate(createdAt, useLanguage(), "dateTime");
-  const errorMessage = useErrorMessage();
+  const confirmed = useConfirmedAction();
   const [deleteScenario] = useDeleteRoiScenarioMutation();
   const occupancy = `${formatNumber(inputs.occupancy * 100)}%`;
 
-  async function remove(): Promise<void> {
-    const question = {
-      title: strings.deleteQuestion,
-      confirmLabel: strings.delete,
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    const { error } = await deleteScenario(id);
-    if (error) toast(errorMessage(error));
-  }
+  const question = { title: strings.deleteQuestion, confirmLabel: strings.delete };
+  const remove = confirmed(question, () => deleteScenario(id));
 
   return (
     <Card>
@@ -51,9 +41,9 @@ function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): Rea
         <IconButton
           icon="trash-outline"
           color="muted-foreground"
-          label={strings.delete}
+
           className="-mr-2 -mt-2"
-          onPress={remove}
+          {...remove}
         />
       </View>
       <RoiFigures result={result} />

@@ -1,4 +1,7 @@
-import { confirm, toast, useErrorMessage, type Action } from "@/components/ui";
+import type { Action } from "./Button";
+import { confirm } from "./confirm";
+import { useErrorMessage } from "./states";
+import { toast } from "./toast";
 
 type Question = Parameters<typeof confirm>[0];
 
@@ -6,14 +9,16 @@ type Question = Parameters<typeof confirm>[0];
 export function useConfirmedAction(): (
   question: Question,
   call: () => Promise<{ error?: unknown }>,
+  onDone?: () => unknown,
 ) => Action {
   const messageOf = useErrorMessage();
-  return (question, call) => ({
+  return (question, call, onDone) => ({
     label: question.confirmLabel,
     async onPress() {
       if (!(await confirm({ ...question, destructive: true }))) return;
       const { error } = await call();
       if (error) toast(messageOf(error));
+      else onDone?.();
     },
   });
 }
