@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Icon, Notice, SampleBadge, Text } from "@/components/ui";
-import { useStrings, useWording } from "@/i18n";
+import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { evaluateStrings } from "./evaluate.strings";
 
 export const canReport = ({ covered, hotelCount }: SiteCoverage): boolean =>
@@ -41,7 +41,7 @@ function SectionTick({ name, included }: { name: string; included: boolean }): R
 /** What a report here will and won't contain, said before it is paid for. */
 export function CoverageSummary({ coverage }: { coverage: SiteCoverage }): ReactElement {
   const strings = useStrings(evaluateStrings);
-  const say = useWording();
+  const language = useLanguage();
   const { covered, hotelCount, asOf, sample, sections } = coverage;
   if (!covered)
     return <Notice tone="warning" title={strings.notCovered} message={strings.notCoveredHint} />;
@@ -61,7 +61,7 @@ export function CoverageSummary({ coverage }: { coverage: SiteCoverage }): React
           {strings.hotels(hotelCount)}
         </Text>
         <Text variant="caption" className="grow">
-          {asOf && strings.asOf(asOf)}
+          {asOf && strings.asOf(formatDate(asOf, language, "month"))}
         </Text>
         {sample && <SampleBadge />}
       </View>
@@ -69,7 +69,7 @@ export function CoverageSummary({ coverage }: { coverage: SiteCoverage }): React
         {SECTIONS.map((section) => (
           <SectionTick
             key={section}
-            name={say(SECTION_NAMES[section])}
+            name={SECTION_NAMES[section][language]}
             included={sections[section]}
           />
         ))}

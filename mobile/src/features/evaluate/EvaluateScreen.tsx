@@ -22,6 +22,7 @@ export function EvaluateScreen(): ReactElement {
   const [site, setSite] = useSite();
   const [radiusKm, setRadiusKm] = useState<RadiusKm>(USUAL_RADIUS_KM);
   const [panelHeight, setPanelHeight] = useState(0);
+  const [folded, setFolded] = useState(false);
   const view = usePinFocus(site, radiusKm);
   const { locate, locating, failed } = useLocate();
   const search = useRef<TextInput>(null);
@@ -29,6 +30,7 @@ export function EvaluateScreen(): ReactElement {
   function jump(next: Site): void {
     view.jumpTo(next);
     setSite(next);
+    setFolded(false);
   }
 
   // People often stand in the building, so start there, unless they have chosen a site meanwhile.
@@ -44,7 +46,7 @@ export function EvaluateScreen(): ReactElement {
 
   const searchInstead = { label: strings.searchInstead, onPress: () => search.current?.focus() };
   const guidance = failed ? (
-    <Notice message={words.noLocation} action={searchInstead} />
+    <Notice message={strings.noLocation} action={searchInstead} />
   ) : (
     locating && <Notice message={strings.locating} action={searchInstead} />
   );
@@ -81,6 +83,8 @@ export function EvaluateScreen(): ReactElement {
           site={site}
           radiusKm={radiusKm}
           guidance={guidance}
+          folded={folded}
+          onFold={setFolded}
           onRadius={(km) => {
             setRadiusKm(km);
             if (site) view.jumpTo(site);

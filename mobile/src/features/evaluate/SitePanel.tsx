@@ -1,14 +1,15 @@
-import { RADII_KM, type RadiusKm, type SiteCoverage } from "@hotel-invest/common/report";
+import { RADII_KM, type RadiusKm } from "@hotel-invest/common/report";
 import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Button, Notice, Segmented, Skeleton, Text, useErrorMessage } from "@/components/ui";
-import { useStrings, useWording } from "@/i18n";
+import { Button, cn, Notice, Segmented, Skeleton, useErrorMessage } from "@/components/ui";
+import { useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
 import { CityReportButton } from "./CityReportButton";
 import { canReport, CoverageSummary } from "./CoverageSummary";
 import { useSiteCoverageQuery } from "./evaluate.api";
 import { evaluateStrings } from "./evaluate.strings";
+import { PanelHeader } from "./PanelHeader";
 import { RunControls } from "./RunControls";
 import type { Site } from "./useSite";
 
@@ -17,34 +18,11 @@ interface SitePanelProps {
   radiusKm: RadiusKm;
   /** Shown in place of the coverage while there is no site. */
   guidance: ReactNode;
+  /** Down to its header. */
+  folded: boolean;
+  onFold(folded: boolean): void;
   onRadius(radiusKm: RadiusKm): void;
   onConfirm(): void;
-}
-
-function SiteHeading({
-  site,
-  coverage,
-}: {
-  site: Site | null;
-  coverage?: SiteCoverage;
-}): ReactElement {
-  const strings = useStrings(evaluateStrings);
-  const say = useWording();
-  const area = [coverage?.cityCode, coverage?.districtCode]
-    .flatMap((code) => (code && coverage?.areaNames[code] ? say(coverage.areaNames[code]) : []))
-    .join(" · ");
-  return (
-    <View>
-      <Text variant="heading" role="heading" numberOfLines={2}>
-        {site ? (site.label ?? strings.droppedPin) : strings.title}
-      </Text>
-      <Text variant="caption" testID="site-position">
-        {site
-          ? [area, `${site.lat.toFixed(6)}, ${site.lng.toFixed(6)}`].filter(Boolean).join("  ")
-          : strings.intro}
-      </Text>
-    </View>
-  );
 }
 
 /** The sheet under the map: where, how wide, what the report will hold, and Run. */
@@ -52,6 +30,8 @@ export function SitePanel({
   site,
   radiusKm,
   guidance,
+  folded,
+  onFold,
   onRadius,
   onConfirm,
 }: SitePanelProps): ReactElement {
@@ -85,9 +65,9 @@ export function SitePanel({
   const cityReport = <CityReportButton pinCityCode={coverage?.cityCode ?? null} />;
   return (
     <>
-      <ScrollView className="shrink grow-0">
-        <View className="gap-3 px-4 pt-4">
-          <SiteHeading site={site} coverage={coverage} />
+      <PanelHeader {...{ site, coverage, folded, onFold }} />
+      <ScrollView className={cn("shrink grow-0", folded && "hidden")}>
+        <View className="gap-3 px-4">
           <Segmented
             label={strings.radius}
             options={RADII_KM.map((km) => ({ value: km, label: strings.km(km) }))}
@@ -97,7 +77,7 @@ export function SitePanel({
           {details()}
         </View>
       </ScrollView>
-      <View className="px-4 pb-2.5 pt-3">
+      <View className={cn("px-4 pb-2.5 pt-3", folded && "hidden")}>
         {site?.rough ? (
           <View className="flex-row gap-2 pb-1.5">
             {cityReport}

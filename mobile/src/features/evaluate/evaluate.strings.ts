@@ -3,10 +3,12 @@ import { defineStrings } from "@/i18n";
 export const evaluateStrings = defineStrings({
   en: {
     title: "Site evaluation",
-    intro:
-      "Search an address or tap the map, to see the hotels, prices, guests and people around it.",
+    intro: "Search an address or tap the map to see the hotels, prices and guests around it.",
     locating: "Finding your location…",
+    noLocation: "Your location isn't available.",
     searchInstead: "Search",
+    fold: "Show more of the map",
+    unfold: "Show the panel",
     droppedPin: "Dropped pin",
     savedReports: "Saved reports",
     radius: "Radius",
@@ -40,9 +42,12 @@ export const evaluateStrings = defineStrings({
   },
   zh: {
     title: "选址评估",
-    intro: "搜索地址或点击地图，查看周边酒店、房价和客源。",
+    intro: "搜索或点击地图，查看周边酒店、房价和客源。",
     locating: "正在获取当前位置…",
+    noLocation: "无法获取当前位置。",
     searchInstead: "搜索",
+    fold: "收起面板",
+    unfold: "展开面板",
     droppedPin: "所选位置",
     savedReports: "我的报告",
     radius: "半径",
