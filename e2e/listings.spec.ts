@@ -47,7 +47,7 @@ test("filters narrow the list and the map alike, and a cluster opens its listing
   await button(page, "Show listings").click();
   await expect(cards(page)).toHaveCount(items.length);
 
-  await button(page, "Map").click();
+  await page.getByRole("tab", { name: "Map" }).click();
   await expect(page.getByText(`${items.length} in view`)).toBeVisible();
   await page.getByRole("searchbox").fill(items[0].address);
   await expect(page.getByTestId("map-count")).toHaveText(["1"]);

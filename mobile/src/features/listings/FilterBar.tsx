@@ -43,7 +43,7 @@ export function FilterBar({ criteria, onChange }: FilterBarProps): ReactElement 
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="gap-1.5 px-4"
       >
         <CityPicker
           variant="chip"
@@ -63,7 +63,7 @@ export function FilterBar({ criteria, onChange }: FilterBarProps): ReactElement 
         ))}
         <Chip
           label={rangeCount ? `${strings.filters} ${rangeCount}` : strings.filters}
-          icon="options-outline"
+
           selected={rangeCount > 0}
           onPress={() => setEditingRanges(true)}
         />

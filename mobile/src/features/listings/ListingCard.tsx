@@ -15,7 +15,7 @@ export function ListingCard({
   children,
 }: PropsWithChildren<{ listing: Listing }>): ReactElement {
   const { untitled } = useStrings(listingStrings);
-  const say = useWording();
+  const type = useWording()(LISTING_TYPE_NAMES[listing.type]);
   const { place, rooms, area, asking } = useListingText(listing);
   const cover = listing.photoUrls.at(0);
   return (
@@ -23,7 +23,13 @@ export function ListingCard({
       <Touchable className="flex-row" onPress={() => router.push(`/listing/${listing.id}`)}>
         <View className="min-h-28 w-28">
           <Photo url={cover && thumbnailUrl(cover)} icon="business-outline" className="flex-1" />
-          <PhotoCaption start={say(LISTING_TYPE_NAMES[listing.type])} />
+          {cover ? (
+            <PhotoCaption start={type} />
+          ) : (
+            <Text variant="caption" className="absolute bottom-1.5 left-2.5 font-semibold">
+              {type}
+            </Text>
+          )}
         </View>
         <View className="flex-1 gap-0.5 p-3">
           <Text className="font-semibold leading-[22px]" numberOfLines={2}>
