@@ -81,12 +81,12 @@ test("a brand that an operator creates is found, read, and handed to the calcula
   await page.goto("/brands");
   await expect(page.getByText("Sample data")).toBeVisible();
   await page.getByRole("searchbox").fill("harbour");
-  await page.getByRole("radio", { name: "Economy" }).click();
+  await page.getByRole("combobox", { name: "Tier" }).selectOption("economy");
   await expect(page.getByText("No brands found")).toBeVisible();
-  await page.getByRole("radio", { name: "Upscale" }).click();
+  await page.getByRole("combobox", { name: "Tier" }).selectOption("upscale");
   await page.getByText("Harbour Test Inn").click();
   await expect(page.getByText("Ten-year term.")).toBeVisible();
-  await button(page, "Estimate the return").click();
+  await button(page, "Estimate return").click();
   await expect(field(page, "Upfront investment")).toHaveValue("440000");
   await expect(page.getByText("only the brand's fees")).toBeVisible();
 });
@@ -126,7 +126,7 @@ test("an owner enters a month, reads both scores, and corrects a cost", async ({
 
   await expect(page.getByTestId("score-health")).toContainText("Cost health0");
   await expect(page.getByTestId("score-competitiveness")).toContainText(/Competitiveness\d+/);
-  await expect(page.getByTestId("cost-rent")).toContainText(/90\.0%.*Within 3 km.*Median/);
+  await expect(page.getByTestId("cost-rent")).toContainText(/90\.0%.*median.*Within 3 km/);
   await expect(page.getByText("Left blank, so not scored: Staff")).toBeVisible();
 
   await button(page, "Edit figures").click();

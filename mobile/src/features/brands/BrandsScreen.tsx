@@ -5,12 +5,12 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import {
   Button,
-  Chips,
   EmptyState,
   ListRow,
   PagedList,
   Screen,
   SearchField,
+  Select,
   Text,
   useDebounced,
 } from "@/components/ui";
@@ -90,14 +90,16 @@ export function BrandsScreen(): ReactElement {
           <>
             <Tools />
             <SearchField label={strings.search} value={search} onChangeText={setSearch} />
-            <View>
-              <Chips<Tier | undefined>
+            <View className="flex-row gap-3">
+              <Select<Tier | undefined>
+                className="flex-1"
                 label={strings.tier}
                 options={[{ value: undefined, label: strings.anyTier }, ...tiers]}
                 value={tier}
                 onChange={setTier}
               />
-              <Chips<string | undefined>
+              <Select<string | undefined>
+                className="flex-1"
                 label={strings.segment}
                 options={[{ value: undefined, label: strings.anySegment }, ...segments]}
                 value={segment}

@@ -101,6 +101,7 @@ export function MatchResults({ project }: { project: BrandMatchQuery }): ReactEl
           hint={strings.project(city, rooms, budget)}
           badge={sample && <SampleBadge />}
         >
+          {items.length > 0 && <Text variant="caption">{strings.scoring}</Text>}
           {items.map((match) => (
             <MatchCard key={match.brand.id} {...{ match, project, rooms }} />
           ))}

@@ -52,14 +52,12 @@ function CostRow({
           {share(ratio)}
         </Text>
       </View>
-      <View className="flex-row gap-3">
-        <Text variant="caption" className="flex-1">
-          {benchmark
-            ? `${basisOf(benchmark)} · ${strings.groups(benchmark.blockCount)}`
-            : strings.noBenchmark}
-        </Text>
-        {benchmark && <Text variant="caption">{strings.median(share(benchmark.ratio))}</Text>}
-      </View>
+      <Text variant="caption" tone={benchmark ? "default" : "muted"}>
+        {benchmark
+          ? `${strings.median(share(benchmark.ratio))} · ${strings.groups(benchmark.blockCount)}`
+          : strings.noBenchmark}
+      </Text>
+      {benchmark && <Text variant="caption">{basisOf(benchmark)}</Text>}
     </View>
   );
 }
