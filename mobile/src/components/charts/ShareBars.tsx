@@ -42,7 +42,7 @@ export function ShareBars({ title, items, referenceName }: ShareBarsProps): Reac
       </View>
       {items.map(({ label, value, reference, color = "chart-2" }, row) => (
         <View key={row} className="flex-row items-center gap-2">
-          <Text variant="caption" tone="default" numberOfLines={2} className="w-[28%]">
+          <Text variant="caption" tone="default" numberOfLines={2} className="w-[31%]">
             {label}
           </Text>
           <View className="h-2.5 flex-1 justify-center rounded-sm bg-muted">

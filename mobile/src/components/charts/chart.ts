@@ -1,5 +1,6 @@
 import type { Language } from "@hotel-invest/common";
 import { monthSpan, type ChartValue } from "@hotel-invest/common/charts";
+import { formatFigure, type Unit } from "@hotel-invest/common/report";
 import { formatDate } from "@/i18n";
 import type { ColorName } from "@/theme";
 
@@ -42,6 +43,14 @@ export const seriesColor = (series: ChartSeries, index: number): ColorName =>
   series.color ??
   (series.dashed ? "muted-foreground" : SERIES_COLORS[index % SERIES_COLORS.length]);
 
+export const formatsFor = (
+  unit: Unit,
+  language: Language,
+): Pick<ChartProps, "format" | "formatTick"> => ({
+  format: (value) => formatFigure(value, unit, language),
+  formatTick: (value) => formatFigure(value, unit, language).replace(".0%", "%"),
+});
+
 interface MonthAxis {
   labels: string[];
   axisLabels: string[];
@@ -58,7 +67,7 @@ export function monthAxis(rows: readonly { month: string }[], language: Language
   return {
     labels: months.map((month) => formatDate(month, language, "month")),
     axisLabels: months.map((month) =>
-      months.length <= 12 ? formatDate(month, language, "shortMonth") : month,
+      formatDate(month, language, months.length <= 12 ? "shortMonth" : "month"),
     ),
     valuesOf(seriesRows, pick) {
       const byMonth = new Map(seriesRows.map((row) => [row.month, pick(row)]));

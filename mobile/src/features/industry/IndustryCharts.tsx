@@ -1,7 +1,6 @@
 import type { CityIndicator, IndustryData } from "@hotel-invest/common/industry";
-import { formatFigure } from "@hotel-invest/common/report";
 import type { ReactElement } from "react";
-import { LineChart, monthAxis } from "@/components/charts";
+import { formatsFor, LineChart, monthAxis } from "@/components/charts";
 import { Card, EmptyState, Notice, Stat, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { industryStrings } from "./industry.strings";
@@ -24,14 +23,14 @@ function IndicatorCard({
   const title = useStrings(industryStrings).indicators[indicator];
   const language = useLanguage();
   const { labels, axisLabels, valuesOf } = monthAxis(rows, language);
-  const format = (value: number): string => formatFigure(value, CHART_UNITS[indicator], language);
+  const { format, formatTick } = formatsFor(CHART_UNITS[indicator], language);
   return (
     <Card testID={`industry-${indicator}`}>
       {rows.length === 1 ? (
         <Stat label={title} value={format(rows[0].value)} note={labels[0]} />
       ) : (
         <LineChart
-          {...{ title, labels, axisLabels, format }}
+          {...{ title, labels, axisLabels, format, formatTick }}
           series={[{ name: title, values: valuesOf(rows, (row) => row.value) }]}
         />
       )}

@@ -1,14 +1,41 @@
 import { formatNumber } from "@hotel-invest/common";
-import { LEDGER_REASON_NAMES } from "@hotel-invest/common/accounts";
+import { LEDGER_REASON_NAMES, type LedgerEntry } from "@hotel-invest/common/accounts";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { EmptyState, ListRow, PagedList, Screen, SignedInOnly, Text } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { titleOf } from "../reports/figures/headings";
+import { useSavedReports, type SavedReport } from "../reports/library/useReports";
 import { useLedgerInfiniteQuery } from "./membership.api";
 import { membershipStrings } from "./membership.strings";
 
+/** `report` is what the credit bought, unless it has been deleted since. */
+function LedgerRow({
+  entry: { reason, change, createdAt },
+  report,
+}: {
+  entry: LedgerEntry;
+  report?: SavedReport;
+}): ReactElement {
+  const language = useLanguage();
+  const title = [LEDGER_REASON_NAMES[reason][language], report && titleOf(report, language)];
+  return (
+    <ListRow
+      title={title.filter(Boolean).join(" · ")}
+      subtitle={formatDate(createdAt, language, "dateTime")}
+      trailing={
+        <Text variant="heading" tone={change > 0 ? "primary" : "default"}>
+          {(change > 0 ? "+" : "") + formatNumber(change)}
+        </Text>
+      }
+      onPress={report && (() => router.push(`/reports/${report.id}`))}
+    />
+  );
+}
+
 function Ledger(): ReactElement {
   const strings = useStrings(membershipStrings);
-  const language = useLanguage();
+  const { reports } = useSavedReports();
   return (
     <PagedList
       variant="rows"
@@ -21,16 +48,8 @@ function Ledger(): ReactElement {
           message={strings.noHistoryHint}
         />
       }
-      renderItem={({ reason, change, createdAt }) => (
-        <ListRow
-          title={LEDGER_REASON_NAMES[reason][language]}
-          subtitle={formatDate(createdAt, language, "dateTime")}
-          trailing={
-            <Text variant="heading" tone={change > 0 ? "primary" : "default"}>
-              {(change > 0 ? "+" : "") + formatNumber(change)}
-            </Text>
-          }
-        />
+      renderItem={(entry) => (
+        <LedgerRow entry={entry} report={reports.find(({ id }) => id === entry.causeId)} />
       )}
     />
   );

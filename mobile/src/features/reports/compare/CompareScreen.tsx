@@ -61,20 +61,21 @@ function ComparisonRow({ row: { title, cells, key } }: { row: Row }): ReactEleme
   );
 }
 
-function ColumnHeads({ sites }: { sites: Site[] }): ReactElement {
+function ColumnHeads({ sites, withTiers }: { sites: Site[]; withTiers: boolean }): ReactElement {
   const language = useLanguage();
   return (
     <View className="flex-row gap-2">
       {sites.map(({ report, appraisal }) => (
         <Touchable
           key={report.id}
-          className="min-h-11 flex-1"
+          className="min-h-11 flex-1 justify-end"
           onPress={() => router.push(`/reports/${report.id}`)}
         >
           <Text variant="label" numberOfLines={2} className="font-semibold">
             {titleOf(report, language)}
           </Text>
-          <Text variant="caption">{`${tierName(appraisal.tier, language)} · ${reachOf(report, language)}`}</Text>
+          <Text variant="caption">{reachOf(report, language)}</Text>
+          {withTiers && <Text variant="caption">{tierName(appraisal.tier, language)}</Text>}
         </Touchable>
       ))}
     </View>
@@ -115,7 +116,7 @@ function Comparison({ sites }: { sites: Site[] }): ReactElement {
   return (
     <Screen title={strings.title} sample={sites.some(({ report }) => report.sample)} scroll={false}>
       <View className="border-b border-border bg-muted px-4 py-2">
-        <ColumnHeads sites={compared} />
+        <ColumnHeads sites={compared} withTiers={ownPlans} />
       </View>
       <FlashList
         data={comparisonRows(compared, language)}

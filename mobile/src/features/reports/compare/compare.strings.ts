@@ -4,7 +4,7 @@ export const compareStrings = defineStrings({
   en: {
     title: "Compare sites",
     plans: "Lease plan",
-    samePlan: "Same default hotel",
+    samePlan: "One plan for all",
     ownPlans: "Each site’s own plan",
     legend: "A tick marks the site that leads.",
     unevenRadii: "The radii differ, so counts and totals can’t be compared.",

@@ -28,17 +28,24 @@ interface NamedRowsProps {
   /** How many to show at first. */
   first: number;
   ranked?: boolean;
+  /** What the rows are, where no heading says so. */
+  caption?: string;
 }
 
 const MORE_AT_A_TIME = 20;
 
-export function NamedRows({ rows, first, ranked }: NamedRowsProps): ReactElement | null {
+export function NamedRows({ rows, first, ranked, caption }: NamedRowsProps): ReactElement | null {
   const say = useWording();
   const [shown, setShown] = useState(first);
   const hidden = rows.length - shown;
   if (rows.length === 0) return null;
   return (
     <ListGroup>
+      {caption ? (
+        <Text variant="caption" className="px-4 py-2.5">
+          {caption}
+        </Text>
+      ) : null}
       {rows.slice(0, shown).map((row, index) => (
         <NamedLine key={index} row={row} rank={ranked ? index + 1 : undefined} />
       ))}

@@ -13,17 +13,12 @@ import {
   walkAwayYearlyRent,
   type Appraisal,
 } from "@hotel-invest/common/lease";
-import { formatFigure, INDICATORS, type IndicatorId, type Unit } from "@hotel-invest/common/report";
-import { monthAxis, type ChartProps, type ShareItem } from "@/components/charts";
+import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
+import { formatsFor, monthAxis, type ChartProps, type ShareItem } from "@/components/charts";
 import type { Site } from "../library/useReports";
 import { figureStrings } from "./figures.strings";
 import { tierColor } from "./named-rows";
 import { keyLabel, seriesIn } from "./readings";
-
-const formatsFor = (unit: Unit, language: Language): Pick<ChartProps, "format" | "formatTick"> => ({
-  format: (value) => formatFigure(value, unit, language),
-  formatTick: (value) => formatFigure(value, unit, language).replace(".0%", "%"),
-});
 
 /** Null with under two months, which are no trend. */
 export function priceChart({ report }: Site, language: Language): ChartProps | null {
@@ -95,7 +90,7 @@ export function bandsChart(site: Site, language: Language): ChartProps | null {
     title,
     labels: bands.map(({ label }) => label),
     axisLabels: bands.map(({ label }) => label.split("–")[0]),
-    series: [{ name: title, values }],
+    series: [{ name: figureStrings[language].shareOfHotels, values }],
     initialSlot: values.indexOf(Math.max(...values)),
   };
 }

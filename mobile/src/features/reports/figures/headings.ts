@@ -27,11 +27,12 @@ export function reachOf({ radiusKm }: Heading, language: Language): string {
   return radiusKm === null ? strings.wholeCity : strings.radius(radiusKm);
 }
 
-/** Its place (unless that is its title), reach and date. */
-export function subtitleOf(report: Heading, language: Language): string {
-  const place = report.name === null ? [] : [placeOf(report, language)];
-  return [...place, reachOf(report, language), formatDate(report.createdAt, language)].join(" · ");
-}
+/** Its place, unless that is its title. */
+export const subtitleOf = (report: Heading, language: Language): string | undefined =>
+  report.name === null ? undefined : placeOf(report, language);
+
+export const reachAndDate = (report: Heading, language: Language): string =>
+  `${reachOf(report, language)} · ${formatDate(report.createdAt, language)}`;
 
 /** Measured from today, since a saved report ages too. Null while all is fresh. */
 export function staleNotice(

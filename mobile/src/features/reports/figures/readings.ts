@@ -111,10 +111,11 @@ export function blanksText(site: Site, ids: readonly IndicatorId[], language: La
 
 /** Who supplied a kind of data, and as of when. */
 function suppliersOf(report: ReportFigures, kind: Indicator["source"], language: Language): string {
+  const strings = figureStrings[language];
   return report.sources
     .filter(({ table }) => table === kind)
     .map(({ source, asOf }) =>
-      figureStrings[language].asOf(report.sample ? figureStrings[language].sample : source, asOf),
+      strings.asOf(report.sample ? strings.sample : source, formatDate(asOf, language, "month")),
     )
     .join("; ");
 }

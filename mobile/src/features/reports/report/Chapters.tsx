@@ -96,16 +96,23 @@ function Performance(): ReactElement {
 export function Chapters(): ReactElement {
   const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
   const strings = useStrings(reportStrings);
+  const { tapToExplain } = useStrings(figureStrings);
   const hasPin = report.radiusKm !== null;
   const { guestYear, populationYear } = report.latest;
   const crowdHint = [strings.crowdHint, populationYear && strings.year(populationYear)];
   return (
     <>
-      <Chapter topic={TOPICS.hotels} before={hasPin && <HotelMapPreview />} />
+      <Chapter topic={TOPICS.hotels} hint={tapToExplain} before={hasPin && <HotelMapPreview />} />
       {hasPin && <Rivals />}
       <Chapter
         topic={TOPICS.pipeline}
-        after={<NamedRows rows={pipelineRows(report, appraisal.tier, language)} first={3} />}
+        after={
+          <NamedRows
+            rows={pipelineRows(report, appraisal.tier, language)}
+            first={3}
+            caption={strings.pipelineHotels}
+          />
+        }
       />
       <Prices />
       <Performance />
@@ -113,7 +120,13 @@ export function Chapters(): ReactElement {
       <Chapter topic={TOPICS.crowd} hint={crowdHint.filter(Boolean).join(" · ")} />
       <Chapter
         topic={TOPICS.demand}
-        after={<NamedRows rows={placeRows(report, language)} first={5} />}
+        after={
+          <NamedRows
+            rows={placeRows(report, language)}
+            first={5}
+            caption={hasPin ? strings.nearestPlaces : undefined}
+          />
+        }
       />
       <Chapter topic={TOPICS.deals} hint={strings.dealsHint} />
     </>

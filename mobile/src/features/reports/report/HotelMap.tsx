@@ -1,5 +1,6 @@
 import { boundsAround, TIERS, type Tier } from "@hotel-invest/common";
 import type { ReportHotel, SiteReport } from "@hotel-invest/common/report";
+import { formatFigure } from "@hotel-invest/common/report";
 import { router } from "expo-router";
 import { useMemo, useState, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
@@ -46,14 +47,17 @@ function SiteMap({
 function Legend({ hotels }: { hotels: ReportHotel[] }): ReactElement {
   const [colors, language] = [useColors(), useLanguage()];
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap gap-y-1">
       {tierCounts(hotels).map(({ tier, count }) => (
-        <View key={tier ?? ""} className="flex-row items-center gap-1.5">
+        <View key={tier ?? ""} className="min-w-[25%] flex-row gap-1.5 pr-1">
           <View
-            className="h-2.5 w-2.5 rounded-full"
+            className="mt-1 h-2.5 w-2.5 rounded-full"
             style={{ backgroundColor: colors[tierColor(tier)] }}
           />
-          <Text variant="caption">{`${tierName(tier, language)} ${count}`}</Text>
+          <View>
+            <Text variant="caption">{tierName(tier, language)}</Text>
+            <Text variant="label">{formatFigure(count, "count", language)}</Text>
+          </View>
         </View>
       ))}
     </View>

@@ -16,7 +16,7 @@ import {
 import { useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
 import { figureStrings } from "../figures/figures.strings";
-import { staleNotice, subtitleOf, titleOf } from "../figures/headings";
+import { reachAndDate, staleNotice, subtitleOf, titleOf } from "../figures/headings";
 import { isBlank, sourceList } from "../figures/readings";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
@@ -99,7 +99,12 @@ function Report(): ReactElement {
   );
 
   return (
-    <Screen title={titleOf(report, language)} actions={actions} scroll={false}>
+    <Screen
+      title={titleOf(report, language)}
+      subtitle={subtitleOf(report, language)}
+      actions={actions}
+      scroll={false}
+    >
       <View className="px-4 py-2">
         <PlanTierSwitch />
       </View>
@@ -107,7 +112,7 @@ function Report(): ReactElement {
         <View className="gap-4 px-4">
           <View className="-mb-1 flex-row items-center gap-2">
             <Text variant="caption" className="flex-1">
-              {subtitleOf(report, language)}
+              {reachAndDate(report, language)}
             </Text>
             {report.sample && <SampleBadge />}
           </View>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Badge, Icon, IconButton, SampleBadge, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
-import { subtitleOf, titleOf } from "../figures/headings";
+import { reachAndDate, subtitleOf, titleOf } from "../figures/headings";
 import { hasTerms } from "../figures/verdict";
 import type { SavedReport } from "../library/useReports";
 import { savedStrings } from "./saved.strings";
@@ -41,7 +41,11 @@ export function ReportRow({ report, checked, onPress, onManage }: ReportRowProps
           <Text className="font-medium" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption">{subtitleOf(report, language)}</Text>
+          <Text variant="caption">
+            {[subtitleOf(report, language), reachAndDate(report, language)]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
           <View className="mt-1 flex-row flex-wrap gap-1.5">
             <Badge label={strings.hotels(formatNumber(report.hotelCount))} />
             {hasTerms(report.plan) && <Badge label={strings.hasPlan} tone="primary" />}

@@ -17,8 +17,9 @@ export function figures(
   const tiles = ids
     .filter((id) => !isBlank(site, id))
     .map((id) => {
-      const { name, value, city, caveats } = readingText(site, id, language);
-      const remarks = [city && `${figureStrings[language].city} ${city}`, ...caveats];
+      const { name, value, city, caveats, basis } = readingText(site, id, language);
+      const estimated = site.appraisal.readings[id].basis === "estimated" && basis;
+      const remarks = [city && `${figureStrings[language].city} ${city}`, estimated, ...caveats];
       return html`<div class="figure">
         <small>${name}</small
         ><b>${value}</b>${remarks.map((text) => text && html`<small>${text}</small>`)}

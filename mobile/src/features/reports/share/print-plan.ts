@@ -47,7 +47,7 @@ export function planAssumptions({ appraisal }: Site, language: Language): Conten
   const strings = planStrings[language];
   const rows = termRows(appraisal, language).map(({ label, text, unit, origin }) => [
     html`<span class="term">${label}</span>`,
-    `${text} ${unit}`,
+    unit === "%" ? `${text}%` : `${text} ${unit}`,
     html`<span class="note">${origin}</span>`,
   ]);
   const half = Math.ceil(rows.length / 2);

@@ -19,7 +19,7 @@ section { margin-top: 16px; break-inside: avoid; }
 .warning { margin: 8px 0; padding: 6px 10px; border-radius: 6px; color: ${colors.warning}; background: ${colors["warning-ground"]}; }
 .answer { padding: 12px 14px; border-radius: 10px; background: ${colors.accent}; }
 .answer strong { display: block; color: ${colors.primary}; font-size: 28px; line-height: 1.2; }
-.figures { display: grid; grid-template-columns: repeat(auto-fill, minmax(104px, 1fr)); gap: 8px 6px; margin: 6px 0; }
+.figures { display: grid; grid-template-columns: repeat(auto-fill, minmax(112px, 1fr)); gap: 8px 12px; margin: 6px 0; }
 .figure small, .figure b { display: block; }
 .figure b { font-size: 14px; }
 .pair { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 10px 22px; }
@@ -40,7 +40,9 @@ th, td { padding: 2px 8px 2px 0; border-bottom: 1px solid ${colors.border}; text
 .is-plan { padding: 0 3px; outline: 1px solid ${colors.foreground}; }
 .catalogue table { table-layout: fixed; font-size: 10px; }
 .catalogue .number { white-space: normal; }
-.catalogue th:nth-child(-n + 3) { width: 13%; }
-.catalogue th:nth-child(4) { width: 9%; }
+.catalogue th:nth-child(1) { width: 18%; }
+.catalogue th:nth-child(2), .catalogue th:nth-child(3) { width: 12%; }
+.catalogue th:nth-child(4) { width: 8%; }
+.catalogue tr > :nth-child(5) { padding-left: 8px; }
 .catalogue th:nth-child(5) { width: 14%; }
 `);
