@@ -22,8 +22,8 @@ export const LOCATION_SIGNALS: Signal[] = [
     strength: { en: "The tier is scarce here", zh: "该档次供给偏少" },
     risk: { en: "The tier is crowded here", zh: "该档次供给偏多" },
     evidence: {
-      en: "The city’s share of this tier less the area’s is {value}.",
-      zh: "{tier}的档次缺口（全市占比减本区占比）为 {value}。",
+      en: "The tier’s share of the city’s rooms, less its share here, is {value}.",
+      zh: "{tier}的档次缺口（全市占比减周边占比）为 {value}。",
     },
   },
   {
@@ -56,7 +56,7 @@ export const LOCATION_SIGNALS: Signal[] = [
     strength: { en: "Rivals are poorly rated", zh: "竞品口碑偏弱" },
     risk: { en: "Rivals are well rated", zh: "竞品口碑很强" },
     evidence: {
-      en: "{value} of the tier is rated under 4.5.",
+      en: "{value} of the tier’s rooms are in hotels rated under 4.5.",
       zh: "{tier}酒店中评分低于 4.5 的占 {value}。",
     },
   },
@@ -94,7 +94,7 @@ export const LOCATION_SIGNALS: Signal[] = [
     strength: { en: "It is a business district", zh: "商务氛围浓" },
     risk: { en: "It is mostly residential", zh: "以居住为主" },
     evidence: {
-      en: "Workers are {value} residents, against {benchmark} across the city.",
+      en: "The ratio of workers to residents is {value}, against {benchmark} across the city.",
       zh: "职住比 {value}，全市为 {benchmark}。",
     },
   },

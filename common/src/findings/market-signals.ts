@@ -72,7 +72,7 @@ export const MARKET_SIGNALS: Signal[] = [
     strength: { en: "Little new supply is coming", zh: "新增供给很少" },
     risk: { en: "New supply is coming", zh: "新增供给较多" },
     evidence: {
-      en: "{tier} rooms being built equal {value} of those now open.",
+      en: "Hotels being built would add {value} to the tier’s rooms.",
       zh: "{tier}筹建客房相当于在营客房的 {value}。",
     },
   },

@@ -18,11 +18,11 @@ export const PLAN_SIGNALS: Signal[] = [
     id: "walk_away_rent",
     measure: { unit: "rent", read: (site) => pair(ownRent(site), bearableRent(site)) },
     step: -0.05,
-    strength: { en: "Your rent leaves room", zh: "租金留有余地" },
+    strength: { en: "Your rent leaves a margin", zh: "租金留有余地" },
     risk: { en: "Your rent is too high", zh: "租金过高" },
     evidence: {
-      en: "It is {value}, and the site can bear {benchmark}.",
-      zh: "您的租金为 {value}，该址可承受 {benchmark}。",
+      en: "It is {value}, and your hotel can bear {benchmark}.",
+      zh: "您的租金为 {value}，可承受的上限为 {benchmark}。",
     },
   },
   {
@@ -38,8 +38,8 @@ export const PLAN_SIGNALS: Signal[] = [
     strength: { en: "Asking rents are within reach", zh: "市场租金可以承受" },
     risk: { en: "Asking rents are out of reach", zh: "市场租金高于上限" },
     evidence: {
-      en: "Landlords ask {value}, and the site can bear {benchmark}.",
-      zh: "招租物业报价 {value}，该址可承受 {benchmark}。",
+      en: "Landlords ask {value}, and your hotel can bear {benchmark}.",
+      zh: "招租物业报价 {value}，可承受的上限为 {benchmark}。",
     },
   },
   {

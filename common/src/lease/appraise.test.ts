@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { INDICATOR_IDS, type IndicatorId, type LeasePlan } from "../report/index.ts";
 import { hotelWith, reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
-import { appraise, openingTier } from "./index.ts";
+import { appraise, openingTier, seedName } from "./index.ts";
 
 const market = reportWith(WORKED_MARKET);
 const readingsOf = (plan: LeasePlan, report = market) =>
@@ -39,6 +39,15 @@ describe("the worked example", () => {
 });
 
 describe("defaults", () => {
+  test("a city report calls its own figures the city's", () => {
+    const origins = (radiusKm: 3 | null) => {
+      const appraisal = appraise({ ...market, radiusKm }, "midscale");
+      return [appraisal.occupancy, appraisal.adr!].map(({ from }) => seedName(from, appraisal).en);
+    };
+    for (const name of origins(3)) expect(name).toContain("nearby");
+    for (const name of origins(null)) expect(name).toContain("citywide");
+  });
+
   test("an empty plan takes the diluted occupancy and the tier's ADR, and assumes no rent", () => {
     const { occupancy, adr, readings } = appraise(market, "midscale");
     expect([occupancy.from, adr!.from]).toEqual(["diluted", "tier"]);

@@ -6,6 +6,8 @@ import { costTerms, type CostTerms, type LeaseTerms } from "./terms.ts";
 /** A plan with its blanks filled, as far as the report allows. */
 export interface Assumptions {
   tier: Tier;
+  /** The report is of a city, with no pin. */
+  wholeCity: boolean;
   /** What the user entered. Any other term is assumed. */
   plan: LeasePlan;
   costs: CostTerms;
@@ -25,6 +27,7 @@ export function assume(report: ReportFigures, tier: Tier, plan: LeasePlan): Assu
   const adr = seed(plan.adrCents, "entered") ?? marketAdr(market);
   return {
     tier,
+    wholeCity: report.radiusKm === null,
     plan,
     costs,
     occupancy,

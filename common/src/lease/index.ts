@@ -7,7 +7,7 @@ export {
   walkAwayYearlyRent,
 } from "./cash.ts";
 export * from "./claim.ts";
-export { SEED_NAMES } from "./seeds.ts";
+export { seedName } from "./seeds.ts";
 export * from "./sensitivity.ts";
 export type { LeaseTerms } from "./terms.ts";
 export * from "./to-roi.ts";

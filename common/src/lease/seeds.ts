@@ -6,16 +6,20 @@ import { DAYS_A_YEAR } from "./cash.ts";
 
 export type TierReadings = ReportFigures["tiers"][Tier];
 
-export const SEED_NAMES = {
+const SEED_NAMES = {
   entered: { en: "your figure", zh: "您填写的数值" },
   diluted: {
-    en: "the tier here, diluted by coming rooms and yours",
-    zh: "本区同档水平，计入筹建客房和本项目后",
+    en: "this tier nearby, once new rooms and yours open",
+    zh: "周边同档水平，计入筹建客房和本项目后",
   },
-  tier: { en: "the tier here", zh: "本区同档水平" },
-  city: { en: "the tier across the city", zh: "全市同档水平" },
-  listPrice: { en: "90% of the tier’s list price here", zh: "本区同档挂牌价的九折" },
-  cityListPrice: { en: "90% of the tier’s list price in the city", zh: "全市同档挂牌价的九折" },
+  cityDiluted: {
+    en: "this tier citywide, once new rooms and yours open",
+    zh: "全市同档水平，计入筹建客房和本项目后",
+  },
+  tier: { en: "this tier nearby", zh: "周边同档水平" },
+  city: { en: "this tier citywide", zh: "全市同档水平" },
+  listPrice: { en: "90% of this tier’s list price nearby", zh: "周边同档挂牌价的九折" },
+  cityListPrice: { en: "90% of this tier’s list price citywide", zh: "全市同档挂牌价的九折" },
   ruleOfThumb: { en: "a rule of thumb, for want of data", zh: "缺少数据，取经验值" },
 } satisfies Record<string, Wording>;
 
@@ -23,6 +27,16 @@ export interface Seed {
   value: number;
   from: keyof typeof SEED_NAMES;
 }
+
+const CITYWIDE: Partial<Record<Seed["from"], Seed["from"]>> = {
+  diluted: "cityDiluted",
+  tier: "city",
+  listPrice: "cityListPrice",
+};
+
+/** Where a figure came from. A city report's own figures are the city's, not those of a circle. */
+export const seedName = (from: Seed["from"], { wholeCity }: { wholeCity: boolean }): Wording =>
+  SEED_NAMES[(wholeCity && CITYWIDE[from]) || from];
 
 const RULE_OF_THUMB_OCCUPANCY: Seed = { value: 0.65, from: "ruleOfThumb" };
 const LIST_PRICE_ACHIEVED = 0.9;

@@ -1,6 +1,6 @@
 /** The rows of a side-by-side comparison, and which report leads each. */
 import type { Language, Wording } from "@hotel-invest/common";
-import { SEED_NAMES } from "@hotel-invest/common/lease";
+import { seedName } from "@hotel-invest/common/lease";
 import {
   formatFigure,
   INDICATOR_GROUPS,
@@ -90,11 +90,12 @@ function indicatorCells(sites: Site[], id: IndicatorId, language: Language): Cel
   }));
 }
 
-function assumedCell({ appraisal: { occupancy, adr } }: Site, language: Language): Cell {
+function assumedCell({ appraisal }: Site, language: Language): Cell {
+  const { occupancy, adr } = appraisal;
   const figures =
     adr &&
-    `${formatFigure(occupancy.value, "share", language)} ${formatFigure(adr.value, "yuan", language)}`;
-  return { value: figures, note: adr && SEED_NAMES[adr.from][language], leads: false };
+    `${formatFigure(occupancy.value, "share", language)} · ${formatFigure(adr.value, "yuan", language)}`;
+  return { value: figures, note: adr && seedName(adr.from, appraisal)[language], leads: false };
 }
 
 /** The key figures, then every group. A row that is blank for all is left out. */

@@ -4,7 +4,7 @@ import {
   dailyRentPerSqm,
   paybackMonth,
   paybackThresholds,
-  SEED_NAMES,
+  seedName,
   targetMonth,
   walkAwayYearlyRent,
   type Appraisal,
@@ -57,10 +57,8 @@ function ownRentOf(
   return { text: (bearable ? strings.under : strings.over)(quoted, gap) + payback, bearable };
 }
 
-export function verdictOn(
-  { terms, occupancy, adr, yearlyRentCents }: Appraisal,
-  language: Language,
-): Verdict {
+export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
+  const { terms, occupancy, adr, yearlyRentCents } = appraisal;
   const strings = verdictStrings[language];
   if (!terms || !adr)
     return { rent: null, headline: "—", meaning: strings.needsAdr, assumes: null, ownRent: null };
@@ -78,9 +76,9 @@ export function verdictOn(
       rooms: formatFigure(terms.rooms, "rooms", language),
       upfront: formatYuanCompact(terms.upfrontCents, language),
       occupancy: formatFigure(occupancy.value, "share", language),
-      occupancyFrom: SEED_NAMES[occupancy.from][language],
+      occupancyFrom: seedName(occupancy.from, appraisal)[language],
       adr: formatFigure(adr.value, "yuan", language),
-      adrFrom: SEED_NAMES[adr.from][language],
+      adrFrom: seedName(adr.from, appraisal)[language],
     }),
     ownRent: yearlyRentCents === null ? null : ownRentOf(terms, yearlyRentCents, ceiling, language),
   };

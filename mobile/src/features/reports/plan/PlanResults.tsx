@@ -6,6 +6,7 @@ import { Card, Notice, Section, Select, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { cashChart } from "../figures/chart-data";
 import { Amount, FigureGrid } from "../figures/Figure";
+import { figureStrings } from "../figures/figures.strings";
 import { readingText } from "../figures/readings";
 import { useShownSite } from "../figures/site-context";
 import { PLAN_RESULTS } from "../figures/topics";
@@ -73,6 +74,7 @@ export function PlanResults(): ReactElement {
       {ownRent && (
         <Card>
           <FigureGrid ids={PLAN_RESULTS} />
+          <Text variant="caption">{figureStrings[language].tapToExplain}</Text>
         </Card>
       )}
       {chart && (
@@ -98,7 +100,7 @@ export function MarketStanding(): ReactElement {
     ...brands.map((name) => ({ value: name, label: name })),
   ];
   return (
-    <Section title={strings.market}>
+    <Section title={strings.market} hint={strings.marketHint}>
       <Card>
         <FigureGrid ids={brand ? [...STANDING, "brand_km"] : STANDING} />
         {report.radiusKm !== null && brands.length > 0 && (

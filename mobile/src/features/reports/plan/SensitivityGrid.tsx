@@ -1,6 +1,6 @@
 import { formatYuan } from "@hotel-invest/common";
 import { sensitivityGrid } from "@hotel-invest/common/lease";
-import { formatFigure, REASON_NAMES } from "@hotel-invest/common/report";
+import { formatFigure, INDICATORS, REASON_NAMES } from "@hotel-invest/common/report";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Section, Segmented, Text } from "@/components/ui";
@@ -19,7 +19,7 @@ export function SensitivityGrid(): ReactElement | null {
   const adrs = adrsCents.map((cents) => formatYuan(cents));
   const options = [
     { value: "paybackMonth", label: strings.gridPayback },
-    { value: "walkAwayRent", label: strings.gridRent },
+    { value: "walkAwayRent", label: INDICATORS.walk_away_rent.name[language] },
   ] as const;
 
   return (
@@ -27,11 +27,10 @@ export function SensitivityGrid(): ReactElement | null {
       title={strings.grid}
       hint={yearlyRentCents === null ? strings.ceilingsHint : strings.gridHint}
     >
-      {yearlyRentCents === null ? (
-        <Text variant="label">{strings.gridRent}</Text>
-      ) : (
+      {yearlyRentCents !== null && (
         <Segmented label={strings.gridShows} options={options} value={measure} onChange={choose} />
       )}
+      {measure === "walkAwayRent" && <Text variant="label">{strings.gridRent}</Text>}
       <View className="gap-1" testID="sensitivity-grid">
         <View className="flex-row gap-1 pl-[52px]" aria-hidden>
           {adrs.map((adr, column) => (

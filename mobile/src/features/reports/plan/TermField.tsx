@@ -9,6 +9,7 @@ import {
   readTerm,
   termInUse,
   TERMS,
+  writeAssumed,
   writeTerm,
   type Notation,
   type Term,
@@ -82,7 +83,7 @@ export function TermField({ name, ...custom }: TermFieldProps): ReactElement {
         inputMode="decimal"
         invalid={faulty}
         value={isCurrent ? typed : written}
-        placeholder={inUse === undefined ? undefined : writeTerm(inUse, notation)}
+        placeholder={inUse === undefined ? undefined : writeAssumed(name, inUse, notation)}
         onChangeText={type}
       />
     </Field>

@@ -1,7 +1,7 @@
 import type { Language } from "@hotel-invest/common";
 import {
   checkClaim,
-  SEED_NAMES,
+  seedName,
   type Appraisal,
   type ClaimedFigure,
 } from "@hotel-invest/common/lease";
@@ -54,7 +54,7 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
   }
   const sources = new Set(
     [adr, occupancy].flatMap((figure) =>
-      figure?.market ? SEED_NAMES[figure.market.from][language] : [],
+      figure?.market ? seedName(figure.market.from, appraisal)[language] : [],
     ),
   );
   const judged = strings.claimVerdicts[verdict](

@@ -8,7 +8,7 @@ import {
   type Language,
   type Wording,
 } from "@hotel-invest/common";
-import { SEED_NAMES, type Appraisal } from "@hotel-invest/common/lease";
+import { seedName, type Appraisal } from "@hotel-invest/common/lease";
 import { BASIS_NAMES, planSchema, type LeasePlan } from "@hotel-invest/common/report";
 import type { z } from "zod";
 
@@ -94,6 +94,14 @@ export function dailyRentNotation(areaSqm: number): Notation {
 export const writeTerm = (value: number, { scale, decimals }: Notation): string =>
   formatNumber(value * scale, decimals).replace(/\.?0+$/, "");
 
+const MARKET_DECIMALS: Partial<Record<Term, number>> = { occupancy: 1, adrCents: 0 };
+
+/** A figure from the market is rounded as the report rounds it, so that the two agree. */
+export const writeAssumed = (name: Term, value: number, notation: Notation): string =>
+  name in MARKET_DECIMALS
+    ? formatNumber(value * notation.scale, MARKET_DECIMALS[name])
+    : writeTerm(value, notation);
+
 export type Typed =
   { value: number | undefined; fault?: undefined } | { value?: undefined; fault: string };
 
@@ -123,10 +131,10 @@ export function termInUse(
 
 /** Where the value in use came from. */
 export function originOf(appraisal: Appraisal, name: Term, language: Language): string {
-  if (appraisal.plan[name] !== undefined) return SEED_NAMES.entered[language];
+  if (appraisal.plan[name] !== undefined) return seedName("entered", appraisal)[language];
   const seed = name === "occupancy" ? appraisal.occupancy : name === "adrCents" && appraisal.adr;
   const assumed = BASIS_NAMES.assumed[language];
-  return seed ? `${assumed} · ${SEED_NAMES[seed.from][language]}` : assumed;
+  return seed ? `${assumed} · ${seedName(seed.from, appraisal)[language]}` : assumed;
 }
 
 export interface TermRow {
