@@ -64,7 +64,7 @@ export const conversationSchema = subjectSchema
     lastMessageAt: instantSchema,
     /** The start of the last message; its text is null for an image. */
     lastMessage: z.object({ text: z.string().nullable() }).nullable(),
-    /** By user id. It holds only the caller's count, so it tells nobody what the other has read. */
+    /** For each of `participantIds`, how many of the other's messages they have yet to read. */
     unread: z.record(z.string(), z.int()),
   })
   .meta({ id: "Conversation" });

@@ -18,7 +18,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const language = useLanguage();
   const { id, subjectType, subjectTitle, subjectState, peerName, lastMessage } = conversation;
   const unsent = useChatOutbox(id).jobs.at(-1)?.request.data;
-  const [unread] = Object.values(conversation.unread);
+  const unread = conversation.unread[conversation.participantIds[0]];
   const last = unsent ?? lastMessage;
   const subject = [subjectState === "gone" && strings.gone[subjectType], subjectTitle];
   return (

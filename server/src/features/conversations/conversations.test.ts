@@ -49,7 +49,7 @@ test("the owner sees a conversation once it has a message, and neither sees a co
   expect(await inbox(buyer)).toHaveLength(1);
   await send(buyer, "Is it available?");
   expect(await inbox(seller)).toMatchObject([
-    { lastMessage: { text: "Is it available?" }, unread: { [seller.id]: 1 } },
+    { lastMessage: { text: "Is it available?" }, unread: { [seller.id]: 1, [buyer.id]: 0 } },
   ]);
   expect(JSON.stringify([await inbox(seller), await inbox(buyer)])).not.toContain("@example.com");
 });

@@ -8,8 +8,8 @@ import { paginate } from "../../http/paging.ts";
 import { conversations, participants } from "./conversations.table.ts";
 import { findSubjects } from "./subjects.ts";
 
-const peer = sql<{ id: string; name: string } | null>`(
-  select json_build_object('id', users.id, 'name', users.display_name)
+const peer = sql<{ id: string; name: string; unread: number } | null>`(
+  select json_build_object('id', users.id, 'name', users.display_name, 'unread', other.unread)
   from participants other join users on users.id = other.user_id
   where other.conversation_id = ${conversations.id} and other.user_id <> ${participants.userId})`;
 
@@ -40,7 +40,7 @@ async function describe(
       peerName: side.peer?.name ?? null,
       subjectTitle: subject?.state === "live" ? subject.title : side.subjectTitle,
       subjectState: subject?.state ?? "gone",
-      unread: { [userId]: side.unread },
+      unread: { [userId]: side.unread, ...(side.peer && { [side.peer.id]: side.peer.unread }) },
     };
   });
 }
