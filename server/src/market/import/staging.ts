@@ -2,7 +2,7 @@
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
-import { arrayOf } from "../../db/bulk.ts";
+import { copyRows, type Row } from "../../db/copy.ts";
 import { type Database, queryRows } from "../../db/database.ts";
 import { columnNames, isAnyOf, nameList } from "../../db/sql-parts.ts";
 import { Misread } from "./cells/cell.ts";
@@ -37,19 +37,9 @@ export class Staging {
     await this.db.execute(sql`create temp table repeated (like staged)`);
   }
 
-  async add(staged: StagedRow[]): Promise<void> {
-    const rows = staged as Record<string, unknown>[];
-    const keys = Object.keys(this.types).filter((key) => rows.some((row) => row[key] != null));
-    const arrays = keys.map(
-      (key) =>
-        sql`unnest(${arrayOf(
-          rows.map((row) => row[key]),
-          this.types[key],
-        )})`,
-    );
-    await this.db.execute(
-      sql`insert into staged (${nameList(keys.map(toSnakeCase))}) select ${sql.join(arrays, sql`, `)}`,
-    );
+  add(rows: StagedRow[]): Promise<void> {
+    const empty = Object.fromEntries(Object.keys(this.types).map((key) => [key, null]));
+    return copyRows(this.db, "staged", empty, rows as Row[]);
   }
 
   /** Notes the lines that `query` selects as bad, and takes them out of the table `from`. */

@@ -1,83 +1,24 @@
 /** The quick way in, for rows that are known to be new: the sample, benchmarks and tests. */
-import { monthAt, type Month, type Point } from "@hotel-invest/common";
-import type { MarketTable } from "@hotel-invest/common/market";
+import { monthAt, type Month } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
-import type { PgTable } from "drizzle-orm/pg-core";
-import { inBatches, insertMany } from "../../db/bulk.ts";
 import { type Database, queryRows } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
-import type { Geography } from "../../geo/geography.ts";
 import { loadGeography } from "../../geo/load-geography.ts";
 import { settleBlocks } from "../blocks/settle-blocks.ts";
 import { hotels } from "../market.table.ts";
-import { claimIds, firstFreeId } from "./ids.ts";
-import { hotelIds, imports } from "./imports.table.ts";
+import { BatchLoader, type Tally } from "./batch-loader.ts";
+import { imports } from "./imports.table.ts";
 import { noJournal } from "./journal.ts";
 import { asMarketWriter } from "./lock.ts";
 import { MARKET_DATA, type MarketLoader } from "./rows.ts";
-import { publish, refuseToMix } from "./state.ts";
+import { holdsSample, publish, refuseToMix } from "./state.ts";
+import { withoutIndexes } from "./without-indexes.ts";
 
 interface LoadOptions {
   source: string;
   sample?: boolean;
   /** By default, this month. */
   asOf?: Month;
-}
-
-type AnyRow = Partial<Point> & {
-  cityCode?: string;
-  districtCode?: string | null;
-  hotelId?: number;
-};
-
-interface Tally {
-  added: number;
-  cityCodes: Set<string>;
-  hotelIds: Set<number>;
-}
-
-function located(row: AnyRow, geography: Geography): AnyRow {
-  const { lat, lng, cityCode, districtCode } = row;
-  if (cityCode) return row;
-  if (lat == null || lng == null) {
-    return districtCode ? { ...row, cityCode: geography.cityOf(districtCode)?.code } : row;
-  }
-  const location = geography.locate({ lat, lng });
-  if (!location) throw new Error(`${lat}, ${lng} is outside mainland China`);
-  return { ...row, cityCode: location.city.code, districtCode: location.district?.code };
-}
-
-function createLoader(
-  tx: Database,
-  geography: Geography,
-  tallies: Map<MarketTable, Tally>,
-): MarketLoader {
-  async function add(table: MarketTable, rows: Iterable<object>): Promise<void> {
-    const tally = tallies.get(table) ?? { added: 0, cityCodes: new Set(), hotelIds: new Set() };
-    for (const batch of inBatches<AnyRow>(rows)) {
-      const placed = batch.map((row) => located(row, geography));
-      for (const { cityCode, hotelId } of placed) {
-        if (cityCode) tally.cityCodes.add(cityCode);
-        if (hotelId) tally.hotelIds.add(hotelId);
-      }
-      await insertMany<PgTable>(tx, MARKET_DATA[table], placed);
-      tally.added += batch.length;
-      tallies.set(table, tally);
-    }
-  }
-  return {
-    add,
-    async addHotels(rows) {
-      const first = await firstFreeId(tx, hotels);
-      const numbered = Array.from(rows, (row, at) => ({ ...row, id: first + at }));
-      await add("hotels", numbered);
-      await claimIds(tx, hotels);
-      await tx.execute(sql`
-        insert into ${hotelIds} select id, coalesce(source, ''), source_id from ${hotels}
-        where id >= ${first} and source_id is not null`);
-      return numbered.map(({ id }) => id);
-    },
-  };
 }
 
 async function citiesOf(tx: Database, tally: Tally): Promise<string[]> {
@@ -96,10 +37,16 @@ export function loadMarket<Result>(
 ): Promise<Result> {
   return asMarketWriter(db, async (session) => {
     await refuseToMix(session, sample);
+    // The one load that is large, and that no report can be waiting for.
+    const isFirstSample = sample && (await holdsSample(session)) === undefined;
     const geography = await loadGeography(session);
     return session.transaction(async (tx) => {
-      const tallies = new Map<MarketTable, Tally>();
-      const result = await fill(createLoader(tx, geography, tallies));
+      const loader = new BatchLoader(tx, geography);
+      const [result, tallies] = await withoutIndexes(
+        tx,
+        isFirstSample ? Object.values(MARKET_DATA) : [],
+        async () => [await fill(loader), await loader.finish()],
+      );
       // These rows are in no journal, so nothing before them can be taken back either.
       await tx.update(imports).set({ undoable: false });
       const touched = new Set<string>();
