@@ -672,7 +672,11 @@ CREATE INDEX "block_members_block_id_index" ON "block_members" USING btree ("blo
 CREATE INDEX "blocks_city_code_index" ON "blocks" USING btree ("city_code");--> statement-breakpoint
 CREATE INDEX "companies_city_code_staff_index" ON "companies" USING btree ("city_code","staff");--> statement-breakpoint
 CREATE INDEX "companies_lat_lng_staff_id_index" ON "companies" USING btree ("lat","lng","staff","id");--> statement-breakpoint
+CREATE INDEX "companies_name_key" ON "companies" USING btree ((btrim(normalize("name", nfkc)) collate "C"));--> statement-breakpoint
 CREATE INDEX "hotels_city_code_index" ON "hotels" USING btree ("city_code");--> statement-breakpoint
+CREATE INDEX "hotels_name_key" ON "hotels" USING btree ((btrim(normalize("name", nfkc)) collate "C"));--> statement-breakpoint
 CREATE INDEX "places_city_code_index" ON "places" USING btree ("city_code");--> statement-breakpoint
+CREATE INDEX "places_name_key" ON "places" USING btree ((btrim(normalize("name", nfkc)) collate "C"));--> statement-breakpoint
 CREATE INDEX "population_city_code_index" ON "population" USING btree ("city_code");--> statement-breakpoint
+CREATE INDEX "hotel_ids_source_id_index" ON "hotel_ids" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "import_journal_import_id_index" ON "import_journal" USING btree ("import_id");

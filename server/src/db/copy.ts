@@ -26,7 +26,11 @@ async function send(db: Database, target: string, text: string): Promise<void> {
   // A pool has no connection of its own to stream on.
   if (is(db, NodePgDatabase)) return db.transaction((tx) => send(tx, target, text));
   if (is(db, NodePgTransaction)) {
-    return finished(driverOf<pg.Client>(db).query(copyFrom(`copy ${target} from stdin`)).end(text));
+    return finished(
+      driverOf<pg.Client>(db)
+        .query(copyFrom(`copy ${target} from stdin`))
+        .end(text),
+    );
   }
   const blob = new Blob([text]);
   await driverOf<Transaction>(db).query(`copy ${target} from '/dev/blob'`, [], { blob });
@@ -38,7 +42,9 @@ async function send(db: Database, target: string, text: string): Promise<void> {
  */
 export function copyRows(db: Database, table: string, fallbacks: Row, rows: Row[]): Promise<void> {
   const keys = Object.keys(fallbacks).filter((key) => rows.some((row) => row[key] != null));
-  const lines = rows.map((row) => keys.map((key) => cellText(row[key] ?? fallbacks[key])).join("\t"));
+  const lines = rows.map((row) =>
+    keys.map((key) => cellText(row[key] ?? fallbacks[key])).join("\t"),
+  );
   const columns = keys.map((key) => `"${toSnakeCase(key)}"`);
   return send(db, `"${table}" (${columns.join(", ")})`, `${lines.join("\n")}\n`);
 }

@@ -10,6 +10,7 @@ import {
   PLACE_KINDS,
   TIER_ORIGINS,
 } from "@hotel-invest/common/market";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -26,6 +27,10 @@ import { cents, month, position, randomId } from "../db/columns.ts";
 
 const numbered = { id: integer().primaryKey().generatedByDefaultAsIdentity() };
 const located = { ...position, cityCode: text().notNull(), districtCode: text() };
+
+/** What imports match a name by, as `nameKey` makes it. */
+export const storedNameKey = (name: SQLWrapper): SQL =>
+  sql`(btrim(normalize(${name}, nfkc)) collate "C")`;
 
 export const hotels = pgTable(
   "hotels",
@@ -54,7 +59,7 @@ export const hotels = pgTable(
     closed: month(),
     rating: doublePrecision(),
   },
-  (table) => [index().on(table.cityCode)],
+  (table) => [index().on(table.cityCode), index("hotels_name_key").on(storedNameKey(table.name))],
 );
 
 export const hotelMonths = pgTable(
@@ -145,7 +150,7 @@ export const places = pgTable(
     /** True for the sample's landmarks, whose positions are model-labelled. */
     approximate: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.cityCode)],
+  (table) => [index().on(table.cityCode), index("places_name_key").on(storedNameKey(table.name))],
 );
 
 export const companies = pgTable(
@@ -154,6 +159,7 @@ export const companies = pgTable(
   (table) => [
     index().on(table.cityCode, table.staff),
     index().on(table.lat, table.lng, table.staff, table.id),
+    index("companies_name_key").on(storedNameKey(table.name)),
   ],
 );
 

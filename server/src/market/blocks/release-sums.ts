@@ -7,6 +7,7 @@ import { type Database, queryRows } from "../../db/database.ts";
 import { columnNames, nameList, sameOn } from "../../db/sql-parts.ts";
 import { blockMembers, blockMonths } from "../blocks.table.ts";
 import { hotels } from "../market.table.ts";
+import { analyzeIfMuchChanged } from "../store/changes.ts";
 import type { Journal } from "../store/journal.ts";
 import type { BlockSums } from "./block-sums.ts";
 
@@ -85,7 +86,7 @@ export async function releaseSums(
     tx,
     sql`select distinct block_id as "blockId", ${sql.raw(period)} as period from outdated_sums`,
   );
-  if (released > 0) await tx.execute(sql`analyze ${table}`);
+  await analyzeIfMuchChanged(tx, table, sql`fresh_sums`);
   await tx.execute(sql`drop table fresh_sums, outdated_sums`);
   return { released, outdated };
 }

@@ -7,16 +7,15 @@ import type { Input } from "./inputs.ts";
 import type { RowMaker, StagedRow } from "./tables/table-spec.ts";
 
 export interface RowReading {
-  makeRow: RowMaker<Fields>;
+  makeRows: RowMaker<Fields>;
   faults: FaultLog;
   /** Reading stops at this many bad rows. */
   maxBadRows: number;
   stage(rows: StagedRow[]): Promise<void>;
 }
 
-const BATCH_ROWS = 2000;
-/** So that a server which is importing goes on answering. */
-const ROWS_PER_TURN = 500;
+/** Few enough that a server which is importing goes on answering. */
+const BATCH_ROWS = 1000;
 
 const EMPTY = new Misread("is empty", "不能为空");
 const TOO_WIDE = new Misread(
@@ -50,28 +49,37 @@ function holdsNoData(cells: string[], header: string[]): boolean {
   );
 }
 
+async function* inBatches<Item>(
+  items: AsyncIterable<Item> | Iterable<Item>,
+): AsyncIterable<Item[]> {
+  const batch: Item[] = [];
+  for await (const item of items) if (batch.push(item) === BATCH_ROWS) yield batch.splice(0);
+  yield batch;
+}
+
 /** Gives the last line that it read. */
 export async function readRows(
   input: Input,
-  { makeRow, faults, maxBadRows, stage }: RowReading,
+  { makeRows, faults, maxBadRows, stage }: RowReading,
   onProgress: (share: number) => void,
 ): Promise<number> {
   const keys = new Set(input.columns.map(({ key }) => key));
   const file = { source: input.source, has: (key: string) => keys.has(key) };
   let line = input.lineOffset + input.sheet.headerRow;
-  let batch: StagedRow[] = [];
-  for await (const cells of input.sheet.rows(onProgress)) {
-    if (faults.badRows >= maxBadRows) break;
-    if (++line % ROWS_PER_TURN === 0) await yieldToEventLoop();
-    const values = readCells(input, cells);
-    const row = Array.isArray(values) ? values : makeRow(values, file);
-    if (Array.isArray(row) || row instanceof Misread) {
-      if (!holdsNoData(cells, input.sheet.header)) faults.add(line, [row].flat());
-    } else if (batch.push(Object.assign(row, { line })) === BATCH_ROWS) {
-      await stage(batch);
-      batch = [];
+  for await (const batch of inBatches(input.sheet.rows(onProgress))) {
+    const read = batch.map((cells) => readCells(input, cells));
+    const readable = read.filter((values): values is ValuesOf<Fields> => !Array.isArray(values));
+    const made = (await makeRows(readable, file)).values();
+    const good: StagedRow[] = [];
+    for (const [at, values] of read.entries()) {
+      if (faults.badRows >= maxBadRows) return line;
+      line++;
+      const row = Array.isArray(values) ? values : (made.next().value as StagedRow | Misread);
+      if (!Array.isArray(row) && !(row instanceof Misread)) good.push(Object.assign(row, { line }));
+      else if (!holdsNoData(batch[at], input.sheet.header)) faults.add(line, [row].flat());
     }
+    if (good.length > 0) await stage(good);
+    await yieldToEventLoop();
   }
-  if (batch.length > 0) await stage(batch);
   return line;
 }

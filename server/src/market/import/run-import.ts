@@ -75,7 +75,7 @@ async function stageRows(
   const staging = new Staging(context.db, MARKET_DATA[job.table], faults);
   await staging.create();
   const reading = {
-    makeRow: await spec.rowMaker(context),
+    makeRows: await spec.rowMaker(context),
     faults,
     maxBadRows: job.skipBadRows ? Infinity : LISTED_ROWS + 1,
     stage: staging.add.bind(staging),

@@ -74,6 +74,22 @@ export async function citiesChanging(workspace: Workspace, table: PgTable): Prom
   return rows.map(({ code }) => code);
 }
 
+const STALE_SHARE = 0.05;
+
+/** Statistics take a second for a large table, and a few new rows would not move them. */
+export async function analyzeIfMuchChanged(
+  tx: Database,
+  table: PgTable,
+  changes: SQL,
+): Promise<void> {
+  const [{ stale }] = await queryRows<{ stale: boolean }>(
+    tx,
+    sql`select (select count(*) from ${changes}) > greatest(reltuples, 0) * ${STALE_SHARE} as stale
+      from pg_class where oid = ${getTableName(table)}::text::regclass`,
+  );
+  if (stale) await tx.execute(sql`analyze ${table}`);
+}
+
 export async function applyChanges(tx: Database, table: PgTable, journal: Journal): Promise<void> {
   const [names, changes] = [columnNames(table), changesTo(table)];
   const replaces = sql`not is_new and ${sameOn(keyNames(table), "old", "change")}`;
@@ -91,5 +107,5 @@ export async function applyChanges(tx: Database, table: PgTable, journal: Journa
   await tx.execute(
     sql`insert into ${table} (${nameList(names)}) ${added} order by ${nameList(keyNames(table))}`,
   );
-  await tx.execute(sql`analyze ${table}`);
+  await analyzeIfMuchChanged(tx, table, changes);
 }

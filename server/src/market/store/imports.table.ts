@@ -40,5 +40,8 @@ export const importJournal = pgTable(
 export const hotelIds = pgTable(
   "hotel_ids",
   { hotelId: integer().notNull(), source: text().notNull(), sourceId: text().notNull() },
-  (table) => [primaryKey({ columns: [table.hotelId, table.source, table.sourceId] })],
+  (table) => [
+    primaryKey({ columns: [table.hotelId, table.source, table.sourceId] }),
+    index().on(table.sourceId),
+  ],
 );

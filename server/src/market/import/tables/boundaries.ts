@@ -14,8 +14,8 @@ import { areaCode } from "../cells/area-code.ts";
 import { Misread, text } from "../cells/cell.ts";
 import { polygons } from "../cells/polygons.ts";
 import { required } from "../fields.ts";
-import { eachStored } from "./each-stored.ts";
 import type { Known } from "./matching.ts";
+import { eachStored } from "./stored-rows.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
 const LOCATED_TABLES = [hotels, places, companies, population, blocks];
@@ -90,16 +90,13 @@ export const boundariesSpec = tableSpec({
       const point = toGcj02({ lat, lng }, datum);
       return [point.lng, point.lat];
     }
-    return ({ code, name, polygons }) => {
-      if (isMainland(code) && code.endsWith("0000") && !isMunicipality(code)) return PROVINCE;
-      const converted = polygons.map((rings) => rings.map((ring) => ring.map(convert)));
-      return {
-        code,
-        name,
-        polygons: converted,
-        city: isMainland(code) ? cityCodeOf(code) : undefined,
-      };
-    };
+    return async (batch) =>
+      batch.map(({ code, name, polygons }) => {
+        if (isMainland(code) && code.endsWith("0000") && !isMunicipality(code)) return PROVINCE;
+        const converted = polygons.map((rings) => rings.map((ring) => ring.map(convert)));
+        const city = isMainland(code) ? cityCodeOf(code) : undefined;
+        return { code, name, polygons: converted, city };
+      });
   },
   collapses: [{ by: ["code"], strict: true }],
   async prepare(context) {

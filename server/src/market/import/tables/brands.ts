@@ -40,11 +40,12 @@ export const brandsSpec = tableSpec({
       sql`select id, name from ${stored(brands)} brand`,
     );
     const known = new Map(rows.map((row) => [nameKey(row.name), row]));
-    return (values) => {
-      const brand = known.get(nameKey(values.name)) ?? { id: randomUUID(), name: values.name };
-      known.set(nameKey(values.name), brand);
-      return { ...values, ...brand };
-    };
+    return async (batch) =>
+      batch.map((values) => {
+        const brand = known.get(nameKey(values.name)) ?? { id: randomUUID(), name: values.name };
+        known.set(nameKey(values.name), brand);
+        return { ...values, ...brand };
+      });
   },
   collapses: [{ by: ["id"], strict: true }],
 });

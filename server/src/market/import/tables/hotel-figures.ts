@@ -9,7 +9,7 @@ import { amount, count, price } from "../cells/numbers.ts";
 import { originReader } from "../cells/origins.ts";
 import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
 import { optional, required } from "../fields.ts";
-import { hotelFinder } from "./hotel-identity.ts";
+import { rowsOfHotels } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
@@ -69,7 +69,7 @@ async function prepareLatestPrices(context: ImportContext): Promise<void> {
       select from ${context.stored(hotelMonths)} later
       where later.hotel_id = staged.hotel_id and later.month > staged.month
         and later.list_price is not null)`;
-  await prepareChanges(context, hotels, latest, await hotelRules(context, []));
+  await prepareChanges(context, hotels, latest, await hotelRules(context, latest));
 }
 
 export const hotelMonthsSpec = tableSpec({
@@ -115,13 +115,8 @@ export const hotelMonthsSpec = tableSpec({
     ["hourlySold"],
   ],
   period: "month",
-  async rowMaker(context) {
-    const find = await hotelFinder(context);
-    return (values) => {
-      const hotel = revenueFault(values.sold, values.roomRevenue) ?? find(values.hotelId);
-      return hotel instanceof Misread ? hotel : Object.assign(values, hotel);
-    };
-  },
+  rowMaker: async (context) =>
+    rowsOfHotels(context, (values) => revenueFault(values.sold, values.roomRevenue) ?? values),
   collapses: [
     {
       by: ["hotel_id", "month"],
@@ -166,15 +161,12 @@ export const guestsSpec = tableSpec({
   },
   period: "year",
   async rowMaker(context) {
-    const find = await hotelFinder(context);
     const readers = { ...GUEST_VALUE_READERS, origin: originReader(context.geography) };
-    return (values) => {
-      const hotel = find(values.hotelId);
-      if (hotel instanceof Misread) return hotel;
+    return rowsOfHotels(context, (values) => {
       const value = readers[values.dim](values.value, 0);
       if (value instanceof Misread) return new Misread(value.cause.en, value.cause.zh, "value");
-      return { ...values, ...hotel, value, spelling: wordKey(values.value) };
-    };
+      return { ...values, value, spelling: wordKey(values.value) };
+    });
   },
   // A row given twice counts once, but 携程 and 美团 add up to the OTA channel.
   collapses: [
@@ -206,12 +198,6 @@ export const costsSpec = tableSpec({
   },
   needsOneOf: Object.keys(costFields).map((key) => [key]),
   period: "month",
-  async rowMaker(context) {
-    const find = await hotelFinder(context);
-    return (values) => {
-      const hotel = find(values.hotelId);
-      return hotel instanceof Misread ? hotel : Object.assign(values, hotel);
-    };
-  },
+  rowMaker: async (context) => rowsOfHotels(context),
   collapses: [{ by: ["hotel_id", "month"], strict: true }],
 });

@@ -1,45 +1,55 @@
 /** Which hotel a row is about. */
 import type { Point } from "@hotel-invest/common";
 import { sql, type SQL } from "drizzle-orm";
-import { hotels } from "../../market.table.ts";
+import { hotels, storedNameKey } from "../../market.table.ts";
 import { firstFreeId } from "../../store/ids.ts";
 import { hotelIds } from "../../store/imports.table.ts";
 import { Misread } from "../cells/cell.ts";
-import { eachStored } from "./each-stored.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
-import type { ImportContext } from "./table-spec.ts";
+import { lookUpIn } from "./stored-rows.ts";
+import type { ImportContext, StagedRow } from "./table-spec.ts";
 
 const SAME_NAME_AND_ID_KM = 5;
 
-type StoredHotel = Known & { name: string; city: string; ids: [string, string][] | null };
+/** A row for each id that a source has for a hotel. */
+const hotelsBySourceId = ({ stored }: ImportContext): SQL => sql`
+  select given.source_id as key, given.source, id, lat, lng, city_code as city
+  from ${hotelIds} given join ${stored(hotels)} hotel on id = hotel_id`;
 
-/** With each of its ids as a pair of source and id. */
-const storedHotels = ({ stored }: ImportContext): SQL => sql`
-  select id, name, lat, lng, city_code as city, (
-    select json_agg(json_build_array(source, source_id)) from ${hotelIds} where hotel_id = hotel.id
-  ) as ids
-  from ${stored(hotels)} hotel`;
+interface Named {
+  name: string;
+  sourceId?: string;
+}
+
+interface HotelMatcher {
+  /** Must have been given a row before `idOf` is. */
+  lookUp(batch: Named[]): Promise<void>;
+  idOf(point: Point, row: Named): number;
+}
 
 /**
  * Gives a row of `hotels` the id of the hotel that it repeats, or a new one. Two rows are one hotel
  * if they share a name or an id within 200 m, or both within 5 km.
  */
-export async function hotelMatcher(
-  context: ImportContext,
-): Promise<(point: Point, name: string, sourceId?: string) => number> {
+export async function hotelMatcher(context: ImportContext): Promise<HotelMatcher> {
+  const { db, stored } = context;
   const [byName, byId] = [new NearbyIndex(), new NearbyIndex()];
-  await eachStored<StoredHotel>(
-    context.db,
-    storedHotels(context),
-    ({ id, name, lat, lng, ids }) => {
-      const known = { id, lat, lng };
-      byName.add(nameKey(name), known);
-      for (const [, sourceId] of ids ?? []) byId.add(sourceId, known);
-    },
+  const lookUpNames = lookUpIn<Known>(
+    db,
+    sql`select ${storedNameKey(sql`name`)} as key, id, lat, lng from ${stored(hotels)} hotel`,
+    (hotel) => byName.add(hotel.key, hotel),
   );
-  let nextId = await firstFreeId(context.db, hotels);
+  const lookUpIds = lookUpIn<Known>(db, hotelsBySourceId(context), (hotel) =>
+    byId.add(hotel.key, hotel),
+  );
+  let nextId = await firstFreeId(db, hotels);
 
-  return (point, name, sourceId) => {
+  async function lookUp(batch: Named[]): Promise<void> {
+    await lookUpNames(batch.map(({ name }) => nameKey(name)));
+    await lookUpIds(batch.map(({ sourceId }) => sourceId));
+  }
+
+  function idOf(point: Point, { name, sourceId }: Named): number {
     const key = nameKey(name);
     const sameId = (km: number): Known[] => (sourceId ? byId.within(sourceId, point, km) : []);
     const known = sameId(SAME_NAME_AND_ID_KM).find((other) => byName.has(key, other)) ??
@@ -48,7 +58,9 @@ export async function hotelMatcher(
     byName.add(key, known);
     if (sourceId) byId.add(sourceId, known);
     return known.id;
-  };
+  }
+
+  return { lookUp, idOf };
 }
 
 interface Found {
@@ -74,27 +86,39 @@ function ambiguousId(sources: string[]): Misread {
   return new Misread(`fits more than one hotel; ${en}`, `对应多家酒店，${zh}`, "hotelId");
 }
 
-/** Finds the hotel that another table's `hotel_id` means. */
-export async function hotelFinder(
-  context: ImportContext,
-): Promise<(sourceId: string) => Found | Misread> {
-  const bySourceId = new Map<string, (Found & { source: string })[]>();
-  await eachStored<StoredHotel>(context.db, storedHotels(context), ({ id, city, ids }) => {
-    for (const [source, sourceId] of ids ?? []) {
-      const owner = { hotelId: id, city, source };
-      if (!bySourceId.get(sourceId)?.push(owner)) bySourceId.set(sourceId, [owner]);
-    }
-  });
-  const areOne = (owners: Found[]): boolean =>
-    owners.length > 0 && owners.every(({ hotelId }) => hotelId === owners[0].hotelId);
+type Owner = Found & { source: string };
 
-  return (sourceId) => {
-    const owners = bySourceId.get(sourceId);
-    if (!owners) return UNKNOWN_ID;
-    const fitting = areOne(owners)
-      ? owners
-      : owners.filter(({ source }) => source === context.source);
-    if (!areOne(fitting)) return ambiguousId(owners.map(({ source }) => source));
-    return { hotelId: fitting[0].hotelId, city: fitting[0].city };
+const areOne = (owners: Owner[]): boolean =>
+  owners.length > 0 && owners.every(({ hotelId }) => hotelId === owners[0].hotelId);
+
+function theOneMeant(owners: Owner[] | undefined, source?: string): Found | Misread {
+  if (!owners) return UNKNOWN_ID;
+  const fitting = areOne(owners) ? owners : owners.filter((owner) => owner.source === source);
+  if (!areOne(fitting)) return ambiguousId(owners.map((owner) => owner.source));
+  return { hotelId: fitting[0].hotelId, city: fitting[0].city };
+}
+
+/** Makes the rows of a table that names its hotels by `hotel_id`, of values that `check` has passed. */
+export function rowsOfHotels<Values extends { hotelId: string }>(
+  context: ImportContext,
+  check: (values: Values) => object | Misread = (values) => values,
+): (batch: Values[]) => Promise<(StagedRow | Misread)[]> {
+  const bySourceId = new Map<string, Owner[]>();
+  const lookUpIds = lookUpIn<{ id: number; city: string; source: string }>(
+    context.db,
+    hotelsBySourceId(context),
+    ({ key, id, city, source }) => {
+      const owner = { hotelId: id, city, source };
+      if (!bySourceId.get(key)?.push(owner)) bySourceId.set(key, [owner]);
+    },
+  );
+  return async (batch) => {
+    await lookUpIds(batch.map(({ hotelId }) => hotelId));
+    return batch.map((values) => {
+      const row = check(values);
+      if (row instanceof Misread) return row;
+      const hotel = theOneMeant(bySourceId.get(values.hotelId), context.source);
+      return hotel instanceof Misread ? hotel : Object.assign(row, hotel);
+    });
   };
 }

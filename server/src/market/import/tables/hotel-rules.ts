@@ -1,5 +1,5 @@
 /** How a hotel's brand, group and tier follow from what is known. An estimate never replaces a fact. */
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { arrayOf } from "../../../db/bulk.ts";
 import { queryRows } from "../../../db/database.ts";
 import { brands, hotels } from "../../market.table.ts";
@@ -18,16 +18,19 @@ const TAKES_BRAND = sql`case when given.brand_estimated
   then old.brand is null or old.brand_estimated else given.brand is not null end`;
 const STATED_TIER = sql`coalesce(given.tier, case when old.tier_origin = 'stated' then old.tier end)`;
 
-/** `givenBrands` are those that the rows to be merged may name. */
+/** `given` is the query for the rows to be merged. */
 export async function hotelRules(
   { db, stored }: ImportContext,
-  givenBrands: string[],
+  given: SQL,
 ): Promise<Required<MergeRules>> {
   const inUse = await queryRows<{ brand: string }>(
     db,
-    sql`select distinct brand from ${stored(hotels)} hotel where brand is not null`,
+    sql`select distinct named.brand
+      from (${given}) given left join ${stored(hotels)} old using (id),
+        lateral (values (given.brand), (old.brand)) named (brand)
+      where named.brand is not null`,
   );
-  const names = [...new Set([...givenBrands, ...inUse.map(({ brand }) => brand)])];
+  const names = inUse.map(({ brand }) => brand);
   const chains = names.map(chainNamed);
   const facts = [names, chains.map((chain) => chain?.group), chains.map((chain) => chain?.tier)];
   const brandTier = sql`coalesce(listed.tier, chain.tier)`;

@@ -93,15 +93,8 @@ async function noteEstimates({ db, notes }: ImportContext): Promise<void> {
 }
 
 async function prepareHotels(context: ImportContext): Promise<void> {
-  const { db, stored, asOf } = context;
-  const given = await queryRows<{ brand: string }>(
-    db,
-    sql`select distinct brand from staged where brand is not null`,
-  );
-  const { columns, derive } = await hotelRules(
-    context,
-    given.map(({ brand }) => brand),
-  );
+  const { stored, asOf } = context;
+  const { columns, derive } = await hotelRules(context, sql`table staged`);
   // Filling in an earlier month leaves today's price alone.
   const list_price = sql`case when exists (
       select from ${stored(hotelMonths)} later
@@ -118,22 +111,24 @@ export const hotelsSpec = tableSpec({
   fields,
   needsOneOf: POSITION_FORMS,
   async rowMaker(context) {
-    const idOf = await hotelMatcher(context);
-    return (values, file) => {
-      const placed = place(values, context);
-      if (placed instanceof Misread) return placed;
-      const { name, sourceId, opened, closed } = values;
-      if (opened && closed && closed < opened) return CLOSED_FIRST;
+    const matcher = await hotelMatcher(context);
+    return async (batch, file) => {
+      await matcher.lookUp(batch);
       const brandEstimated = !file.has("brand");
-      const brand = brandEstimated
-        ? recogniseChain(name)?.name
-        : values.brand?.replace(INDEPENDENT, "");
-      const id = idOf(placed, name, sourceId);
-      return Object.assign(values, placed, {
-        id,
-        source: file.source,
-        brandEstimated,
-        brand: brand || null,
+      return batch.map((values) => {
+        const placed = place(values, context);
+        if (placed instanceof Misread) return placed;
+        const { name, opened, closed } = values;
+        if (opened && closed && closed < opened) return CLOSED_FIRST;
+        const brand = brandEstimated
+          ? recogniseChain(name)?.name
+          : values.brand?.replace(INDEPENDENT, "");
+        return Object.assign(values, placed, {
+          id: matcher.idOf(placed, values),
+          source: file.source,
+          brandEstimated,
+          brand: brand || null,
+        });
       });
     };
   },

@@ -6,10 +6,10 @@ import { areaCode } from "../cells/area-code.ts";
 import { Misread } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
 import { headCount } from "../cells/numbers.ts";
-import { type Field, optional, required } from "../fields.ts";
-import { eachStored } from "./each-stored.ts";
+import { type Field, optional, required, type ValuesOf } from "../fields.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
-import { tableSpec } from "./table-spec.ts";
+import { lookUpIn } from "./stored-rows.ts";
+import { type ImportContext, tableSpec } from "./table-spec.ts";
 
 interface Area {
   lat: number | null;
@@ -37,6 +37,16 @@ function wholeDistrict(districtCode: string, geography: Geography): Area | Misre
   const hasDistricts = city.districts.some(({ code }) => code !== city.code);
   if (districtCode.endsWith("00") && hasDistricts) return WHOLE_CITY;
   return { lat: null, lng: null, cityCode: city.code, districtCode };
+}
+
+function areaOf(
+  values: ValuesOf<typeof POSITION_FIELDS> & { districtCode?: string },
+  context: ImportContext,
+): Area | Misread {
+  const { lat, lng, lngLat, latLng, districtCode } = values;
+  return districtCode && (lat ?? lng ?? lngLat ?? latLng) === undefined
+    ? wholeDistrict(districtCode, context.geography)
+    : place(values, context);
 }
 
 export const populationSpec = tableSpec({
@@ -74,22 +84,24 @@ export const populationSpec = tableSpec({
   period: "year",
   async rowMaker(context) {
     const ids = new Map<string, number>();
-    await eachStored<Area & { id: number; year: number }>(
+    const lookUpCities = lookUpIn<Area & { id: number; year: number }>(
       context.db,
-      sql`select id, year, lat, lng, district_code as "districtCode" from ${context.stored(population)} area`,
+      sql`select city_code as key, id, year, lat, lng, district_code as "districtCode"
+        from ${context.stored(population)} area`,
       (stored) => ids.set(keyOf(stored.year, stored), stored.id),
     );
     let nextId = await firstFreeId(context.db, population);
-    return (values) => {
-      const { lat, lng, lngLat, latLng, districtCode } = values;
-      const area =
-        districtCode && (lat ?? lng ?? lngLat ?? latLng) === undefined
-          ? wholeDistrict(districtCode, context.geography)
-          : place(values, context);
-      if (area instanceof Misread) return area;
-      const key = keyOf(values.year, area);
-      if (!ids.has(key)) ids.set(key, nextId++);
-      return Object.assign(values, area, { id: ids.get(key), city: area.cityCode });
+    return async (batch) => {
+      const areas = batch.map((values) => areaOf(values, context));
+      await lookUpCities(
+        areas.map((area) => (area instanceof Misread ? undefined : area.cityCode)),
+      );
+      return areas.map((area, at) => {
+        if (area instanceof Misread) return area;
+        const key = keyOf(batch[at].year, area);
+        if (!ids.has(key)) ids.set(key, nextId++);
+        return Object.assign(batch[at], area, { id: ids.get(key), city: area.cityCode });
+      });
     };
   },
   collapses: [{ by: ["id"], strict: true }],

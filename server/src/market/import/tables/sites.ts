@@ -1,37 +1,44 @@
 /** Places and companies: the same if they have the same name, and kind, within 200 m. */
-import type { Point } from "@hotel-invest/common";
-import { sql, type SQL } from "drizzle-orm";
-import type { PgTable } from "drizzle-orm/pg-core";
-import { companies, places } from "../../market.table.ts";
+import { sql } from "drizzle-orm";
+import { companies, places, storedNameKey } from "../../market.table.ts";
 import { firstFreeId } from "../../store/ids.ts";
 import { Misread, text } from "../cells/cell.ts";
 import { count, size } from "../cells/numbers.ts";
 import { flag, placeKind } from "../cells/words.ts";
-import { optional, required } from "../fields.ts";
-import { eachStored } from "./each-stored.ts";
+import { optional, required, type ValuesOf } from "../fields.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
-import { type ImportContext, tableSpec } from "./table-spec.ts";
+import { lookUpIn } from "./stored-rows.ts";
+import { type ImportContext, type StagedRow, tableSpec } from "./table-spec.ts";
 
-/** `label` is, of a stored row, what the matcher is later given for a new one. */
-async function siteMatcher(
-  { db, stored }: ImportContext,
-  table: PgTable,
-  label: SQL,
-): Promise<(point: Point, label: string) => number> {
+type Site = ValuesOf<typeof POSITION_FIELDS> & { name: string; kind?: string };
+
+/** Each row is also given the `constants`. */
+async function siteMaker(
+  context: ImportContext,
+  table: typeof places | typeof companies,
+  constants: object = {},
+): Promise<(batch: Site[]) => Promise<(StagedRow | Misread)[]>> {
   const index = new NearbyIndex();
-  await eachStored<Known & { label: string }>(
-    db,
-    sql`select id, lat, lng, ${label} as label from ${stored(table)} site`,
-    ({ label, ...known }) => index.add(nameKey(label), known),
+  const lookUpNames = lookUpIn<Known & { kind: string }>(
+    context.db,
+    sql`select ${storedNameKey(sql`name`)} as key, id, lat, lng,
+      ${table === places ? sql`kind` : sql`''`} as kind from ${context.stored(table)} site`,
+    (stored) => index.add(`${stored.kind} ${stored.key}`, stored),
   );
-  let nextId = await firstFreeId(db, table);
-  return (point, label) => {
-    const key = nameKey(label);
-    const [same] = index.within(key, point, SAME_SPOT_KM);
-    if (same) return same.id;
-    index.add(key, { id: nextId, lat: point.lat, lng: point.lng });
-    return nextId++;
+  let nextId = await firstFreeId(context.db, table);
+  return async (batch) => {
+    const names = batch.map(({ name }) => nameKey(name));
+    await lookUpNames(names);
+    return batch.map((values, at) => {
+      const placed = place(values, context);
+      if (placed instanceof Misread) return placed;
+      const key = `${values.kind ?? ""} ${names[at]}`;
+      const [same] = index.within(key, placed, SAME_SPOT_KM);
+      const id = same?.id ?? nextId++;
+      if (!same) index.add(key, { id, lat: placed.lat, lng: placed.lng });
+      return Object.assign(values, placed, constants, { id });
+    });
   };
 }
 
@@ -44,15 +51,7 @@ export const placesSpec = tableSpec({
     planned: optional("planned 规划中 是否规划 规划", flag, "否"),
   },
   needsOneOf: POSITION_FORMS,
-  async rowMaker(context) {
-    const idOf = await siteMatcher(context, places, sql`kind || ' ' || name`);
-    return (values) => {
-      const placed = place(values, context);
-      if (placed instanceof Misread) return placed;
-      const id = idOf(placed, `${values.kind} ${values.name}`);
-      return Object.assign(values, placed, { id, approximate: false });
-    };
-  },
+  rowMaker: (context) => siteMaker(context, places, { approximate: false }),
   collapses: [{ by: ["id"] }],
 });
 
@@ -72,13 +71,6 @@ export const companiesSpec = tableSpec({
     ),
   },
   needsOneOf: POSITION_FORMS,
-  async rowMaker(context) {
-    const idOf = await siteMatcher(context, companies, sql`name`);
-    return (values) => {
-      const placed = place(values, context);
-      if (placed instanceof Misread) return placed;
-      return Object.assign(values, placed, { id: idOf(placed, values.name) });
-    };
-  },
+  rowMaker: (context) => siteMaker(context, companies),
   collapses: [{ by: ["id"] }],
 });

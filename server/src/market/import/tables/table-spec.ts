@@ -45,7 +45,6 @@ export interface TableSpec<Declared extends Fields = Fields> {
   needsOneOf?: string[][];
   /** The column that says what time a row is about. */
   period?: "month" | "year";
-  /** Loads what rows are matched against. */
   rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
   collapses: Collapse[];
   /** Faults that show only beside stored rows. `lines` selects `line` from `staged`. */
@@ -56,10 +55,11 @@ export interface TableSpec<Declared extends Fields = Fields> {
   finish?(tx: Database, journal: Journal): Promise<void>;
 }
 
+/** Gives a row or a fault for each of a batch, having looked up the stored rows that it may repeat. */
 export type RowMaker<Declared extends Fields> = (
-  values: ValuesOf<Declared>,
+  batch: ValuesOf<Declared>[],
   file: FileContext,
-) => StagedRow | Misread;
+) => Promise<(StagedRow | Misread)[]>;
 
 /** Checks a spec against its own fields, then forgets them, so that all specs have one type. */
 export const tableSpec = <Declared extends Fields>(spec: TableSpec<Declared>): TableSpec =>
