@@ -1,4 +1,5 @@
 /** Listings and photos for tests, made through the API. */
+import { randomBytes } from "node:crypto";
 import type { Listing, NewListing } from "@hotel-invest/common/listings";
 import type { Upload } from "@hotel-invest/common/uploads";
 import sharp from "sharp";
@@ -18,8 +19,12 @@ export const TRANSFER = {
 export const blankImage = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: "teal" } });
 
+/** Decoders ignore what follows an image's end, but the server takes it for a new photo. */
+export const asNewPhoto = (image: Buffer): Buffer => Buffer.concat([image, randomBytes(16)]);
+
 export async function uploadPhoto(owner: Client): Promise<Upload> {
-  return (await owner.post<Upload>("/uploads", await blankImage(60, 40).png().toBuffer())).body;
+  const photo = asNewPhoto(await blankImage(60, 40).png().toBuffer());
+  return (await owner.post<Upload>("/uploads", photo)).body;
 }
 
 export async function submitListing(owner: Client, fields: Partial<NewListing> = {}) {

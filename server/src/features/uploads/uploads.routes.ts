@@ -1,35 +1,24 @@
 import { idParamsSchema } from "@hotel-invest/common";
 import { MAX_PHOTO_BYTES, uploadSchema } from "@hotel-invest/common/uploads";
 import { z } from "zod";
-import { countUse, type Limit } from "../../http/limits.ts";
 import { route } from "../../http/route.ts";
 import { isSigned, signatureQuerySchema } from "../../http/signed-url.ts";
 import { PHOTO_SIZES } from "./photo-encoding.ts";
 import { publicPhotoUrl } from "./photo-urls.ts";
 import { readPhoto, storePhoto } from "./uploads.service.ts";
 
-const DAILY_UPLOADS: Limit = {
-  name: "uploads",
-  max: 300,
-  per: "day",
-  wording: { en: "You can upload 300 photos a day", zh: "每天最多上传 300 张照片" },
-};
-
 const upload = route(
   {
     method: "post",
     path: "/uploads",
-    summary: "Store a JPEG, PNG or WebP photo, privately",
+    summary: "Store a JPEG, PNG or WebP photo, privately; the same bytes again give the same photo",
     access: "user",
     upload: { maxBytes: MAX_PHOTO_BYTES },
     reply: uploadSchema,
     status: 201,
   },
-  async ({ user, http }, services) => {
-    const bytes = Buffer.from(await http.req.arrayBuffer());
-    await countUse(services.db, DAILY_UPLOADS, user.id);
-    return storePhoto(services, user.id, bytes);
-  },
+  async ({ user, http }, services) =>
+    storePhoto(services, user.id, Buffer.from(await http.req.arrayBuffer())),
 );
 
 const download = route(

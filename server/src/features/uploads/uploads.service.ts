@@ -1,40 +1,85 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { uploadIdOf, type Upload } from "@hotel-invest/common/uploads";
 import { and, eq, exists, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { discardOnCommit } from "../../db/discarded-files.ts";
+import { isDatabaseDown } from "../../http/error-reply.ts";
 import { found, invalidFields, notFound } from "../../http/errors.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
 import type { Services } from "../../http/services.ts";
 import { encodePhoto, PHOTO_SIZES, type PhotoSize } from "./photo-encoding.ts";
 import { signedPhotoUrl } from "./photo-urls.ts";
 import { publicUploads, uploads } from "./uploads.table.ts";
+
+const DAILY_UPLOADS: Limit = {
+  name: "uploads",
+  max: 300,
+  per: "day",
+  wording: { en: "You can upload 300 photos a day", zh: "每天最多上传 300 张照片" },
+};
+
+type UploadRow = typeof uploads.$inferSelect;
+type Original = Pick<UploadRow, "userId" | "contentHash">;
 
 /** Within the data folder. */
 const folderOf = (userId: string): string => join("uploads", userId);
 
 const fileName = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
 
-/** The files are on disk before the row that names them. Don't call it inside a transaction. */
+async function findUpload(
+  db: Database,
+  { userId, contentHash }: Original,
+): Promise<UploadRow | undefined> {
+  const same = and(eq(uploads.userId, userId), eq(uploads.contentHash, contentHash));
+  return (await db.select().from(uploads).where(same))[0];
+}
+
+/** The files are on disk before the row that names them. */
+async function addUpload(
+  { db, config }: Services,
+  original: Original,
+  bytes: Buffer,
+): Promise<UploadRow> {
+  await countUse(db, DAILY_UPLOADS, original.userId);
+  const { width, height, ...files } = await encodePhoto(bytes);
+  const id = randomUUID();
+  const folder = join(config.dataDir, folderOf(original.userId));
+  const pathOf = (size: PhotoSize): string => join(folder, fileName(id, size));
+  const removeFiles = (): Promise<unknown> =>
+    Promise.all(PHOTO_SIZES.map((size) => rm(pathOf(size), { force: true })));
+  await mkdir(folder, { recursive: true });
+  try {
+    await Promise.all(
+      PHOTO_SIZES.map((size) => writeFile(pathOf(size), files[size], { flush: true })),
+    );
+    const [added] = await db
+      .insert(uploads)
+      .values({ ...original, id, width, height })
+      .onConflictDoNothing()
+      .returning();
+    if (added) return added;
+  } catch (error) {
+    // If the connection was lost the row may have committed, and a retry would be given these files.
+    if (!isDatabaseDown(error as Error)) await removeFiles();
+    throw error;
+  }
+  // A twin request got there first.
+  await removeFiles();
+  return found(await findUpload(db, original));
+}
+
+/** The same bytes from the same user are the same photo. Don't call it inside a transaction. */
 export async function storePhoto(
   services: Services,
   userId: string,
   bytes: Buffer,
 ): Promise<Upload> {
-  const photo = await encodePhoto(bytes);
-  const id = randomUUID();
-  const folder = join(services.config.dataDir, folderOf(userId));
-  const pathOf = (size: PhotoSize): string => join(folder, fileName(id, size));
-  await mkdir(folder, { recursive: true });
-  try {
-    for (const size of PHOTO_SIZES) await writeFile(pathOf(size), photo[size], { flush: true });
-    await services.db.insert(uploads).values({ id, userId });
-  } catch (error) {
-    for (const size of PHOTO_SIZES) await rm(pathOf(size), { force: true });
-    throw error;
-  }
-  return { id, url: signedPhotoUrl(services.secret, id), width: photo.width, height: photo.height };
+  const original = { userId, contentHash: createHash("sha256").update(bytes).digest("hex") };
+  const { id, width, height } =
+    (await findUpload(services.db, original)) ?? (await addUpload(services, original, bytes));
+  return { id, url: signedPhotoUrl(services.secret, id), width, height };
 }
 
 export async function readPhoto(

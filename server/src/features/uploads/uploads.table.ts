@@ -1,10 +1,20 @@
-import { index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { created, randomId } from "../../db/columns.ts";
 import { owned } from "../accounts/accounts.table.ts";
 
-export const uploads = pgTable("uploads", { ...randomId, ...owned, ...created }, (table) => [
-  index().on(table.userId),
-]);
+export const uploads = pgTable(
+  "uploads",
+  {
+    ...randomId,
+    ...owned,
+    /** SHA-256 of the bytes as they were sent, so that sending them again stores nothing. */
+    contentHash: text().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    ...created,
+  },
+  (table) => [uniqueIndex().on(table.userId, table.contentHash)],
+);
 
 /** An upload is public for as long as some approved item shows it. */
 export const publicUploads = pgTable(

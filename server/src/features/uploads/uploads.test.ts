@@ -1,4 +1,4 @@
-import { existsSync, rmSync } from "node:fs";
+import { existsSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import type { ErrorBody } from "@hotel-invest/common";
 import type { Listing } from "@hotel-invest/common/listings";
@@ -67,6 +67,17 @@ test("what isn't a whole photo, or is too large, is refused on its field", async
   expect((await owner.post<ErrorBody>("/uploads", vast)).body.message).toContain("50 megapixels");
   expect((await owner.post("/uploads", Buffer.alloc(MAX_PHOTO_BYTES + 1))).status).toBe(413);
   expect((await server.guest.post("/uploads", jpeg)).status).toBe(401);
+});
+
+test("a photo sent again, even at once, is stored once for each user who sent it", async () => {
+  const sender = await server.signUp();
+  const jpeg = await blankImage(50, 30).jpeg().toBuffer();
+  const send = async (user) => (await user.post("/uploads", jpeg)).body;
+  const copies = [...(await Promise.all([sender, sender, sender].map(send))), await send(sender)];
+  expect(copies).toEqual(Array(4).fill({ ...copies[0], width: 50, height: 30 }));
+  expect(readdirSync(join(server.storage.dataDir, "uploads", sender.id))).toHaveLength(2);
+  expect(await statusOf(copies[0].url)).toBe(200);
+  expect((await send(owner)).id).not.toBe(copies[0].id);
 });
 
 test("a signed URL opens only its own photo, and only for a time", async () => {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { queryRows, type Database } from "../../../db/database.ts";
 import { apiClient, type Client } from "../../../test/client.ts";
-import { TRANSFER } from "../../../test/listings.ts";
+import { asNewPhoto, TRANSFER } from "../../../test/listings.ts";
 import type { TestServer } from "../../../test/server.ts";
 import { PHOTO } from "./inputs.ts";
 import { CIRCLE } from "./market.ts";
@@ -48,7 +48,7 @@ export async function prepareWriters(server: TestServer): Promise<Planners> {
     search: () => readable("/client-searches", CIRCLE),
     listing: (clientId) => readable("/listings", { ...TRANSFER, clientId }),
     photo: () => ({
-      ...{ token, path: "/uploads", body: PHOTO },
+      ...{ token, path: "/uploads", body: asNewPhoto(PHOTO) },
       isKept: (client, { url }) => isThere(client, url.replace("/api", "")),
     }),
     message: (text) => ({
@@ -126,9 +126,9 @@ export class Traffic {
     return kinds;
   }
 
-  /** Comparable with `countStored`. A photo has no key, so one that is sent again is stored again. */
+  /** Comparable with `countStored`. */
   countSent(): Record<string, number> {
-    const kinds = ["report", "search", "listing", "message", "receipt", "grant"];
+    const kinds = ["report", "search", "listing", "photo", "message", "receipt", "grant"];
     const count = (kind: string): number => this.writes.filter((each) => each.kind === kind).length;
     return Object.fromEntries(kinds.map((kind) => [kind, count(kind)]));
   }
@@ -142,6 +142,7 @@ export async function countStored(db: Database): Promise<Record<string, number>>
       (select count(*) from site_reports) as report,
       (select count(*) from client_searches) as search,
       (select count(*) from listings where status = 'pending') as listing,
+      (select count(*) from uploads) as photo,
       (select count(*) from messages) as message,
       (select count(*) from purchases where reference is null) as receipt,
       (select count(*) from purchases where quantity = 1 and exists (

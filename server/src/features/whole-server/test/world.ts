@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { Authenticator } from "../../../test/authenticator.ts";
 import type { Client, Reply } from "../../../test/client.ts";
 import { liveMallItem, TOWELS } from "../../../test/content.ts";
-import { liveListing, TRANSFER } from "../../../test/listings.ts";
+import { asNewPhoto, liveListing, TRANSFER } from "../../../test/listings.ts";
 import type { TestServer, TestUser } from "../../../test/server.ts";
 import * as input from "./inputs.ts";
 import { CIRCLE } from "./market.ts";
@@ -88,7 +88,7 @@ const OWNERS_THINGS = {
   },
   photo: async (w) => signedParts((await made(w.owner.post("/uploads", input.PHOTO))).url),
   publicPhoto: async (w) => {
-    const photo = await made(w.owner.post("/uploads", input.PHOTO));
+    const photo = await made(w.owner.post("/uploads", asNewPhoto(input.PHOTO)));
     await liveListing(w.owner, w.operator, { photoUrls: [String(photo.url)] });
     return photo;
   },
