@@ -91,6 +91,7 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"roles" text[] DEFAULT '{"investor"}' NOT NULL,
 	"city" text DEFAULT '' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(display_name || chr(10) || coalesce(email, '') || chr(10) || coalesce(phone, ''))) STORED,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
@@ -355,6 +356,9 @@ CREATE TABLE "public_uploads" (
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"content_hash" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -362,15 +366,19 @@ CREATE TABLE "audit_log" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"operator_id" uuid NOT NULL,
 	"action" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(action)) STORED,
 	"detail" jsonb,
+	"named_ids" uuid[] NOT NULL,
 	"finished" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "usage_counters" (
-	"key" text PRIMARY KEY NOT NULL,
+	"subject" text NOT NULL,
+	"limit_name" text NOT NULL,
 	"used" integer NOT NULL,
-	"resets_at" timestamp(3) with time zone NOT NULL
+	"resets_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "usage_counters_subject_limit_name_pk" PRIMARY KEY("subject","limit_name")
 );
 --> statement-breakpoint
 CREATE TABLE "block_costs" (
@@ -637,7 +645,7 @@ CREATE INDEX "lessons_course_id_ordinal_index" ON "lessons" USING btree ("course
 CREATE INDEX "lessons_video_id_index" ON "lessons" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_search_text_index" ON "users" USING btree ("created_at","id","search_text");--> statement-breakpoint
 CREATE INDEX "client_results_user_id_company_id_index" ON "client_results" USING btree ("user_id","company_id");--> statement-breakpoint
 CREATE INDEX "client_searches_user_id_created_at_id_index" ON "client_searches" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_enquirer_id_subject_type_subject_id_index" ON "conversations" USING btree ("enquirer_id","subject_type","subject_id");--> statement-breakpoint
@@ -667,7 +675,10 @@ CREATE INDEX "quotes_supplier_id_created_at_id_index" ON "quotes" USING btree ("
 CREATE INDEX "roi_scenarios_user_id_created_at_id_index" ON "roi_scenarios" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "site_reports_user_id_created_at_id_index" ON "site_reports" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "public_uploads_item_id_index" ON "public_uploads" USING btree ("item_id");--> statement-breakpoint
-CREATE INDEX "uploads_user_id_index" ON "uploads" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "uploads_user_id_content_hash_index" ON "uploads" USING btree ("user_id","content_hash");--> statement-breakpoint
+CREATE INDEX "audit_log_id_operator_id_search_text_index" ON "audit_log" USING btree ("id","operator_id","search_text");--> statement-breakpoint
+CREATE INDEX "audit_log_operator_id_index" ON "audit_log" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "audit_log_named_ids_index" ON "audit_log" USING gin ("named_ids");--> statement-breakpoint
 CREATE INDEX "block_members_block_id_index" ON "block_members" USING btree ("block_id");--> statement-breakpoint
 CREATE INDEX "blocks_city_code_index" ON "blocks" USING btree ("city_code");--> statement-breakpoint
 CREATE INDEX "companies_city_code_staff_index" ON "companies" USING btree ("city_code","staff");--> statement-breakpoint

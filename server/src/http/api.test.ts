@@ -48,13 +48,7 @@ test("pages hold each row once, and a foreign cursor is refused", async () => {
       pageQuerySchema.parse({ limit: "2", cursor }),
       { createdAt: users.createdAt, id: users.id },
       "desc",
-      ({ after, orderBy, limit }) =>
-        server.db
-          .select()
-          .from(users)
-          .where(after)
-          .orderBy(...orderBy)
-          .limit(limit),
+      server.db.select().from(users),
     );
   const seen = [];
   let cursor;

@@ -10,7 +10,8 @@ const { db, stop } = await startTestServer();
 afterAll(stop);
 
 test.each([
-  ["a success", async () => {}, [true]],
+  ["a success", async () => "changed", [true]],
+  ["a success that changed nothing", async () => "unchanged", []],
   ["a refusal", () => Promise.reject(notFound()), []],
   ["a fault", () => Promise.reject(new Error("Connection terminated")), [false]],
 ])("the entry is there before the action starts, and shows %s", async (_, action, expected) => {
@@ -20,9 +21,14 @@ test.each([
       ({ finished }) => finished,
     );
   let during;
-  await audited(db, { operatorId, action: "POST /test", input: {} }, async () => {
-    during = await entries();
-    await action();
-  }).catch(() => {});
+  await audited(
+    db,
+    { operatorId, action: "POST /test", input: {} },
+    async () => {
+      during = await entries();
+      return action();
+    },
+    (outcome) => outcome === "changed",
+  ).catch(() => {});
   expect([during, await entries()]).toEqual([[false], expected]);
 });

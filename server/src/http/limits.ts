@@ -13,8 +13,6 @@ export interface Limit {
   wording: Wording;
 }
 
-const keyOf = (limit: Limit, subject: string): string => `${limit.name}:${subject}`;
-
 /** Counts one use by `subject`, or throws a 429. In a transaction, a failure isn't counted. */
 export async function countUse(db: Database, limit: Limit, subject: string): Promise<void> {
   const now = new Date();
@@ -24,9 +22,9 @@ export async function countUse(db: Database, limit: Limit, subject: string): Pro
   const lapsed = sql`${usageCounters.resetsAt} <= ${now.toISOString()}`;
   const [counter] = await db
     .insert(usageCounters)
-    .values({ key: keyOf(limit, subject), used: 1, resetsAt })
+    .values({ subject, limitName: limit.name, used: 1, resetsAt })
     .onConflictDoUpdate({
-      target: usageCounters.key,
+      target: [usageCounters.subject, usageCounters.limitName],
       set: {
         used: sql`case when ${lapsed} then 1 else ${usageCounters.used} + 1 end`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${usageCounters.resetsAt} end`,
@@ -43,7 +41,13 @@ export async function refundUse(db: Database, limit: Limit, subject: string): Pr
   await db
     .update(usageCounters)
     .set({ used: sql`${usageCounters.used} - 1` })
-    .where(and(eq(usageCounters.key, keyOf(limit, subject)), gt(usageCounters.used, 0)));
+    .where(
+      and(
+        eq(usageCounters.subject, subject),
+        eq(usageCounters.limitName, limit.name),
+        gt(usageCounters.used, 0),
+      ),
+    );
 }
 
 export async function sweepCounters(db: Database): Promise<void> {

@@ -17,10 +17,14 @@ interface RouteRequest<Spec extends RouteSpec> {
   http: Context;
 }
 
+type Reply<Spec extends RouteSpec> = Spec["reply"] extends z.ZodType
+  ? z.input<Spec["reply"]>
+  : unknown;
+
 type Handler<Spec extends RouteSpec> = (
   request: RouteRequest<Spec>,
   services: Services,
-) => Promise<Response | (Spec["reply"] extends z.ZodType ? z.input<Spec["reply"]> : unknown)>;
+) => Promise<Response | Reply<Spec>>;
 
 /** `input` as `schema` reads it, or a 400 that names each field at fault. */
 export function validate<Schema extends z.ZodType>(
@@ -46,7 +50,12 @@ async function readJson(http: Context): Promise<unknown> {
   }
 }
 
-export function route<const Spec extends RouteSpec>(spec: Spec, handle: Handler<Spec>): Route {
+/** `changedAnything` keeps an operator's request out of the audit log if it succeeds but does nothing. */
+export function route<const Spec extends RouteSpec>(
+  spec: Spec,
+  handle: Handler<Spec>,
+  changedAnything?: (reply: Reply<Spec>) => boolean,
+): Route {
   async function run(http: Context, user: Caller | null, services: Services): Promise<Response> {
     const params = spec.params?.safeParse(http.req.param());
     if (params?.error) throw notFound();
@@ -58,11 +67,11 @@ export function route<const Spec extends RouteSpec>(spec: Spec, handle: Handler<
       user,
       http,
     };
-    const act = (): Promise<unknown> => handle(request as RouteRequest<Spec>, services);
+    const act = () => handle(request as RouteRequest<Spec>, services) as Promise<Reply<Spec>>;
     const action = `${http.req.method} ${http.req.path}`;
     const input = request.body ?? request.query;
     const result = await (user && spec.access === "operator" && spec.method !== "get"
-      ? audited(services.db, { operatorId: user.id, action, input }, act)
+      ? audited(services.db, { operatorId: user.id, action, input }, act, changedAnything)
       : act());
     if (result instanceof Response) return result;
     // Parsing drops every field that the schema doesn't name, so a row can't leak one.

@@ -6,7 +6,7 @@ export const { useArticlesInfiniteQuery, useArticleQuery } = api.injectEndpoints
   endpoints: (build) => ({
     articles: build.infiniteQuery<Page<ArticleSummary>, undefined, string | null>({
       infiniteQueryOptions: cursorPaging,
-      query: ({ pageParam }) => ({ url: "/articles", params: { cursor: pageParam } }),
+      query: ({ pageParam }) => ({ url: "/articles/headlines", params: { cursor: pageParam } }),
     }),
     article: build.query<Article, string>({ query: (id) => `/articles/${encodeURIComponent(id)}` }),
   }),

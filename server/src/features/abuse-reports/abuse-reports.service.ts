@@ -47,13 +47,12 @@ export async function listCases(
   const { db } = services;
   const sortKey = { createdAt: abuseReports.createdAt, id: abuseReports.id };
   const direction = status === "open" ? "asc" : "desc";
-  const page = await paginate(query, sortKey, direction, ({ after, orderBy, limit }) =>
-    db
-      .select(REPORT)
-      .from(abuseReports)
-      .where(and(eq(abuseReports.status, status), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  const page = await paginate(
+    query,
+    sortKey,
+    direction,
+    db.select(REPORT).from(abuseReports),
+    eq(abuseReports.status, status),
   );
   const targetIds = page.items.map((report) => report.targetId);
   const targets = await presentListings(

@@ -31,13 +31,12 @@ async function outline(db: Database, rows: CourseRow[]): Promise<FullCourse[]> {
 
 export async function listCourses(db: Database, query: CourseQuery): Promise<Page<FullCourse>> {
   const sortKey = { createdAt: courses.createdAt, id: courses.id };
-  const page = await paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(courses)
-      .where(and(query.stage && eq(courses.stage, query.stage), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  const page = await paginate(
+    query,
+    sortKey,
+    "desc",
+    db.select().from(courses),
+    query.stage && eq(courses.stage, query.stage),
   );
   return { ...page, items: await outline(db, page.items) };
 }

@@ -1,4 +1,5 @@
 import type { Role } from "@hotel-invest/common/accounts";
+import { sql } from "drizzle-orm";
 import { bigint, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { bytes, created, instant, randomId } from "../../db/columns.ts";
 
@@ -11,9 +12,13 @@ export const users = pgTable(
     displayName: text().notNull(),
     roles: text().array().$type<Role[]>().notNull().default(["investor"]),
     city: text().notNull().default(""),
+    /** What the console finds an account by. */
+    searchText: text().generatedAlwaysAs(
+      sql`lower(display_name || chr(10) || coalesce(email, '') || chr(10) || coalesce(phone, ''))`,
+    ),
     ...created,
   },
-  (table) => [index().on(table.createdAt, table.id)],
+  (table) => [index().on(table.createdAt, table.id, table.searchText)],
 );
 
 /** For a row that is erased with its owner's account. */

@@ -1,5 +1,5 @@
 /** Deletes an account: its rows in one transaction, and then its files. */
-import { eq, like } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { DEADLOCK, sqlState } from "../../db/database.ts";
 import { removeDiscardedFiles } from "../../db/discarded-files.ts";
 import { eraseAuditDetail } from "../../http/audit.ts";
@@ -17,7 +17,7 @@ async function eraseRows(services: Services, userId: string, retries = 3): Promi
       for (const feature of services.features) await feature.eraseUser?.(tx, userId, services);
       await eraseAuditDetail(tx, userId);
       await tx.delete(passkeyChallenges).where(eq(passkeyChallenges.purpose, userId));
-      await tx.delete(usageCounters).where(like(usageCounters.key, `%:${userId}`));
+      await tx.delete(usageCounters).where(eq(usageCounters.subject, userId));
       await tx.delete(users).where(eq(users.id, userId));
     });
   } catch (error) {

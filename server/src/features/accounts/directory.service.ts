@@ -6,43 +6,40 @@ import {
   type AccountDetail,
   type AuditEntry,
 } from "@hotel-invest/common/accounts";
-import { and, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, or, sql, type Column, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { contains } from "../../db/text-search.ts";
 import { auditLog } from "../../http/audit.table.ts";
 import { found } from "../../http/errors.ts";
-import { paginate } from "../../http/paging.ts";
+import { idsOnPage, paginate } from "../../http/paging.ts";
 import { creditBalances } from "../credits/credits.table.ts";
 import { readEntitlements } from "../credits/entitlements.service.ts";
 import { operators, users } from "./accounts.table.ts";
 
 type Search = PageQuery & { q?: string };
 
-function matching(q: string): SQL | undefined {
+/** A `searchText` column is lowered once on saving, since ILIKE is several times slower. */
+const mentions = (searchText: Column, text: string): SQL =>
+  sql`strpos(${searchText}, lower(${text})) > 0`;
+
+function matching(q: string): SQL {
   if (idSchema.safeParse(q).success) return eq(users.id, q);
-  return or(
-    contains(users.displayName, q),
-    contains(users.email, q),
-    contains(users.phone, phoneSchema.safeParse(q).data ?? q),
-  );
+  // Without its country code, a number is also found in an address such as 13800138000@qq.com.
+  return mentions(users.searchText, phoneSchema.safeParse(q).data?.replace(/^\+86/, "") ?? q);
 }
 
 export function listAccounts(db: Database, query: Search): Promise<Page<Account>> {
   const sortKey = { createdAt: users.createdAt, id: users.id };
-  return paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select({
-        ...getTableColumns(users),
-        creditsLeft: sql<number>`coalesce(${creditBalances.credits}, 0)`,
-        isOperator: sql<boolean>`${operators.userId} is not null`,
-      })
-      .from(users)
-      .leftJoin(creditBalances, eq(creditBalances.userId, users.id))
-      .leftJoin(operators, eq(operators.userId, users.id))
-      .where(and(after, query.q ? matching(query.q) : undefined))
-      .orderBy(...orderBy)
-      .limit(limit),
-  );
+  const accounts = db
+    .select({
+      ...getTableColumns(users),
+      creditsLeft: sql<number>`coalesce(${creditBalances.credits}, 0)`,
+      isOperator: sql<boolean>`${operators.userId} is not null`,
+    })
+    .from(users)
+    .leftJoin(creditBalances, eq(creditBalances.userId, users.id))
+    .leftJoin(operators, eq(operators.userId, users.id));
+  const onPage = idsOnPage(db, query, sortKey, "desc", query.q ? matching(query.q) : undefined);
+  return paginate(query, sortKey, "desc", accounts, onPage);
 }
 
 export async function readAccount(db: Database, userId: string): Promise<AccountDetail> {
@@ -50,18 +47,34 @@ export async function readAccount(db: Database, userId: string): Promise<Account
   return { ...found(items[0]), entitlements: await readEntitlements(db, userId) };
 }
 
-export function listAudit(db: Database, query: Search): Promise<Page<AuditEntry>> {
-  const { q } = query;
-  return paginate(query, { id: auditLog.id }, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select({
-        ...getTableColumns(auditLog),
-        operator: sql<string | null>`coalesce(${users.email}, ${users.phone})`,
-      })
-      .from(auditLog)
-      .leftJoin(users, eq(users.id, auditLog.operatorId))
-      .where(and(after, q ? or(contains(auditLog.action, q), matching(q)) : undefined))
-      .orderBy(...orderBy)
-      .limit(limit),
-  );
+/** Everyone in the log, former operators too, found by skipping from one to the next in its index. */
+const pastOperators = sql`(
+  with recursive seen(id) as (
+    (select operator_id from ${auditLog} order by 1 limit 1)
+    union all
+    select (select operator_id from ${auditLog} where operator_id > seen.id order by 1 limit 1)
+    from seen where seen.id is not null
+  )
+  select id from seen)`;
+
+async function entriesMatching(db: Database, q: string): Promise<SQL | undefined> {
+  const named = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, pastOperators), matching(q)));
+  const ids = named.map(({ id }) => id);
+  return or(mentions(auditLog.searchText, q), inArray(auditLog.operatorId, ids));
+}
+
+export async function listAudit(db: Database, query: Search): Promise<Page<AuditEntry>> {
+  const entries = db
+    .select({
+      ...getTableColumns(auditLog),
+      operator: sql<string | null>`coalesce(${users.email}, ${users.phone})`,
+    })
+    .from(auditLog)
+    .leftJoin(users, eq(users.id, auditLog.operatorId));
+  const sortKey = { id: auditLog.id };
+  const filter = query.q ? await entriesMatching(db, query.q) : undefined;
+  return paginate(query, sortKey, "desc", entries, idsOnPage(db, query, sortKey, "desc", filter));
 }

@@ -88,7 +88,7 @@ describe("on demo", () => {
     const code = await codeFor({ email: "stored@example.com" });
     const { rows } = await server.db.execute(sql`
       select contact_hash || code_hash as text from sign_in_codes
-      union all select key from usage_counters union all select token_hash from sessions`);
+      union all select subject from usage_counters union all select token_hash from sessions`);
     for (const secret of [token, `:${code}`, "stored@"]) {
       expect(JSON.stringify(rows)).not.toContain(secret);
     }
@@ -143,7 +143,7 @@ describe("on serve", () => {
       { "x-forwarded-for": forwardedFor },
     );
   const forget = (limit) =>
-    server.db.execute(sql`delete from usage_counters where key like ${`${limit}:%`}`);
+    server.db.execute(sql`delete from usage_counters where limit_name = ${limit}`);
 
   test("one send a minute and ten a day", async () => {
     for (let count = 0; count < 10; count++) {

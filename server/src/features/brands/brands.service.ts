@@ -40,22 +40,14 @@ const passing = ({ q, tier, segment }: BrandFilters): SQL | undefined =>
     segment ? eq(brands.segment, segment) : undefined,
   );
 
-export function listBrands(
+export async function listBrands(
   services: Services,
   query: PageQuery & BrandFilters,
 ): Promise<Page<Brand>> {
   const { rank, id } = brands;
-  return paginate(query, { rank, id }, "asc", async ({ after, orderBy, limit }) =>
-    withStores(
-      services,
-      await services.db
-        .select()
-        .from(brands)
-        .where(and(passing(query), after))
-        .orderBy(...orderBy)
-        .limit(limit),
-    ),
-  );
+  const rows = services.db.select().from(brands);
+  const page = await paginate(query, { rank, id }, "asc", rows, passing(query));
+  return { ...page, items: await withStores(services, page.items) };
 }
 
 export async function readBrand(services: Services, id: string): Promise<Brand> {

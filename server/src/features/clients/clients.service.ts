@@ -104,13 +104,12 @@ export function listSearches(
   page: PageQuery,
 ): Promise<Page<ClientSearch>> {
   const { createdAt, id } = clientSearches;
-  return paginate(page, { createdAt, id }, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(clientSearches)
-      .where(and(eq(clientSearches.userId, userId), gt(clientSearches.keptCount, 0), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  return paginate(
+    page,
+    { createdAt, id },
+    "desc",
+    db.select().from(clientSearches),
+    and(eq(clientSearches.userId, userId), gt(clientSearches.keptCount, 0)),
   );
 }
 
@@ -123,13 +122,8 @@ export async function listCompanies(
     page,
     { ordinal: clientResults.ordinal },
     "asc",
-    ({ after, orderBy, limit }) =>
-      db
-        .select()
-        .from(clientResults)
-        .where(and(eq(clientResults.searchId, id), after))
-        .orderBy(...orderBy)
-        .limit(limit),
+    db.select().from(clientResults),
+    eq(clientResults.searchId, id),
   );
   return {
     items: items.map((row) => ({ ...row, id: String(row.companyId), city: row.cityCode, sample })),

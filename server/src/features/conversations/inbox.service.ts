@@ -1,7 +1,7 @@
 /** Conversations as one of their two parties sees them. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { Conversation } from "@hotel-invest/common/conversations";
-import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { found } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
@@ -17,13 +17,12 @@ const lastMessage = sql<Conversation["lastMessage"]>`(
   select json_build_object('text', left(messages.text, 80)) from messages
   where messages.conversation_id = ${conversations.id} order by seq desc limit 1)`;
 
-function selectSides(db: Database, userId: string, filter: SQL | undefined) {
+function selectSides(db: Database) {
   const { lastMessageAt, unread } = participants;
   return db
     .select({ ...getTableColumns(conversations), lastMessageAt, unread, peer, lastMessage })
     .from(participants)
-    .innerJoin(conversations, eq(conversations.id, participants.conversationId))
-    .where(and(eq(participants.userId, userId), filter));
+    .innerJoin(conversations, eq(conversations.id, participants.conversationId));
 }
 
 async function describe(
@@ -51,10 +50,12 @@ export async function listConversations(
   query: PageQuery,
 ): Promise<Page<Conversation>> {
   const sortKey = { lastMessageAt: participants.lastMessageAt, id: participants.conversationId };
-  const page = await paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
-    selectSides(db, userId, and(eq(participants.listed, true), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  const page = await paginate(
+    query,
+    sortKey,
+    "desc",
+    selectSides(db),
+    and(eq(participants.userId, userId), eq(participants.listed, true)),
   );
   return { ...page, items: await describe(db, userId, page.items) };
 }
@@ -64,11 +65,8 @@ export async function readConversation(
   userId: string,
   id: string,
 ): Promise<Conversation> {
-  const [conversation] = await describe(
-    db,
-    userId,
-    await selectSides(db, userId, eq(conversations.id, id)),
-  );
+  const own = and(eq(participants.userId, userId), eq(conversations.id, id));
+  const [conversation] = await describe(db, userId, await selectSides(db).where(own));
   return found(conversation);
 }
 

@@ -104,15 +104,12 @@ export async function listMessages(
   query: MessageQuery,
 ): Promise<Page<Message>> {
   if ((await db.$count(participants, isSide(side))) === 0) throw notFound();
-  const page = await paginate(query, { seq: messages.seq }, "asc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(messages)
-      .where(
-        and(eq(messages.conversationId, side.conversationId), gt(messages.seq, query.after), after),
-      )
-      .orderBy(...orderBy)
-      .limit(limit),
+  const page = await paginate(
+    query,
+    { seq: messages.seq },
+    "asc",
+    db.select().from(messages),
+    and(eq(messages.conversationId, side.conversationId), gt(messages.seq, query.after)),
   );
   return { ...page, items: page.items.map((row) => withImageUrl(secret, row)) };
 }

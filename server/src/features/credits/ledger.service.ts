@@ -1,7 +1,7 @@
 /** The only code that moves credits. Each move is one statement, so balance and ledger agree. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { LedgerEntry, LedgerReason } from "@hotel-invest/common/accounts";
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { queryRows, type Database } from "../../db/database.ts";
 import { paymentRequired } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
@@ -49,18 +49,22 @@ export async function creditsLeft(db: Database, userId: string): Promise<number>
   return balance?.credits ?? 0;
 }
 
-export function listLedger(
+export async function listLedger(
   db: Database,
   userId: string,
   query: PageQuery,
 ): Promise<Page<LedgerEntry>> {
-  return paginate(query, { id: creditLedger.id }, "desc", async ({ after, orderBy, limit }) => {
-    const rows = await db
-      .select()
-      .from(creditLedger)
-      .where(and(eq(creditLedger.userId, userId), after))
-      .orderBy(...orderBy)
-      .limit(limit);
-    return rows.map((row) => ({ ...row, causeId: row.cause.slice(row.reason.length + 1) }));
-  });
+  const rows = db.select().from(creditLedger);
+  const page = await paginate(
+    query,
+    { id: creditLedger.id },
+    "desc",
+    rows,
+    eq(creditLedger.userId, userId),
+  );
+  const items = page.items.map((row) => ({
+    ...row,
+    causeId: row.cause.slice(row.reason.length + 1),
+  }));
+  return { ...page, items };
 }

@@ -2,7 +2,7 @@
 import { createHash } from "node:crypto";
 import type { Page, PageQuery } from "@hotel-invest/common";
 import { PRODUCTS, type Grant, type ProductId, type Purchase } from "@hotel-invest/common/accounts";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { ApiError, invalidFields } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
@@ -114,13 +114,12 @@ export function listPurchases(
   query: PageQuery,
 ): Promise<Page<Purchase>> {
   const sortKey = { createdAt: purchases.createdAt, id: purchases.id };
-  return paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(purchases)
-      .where(and(eq(purchases.userId, userId), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  return paginate(
+    query,
+    sortKey,
+    "desc",
+    db.select().from(purchases),
+    eq(purchases.userId, userId),
   );
 }
 

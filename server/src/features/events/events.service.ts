@@ -47,11 +47,8 @@ export async function listEvents(
     query,
     { startsAt: events.startsAt, id: events.id },
     query.when === "upcoming" ? "asc" : "desc",
-    ({ after, orderBy, limit }) =>
-      selectEvents(services.db, userId)
-        .where(and(period, after))
-        .orderBy(...orderBy)
-        .limit(limit),
+    selectEvents(services.db, userId),
+    period,
   );
   return { ...page, items: await nameCities(services, page.items) };
 }

@@ -19,7 +19,10 @@ export const noticeRoutes = [
       reply: pageSchema(noticeSchema),
     },
     ({ query, user }, { db }) =>
-      paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
+      paginate(
+        query,
+        sortKey,
+        "desc",
         db
           .select({
             ...sortKey,
@@ -28,10 +31,8 @@ export const noticeRoutes = [
             startsAt: events.startsAt,
           })
           .from(notices)
-          .innerJoin(events, eq(events.id, notices.eventId))
-          .where(and(eq(notices.userId, user.id), after))
-          .orderBy(...orderBy)
-          .limit(limit),
+          .innerJoin(events, eq(events.id, notices.eventId)),
+        eq(notices.userId, user.id),
       ),
   ),
   route(

@@ -101,16 +101,15 @@ export function listHeldSeats(
   query: PageQuery,
 ): Promise<Page<HeldSeat>> {
   const { title, venue, startsAt } = events;
-  return paginate(query, { startsAt, eventId: events.id }, "asc", ({ after, orderBy, limit }) =>
+  return paginate(
+    query,
+    { startsAt, eventId: events.id },
+    "asc",
     db
       .select({ ...getTableColumns(registrations), title, venue, startsAt })
       .from(registrations)
-      .innerJoin(events, eq(events.id, registrations.eventId))
-      .where(
-        and(eq(registrations.userId, userId), holdsSeat, isAhead, not(events.cancelled), after),
-      )
-      .orderBy(...orderBy)
-      .limit(limit),
+      .innerJoin(events, eq(events.id, registrations.eventId)),
+    and(eq(registrations.userId, userId), holdsSeat, isAhead, not(events.cancelled)),
   );
 }
 
@@ -121,13 +120,14 @@ export function listAttendees(
 ): Promise<Page<z.infer<typeof attendeeSchema>>> {
   const sortKey = { registeredAt: registrations.createdAt, id: registrations.userId };
   const { displayName, phone, email } = users;
-  return paginate(query, sortKey, "asc", ({ after, orderBy, limit }) =>
+  return paginate(
+    query,
+    sortKey,
+    "asc",
     db
       .select({ ...sortKey, displayName, phone, email })
       .from(registrations)
-      .innerJoin(users, eq(users.id, registrations.userId))
-      .where(and(eq(registrations.eventId, eventId), holdsSeat, after))
-      .orderBy(...orderBy)
-      .limit(limit),
+      .innerJoin(users, eq(users.id, registrations.userId)),
+    and(eq(registrations.eventId, eventId), holdsSeat),
   );
 }

@@ -54,13 +54,12 @@ export async function listFavourites(
 ): Promise<Page<Favourite>> {
   const sortKey = { createdAt: favourites.createdAt, targetId: favourites.targetId };
   const ofType = targetType && eq(favourites.targetType, targetType);
-  const page = await paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(favourites)
-      .where(and(eq(favourites.userId, userId), ofType, after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  const page = await paginate(
+    query,
+    sortKey,
+    "desc",
+    db.select().from(favourites),
+    and(eq(favourites.userId, userId), ofType),
   );
   const types = [...new Set(page.items.map((row) => row.targetType))];
   const ids = page.items.map((row) => row.targetId);

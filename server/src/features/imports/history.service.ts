@@ -14,24 +14,21 @@ import { users } from "../accounts/accounts.table.ts";
 
 export async function listImports(db: Database, query: PageQuery): Promise<Page<ImportRecord>> {
   const latest = await importToUndo(db);
-  return paginate(query, { id: imports.id }, "desc", async ({ after, orderBy, limit }) => {
-    const rows = await db
-      .select({ record: imports, email: users.email, phone: users.phone })
-      .from(imports)
-      // A console import holds its operator's id, so that a deleted account leaves no address behind.
-      .leftJoin(users, eq(users.id, sql`substring(${imports.ranBy} from '^[0-9a-f-]{36}$')::uuid`))
-      .where(after)
-      .orderBy(...orderBy)
-      .limit(limit);
-    return rows.map(({ record, email, phone }) => ({
-      ...record,
-      table: record.tableName,
-      asOf: monthText(record.asOf),
-      ranBy: email ?? phone ?? record.ranBy,
-      files: record.files.map(({ name }) => name),
-      canUndo: record.id === latest?.id,
-    }));
-  });
+  const rows = db
+    .select({ id: imports.id, record: imports, email: users.email, phone: users.phone })
+    .from(imports)
+    // A console import holds its operator's id, so that a deleted account leaves no address behind.
+    .leftJoin(users, eq(users.id, sql`substring(${imports.ranBy} from '^[0-9a-f-]{36}$')::uuid`));
+  const page = await paginate(query, { id: imports.id }, "desc", rows);
+  const items = page.items.map(({ record, email, phone }) => ({
+    ...record,
+    table: record.tableName,
+    asOf: monthText(record.asOf),
+    ranBy: email ?? phone ?? record.ranBy,
+    files: record.files.map(({ name }) => name),
+    canUndo: record.id === latest?.id,
+  }));
+  return { ...page, items };
 }
 
 /** Every city, those with the most hotels first. */

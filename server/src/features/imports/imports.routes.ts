@@ -109,6 +109,7 @@ const run = route(
     if (summary.outcome === "taken") await discardUpload(dataDir, fileId);
     return summary;
   },
+  ({ outcome }) => outcome === "taken",
 );
 
 const history = route(

@@ -1,9 +1,9 @@
 /** Finds live listings, as pages or as map clusters, under the same filters. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { ListingCluster, ListingFilter } from "@hotel-invest/common/listings";
-import { and, eq, gte, inArray, lte, or, sql, type Column, type SQL } from "drizzle-orm";
+import { and, eq, gte, lte, or, sql, type Column, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { paginate } from "../../http/paging.ts";
+import { idsOnPage, paginate } from "../../http/paging.ts";
 import { isLive, listings, type ListingRow } from "./listings.table.ts";
 
 export const BY_LAST_CHANGE = { updatedAt: listings.updatedAt, id: listings.id };
@@ -52,20 +52,8 @@ export function searchListings(
   db: Database,
   query: ListingFilter & PageQuery,
 ): Promise<Page<ListingRow>> {
-  return paginate(query, BY_LAST_CHANGE, "desc", ({ after, orderBy, limit }) => {
-    // Picking the ids first keeps the scan inside an index.
-    const ids = db
-      .select({ id: listings.id })
-      .from(listings)
-      .where(and(matching(query), after))
-      .orderBy(...orderBy)
-      .limit(limit);
-    return db
-      .select()
-      .from(listings)
-      .where(inArray(listings.id, ids))
-      .orderBy(...orderBy);
-  });
+  const onPage = idsOnPage(db, query, BY_LAST_CHANGE, "desc", matching(query));
+  return paginate(query, BY_LAST_CHANGE, "desc", db.select().from(listings), onPage);
 }
 
 /** A power of two, on a grid fixed to the globe, so that clusters hold still while the map pans. */

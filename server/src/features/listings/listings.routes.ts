@@ -14,7 +14,7 @@ import {
   newListingSchema,
   type Listing,
 } from "@hotel-invest/common/listings";
-import { and, eq, type SQL } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { paginate, wholeList } from "../../http/paging.ts";
 import { route } from "../../http/route.ts";
@@ -31,13 +31,12 @@ async function pageWhere(
   condition: SQL,
   direction: "asc" | "desc",
 ): Promise<Page<Listing>> {
-  const page = await paginate(query, BY_LAST_CHANGE, direction, ({ after, orderBy, limit }) =>
-    services.db
-      .select()
-      .from(listings)
-      .where(and(condition, after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  const page = await paginate(
+    query,
+    BY_LAST_CHANGE,
+    direction,
+    services.db.select().from(listings),
+    condition,
   );
   return { ...page, items: await presentListings(services, page.items) };
 }

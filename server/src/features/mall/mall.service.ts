@@ -36,12 +36,7 @@ export async function listItems(
   direction: "asc" | "desc" = "desc",
 ): Promise<Page<MallItem>> {
   const sortKey = { updatedAt: mallItems.updatedAt, id: mallItems.id };
-  const page = await paginate(query, sortKey, direction, ({ after, orderBy, limit }) =>
-    selectItems(db)
-      .where(and(filter, after))
-      .orderBy(...orderBy)
-      .limit(limit),
-  );
+  const page = await paginate(query, sortKey, direction, selectItems(db), filter);
   return {
     ...page,
     items: page.items.map((row) => ({ ...row, photoUrls: photoUrlsOf(secret, row) })),

@@ -3,7 +3,7 @@ import { articleInputSchema, articleSchema, articleSummarySchema } from "@hotel-
 import { eq } from "drizzle-orm";
 import { found } from "../../http/errors.ts";
 import { route } from "../../http/route.ts";
-import { isPublished, listArticles, readArticle } from "./news.service.ts";
+import { isPublished, listArticles, listHeadlines, readArticle } from "./news.service.ts";
 import { articles } from "./news.table.ts";
 
 const listing = {
@@ -15,8 +15,23 @@ const one = { params: idParamsSchema, reply: articleSchema };
 
 export const newsRoutes = [
   route(
-    { ...listing, path: "/articles", summary: "Published articles, latest first", access: "guest" },
-    ({ query }, { db }) => listArticles(db, query, isPublished),
+    {
+      ...listing,
+      path: "/articles",
+      summary: "Published articles, latest first",
+      access: "guest",
+      reply: pageSchema(articleSchema),
+    },
+    ({ query }, { db }) => listArticles(db, query),
+  ),
+  route(
+    {
+      ...listing,
+      path: "/articles/headlines",
+      summary: "The same, with an excerpt in place of each text",
+      access: "guest",
+    },
+    ({ query }, { db }) => listHeadlines(db, query, isPublished),
   ),
   route(
     {
@@ -35,7 +50,7 @@ export const newsRoutes = [
       summary: "All articles, scheduled ones too",
       access: "operator",
     },
-    ({ query }, { db }) => listArticles(db, query),
+    ({ query }, { db }) => listHeadlines(db, query),
   ),
   route(
     {

@@ -8,21 +8,21 @@ import { articles } from "./news.table.ts";
 
 export const isPublished = lte(articles.publishedAt, sql`now()`);
 
-export function listArticles(
+const BY_DATE = { publishedAt: articles.publishedAt, id: articles.id };
+
+export const listArticles = (db: Database, query: PageQuery): Promise<Page<Article>> =>
+  paginate(query, BY_DATE, "desc", db.select().from(articles), isPublished);
+
+export function listHeadlines(
   db: Database,
   query: PageQuery,
   visible?: SQL,
 ): Promise<Page<ArticleSummary>> {
   const { body, ...headline } = getTableColumns(articles);
-  const sortKey = { publishedAt: articles.publishedAt, id: articles.id };
-  return paginate(query, sortKey, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select({ ...headline, excerpt: sql<string>`substr(${body}, 1, 120)` })
-      .from(articles)
-      .where(and(visible, after))
-      .orderBy(...orderBy)
-      .limit(limit),
-  );
+  const rows = db
+    .select({ ...headline, excerpt: sql<string>`substr(${body}, 1, 120)` })
+    .from(articles);
+  return paginate(query, BY_DATE, "desc", rows, visible);
 }
 
 export async function readArticle(db: Database, id: string, visible?: SQL): Promise<Article> {

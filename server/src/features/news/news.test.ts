@@ -20,7 +20,10 @@ test("readers get published articles, latest first, and never a scheduled one", 
 
   const { items } = (await server.guest.get("/articles")).body;
   expect(items.map(({ id }) => id)).toEqual([latest.id, older.id]);
-  expect(items[0].excerpt).toBe("长".repeat(120));
+  expect(items[0].body).toHaveLength(500);
+  const headlines = (await server.guest.get("/articles/headlines")).body.items;
+  expect(headlines.map(({ id }) => id)).toEqual([latest.id, older.id]);
+  expect([headlines[0].excerpt, headlines[0].body]).toEqual(["长".repeat(120), undefined]);
   expect((await server.guest.get(`/articles/${latest.id}`)).body.body).toHaveLength(500);
   expect((await server.guest.get(`/articles/${scheduled.id}`)).status).toBe(404);
   expect((await operator.get("/admin/articles")).body.items[0].id).toBe(scheduled.id);

@@ -55,13 +55,12 @@ export function listEntries(
   page: PageQuery,
 ): Promise<Page<OpsEntry>> {
   const { month, id } = opsEntries;
-  return paginate(page, { month, id }, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(opsEntries)
-      .where(and(eq(opsEntries.userId, userId), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  return paginate(
+    page,
+    { month, id },
+    "desc",
+    db.select().from(opsEntries),
+    eq(opsEntries.userId, userId),
   );
 }
 

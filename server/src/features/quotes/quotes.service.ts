@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { formatNumber, type Language, type Page } from "@hotel-invest/common";
 import type { Quote, QuoteInput, QuoteQuery } from "@hotel-invest/common/mall";
-import { and, eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { paginate } from "../../http/paging.ts";
 import { users } from "../accounts/accounts.table.ts";
@@ -60,10 +60,7 @@ export function listQuotes(db: Database, userId: string, query: QuoteQuery): Pro
     query,
     { createdAt: quotes.createdAt, id: quotes.id },
     "desc",
-    ({ after, orderBy, limit }) =>
-      selectQuotes(db)
-        .where(and(eq(party, userId), after))
-        .orderBy(...orderBy)
-        .limit(limit),
+    selectQuotes(db),
+    eq(party, userId),
   );
 }

@@ -33,13 +33,12 @@ export function listScenarios(
   page: PageQuery,
 ): Promise<Page<RoiScenario>> {
   const { createdAt, id } = roiScenarios;
-  return paginate(page, { createdAt, id }, "desc", ({ after, orderBy, limit }) =>
-    db
-      .select()
-      .from(roiScenarios)
-      .where(and(eq(roiScenarios.userId, userId), after))
-      .orderBy(...orderBy)
-      .limit(limit),
+  return paginate(
+    page,
+    { createdAt, id },
+    "desc",
+    db.select().from(roiScenarios),
+    eq(roiScenarios.userId, userId),
   );
 }
 

@@ -37,13 +37,8 @@ export async function listReports(
     query,
     { createdAt: siteReports.createdAt, id: siteReports.id },
     "desc",
-    ({ after, orderBy, limit }) =>
-      db
-        .select(summaryColumns)
-        .from(siteReports)
-        .where(and(eq(siteReports.userId, userId), matching, after))
-        .orderBy(...orderBy)
-        .limit(limit),
+    db.select(summaryColumns).from(siteReports),
+    and(eq(siteReports.userId, userId), matching),
   );
   return { items: items.map(toSummary), nextCursor };
 }

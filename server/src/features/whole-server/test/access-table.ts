@@ -207,6 +207,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /admin/events/:id/attendees", operatorOnly(), { at: "seat" }],
 
   ["GET /articles", anyone()],
+  ["GET /articles/headlines", anyone()],
   ["GET /articles/:id", anyone(), { at: "article" }],
   ["GET /articles/:id", anyone(404), { at: "scheduledArticle" }],
   ["GET /admin/articles", operatorOnly()],
