@@ -36,16 +36,6 @@ export function wasOpenIn(
   return hotel.status === "open" || (hotel.closed ?? 0) > month;
 }
 
-export function subset({ hotels, km }: HotelList, keep: (hotel: Hotel) => boolean): HotelList {
-  const kept: HotelList = { hotels: [], km: [] };
-  for (let at = 0; at < hotels.length; at++) {
-    if (!keep(hotels[at])) continue;
-    kept.hotels.push(hotels[at]);
-    kept.km.push(km[at]);
-  }
-  return kept;
-}
-
 export function nearestFirst(found: Found<Hotel>[]): HotelList {
   const hotels: Hotel[] = [];
   for (const { among, rows } of found) {

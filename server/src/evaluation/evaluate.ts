@@ -8,13 +8,13 @@ import {
   type Series,
 } from "@hotel-invest/common/report";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
-import { cityArea, hotelsWithin, nearestFirst, subset, type Area, type HotelList } from "./area.ts";
+import { cityArea, hotelsWithin, nearestFirst, type Area, type HotelList } from "./area.ts";
 import { performanceTrend } from "./block-sums.ts";
 import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/against-city.ts";
 import { offers, type Offer } from "./groups/offers.ts";
 import { isComing } from "./groups/pipeline.ts";
 import { measure, type Setting } from "./measure.ts";
-import { presentHotels, presentReadings } from "./present.ts";
+import { presentHotel, presentReadings } from "./present.ts";
 import { medianPriceByMonth } from "./price-trend.ts";
 
 export interface Surroundings extends Omit<Setting, "areaKm2"> {
@@ -59,8 +59,8 @@ const textOf = (month: Month | null): string | null => (month === null ? null : 
 
 function comingHotels({ snapshots, circle }: Area): ReportFigures["pipelineHotels"] {
   if (!circle) return [];
-  const others = nearestFirst(hotelsWithin(snapshots, "others", circle, circle.radiusKm));
-  return presentHotels(subset(others, isComing));
+  const { hotels, km } = nearestFirst(hotelsWithin(snapshots, "others", circle, circle.radiusKm));
+  return hotels.flatMap((hotel, at) => (isComing(hotel) ? presentHotel(hotel, km[at]) : []));
 }
 
 /** `sorted` is the open hotels, nearest first. The caller lists them in the report. */

@@ -49,7 +49,7 @@ export function medianOf<Item>(items: Item[], pick: (item: Item) => number | nul
 }
 
 /** `imported` says whether a sum over no items is truly 0. */
-function summed({ total, known }: Sum, all: number, imported: boolean): Reading {
+export function summed({ total, known }: Sum, all: number, imported: boolean): Reading {
   if (!imported && known === 0) return blank("no_data");
   return mostlyKnown(known, all) ? measured(total, known, all) : tooFew(known);
 }
@@ -59,12 +59,12 @@ export const sumIn = (hotels: HotelSet, gauge: Gauge, imported: boolean): Readin
 
 export function sumOf<Item>(
   items: Item[],
-  pick: (item: Item, at: number) => number | null,
+  pick: (item: Item) => number | null,
   imported: boolean,
 ): Reading {
   const sum = { total: 0, known: 0 };
-  for (let at = 0; at < items.length; at++) {
-    const value = pick(items[at], at);
+  for (const item of items) {
+    const value = pick(item);
     if (value === null) continue;
     sum.known++;
     sum.total += value;

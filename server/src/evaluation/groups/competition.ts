@@ -1,6 +1,6 @@
 import { blank, RIVAL_COUNT, type Reading } from "@hotel-invest/common/report";
-import { countWhere } from "../../statistics.ts";
-import { subset, type HotelList } from "../area.ts";
+import type { Hotel } from "../../market/snapshot/snapshot.ts";
+import type { HotelList } from "../area.ts";
 import { ROOMS } from "../attributes.ts";
 import {
   allOf,
@@ -9,7 +9,7 @@ import {
   medianOf,
   mostlyKnown,
   sumIn,
-  sumOf,
+  summed,
   tooFew,
   type Readings,
 } from "../readings.ts";
@@ -29,19 +29,27 @@ const NEED_A_PIN = [
 ] as const;
 
 function rivals(
-  { area, tier }: TierSegment,
+  { area, tier, hotels }: TierSegment,
   sorted: HotelList,
 ): Readings<(typeof NEED_A_PIN)[number]> {
-  const { hotels, km } = subset(sorted, (hotel) => hotel.tier === tier);
-  const nearest = hotels.slice(0, RIVAL_COUNT);
+  const nearest: Hotel[] = [];
+  const pressure = { total: 0, known: 0 };
+  let [firstKm, within1Km] = [0, 0];
+  for (let at = 0; at < sorted.hotels.length; at++) {
+    const hotel = sorted.hotels[at];
+    if (hotel.tier !== tier) continue;
+    const km = sorted.km[at];
+    if (nearest.length === 0) firstKm = km;
+    if (nearest.length < RIVAL_COUNT) nearest.push(hotel);
+    if (km <= 1) within1Km++;
+    if (hotel.rooms === null) continue;
+    pressure.total += hotel.rooms * Math.exp(-km);
+    pressure.known++;
+  }
   return {
-    rival_km: hotels.length > 0 ? measured(km[0], hotels.length) : blank("not_applicable"),
-    rivals_1km: counted(countWhere(km, (distance) => distance <= 1)),
-    rival_pressure: sumOf(
-      hotels,
-      ({ rooms }, at) => (rooms === null ? null : rooms * Math.exp(-km[at])),
-      area.city.knows.rooms,
-    ),
+    rival_km: hotels.size > 0 ? measured(firstKm, hotels.size) : blank("not_applicable"),
+    rivals_1km: counted(within1Km),
+    rival_pressure: summed(pressure, hotels.size, area.city.knows.rooms),
     comp_price: medianOf(nearest, (hotel) => hotel.price),
     comp_rating: medianOf(nearest, (hotel) => hotel.rating),
   };

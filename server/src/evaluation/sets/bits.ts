@@ -15,6 +15,8 @@ export function bitCount(word: number): number {
   return Math.imul((nibbles + (nibbles >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
 }
 
+export const lowestBit = (word: number): number => 31 - Math.clz32(word & (0 - word));
+
 export function countOf({ words }: Bits): number {
   let count = 0;
   for (let at = 0; at < words.length; at++) count = (count + bitCount(words[at])) | 0;
@@ -48,9 +50,8 @@ export function rowsOf({ from, words }: Bits): Int32Array {
   const rows = scratch;
   let count = 0;
   for (let at = 0; at < words.length; at++) {
-    const last = ((from + at) << 5) | 31;
     for (let set = words[at]; set !== 0; set &= (set - 1) | 0) {
-      rows[count++] = last - Math.clz32(set & (0 - set));
+      rows[count++] = ((from + at) << 5) | lowestBit(set);
     }
   }
   return rows.subarray(0, count);

@@ -3,7 +3,7 @@ import { addByCategory } from "../../market/snapshot/categories.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { bitsAt, countOf, masked, rowsOf, wordAt, type Bits } from "./bits.ts";
 import type { Gauge, Grouping, Trait } from "./columns.ts";
-import { quantileOf, type Quantile } from "./quantile.ts";
+import { quantileOf, searchIn, type Quantile, type Search } from "./quantile.ts";
 
 /** Positions in one of a snapshot's lists of hotels, ascending. */
 export interface HotelRows {
@@ -19,6 +19,7 @@ export interface Sum {
 
 export class HotelSet {
   readonly size: number;
+  private searches?: Search[];
 
   /** Side by side: each list, and which of its hotels are in. */
   private constructor(
@@ -96,7 +97,8 @@ export class HotelSet {
   }
 
   quantile(gauge: Gauge, fraction: number): Quantile {
-    return quantileOf(this.chosen, this.lists.map(gauge), fraction);
+    this.searches ??= this.chosen.map(searchIn);
+    return quantileOf(this.searches, this.lists.map(gauge), fraction);
   }
 
   /** Each group's sum of `weight`, or its number of hotels. Groups that come to 0 are left out. */

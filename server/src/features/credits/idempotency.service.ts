@@ -2,7 +2,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "../../db/database.ts";
-import { preparedOnce } from "../../db/prepared.ts";
+import { placeholdersFor, preparedOnce } from "../../db/prepared.ts";
 import { ApiError } from "../../http/errors.ts";
 import { idempotencyKeys } from "./credits.table.ts";
 
@@ -28,6 +28,15 @@ const keyQuery = preparedOnce((db) =>
       ),
     )
     .prepare("idempotency_key"),
+);
+
+const claimQuery = preparedOnce((db) =>
+  db
+    .insert(idempotencyKeys)
+    .values(placeholdersFor(idempotencyKeys))
+    .onConflictDoNothing()
+    .returning({ key: idempotencyKeys.key })
+    .prepare("claim_key"),
 );
 
 /** The id of what this key already bought. Ask before doing any work that could now fail. */
@@ -60,11 +69,7 @@ export function commitOnce(
     const { userId, key, request } = paid;
     if (key !== undefined) {
       // Waits here while a twin's transaction is open.
-      const claimed = await tx
-        .insert(idempotencyKeys)
-        .values({ userId, key, request, resultId })
-        .onConflictDoNothing()
-        .returning({ key: idempotencyKeys.key });
+      const claimed = await claimQuery(tx).execute({ userId, key, request, resultId });
       const twinResult = claimed.length === 0 && (await earlierResult(tx, paid));
       if (twinResult) return twinResult;
     }

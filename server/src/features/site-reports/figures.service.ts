@@ -2,7 +2,6 @@
 import { boundsAround, distanceKm } from "@hotel-invest/common";
 import {
   MIN_REPORT_HOTELS,
-  type Circle,
   type ReportFigures,
   type ReportScope,
 } from "@hotel-invest/common/report";
@@ -29,9 +28,10 @@ const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Databa
     offers(await liveOffers(db, city), city.hotels.items.length),
 });
 
-async function offersInCircle(db: Database, circle: Circle): Promise<Offer[]> {
-  const near = await liveOffers(db, boundsAround(circle, circle.radiusKm));
-  return near.filter((offer) => distanceKm(circle, offer) <= circle.radiusKm);
+export async function offersIn(db: Database, scope: ReportScope): Promise<Offer[]> {
+  if ("cityCode" in scope) return liveOffers(db, scope);
+  const near = await liveOffers(db, boundsAround(scope, scope.radiusKm));
+  return near.filter((offer) => distanceKm(scope, offer) <= scope.radiusKm);
 }
 
 /** Of the pin's city, and of each neighbour that has a hotel in the circle. */
@@ -93,11 +93,9 @@ export async function draftReport(
   db: Database,
   view: MarketView,
   scope: ReportScope,
+  ownOffers: Offer[],
 ): Promise<Draft> {
-  const [site, ownOffers] = await Promise.all([
-    siteToReportOn(view, scope),
-    "cityCode" in scope ? liveOffers(db, scope) : offersInCircle(db, scope),
-  ]);
+  const site = await siteToReportOn(view, scope);
   const { area, city, district } = site;
   const around = {
     cityAreaKm2: city.areaKm2,
@@ -115,6 +113,6 @@ export async function makeFigures(
   view: MarketView,
   scope: ReportScope,
 ): Promise<ReportFigures> {
-  const { hotels, workOutRest } = await draftReport(db, view, scope);
+  const { hotels, workOutRest } = await draftReport(db, view, scope, await offersIn(db, scope));
   return { ...workOutRest(), hotels: presentHotels(hotels) };
 }

@@ -8,12 +8,13 @@ import {
   type ReportScope,
 } from "@hotel-invest/common/report";
 import type { Database } from "../../db/database.ts";
+import { placeholdersFor, preparedOnce } from "../../db/prepared.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import type { Services } from "../../http/services.ts";
 import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
 import { spendCredit } from "../credits/ledger.service.ts";
 import { holdsPass } from "../credits/passes.service.ts";
-import { draftReport } from "./figures.service.ts";
+import { draftReport, offersIn } from "./figures.service.ts";
 import { hotelsJson } from "./hotel-json.ts";
 import { BODY_FORMAT, startPacking } from "./report-body.ts";
 import { readReport } from "./site-reports.service.ts";
@@ -47,6 +48,10 @@ function headOf(figures: Omit<ReportFigures, "hotels">): ReportHead {
   };
 }
 
+const storeQuery = preparedOnce((db) =>
+  db.insert(siteReports).values(placeholdersFor(siteReports)).prepare("store_report"),
+);
+
 const pay = (tx: Database, userId: string, isMember: boolean, reportId: string): Promise<void> =>
   isMember
     ? countUse(tx, MEMBER_REPORTS, userId)
@@ -62,14 +67,15 @@ export async function buyReport(
   // The request's schema lets through either a city or a whole circle.
   const scope: ReportScope = cityCode ? { cityCode } : (circle as Circle);
   const paid = { userId, key, request: JSON.stringify(["site-report", scope]) };
-  const [earlierId, view, isMember] = await Promise.all([
+  const [earlierId, view, isMember, offers] = await Promise.all([
     earlierResult(db, paid),
     market.view(),
     holdsPass(db, userId, "member"),
+    offersIn(db, scope),
   ]);
   if (earlierId) return readReport(db, userId, earlierId);
 
-  const draft = await draftReport(db, view, scope);
+  const draft = await draftReport(db, view, scope, offers);
   const row = {
     id: randomUUID(),
     userId,
@@ -83,9 +89,8 @@ export async function buyReport(
   const packing = finishPacking({ ...row, ...figures });
   const boughtId = await commitOnce(db, paid, row.id, async (tx) => {
     await pay(tx, userId, isMember, row.id);
-    await tx
-      .insert(siteReports)
-      .values({ ...row, head: headOf(figures), format: BODY_FORMAT, body: await packing });
+    const stored = { ...row, head: headOf(figures), format: BODY_FORMAT, body: await packing };
+    await storeQuery(tx).execute(stored);
   });
   return boughtId === row.id ? packing : readReport(db, userId, boughtId);
 }
