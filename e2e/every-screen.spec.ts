@@ -112,6 +112,16 @@ for (const { language, colorScheme, viewport } of LOOKS) {
   });
 }
 
+test("Evaluate's panel folds away for a swipe, and comes back for a tap", async ({ page }) => {
+  await page.goto("/evaluate?lat=31.24&lng=121.49");
+  const run = page.getByRole("button", { name: "Run report" });
+  await expect(run).toBeEnabled();
+  await page.getByText("Dropped pin").dragTo(run);
+  await expect(run).toBeHidden();
+  await page.getByRole("button", { name: "Show the panel" }).click();
+  await expect(run).toBeVisible();
+});
+
 test("a place's name stays text on the map", async ({ page }) => {
   const place = { lat: 31.245, lng: 121.48, name: MARKUP, nameEn: null, kind: "landmark" };
   await page.route("**/api/geo/map*", (route) =>

@@ -28,11 +28,11 @@ interface ProductTerms {
 
 const CREDIT_USE: Wording = {
   en: "One credit buys a site report or a client search. Credits never expire.",
-  zh: "每次可生成一份选址报告或查询一次企业客户，永久有效。",
+  zh: "可用于选址报告或企业客户查询，永久有效。",
 };
 const MEMBER_USE: Wording = {
   en: "Up to 200 site reports a day, all district data and members' courses.",
-  zh: "每天最多 200 份选址报告，可查看全部区县数据和会员课程。",
+  zh: "每天至多 200 份报告，含全部区县数据和会员课程。",
 };
 
 export const PRODUCTS: Record<ProductId, ProductTerms> = {

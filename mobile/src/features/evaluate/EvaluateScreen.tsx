@@ -2,10 +2,10 @@ import { isRoughMatch } from "@hotel-invest/common/geo";
 import type { RadiusKm } from "@hotel-invest/common/report";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
-import { Keyboard, View, type TextInput } from "react-native";
+import { Keyboard, useWindowDimensions, View, type TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CHINA, MapView } from "@/components/map";
-import { IconButton, Notice, OfflineBanner, toast } from "@/components/ui";
+import { cn, IconButton, Notice, OfflineBanner, toast } from "@/components/ui";
 import { LocateButton, PlaceSearch, placeStrings, useLocate, usePinFocus } from "@/features/places";
 import { useStrings } from "@/i18n";
 import { evaluateStrings } from "./evaluate.strings";
@@ -14,11 +14,14 @@ import { movedTo, useSite, type Site } from "./useSite";
 
 const USUAL_RADIUS_KM = 3;
 const SEARCH_BAR_HEIGHT = 60;
+/** From this width the panel stands beside the circle, and takes no room from it. */
+const SIDE_PANEL_FROM = 1100;
 
 export function EvaluateScreen(): ReactElement {
   const strings = useStrings(evaluateStrings);
   const words = useStrings(placeStrings);
   const { top } = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width >= SIDE_PANEL_FROM;
   const [site, setSite] = useSite();
   const [radiusKm, setRadiusKm] = useState<RadiusKm>(USUAL_RADIUS_KM);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -59,7 +62,7 @@ export function EvaluateScreen(): ReactElement {
         focus={view.focus ?? CHINA}
         pin={site}
         radiusKm={radiusKm}
-        inset={{ top: top + SEARCH_BAR_HEIGHT, bottom: panelHeight }}
+        inset={{ top: top + SEARCH_BAR_HEIGHT, bottom: isWide ? 0 : panelHeight }}
         onPressMap={(point) => {
           Keyboard.dismiss();
           view.follow(point);
@@ -76,7 +79,10 @@ export function EvaluateScreen(): ReactElement {
         <LocateButton locating={locating} onPress={() => void goToDevice()} />
       </View>
       <View
-        className="max-h-[62%] w-full max-w-content self-center rounded-t-2xl border-t border-border bg-card shadow-lg"
+        className={cn(
+          "max-h-[62%] rounded-t-2xl border-t border-border bg-card shadow-lg",
+          isWide ? "mr-3 w-[360px] self-end border-x" : "w-full max-w-content self-center",
+        )}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       >
         <SitePanel

@@ -14,7 +14,7 @@ export const industryStrings = defineStrings({
     },
     noPerformance: "Too few hotels here report results to show rates and occupancy.",
     basis:
-      "Rates and occupancy are totals of the hotels that report results, in groups of five or more.",
+      "Rates and occupancy are pooled over the hotels that report results, in groups of five or more.",
     cities: (latest: number, most: number) =>
       `The latest month has results from ${latest} cities, against ${most} in the fullest month.`,
     empty: "No data for this area yet",
@@ -31,7 +31,7 @@ export const industryStrings = defineStrings({
     wholeCity: "全市",
     indicators: { hotel_count: "酒店数", adr: "平均房价", occupancy: "出租率", revpar: "单房收益" },
     noPerformance: "该区域上报经营数据的酒店太少，暂不显示房价和出租率。",
-    basis: "房价与出租率按上报经营数据的酒店汇总，每组不少于五家。",
+    basis: "房价与出租率按上报的酒店汇总，每组至少五家。",
     cities: (latest, most) => `最新月份含 ${latest} 个城市的经营数据，最全的月份为 ${most} 个。`,
     empty: "该区域暂无数据",
     emptyHint: "换个城市或区县看看。",

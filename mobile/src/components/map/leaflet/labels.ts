@@ -21,6 +21,8 @@ const FROM_ZOOM: Record<MapLabel["kind"], number> = {
 };
 /** Closer than this, a city's name says nothing. */
 const CITY_UP_TO_ZOOM = 10.5;
+/** Seen whole, the country names only its main cities, not whichever prefecture fills a gap. */
+const COUNTRY_VIEW = { upToZoom: 5, cities: 50 };
 const LETTER = { narrow: 7, wide: 13, height: 18, gap: 7 };
 
 function boxOf(at: L.Point, text: string): L.Bounds {
@@ -50,6 +52,7 @@ function placeLabels(map: L.Map, labels: MapLabel[], language: Language): L.Mark
   const taken: L.Bounds[] = [];
   return labels
     .filter(({ kind }) => zoom >= FROM_ZOOM[kind] && (kind !== "city" || zoom < CITY_UP_TO_ZOOM))
+    .slice(0, zoom < COUNTRY_VIEW.upToZoom ? COUNTRY_VIEW.cities : undefined)
     .filter((label) => view.contains(label))
     .flatMap((label) => {
       const text = (language === "en" && label.nameEn) || label.name;

@@ -18,7 +18,7 @@ export const compareStrings = defineStrings({
     samePlan: "统一按默认方案",
     ownPlans: "按各自的方案",
     legend: "打勾的为该项领先的选址。",
-    unevenRadii: "各报告范围不同，数量和总量不可直接比较。",
+    unevenRadii: "范围不同，数量和总量不可直接比较。",
     leads: "领先",
     tooFew: "请选择两到三份报告",
     choose: "我的报告",

@@ -102,7 +102,11 @@ export function Chapters(): ReactElement {
   const crowdHint = [strings.crowdHint, populationYear && strings.year(populationYear)];
   return (
     <>
-      <Chapter topic={TOPICS.hotels} hint={tapToExplain} before={hasPin && <HotelMapPreview />} />
+      <Chapter
+        topic={TOPICS.hotels}
+        before={hasPin && <HotelMapPreview />}
+        after={<Text variant="caption">{tapToExplain}</Text>}
+      />
       {hasPin && <Rivals />}
       <Chapter
         topic={TOPICS.pipeline}

@@ -19,8 +19,9 @@ section { margin-top: 16px; break-inside: avoid; }
 .warning { margin: 8px 0; padding: 6px 10px; border-radius: 6px; color: ${colors.warning}; background: ${colors["warning-ground"]}; }
 .answer { padding: 12px 14px; border-radius: 10px; background: ${colors.accent}; }
 .answer strong { display: block; color: ${colors.primary}; font-size: 28px; line-height: 1.2; }
-.figures { display: grid; grid-template-columns: repeat(auto-fill, minmax(112px, 1fr)); gap: 8px 12px; margin: 6px 0; }
+.figures { display: grid; grid-template-columns: repeat(6, minmax(min-content, 1fr)); gap: 8px 10px; margin: 6px 0; }
 .figure small, .figure b { display: block; }
+.figure :nth-child(-n + 2) { white-space: nowrap; }
 .figure b { font-size: 14px; }
 .pair { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 10px 22px; }
 .pair section { margin-top: 0; }
