@@ -57,7 +57,7 @@ test("on real files, 陆家嘴 has its hotels, prices and census, and what they 
     screen.getByRole("img", { name: /^年龄结构 · 取自所在区县; 0–14 岁 \d/ }),
   ).toBeAttached();
   await expect(screen).toContainText("周边同档挂牌价的九折");
-  await expect(screen).toContainText("暂无数据：同档出租率、同档房价、同档收益");
+  await expect(screen).toContainText("暂无数据：同档出租率、同档房价、同档单房收益");
   await expect(page.getByTestId("risks")).toContainText("出租率缺少依据");
   await expect(screen).not.toContainText("示例数据");
 });

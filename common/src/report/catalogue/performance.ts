@@ -44,7 +44,7 @@ export const performance = {
   tier_revpar: fromMonths(
     "tier",
     "yuan",
-    ["Tier RevPAR", "同档收益"],
+    ["Tier RevPAR", "同档单房收益"],
     ["What a room of your tier earned a night, sold or not.", "同档酒店每间可售房每晚的收入。"],
     ["room revenue ÷ available in the tier", "同档客房收入 ÷ 同档可售间夜"],
   ),

@@ -41,7 +41,7 @@ export const trend = {
   revpar_yoy: fromMonths(
     "area",
     "change",
-    ["RevPAR YoY", "收益同比"],
+    ["RevPAR YoY", "单房收益同比"],
     ["How the same hotels' RevPAR moved in a year.", "同一批酒店单房收益的同比变化。"],
     ["same-store RevPAR ÷ a year earlier − 1", "同店单房收益 ÷ 一年前 − 1"],
   ),

@@ -43,7 +43,7 @@ function useCostLine(): string {
     : `${strings.cost} · ${strings.balance(creditsLeft)}`;
 }
 
-/** Run and its cost, and the report that the user may already have for the same spot. */
+/** Run and its cost. A report that the user already has for the same spot leads, since it is free. */
 export function RunControls({
   label,
   request,
@@ -69,7 +69,6 @@ export function RunControls({
       )}
       {owned && (
         <Button
-          variant="secondary"
           size="small"
           icon="document-text-outline"
           label={strings.owned(formatDate(owned.createdAt, language, "date"))}
@@ -83,6 +82,7 @@ export function RunControls({
         {beside}
         <Button
           label={label}
+          variant={owned ? "secondary" : "primary"}
           className="flex-1"
           loading={running}
           disabled={!request || disabled || !online}

@@ -18,6 +18,7 @@ import {
 import { formatDate } from "@/i18n";
 import type { Site } from "../library/useReports";
 import { figureStrings } from "./figures.strings";
+import { verdictStrings } from "./verdict.strings";
 
 export const seriesIn = (value: Reading["cityValue"]): Series =>
   Array.isArray(value) ? value : [];
@@ -62,6 +63,12 @@ function caveatsOf({ value, n, of, months, note }: Reading, language: Language):
   ].filter((caveat) => caveat !== false);
 }
 
+function reasonText(id: IndicatorId, { reason = "no_data" }: Reading, language: Language): string {
+  // The money may still come back, only later than the target.
+  if (id === "walk_away_rent" && reason === "no_payback") return verdictStrings[language].noRent;
+  return REASON_NAMES[reason][language];
+}
+
 export function readingText(
   { report, appraisal }: Site,
   id: IndicatorId,
@@ -79,7 +86,7 @@ export function readingText(
   return {
     name: name[language],
     value,
-    reason: value === null ? REASON_NAMES[reading.reason ?? "no_data"][language] : null,
+    reason: value === null ? reasonText(id, reading, language) : null,
     part: leading ? keyLabel(report, id, leading.key, language) : null,
     // A city report would only repeat itself.
     city: report.radiusKm === null ? null : show(reading.cityValue),
