@@ -9,7 +9,7 @@ import type { Section } from "./report.schema.ts";
 export const REASON_NAMES: Record<Reason, Wording> = {
   no_data: { en: "No data", zh: "暂无数据" },
   small_sample: { en: "Sample too small", zh: "样本不足" },
-  confidential: { en: "Too few report to show it", zh: "上报酒店过少，不予披露" },
+  confidential: { en: "Too few hotels report", zh: "上报酒店过少，不予披露" },
   short_history: { en: "History too short", zh: "历史数据不足" },
   needs_input: { en: "Needs your plan", zh: "需填写方案" },
   not_applicable: { en: "Doesn't apply", zh: "不适用" },

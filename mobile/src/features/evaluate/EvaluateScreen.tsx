@@ -1,7 +1,7 @@
 import { isRoughMatch } from "@hotel-invest/common/geo";
 import type { RadiusKm } from "@hotel-invest/common/report";
-import { router } from "expo-router";
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { Keyboard, useWindowDimensions, View, type TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CHINA, MapView } from "@/components/map";
@@ -40,6 +40,8 @@ export function EvaluateScreen(): ReactElement {
   const startAt = useEffectEvent((point: Site | null) => point && !site && jump(point));
   const start = useEffectEvent(() => !site && void locate().then(startAt));
   useEffect(() => void start(), []);
+  // Another screen may have handed over a site, which Run must then be in view for.
+  useFocusEffect(useCallback(() => setFolded(false), []));
 
   async function goToDevice(): Promise<void> {
     const point = await locate();

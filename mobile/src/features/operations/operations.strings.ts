@@ -4,9 +4,9 @@ import { defineStrings } from "@/i18n";
 export const operationsStrings = defineStrings({
   en: {
     title: "Operations analysis",
-    signInReason: "See whether your costs are in line with nearby hotels'.",
+    signInReason: "See whether your costs are in line with those of nearby hotels.",
     empty: "No months entered yet",
-    emptyHint: "Enter a month's revenue and costs to compare them with nearby hotels'.",
+    emptyHint: "Enter a month's revenue and costs to see how they compare with nearby hotels.",
     add: "Enter a month",
     edit: "Edit figures",
     hotel: "Your hotel",

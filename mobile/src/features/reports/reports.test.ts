@@ -72,7 +72,7 @@ test("blanks are named by reason, and a month with no release is a gap", () => {
     { performanceTrend },
   );
   expect(blanksText(site, ["occupancy", "adr", "residents", "workers"], "en")).toEqual([
-    "Too few report to show it: ADR",
+    "Too few hotels report: ADR",
     "No data: Residents, Workers",
   ]);
   expect(performanceChart(site, "occupancy", "en").series[1].values).toEqual([0.7, null, 0.7]);

@@ -1,13 +1,21 @@
+import { TIER_NAMES } from "@hotel-invest/common";
+import { rivalsIn } from "@hotel-invest/common/report";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Notice } from "@/components/ui";
+import { useLanguage } from "@/i18n";
 import { Figure, FigureGrid } from "../figures/Figure";
+import { figureStrings } from "../figures/figures.strings";
 import { useShownSite } from "../figures/site-context";
 import { HEADLINE, PUBLIC_HEADLINE } from "../figures/topics";
 
 /** The tier's results against the city's. Where neither is known, its list prices lead. */
 export function Headline(): ReactElement {
-  const { readings } = useShownSite().appraisal;
+  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const { readings, tier } = appraisal;
   const known = HEADLINE.some((id) => (readings[id].value ?? readings[id].cityValue) != null);
+  if (!known && report.radiusKm !== null && rivalsIn(report, tier).length === 0)
+    return <Notice message={figureStrings[language].noRivals(TIER_NAMES[tier][language])} />;
   if (!known) return <FigureGrid ids={PUBLIC_HEADLINE} others={HEADLINE} large />;
   return (
     <View className="-mr-2 flex-row">
