@@ -11,6 +11,8 @@ import {
 
 const COUNTS = ["added", "changed", "unchanged", "merged"] as const;
 
+const LISTED_CITIES = 20;
+
 const section = (title: string, lines: string[]): string[] =>
   lines.length > 0 ? [title, ...lines.map((line) => `  ${line}`)] : [];
 
@@ -39,12 +41,13 @@ function fileLines({ name, used, ignored }: ImportSummary["files"][number]): str
 function cityLines({ cities }: ImportSummary): string[] {
   const line = (cells: string[], label: string): string =>
     `${cells.map((cell) => cell.padStart(11)).join("")}  ${label}`;
-  const rows = cities.map((city) =>
+  const rows = cities.slice(0, LISTED_CITIES).map((city) =>
     line(
       COUNTS.map((key) => formatNumber(city[key])),
       `${city.name.zh} ${city.name.en} ${city.code}`,
     ),
   );
+  if (cities.length > rows.length) rows.push(`  and ${cities.length - rows.length} more cities`);
   return rows.length > 0 ? [line([...COUNTS], "city"), ...rows] : [];
 }
 
@@ -80,7 +83,7 @@ export function summaryText(
   return [
     ...repeatedFiles.map(
       ({ name, importId }) =>
-        `${name} was imported before, as import ${importId}, and is left out. Give --as-of to take it again.`,
+        `${name} was imported before, as import ${importId}, and is left out. Give --as-of to take it again; to mend a wrong --datum, run \`import undo\` first.`,
     ),
     ...files.flatMap(fileLines),
     ...section(

@@ -75,10 +75,13 @@ function readHeader(cell: string): Header {
   return { keys: [...keys, wordKey(name)], exponent: MULTIPLIERS[unit[1]] ?? 0 };
 }
 
+/** A column named by its number, as in #4. */
+const NUMBERED = /^#(\d+)$/;
+
 export function knowsHeader(fields: Fields, named: Record<string, string> = {}): KnowsHeader {
   const known = new Set([
     ...Object.values(fields).flatMap(({ spellings }) => spellings),
-    ...Object.values(named).map(wordKey),
+    ...Object.values(named).flatMap((given) => (NUMBERED.test(given) ? [] : wordKey(given))),
   ]);
   return (cell) => cell.length < 200 && readHeader(cell).keys.some((key) => key && known.has(key));
 }
@@ -93,7 +96,7 @@ export function findColumns(
   const placesOf = (key: string): number[] =>
     headers.flatMap(({ keys }, index) => (key && keys.includes(key) ? index : []));
   function placesNamed(given: string): number[] {
-    const position = Number(/^#(\d+)$/.exec(given)?.[1]);
+    const position = Number(NUMBERED.exec(given)?.[1]);
     if (position >= 1 && position <= header.length) return [position - 1];
     const exact = header.flatMap((cell, index) => (given && cell.trim() === given ? index : []));
     return exact.length > 0 ? exact : placesOf(wordKey(given));

@@ -97,6 +97,13 @@ describe("the same table, saved another way", () => {
   });
 });
 
+test("columns chosen by number never make a row of data the header", async () => {
+  const file = [",店,x度,y度,a,b", "0,云杉,121.4,31.2,9,9", "1,望湖,121.5,31.2,2,3"];
+  const summary = await take("hotels", file, { columns: { name: "#2", lng: "#3", lat: "#4" } });
+  expect(summary.totals.added).toBe(2);
+  expect(summary.notes.map(({ en }) => en)).toEqual([expect.stringContaining("has a price")]);
+});
+
 test("field case Import: a GBK file of two lines is the same as in UTF-8", async () => {
   for (const name of ["汉庭", "如家酒店", "速8", "喆啡"]) {
     await take("hotels", iconv.encode(`name,lat,lng\n${name},31.2,121.4`, "gbk"));

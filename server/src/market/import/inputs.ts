@@ -10,7 +10,7 @@ import type { TableSpec } from "./tables/table-spec.ts";
 
 export interface Input extends InputFile {
   sheet: Sheet;
-  /** Of the file, and of which sheet. */
+  /** Of the file, and of the sheet and columns that are read. */
   fingerprint: string;
   source: string;
   columns: Column[];
@@ -95,8 +95,8 @@ function refuseMissingColumns(file: InputFile, reading: Reading, sheet: Sheet): 
   if (missing.length === 0) return;
   const present = sheet.header.filter(Boolean).join(", ").slice(0, 600);
   throw refuseFile(file, {
-    en: `no column was recognised as ${missing.map(({ name }) => name).join(" or ")}. Its columns are: ${present}. Name the right one with --column ${missing[0].name}=HEADER.`,
-    zh: `找不到“${missing.map(({ label }) => label).join("”“")}”列。现有的列：${present}。请指定对应的列。`,
+    en: `no column was recognised as ${missing.map(({ name }) => name).join(" or ")}. Its columns are: ${present}. Name the right one with --column ${missing[0].name}=HEADER. ${spec.advice?.en ?? ""}`.trim(),
+    zh: `找不到“${missing.map(({ label }) => label).join("”“")}”列。现有的列：${present}。请指定对应的列。${spec.advice?.zh ?? ""}`,
   });
 }
 
@@ -127,12 +127,13 @@ export async function openInput(file: InputFile, options: ImportOptions): Promis
   if (!options.datum && inUse.some((key) => COORDINATE_KEYS.includes(key))) {
     throw refuseFile(file, NEEDS_DATUM);
   }
+  const columns = matched.filter(({ key }) => inUse.includes(key));
   return {
     ...file,
     sheet,
-    fingerprint: sheet.name ? `${sha256}/${sheet.name}` : sha256,
+    fingerprint: [sha256, sheet.name, ...columns.map(({ key, index }) => key + index)].join("/"),
     source: options.source ?? parsePath(file.name).name,
-    columns: matched.filter(({ key }) => inUse.includes(key)),
+    columns,
     lineOffset: Infinity,
   };
 }

@@ -63,13 +63,14 @@ test("a later import wins, an empty cell erases nothing, and snapshots build the
   ).toEqual([28_000, 30_000, 32_000]);
 });
 
-test("a file that was imported before changes nothing, unless its month is given", async () => {
+test("a file that was imported before changes nothing, unless its month or other columns are given", async () => {
   const file = (price: number) => `name,lat,lng,price\n云杉,${north(0)},${price}`;
   await take("hotels", file(300));
   await take("hotels", file(400));
   expect((await take("hotels", file(300))).outcome).toBe("repeated");
   expect(await hotel("list_price")).toEqual({ list_price: 40_000 });
   expect((await take("hotels", file(300), { asOf: "2026-01" })).outcome).toBe("taken");
+  expect((await take("hotels", file(300), { columns: { list_price: "" } })).outcome).toBe("taken");
 });
 
 describe("brand and tier", () => {

@@ -23,6 +23,7 @@ import {
   lateLines,
   listRepeats,
   NO_ROWS,
+  notesOnHeaders,
   notesOnSums,
 } from "./summary.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
@@ -139,7 +140,7 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
     badRows: 0,
     faults: [],
     lateRows: [],
-    notes: [],
+    notes: notesOnHeaders(inputs),
   };
   if (inputs.length === 0) return summary;
 

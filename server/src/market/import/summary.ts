@@ -23,6 +23,15 @@ export function describeColumns({ name, sheet, columns }: Input): ImportSummary[
   };
 }
 
+/** Rows above a header are passed over, and that must never go unseen. */
+export const notesOnHeaders = (inputs: Input[]): Wording[] =>
+  inputs
+    .filter(({ sheet }) => sheet.headerRow > 1)
+    .map(({ name, sheet: { headerRow } }) => ({
+      en: `${name}: the header is row ${headerRow}, so the rows above it are not read.`,
+      zh: `${name}：表头在第 ${headerRow} 行，其上各行不会读取。`,
+    }));
+
 export async function countRows(
   db: Database,
   table: PgTable,

@@ -31,17 +31,17 @@ export const HEADER_WINDOW = 30;
 export const refuseFile = ({ name }: InputFile, { en, zh }: Wording): MarketRefusal =>
   new MarketRefusal({ en: `${name}: ${en}`, zh: `${name}：${zh}` });
 
-const width = ({ header }: Heading): number => header.filter((cell) => cell.trim()).length;
+const words = ({ header }: Heading): number => header.filter((cell) => /\p{L}/u.test(cell)).length;
 
-/** The one that names the most known columns, or else the widest. Of equals, the first. */
+/** The one that names the most known columns, or else has the most words. Of equals, the first. */
 export function likeliest<Candidate extends Heading>(
   candidates: Candidate[],
 ): Candidate | undefined {
   // A line of export details may hold one known word by chance.
   const known = (heading: Heading): number => (heading.known > 1 ? heading.known : 0);
   return candidates
-    .filter((heading) => width(heading) > 0)
-    .sort((a, b) => known(b) - known(a) || width(b) - width(a))[0];
+    .filter(({ header }) => header.some((cell) => cell.trim()))
+    .sort((a, b) => known(b) - known(a) || words(b) - words(a))[0];
 }
 
 export const findHeading = (rows: string[][], knows: KnowsHeader): Heading | undefined =>

@@ -114,6 +114,10 @@ export const hotelMonthsSpec = tableSpec({
     ["available"],
     ["hourlySold"],
   ],
+  advice: {
+    en: "hotel_id is the id that a hotels file gave. list_price is shown to users, so never give an achieved rate (ADR) for it: give sold with room_revenue, which stay confidential.",
+    zh: "酒店 ID 是酒店表中的 ID。挂牌价会向用户公开，请勿填入平均房价（ADR）；经营数据请用保密的“已售间夜”和“客房收入”。",
+  },
   period: "month",
   rowMaker: async (context) =>
     rowsOfHotels(context, (values) => revenueFault(values.sold, values.roomRevenue) ?? values),

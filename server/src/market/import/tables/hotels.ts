@@ -70,7 +70,11 @@ const fields = {
     eventMonth,
     "",
   ),
-  rating: optional("rating 评分 点评分 用户评分 酒店评分 综合评分 score", rating, "4.7"),
+  rating: optional(
+    "rating 评分 点评分 用户评分 酒店评分 综合评分 携程评分 美团评分 score",
+    rating,
+    "4.7",
+  ),
 };
 
 /** Every id that the import gave a hotel, those of merged rows too. */
@@ -89,6 +93,19 @@ async function noteEstimates({ db, notes }: ImportContext): Promise<void> {
   notes.push({
     en: `Estimated: the brand of ${brands} from the name, and the tier of ${tiers} from the price.`,
     zh: `估算：${brands} 家按名称识别品牌，${tiers} 家按价格推定档次。`,
+  });
+}
+
+async function noteLackOfPrices({ db, stored, notes }: ImportContext): Promise<void> {
+  const priced = await queryRows(
+    db,
+    sql`select id from staged given left join ${stored(hotels)} old using (id)
+      where coalesce(given.list_price, old.list_price) is not null limit 1`,
+  );
+  if (priced.length > 0) return;
+  notes.push({
+    en: "None of these hotels has a price, and without prices a report gives no rent. If the file has one, import it again with --column list_price=HEADER.",
+    zh: "这些酒店都没有价格，报告将无法测算租金。若文件中有价格列，请指定为“挂牌价”后再次导入。",
   });
 }
 
@@ -145,6 +162,7 @@ export const hotelsSpec = tableSpec({
   async prepare(context) {
     await prepareHotels(context);
     await noteEstimates(context);
+    await noteLackOfPrices(context);
     const price = {
       hotel_id: sql`id`,
       month: sql`${context.asOf}::smallint`,

@@ -43,6 +43,8 @@ export interface TableSpec<Declared extends Fields = Fields> {
   fields: Declared;
   /** Besides the required fields: the file must have every field of one of these sets. */
   needsOneOf?: string[][];
+  /** For someone whose file lacks a column, where a guess would do harm. */
+  advice?: Wording;
   /** The column that says what time a row is about. */
   period?: "month" | "year";
   rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
