@@ -91,14 +91,14 @@ test("a comparison marks the leader, and none among ties, blanks or part-years",
   const rows = comparisonRows(sites, "en");
   const leaders = (title) =>
     rows.find((row) => row.title === title).cells.map((cell) => cell.leads);
-  expect(["Tier occupancy", "Metro", "Tier ADR", "Tier price", "Tier RevPAR"].map(leaders)).toEqual(
-    [
-      [false, true],
-      [true, false],
-      [false, false],
-      [false, false],
-      [false, false],
-    ],
-  );
+  expect(
+    ["Tier occupancy", "Metro", "Tier ADR", "Tier list price", "Tier RevPAR"].map(leaders),
+  ).toEqual([
+    [false, true],
+    [true, false],
+    [false, false],
+    [false, false],
+    [false, false],
+  ]);
   expect(rows.map((row) => row.title)).not.toContain("Residents");
 });
