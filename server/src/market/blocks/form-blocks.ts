@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Point, Tier } from "@hotel-invest/common";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { insertMany } from "../../db/bulk.ts";
 import { type Database, queryRows } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
@@ -15,6 +15,8 @@ export interface Forming {
   geography: Geography;
   journal: Journal;
   cityCodes: string[];
+  /** A query for the ids of the hotels whose rows were written, if not all were. */
+  written?: SQL;
 }
 
 interface Waiting {
@@ -23,27 +25,39 @@ interface Waiting {
   members: (Point & { id: number; name: string })[];
 }
 
+const IS_WAITING = sql`tier is not null and kind is distinct from 'homestay'
+  and not exists (select from ${blockMembers} where hotel_id = hotel.id)
+  and (
+    exists (select from ${hotelMonths} where hotel_id = hotel.id and sold is not null)
+    or exists (select from ${guests} where hotel_id = hotel.id)
+    or exists (select from ${costs} where hotel_id = hotel.id)
+  )`;
+
+/** Too few were waiting before, so only a city where one of the written hotels waits can gain a block. */
+async function citiesToLookIn(tx: Database, { cityCodes, written }: Forming): Promise<string[]> {
+  if (!written) return cityCodes;
+  const rows = await queryRows<{ code: string }>(
+    tx,
+    sql`select distinct city_code as code from ${hotels} hotel
+      where id in (${written}) and ${IS_WAITING}`,
+  );
+  return rows.map(({ code }) => code);
+}
+
 const waitingHotels = (tx: Database, cityCodes: string[]): Promise<Waiting[]> =>
   queryRows(
     tx,
     sql`
       select city_code as "cityCode", tier,
         json_agg(json_build_object('id', id, 'name', name, 'lat', lat, 'lng', lng)) as members
-      from ${hotels} h
-      where ${isAnyOf(sql`city_code`, cityCodes)}
-        and tier is not null and kind is distinct from 'homestay'
-        and not exists (select from ${blockMembers} where hotel_id = h.id)
-        and (
-          exists (select from ${hotelMonths} where hotel_id = h.id and sold is not null)
-          or exists (select from ${guests} where hotel_id = h.id)
-          or exists (select from ${costs} where hotel_id = h.id)
-        )
+      from ${hotels} hotel where ${isAnyOf(sql`city_code`, cityCodes)} and ${IS_WAITING}
       group by 1, 2 order by 1, 2`,
   );
 
 /** Puts reporting hotels that have no block into new ones. Gives the first new id, if any formed. */
 export async function formBlocks(tx: Database, forming: Forming): Promise<number | null> {
-  const { geography, journal, cityCodes } = forming;
+  const { geography, journal } = forming;
+  const cityCodes = await citiesToLookIn(tx, forming);
   const firstId = await firstFreeId(tx, blocks);
   const formed: (typeof blocks.$inferInsert)[] = [];
   const seated: (typeof blockMembers.$inferInsert)[] = [];

@@ -34,7 +34,7 @@ async function computeSums(tx: Database, sums: BlockSums, release: Release): Pro
     )
     insert into fresh_sums select ${nameList(columnNames(sums.released))}
     from (${sums.query(release.periods)}) sums`);
-  await tx.execute(sql`analyze fresh_sums`);
+  await tx.execute(sql`analyze fresh_sums (${nameList(sums.unit)})`);
 }
 
 /** Hourly nights have a release of their own, which may come after the rest of their month's. */

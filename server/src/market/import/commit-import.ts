@@ -8,7 +8,7 @@ import { settleBlocks, type Settled } from "../blocks/settle-blocks.ts";
 import { applyChanges, citiesChanging } from "../store/changes.ts";
 import { claimIds } from "../store/ids.ts";
 import { imports } from "../store/imports.table.ts";
-import { journalOf } from "../store/journal.ts";
+import { type Journal, journalOf } from "../store/journal.ts";
 import { clearMarket, publish } from "../store/state.ts";
 import { dropOldJournals } from "../store/undo.ts";
 import type { Input } from "./inputs.ts";
@@ -59,12 +59,30 @@ function freshness({ options, context }: PreparedImport, periods: number[]): Mon
   return Math.min(month, monthAt(new Date()));
 }
 
+/** New room counts or tiers may let blocks form. Restating with hotels looks at every period again. */
+async function settle(
+  tx: Database,
+  { options: { table, restate }, context: { geography } }: PreparedImport,
+  { journal, cityCodes, periods }: { journal: Journal; cityCodes: string[]; periods: number[] },
+): Promise<Settled> {
+  const isHotels = table === "hotels";
+  if (!isHotels && !("hotelId" in TABLE_SPECS[table].fields)) return { released: 0, outdated: [] };
+  return settleBlocks(tx, {
+    journal,
+    cityCodes,
+    geography,
+    restate,
+    written: isHotels ? sql`select id from staged` : sql`select hotel_id from staged`,
+    periods: isHotels && restate ? undefined : { [table]: periods },
+  });
+}
+
 export async function commitImport(
   tx: Database,
   prepared: PreparedImport,
 ): Promise<{ importId: number; settled: Settled }> {
   const { options, context, inputs, tables, totals } = prepared;
-  const { table: tableName, restate, ranBy } = options;
+  const { table: tableName, ranBy } = options;
   const spec = TABLE_SPECS[tableName];
   const periods = spec.period ? await distinctStaged<number>(tx, spec.period) : [];
   const credited = await citiesBySource(tx, inputs);
@@ -96,15 +114,7 @@ export async function commitImport(
   }
   await spec.finish?.(tx, journal);
 
-  // New room counts or tiers may let blocks form. Restating with hotels looks at every period again.
-  const concernsBlocks = tableName === "hotels" || "hotelId" in spec.fields;
-  const settled = await settleBlocks(tx, {
-    geography: context.geography,
-    journal,
-    restate,
-    cityCodes: concernsBlocks ? cityCodes : [],
-    periods: tableName === "hotels" && restate ? undefined : { [tableName]: periods },
-  });
+  const settled = await settle(tx, prepared, { journal, cityCodes, periods });
   await dropOldJournals(tx);
   await publish(tx, { sample: false, cityCodes, boundariesChanged: tableName === "boundaries" });
   return { importId, settled };
