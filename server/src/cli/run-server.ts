@@ -15,16 +15,20 @@ interface ServerPlan {
   host: string;
   port: number;
   prepare?(services: Services): Promise<unknown>;
+  /** Runs once it listens. A stop waits for it. */
+  warmUp?(services: Services): Promise<void>;
   announce?(listener: Listener): void;
 }
 
 const SWEEP_EVERY_MS = 10 * 60_000;
 
-function keepSweeping(services: Services): NodeJS.Timeout {
-  const warn = (error: unknown): void =>
-    services.log.warn({ failure: failureCode(error) }, "sweep failed");
-  return setInterval(() => sweepExpired(services).catch(warn), SWEEP_EVERY_MS);
-}
+const warnOf =
+  ({ log }: Services, chore: string) =>
+  (error: unknown): void =>
+    log.warn({ failure: failureCode(error) }, `${chore} failed`);
+
+const keepSweeping = (services: Services): NodeJS.Timeout =>
+  setInterval(() => sweepExpired(services).catch(warnOf(services, "sweep")), SWEEP_EVERY_MS);
 
 export async function runServer(plan: ServerPlan): Promise<void> {
   // Loaded here, so that the commands that serve nothing don't wait for every route.
@@ -40,10 +44,11 @@ export async function runServer(plan: ServerPlan): Promise<void> {
     console.log(`Listening on ${listener.url}`);
     plan.announce?.(listener);
     const sweeper = keepSweeping(services);
+    const warming = plan.warmUp?.(services).catch(warnOf(services, "warm-up"));
     await stopAsked;
     clearInterval(sweeper);
     plan.log.info("stopping");
-    await listener.close();
+    await Promise.all([listener.close(), warming]);
   } finally {
     await close();
   }

@@ -1,7 +1,6 @@
 import { Command } from "commander";
 import { liveLog } from "../http/request-log.ts";
 import type { Services } from "../http/services.ts";
-import { holdsSample } from "../market/store/state.ts";
 import { liveSettings } from "./environment.ts";
 import { dataDirOption, portOption, storageOf, type StorageOptions } from "./options.ts";
 import { runServer } from "./run-server.ts";
@@ -15,12 +14,6 @@ function warnOfGaps({ config, log }: Services): void {
   }
 }
 
-async function prepare(services: Services): Promise<void> {
-  warnOfGaps(services);
-  const isEmpty = (await holdsSample(services.db)) === undefined;
-  if (!isEmpty) await (await import("./warm-up.ts")).warmUp(services);
-}
-
 export const serveCommand = new Command("serve")
   .description("run the live backend on PostgreSQL, set up as in docs/going-live.md")
   .addOption(portOption())
@@ -32,6 +25,7 @@ export const serveCommand = new Command("serve")
       log: liveLog(logLevel),
       host,
       port: options.port,
-      prepare,
+      prepare: async (services) => warnOfGaps(services),
+      warmUp: async (services) => (await import("./warm-up.ts")).warmUp(services),
     });
   });

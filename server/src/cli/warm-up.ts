@@ -3,9 +3,10 @@ import { countryFigures } from "../features/industry/country.ts";
 import { searchPlaces } from "../geo/search/search-places.ts";
 import type { Services } from "../http/services.ts";
 
-/** Works out what a process keeps about the whole country, so that no user waits seconds for it. */
+/** Works out what a process keeps about the whole country, before any user has to wait for it. */
 export async function warmUp({ db, market }: Services): Promise<void> {
   const view = await market.view();
+  if (view.cities.size === 0) return;
   await Promise.all([
     countryFigures(view, db),
     storeCounts(view, db),

@@ -8,8 +8,8 @@ import type { Database } from "../db/database.ts";
 import { places } from "../market/market.table.ts";
 import type { MarketView } from "../market/market.ts";
 import type { Geography } from "./geography.ts";
-import { shortName } from "./names.ts";
-import { townsOf } from "./towns.ts";
+import { englishPlaceName, shortName } from "./names.ts";
+import { placeTown, towns } from "./towns.ts";
 
 /** The widest view, in degrees, that shows each thing. */
 const SHOWN_UP_TO = { cityOutlines: 30, districts: 6, towns: 1.2, places: 1.2 };
@@ -40,11 +40,16 @@ function landIn(geography: Geography, bounds: Bounds, span: number): BaseMap["la
       : span > SHOWN_UP_TO.districts
         ? "city"
         : "district";
+  const tolerance = span * TOLERANCE;
+  // Digits finer than a tenth of the tolerance would only lengthen the reply.
+  const scale = 10 ** Math.min(6, Math.ceil(1 - Math.log10(tolerance)));
+  const rounded = (degree: number): number => Math.round(degree * scale) / scale;
   return geography.outlines(bounds, level).map((shape) =>
     shape
       .outline()
-      .map((ring) => simplify(ring, span * TOLERANCE).map(({ x, y }): [number, number] => [y, x]))
-      .filter((ring) => ring.length > 3),
+      .map((ring) => simplify(ring, tolerance))
+      .filter((ring) => ring.length > 3)
+      .map((ring) => ring.map(({ x, y }): [number, number] => [rounded(y), rounded(x)])),
   );
 }
 
@@ -67,8 +72,9 @@ const districtLabels = (geography: Geography, bounds: Bounds): MapLabel[] =>
     .map(({ name, nameEn, centre }) => ({ kind: "district", name, nameEn, ...centre }));
 
 const townLabels = (geography: Geography, bounds: Bounds): MapLabel[] =>
-  townsOf(geography)
+  towns()
     .filter(({ centre }) => within(bounds, centre))
+    .flatMap((town) => placeTown(town, geography) ?? [])
     .map(({ names, nameEn, centre }) => ({ kind: "town", name: names[0], nameEn, ...centre }));
 
 async function placeLabels(
@@ -94,7 +100,7 @@ async function placeLabels(
       places.id,
     )
     .limit(MAX_PLACES);
-  return rows.map((row) => ({ ...row, nameEn: null }));
+  return rows.map((row) => ({ ...row, nameEn: englishPlaceName(row.name, row.kind) }));
 }
 
 export async function drawBaseMap(

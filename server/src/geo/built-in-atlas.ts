@@ -29,10 +29,11 @@ function partsOf(area: Region): Region[] {
 }
 
 function readRegions(code: string): Region[] {
-  const file: MapFile = JSON.parse(readFileSync(join(mapFolder(), `${code}.json`), "utf8"));
+  // The files are nearly all digits, and are read much sooner if only the names are decoded.
+  const file: MapFile = JSON.parse(readFileSync(join(mapFolder(), `${code}.json`), "latin1"));
   return file.features.map(({ properties: { adcode, name, center }, geometry }) => ({
     code: String(adcode),
-    name,
+    name: Buffer.from(name, "latin1").toString(),
     seat: { lat: center[1], lng: center[0] },
     shape: new Shape(geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates),
   }));

@@ -1,5 +1,6 @@
 /** Answers geography's questions from an atlas, reading no more of it than they need. */
 import type { Bounds, Point } from "@hotel-invest/common";
+import Flatbush from "flatbush";
 import { cityCodeOf, provinceCodeOf } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
@@ -99,8 +100,15 @@ export function indexAtlas(atlas: Atlas): Geography {
   const indexed = atlas.cities.map((city) => indexCity(city, distinctEnglishName(city, taken)));
   const byCode = new Map(indexed.map(({ city }) => [city.code, city]));
   const cityOf = (code: string): City | undefined => byCode.get(cityCodeOf(code));
-  const reaching = (bounds: Bounds): IndexedCity[] =>
-    indexed.filter(({ source }) => overlap(source.reach, bounds));
+  const reaches = new Flatbush(indexed.length);
+  for (const { reach } of atlas.cities)
+    reaches.add(reach.west, reach.south, reach.east, reach.north);
+  reaches.finish();
+  const reaching = ({ west, south, east, north }: Bounds): IndexedCity[] =>
+    reaches
+      .search(west, south, east, north)
+      .sort((a, b) => a - b)
+      .map((at) => indexed[at]);
 
   function landsIn(bounds: Bounds): Land[] {
     const found = [];

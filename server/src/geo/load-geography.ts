@@ -1,6 +1,7 @@
 /** The geography in force on a database: its imported boundaries, or else the built-in ones. */
 import type { Database } from "../db/database.ts";
 import { boundaries, marketState } from "../market/market.table.ts";
+import { isMainland } from "./area-codes.ts";
 import { builtInAtlas } from "./built-in-atlas.ts";
 import type { Geography } from "./geography.ts";
 import { importedAtlas, type Boundary } from "./imported-atlas.ts";
@@ -10,7 +11,9 @@ import { lazy } from "../memo.ts";
 export const builtInGeography: () => Geography = lazy(() => indexAtlas(builtInAtlas()));
 
 export const geographyOf = (imported: Boundary[]): Geography =>
-  imported.length > 0 ? indexAtlas(importedAtlas(imported)) : builtInGeography();
+  imported.some(({ code }) => isMainland(code))
+    ? indexAtlas(importedAtlas(imported))
+    : builtInGeography();
 
 const loaded = new WeakMap<Database, { version: number; geography: Geography }>();
 

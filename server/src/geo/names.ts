@@ -1,4 +1,5 @@
 /** Short and English forms of place names. */
+import type { PlaceKind } from "@hotel-invest/common/market";
 import { customPinyin, pinyin } from "pinyin-pro";
 
 // Characters that are read otherwise in a place's name.
@@ -75,12 +76,31 @@ const SUFFIX = new RegExp(
 /** 上海 for 上海市, and 延边 for 延边朝鲜族自治州. Two characters always remain, as in 沛县. */
 export const shortName = (name: string): string => name.replace(SUFFIX, "");
 
-export function englishName(name: string): string {
-  const short = shortName(name);
-  const spelt = pinyin(short, { toneType: "none", type: "array", nonZh: "consecutive" })
+function romanised(name: string): string {
+  const spelt = pinyin(name, { toneType: "none", type: "array", nonZh: "consecutive" })
     .map((syllable, index) => (index > 0 && /^[aeo]/.test(syllable) ? `'${syllable}` : syllable))
     .join("");
-  return CONVENTIONAL[short] ?? spelt.charAt(0).toUpperCase() + spelt.slice(1);
+  return CONVENTIONAL[name] ?? spelt.charAt(0).toUpperCase() + spelt.slice(1);
+}
+
+export const englishName = (name: string): string => romanised(shortName(name));
+
+/** The kinds of place that people know by their pinyin. */
+export const SPELT_KINDS: PlaceKind[] = ["metro", "rail", "airport", "landmark", "scenic"];
+
+const ENDINGS: [RegExp, string][] = [
+  [/(国际)?机场$/, " Airport"],
+  [/(火车)?站$/, " Station"],
+  [/广场$/, " Square"],
+  [/公园$/, " Park"],
+  [/路$/, " Road"],
+];
+
+/** Imported places have no English names, so this is pinyin, as on signs: Hongqiao Airport. */
+export function englishPlaceName(name: string, kind: PlaceKind): string | null {
+  if (!SPELT_KINDS.includes(kind)) return null;
+  const [ending, word] = ENDINGS.find(([ending]) => ending.test(name)) ?? ["", ""];
+  return `${romanised(name.replace(ending, ""))}${word}`.trim();
 }
 
 /** Chinese text in plain pinyin letters. Anything else in it, line breaks included, is kept. */

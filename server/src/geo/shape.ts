@@ -18,50 +18,48 @@ export function boundsOfAll(boxes: Bounds[]): Bounds {
   };
 }
 
-/** Each edge as x1, y1, x2, y2, in one flat array: a tenth of the memory of nested pairs. */
-function edgesOf(ring: number[][]): Float64Array {
-  const edges = new Float64Array(ring.length * 4);
-  ring.forEach((from, index) => {
-    const to = ring[(index + 1) % ring.length];
-    edges[index * 4] = from[0];
-    edges[index * 4 + 1] = from[1];
-    edges[index * 4 + 2] = to[0];
-    edges[index * 4 + 3] = to[1];
-  });
-  return edges;
+/** A closed ring as x, y, x, y… in one flat array: a tenth of the memory of nested pairs. */
+function flatRing(ring: number[][]): Float64Array {
+  const points = new Float64Array((ring.length + 1) * 2);
+  for (let index = 0; index <= ring.length; index++) {
+    const point = ring[index % ring.length];
+    points[index * 2] = point[0];
+    points[index * 2 + 1] = point[1];
+  }
+  return points;
 }
 
-function ringAreaKm2(edges: Float64Array): number {
+function ringAreaKm2(points: Float64Array): number {
   let sum = 0;
-  for (let at = 0; at < edges.length; at += 4) {
-    const middleLat = ((edges[at + 1] + edges[at + 3]) / 2) * RADIANS_PER_DEGREE;
-    sum += (edges[at + 2] - edges[at]) * RADIANS_PER_DEGREE * Math.sin(middleLat);
+  for (let at = 0; at < points.length - 2; at += 2) {
+    const middleLat = ((points[at + 1] + points[at + 3]) / 2) * RADIANS_PER_DEGREE;
+    sum += (points[at + 2] - points[at]) * RADIANS_PER_DEGREE * Math.sin(middleLat);
   }
   return Math.abs(sum) * EARTH_RADIUS_KM ** 2;
 }
 
 export class Shape {
   readonly bounds: Bounds = { south: 90, west: 180, north: -90, east: -180 };
-  private readonly rings: { edges: Float64Array; isHole: boolean }[];
+  private readonly rings: { points: Float64Array; isHole: boolean }[];
 
   constructor(polygons: Polygons) {
     this.rings = polygons.flatMap((rings) =>
-      rings.map((ring, index) => ({ edges: edgesOf(ring), isHole: index > 0 })),
+      rings.map((ring, index) => ({ points: flatRing(ring), isHole: index > 0 })),
     );
     const { bounds } = this;
-    for (const { edges } of this.rings) {
-      for (let at = 0; at < edges.length; at += 4) {
-        bounds.west = Math.min(bounds.west, edges[at]);
-        bounds.east = Math.max(bounds.east, edges[at]);
-        bounds.south = Math.min(bounds.south, edges[at + 1]);
-        bounds.north = Math.max(bounds.north, edges[at + 1]);
+    for (const { points } of this.rings) {
+      for (let at = 0; at < points.length - 2; at += 2) {
+        bounds.west = Math.min(bounds.west, points[at]);
+        bounds.east = Math.max(bounds.east, points[at]);
+        bounds.south = Math.min(bounds.south, points[at + 1]);
+        bounds.north = Math.max(bounds.north, points[at + 1]);
       }
     }
   }
 
   get areaKm2(): number {
     return this.rings.reduce(
-      (sum, { edges, isHole }) => sum + (isHole ? -1 : 1) * ringAreaKm2(edges),
+      (sum, { points, isHole }) => sum + (isHole ? -1 : 1) * ringAreaKm2(points),
       0,
     );
   }
@@ -69,11 +67,11 @@ export class Shape {
   /** The longitudes at which the outline crosses a parallel. */
   private crossings(lat: number): number[] {
     const lngs = [];
-    for (const { edges } of this.rings) {
-      for (let at = 0; at < edges.length; at += 4) {
-        if (edges[at + 1] > lat === edges[at + 3] > lat) continue;
-        const along = (lat - edges[at + 1]) / (edges[at + 3] - edges[at + 1]);
-        lngs.push(edges[at] + along * (edges[at + 2] - edges[at]));
+    for (const { points } of this.rings) {
+      for (let at = 0; at < points.length - 2; at += 2) {
+        if (points[at + 1] > lat === points[at + 3] > lat) continue;
+        const along = (lat - points[at + 1]) / (points[at + 3] - points[at + 1]);
+        lngs.push(points[at] + along * (points[at + 2] - points[at]));
       }
     }
     return lngs;
@@ -89,12 +87,12 @@ export class Shape {
   edgeDistanceKm({ lat, lng }: Point): number {
     const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
     let nearest = Infinity;
-    for (const { edges } of this.rings) {
-      for (let at = 0; at < edges.length; at += 4) {
-        const x = (edges[at] - lng) * narrowing;
-        const y = edges[at + 1] - lat;
-        const dx = (edges[at + 2] - edges[at]) * narrowing;
-        const dy = edges[at + 3] - edges[at + 1];
+    for (const { points } of this.rings) {
+      for (let at = 0; at < points.length - 2; at += 2) {
+        const x = (points[at] - lng) * narrowing;
+        const y = points[at + 1] - lat;
+        const dx = (points[at + 2] - points[at]) * narrowing;
+        const dy = points[at + 3] - points[at + 1];
         const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
         nearest = Math.min(nearest, (x + along * dx) ** 2 + (y + along * dy) ** 2);
       }
@@ -104,25 +102,25 @@ export class Shape {
 
   /** The middle of the widest span across the largest ring. Unlike a centroid, never outside. */
   innerPoint(): Point {
-    const { edges } = this.rings.reduce((largest, ring) =>
-      ringAreaKm2(ring.edges) > ringAreaKm2(largest.edges) ? ring : largest,
+    const { points } = this.rings.reduce((largest, ring) =>
+      ringAreaKm2(ring.points) > ringAreaKm2(largest.points) ? ring : largest,
     );
-    const lats = edges.filter((_, at) => at % 4 === 1).sort();
+    const lats = points.filter((_, at) => at % 2 === 1).sort();
     const lat = (lats[0] + lats[lats.length - 1]) / 2;
     const lngs = this.crossings(lat).sort((a, b) => a - b);
     let widest = 0;
     for (let at = 2; at < lngs.length; at += 2) {
       if (lngs[at + 1] - lngs[at] > lngs[widest + 1] - lngs[widest]) widest = at;
     }
-    return { lat, lng: (lngs[widest] + lngs[widest + 1]) / 2 || edges[0] };
+    return { lat, lng: (lngs[widest] + lngs[widest + 1]) / 2 || points[0] };
   }
 
   /** The rings, with longitude as x. Fill them by the even-odd rule. */
   outline(): { x: number; y: number }[][] {
-    return this.rings.map(({ edges }) =>
-      Array.from({ length: edges.length / 4 }, (_, index) => ({
-        x: edges[index * 4],
-        y: edges[index * 4 + 1],
+    return this.rings.map(({ points }) =>
+      Array.from({ length: points.length / 2 - 1 }, (_, index) => ({
+        x: points[index * 2],
+        y: points[index * 2 + 1],
       })),
     );
   }

@@ -1,13 +1,13 @@
-/** The towns and subdistricts of GeoNames (CC BY 4.0), placed in a geography. */
+/** The towns and subdistricts of GeoNames (CC BY 4.0). */
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import { toGcj02, type Point } from "@hotel-invest/common";
 import type { Geography, Location } from "./geography.ts";
-import { memoised } from "../memo.ts";
+import { lazy } from "../memo.ts";
 import { shortName } from "./names.ts";
 
-export interface Town extends Location {
+export interface Town {
   /** Its Chinese names, the fullest first. */
   names: string[];
   nameEn: string;
@@ -32,20 +32,25 @@ function readChineseRows(): string[][] {
   return rows.filter((row) => row[COLUMN.country] === "CN");
 }
 
-function toTown(row: string[], geography: Geography): Town[] {
-  const centre = toGcj02({ lat: Number(row[COLUMN.lat]), lng: Number(row[COLUMN.lng]) }, "wgs84");
-  const location = geography.locate(centre);
-  if (!location) return [];
-  // GeoNames also lists a seat of government under the name of what it governs.
-  const governed = [location.city, location.district].map((area) => area && shortName(area.name));
-  const names = row[COLUMN.alternateNames]
-    .split(",")
-    .filter((name) => /^\p{Script=Han}{2,}(?<![市区县])$/u.test(name))
-    .filter((name) => !governed.includes(name) && !name.startsWith("中国"))
-    .sort((a, b) => b.length - a.length);
-  return names.length > 0 ? [{ ...location, names, nameEn: row[COLUMN.asciiName], centre }] : [];
-}
-
-export const townsOf: (geography: Geography) => Town[] = memoised((geography: Geography) =>
-  readChineseRows().flatMap((row) => toTown(row, geography)),
+export const towns: () => Town[] = lazy(() =>
+  readChineseRows().flatMap((row) => {
+    const names = row[COLUMN.alternateNames]
+      .split(",")
+      .filter((name) => /^(?!中国)\p{Script=Han}{2,}(?<![市区县])$/u.test(name))
+      .sort((a, b) => b.length - a.length);
+    const centre = toGcj02({ lat: Number(row[COLUMN.lat]), lng: Number(row[COLUMN.lng]) }, "wgs84");
+    return names.length > 0 ? { names, nameEn: row[COLUMN.asciiName], centre } : [];
+  }),
 );
+
+/** Null for one that lies outside the geography, or has no name of its own. */
+export function placeTown(town: Town, geography: Geography): (Town & Location) | null {
+  const location = geography.locate(town.centre);
+  if (!location) return null;
+  const { city, district } = location;
+  // GeoNames also lists a seat of government under the name of what it governs.
+  const governed = [shortName(city.name), district && shortName(district.name)];
+  const names = town.names.filter((name) => !governed.includes(name));
+  const { nameEn, centre } = town;
+  return names.length > 0 ? { names, nameEn, centre, city, district } : null;
+}

@@ -3,6 +3,7 @@ import type { BaseMap, City, District, PlaceMatch } from "@hotel-invest/common/g
 import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { cityMarkets, hotels, marketState, places } from "../../market/market.table.ts";
+import { loadMarket } from "../../market/store/load-market.ts";
 import { startTestServer, type TestServer } from "../../test/server.ts";
 
 const PUDONG = { cityCode: "310000", districtCode: "310115", lat: 31.238, lng: 121.502 };
@@ -22,6 +23,7 @@ beforeAll(async () => {
   await server.db.insert(places).values([
     { ...PUDONG, name: "陆家嘴", kind: "metro" },
     { ...PUDONG, name: "金茂大厦", kind: "office" },
+    { ...JINGAN, name: "上海虹桥站", kind: "rail" },
     { ...JINGAN, name: "南京西路", kind: "metro" },
     { ...JINGAN, name: "人民公园", kind: "scenic" },
     { ...CHENGDU, name: "人民公园", kind: "scenic" },
@@ -71,6 +73,10 @@ describe("place search", () => {
     ["浙江省嘉兴市桐乡市乌镇", "嘉兴市 桐乡市 乌镇", "town"],
     ["东莞虎门", "东莞市 虎门", "town"],
     ["陆家嘴地铁站", "上海市 浦东新区 陆家嘴", "place"],
+    ["虹桥火车站", "上海市 静安区 上海虹桥站", "place"],
+    ["上海金茂大厦附近", "上海市 浦东新区 金茂大厦", "place"],
+    ["121.49,31.24", "上海市 黄浦区 31.24, 121.49", "place"],
+    ["31.24， 121.49", "上海市 黄浦区 31.24, 121.49", "place"],
     ["义乌国际商贸城", "金华市 义乌市", "district"],
     ["lujiazui", "上海市 浦东新区 陆家嘴", "place"],
     ["上海市上海市浦东新区陆家嘴", "上海市 浦东新区 陆家嘴", "place"],
@@ -103,12 +109,20 @@ describe("place search", () => {
     expect(await labels("上海人民公园", { cityCode: "510100" })).toEqual([shanghai]);
   });
 
-  test.each(["zzzzqqq", "南京东路99号", "香港中环", "%", "。。。"])(
+  test.each(["zzzzqqq", "南京东路99号", "香港中环", "22.28,114.16", "%", "。。。"])(
     "finds nothing for %s",
     async (text) => {
       expect(await search(text)).toEqual([]);
     },
   );
+
+  test("learns the new names of a city that an import changed", async () => {
+    await loadMarket(server.db, { source: "test" }, (loader) =>
+      loader.add("places", [{ ...CHENGDU, name: "宽窄巷子", kind: "landmark" }]),
+    );
+    expect(await labels("宽窄巷子")).toEqual(["成都市 青羊区 宽窄巷子"]);
+    expect(await labels("金茂大厦")).toEqual(["上海市 浦东新区 金茂大厦"]);
+  });
 
   test("answers any mix of address parts, and keeps to a city that is written in full", async () => {
     const part = fc.oneof(
@@ -149,6 +163,9 @@ describe("the base map", () => {
     expect(land.length).toBeGreaterThan(5);
     expect(labels.map(({ name }) => name)).toEqual(
       expect.arrayContaining(["上海", "黄浦区", "陆家嘴"]),
+    );
+    expect(labels.map(({ nameEn }) => nameEn)).toEqual(
+      expect.arrayContaining(["Huangpu", "Lujiazui", "Renmin Park"]),
     );
   });
 

@@ -1,14 +1,14 @@
 /** Everything that the readings of an address may mean. */
-import type { City, Geography } from "../geography.ts";
-import type { Directory, Listing } from "./directory.ts";
-import { gazetteerOf, liesIn, type Area } from "./gazetteer.ts";
-import { FIT, fitOf, type Fit } from "./name-index.ts";
+import type { City } from "../geography.ts";
+import { LISTED_TABLES, type Directory, type ListedTable } from "./directory.ts";
+import { liesIn, type Area, type Gazetteer } from "./gazetteer.ts";
+import { FIT, searchFor, type Fit } from "./name-index.ts";
 import type { Reading } from "./read-address.ts";
 
 export const MAX_MATCHES = 10;
 
 export interface RowCandidate {
-  table: Listing["table"];
+  table: ListedTable;
   id: number;
   city: City;
   fit: Fit;
@@ -19,42 +19,41 @@ export interface RowCandidate {
 export type Candidate = RowCandidate | { area: Area; city: City; fit: Fit };
 
 export interface Sources {
-  geography: Geography;
+  /** The likeliest first. */
+  cities: City[];
+  gazetteer: Gazetteer;
   directory: Directory;
 }
 
 const LONGEST_NAME = 20;
 
 function rowsNamed(
-  { geography, directory }: Sources,
+  { cities, directory }: Sources,
   query: string,
   scope: Area | null,
 ): RowCandidate[] {
-  const districtCode = Number(scope?.district?.code);
+  const district = scope?.district ?? null;
+  const inScope = cities.filter((city) => liesIn({ city, district }, scope));
   const isLatin = /^[a-z]{3}/.test(query);
-  return geography.cities
-    .filter((city) => liesIn({ city, district: scope?.district ?? null }, scope))
-    .flatMap((city) =>
-      (directory.get(city.code) ?? []).flatMap(
-        ({ table, ids, districtCodes, names, spellings }) => {
-          const inScope = (line: number): boolean =>
-            !districtCode || districtCodes[line] === districtCode;
-          return (isLatin ? [names, spellings()] : [names])
-            .flatMap((index) => index.find(query, MAX_MATCHES, inScope))
-            .map(({ line, fit }) => ({ table, id: ids[line], city, fit }));
-        },
-      ),
-    );
+  return LISTED_TABLES.flatMap((table) => {
+    const [inNames, inSpellings] = [searchFor(query, MAX_MATCHES), searchFor(query, MAX_MATCHES)];
+    return inScope.flatMap((city) => {
+      const listing = directory.get(city.code)?.[table];
+      if (!listing) return [];
+      const { ids, districtCodes, names, spellings } = listing;
+      const accept = (line: number): boolean =>
+        !district || districtCodes[line] === Number(district.code);
+      return [...inNames(names, accept), ...(isLatin ? inSpellings(spellings(), accept) : [])].map(
+        ({ line, fit }) => ({ table, id: ids[line], city, fit }),
+      );
+    });
+  });
 }
 
-function areasNamed({ geography }: Sources, query: string, scope: Area | null): Candidate[] {
-  const found: Candidate[] = [];
-  for (const area of gazetteerOf(geography).areas) {
-    if (!liesIn(area, scope) || !area.keys.some((key) => key.includes(query))) continue;
-    const [fit] = area.keys.flatMap((key) => fitOf(key, query) ?? []).sort();
-    found.push({ area, city: area.city, fit });
-  }
-  return found;
+function areasNamed({ gazetteer }: Sources, query: string, scope: Area | null): Candidate[] {
+  const { areas, names } = gazetteer;
+  const hits = searchFor(query, Infinity)(names, (line) => liesIn(areas[line], scope));
+  return hits.map(({ line, fit }) => ({ area: areas[line], city: areas[line].city, fit }));
 }
 
 /** What a reading names with nothing left over. `home` bounds one that names no area. */

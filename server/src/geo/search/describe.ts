@@ -3,6 +3,7 @@ import type { PlaceMatch } from "@hotel-invest/common/geo";
 import { inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { hotels, places } from "../../market/market.table.ts";
+import type { Geography } from "../geography.ts";
 import type { Candidate } from "./candidates.ts";
 import type { Area } from "./gazetteer.ts";
 
@@ -29,6 +30,18 @@ function describeArea({ level, name, centre, city, district }: Area): PlaceMatch
     cityCode: city.code,
     approximate: false,
   };
+}
+
+/** For pasted coordinates, in either order: in China the latitude is always the smaller. */
+export function pinnedMatch(geography: Geography, address: string): PlaceMatch | null {
+  const pair = /^(\d\d\d?\.\d+)[,，\s]+(\d\d\d?\.\d+)$/.exec(address);
+  if (!pair) return null;
+  const [lat, lng] = [Number(pair[1]), Number(pair[2])].sort((a, b) => a - b);
+  const location = geography.locate({ lat, lng });
+  if (!location) return null;
+  const names = naming(`${lat}, ${lng}`, [location.city.name, location.district?.name]);
+  const cityCode = location.city.code;
+  return { ...names, lat, lng, precision: "place", kind: null, cityCode, approximate: false };
 }
 
 /** In the order given. Null for a row that an import has taken away since it was indexed. */

@@ -1,15 +1,20 @@
 /** The names of imported places and hotels, held in memory city by city. */
-import type { PlaceKind } from "@hotel-invest/common/market";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { inArray, sql, type Column, type SQL } from "drizzle-orm";
+import pLimit from "p-limit";
 import { queryRows, type Database } from "../../db/database.ts";
+import { isAnyOf } from "../../db/sql-parts.ts";
 import { hotels, places } from "../../market/market.table.ts";
-import { lazy } from "../../memo.ts";
-import { spellOut } from "../names.ts";
-import { NameIndex } from "./name-index.ts";
+import type { MarketView } from "../../market/market.ts";
+import { lazy, rememberFor } from "../../memo.ts";
+import { spellOut, SPELT_KINDS } from "../names.ts";
+import { indexNames, type NameIndex } from "./name-index.ts";
+
+export const LISTED_TABLES = ["place", "hotel"] as const;
+export type ListedTable = (typeof LISTED_TABLES)[number];
 
 /** One table's rows in one city. Line N of each index is row N. */
 export interface Listing {
-  table: "place" | "hotel";
   ids: Int32Array;
   /** 0 for none. */
   districtCodes: Int32Array;
@@ -18,7 +23,8 @@ export interface Listing {
   spellings(): NameIndex;
 }
 
-export type Directory = Map<string, Listing[]>;
+/** By city code, with the version of the city that was read. */
+export type Directory = Map<string, { version: number } & { [Table in ListedTable]?: Listing }>;
 
 interface CityRows {
   cityCode: string;
@@ -28,45 +34,77 @@ interface CityRows {
   toSpell: string;
 }
 
-const SPELT_KINDS: PlaceKind[] = ["metro", "rail", "airport", "landmark", "scenic"];
+/** Few enough that reading their names holds up no other request for long. */
+const CITIES_PER_QUERY = 8;
+const QUERIES_AT_ONCE = 3;
 
-const oneLine = (column: Column): SQL => sql`translate(coalesce(${column}, ''), E'\\n\\t', '  ')`;
+const oneLine = (column: Column): SQL =>
+  sql`replace(replace(coalesce(${column}, ''), E'\\n', ' '), E'\\t', ' ')`;
 
-/** Metro stations are listed bare, as 陆家嘴, while people add 站 or 地铁站. */
-const placeNames = sql`case when ${places.kind} = 'metro'
-  then format(E'%1$s\\t%1$s站\\t%1$s地铁站', ${oneLine(places.name)}) else ${oneLine(places.name)} end`;
+const placeName = oneLine(places.name);
+
+/** People add 站 or 地铁站 to a metro station's bare name, and say 火车站 for a railway's 站. */
+const ROWS: Record<ListedTable, SQL> = {
+  place: sql`select id, city_code, district_code,
+      case kind
+        when 'metro' then format(E'%1$s\\t%1$s站\\t%1$s地铁站', ${placeName})
+        when 'rail' then ${placeName} || E'\\t' || regexp_replace(${placeName}, '(火车)?站?$', '火车站')
+        else ${placeName} end as names,
+      case when ${inArray(places.kind, SPELT_KINDS)} then ${placeName} end as to_spell
+    from ${places}`,
+  hotel: sql`select id, city_code, district_code, null as to_spell,
+      ${oneLine(hotels.name)} || E'\\t' || ${oneLine(hotels.address)} as names
+    from ${hotels}`,
+};
+
+const asLines = (names: SQL): SQL =>
+  sql`string_agg(coalesce(E'\\t' || ${names} || E'\\t\\n', E'\\n'), '')`;
 
 /** Joined by the database, since 350,000 rows as objects would take seconds and much memory. */
-function readCities(db: Database, rows: SQL): Promise<CityRows[]> {
+function readCities(db: Database, rows: SQL, cityCodes: string[]): Promise<CityRows[]> {
   return queryRows(
     db,
     sql`select city_code as "cityCode", json_agg(id) as ids,
           json_agg(coalesce(district_code, '0')::int) as "districtCodes",
-          string_agg(names, E'\\n') as names, string_agg(to_spell, E'\\n') as "toSpell"
-        from (${rows} order by id) as listed group by city_code`,
+          ${asLines(sql`names`)} as names, ${asLines(sql`to_spell`)} as "toSpell"
+        from (${rows} where ${isAnyOf(sql`city_code`, cityCodes)} order by city_code, id) as listed
+        group by city_code`,
   );
 }
 
-export async function loadDirectory(db: Database): Promise<Directory> {
-  const tables = {
-    place: sql`select id, city_code, district_code, ${placeNames} as names,
-      case when ${inArray(places.kind, SPELT_KINDS)} then ${oneLine(places.name)} else '' end
-        as to_spell from ${places}`,
-    hotel: sql`select id, city_code, district_code, '' as to_spell,
-      ${oneLine(hotels.name)} || E'\\t' || ${oneLine(hotels.address)} as names from ${hotels}`,
-  };
-  const directory: Directory = new Map();
-  for (const table of ["place", "hotel"] as const) {
-    for (const { cityCode, toSpell, ...rows } of await readCities(db, tables[table])) {
+/** Apart from `fill`, so that it doesn't keep all of a query's rows in memory. */
+const spelt = (toSpell: string): Listing["spellings"] =>
+  lazy(() => indexNames(toSpell.replace(/[^\n\t]+/g, spellOut)));
+
+async function fill(directory: Directory, db: Database, cityCodes: string[]): Promise<void> {
+  for (const table of LISTED_TABLES) {
+    for (const rows of await readCities(db, ROWS[table], cityCodes)) {
       const listing: Listing = {
-        table,
         ids: Int32Array.from(rows.ids),
         districtCodes: Int32Array.from(rows.districtCodes),
-        names: new NameIndex(rows.names),
-        spellings: lazy(() => new NameIndex(toSpell.trim() && spellOut(toSpell))),
+        names: indexNames(rows.names),
+        spellings: spelt(rows.toSpell),
       };
-      directory.set(cityCode, [...(directory.get(cityCode) ?? []), listing]);
+      Object.assign(directory.get(rows.cityCode) ?? {}, { [table]: listing });
+      await yieldToEventLoop();
     }
   }
-  return directory;
 }
+
+const latest = new WeakMap<Database, Directory>();
+
+/** After an import, only the cities that it changed are read again. */
+export const directoryOf = rememberFor(async (view: MarketView, db: Database) => {
+  const directory: Directory = new Map();
+  const changed: string[] = [];
+  for (const { cityCode, version } of view.cities.values()) {
+    const known = latest.get(db)?.get(cityCode);
+    if (known?.version !== version) changed.push(cityCode);
+    directory.set(cityCode, known?.version === version ? known : { version });
+  }
+  const batches: string[][] = [];
+  while (changed.length > 0) batches.push(changed.splice(0, CITIES_PER_QUERY));
+  await pLimit(QUERIES_AT_ONCE).map(batches, (cityCodes) => fill(directory, db, cityCodes));
+  latest.set(db, directory);
+  return directory;
+});

@@ -1,12 +1,13 @@
 /** Provinces, cities, districts and towns, by every name that people type for them. */
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Point } from "@hotel-invest/common";
 import { isMunicipality, provinceCodeOf } from "../area-codes.ts";
 import { provinces } from "../built-in-atlas.ts";
-import type { Geography, Location } from "../geography.ts";
-import { memoised } from "../../memo.ts";
+import type { City, Geography, Location } from "../geography.ts";
+import { rememberFor } from "../../memo.ts";
 import { englishName, shortName } from "../names.ts";
-import { townsOf } from "../towns.ts";
-import { fold } from "./name-index.ts";
+import { placeTown, towns, type Town } from "../towns.ts";
+import { fold, type NameIndex } from "./name-index.ts";
 
 /** A province has its capital's `city` and `centre`. */
 export interface Area extends Location {
@@ -19,6 +20,8 @@ export interface Area extends Location {
 
 export interface Gazetteer {
   areas: Area[];
+  /** Line N has the keys of area N. */
+  names: NameIndex;
   byKey: Map<string, Area[]>;
 }
 
@@ -29,44 +32,74 @@ const ENGLISH_SUFFIXES = {
   town: [],
 };
 
-function toArea(area: Omit<Area, "keys">, nameEn: string, otherNames: string[] = []): Area {
-  const chinese = [area.name, ...otherNames].flatMap((name) => [name, shortName(name)]);
-  return { ...area, keys: [...new Set([...chinese, nameEn].map(fold))] };
+const TOWNS_PER_TURN = 500;
+
+function toArea(
+  { level, name, centre, city, district }: Omit<Area, "keys">,
+  nameEn: string,
+  otherNames: string[] = [],
+): Area {
+  const chinese = [name, ...otherNames].flatMap((name) => [name, shortName(name)]);
+  return {
+    level,
+    name,
+    centre,
+    city,
+    district,
+    keys: [...new Set([...chinese, nameEn].map(fold))],
+  };
 }
 
-function listAreas(geography: Geography): Area[] {
-  const ofProvinces = provinces().flatMap(({ code, name }) => {
+const provinceAreas = (geography: Geography): Area[] =>
+  provinces().flatMap(({ code, name }) => {
     const city = geography.cities.find((city) => provinceCodeOf(city.code) === code);
     if (!city || isMunicipality(code)) return [];
     const { centre } = city;
     return toArea({ level: "province", name, centre, city, district: null }, englishName(name));
   });
-  const ofCities = geography.cities.flatMap((city) => {
-    const { name, centre } = city;
-    return [
-      toArea({ level: "city", name, centre, city, district: null }, englishName(name)),
-      ...city.districts.map((district) => {
-        const { name, nameEn, centre } = district;
-        return toArea({ level: "district", name, centre, city, district }, nameEn);
-      }),
-    ];
-  });
-  const ofTowns = townsOf(geography).map(({ names: [name, ...others], nameEn, ...placed }) =>
-    toArea({ ...placed, level: "town", name }, nameEn, others),
-  );
-  return [...ofProvinces, ...ofCities, ...ofTowns];
+
+function cityAreas(city: City): Area[] {
+  const { name, centre } = city;
+  return [
+    toArea({ level: "city", name, centre, city, district: null }, englishName(name)),
+    ...city.districts.map((district) =>
+      toArea({ ...district, level: "district", city, district }, district.nameEn),
+    ),
+  ];
 }
 
-export const gazetteerOf: (geography: Geography) => Gazetteer = memoised((geography: Geography) => {
-  const areas = listAreas(geography);
+function townAreas(town: Town, geography: Geography): Area[] {
+  const placed = placeTown(town, geography);
+  if (!placed) return [];
+  const { names, nameEn, centre, city, district } = placed;
+  return [toArea({ level: "town", name: names[0], centre, city, district }, nameEn, names)];
+}
+
+/** It reads every boundary file, so it gives way often, and a server goes on answering. */
+async function listAreas(geography: Geography): Promise<Area[]> {
+  const areas = provinceAreas(geography);
+  for (const city of geography.cities) {
+    areas.push(...cityAreas(city));
+    await yieldToEventLoop();
+  }
+  for (const [at, town] of towns().entries()) {
+    areas.push(...townAreas(town, geography));
+    if (at % TOWNS_PER_TURN === 0) await yieldToEventLoop();
+  }
+  return areas;
+}
+
+export const gazetteerOf = rememberFor(async (geography: Geography): Promise<Gazetteer> => {
+  const areas = await listAreas(geography);
   const byKey = new Map<string, Area[]>();
   for (const area of areas) {
     const suffixed = ENGLISH_SUFFIXES[area.level].map((suffix) => area.keys.at(-1) + suffix);
     for (const key of [...area.keys, ...suffixed]) {
-      byKey.set(key, [...(byKey.get(key) ?? []), area]);
+      byKey.set(key, byKey.get(key)?.concat(area) ?? [area]);
     }
   }
-  return { areas, byKey };
+  const names = areas.map(({ keys }) => `\t${keys.join("\t")}\t\n`).join("");
+  return { areas, names, byKey };
 });
 
 /** Whether `inner` may lie in `outer`. A town has no outline, so it stands for its district. */

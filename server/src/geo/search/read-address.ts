@@ -15,6 +15,7 @@ const LEVELS: Area["level"][] = ["province", "city", "district", "town"];
 const LONGEST_KEY = 32;
 /** 南京西路 is a road in Shanghai, and says nothing of 南京. */
 const ROAD_ENDING = /^[东南西北中一二三四五]{0,2}(路|街|道|大道|大街)/;
+const NEARBY = /(?<=..)(附近|周边|旁边|一带)$/;
 const FILLER = /^(中华人民共和国|中国|china|市辖区|省直辖县级行政区划)(?=.)/;
 
 /** A municipality is often written twice, as its own province. */
@@ -43,7 +44,9 @@ function readOn(gazetteer: Gazetteer, reading: Reading): Reading[] {
 
 export function readAddress(gazetteer: Gazetteer, address: string): Reading[] {
   // In English an address runs outward: "Pudong, Shanghai".
-  const orders = new Set([address, address.split(",").reverse().join(",")].map(fold));
+  const orders = new Set(
+    [address, address.split(",").reverse().join(",")].map((text) => fold(text).replace(NEARBY, "")),
+  );
   return [...orders].flatMap((rest) =>
     rest ? readOn(gazetteer, { path: [], rest, sure: false }) : [],
   );

@@ -2,6 +2,7 @@
 import type { GeocodeRequest, PlaceMatch } from "@hotel-invest/common/geo";
 import type { Database } from "../../db/database.ts";
 import type { MarketView } from "../../market/market.ts";
+import type { City } from "../geography.ts";
 import {
   MAX_MATCHES,
   partialMatches,
@@ -9,8 +10,8 @@ import {
   type Candidate,
   type Sources,
 } from "./candidates.ts";
-import { describe } from "./describe.ts";
-import { loadDirectory, type Directory } from "./directory.ts";
+import { describe, pinnedMatch } from "./describe.ts";
+import { directoryOf } from "./directory.ts";
 import { gazetteerOf, liesIn, type Area } from "./gazetteer.ts";
 import { FIT } from "./name-index.ts";
 import { readAddress, type Reading } from "./read-address.ts";
@@ -22,15 +23,6 @@ const ORDER = { province: 0, city: 0, district: 1, place: 2, town: 3, hotel: 4 }
 
 const rankOf = (found: Candidate): number =>
   found.fit * 10 + ORDER["area" in found ? found.area.level : found.table];
-
-const directories = new WeakMap<MarketView, Promise<Directory>>();
-
-function directoryOf(db: Database, view: MarketView): Promise<Directory> {
-  const directory = directories.get(view) ?? loadDirectory(db);
-  directories.set(view, directory);
-  directory.catch(() => directories.delete(view));
-  return directory;
-}
 
 /** For an address that names nothing whole: a part of it, and the area that it surely starts with. */
 function fallbacks(sources: Sources, readings: Reading[], likelyCity: Area | null): Candidate[] {
@@ -46,14 +38,18 @@ function fallbacks(sources: Sources, readings: Reading[], likelyCity: Area | nul
   });
 }
 
-function best(candidates: Candidate[], view: MarketView, likelyCity: Area | null): Candidate[] {
-  // Of equal names, the one in the bigger market is the likelier.
-  const pull = ({ city }: Candidate): number =>
+/** Of equal names, the one in the bigger market is the likelier. */
+const pullOf =
+  (view: MarketView, likelyCity: Area | null) =>
+  (city: City): number =>
     city === likelyCity?.city
       ? Number.MAX_SAFE_INTEGER
       : (view.cities.get(city.code)?.openHotels ?? 0);
+
+function best(candidates: Candidate[], pull: (city: City) => number): Candidate[] {
+  const ranked = candidates.sort((a, b) => rankOf(a) - rankOf(b) || pull(b.city) - pull(a.city));
   const distinct = new Map<unknown, Candidate>();
-  for (const found of candidates.sort((a, b) => rankOf(a) - rankOf(b) || pull(b) - pull(a))) {
+  for (const found of ranked) {
     const identity = "area" in found ? found.area : `${found.table} ${found.id}`;
     if (!distinct.has(identity)) distinct.set(identity, found);
     if (distinct.size === MAX_MATCHES) break;
@@ -68,22 +64,23 @@ export async function searchPlaces(
   { address, cityCode, near }: GeocodeRequest,
 ): Promise<RankedMatch[]> {
   const { geography } = view;
-  const gazetteer = gazetteerOf(geography);
-  const sources = { geography, directory: await directoryOf(db, view) };
+  const pinned = pinnedMatch(geography, address);
+  if (pinned) return [{ ...pinned, rank: 0 }];
+  const [directory, gazetteer] = await Promise.all([directoryOf(view, db), gazetteerOf(geography)]);
   const cityArea = (code?: string): Area | null =>
-    gazetteer.areas.find(({ level, city }) => level === "city" && city.code === code) ?? null;
+    (code && gazetteer.areas.find(({ level, city }) => level === "city" && city.code === code)) ||
+    null;
   const home = cityArea(cityCode && geography.cityOf(cityCode)?.code);
   const likelyCity = home ?? cityArea(near && geography.locate(near)?.city.code);
+  const pull = pullOf(view, likelyCity);
+  const cities = [...geography.cities].sort((a, b) => pull(b) - pull(a));
+  const sources = { cities, gazetteer, directory };
 
   const readings = readAddress(gazetteer, address).filter(
     ({ path: [first] }) => !first || !first.district || liesIn(first, home),
   );
   const whole = readings.flatMap((reading) => wholeMatches(sources, reading, home));
-  const chosen = best(
-    whole.length > 0 ? whole : fallbacks(sources, readings, likelyCity),
-    view,
-    likelyCity,
-  );
+  const chosen = best(whole.length > 0 ? whole : fallbacks(sources, readings, likelyCity), pull);
   const matches = await describe(db, chosen);
   return matches.flatMap((match, index) =>
     match ? { ...match, rank: rankOf(chosen[index]) } : [],

@@ -25,7 +25,8 @@ const MIN_GUEST_NIGHTS = 30;
 /** Over a group of reporters. Where a room count is unknown, `size` stands in for them all. */
 function hidesEachHotel(size: string, among = "true"): SQL {
   const over = (aggregate: string): string => `${aggregate} filter (where ${among})`;
-  const noMajority = (of: string): string => `2::bigint * ${over(`max(${of})`)} <= ${over(`sum(${of})`)}`;
+  const noMajority = (of: string): string =>
+    `2::bigint * ${over(`max(${of})`)} <= ${over(`sum(${of})`)}`;
   return sql.raw(`${over("count(*)")} >= ${MIN_BLOCK_HOTELS} and case
     when ${over("count(rooms)")} = ${over("count(*)")} then ${noMajority("rooms")}
     else ${noMajority(size)} end`);
