@@ -165,7 +165,10 @@ test("a listing's figures go into the plan, and a whole city can be reported", a
   await expect(page).toHaveURL(REPORT_PAGE);
   const { reports } = await holdings(user);
   expect(reports).toMatchObject([{ cityCode: "310000", radiusKm: null }, { radiusKm: 3 }]);
-  expect(reports[1]).toHaveProperty("plan", { rooms: 88, monthlyRentCents: 15_000_000 });
+  expect(reports[1]).toHaveProperty("plan", {
+    rooms: 88,
+    rent: { cents: 15_000_000, per: "month" },
+  });
 });
 
 test("Run is disabled where no report can be made, and offline", async ({ page, context }) => {

@@ -78,9 +78,10 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
   operator,
   signIn,
 }) => {
-  const terms = { rooms: 96, areaSqm: 4100, monthlyRentCents: 38_000_000 };
+  const terms = { rooms: 96, areaSqm: 4100 };
   const { id, lat, lng } = await liveListing(await backend.signUp(), operator, {
     ...terms,
+    monthlyRentCents: 38_000_000,
     priceCents: 800_000_000,
     leaseRemainingMonths: 84,
   });
@@ -96,7 +97,13 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
     .toMatchObject({
       lat,
       lng,
-      plan: { ...terms, upfrontCents: 800_000_000, leaseMonths: 84 },
+      plan: {
+        ...terms,
+        takeover: true,
+        rent: { cents: 38_000_000, per: "month" },
+        upfrontCents: 800_000_000,
+        leaseMonths: 84,
+      },
       indicators: { market_rent: known, transfer_price: known, transfer_rate: known },
     });
 });

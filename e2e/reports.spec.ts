@@ -64,8 +64,14 @@ test("a pin leads to a walk-away rent, and a typed lease gives the worked figure
   await expect(page.getByText("Not used until corrected: Occupancy")).toBeVisible();
   await field(page, "Occupancy").fill("80");
   await field(page, "ADR").pressSequentially("３００");
-  await field(page, "or rent per m² a day").pressSequentially("1.50");
-  await expect(field(page, "Monthly rent")).toHaveValue("182500");
+  await field(page, "Yearly rent").fill("219");
+  await expect(page.getByText("Unusually low. Is it right?")).toBeVisible();
+  await field(page, "Floor area").fill("8000");
+  await field(page, "Rent per m² a day").pressSequentially("1.50");
+  await expect(field(page, "Yearly rent")).toHaveValue("");
+  await expect(field(page, "Monthly rent")).toHaveAttribute("placeholder", "365,000");
+  await field(page, "Floor area").clear();
+  await expect(field(page, "Monthly rent")).toHaveAttribute("placeholder", "182,500");
   await expect(page.getByTestId("plan-walk-away-rent")).toHaveText("¥1.58/m²/day");
   await expect(page.getByTestId("plan-payback")).toHaveText("58 mo");
   await expect(page.getByTestId("figure-irr")).toContainText("19.9%");
@@ -78,7 +84,7 @@ test("a pin leads to a walk-away rent, and a typed lease gives the worked figure
       tier: "midscale",
       occupancy: 0.8,
       adrCents: 30000,
-      monthlyRentCents: 18_250_000,
+      rent: { cents: 150, per: "sqmDay" },
       claimedAdrCents: 200_000,
     });
 
@@ -195,7 +201,7 @@ test("both exports give the answer, sources and assumptions, and a user's text s
   ]) {
     await expect(printed.locator("body")).toContainText(text);
   }
-  await expect(printed.locator(".catalogue tbody tr")).toHaveCount(119);
+  await expect(printed.locator(".catalogue tbody tr")).toHaveCount(120);
 
   await expect(page.getByText("Printable report")).toHaveCount(0);
   await button(page, "Share").click();

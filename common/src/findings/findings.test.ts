@@ -65,3 +65,13 @@ test("any rent is too high for a plan that can't pay back rent-free", () => {
   const { risks } = findingsOn(WORKED_MARKET, { ...WORKED_PLAN, adrCents: 15000 });
   expect(risks[0].headline.en).toBe("Your rent is too high");
 });
+
+test("a slip in the plan, a site that never pays and a short lease each lead the risks", () => {
+  const firstRisk = (plan: LeasePlan) => findingsOn(WORKED_MARKET, plan).risks[0].headline.en;
+  expect(firstRisk({ ...WORKED_PLAN, upfrontCents: 120_000 })).toBe(
+    "Your plan has an unusual figure",
+  );
+  expect(firstRisk({ adrCents: 15000 })).toBe("It doesn’t pay back in time");
+  const takeover = { ...WORKED_PLAN, takeover: true, upfrontCents: 380_000_000, leaseMonths: 30 };
+  expect(firstRisk(takeover)).toBe("The lease is short");
+});

@@ -1,19 +1,15 @@
 /** A site's strongest points and biggest risks. docs/lease-plan.md states the rule. */
 import type { Appraisal } from "../lease/index.ts";
-import { formatFigure, type IndicatorId } from "../report/index.ts";
+import { formatFigure } from "../report/index.ts";
 import { TIER_NAMES } from "../tiers.ts";
 import type { Language, Wording } from "../wording.ts";
 import { LOCATION_SIGNALS } from "./location-signals.ts";
 import { MARKET_SIGNALS } from "./market-signals.ts";
 import { PLAN_SIGNALS } from "./plan-signals.ts";
-import type { Signal } from "./signal.ts";
+import { overridingRisks } from "./overriding-risks.ts";
+import type { Finding, Signal } from "./signal.ts";
 
-export interface Finding {
-  id: IndicatorId;
-  headline: Wording;
-  /** One sentence with the figures. */
-  evidence: Wording;
-}
+export type { Finding };
 
 export interface Findings {
   strengths: Finding[];
@@ -34,16 +30,6 @@ const SLIGHT_STEPS = 1 / 3;
 export const FINDINGS_RULE: Wording = {
   en: "Each signal is measured in fixed steps from its city’s value or a norm, and ranked by steps (at most 3) × weight, one for each theme. A gap of under one step only fills a spare place, and is marked slight.",
   zh: "每项信号按固定步长衡量其偏离全市水平或经验基准的程度，按步数（至多 3）× 权重排序，同一主题只取一项。偏离不足一步的仅用于补位，并标为“轻微”。",
-};
-
-/** Where the return rests on a guess, no measured risk is bigger. */
-const GUESSED_OCCUPANCY: Finding = {
-  id: "tier_occ",
-  headline: { en: "Occupancy is a guess", zh: "出租率缺少依据" },
-  evidence: {
-    en: "No full year of hotel results is on file. Ask nearby hotels before you sign.",
-    zh: "没有完整一年的酒店经营数据，签约前请实地了解周边酒店。",
-  },
 };
 
 interface Judgement {
@@ -91,7 +77,7 @@ function toFinding(
 export function findingsFor(appraisal: Appraisal): Findings {
   const judgements = SIGNALS.flatMap((signal) => judge(signal, appraisal));
   const strengths: Finding[] = [];
-  const risks = appraisal.occupancy.from === "ruleOfThumb" ? [GUESSED_OCCUPANCY] : [];
+  const risks = overridingRisks(appraisal);
   const themes = new Set<string>();
 
   for (const judgement of judgements.sort(byRank)) {

@@ -10,6 +10,8 @@ const bearableRent = ({ terms, readings }: Appraisal): number | null =>
 const ownRent = ({ yearlyRentCents, costs }: Appraisal): number | null =>
   yearlyRentCents === null ? null : dailyRentPerSqm(yearlyRentCents, costs.areaSqm);
 
+const USUAL_LEASE_MONTHS = 96;
+
 const RENT = { theme: "rent", weight: 3, relative: true } as const;
 
 export const PLAN_SIGNALS: Signal[] = [
@@ -40,6 +42,21 @@ export const PLAN_SIGNALS: Signal[] = [
     evidence: {
       en: "Landlords ask {value}, and your hotel can bear {benchmark}.",
       zh: "招租物业报价 {value}，可承受的上限为 {benchmark}。",
+    },
+  },
+  {
+    id: "lease_margin",
+    theme: "lease",
+    weight: 3,
+    measure: {
+      unit: "months",
+      read: ({ plan }) => pair(plan.leaseMonths ?? null, USUAL_LEASE_MONTHS),
+    },
+    step: 18,
+    risk: { en: "The lease is short", zh: "租期偏短" },
+    evidence: {
+      en: "It has {value} to run, where hotels usually sign for {benchmark} or more.",
+      zh: "租期只有 {value}，酒店通常签 {benchmark}以上。",
     },
   },
   {

@@ -3,6 +3,13 @@ import type { Appraisal } from "../lease/index.ts";
 import { INDICATORS, numberIn, type IndicatorId, type Unit } from "../report/index.ts";
 import type { Wording } from "../wording.ts";
 
+export interface Finding {
+  id: IndicatorId;
+  headline: Wording;
+  /** One sentence with the figures. */
+  evidence: Wording;
+}
+
 export interface Measure {
   unit: Unit;
   /** Null if the site can't be judged on this. */

@@ -13,6 +13,7 @@ describe("the worked example", () => {
   test.each<[IndicatorId, number, number]>([
     ["area_per_room", 40, 6],
     ["revenue", 902_280_000, 0],
+    ["profit", 290_160_800, 0],
     ["rent_ratio", 0.243, 3],
     ["rent_cover", 2.32, 2],
     ["breakeven_occ", 0.448, 3],
@@ -36,6 +37,50 @@ describe("the worked example", () => {
     const plan = { rooms: 100, occupancy: 0.7, adrCents: 30000 };
     expect(readingsOf(plan)[id].value).toBeCloseTo(value, 4);
   });
+});
+
+describe("the rent", () => {
+  test("is one sum however it is quoted, and only a rent by the square metre follows the area", () => {
+    const yearly = (rent: LeasePlan["rent"], areaSqm: number) =>
+      appraise(market, "midscale", { areaSqm, rent }).yearlyRentCents;
+    const quotes = [
+      { cents: 150, per: "sqmDay" },
+      { cents: 18_250_000, per: "month" },
+      { cents: 219_000_000, per: "year" },
+    ] as const;
+    expect(quotes.map((rent) => yearly(rent, 4000))).toEqual([219e6, 219e6, 219e6]);
+    expect(quotes.map((rent) => yearly(rent, 8000))).toEqual([438e6, 219e6, 219e6]);
+  });
+
+  test("may have to pay back in part of a year: a takeover's 42 months of 5,091,608 less 12,000,000", () => {
+    const plan = { ...WORKED_PLAN, takeover: true, paybackYears: 3.5, rentRise: 0 };
+    const ceiling = (509_160_800 - 1_200_000_000 / 3.5) / 365 / 4000;
+    expect(readingsOf(plan).walk_away_rent.value).toBeCloseTo(ceiling, 6);
+  });
+});
+
+test("a hotel that is taken over is not new supply", () => {
+  const readings = readingsOf({ rooms: 100, takeover: true });
+  expect([readings.diluted_occ.value, readings.fair_share.value]).toEqual([0.75, 0.2]);
+});
+
+test.each<[LeasePlan, object]>([
+  [WORKED_PLAN, {}],
+  [{ rent: { cents: 0, per: "month" }, upfrontCents: 0 }, {}],
+  [{ rooms: 88, areaSqm: 500 }, { areaSqm: "low" }],
+  [
+    { rent: { cents: 3500, per: "month" }, upfrontCents: 100_000 },
+    { rent: "low", upfrontCents: "low" },
+  ],
+  [{ rent: { cents: 35_000, per: "sqmDay" } }, { rent: "high" }],
+  [
+    { occupancy: 0.008, adrCents: 300_000 },
+    { occupancy: "low", adrCents: "high" },
+  ],
+  [{ upfrontCents: 100_000_000 }, { upfrontCents: "low" }],
+  [{ upfrontCents: 100_000_000, takeover: true }, {}],
+])("of %j, the unusual terms are %j", (plan, unusual) => {
+  expect(appraise(market, "midscale", plan).unusual).toEqual(unusual);
 });
 
 describe("defaults", () => {
@@ -116,7 +161,7 @@ describe("defaults", () => {
 
 describe("plans that don't pay", () => {
   test("a rent that never pays back has a negative IRR", () => {
-    const readings = readingsOf({ ...WORKED_PLAN, monthlyRentCents: 35_000_000 });
+    const readings = readingsOf({ ...WORKED_PLAN, rent: { cents: 35_000_000, per: "month" } });
     expect(readings.irr.value).toBeCloseTo(-0.118045, 6);
     expect([readings.payback_full.reason, readings.lease_margin.reason]).toEqual([
       "no_payback",
@@ -151,7 +196,7 @@ test("any plan that can be stored gives a finite figure or a reason", () => {
     {
       rooms: whole(1, 2000),
       areaSqm: whole(1, 1e6),
-      monthlyRentCents: cents,
+      rent: fc.record({ cents, per: fc.constantFrom("month", "year", "sqmDay") }),
       upfrontCents: cents,
       yearlyFixedCostCents: cents,
       adrCents: cents,
@@ -164,7 +209,7 @@ test("any plan that can be stored gives a finite figure or a reason", () => {
       rentFreeMonths: whole(0, 36),
       rentRiseEveryMonths: whole(1, 360),
     },
-    { requiredKeys: ["monthlyRentCents"] },
+    { requiredKeys: ["rent"] },
   );
   fc.assert(
     fc.property(plans, (plan) =>

@@ -8,10 +8,12 @@ import {
 import { TIERS, type Tier } from "../tiers.ts";
 import { assume, type Assumptions } from "./assumptions.ts";
 import { planReadings } from "./plan-readings.ts";
+import { unusualTerms, type UnusualTerms } from "./unusual.ts";
 
 /** A report as one investor sees it: for their tier, with their plan. */
 export interface Appraisal extends Assumptions {
   readings: Record<IndicatorId, Reading>;
+  unusual: UnusualTerms;
 }
 
 /** Every indicator of the catalogue. It needs no network, and costs nothing. */
@@ -20,6 +22,7 @@ export function appraise(report: ReportFigures, tier: Tier, plan?: LeasePlan | n
   return {
     ...assumptions,
     readings: { ...report.indicators, ...report.tiers[tier], ...planReadings(report, assumptions) },
+    unusual: unusualTerms(assumptions, report.tiers[tier]),
   };
 }
 

@@ -1,4 +1,5 @@
 /** A lease month by month, before tax and loans. A month is a twelfth of a 365-day year. */
+import type { Rent } from "../report/index.ts";
 import type { LeaseTerms } from "./terms.ts";
 
 export const DAYS_A_YEAR = 365;
@@ -59,7 +60,7 @@ export function paybackMonth(terms: LeaseTerms, yearlyRentCents: number): number
 
 /** The month by which the money must be back: the target, unless the lease ends sooner. */
 export const targetMonth = (terms: LeaseTerms): number =>
-  Math.min(terms.leaseMonths, 12 * terms.paybackYears);
+  Math.min(terms.leaseMonths, Math.round(12 * terms.paybackYears));
 
 /**
  * The highest first-year rent that still pays back by the target month, or null if no rent does.
@@ -77,6 +78,18 @@ export function walkAwayYearlyRent(terms: LeaseTerms): number | null {
 /** A yearly rent as leases are quoted in China: fen for a square metre for a day. */
 export const dailyRentPerSqm = (yearlyRentCents: number, areaSqm: number): number =>
   yearlyRentCents / DAYS_A_YEAR / areaSqm;
+
+const quotesAYear = (per: Rent["per"], areaSqm: number): number =>
+  ({ year: 1, month: 12, sqmDay: DAYS_A_YEAR * areaSqm })[per];
+
+export const yearlyRent = ({ cents, per }: Rent, areaSqm: number): number =>
+  cents * quotesAYear(per, areaSqm);
+
+/** To the fen by the square metre, else to the yuan. */
+export function rentAsQuoted(yearlyRentCents: number, per: Rent["per"], areaSqm: number): number {
+  const step = per === "sqmDay" ? 1 : 100;
+  return Math.round(yearlyRentCents / quotesAYear(per, areaSqm) / step) * step;
+}
 
 /** The walk-away rent for a square metre for a day. */
 export function walkAwayRent(terms: LeaseTerms): number | null {

@@ -3,6 +3,7 @@ export {
   cashCurve,
   dailyRentPerSqm,
   paybackMonth,
+  rentAsQuoted,
   targetMonth,
   walkAwayYearlyRent,
 } from "./cash.ts";

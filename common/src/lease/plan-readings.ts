@@ -36,6 +36,7 @@ const stressed = (terms: LeaseTerms): LeaseTerms => ({
 });
 
 const RENT_FORMULAS = {
+  profit: (terms, rent) => yearlyEarnings(terms) - rent,
   rent_ratio: (terms, rent) => over(rent, yearlyRevenue(terms)),
   rent_cover: (terms, rent) => (rent > 0 ? yearlyEarnings(terms) / rent : "not_applicable"),
   breakeven_occ: (terms, rent) =>
@@ -73,7 +74,7 @@ function sameBrand(report: ReportFigures, brand: string | undefined): Reading {
 
 export function planReadings(
   report: ReportFigures,
-  { tier, plan, costs, occupancy, terms, yearlyRentCents }: Assumptions,
+  { tier, plan, costs, addedRooms, occupancy, terms, yearlyRentCents }: Assumptions,
 ): Record<PlanIndicatorId, Reading> {
   const market = report.tiers[tier];
   const withRent = (id: keyof typeof RENT_FORMULAS): Reading =>
@@ -88,14 +89,18 @@ export function planReadings(
 
   return {
     brand_km: sameBrand(report, plan.brand),
-    fair_share: against(market.tier_rooms, (rooms) => costs.rooms / (costs.rooms + rooms)),
+    fair_share: against(
+      market.tier_rooms,
+      (rooms) => costs.rooms / Math.max(costs.rooms, rooms + addedRooms),
+    ),
     mpi: index(occupancy.value, market.tier_occ),
     ari: index(terms && terms.adrCents, market.tier_adr),
     rgi: index(terms && terms.adrCents * terms.occupancy, market.tier_revpar),
     area_per_room: assumed(costs.areaSqm / costs.rooms),
-    diluted_occ: dilutedOccupancy(market, costs.rooms),
+    diluted_occ: dilutedOccupancy(market, addedRooms),
     revenue: assumed(terms ? yearlyRevenue(terms) : "needs_input"),
     walk_away_rent: assumed(terms ? (walkAwayRent(terms) ?? "no_payback") : "needs_input"),
+    profit: withRent("profit"),
     rent_ratio: withRent("rent_ratio"),
     rent_cover: withRent("rent_cover"),
     breakeven_occ: withRent("breakeven_occ"),

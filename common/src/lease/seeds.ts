@@ -9,12 +9,12 @@ export type TierReadings = ReportFigures["tiers"][Tier];
 const SEED_NAMES = {
   entered: { en: "your figure", zh: "您填写的数值" },
   diluted: {
-    en: "this tier nearby, once new rooms and yours open",
-    zh: "周边同档水平，计入筹建客房和本项目后",
+    en: "this tier nearby, once all new rooms open",
+    zh: "周边同档水平，计入新增客房后",
   },
   cityDiluted: {
-    en: "this tier citywide, once new rooms and yours open",
-    zh: "全市同档水平，计入筹建客房和本项目后",
+    en: "this tier citywide, once all new rooms open",
+    zh: "全市同档水平，计入新增客房后",
   },
   tier: { en: "this tier nearby", zh: "周边同档水平" },
   city: { en: "this tier citywide", zh: "全市同档水平" },

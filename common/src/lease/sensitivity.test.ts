@@ -89,11 +89,11 @@ test("half a claim is still checked, and one with no market is not judged", () =
 });
 
 test("the ROI calculator is handed a 30-day month of 2,400 nights", () => {
-  expect(toRoiInputs(terms, 18_250_000)).toMatchObject({
+  expect(toRoiInputs(terms, 12 * 18_250_000)).toMatchObject({
     otherIncomeCents: 2_160_000,
     rentCents: 18_250_000,
     franchiseCents: 10_382_400,
     otherCostCents: 12_500_000 + 9_600_000,
   });
-  expect(toRoiInputs(terms)).not.toHaveProperty("rentCents");
+  expect(toRoiInputs(terms, null)).not.toHaveProperty("rentCents");
 });

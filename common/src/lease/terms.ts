@@ -3,7 +3,7 @@ import type { Tier } from "../tiers.ts";
 
 /** All that the cash model needs besides the rent, with no blanks. */
 export type LeaseTerms = Required<
-  Omit<LeasePlan, "tier" | "monthlyRentCents" | "brand" | "claimedAdrCents" | "claimedOccupancy">
+  Omit<LeasePlan, "tier" | "takeover" | "rent" | "brand" | "claimedAdrCents" | "claimedOccupancy">
 >;
 
 /** The terms that don't come from the market. */
@@ -40,10 +40,10 @@ export function costTerms(tier: Tier, plan: LeasePlan): CostTerms {
     otherIncomeShare: plan.otherIncomeShare ?? 0.03,
     paybackYears: plan.paybackYears ?? 5,
     leaseMonths: plan.leaseMonths ?? 144,
-    rentFreeMonths: plan.rentFreeMonths ?? 4,
+    rentFreeMonths: plan.rentFreeMonths ?? (plan.takeover ? 0 : 4),
     rentRise: plan.rentRise ?? 0.05,
     rentRiseEveryMonths: plan.rentRiseEveryMonths ?? 36,
-    rampStart: plan.rampStart ?? 0.55,
+    rampStart: plan.rampStart ?? (plan.takeover ? 1 : 0.55),
     rampStep: plan.rampStep ?? 0.09,
   };
 }

@@ -7,7 +7,7 @@ const ROI_DAYS_A_MONTH = 30;
  * A settled month of the plan, for the ROI calculator. The plan doesn't split its running costs,
  * so they all go under other costs, and a rent that it lacks is left to be asked for.
  */
-export function toRoiInputs(terms: LeaseTerms, monthlyRentCents?: number): Partial<RoiInputs> {
+export function toRoiInputs(terms: LeaseTerms, yearlyRentCents: number | null): Partial<RoiInputs> {
   const occupancy = Math.round(terms.occupancy * 1000) / 1000;
   const nights = terms.rooms * occupancy * ROI_DAYS_A_MONTH;
   const roomRevenue = nights * terms.adrCents;
@@ -17,7 +17,7 @@ export function toRoiInputs(terms: LeaseTerms, monthlyRentCents?: number): Parti
     adrCents: terms.adrCents,
     occupancy,
     otherIncomeCents: wholeYuan(roomRevenue * terms.otherIncomeShare),
-    ...(monthlyRentCents !== undefined && { rentCents: monthlyRentCents }),
+    ...(yearlyRentCents !== null && { rentCents: Math.round(yearlyRentCents / 12) }),
     franchiseCents: wholeYuan(roomRevenue * (1 + terms.otherIncomeShare) * terms.revenueShare),
     staffCents: 0,
     energyCents: 0,

@@ -5,13 +5,22 @@ import { tierSchema } from "../tiers.ts";
 
 const fraction = z.number().min(0).max(1);
 
+/** Kept as it was quoted, so that a rent by the square metre follows the area. */
+export const rentSchema = z.object({
+  cents: centsSchema,
+  per: z.enum(["month", "year", "sqmDay"]),
+});
+export type Rent = z.infer<typeof rentSchema>;
+
 /** What the user has entered of a lease plan. Whatever is absent takes its default. */
 export const planSchema = z
   .object({
     tier: tierSchema,
+    /** A hotel that is already trading, rather than a new one. */
+    takeover: z.boolean(),
     rooms: z.int().min(1).max(2000),
     areaSqm: z.number().min(1).max(1_000_000),
-    monthlyRentCents: centsSchema,
+    rent: rentSchema,
     upfrontCents: centsSchema,
     yearlyFixedCostCents: centsSchema,
     costPerNightCents: centsSchema,
@@ -19,7 +28,7 @@ export const planSchema = z
     otherIncomeShare: fraction,
     occupancy: fraction,
     adrCents: centsSchema,
-    paybackYears: z.int().min(1).max(30),
+    paybackYears: z.number().min(0.5).max(30),
     leaseMonths: z.int().min(1).max(360),
     rentFreeMonths: z.int().min(0).max(36),
     rentRise: fraction,

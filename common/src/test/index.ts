@@ -77,7 +77,7 @@ export const WORKED_PLAN = {
   rooms: 100,
   areaSqm: 4000,
   upfrontCents: 1_200_000_000,
-  monthlyRentCents: 18_250_000,
+  rent: { cents: 18_250_000, per: "month" },
   yearlyFixedCostCents: 150_000_000,
   costPerNightCents: 4000,
   revenueShare: 0.14,

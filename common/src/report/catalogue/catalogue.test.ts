@@ -17,8 +17,8 @@ function row(id) {
   return `| \`${id}\` | ${name.en} · ${name.zh} | ${level} | ${symbol} | ${explanation.en} | ${formula.en} |`;
 }
 
-test("the manual lists all 119 indicators as they are declared", async () => {
-  expect(INDICATOR_IDS).toHaveLength(119);
+test("the manual lists all 120 indicators as they are declared", async () => {
+  expect(INDICATOR_IDS).toHaveLength(120);
   const groups = INDICATOR_GROUPS.map(({ name, ids }) =>
     [
       `## ${name.en}\n`,

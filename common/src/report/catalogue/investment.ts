@@ -40,12 +40,12 @@ export const investment = {
     "share",
     ["Diluted occupancy", "稀释出租率"],
     [
-      "Today's demand spread over today's rooms, the pipeline and yours.",
-      "现有需求分摊到在营、筹建和您的客房后的出租率。",
+      "Today's demand spread over today's rooms, the pipeline and, if it is new, your hotel.",
+      "现有需求分摊到在营、筹建和您新增的客房后的出租率。",
     ],
     [
-      "market_nights ÷ 365 ÷ (tier_rooms + tier's pipeline + your rooms)",
-      "估算间夜 ÷ 365 ÷（同档客房 + 同档筹建客房 + 您的客房）",
+      "market_nights ÷ 365 ÷ (tier_rooms + tier's pipeline + your new rooms)",
+      "估算间夜 ÷ 365 ÷（同档客房 + 同档筹建客房 + 您新增的客房）",
     ],
   ),
   revenue: fromPlan(
@@ -57,6 +57,16 @@ export const investment = {
       "365 × rooms × occupancy × ADR × (1 + other income)",
       "365 × 客房数 × 出租率 × 平均房价 ×（1 + 非房收入比例）",
     ],
+  ),
+  profit: fromPlan(
+    "plan",
+    "yuanPerYear",
+    ["Profit", "年利润"],
+    [
+      "What such a year leaves after costs and the first year's rent, before tax and loans.",
+      "稳定期一整年扣除成本和首年租金后的利润，未计税费和贷款。",
+    ],
+    ["earnings before rent − yearly rent", "付租前利润 − 年租金"],
   ),
   rent_ratio: fromPlan(
     "plan",

@@ -1,6 +1,11 @@
 /** The site being looked at lives in the route, so it outlasts a reload and other screens can set it. */
 import { distanceKm, latSchema, lngSchema, queryNumber, type Point } from "@hotel-invest/common";
-import { planSchema, reportRequestSchema, type LeasePlan } from "@hotel-invest/common/report";
+import {
+  planSchema,
+  rentSchema,
+  reportRequestSchema,
+  type LeasePlan,
+} from "@hotel-invest/common/report";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { z } from "zod";
 
@@ -9,7 +14,10 @@ export interface Site extends Point {
   /** Only the centre of a district or city, which the user has yet to confirm. */
   rough?: boolean;
   /** What a listing handed over, for the report's lease plan. */
-  plan?: Pick<LeasePlan, "rooms" | "areaSqm" | "monthlyRentCents" | "upfrontCents" | "leaseMonths">;
+  plan?: Pick<
+    LeasePlan,
+    "rooms" | "areaSqm" | "rent" | "takeover" | "upfrontCents" | "leaseMonths"
+  >;
 }
 
 /** Moved no further than this, the pin is still on the same site. */
@@ -34,7 +42,8 @@ const paramsSchema = z.object({
   rough: z.stringbool().catch(false),
   rooms: ifValid(planSchema.shape.rooms),
   areaSqm: ifValid(planSchema.shape.areaSqm),
-  monthlyRentCents: ifValid(planSchema.shape.monthlyRentCents),
+  monthlyRentCents: ifValid(rentSchema.shape.cents),
+  takeover: z.stringbool().optional().catch(undefined),
   upfrontCents: ifValid(planSchema.shape.upfrontCents),
   leaseMonths: ifValid(planSchema.shape.leaseMonths),
 });
@@ -42,7 +51,11 @@ const paramsSchema = z.object({
 function readSite(params: unknown): Site | null {
   const parsed = paramsSchema.safeParse(params);
   if (!parsed.success) return null;
-  const { lat, lng, label, rough, ...plan } = parsed.data;
+  const { lat, lng, label, rough, monthlyRentCents: cents, ...terms } = parsed.data;
+  const plan = {
+    ...terms,
+    rent: cents === undefined ? undefined : { cents, per: "month" as const },
+  };
   const hasPlan = Object.values(plan).some((value) => value !== undefined);
   return { lat, lng, label, rough, plan: hasPlan ? plan : undefined };
 }
@@ -66,7 +79,8 @@ export function useSite(): [Site | null, (site: Site) => void] {
       rough: rough ? "1" : undefined,
       rooms: plan?.rooms?.toString(),
       areaSqm: plan?.areaSqm?.toString(),
-      monthlyRentCents: plan?.monthlyRentCents?.toString(),
+      monthlyRentCents: plan?.rent?.cents.toString(),
+      takeover: plan?.takeover ? "1" : undefined,
       upfrontCents: plan?.upfrontCents?.toString(),
       leaseMonths: plan?.leaseMonths?.toString(),
     });

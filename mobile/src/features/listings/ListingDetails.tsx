@@ -14,7 +14,7 @@ function evaluate(listing: Listing): void {
   const { lat, lng, address, rooms, areaSqm, monthlyRentCents } = listing;
   const given = Object.entries({
     ...{ lat, lng, label: address, rooms, areaSqm, monthlyRentCents },
-    upfrontCents: listing.type === "transfer" ? listing.priceCents : null,
+    ...(listing.type === "transfer" && { takeover: "1", upfrontCents: listing.priceCents }),
     leaseMonths: listing.leaseRemainingMonths,
   });
   const params = Object.fromEntries(given.filter(([, value]) => value !== null));

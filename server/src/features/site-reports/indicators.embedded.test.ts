@@ -248,11 +248,11 @@ describe("midscale within 5 km of central Shanghai", () => {
 });
 
 test.each(["310000", "510100"])(
-  "in the centre of %s, a plan fills all 119 indicators",
+  "in the centre of %s, a plan fills all 120 indicators",
   async (code) => {
     const report = await reportAt(view.geography.city(code).centre, 5);
     const plan = {
-      monthlyRentCents: 8_000_000,
+      rent: { cents: 8_000_000, per: "month" },
       brand: report.hotels.find(({ brand }) => brand).brand,
     };
     const { readings } = appraise(report, "midscale", plan);

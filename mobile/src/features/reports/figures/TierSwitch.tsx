@@ -2,8 +2,8 @@ import { TIER_NAMES, TIERS, type Tier } from "@hotel-invest/common";
 import type { ReactElement } from "react";
 import { Segmented } from "@/components/ui";
 import { useWording } from "@/i18n";
-import { useEditReport } from "../library/useReports";
 import { useShownSite } from "./site-context";
+import { useSetTerm } from "./useSetTerm";
 
 export function TierSwitch(props: { value: Tier; onChange(tier: Tier): void }): ReactElement {
   const say = useWording();
@@ -19,12 +19,6 @@ export function TierSwitch(props: { value: Tier; onChange(tier: Tier): void }): 
 
 /** The tier is part of the plan, so a report reopens on the one last chosen. */
 export function PlanTierSwitch(): ReactElement {
-  const { report, appraisal } = useShownSite();
-  const edit = useEditReport(report.id);
-  return (
-    <TierSwitch
-      value={appraisal.tier}
-      onChange={(tier) => edit({ plan: { ...appraisal.plan, tier } })}
-    />
-  );
+  const [{ tier }, setTerm] = [useShownSite().appraisal, useSetTerm()];
+  return <TierSwitch value={tier} onChange={(chosen) => setTerm("tier", chosen)} />;
 }

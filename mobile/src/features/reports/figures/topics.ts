@@ -14,6 +14,8 @@ export const HEADLINE: IndicatorId[] = ["tier_occ", "tier_adr", "tier_revpar"];
 export const PUBLIC_HEADLINE: IndicatorId[] = ["tier_price", "comp_price", "rivals_1km"];
 
 export const PLAN_RESULTS: IndicatorId[] = [
+  "revenue",
+  "profit",
   "breakeven_occ",
   "payback_full",
   "payback_simple",
@@ -21,7 +23,6 @@ export const PLAN_RESULTS: IndicatorId[] = [
   "lease_margin",
   "rent_ratio",
   "rent_cover",
-  "revenue",
   "stress_cash",
 ];
 

@@ -1,6 +1,7 @@
 import { defineStrings } from "@/i18n";
 
 interface Assumed {
+  takeover: boolean;
   rooms: string;
   upfront: string;
   occupancy: string;
@@ -15,11 +16,12 @@ export const verdictStrings = defineStrings({
     needsAdr: "This report has no price for the tier. Enter the ADR that you expect.",
     ceiling: (monthly: string, area: string, months: number) =>
       `Up to ${monthly} a month for ${area} gets your money back by month ${months}.`,
+    leaseEndsThen: " The lease ends then, so that rent would leave you no profit.",
     lateEvenFree: (target: number, month: number) =>
       `Even rent-free, the money is back in month ${month}, not by month ${target}.`,
     neverEvenFree: "Even rent-free, the money is not back within the lease.",
-    assumes: ({ rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }: Assumed) =>
-      `Assumes ${rooms}, ${upfront} upfront, ${occupancy} occupancy (${occupancyFrom}) and ${adr} ADR (${adrFrom}). Before tax and loans.`,
+    assumes: ({ takeover, rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }: Assumed) =>
+      `Assumes ${takeover ? "taking over" : "opening"} ${rooms}, ${upfront} upfront, ${occupancy} occupancy (${occupancyFrom}) and ${adr} ADR (${adrFrom}). Before tax and loans.`,
     under: (rent: string, gap: string) => `Your rent, ${rent}, is ${gap} under the limit.`,
     over: (rent: string, gap: string) => `Your rent, ${rent}, is ${gap} over the limit.`,
     yourRent: (rent: string) => `Your rent is ${rent}.`,
@@ -37,11 +39,12 @@ export const verdictStrings = defineStrings({
     needsAdr: "报告中没有该档次的价格，请填写您预期的平均房价。",
     ceiling: (monthly, area, months) =>
       `${area} 月租不超过 ${monthly}，即可在 ${months} 个月内回本。`,
+    leaseEndsThen: "届时租期已满，按此租金将没有利润。",
     lateEvenFree: (target, month) =>
       `即使免租也要到第 ${month} 个月才回本，晚于 ${target} 个月的目标。`,
     neverEvenFree: "即使免租，租期内也无法回本。",
-    assumes: ({ rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }) =>
-      `按 ${rooms}、前期投入 ${upfront}、出租率 ${occupancy}（${occupancyFrom}）、平均房价 ${adr}（${adrFrom}）测算，未计税费和贷款。`,
+    assumes: ({ takeover, rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }) =>
+      `按${takeover ? "接手" : "新开"} ${rooms}、前期投入 ${upfront}、出租率 ${occupancy}（${occupancyFrom}）、平均房价 ${adr}（${adrFrom}）测算，未计税费和贷款。`,
     under: (rent, gap) => `您的租金 ${rent}，比上限低 ${gap}。`,
     over: (rent, gap) => `您的租金 ${rent}，比上限高 ${gap}。`,
     yourRent: (rent) => `您的租金为 ${rent}。`,

@@ -34,7 +34,8 @@ function meaningOf(terms: LeaseTerms, ceiling: number | null, language: Language
     const area = formatFigure(terms.areaSqm, "area", language);
     // A limit is rounded down, so that the sum that is shown is itself safe.
     const monthly = Math.floor(ceiling / 12 / HUNDRED_YUAN) * HUNDRED_YUAN;
-    return strings.ceiling(formatYuanCompact(monthly, language), area, target);
+    const meaning = strings.ceiling(formatYuanCompact(monthly, language), area, target);
+    return target === terms.leaseMonths ? meaning + strings.leaseEndsThen : meaning;
   }
   const month = paybackMonth(terms, 0);
   return month === null ? strings.neverEvenFree : strings.lateEvenFree(target, month);
@@ -73,6 +74,7 @@ export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
     headline: rent ?? strings.noRent,
     meaning: meaningOf(terms, ceiling, language),
     assumes: strings.assumes({
+      takeover: appraisal.plan.takeover ?? false,
       rooms: formatFigure(terms.rooms, "rooms", language),
       upfront: formatYuanCompact(terms.upfrontCents, language),
       occupancy: formatFigure(occupancy.value, "share", language),

@@ -57,7 +57,7 @@ export function useSite(id: string | undefined): Query<Site> {
     ...edit,
   };
   // By value, so that the server's echo of an edit doesn't draw the whole report again.
-  const planJson = JSON.stringify(plan ?? null, Object.keys(plan ?? {}).sort());
+  const planJson = JSON.stringify(plan ? Object.fromEntries(Object.entries(plan).sort()) : null);
 
   const site = useMemo(() => {
     if (!figures) return undefined;

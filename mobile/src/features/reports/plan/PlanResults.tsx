@@ -10,8 +10,8 @@ import { figureStrings } from "../figures/figures.strings";
 import { readingText } from "../figures/readings";
 import { useShownSite } from "../figures/site-context";
 import { PLAN_RESULTS } from "../figures/topics";
+import { useSetTerm } from "../figures/useSetTerm";
 import { marginText, verdictOn } from "../figures/verdict";
-import { useEditReport } from "../library/useReports";
 import { planStrings } from "./plan.strings";
 
 /** Stays above the form, so that the answer moves in sight of whoever is typing. */
@@ -43,6 +43,11 @@ export function AnswerBar({ faults }: { faults: string[] }): ReactElement {
           </View>
         )}
       </View>
+      {Object.keys(site.appraisal.unusual).length > 0 && (
+        <Text variant="caption" tone="warning">
+          {strings.checkUnusual}
+        </Text>
+      )}
       {faults.length > 0 && (
         <Text variant="caption" tone="destructive">
           {strings.checkFields(faults)}
@@ -91,8 +96,7 @@ const STANDING: IndicatorId[] = ["mpi", "ari", "rgi", "fair_share", "diluted_occ
 
 export function MarketStanding(): ReactElement {
   const [{ report, appraisal }, strings] = [useShownSite(), useStrings(planStrings)];
-  const edit = useEditReport(report.id);
-  const { brand = null, ...others } = appraisal.plan;
+  const [{ brand = null }, setTerm] = [appraisal.plan, useSetTerm()];
   const nearby = [...report.hotels, ...report.pipelineHotels].flatMap((hotel) => hotel.brand ?? []);
   const brands = [...new Set(nearby)].sort((a, b) => a.localeCompare(b, "zh"));
   const options = [
@@ -108,7 +112,7 @@ export function MarketStanding(): ReactElement {
             label={strings.brand}
             options={options}
             value={brand}
-            onChange={(chosen) => edit({ plan: { ...others, ...(chosen && { brand: chosen }) } })}
+            onChange={(chosen) => setTerm("brand", chosen ?? undefined)}
           />
         )}
       </Card>

@@ -1,22 +1,32 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, confirm, IconButton, ListGroup, Screen, Section } from "@/components/ui";
+import {
+  Button,
+  confirm,
+  IconButton,
+  ListGroup,
+  Screen,
+  Section,
+  Segmented,
+} from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { titleOf } from "../figures/headings";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
+import { useSetTerm } from "../figures/useSetTerm";
 import { useEditReport } from "../library/useReports";
 import { shareStrings } from "../share/share.strings";
 import { ShareSheet } from "../share/ShareSheet";
-import { dailyRentNotation, type Term } from "./plan-terms";
+import { FaultContext } from "./NumberField";
+import type { Term } from "./plan-terms";
 import { planStrings } from "./plan.strings";
 import { AnswerBar, MarketStanding, PlanResults } from "./PlanResults";
 import { RoiRow } from "./RoiRow";
 import { SellersClaim } from "./SellersClaim";
 import { SensitivityGrid } from "./SensitivityGrid";
-import { FaultContext, TermField } from "./TermField";
+import { RentField, TermField } from "./TermField";
 import { TermFields } from "./TermFields";
 
 const FINE_PRINT: Term[] = [
@@ -24,7 +34,6 @@ const FINE_PRINT: Term[] = [
   "costPerNightCents",
   "revenueShare",
   "otherIncomeShare",
-  "leaseMonths",
   "rentFreeMonths",
   "rentRise",
   "rentRiseEveryMonths",
@@ -33,19 +42,28 @@ const FINE_PRINT: Term[] = [
 ];
 
 function Deal(): ReactElement {
-  const [{ costs }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const setTerm = useSetTerm();
+  const kinds = [
+    { value: false, label: strings.newHotel },
+    { value: true, label: strings.takeover },
+  ];
   return (
     <Section title={strings.deal} hint={strings.dealHint}>
       <PlanTierSwitch />
+      <Segmented
+        label={strings.kind}
+        options={kinds}
+        value={plan.takeover ?? false}
+        onChange={(takeover) => setTerm("takeover", takeover || undefined)}
+      />
       <TermFields>
         <TermField name="rooms" />
         <TermField name="areaSqm" />
-        <TermField name="monthlyRentCents" />
-        <TermField
-          name="monthlyRentCents"
-          label={strings.dailyRent}
-          notation={dailyRentNotation(costs.areaSqm)}
-        />
+        <RentField per="sqmDay" />
+        <RentField per="month" />
+        <RentField per="year" />
+        <TermField name="leaseMonths" />
         <TermField name="upfrontCents" />
         <TermField name="paybackYears" />
         <TermField name="occupancy" />

@@ -7,9 +7,12 @@ import { useShownSite } from "../figures/site-context";
 import { planStrings } from "./plan.strings";
 
 export function RoiRow(): ReactElement {
-  const [{ terms, costs, plan }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const [{ terms, costs, yearlyRentCents }, strings] = [
+    useShownSite().appraisal,
+    useStrings(planStrings),
+  ];
   const params = terms
-    ? toRoiInputs(terms, plan.monthlyRentCents)
+    ? toRoiInputs(terms, yearlyRentCents)
     : { rooms: costs.rooms, upfrontCents: costs.upfrontCents };
   return (
     <ListRow

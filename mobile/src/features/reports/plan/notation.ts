@@ -1,0 +1,70 @@
+/** How a plan's numbers are typed and shown. */
+import {
+  describeIssue,
+  faultText,
+  formatNumber,
+  parseNumber,
+  parseYuan,
+  type Language,
+  type Wording,
+} from "@hotel-invest/common";
+import type { z } from "zod";
+
+export interface Notation {
+  unit: Wording;
+  /** The stored value times this is the number that is typed. */
+  scale: number;
+  decimals: number;
+  /** The stored value for a text, or null if it is no number. */
+  read(text: string): number | null;
+}
+
+export const counted = (en: string, zh: string): Notation => ({
+  unit: { en, zh },
+  scale: 1,
+  decimals: 2,
+  read: parseNumber,
+});
+export const YUAN: Notation = {
+  unit: { en: "yuan", zh: "元" },
+  scale: 0.01,
+  decimals: 2,
+  read: parseYuan,
+};
+export const MONTHS = counted("months", "个月");
+export const PERCENT: Notation = {
+  unit: { en: "%", zh: "%" },
+  scale: 100,
+  decimals: 2,
+  read(text) {
+    const percent = parseNumber(text.replace(/[%％]\s*$/, ""));
+    return percent === null ? null : Math.round(percent * 1e4) / 1e6;
+  },
+};
+
+export const POINTS: Notation = { ...PERCENT, unit: { en: "points", zh: "个点" } };
+
+export const writeTerm = (value: number, { scale, decimals }: Notation): string =>
+  formatNumber(value * scale, decimals).replace(/\.?0+$/, "");
+
+type Typed =
+  { value: number | undefined; fault?: undefined } | { value?: undefined; fault: string };
+
+/** Checks a text by the plan's own schema, and states a broken bound in the unit that was typed. */
+export function readTerm(
+  schema: z.ZodType<number | undefined>,
+  text: string,
+  notation: Notation,
+  language: Language,
+): Typed {
+  if (text.trim() === "") return { value: undefined };
+  const shown = (bound: unknown): string => writeTerm(Number(bound), notation);
+  const inTypedUnit = (issue: z.core.$ZodRawIssue): string =>
+    describeIssue({
+      ...issue,
+      minimum: shown(issue.minimum),
+      maximum: shown(issue.maximum),
+    } as z.core.$ZodRawIssue);
+  const { data, error } = schema.safeParse(notation.read(text) ?? NaN, { error: inTypedUnit });
+  return error ? { fault: faultText(error.issues[0].message, language) } : { value: data };
+}
