@@ -5,7 +5,7 @@ import { chainNamed, recogniseChain } from "./recognise-chain.ts";
 test("the directory has at least 120 chains, each found by its own name", () => {
   const names = Object.values(CHAINS_BY_GROUP)
     .flatMap((byTier) => Object.values(byTier).flatMap((entries) => entries.split(" ")))
-    .map((entry) => entry.split("|")[0].replace(/^[~^]/, ""));
+    .map((entry) => entry.split("|")[0].replace(/^[~^@]/, ""));
   expect(new Set(names).size).toBe(names.length);
   expect(names.length).toBeGreaterThanOrEqual(120);
   expect(names.map((name) => recogniseChain(`${name}酒店(示例店)`)?.name)).toEqual(names);
@@ -19,6 +19,8 @@ test.each([
   ["Hanting Hotel Example Road", "汉庭"],
   ["７天连锁酒店", "7天"],
   ["成都四季酒店", "四季"],
+  ["北京示例路地铁站轻居酒店", "亚朵轻居"],
+  ["北京云杉轻居酒店", undefined],
   ["云杉酒店(希尔顿酒店对面店)", undefined],
   ["万豪商务宾馆", undefined],
   ["春暖四季酒店", undefined],

@@ -19,6 +19,7 @@ interface Spelling {
   mark?: string;
 }
 
+const MARK = /^[~^@]/;
 const HOTEL_WORD =
   /^(?:(?:国际)?大?酒店|大?饭店|度假|温泉度假|套房|府邸|(?:行政|服务|酒店)式?公寓|hotel|resort|$)/;
 /** Small inns borrow grand names. */
@@ -29,11 +30,11 @@ const directory = lazy(() => {
   for (const [group, byTier] of Object.entries(CHAINS_BY_GROUP)) {
     for (const tier of TIERS) {
       for (const written of byTier[tier]?.split(" ").map((entry) => entry.split("|")) ?? []) {
-        const chain = { name: written[0].replace(/^[~^]/, ""), group, tier };
+        const chain = { name: written[0].replace(MARK, ""), group, tier };
         for (const word of written) {
           spellings.set(wordKey(word), {
             chain: word[0] === "-" ? null : chain,
-            mark: /^[~^]/.exec(word)?.[0],
+            mark: MARK.exec(word)?.[0],
           });
         }
       }
@@ -58,12 +59,15 @@ function isMeant(word: string, before: string, after: string): boolean {
   if (!chain) return false;
   const namesAHotel = HOTEL_WORD.test(after);
   if (mark && !namesAHotel) return false;
-  if (mark === "^") return before === "" || cities.has(before);
+  const opensTheName = before === "" || cities.has(before);
+  if (mark === "^") return opensTheName;
+  const followsAPlace = before.length > 5 && cities.has(before.slice(0, 2)) && after !== "";
+  if (mark === "@") return opensTheName || followsAPlace;
   // Not the tail of another word or number, as in 17天.
   if (/^[a-z\d]/.test(word) && /[a-z\d]$/.test(before) && !/^[a-z]{6}/.test(word)) return false;
   if (chain.tier === "economy" || chain.tier === "midscale") return true;
   return (
-    (namesAHotel || word.length > 2 || /服务式?公寓$/.test(after)) &&
+    (namesAHotel || word.length > 2 || /(?:服务式?|酒店)公寓$/.test(after)) &&
     !SMALL_INN.test(before + after)
   );
 }
