@@ -1,4 +1,5 @@
 /** Turns a file's rows into rows for `staged`, and notes those that can't be. */
+import { Readable } from "node:stream";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { cleanCell, Misread } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
@@ -66,7 +67,9 @@ export async function readRows(
   const keys = new Set(input.columns.map(({ key }) => key));
   const file = { source: input.source, has: (key: string) => keys.has(key) };
   let line = input.lineOffset + input.sheet.headerRow;
-  for await (const batch of inBatches(input.sheet.rows(onProgress))) {
+  // A stream reads ahead, so the next batch is parsed while the database works on this one.
+  const batches = Readable.from(inBatches(input.sheet.rows(onProgress)), { highWaterMark: 1 });
+  for await (const batch of batches as AsyncIterable<string[][]>) {
     const read = batch.map((cells) => readCells(input, cells));
     const readable = read.filter((values): values is ValuesOf<Fields> => !Array.isArray(values));
     const made = (await makeRows(readable, file)).values();

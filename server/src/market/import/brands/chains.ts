@@ -24,7 +24,8 @@ export const CHAINS_BY_GROUP: Record<string, Partial<Record<Tier, string>>> = {
       "维也纳|ViennaHotel 维也纳国际 维也纳智好 维也纳3好|维也纳三好 维也纳好眠 维纳斯皇家|维纳斯国际 麗枫|丽枫|Lavande 喆啡|JamesJoyce 希岸|Xana " +
       "^白玉兰 锦江都城|Metropolo|@都城 凯里亚德|Kyriad 康铂|Campanile ~潮漫|潮漫凯瑞 ZMAX|满兮 ~丽怡|CountryInn 非繁城品|非繁 欢朋|希尔顿欢朋|HamptonbyHilton " +
       "郁锦香|GoldenTulip 枫渡 憬黎 原拓 欧暇地中海 ^云居 丽柏|ParkInn 舒与 荟语 缤跃",
-    upscale: "丽筠 丽笙|RadissonBlu 丽笙精选 丽亭|ParkPlaza 丽芮|RadissonRED 暻阁 锦江大酒店|锦江饭店|锦江国际大酒店",
+    upscale:
+      "丽筠 丽笙|RadissonBlu 丽笙精选 丽亭|ParkPlaza 丽芮|RadissonRED 暻阁 锦江大酒店|锦江饭店|锦江国际大酒店",
   },
   首旅如家: {
     economy:
@@ -102,7 +103,9 @@ export const CHAINS_BY_GROUP: Record<string, Partial<Record<Tier, string>>> = {
   安缦: { luxury: "安缦|法云安缦|颐和安缦|养云安缦|大研安缦" },
   格兰云天: { upscale: "格兰云天" },
   中旅: { upscale: "维景|维景国际" },
-  金陵: { upscale: "金陵饭店|金陵大饭店|金陵花园|金陵精选|金陵嘉珑|金陵嘉辰|金陵文璟|金陵山庄|云瑧金陵" },
+  金陵: {
+    upscale: "金陵饭店|金陵大饭店|金陵花园|金陵精选|金陵嘉珑|金陵嘉辰|金陵文璟|金陵山庄|云瑧金陵",
+  },
   岭南: { midscale: "岭南佳园", upscale: "岭南东方" },
   凤悦: { upscale: "碧桂园凤凰", midscale: "凤悦轻尚" },
   华天: { upscale: "华天大酒店" },

@@ -76,7 +76,10 @@ export function recogniseChain(hotelName: string): Chain | null {
   const { spellings, pattern } = directory();
   // Brackets hold the branch, which is often named after another hotel or a mall.
   const name = wordKey(hotelName.replace(/[(（【[].*?(?:[)）】\]]|$)/g, ""));
-  for (const { 0: word, index } of name.matchAll(pattern)) {
+  // Not `matchAll`, which would copy this long pattern for every name.
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(name); match; match = pattern.exec(name)) {
+    const { 0: word, index } = match;
     if (isMeant(word, name.slice(0, index), name.slice(index + word.length))) {
       return spellings.get(word)?.chain ?? null;
     }

@@ -11,10 +11,11 @@ import type { ImportContext, StagedRow } from "./table-spec.ts";
 
 const SAME_NAME_AND_ID_KM = 5;
 
-/** A row for each id that a source has for a hotel. */
+/** A row for each id that a source has for a hotel. The limit keeps the join from scanning hotels. */
 const hotelsBySourceId = ({ stored }: ImportContext): SQL => sql`
   select given.source_id as key, given.source, id, lat, lng, city_code as city
-  from ${hotelIds} given join ${stored(hotels)} hotel on id = hotel_id`;
+  from ${hotelIds} given,
+    lateral (select * from ${stored(hotels)} hotel where id = hotel_id limit 1) hotel`;
 
 interface Named {
   name: string;
