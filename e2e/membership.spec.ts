@@ -54,6 +54,33 @@ test("the district that led to Membership is the one unlocked, and only once", a
   );
 });
 
+test("a district unlock that was paid for but never stored is restored, and spent on any district", async ({
+  page,
+  signIn,
+}) => {
+  const user = await signIn();
+  await page.route("**/api/entitlements/confirm", (route) => route.abort());
+  await page.goto("/membership?district=310115");
+  await page.getByTestId("buy-district-unlock").click();
+  await page.getByRole("button", { name: "Pay" }).click();
+  await expect(page.getByText(/as soon as the server confirms/)).toBeVisible();
+  await page.goto("/api/health");
+  await page.evaluate(() => localStorage.removeItem("persist:receipts"));
+  await page.unrouteAll();
+
+  await page.goto("/membership?district=310101");
+  await page.getByRole("button", { name: "Restore purchases" }).click();
+  await expect(page.getByText("isn't used yet")).toBeVisible();
+  await page.getByRole("button", { name: "Unlock District unlock" }).click();
+  await expect(page.getByText(/Shanghai · Huangpu/)).toBeVisible();
+  await expect(page.getByText("isn't used yet")).toHaveCount(0);
+  await page.getByRole("button", { name: "Restore purchases" }).click();
+  await expect(page.getByText("Nothing to restore")).toBeVisible();
+  expect((await user.get("/entitlements")).body.items).toContainEqual(
+    expect.objectContaining({ kind: "districtUnlock", scope: "310101" }),
+  );
+});
+
 test("a backend without a store shows prices and how to reach the operator", async ({
   page,
   backend,

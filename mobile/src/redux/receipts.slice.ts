@@ -6,6 +6,8 @@ export interface HeldReceipt extends ReceiptClaim {
   ownerId: string;
   /** The server's reason, if it would not take it. */
   refusal?: string;
+  /** A district unlock that is paid for, and still needs a district that it can unlock. */
+  unspent?: boolean;
 }
 
 export const receiptsSlice = createSlice({

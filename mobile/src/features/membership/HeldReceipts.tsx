@@ -10,8 +10,8 @@ import { selectOwnReceipts } from "./receipts.saga";
 export function HeldReceipts(): ReactElement[] {
   const strings = useStrings(membershipStrings);
   const dispatch = useAppDispatch();
-  return useAppSelector(selectOwnReceipts).map(({ receipt, refusal }) =>
-    refusal ? (
+  return useAppSelector(selectOwnReceipts).map(({ receipt, refusal, unspent }) =>
+    refusal && !unspent ? (
       <Notice
         key={receipt}
         tone="destructive"
@@ -20,7 +20,7 @@ export function HeldReceipts(): ReactElement[] {
         action={{ label: strings.dismiss, onPress: () => dispatch(receiptReleased(receipt)) }}
       />
     ) : (
-      <Notice key={receipt} tone="warning" message={strings.waiting} />
+      <Notice key={receipt} tone="warning" message={unspent ? strings.unspent : strings.waiting} />
     ),
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Divider, ListRow, QueryView, Skeleton, Stat } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { foregroundPolling } from "@/redux/foreground";
 import { useEntitlementsQuery } from "./entitlements.api";
 import { membershipStrings } from "./membership.strings";
 import { useDistrict } from "./useDistrict";
@@ -29,7 +30,11 @@ function PassRow({ kind, scope, expiresAt }: Pass): ReactElement {
 /** A signed-in user's balance and passes, as the server has confirmed them. */
 export function Holdings({ action }: { action: ReactNode }): ReactElement {
   const strings = useStrings(membershipStrings);
-  const query = useEntitlementsQuery(undefined, { refetchOnMountOrArgChange: true });
+  // The operator may grant a payment while this is open.
+  const query = useEntitlementsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+    ...foregroundPolling(10),
+  });
   return (
     <QueryView query={query} skeleton={<Skeleton className="h-[92px]" />}>
       {({ creditsLeft, items }) => (

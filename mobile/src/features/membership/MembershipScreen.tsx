@@ -49,12 +49,19 @@ function Shop({ service }: { service: ServiceInfo }): ReactElement {
   const { district } = useLocalSearchParams<{ district?: string }>();
   const offers = useOffersQuery(service.billing);
   const billing = BILLINGS[service.billing];
+  const user = useUser();
+  const account = user?.phone ?? user?.email;
   return (
     <>
       {!billing && (
         <Card className="gap-1 bg-accent">
           <Text variant="heading">{strings.contactTitle}</Text>
           <Text selectable>{service.contact ?? strings.contactFallback}</Text>
+          {account ? (
+            <Text selectable tone="muted">
+              {strings.quoteAccount(account)}
+            </Text>
+          ) : null}
         </Card>
       )}
       <QueryView query={offers}>

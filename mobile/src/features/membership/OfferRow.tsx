@@ -4,9 +4,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge, Button, ListRow, Text } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
-import { useOnline } from "@/redux/hooks";
+import { useAppSelector, useOnline } from "@/redux/hooks";
 import { useEntitlements } from "./entitlements.api";
 import { membershipStrings } from "./membership.strings";
+import { selectUnspentUnlock } from "./receipts.saga";
 
 export const formatPrice = (cents: number): string => formatYuan(cents, cents % 100 === 0 ? 0 : 2);
 
@@ -36,7 +37,8 @@ export function OfferRow({ product, scope, onBuy, buying }: OfferRowProps): Reac
   const { kind } = product;
   const owned = kind === "districtUnlock" && scope !== undefined && holds(kind, scope);
   const renews = (kind === "member" || kind === "clientFinderYear") && holds(kind);
-  const verb = renews ? strings.renew : strings.buy;
+  const paid = useAppSelector(selectUnspentUnlock) !== undefined && kind === "districtUnlock";
+  const verb = strings[paid ? "unlock" : renews ? "renew" : "buy"];
   return (
     <ListRow
       title={name}
@@ -44,7 +46,7 @@ export function OfferRow({ product, scope, onBuy, buying }: OfferRowProps): Reac
       className="min-h-16"
       trailing={
         <View className="flex-row items-center gap-3">
-          <Text variant="heading">{formatPrice(product.priceCents)}</Text>
+          <Text variant="heading">{paid ? strings.paid : formatPrice(product.priceCents)}</Text>
           {owned && <Badge label={strings.owned} tone="primary" />}
           {onBuy && !owned && (
             <Button

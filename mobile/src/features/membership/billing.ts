@@ -1,7 +1,12 @@
 import type { Product, ProductId } from "@hotel-invest/common/accounts";
 
-export type PurchaseResult =
-  { status: "purchased"; receipt: string } | { status: "cancelled" | "failed" };
+export interface Sale {
+  status: "purchased";
+  productId: ProductId;
+  receipt: string;
+}
+
+export type PurchaseResult = Sale | { status: "cancelled" | "failed" };
 
 /** A store that takes the money. It grants nothing: only the server does, on a receipt. */
 export interface Billing {

@@ -20,7 +20,10 @@ interface Holdings {
 
 /** What the server has confirmed. A mutation that spends invalidates the tag "Entitlements". */
 export function useEntitlements(): Holdings {
-  const { currentData } = useEntitlementsQuery(undefined, { skip: useUser() === null });
+  const { currentData } = useEntitlementsQuery(undefined, {
+    skip: useUser() === null,
+    refetchOnFocus: true,
+  });
   const holds: Holdings["holds"] = (kind, scope) =>
     currentData?.items.some((item) => item.kind === kind && (!scope || item.scope === scope)) ??
     false;

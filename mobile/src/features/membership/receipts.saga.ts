@@ -8,7 +8,7 @@ import { receiptHeld, receiptReleased, type HeldReceipt } from "@/redux/receipts
 import { selectOwnerId } from "@/redux/session.slice";
 import { selectLanguage } from "@/redux/settings.slice";
 import type { AppState } from "@/redux/state";
-import { failureOf } from "@/services/failure";
+import { failureOf, type ApiFailure } from "@/services/failure";
 import { http } from "@/services/http";
 
 export type Confirmation = "granted" | "waiting" | "refused";
@@ -20,14 +20,23 @@ export const selectOwnReceipts = createSelector(
   (held, owner) => held.filter(({ ownerId }) => ownerId === owner),
 );
 
+export const selectUnspentUnlock = (state: AppState): HeldReceipt | undefined =>
+  selectOwnReceipts(state).find(({ unspent }) => unspent);
+
+/** The payment is good, but its district is missing, has no data, or is unlocked already. */
+export const needsDistrict = ({ code, fields }: ApiFailure): boolean =>
+  code === "already_unlocked" || fields?.scope !== undefined;
+
 function* confirm(held: HeldReceipt): SagaIterator<boolean> {
   const { receipt, scope } = held;
   try {
     yield call(() => http.post("/entitlements/confirm", { receipt, scope }));
   } catch (error) {
-    const { status, message } = failureOf(error, yield select(selectLanguage));
+    const failure = failureOf(error, yield select(selectLanguage));
+    const { status, message } = failure;
     const refused = status === 400 || status === 409;
-    if (refused) yield put(receiptHeld({ ...held, refusal: message }));
+    if (refused)
+      yield put(receiptHeld({ ...held, refusal: message, unspent: needsDistrict(failure) }));
     confirmations.settleAll(refused ? "refused" : "waiting");
     return refused;
   }
