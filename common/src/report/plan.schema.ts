@@ -42,3 +42,21 @@ export const planSchema = z
   .partial()
   .meta({ id: "LeasePlan" });
 export type LeasePlan = z.infer<typeof planSchema>;
+
+/** Some of a plan's terms, each with its new value, or null to take it out. */
+export type TermChanges = { [Term in keyof LeasePlan]?: LeasePlan[Term] | null };
+
+export const termChangesSchema = z.object(
+  Object.fromEntries(
+    Object.entries(planSchema.shape).map(([term, schema]) => [term, schema.unwrap().nullish()]),
+  ),
+) as z.ZodType<TermChanges, TermChanges>;
+
+export function termChanges(before: LeasePlan, after: LeasePlan): TermChanges {
+  const terms = Object.keys({ ...before, ...after }) as (keyof LeasePlan)[];
+  const changed = terms.filter((term) => before[term] !== after[term]);
+  return Object.fromEntries(changed.map((term) => [term, after[term] ?? null]));
+}
+
+export const withTerms = (plan: LeasePlan | null, changes: TermChanges): LeasePlan =>
+  Object.fromEntries(Object.entries({ ...plan, ...changes }).filter(([, value]) => value !== null));

@@ -5,7 +5,7 @@ import { fault } from "../faults.ts";
 import { PLACE_KINDS } from "../market/index.ts";
 import { tierSchema } from "../tiers.ts";
 import { AREA_INDICATOR_IDS, TIER_INDICATOR_IDS } from "./catalogue/index.ts";
-import { planSchema } from "./plan.schema.ts";
+import { planSchema, termChangesSchema } from "./plan.schema.ts";
 import { readingSchema } from "./reading.schema.ts";
 
 export const RADII_KM = [2, 3, 4, 5] as const;
@@ -47,7 +47,13 @@ const notesSchema = z.object({
   saved: z.boolean(),
   plan: planSchema.nullable(),
 });
-export const reportChangesSchema = notesSchema.partial();
+export const reportChangesSchema = notesSchema.partial().extend({
+  terms: termChangesSchema
+    .optional()
+    .describe(
+      "Merged into the plan, so that what another device entered stays. Null clears a term",
+    ),
+});
 export type ReportChanges = z.infer<typeof reportChangesSchema>;
 
 const hotelSchema = z

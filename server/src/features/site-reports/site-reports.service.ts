@@ -1,7 +1,7 @@
 /** A user's own reports, which are free to read for good. */
 import type { Page, PageQuery } from "@hotel-invest/common";
-import type { ReportChanges, ReportSummary } from "@hotel-invest/common/report";
-import { and, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
+import type { ReportChanges, ReportSummary, TermChanges } from "@hotel-invest/common/report";
+import { and, eq, getTableColumns, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
 import { found } from "../../http/errors.ts";
@@ -43,16 +43,24 @@ export async function listReports(
   return { items: items.map(toSummary), nextCursor };
 }
 
+const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::jsonb`;
+
+/** In SQL, so that two devices' changes can't overwrite each other. No plan may be either kind of null. */
+const withTerms = (plan: SQLWrapper, terms: TermChanges): SQL =>
+  sql`jsonb_strip_nulls(coalesce(nullif(${plan}, 'null'), '{}') || ${asJson(terms)})`;
+
 export async function changeReport(
   db: Database,
   userId: string,
   id: string,
-  changes: ReportChanges,
+  { terms, ...changes }: ReportChanges,
 ): Promise<ReportSummary> {
+  const before = changes.plan === undefined ? siteReports.plan : asJson(changes.plan);
+  const merged = terms && { plan: withTerms(before, terms) };
   const [row] = await db
     .update(siteReports)
     // Setting the owner too makes an empty change a valid statement.
-    .set({ ...changes, userId })
+    .set({ ...changes, ...merged, userId })
     .where(ownReport(userId, id))
     .returning(summaryColumns);
   return toSummary(found(row));

@@ -142,6 +142,7 @@ describe("kept reports", () => {
     const { body: report } = await owner.post("/site-reports", circle);
     await owner.post("/site-reports", { ...circle, name: "Other" });
     const path = `/site-reports/${report.id}`;
+    expect((await owner.patch(path, { terms: { rooms: 70 } })).body.plan).toEqual({ rooms: 70 });
     const notes = { name: "100% 外滩", saved: false, plan: { rooms: 80 } };
     await owner.patch(path, { ...notes, radiusKm: 5 });
     expect((await owner.get(path)).body).toEqual({ ...report, ...notes });
@@ -150,6 +151,10 @@ describe("kept reports", () => {
       (await owner.get(`/site-reports?q=${encodeURIComponent(q)}`)).body.items;
     expect(await search("%")).toMatchObject([{ id: report.id, hotelCount: 20, ...notes }]);
     expect(await search("黄浦")).toHaveLength(2);
+
+    await owner.patch(path, { terms: { brand: "全季", adrCents: 30_000 } });
+    const merged = await owner.patch(path, { terms: { adrCents: null, tier: "economy" } });
+    expect(merged.body.plan).toEqual({ rooms: 80, brand: "全季", tier: "economy" });
 
     const attempts = [stranger.get(path), stranger.patch(path, notes), stranger.delete(path)];
     expect((await Promise.all(attempts)).map(({ status }) => status)).toEqual([404, 404, 404]);

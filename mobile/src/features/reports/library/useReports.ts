@@ -11,7 +11,7 @@ import { useCallback, useMemo } from "react";
 import type { Query } from "@/components/ui";
 import { useAppDispatch, useAppSelector, useUser } from "@/redux/hooks";
 import { useSiteReportQuery } from "../reports.api";
-import { editReport, selectEdits } from "./edits";
+import { editReport, selectEdits, withEdit } from "./edits";
 import { useReportLibraryQuery } from "./library.api";
 
 export interface SavedReport extends ReportSummary {
@@ -28,8 +28,7 @@ export function useSavedReports(): { reports: SavedReport[]; loaded: boolean } {
   return useMemo(() => {
     const stored = new Set(library?.storedIds);
     const reports = (library?.reports ?? []).map((report) => ({
-      ...report,
-      ...edits[report.id],
+      ...withEdit(report, edits[report.id]),
       stored: stored.has(report.id),
     }));
     return { reports, loaded: library !== undefined };
@@ -47,23 +46,23 @@ export interface Site {
   appraisal: Appraisal;
 }
 
+const NO_NOTES = { name: null, plan: null, saved: true };
+
 export function useSite(id: string | undefined): Query<Site> {
   const query = useSiteReportQuery(id ?? skipToken, { refetchOnMountOrArgChange: false });
   const { reports, loaded } = useSavedReports();
   const edit = useAppSelector((state) => selectEdits(state)[id ?? ""]);
   const figures = loaded ? query.currentData : undefined;
-  const { name, plan, saved } = {
-    ...(reports.find((report) => report.id === id) ?? figures),
-    ...edit,
-  };
+  const stored = reports.find((report) => report.id === id) ?? figures;
+  const { name, plan, saved } = withEdit(stored ?? NO_NOTES, edit);
   // By value, so that the server's echo of an edit doesn't draw the whole report again.
   const planJson = JSON.stringify(plan ? Object.fromEntries(Object.entries(plan).sort()) : null);
 
   const site = useMemo(() => {
     if (!figures) return undefined;
     const notes = {
-      name: name ?? null,
-      saved: saved ?? true,
+      name,
+      saved,
       plan: JSON.parse(planJson) as LeasePlan | null,
     };
     const appraisal = appraise(figures, openingTier(figures, notes.plan), notes.plan);
