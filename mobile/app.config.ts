@@ -26,7 +26,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-video",
     "expo-notifications",
     ["expo-localization", { supportedLocales: ["en", "zh-Hans"] }],

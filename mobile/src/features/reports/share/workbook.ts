@@ -1,6 +1,7 @@
 /** Lays the sheets out as an xlsx file. */
 import type { Language } from "@hotel-invest/common";
-import { writeXlsx, type WriteSheet } from "hucre/xlsx";
+import type { WriteSheet } from "hucre/xlsx";
+import { loadXlsx } from "@/services/late-code";
 import { figureStrings } from "../figures/figures.strings";
 import type { Site } from "../library/useReports";
 import { shareStrings } from "./share.strings";
@@ -44,5 +45,7 @@ function workbookSheets(site: Site, language: Language): WriteSheet[] {
   });
 }
 
-export const workbookBytes = (site: Site, language: Language): Promise<Uint8Array> =>
-  writeXlsx({ sheets: workbookSheets(site, language) });
+export async function workbookBytes(site: Site, language: Language): Promise<Uint8Array> {
+  const { writeXlsx } = await loadXlsx();
+  return writeXlsx({ sheets: workbookSheets(site, language) });
+}
