@@ -1,14 +1,15 @@
 const preset = require("jest-expo/jest-preset");
 
 // Packages that ship only ES modules, or untranspiled JSX, to React Native.
-const UNTRANSPILED = "nativewind|immer|react-redux|@reduxjs|@shopify|d3-|internmap|hucre";
+const UNTRANSPILED =
+  "nativewind|@rn-primitives|immer|react-redux|@reduxjs|@shopify|d3-|internmap|hucre";
 
 module.exports = {
   preset: "jest-expo",
   roots: ["<rootDir>/src"],
   globalSetup: "./src/test/start-backend.mjs",
   globalTeardown: "./src/test/stop-backend.mjs",
-  setupFilesAfterEnv: ["./src/test/setup.ts"],
+  setupFilesAfterEnv: ["react-native-gesture-handler/jestSetup", "./src/test/setup.ts"],
   resolver: "react-native-worklets/jest/resolver",
   testTimeout: 120_000,
   // The store is made while the router's helper has timers faked, and keeps this function for good.

@@ -25,11 +25,13 @@ export function openSignIn(then?: () => void): void {
 export const openMembership = (district?: string): void =>
   open("/membership", district ? { district } : {});
 
-/** After a deep link there is no screen to go back to, so this goes Home. */
-export function goBack(): void {
+/** After a deep link there is no screen to go back to, so this goes up from `/a/ID/b`, or else Home. */
+export function goBackFrom(path: string): void {
   if (router.canGoBack()) router.back();
-  else router.replace("/");
+  else router.replace(/^(\/[^/]+\/[^/]+)\/./.exec(path)?.[1] ?? "/");
 }
+
+export const goBack = (): void => goBackFrom("/");
 
 /** For the two gate screens. Closing Sign-in with a session resumes what was asked for. */
 export function useGate(gate: Gate): void {

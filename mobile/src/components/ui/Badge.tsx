@@ -58,7 +58,7 @@ export function Notice({
   return (
     <View
       role={tone === "destructive" ? "alert" : undefined}
-      className={cn("flex-row items-center gap-2 rounded-lg p-3", ground, className)}
+      className={cn("flex-row items-start gap-2 rounded-lg p-3", ground, className)}
     >
       <Icon name={icon} color={color} />
       <View className="flex-1">
@@ -71,7 +71,9 @@ export function Notice({
           {message}
         </Text>
       </View>
-      {action && <Button {...action} variant="ghost" size="small" className="-my-3 -mr-2" />}
+      {action && (
+        <Button {...action} variant="ghost" size="small" className="-my-3 -mr-2 self-center" />
+      )}
     </View>
   );
 }

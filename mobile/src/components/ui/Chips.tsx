@@ -1,3 +1,4 @@
+import * as Radio from "@rn-primitives/radio-group";
 import type { ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View, type PressableProps } from "react-native";
 import { cn } from "./cn";
@@ -22,13 +23,19 @@ export function Chip({ label, selected, icon, ...rest }: ChipProps): ReactElemen
       <View
         className={cn(
           "min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3.5",
-          selected ? "border-primary bg-accent" : "border-border bg-card",
+          selected ? "border-primary bg-primary" : "border-border bg-card",
         )}
       >
-        <Text variant="label" tone={selected ? "primary" : "default"}>
+        <Text variant="label" tone={selected ? "onPrimary" : "default"}>
           {label}
         </Text>
-        {icon && <Icon name={icon} size={14} color={selected ? "primary" : "muted-foreground"} />}
+        {icon && (
+          <Icon
+            name={icon}
+            size={14}
+            color={selected ? "primary-foreground" : "muted-foreground"}
+          />
+        )}
       </View>
     </Touchable>
   );
@@ -42,31 +49,44 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
+interface GroupProps<Value> extends ChoiceProps<Value> {
+  className: string;
+  draw(label: string, chosen: boolean): ReactElement;
+}
+
+/** One stop for the Tab key, within which the arrow keys choose. */
+function ChoiceGroup<Value>(props: GroupProps<Value>): ReactElement {
+  const { label, options, value, onChange, className, draw } = props;
+  const chosen = options.findIndex((option) => option.value === value);
+  return (
+    <Radio.Root
+      aria-label={label}
+      className={className}
+      value={String(chosen)}
+      onValueChange={(place) => onChange(options[Number(place)].value)}
+    >
+      {options.map((option, place) => (
+        <Radio.Item key={String(option.value)} value={String(place)} asChild>
+          {draw(option.label, place === chosen)}
+        </Radio.Item>
+      ))}
+    </Radio.Root>
+  );
+}
+
 const WIDEST_PHONE = 600;
 
 /** One of several, in a row that scrolls or wraps. For "All", add an option whose value is null. */
 export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): ReactElement {
-  const { label, options, value, onChange } = props;
   // A mouse can't swipe a row sideways.
   const isWide = useWindowDimensions().width > WIDEST_PHONE;
   const wrap = props.wrap || isWide;
   const chips = (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <ChoiceGroup
+      {...props}
       className={cn("flex-row gap-x-2", wrap ? "flex-wrap" : "px-4")}
-    >
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
+      draw={(label, chosen) => <Chip label={label} selected={chosen} />}
+    />
   );
   if (wrap) return chips;
   return (
@@ -83,33 +103,23 @@ export function Chips<Value>(props: ChoiceProps<Value> & { wrap?: boolean }): Re
 }
 
 /** One of two to five, side by side. */
-export function Segmented<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactElement {
+export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-muted">
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            className={cn(
-              "min-h-11 flex-1 items-center justify-center rounded-lg border px-1",
-              chosen ? "border-primary bg-card" : "border-transparent",
-            )}
-          >
-            <Text variant="label" tone={chosen ? "primary" : "muted"} className="text-center">
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <ChoiceGroup
+      {...props}
+      className="flex-row rounded-lg bg-muted"
+      draw={(label, chosen) => (
+        <Touchable
+          className={cn(
+            "min-h-11 flex-1 items-center justify-center rounded-lg border px-1",
+            chosen ? "border-primary bg-card" : "border-transparent",
+          )}
+        >
+          <Text variant="label" tone={chosen ? "primary" : "muted"} className="text-center">
+            {label}
+          </Text>
+        </Touchable>
+      )}
+    />
   );
 }

@@ -49,7 +49,10 @@ export function Input(props: InputProps): ReactElement {
         aria-invalid={invalid}
         placeholderTextColor={useColors()["muted-foreground"]}
         textAlignVertical={rest.multiline ? "top" : "center"}
-        className="min-h-11 min-w-0 flex-1 self-stretch py-2.5 text-[16px] text-foreground web:outline-none"
+        className={cn(
+          "min-h-11 min-w-0 flex-1 self-stretch py-2.5 text-[16px] text-foreground web:outline-none",
+          rest.multiline && "leading-[24px]",
+        )}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

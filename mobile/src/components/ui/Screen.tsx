@@ -1,8 +1,9 @@
+import { usePathname } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStrings } from "@/i18n";
-import { goBack } from "@/services/navigation";
+import { goBackFrom } from "@/services/navigation";
 import { SampleBadge } from "./Badge";
 import { IconButton } from "./Button";
 import { cn, COLUMN } from "./cn";
@@ -32,14 +33,19 @@ interface ScreenProps extends HeaderProps, PropsWithChildren {
   onRefresh?(): unknown;
 }
 
-function Header({ title, subtitle, tab, sample, actions }: HeaderProps): ReactElement {
+function BackButton(): ReactElement {
   const { back } = useStrings(kitStrings);
+  const path = usePathname();
+  return <IconButton icon="chevron-back" label={back} onPress={() => goBackFrom(path)} />;
+}
+
+function Header({ title, subtitle, tab, sample, actions }: HeaderProps): ReactElement {
   return (
     <View className="border-b border-border">
       <View
         className={cn(COLUMN, "min-h-14 flex-row items-center gap-1 pr-2", tab ? "pl-4" : "pl-1")}
       >
-        {!tab && <IconButton icon="chevron-back" label={back} onPress={goBack} />}
+        {!tab && <BackButton />}
         <View className="flex-1">
           <Text variant={tab ? "title" : "heading"} role="heading" numberOfLines={1}>
             {title}

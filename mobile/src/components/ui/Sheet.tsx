@@ -8,6 +8,7 @@ import { IconButton } from "./Button";
 import { cn, COLUMN } from "./cn";
 import { AboveKeyboard } from "./keyboard";
 import { kitStrings } from "./kit.strings";
+import { SheetPanel, SheetRoot } from "./SheetPanel";
 import { Text } from "./Text";
 
 interface SheetProps extends PropsWithChildren {
@@ -33,6 +34,14 @@ export function Sheet({
   // A modal would cover Sign-in or Membership, should one open over this screen.
   const focused = useIsFocused();
   if (!open || !focused) return null;
+  const header = (
+    <View className="flex-row items-center py-2 pl-4 pr-2">
+      <Text variant="heading" role="heading" className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon="close" label={close} onPress={onClose} />
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -42,41 +51,39 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ThemeRoot>
-        <AboveKeyboard>
-          <View className="flex-1 justify-end" style={{ paddingTop: top + 48 }}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              className="absolute inset-0 bg-scrim/50"
-              onPress={onClose}
-            />
-            <View
-              className={cn(
-                COLUMN,
-                "shrink rounded-t-2xl border-t border-border bg-card",
-                tall && "flex-1",
-              )}
-              style={{ paddingBottom: bottom }}
-            >
-              <View className="flex-row items-center py-2 pl-4 pr-2">
-                <Text variant="heading" role="heading" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label={close} onPress={onClose} />
-              </View>
-              {tall ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
-                  <View className="gap-4 px-4 pb-4">{children}</View>
-                </ScrollView>
-              )}
-              {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}
+      <SheetRoot>
+        <ThemeRoot>
+          <AboveKeyboard>
+            <View className="flex-1 justify-end" style={{ paddingTop: top + 48 }}>
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                className="absolute inset-0 bg-scrim/50"
+                onPress={onClose}
+              />
+              <SheetPanel
+                header={header}
+                onClose={onClose}
+                className={cn(
+                  COLUMN,
+                  "shrink rounded-t-2xl border-t border-border bg-card",
+                  tall && "flex-1",
+                )}
+                style={{ paddingBottom: bottom }}
+              >
+                {tall ? (
+                  <View className="flex-1">{children}</View>
+                ) : (
+                  <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
+                    <View className="gap-4 px-4 pb-4">{children}</View>
+                  </ScrollView>
+                )}
+                {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}
+              </SheetPanel>
             </View>
-          </View>
-        </AboveKeyboard>
-      </ThemeRoot>
+          </AboveKeyboard>
+        </ThemeRoot>
+      </SheetRoot>
     </Modal>
   );
 }

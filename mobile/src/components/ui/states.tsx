@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useLanguage, useStrings } from "@/i18n";
 import { useOnline, useSignedIn, useUser } from "@/redux/hooks";
 import { failureOf } from "@/services/failure";
-import { openMembership, openSignIn } from "@/services/navigation";
+import { goBack, openMembership, openSignIn } from "@/services/navigation";
 import { Button, type Action } from "./Button";
 import { cn } from "./cn";
 import { Icon, type IconName } from "./Icon";
@@ -75,11 +75,14 @@ export function SignedInOnly({
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
-  const { retry, seePlans } = useStrings(kitStrings);
+  const { retry, seePlans, gone, goBack: leave } = useStrings(kitStrings);
   const { status, message } = failureOf(error, useLanguage());
   const signedIn = useSignedIn();
   if (status === 401 && !signedIn) return <SignInPrompt />;
-  if (status === 404) return <EmptyState icon="help-circle-outline" title={message} />;
+  if (status === 404) {
+    const action = { label: leave, onPress: goBack };
+    return <EmptyState icon="help-circle-outline" title={message} message={gone} action={action} />;
+  }
   if (status === 402) {
     const action = { label: seePlans, onPress: () => openMembership() };
     return <EmptyState icon="lock-closed-outline" title={message} action={action} />;

@@ -1,9 +1,10 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useStrings } from "@/i18n";
 import { confirm } from "../confirm";
 import { kitStrings } from "../kit.strings";
+import { askBeforeUnload } from "./unload-guard";
 
 /** Asks before leaving a screen with unsaved text. Call what it returns before leaving after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
@@ -20,6 +21,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   usePreventRemove(unsaved, async ({ data }) => {
     if (released.current || (await confirm(question))) navigation.dispatch(data.action);
   });
+  useEffect(() => askBeforeUnload(() => unsaved && !released.current), [unsaved]);
   return () => {
     released.current = true;
   };
