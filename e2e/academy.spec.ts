@@ -1,9 +1,9 @@
 import { join } from "node:path";
 import { ASSETS_DIR } from "../server/src/paths.ts";
 import { openConsole } from "./support/console.ts";
+import { button } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const playedTo = (page) => page.locator("video").evaluate((video) => video.currentTime);
 const seek = (page, seconds) =>
   page.locator("video").evaluate((video, to) => void (video.currentTime = to), seconds);

@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 import { newEmail } from "./support/backend.ts";
+import { button } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const storage = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
 test("sign-in names a bad number and a wrong code beside their fields, then returns", async ({

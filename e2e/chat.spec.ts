@@ -1,60 +1,53 @@
 import { randomUUID } from "node:crypto";
-import { blankImage, liveListing } from "../server/src/test/listings.ts";
-import { expect, test } from "./support/test.ts";
+import { liveListing } from "../server/src/test/listings.ts";
+import { pickImage, sendMessage } from "./support/controls.ts";
+import { expect, test as base } from "./support/test.ts";
 
 async function startChat(buyer, seller, operator) {
   const listing = await liveListing(seller, operator);
-  const { id } = (
-    await buyer.post("/conversations", { subjectType: "listing", subjectId: listing.id })
-  ).body;
+  const subject = { subjectType: "listing", subjectId: listing.id };
+  const { id } = (await buyer.post("/conversations", subject)).body;
   const path = `/conversations/${id}/messages`;
   return {
     id,
     listing,
+    buyer,
+    seller,
     say: (user, text) => user.post(path, { clientId: randomUUID(), text }),
     stored: async () => (await buyer.get(path)).body.items.map(({ text }) => text),
   };
 }
 
-async function type(page, text) {
-  await page.getByRole("textbox", { name: "Message" }).fill(text);
-  await page.getByRole("button", { name: "Send", exact: true }).click();
-}
-
-async function attach(page, name, mimeType, buffer) {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Send an image" }).click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
+/** Each test has a chat about a live listing, and its page is the buyer's. */
+const test = base.extend<{ chat: Awaited<ReturnType<typeof startChat>> }>({
+  chat: async ({ signIn, backend, operator }, use) =>
+    use(await startChat(await signIn(), await backend.signUp(), operator)),
+});
 
 const bubble = (page, text) => page.getByTestId("message").filter({ hasText: text });
 
 test("two people talk with text and images, and unread counts clear", async ({
   page,
-  signIn,
   openAs,
-  backend,
-  operator,
+  chat,
 }) => {
-  const seller = await backend.signUp();
-  const chat = await startChat(await signIn(), seller, operator);
   await page.goto(`/chat/${chat.id}`);
-  await type(page, "长".repeat(2001));
+  await sendMessage(page, "长".repeat(2001));
   await expect(page.getByRole("alert")).toHaveText("Must be at most 2000 characters");
   await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("长".repeat(2001));
-  await type(page, "<b>Is it available?</b>");
-  await attach(page, "notes.png", "image/png", Buffer.from("not an image"));
+  await sendMessage(page, "<b>Is it available?</b>");
+  await pickImage(page, "Send an image", "not an image");
   await expect(page.getByRole("alert")).toContainText("not a JPEG, PNG or WebP");
-  await attach(page, "lobby.png", "image/png", await blankImage(60, 40).png().toBuffer());
+  await pickImage(page, "Send an image");
   await expect.poll(chat.stored).toEqual(["<b>Is it available?</b>", null]);
 
-  const other = await openAs(seller);
+  const other = await openAs(chat.seller);
   await other.goto("/messages");
   await expect(other.getByRole("tab", { name: "Messages" })).toContainText("2");
   await other.getByLabel("2 unread").click();
   await expect(bubble(other, "<b>Is it available?</b>")).toBeVisible();
   await expect(other.getByTestId("message").locator("img")).toHaveJSProperty("naturalWidth", 60);
-  await type(other, "Yes, come and see");
+  await sendMessage(other, "Yes, come and see");
   await expect(bubble(page, "Yes, come and see")).toBeVisible();
   await expect(page.getByTestId("message")).toHaveCount(3);
 
@@ -66,19 +59,15 @@ test("two people talk with text and images, and unread counts clear", async ({
 
 test("a chat reads offline, and what was typed is sent once, in order, after a restart", async ({
   page,
-  signIn,
-  backend,
-  operator,
+  chat,
 }) => {
-  const seller = await backend.signUp();
-  const chat = await startChat(await signIn(), seller, operator);
-  await chat.say(seller, "Welcome");
+  await chat.say(chat.seller, "Welcome");
   await page.goto(`/chat/${chat.id}`);
   await expect(bubble(page, "Welcome")).toBeVisible();
 
   await page.route("**/api/**", (route) => route.abort());
-  await type(page, "First");
-  await type(page, "Second");
+  await sendMessage(page, "First");
+  await sendMessage(page, "Second");
   await expect(bubble(page, "Second")).toContainText("Will be sent when you're online");
   await page.reload();
   await expect(bubble(page, "Welcome")).toBeVisible();
@@ -92,20 +81,17 @@ test("a chat reads offline, and what was typed is sent once, in order, after a r
 test("two tabs keep each other's unsent messages, and sign out together", async ({
   page,
   context,
-  signIn,
-  backend,
-  operator,
+  chat,
 }) => {
-  const chat = await startChat(await signIn(), await backend.signUp(), operator);
   const [first, second] = [page, await context.newPage()];
   for (const tab of [first, second]) {
     await tab.goto(`/chat/${chat.id}`);
     await expect(tab.getByRole("textbox", { name: "Message" })).toBeVisible();
   }
   await context.route("**/api/**", (route) => route.abort());
-  await type(first, "From the first");
+  await sendMessage(first, "From the first");
   await expect(bubble(second, "From the first")).toContainText("Will be sent");
-  await type(second, "From the second");
+  await sendMessage(second, "From the second");
   await expect(bubble(first, "From the second")).toContainText("Will be sent");
   await first.close();
   await second.reload();
@@ -121,21 +107,17 @@ test("two tabs keep each other's unsent messages, and sign out together", async 
 
 test("a chat outlives its listing and its seller, and a refused message keeps its text", async ({
   page,
-  signIn,
-  backend,
-  operator,
+  chat,
 }) => {
-  const [buyer, seller] = [await signIn(), await backend.signUp()];
-  const chat = await startChat(buyer, seller, operator);
-  await chat.say(buyer, "Mine");
-  await chat.say(seller, "Theirs");
-  await seller.delete(`/listings/${chat.listing.id}`);
+  await chat.say(chat.buyer, "Mine");
+  await chat.say(chat.seller, "Theirs");
+  await chat.seller.delete(`/listings/${chat.listing.id}`);
   await page.goto(`/chat/${chat.id}`);
   await expect(page.getByText("listing no longer available")).toBeVisible();
   await expect(bubble(page, "Theirs")).toBeVisible();
 
-  await seller.delete("/me");
-  await type(page, "Still there?");
+  await chat.seller.delete("/me");
+  await sendMessage(page, "Still there?");
   await expect(bubble(page, "Still there?")).toContainText(
     "Not sent · This user has deleted their account",
   );
@@ -146,15 +128,8 @@ test("a chat outlives its listing and its seller, and a refused message keeps it
   await expect(page.getByTestId("message")).toHaveText(["Mine"]);
 });
 
-test("a long chat opens at its end, and polls only in the foreground", async ({
-  page,
-  signIn,
-  backend,
-  operator,
-}) => {
-  const seller = await backend.signUp();
-  const chat = await startChat(await signIn(), seller, operator);
-  for (let count = 1; count <= 55; count++) await chat.say(seller, `Line ${count}.`);
+test("a long chat opens at its end, and polls only in the foreground", async ({ page, chat }) => {
+  for (let count = 1; count <= 55; count++) await chat.say(chat.seller, `Line ${count}.`);
   await page.clock.install();
   await page.goto(`/chat/${chat.id}`);
   await expect(bubble(page, "Line 55.")).toBeInViewport();
@@ -173,7 +148,7 @@ test("a long chat opens at its end, and polls only in the foreground", async ({
     (request) => /messages|unread/.test(request.url()) && asked.push(request.url()),
   );
   await page.clock.fastForward(60_000);
-  await chat.say(seller, "While away");
+  await chat.say(chat.seller, "While away");
   await page.clock.fastForward(60_000);
   expect(asked).toEqual([]);
   await becomes("visible");

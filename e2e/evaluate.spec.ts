@@ -57,6 +57,9 @@ test("acceptance check 8: the radius can only be 2, 3, 4 or 5 km", async ({ page
   const radii = page.getByRole("radiogroup", { name: "Radius" }).getByRole("radio");
   await expect(radii).toHaveText(["2 km", "3 km", "4 km", "5 km"]);
   await expect(radii.nth(1)).toBeChecked();
+  // Held for a moment, as a finger would.
+  await radii.nth(1).press("ArrowRight", { delay: 100 });
+  await expect(radii.nth(2)).toBeChecked();
 });
 
 test("acceptance check 12: with location denied, a guest searches an address, signs in and runs the report", async ({

@@ -1,8 +1,7 @@
 import { announceEvent } from "../server/src/test/content.ts";
 import { openConsole } from "./support/console.ts";
+import { button } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("acceptance check 10: an event at capacity has its Register button disabled, showing Full", async ({
   page,

@@ -1,21 +1,10 @@
 import { readFile } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
-import { startBackend } from "./support/backend.ts";
 import { openConsole } from "./support/console.ts";
-import { expect, test as sharedTest } from "./support/test.ts";
+import { backendFixture, expect, test as sharedTest } from "./support/test.ts";
 
 // Importing replaces the sample, so it gets a server that no other test uses.
-const test = sharedTest.extend({
-  backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const backend = await startBackend();
-      await use(backend);
-      await backend.stop();
-    },
-    { scope: "worker", timeout: 600_000 },
-  ],
-});
+const test = sharedTest.extend({ backend: backendFixture() });
 
 const hotels = Array.from(
   { length: 24 },

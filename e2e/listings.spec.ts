@@ -2,14 +2,8 @@ import type { Page } from "@hotel-invest/common";
 import type { Listing } from "@hotel-invest/common/listings";
 import { liveListing } from "../server/src/test/listings.ts";
 import { openConsole } from "./support/console.ts";
-import {
-  button,
-  cards,
-  decideWithReason,
-  field,
-  searchFor,
-  uniqueTitle,
-} from "./support/listings.ts";
+import { button } from "./support/controls.ts";
+import { cards, decideWithReason, textbox, searchFor, uniqueTitle } from "./support/listings.ts";
 import { expect, test } from "./support/test.ts";
 
 test("acceptance check 1: a guest's Contact asks for sign-in, and then opens the chat", async ({
@@ -22,7 +16,7 @@ test("acceptance check 1: a guest's Contact asks for sign-in, and then opens the
   await expect(page).toHaveURL(/\/sign-in/);
   await completeSignIn();
   await expect(page).toHaveURL(/\/chat\/[\da-f-]{36}/);
-  await expect(field(page, "Message")).toBeVisible();
+  await expect(textbox(page, "Message")).toBeVisible();
 });
 
 test("filters narrow the list and the map alike, and a cluster opens its listings", async ({
@@ -38,12 +32,12 @@ test("filters narrow the list and the map alike, and a cluster opens its listing
   await button(page, "Chengdu").click();
   await page.getByRole("checkbox", { name: "Transfer" }).click();
   await button(page, "Filters").click();
-  await field(page, "Max price").fill("700万");
-  await field(page, "Min rooms").fill("60");
-  await field(page, "Max rooms").fill("10");
+  await textbox(page, "Max price").fill("700万");
+  await textbox(page, "Min rooms").fill("60");
+  await textbox(page, "Max rooms").fill("10");
   await button(page, "Show listings").click();
   await expect(page.getByText("Must not be below the minimum")).toBeVisible();
-  await field(page, "Max rooms").fill("");
+  await textbox(page, "Max rooms").fill("");
   await button(page, "Show listings").click();
   await expect(cards(page)).toHaveCount(items.length);
 
@@ -123,7 +117,7 @@ test("a favourite that is reported and taken down is no longer available", async
   await completeSignIn();
   await expect(button(page, "Remove from favourites")).toBeVisible();
   await button(page, "Report").click();
-  await field(page, "What is wrong with it?").fill("<b>Sold</b> last year");
+  await textbox(page, "What is wrong with it?").fill("<b>Sold</b> last year");
   await button(page, "Send report").click();
   await expect(page.getByText("We will look into it")).toBeVisible();
   await page.goto("/favourites");

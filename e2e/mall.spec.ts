@@ -1,9 +1,7 @@
 import { liveMallItem } from "../server/src/test/content.ts";
-import { blankImage } from "../server/src/test/listings.ts";
-import { openConsole } from "./support/console.ts";
+import { openConsole, reviewCard } from "./support/console.ts";
+import { answer, button, pickImage, sendMessage } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("a guest browses the six service categories, and enquires after signing in", async ({
   page,
@@ -45,22 +43,14 @@ test("a supplier publishes an item, and an operator approves it in the console",
   await expect(page.getByRole("alert")).toHaveCount(2);
   await page.getByRole("combobox", { name: "Category" }).selectOption("Guest amenities");
   await page.getByLabel("Description").fill("Washable, in three sizes");
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Add photos").click();
-  await (
-    await chooser
-  ).setFiles({
-    name: "a.png",
-    mimeType: "image/png",
-    buffer: await blankImage(60, 40).png().toBuffer(),
-  });
+  await pickImage(page, "Add photos");
   await expect(button(page, "Remove photo 1")).toBeVisible();
   await button(page, "Submit for review").click();
   await expect(page.getByText("In review")).toBeVisible();
   await expect(page.getByText("From ¥3.50")).toBeVisible();
 
   const desk = await openConsole(await openAs(), operator, "mall-items");
-  await button(desk.getByRole("article").filter({ hasText: "Bamboo slippers" }), "Approve").click();
+  await button(reviewCard(desk, "Bamboo slippers"), "Approve").click();
   const newest = async () =>
     (await backend.guest.get("/mall-items?category=amenities")).body.items[0];
   await expect.poll(newest).toMatchObject({
@@ -76,7 +66,7 @@ test("a supplier publishes an item, and an operator approves it in the console",
   await button(page, "Submit").click();
   await expect(page.getByText("In review")).toBeVisible();
   await button(page, "Delete").click();
-  await button(page.getByRole("dialog"), "Delete").click();
+  await answer(page, "Delete");
   await expect(page.getByText("You have no items yet")).toBeVisible();
 });
 
@@ -102,8 +92,7 @@ test("a quote request reaches the supplier, whose reply answers it", async ({
   await shop.getByRole("radio", { name: "Requests in" }).click();
   await expect(shop.getByText("Awaiting reply")).toBeVisible();
   await button(shop, "Open chat").click();
-  await shop.getByRole("textbox", { name: "Message" }).fill("¥30 each");
-  await button(shop, "Send").click();
+  await sendMessage(shop, "¥30 each");
   await expect(page.getByText("¥30 each")).toBeVisible();
   await button(shop, "Back").click();
   await expect(shop.getByText("Answered")).toBeVisible();

@@ -1,17 +1,11 @@
 import type { Page as Paged } from "@hotel-invest/common";
 import type { Listing } from "@hotel-invest/common/listings";
 import type { Page } from "@playwright/test";
-import { blankImage, liveListing, submitListing } from "../server/src/test/listings.ts";
+import { liveListing, submitListing } from "../server/src/test/listings.ts";
 import type { TestUser } from "./support/backend.ts";
-import { openConsole } from "./support/console.ts";
-import {
-  button,
-  cards,
-  decideWithReason,
-  field,
-  searchFor,
-  uniqueTitle,
-} from "./support/listings.ts";
+import { openConsole, reviewCard } from "./support/console.ts";
+import { answer, button, pickImage } from "./support/controls.ts";
+import { cards, decideWithReason, textbox, searchFor, uniqueTitle } from "./support/listings.ts";
 import { expect, test } from "./support/test.ts";
 
 const submit = (page: Page) => button(page, "Submit for review").last().click();
@@ -21,18 +15,17 @@ const listingsOf = async (user: TestUser) =>
 async function fillIn(page: Page, values: Record<string, string> = {}) {
   const usual = { Title: uniqueTitle(), Price: "500万", Rooms: "80", Area: "3,200" };
   for (const [name, text] of Object.entries({ ...usual, Address: "成都市春熙路", ...values })) {
-    await field(page, name).fill(text);
+    await textbox(page, name).fill(text);
   }
 }
 
-async function addFile(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Add photos").click();
-  await (await chooser).setFiles({ name, mimeType: "image/png", buffer });
+/** Opens the form and fills it in under a title of its own, which it gives. */
+async function startListing(page: Page, values: Record<string, string> = {}) {
+  const title = uniqueTitle();
+  await page.goto("/publish");
+  await fillIn(page, { Title: title, ...values });
+  return title;
 }
-
-const addPhoto = async (page: Page) =>
-  addFile(page, "front.png", await blankImage(60, 40).png().toBuffer());
 
 test("acceptance check 2: a transfer with no price is blocked, and the price field is marked", async ({
   page,
@@ -45,14 +38,17 @@ test("acceptance check 2: a transfer with no price is blocked, and the price fie
   await fillIn(page, { Price: "" });
   await submit(page);
   await expect(page.getByText("A transfer needs a price")).toBeVisible();
-  await expect(field(page, "Price")).toHaveAttribute("aria-invalid", "true");
-  await expect(field(page, "Price")).toBeFocused();
+  await expect(textbox(page, "Price")).toHaveAttribute("aria-invalid", "true");
+  await expect(textbox(page, "Price")).toBeFocused();
   expect(await listingsOf(user)).toEqual([]);
 
+  const asked = page.waitForEvent("dialog");
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
   await button(page, "Save draft").click();
   await expect(cards(page)).toContainText("Draft");
   await button(page, "Edit").click();
-  await expect(field(page, "Area")).toHaveValue("3200");
+  await expect(textbox(page, "Area")).toHaveValue("3200");
 });
 
 test("acceptance check 3: a listing is pending and unlisted until the console approves it", async ({
@@ -61,12 +57,11 @@ test("acceptance check 3: a listing is pending and unlisted until the console ap
   operator,
   openAs,
 }) => {
-  const [user, title] = [await signIn(), uniqueTitle()];
-  await page.goto("/publish");
-  await fillIn(page, { Title: title });
-  await addFile(page, "contract.png", Buffer.from("not a picture"));
+  const user = await signIn();
+  const title = await startListing(page);
+  await pickImage(page, "Add photos", "not a picture");
   await expect(page.getByText("That file is not a JPEG, PNG or WebP image")).toBeVisible();
-  await addPhoto(page);
+  await pickImage(page, "Add photos");
   await expect(button(page, "Remove photo 1")).toBeVisible();
   await submit(page);
   await expect(cards(page)).toContainText("Pending");
@@ -76,9 +71,8 @@ test("acceptance check 3: a listing is pending and unlisted until the console ap
   await searchFor(page, title);
   await expect(page.getByText("No listings match")).toBeVisible();
 
-  const desk = await openAs();
-  await openConsole(desk, operator, "listings");
-  const card = desk.getByRole("article").filter({ hasText: title });
+  const desk = await openConsole(await openAs(), operator, "listings");
+  const card = reviewCard(desk, title);
   await expect(card.getByRole("img", { name: "Photo 1" })).toHaveJSProperty("naturalWidth", 60);
   await card.getByRole("button", { name: "Approve" }).click();
   await expect(card).toHaveCount(0);
@@ -97,9 +91,9 @@ test("acceptance check 4: editing a live listing's title returns it to pending",
   await page.goto("/my-listings");
   await expect(cards(page)).toContainText("Live");
   await button(page, "Edit").click();
-  await field(page, "Title").fill("A better title");
+  await textbox(page, "Title").fill("A better title");
   await submit(page);
-  await page.getByRole("dialog").getByRole("button", { name: "Submit for review" }).click();
+  await answer(page, "Submit for review");
   await expect(cards(page)).toContainText(/A better title.*Pending/);
   expect(await listingsOf(user)).toMatchObject([{ status: "pending", lat, lng }]);
 });
@@ -112,14 +106,13 @@ test("an owner sees why a listing was rejected, resubmits, withdraws, closes and
 }) => {
   const [user, title] = [await signIn(), uniqueTitle()];
   await submitListing(user, { title });
-  const desk = await openAs();
-  await openConsole(desk, operator, "listings");
+  const desk = await openConsole(await openAs(), operator, "listings");
   await decideWithReason(desk, title, "Reject", "The price lacks a zero");
 
   await page.goto("/my-listings");
   await expect(cards(page)).toContainText("The price lacks a zero");
   await button(page, "Edit").click();
-  await field(page, "Price").fill("5000万");
+  await textbox(page, "Price").fill("5000万");
   await submit(page);
   await expect(cards(page)).toContainText("Pending");
   for (const [verb, outcome] of [
@@ -128,7 +121,7 @@ test("an owner sees why a listing was rejected, resubmits, withdraws, closes and
     ["Delete", "You have no listings"],
   ]) {
     await button(page, verb).click();
-    await page.getByRole("dialog").getByRole("button", { name: verb }).click();
+    await answer(page, verb);
     await expect(page.getByText(outcome, { exact: true })).toBeVisible();
   }
 });
@@ -138,13 +131,12 @@ test("field case Map: with no native map and an address that isn't found, a tap 
   signIn,
 }) => {
   const user = await signIn();
-  await page.goto("/publish");
-  await fillIn(page, { Address: "Nowhere Lane 404" });
+  await startListing(page, { Address: "Nowhere Lane 404" });
   await submit(page);
   await expect(page.getByText("This address wasn't found")).toBeVisible();
   await expect(page.getByText("Place the pin on the map")).toBeVisible();
 
-  await field(page, "Address").fill("成都市武侯区");
+  await textbox(page, "Address").fill("成都市武侯区");
   await submit(page);
   await expect(page.getByText("Only the area was found")).toBeVisible();
   expect(await listingsOf(user)).toEqual([]);
@@ -162,16 +154,15 @@ test("field case Typing: pinyin after 59 characters composes into the 60th", asy
 }) => {
   const user = await signIn();
   const start = "酒".repeat(59);
-  await page.goto("/publish");
-  await fillIn(page, { Title: start });
-  await field(page, "Title").press("End");
+  await startListing(page, { Title: start });
+  await textbox(page, "Title").press("End");
   const keyboard = await context.newCDPSession(page);
   await keyboard.send("Input.imeSetComposition", {
     text: "dian",
     selectionStart: 4,
     selectionEnd: 4,
   });
-  await expect(field(page, "Title")).toHaveValue(`${start}dian`);
+  await expect(textbox(page, "Title")).toHaveValue(`${start}dian`);
   await keyboard.send("Input.insertText", { text: "店" });
   await submit(page);
   await expect(cards(page)).toContainText("Pending");
@@ -183,10 +174,9 @@ test("a listing published offline survives a restart, and arrives once with its 
   context,
   signIn,
 }) => {
-  const [user, title] = [await signIn(), uniqueTitle()];
-  await page.goto("/publish");
-  await fillIn(page, { Title: title });
-  await addPhoto(page);
+  const user = await signIn();
+  const title = await startListing(page);
+  await pickImage(page, "Add photos");
   await expect(page.getByText(/^Found: /)).toBeVisible();
   // Only the API goes away: a phone has the app installed, where a browser must load it again.
   await context.route("**/api/**", (route) => route.abort());

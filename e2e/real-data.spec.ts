@@ -2,8 +2,7 @@ import { join } from "node:path";
 import type { SiteReport } from "@hotel-invest/common/report";
 import { runCommand } from "../server/src/test/process.ts";
 import { createStorage } from "../server/src/test/storage.ts";
-import { startBackend } from "./support/backend.ts";
-import { test as onSample, expect } from "./support/test.ts";
+import { backendFixture, test as onSample, expect } from "./support/test.ts";
 
 const FOLDER = process.env.REAL_DATA_DIR;
 const IMPORTS = [
@@ -12,27 +11,16 @@ const IMPORTS = [
   ["population", "census-2020-districts.csv"],
 ];
 
-const test = onSample.extend({
-  backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const storage = await createStorage();
-      for (const [table, file, ...options] of IMPORTS) {
-        const outcome = await runCommand(storage, [
-          "import",
-          table,
-          join(FOLDER!, file),
-          ...options,
-        ]);
-        expect(outcome.code, outcome.stderr).toBe(0);
-      }
-      const backend = await startBackend(storage);
-      await use(backend);
-      await backend.stop();
-    },
-    { scope: "worker", timeout: 300_000 },
-  ],
-});
+async function importRealFiles() {
+  const storage = await createStorage();
+  for (const [table, file, ...options] of IMPORTS) {
+    const outcome = await runCommand(storage, ["import", table, join(FOLDER!, file), ...options]);
+    expect(outcome.code, outcome.stderr).toBe(0);
+  }
+  return storage;
+}
+
+const test = onSample.extend({ backend: backendFixture(importRealFiles) });
 
 test.skip(!FOLDER, "REAL_DATA_DIR is not set");
 test.use({ locale: "zh-CN" });

@@ -2,6 +2,7 @@ import type { SiteReport } from "@hotel-invest/common/report";
 import type { Page } from "@playwright/test";
 import readWorkbook from "read-excel-file/node";
 import type { TestUser } from "./support/backend.ts";
+import { button, field } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
 
 const SHANGHAI = { lat: 31.2304, lng: 121.4737, radiusKm: 3 };
@@ -12,8 +13,6 @@ const buy = async (user: TestUser, request: object) =>
 const onServer = async (user: TestUser, id: string) =>
   (await user.get<SiteReport>(`/site-reports/${id}`)).body;
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 const savedReports = (page: Page) => page.getByTestId("saved-report");
 
 /** A phone has the app installed, so only the API goes away: the page can still be started again. */
@@ -124,6 +123,22 @@ test("acceptance check 9: offline, a saved report opens after a restart, a new o
   await expect.poll(async () => (await onServer(user, id)).plan).toMatchObject({ rooms: 88 });
 });
 
+test("a change of tier on one phone keeps what another has typed since", async ({
+  page,
+  signIn,
+}) => {
+  const user = await signIn({ credits: 1 });
+  const { id } = await buy(user, { ...SHANGHAI, plan: { rooms: 90, adrCents: 30_000 } });
+  await page.goto(`/reports/${id}/indicators`);
+  await button(page, "Back").click();
+  await expect(page.getByTestId("walk-away-rent")).toBeVisible();
+  await user.patch(`/site-reports/${id}`, { terms: { adrCents: 45_000 } });
+  await page.getByRole("radio", { name: "Economy" }).click();
+  await expect
+    .poll(async () => (await onServer(user, id)).plan)
+    .toEqual({ rooms: 90, adrCents: 45_000, tier: "economy" });
+});
+
 test("saved reports are named, searched, compared and deleted", async ({ page, signIn }) => {
   const user = await signIn({ credits: 3 });
   const plan = { adrCents: 30000, occupancy: 0.8 };
@@ -178,14 +193,20 @@ test("on a full disk, reports are still listed and opened from the server", asyn
   await expect(page.getByTestId("walk-away-rent")).toContainText("¥");
 });
 
-test("both exports give the answer, sources and assumptions, and a user's text stays text", async ({
+test("offline, both exports give the answer, sources and assumptions, and a user's text stays text", async ({
   page,
   signIn,
 }) => {
   const name = '=1+1 <b id="typed">&';
   const plan = { adrCents: 30000, occupancy: 0.8, brand: "#N/A" };
   const report = await buy(await signIn({ credits: 1 }), { ...SHANGHAI, name, plan });
+  const writerFetched = page.waitForEvent("requestfinished", (sent) =>
+    /xlsx.*js$/.test(sent.url()),
+  );
   await page.goto(`/reports/${report.id}`);
+  await expect(page.getByTestId("walk-away-rent")).toBeVisible();
+  await writerFetched;
+  await page.context().setOffline(true);
 
   await button(page, "Share").click();
   await page.getByText("Printable report").click();

@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 import { openConsole } from "./support/console.ts";
+import { field } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 
 async function chooseShanghai(page: Page) {
   await button(page, /^City:/).click();

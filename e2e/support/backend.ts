@@ -22,6 +22,8 @@ export async function startBackend(filled?: TestStorage) {
   const storage = filled ?? (await createStorage({ sample: true }));
   const server = await startServerProcess(storage, ["demo"]);
   const guest = apiClient(server.url);
+  // The first search builds the place directory, which no test should have to wait for.
+  await guest.post("/geo/geocode", { address: "上海" });
   const codesTaken = new Map<string, number>();
 
   /** The newest code that was printed for an address and not taken yet. */

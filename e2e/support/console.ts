@@ -8,3 +8,7 @@ export async function openConsole(page: Page, operator: TestUser, path: string):
   await page.goto(`/admin/#/${path}`);
   return page;
 }
+
+/** An item in a queue that awaits the operator's decision. */
+export const reviewCard = (desk: Page, title: string) =>
+  desk.getByRole("article").filter({ hasText: title });

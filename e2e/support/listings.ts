@@ -1,13 +1,14 @@
 /** Steps that the tests of browsing and of publishing share. */
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
+import { reviewCard } from "./console.ts";
 import { expect } from "./test.ts";
 
 /** Tests share one backend, so each finds its own listing by a word of its own. */
 export const uniqueTitle = () => `Hotel ${randomUUID().slice(0, 8)}`;
 
-export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+export const textbox = (page: Page, name: string) =>
+  page.getByRole("textbox", { name, exact: true });
 export const cards = (page: Page) => page.getByTestId("listing-card").filter({ visible: true });
 
 export async function searchFor(page: Page, text: string) {
@@ -17,8 +18,7 @@ export async function searchFor(page: Page, text: string) {
 
 /** Presses a console button that asks for a reason, and gives one. */
 export async function decideWithReason(page: Page, title: string, verb: string, reason: string) {
-  const card = page.getByRole("article").filter({ hasText: title });
-  await card.getByRole("button", { name: verb }).click();
+  await reviewCard(page, title).getByRole("button", { name: verb }).click();
   await page.getByLabel("Reason, shown to the owner").fill(reason);
   await page.getByRole("dialog").getByRole("button", { name: verb }).click();
   await expect(page.getByText("The owner will see the reason")).toBeVisible();

@@ -1,5 +1,12 @@
 /** Playwright's `test`, with a backend, users, and checks that hold for every page. */
-import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Page,
+  type WorkerFixture,
+} from "@playwright/test";
+import type { TestStorage } from "../../server/src/test/storage.ts";
 import { newEmail, startBackend, type Backend, type Grants, type TestUser } from "./backend.ts";
 
 interface Fixtures {
@@ -13,16 +20,12 @@ interface Fixtures {
 // Chromium logs every refused or failed request, and the app is meant to meet those.
 const EXPECTED = /^Failed to load resource/;
 
-async function watch(context: BrowserContext, origin: string, faults: string[]) {
-  await context.route(
-    (url) =>
-      url.protocol.startsWith("http") &&
-      url.port + url.hostname !== new URL(origin).port + "localhost",
-    (route) => {
-      faults.push(`Request to another host: ${route.request().url()}`);
-      return route.abort();
-    },
-  );
+function watch(context: BrowserContext, origin: string, faults: string[]) {
+  context.on("request", (request) => {
+    const url = new URL(request.url());
+    if (url.protocol.startsWith("http") && url.origin !== origin)
+      faults.push(`Request to another host: ${url}`);
+  });
   context.on("weberror", (error) => faults.push(`Uncaught: ${error.error().stack}`));
   context.on("console", (message) => {
     if (message.type() === "error" && !EXPECTED.test(message.text())) faults.push(message.text());
@@ -42,16 +45,21 @@ async function startSignedIn(context: BrowserContext, { token, user }: TestUser)
   );
 }
 
+/** A server for all the tests of a worker: on the sample, or on the database that `fill` makes. */
+export const backendFixture = (
+  fill?: () => Promise<TestStorage>,
+): [WorkerFixture<Backend, object>, { scope: "worker"; timeout: number }] => [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async ({}, use) => {
+    const backend = await startBackend(await fill?.());
+    await use(backend);
+    await backend.stop();
+  },
+  { scope: "worker", timeout: 600_000 },
+];
+
 export const test = base.extend<Fixtures, { backend: Backend; operator: TestUser }>({
-  backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const backend = await startBackend();
-      await use(backend);
-      await backend.stop();
-    },
-    { scope: "worker", timeout: 600_000 },
-  ],
+  backend: backendFixture(),
   operator: [
     async ({ backend }, use) => use(await backend.signUp({ email: "operator@example.com" })),
     { scope: "worker" },
@@ -60,7 +68,7 @@ export const test = base.extend<Fixtures, { backend: Backend; operator: TestUser
   faults: [
     async ({ context, backend }, use) => {
       const faults: string[] = [];
-      await watch(context, backend.url, faults);
+      watch(context, backend.url, faults);
       await use(faults);
       expect(faults).toEqual([]);
     },
@@ -77,7 +85,7 @@ export const test = base.extend<Fixtures, { backend: Backend; operator: TestUser
     await use(async (user) => {
       const context = await browser.newContext();
       contexts.push(context);
-      await watch(context, backend.url, faults);
+      watch(context, backend.url, faults);
       if (user) await startSignedIn(context, user);
       return context.newPage();
     });
