@@ -9,6 +9,7 @@ export const articleInputSchema = z.object({
   /** Readers see it from then on. Left out, it is now, or stays as it was. */
   publishedAt: plannedInstantSchema.nullish().transform((time) => time ?? undefined),
 });
+export type ArticleInput = z.infer<typeof articleInputSchema>;
 
 const headlineSchema = z.object({
   id: idSchema,

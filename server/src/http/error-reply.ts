@@ -1,13 +1,11 @@
 /** Turns whatever a handler threw into the API's one error shape. */
-import type { ErrorBody, Language } from "@hotel-invest/common";
+import type { ErrorBody } from "@hotel-invest/common";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { Context } from "hono";
 import type { Logger } from "pino";
 import { DEADLOCK, FOREIGN_KEY_VIOLATION, sqlState } from "../db/database.ts";
 import { ApiError } from "./errors.ts";
-
-export const languageOf = (http: Context): Language =>
-  http.req.header("accept-language")?.toLowerCase().startsWith("zh") ? "zh" : "en";
+import { languageOf } from "./language.ts";
 
 // SQLSTATE classes for a lost connection or a server going down, and the system's own codes.
 const DATABASE_DOWN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;

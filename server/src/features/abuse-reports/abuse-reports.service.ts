@@ -2,7 +2,7 @@ import type { Page, PageQuery } from "@hotel-invest/common";
 import type { AbuseCase, AbuseReport, NewAbuseReport } from "@hotel-invest/common/listings";
 import { and, eq, getTableColumns, inArray, ne, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { found } from "../../http/errors.ts";
+import { foundRow } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -69,15 +69,12 @@ export async function listCases(
   return { ...page, items };
 }
 
-export async function settleReport(
+export function settleReport(
   db: Database,
   id: string,
   status: AbuseReport["status"],
 ): Promise<AbuseReport> {
-  const [report] = await db
-    .update(abuseReports)
-    .set({ status })
-    .where(eq(abuseReports.id, id))
-    .returning(REPORT);
-  return found(report);
+  return foundRow(
+    db.update(abuseReports).set({ status }).where(eq(abuseReports.id, id)).returning(REPORT),
+  );
 }

@@ -3,7 +3,7 @@ import type { CourseInput, CourseQuery, editableCourseSchema } from "@hotel-inve
 import { and, eq, inArray, notInArray, sql } from "drizzle-orm";
 import type { z } from "zod";
 import type { Database } from "../../db/database.ts";
-import { found, invalidFields } from "../../http/errors.ts";
+import { found, foundRow, invalidFields } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { holdsPass } from "../credits/passes.service.ts";
@@ -107,5 +107,5 @@ export function saveCourse(
 }
 
 export async function deleteCourse(db: Database, id: string): Promise<void> {
-  found((await db.delete(courses).where(eq(courses.id, id)).returning())[0]);
+  await foundRow(db.delete(courses).where(eq(courses.id, id)).returning());
 }

@@ -7,7 +7,7 @@ import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { and, eq, lt, notExists, sql } from "drizzle-orm";
 import { fileTypeFromFile } from "file-type";
-import { ApiError, found } from "../../http/errors.ts";
+import { foundRow, refusalAt } from "../../http/errors.ts";
 import type { Services } from "../../http/services.ts";
 import { signedUrl } from "../../http/signed-url.ts";
 import { lessons, videos } from "./academy.table.ts";
@@ -30,8 +30,10 @@ export async function storeVideo(services: Services, bytes: Readable): Promise<s
     await pipeline(bytes, createWriteStream(file, { flush: true }));
     // The one container that iOS, Android and browsers all play.
     if ((await fileTypeFromFile(file))?.mime !== "video/mp4") {
-      const wording = { en: "This is not an MP4 video", zh: "这不是 MP4 视频" };
-      throw new ApiError(400, "not_a_video", wording, { fields: { video: wording } });
+      throw refusalAt("video", 400, "not_a_video", {
+        en: "This is not an MP4 video",
+        zh: "这不是 MP4 视频",
+      });
     }
     await services.db.insert(videos).values({ id });
     return id;
@@ -42,8 +44,8 @@ export async function storeVideo(services: Services, bytes: Readable): Promise<s
 }
 
 export async function videoFile(services: Services, id: string): Promise<string> {
-  const [video] = await services.db.select().from(videos).where(eq(videos.id, id));
-  return fileOf(services, found(video).id);
+  const video = await foundRow(services.db.select().from(videos).where(eq(videos.id, id)));
+  return fileOf(services, video.id);
 }
 
 /** A video uploaded within the day stays, as it may belong to a form that isn't saved yet. */

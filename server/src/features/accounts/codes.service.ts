@@ -4,7 +4,7 @@ import type { Language, Wording } from "@hotel-invest/common";
 import type { Channel, CodeSent } from "@hotel-invest/common/accounts";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { CodeSender, Config } from "../../config.ts";
-import { ApiError } from "../../http/errors.ts";
+import { ApiError, refusalAt } from "../../http/errors.ts";
 import { countUse, refundUse } from "../../http/limits.ts";
 import { failureCode } from "../../http/request-log.ts";
 import type { Services } from "../../http/services.ts";
@@ -106,7 +106,5 @@ export async function redeemCode(
     await tx.delete(signInCodes).where(ofContact);
     return null;
   });
-  if (!rejection) return;
-  const wording = REJECTIONS[rejection];
-  throw new ApiError(400, rejection, wording, { fields: { code: wording } });
+  if (rejection) throw refusalAt("code", 400, rejection, REJECTIONS[rejection]);
 }

@@ -10,7 +10,7 @@ import {
 import { decodeAttestationObject, isoBase64URL } from "@simplewebauthn/server/helpers";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { sqlState, type Database } from "../../db/database.ts";
-import { ApiError, found } from "../../http/errors.ts";
+import { ApiError, foundRow } from "../../http/errors.ts";
 import { passkeyChallenges, passkeys } from "./accounts.table.ts";
 import type { RelyingParty } from "./relying-party.ts";
 
@@ -125,11 +125,12 @@ export async function finishEnrolment(
 }
 
 export async function removePasskey(db: Database, userId: string, id: string): Promise<void> {
-  const [removed] = await db
-    .delete(passkeys)
-    .where(and(eq(passkeys.id, id), eq(passkeys.userId, userId)))
-    .returning();
-  found(removed);
+  await foundRow(
+    db
+      .delete(passkeys)
+      .where(and(eq(passkeys.id, id), eq(passkeys.userId, userId)))
+      .returning(),
+  );
 }
 
 /** Names no credential: the device offers its own, so nothing shows who has an account. */

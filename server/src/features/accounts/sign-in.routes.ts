@@ -5,7 +5,7 @@ import {
   sessionSchema,
 } from "@hotel-invest/common/accounts";
 import { clientNetwork } from "../../http/client-address.ts";
-import { languageOf } from "../../http/error-reply.ts";
+import { languageOf } from "../../http/language.ts";
 import { route } from "../../http/route.ts";
 import { redeemCode, sendCode } from "./codes.service.ts";
 import { contactOf } from "./contact.ts";

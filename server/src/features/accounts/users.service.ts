@@ -3,7 +3,8 @@ import type { Language } from "@hotel-invest/common";
 import type { Profile, User } from "@hotel-invest/common/accounts";
 import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { found, invalidFields } from "../../http/errors.ts";
+import { requireCity } from "../../http/area-errors.ts";
+import { foundRow } from "../../http/errors.ts";
 import type { Services } from "../../http/services.ts";
 import { users } from "./accounts.table.ts";
 import type { Contact } from "./contact.ts";
@@ -25,9 +26,8 @@ export async function findOrCreateUser(
   return user;
 }
 
-export async function readUser(db: Database, userId: string): Promise<User> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
-  return found(user);
+export function readUser(db: Database, userId: string): Promise<User> {
+  return foundRow(db.select().from(users).where(eq(users.id, userId)));
 }
 
 export async function updateProfile(
@@ -35,9 +35,7 @@ export async function updateProfile(
   userId: string,
   changes: Partial<Profile>,
 ): Promise<User> {
-  if (changes.city && !(await market.view()).geography.city(changes.city)) {
-    throw invalidFields({ city: { en: "No city has this code", zh: "没有这个城市" } });
-  }
+  if (changes.city) requireCity((await market.view()).geography, changes.city, "city");
   if (Object.keys(changes).length > 0) {
     await db.update(users).set(changes).where(eq(users.id, userId));
   }

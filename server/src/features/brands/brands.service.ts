@@ -11,8 +11,8 @@ import {
 import { and, count, desc, eq, type SQL } from "drizzle-orm";
 import { sqlState, type Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
-import { unknownCity } from "../../http/area-errors.ts";
-import { ApiError, found } from "../../http/errors.ts";
+import { requireCity } from "../../http/area-errors.ts";
+import { found, refusalAt } from "../../http/errors.ts";
 import { paginate, wholeList } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { brands } from "../../market/market.table.ts";
@@ -70,9 +70,7 @@ export async function findMatches(
   query: BrandMatchQuery,
 ): Promise<BrandMatches> {
   const { geography, sample } = await services.market.view();
-  if (!geography.city(query.cityCode)) {
-    throw unknownCity("cityCode");
-  }
+  requireCity(geography, query.cityCode, "cityCode");
   const rooms = query.rooms ?? roomsInArea(query.areaSqm);
   const rows = await services.db
     .select()
@@ -97,7 +95,9 @@ export async function saveBrand(
     return found((await withStores(services, rows))[0]);
   } catch (error) {
     if (sqlState(error) !== UNIQUE_VIOLATION) throw error;
-    const name = { en: "Another brand has this name", zh: "已有同名品牌" };
-    throw new ApiError(409, "name_taken", name, { fields: { name } });
+    throw refusalAt("name", 409, "name_taken", {
+      en: "Another brand has this name",
+      zh: "已有同名品牌",
+    });
   }
 }

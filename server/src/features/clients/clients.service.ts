@@ -12,7 +12,7 @@ import { insertMany } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
-import { found } from "../../http/errors.ts";
+import { foundRow } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -90,12 +90,13 @@ export async function runSearch(
   return readSearch(db, userId, storedId);
 }
 
-export async function readSearch(db: Database, userId: string, id: string): Promise<ClientSearch> {
-  const [search] = await db
-    .select()
-    .from(clientSearches)
-    .where(and(eq(clientSearches.id, id), eq(clientSearches.userId, userId)));
-  return found(search);
+export function readSearch(db: Database, userId: string, id: string): Promise<ClientSearch> {
+  return foundRow(
+    db
+      .select()
+      .from(clientSearches)
+      .where(and(eq(clientSearches.id, id), eq(clientSearches.userId, userId))),
+  );
 }
 
 export function listSearches(

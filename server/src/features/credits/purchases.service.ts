@@ -4,7 +4,7 @@ import type { Page, PageQuery } from "@hotel-invest/common";
 import { PRODUCTS, type Grant, type ProductId, type Purchase } from "@hotel-invest/common/accounts";
 import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { ApiError, invalidFields } from "../../http/errors.ts";
+import { ApiError, invalidFields, refusalAt } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { cityFigures } from "../industry/series.ts";
@@ -104,8 +104,10 @@ export async function grantOffline(
   const payment = { ...grant, userId, reason: "grant" as const, paymentId };
   const { purchase, isNew } = await grantOnce(services, payment);
   if (isNew) return purchase;
-  const wording = { en: "This payment has already been granted", zh: "该付款凭证已发放过" };
-  throw new ApiError(409, "reference_used", wording, { fields: { reference: wording } });
+  throw refusalAt("reference", 409, "reference_used", {
+    en: "This payment has already been granted",
+    zh: "该付款凭证已发放过",
+  });
 }
 
 export function listPurchases(

@@ -2,6 +2,7 @@ import type { Page } from "@hotel-invest/common";
 import type { EventInput, EventQuery, EventStatus, SalonEvent } from "@hotel-invest/common/events";
 import { and, eq, getTableColumns, gt, lte, not, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { requireCity } from "../../http/area-errors.ts";
 import { found, invalidFields } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -62,13 +63,8 @@ export async function readEvent(
   return found((await nameCities(services, rows))[0]);
 }
 
-async function requireCity({ market }: Services, code: string): Promise<void> {
-  if ((await market.view()).geography.city(code)) return;
-  throw invalidFields({ city: { en: "No city has this code", zh: "没有该代码的城市" } });
-}
-
 export async function createEvent(services: Services, input: EventInput): Promise<SalonEvent> {
-  await requireCity(services, input.city);
+  requireCity((await services.market.view()).geography, input.city, "city");
   const [{ id }] = await services.db.insert(events).values(input).returning({ id: events.id });
   return readEvent(services, id);
 }
@@ -78,7 +74,7 @@ export async function editEvent(
   id: string,
   input: EventInput,
 ): Promise<SalonEvent> {
-  await requireCity(services, input.city);
+  requireCity((await services.market.view()).geography, input.city, "city");
   const changed = await services.db
     .update(events)
     .set(input)

@@ -1,12 +1,7 @@
 import { idParamsSchema, pageQuerySchema, pageSchema } from "@hotel-invest/common";
 import { noticeSchema } from "@hotel-invest/common/events";
-import { and, eq } from "drizzle-orm";
-import { found } from "../../http/errors.ts";
-import { paginate } from "../../http/paging.ts";
 import { route } from "../../http/route.ts";
-import { events, notices } from "./events.table.ts";
-
-const sortKey = { createdAt: notices.createdAt, id: notices.id };
+import { dismissNotice, listNotices } from "./notices.service.ts";
 
 export const noticeRoutes = [
   route(
@@ -18,22 +13,7 @@ export const noticeRoutes = [
       query: pageQuerySchema,
       reply: pageSchema(noticeSchema),
     },
-    ({ query, user }, { db }) =>
-      paginate(
-        query,
-        sortKey,
-        "desc",
-        db
-          .select({
-            ...sortKey,
-            eventId: events.id,
-            title: events.title,
-            startsAt: events.startsAt,
-          })
-          .from(notices)
-          .innerJoin(events, eq(events.id, notices.eventId)),
-        eq(notices.userId, user.id),
-      ),
+    ({ query, user }, { db }) => listNotices(db, user.id, query),
   ),
   route(
     {
@@ -43,9 +23,6 @@ export const noticeRoutes = [
       access: "user",
       params: idParamsSchema,
     },
-    async ({ params, user }, { db }) => {
-      const own = and(eq(notices.id, params.id), eq(notices.userId, user.id));
-      found((await db.delete(notices).where(own).returning())[0]);
-    },
+    ({ params, user }, { db }) => dismissNotice(db, user.id, params.id),
   ),
 ];

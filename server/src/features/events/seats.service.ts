@@ -67,18 +67,12 @@ export function takeSeat(db: Database, eventId: string, userId: string): Promise
 }
 
 export function giveUpSeat(db: Database, eventId: string, userId: string): Promise<Registration> {
+  const isSeat = and(eq(registrations.eventId, eventId), eq(registrations.userId, userId));
   return db.transaction(async (tx) => {
-    const [seat] = await tx
-      .select()
-      .from(registrations)
-      .where(and(eq(registrations.eventId, eventId), eq(registrations.userId, userId)))
-      .for("update");
+    const [seat] = await tx.select().from(registrations).where(isSeat).for("update");
     if (found(seat).status === "cancelled") return seat;
     if ((await statusOf(tx, eventId)) === "ended") throw refusal("ended");
-    await tx
-      .update(registrations)
-      .set({ status: "cancelled" })
-      .where(and(eq(registrations.eventId, eventId), eq(registrations.userId, userId)));
+    await tx.update(registrations).set({ status: "cancelled" }).where(isSeat);
     await tx.update(events).set(oneSeatFewer).where(eq(events.id, eventId));
     return { ...seat, status: "cancelled" };
   });

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from "@hotel-invest/common";
 import type { Favourite, FavouriteTarget, FavouriteType } from "@hotel-invest/common/favourites";
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { ApiError, found } from "../../http/errors.ts";
+import { ApiError, foundRow } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import { FIND_TARGETS } from "./favourite-targets.ts";
 import { favourites } from "./favourites.table.ts";
@@ -15,7 +15,7 @@ export async function addFavourite(
   userId: string,
   target: FavouriteTarget,
 ): Promise<void> {
-  found((await FIND_TARGETS[target.targetType](db, [target.targetId], userId))[0]);
+  await foundRow(FIND_TARGETS[target.targetType](db, [target.targetId], userId));
   if ((await db.$count(favourites, eq(favourites.userId, userId))) >= MAX_FAVOURITES) {
     throw new ApiError(409, "too_many_favourites", {
       en: `You can keep ${MAX_FAVOURITES} favourites. Remove some first.`,

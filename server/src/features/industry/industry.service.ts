@@ -6,7 +6,7 @@ import {
 } from "@hotel-invest/common/industry";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
-import { unknownCity } from "../../http/area-errors.ts";
+import { requireCity } from "../../http/area-errors.ts";
 import { invalidFields, paymentRequired } from "../../http/errors.ts";
 import { wholeList } from "../../http/paging.ts";
 import type { Caller, Services } from "../../http/services.ts";
@@ -23,8 +23,8 @@ function cityAskedFor(geography: Geography, { cityCode, districtCode }: Industry
     });
   }
   if (!cityCode || cityCode === COUNTRY_CODE) return COUNTRY_CODE;
-  if (geography.city(cityCode)) return cityCode;
-  throw unknownCity("cityCode");
+  requireCity(geography, cityCode, "cityCode");
+  return cityCode;
 }
 
 const mayReadDistrict = async (db: Database, userId: string, code: string): Promise<boolean> =>

@@ -1,10 +1,10 @@
 /** Finds live listings, as pages or as map clusters, under the same filters. */
-import type { Page, PageQuery } from "@hotel-invest/common";
+import type { PageQuery } from "@hotel-invest/common";
 import type { ListingCluster, ListingFilter } from "@hotel-invest/common/listings";
 import { and, eq, gte, lte, or, sql, type Column, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { idsOnPage, paginate } from "../../http/paging.ts";
-import { isLive, listings, type ListingRow } from "./listings.table.ts";
+import { idsOnPage } from "../../http/paging.ts";
+import { isLive, listings } from "./listings.table.ts";
 
 export const BY_LAST_CHANGE = { updatedAt: listings.updatedAt, id: listings.id };
 
@@ -48,13 +48,9 @@ function matching(filter: ListingFilter): SQL | undefined {
   );
 }
 
-export function searchListings(
-  db: Database,
-  query: ListingFilter & PageQuery,
-): Promise<Page<ListingRow>> {
-  const onPage = idsOnPage(db, query, BY_LAST_CHANGE, "desc", matching(query));
-  return paginate(query, BY_LAST_CHANGE, "desc", db.select().from(listings), onPage);
-}
+/** The condition for one page of a search. */
+export const searchResults = (db: Database, query: ListingFilter & PageQuery): SQL =>
+  idsOnPage(db, query, BY_LAST_CHANGE, "desc", matching(query));
 
 /** A power of two, on a grid fixed to the globe, so that clusters hold still while the map pans. */
 function cellDegrees({ south, north, west, east }: typeof CHINA): number {

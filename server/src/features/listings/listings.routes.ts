@@ -1,10 +1,4 @@
-import {
-  idParamsSchema,
-  pageQuerySchema,
-  pageSchema,
-  type Page,
-  type PageQuery,
-} from "@hotel-invest/common";
+import { idParamsSchema, pageQuerySchema, pageSchema } from "@hotel-invest/common";
 import {
   LISTING_STATUSES,
   listingChangeSchema,
@@ -12,34 +6,16 @@ import {
   listingFilterSchema,
   listingSchema,
   newListingSchema,
-  type Listing,
 } from "@hotel-invest/common/listings";
-import { eq, type SQL } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { z } from "zod";
-import { paginate, wholeList } from "../../http/paging.ts";
+import { wholeList } from "../../http/paging.ts";
 import { route } from "../../http/route.ts";
-import type { Services } from "../../http/services.ts";
 import { reviewRoutes } from "../review/review.routes.ts";
-import { BY_LAST_CHANGE, clusterListings, searchListings } from "./listing-search.ts";
-import { presentListing, presentListings } from "./listing-view.ts";
+import { clusterListings, searchResults } from "./listing-search.ts";
+import { pageOfListings, presentListing } from "./listing-view.ts";
 import { changeListing, createListing, deleteListing, readListing } from "./listings.service.ts";
 import { listings } from "./listings.table.ts";
-
-async function pageWhere(
-  services: Services,
-  query: PageQuery,
-  condition: SQL,
-  direction: "asc" | "desc",
-): Promise<Page<Listing>> {
-  const page = await paginate(
-    query,
-    BY_LAST_CHANGE,
-    direction,
-    services.db.select().from(listings),
-    condition,
-  );
-  return { ...page, items: await presentListings(services, page.items) };
-}
 
 const search = route(
   {
@@ -50,10 +26,7 @@ const search = route(
     query: pageQuerySchema.extend(listingFilterSchema.shape),
     reply: pageSchema(listingSchema),
   },
-  async ({ query }, services) => {
-    const page = await searchListings(services.db, query);
-    return { ...page, items: await presentListings(services, page.items) };
-  },
+  ({ query }, services) => pageOfListings(services, query, searchResults(services.db, query)),
 );
 
 const map = route(
@@ -77,7 +50,7 @@ const mine = route(
     query: pageQuerySchema,
     reply: pageSchema(listingSchema),
   },
-  ({ query, user }, services) => pageWhere(services, query, eq(listings.ownerId, user.id), "desc"),
+  ({ query, user }, services) => pageOfListings(services, query, eq(listings.ownerId, user.id)),
 );
 
 const read = route(
@@ -145,7 +118,12 @@ const queue = route(
     reply: pageSchema(listingSchema),
   },
   ({ query: { status, ...page } }, services) =>
-    pageWhere(services, page, eq(listings.status, status), status === "pending" ? "asc" : "desc"),
+    pageOfListings(
+      services,
+      page,
+      eq(listings.status, status),
+      status === "pending" ? "asc" : "desc",
+    ),
 );
 
 export const listingRoutes = [

@@ -10,7 +10,7 @@ import {
 } from "@hotel-invest/common/listings";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { ApiError, found, notFound } from "../../http/errors.ts";
+import { ApiError, found, foundRow, notFound } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import type { Caller, Services } from "../../http/services.ts";
 import { ownUploadIds, setPublicPhotos } from "../uploads/uploads.service.ts";
@@ -41,7 +41,7 @@ export async function readListing(
   id: string,
   reader: Caller | null,
 ): Promise<ListingRow> {
-  const listing = found((await db.select().from(listings).where(eq(listings.id, id)))[0]);
+  const listing = await foundRow(db.select().from(listings).where(eq(listings.id, id)));
   const reviewable = reader?.isOperator && listing.status !== "draft";
   if (listing.status === "live" || listing.ownerId === reader?.id || reviewable) return listing;
   throw notFound();
@@ -66,7 +66,7 @@ export async function createListing(
       return created;
     }
     const twin = and(eq(listings.ownerId, ownerId), eq(listings.clientId, clientId ?? ""));
-    return found((await tx.select().from(listings).where(twin))[0]);
+    return foundRow(tx.select().from(listings).where(twin));
   });
 }
 
@@ -111,7 +111,7 @@ export async function changeListing(
 
 export function deleteListing(db: Database, ownerId: string, id: string): Promise<void> {
   return db.transaction(async (tx) => {
-    found((await tx.delete(listings).where(ownListing(ownerId, id)).returning())[0]);
+    await foundRow(tx.delete(listings).where(ownListing(ownerId, id)).returning());
     await setPublicPhotos(tx, id, []);
   });
 }

@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { found } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
-import { paginate } from "../../http/paging.ts";
+import { paginate, type Direction } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { users } from "../accounts/accounts.table.ts";
 import { photoUrlsOf } from "../review/review.service.ts";
@@ -33,7 +33,7 @@ export async function listItems(
   { db, secret }: Services,
   query: PageQuery,
   filter: SQL | undefined,
-  direction: "asc" | "desc" = "desc",
+  direction: Direction = "desc",
 ): Promise<Page<MallItem>> {
   const sortKey = { updatedAt: mallItems.updatedAt, id: mallItems.id };
   const page = await paginate(query, sortKey, direction, selectItems(db), filter);

@@ -1,10 +1,14 @@
 import { idParamsSchema, pageQuerySchema, pageSchema } from "@hotel-invest/common";
 import { articleInputSchema, articleSchema, articleSummarySchema } from "@hotel-invest/common/news";
-import { eq } from "drizzle-orm";
-import { found } from "../../http/errors.ts";
 import { route } from "../../http/route.ts";
-import { isPublished, listArticles, listHeadlines, readArticle } from "./news.service.ts";
-import { articles } from "./news.table.ts";
+import {
+  deleteArticle,
+  isPublished,
+  listArticles,
+  listHeadlines,
+  readArticle,
+  saveArticle,
+} from "./news.service.ts";
 
 const listing = {
   method: "get",
@@ -72,7 +76,7 @@ export const newsRoutes = [
       reply: articleSchema,
       status: 201,
     },
-    async ({ body }, { db }) => (await db.insert(articles).values(body).returning())[0],
+    ({ body }, { db }) => saveArticle(db, body),
   ),
   route(
     {
@@ -83,8 +87,7 @@ export const newsRoutes = [
       access: "operator",
       body: articleInputSchema,
     },
-    async ({ params, body }, { db }) =>
-      found((await db.update(articles).set(body).where(eq(articles.id, params.id)).returning())[0]),
+    ({ params, body }, { db }) => saveArticle(db, body, params.id),
   ),
   route(
     {
@@ -94,7 +97,6 @@ export const newsRoutes = [
       access: "operator",
       params: idParamsSchema,
     },
-    async ({ params }, { db }) =>
-      found((await db.delete(articles).where(eq(articles.id, params.id)).returning())[0]),
+    ({ params }, { db }) => deleteArticle(db, params.id),
   ),
 ];

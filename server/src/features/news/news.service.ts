@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from "@hotel-invest/common";
-import type { Article, ArticleSummary } from "@hotel-invest/common/news";
+import type { Article, ArticleInput, ArticleSummary } from "@hotel-invest/common/news";
 import { and, eq, getTableColumns, lte, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { found } from "../../http/errors.ts";
+import { foundRow } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import { articles } from "./news.table.ts";
 
@@ -25,10 +25,24 @@ export function listHeadlines(
   return paginate(query, BY_DATE, "desc", rows, visible);
 }
 
-export async function readArticle(db: Database, id: string, visible?: SQL): Promise<Article> {
-  const [article] = await db
-    .select()
-    .from(articles)
-    .where(and(eq(articles.id, id), visible));
-  return found(article);
+export function readArticle(db: Database, id: string, visible?: SQL): Promise<Article> {
+  return foundRow(
+    db
+      .select()
+      .from(articles)
+      .where(and(eq(articles.id, id), visible)),
+  );
+}
+
+/** Creates an article, or with an `id` replaces one. */
+export function saveArticle(db: Database, input: ArticleInput, id?: string): Promise<Article> {
+  return foundRow(
+    id
+      ? db.update(articles).set(input).where(eq(articles.id, id)).returning()
+      : db.insert(articles).values(input).returning(),
+  );
+}
+
+export async function deleteArticle(db: Database, id: string): Promise<void> {
+  await foundRow(db.delete(articles).where(eq(articles.id, id)).returning({ id: articles.id }));
 }

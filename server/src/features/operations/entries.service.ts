@@ -4,7 +4,7 @@ import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
-import { found } from "../../http/errors.ts";
+import { found, foundRow } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -44,9 +44,8 @@ export async function saveEntry(
   return found(entry);
 }
 
-export async function readEntry(db: Database, userId: string, id: string): Promise<OpsEntry> {
-  const [entry] = await db.select().from(opsEntries).where(own(userId, id));
-  return found(entry);
+export function readEntry(db: Database, userId: string, id: string): Promise<OpsEntry> {
+  return foundRow(db.select().from(opsEntries).where(own(userId, id)));
 }
 
 export function listEntries(
@@ -65,9 +64,5 @@ export function listEntries(
 }
 
 export async function deleteEntry(db: Database, userId: string, id: string): Promise<void> {
-  const [deleted] = await db
-    .delete(opsEntries)
-    .where(own(userId, id))
-    .returning({ id: opsEntries.id });
-  found(deleted);
+  await foundRow(db.delete(opsEntries).where(own(userId, id)).returning({ id: opsEntries.id }));
 }

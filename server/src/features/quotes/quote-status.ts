@@ -1,7 +1,7 @@
 /** A request is sent, then answered by the supplier's next message, and closed by either party. */
 import { and, eq, or } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { found } from "../../http/errors.ts";
+import { foundRow } from "../../http/errors.ts";
 import { quotes } from "./quotes.table.ts";
 
 export async function markQuotesAnswered(
@@ -23,10 +23,11 @@ export async function markQuotesAnswered(
 
 export async function closeQuote(db: Database, id: string, userId: string): Promise<void> {
   const isParty = or(eq(quotes.userId, userId), eq(quotes.supplierId, userId));
-  const [closed] = await db
-    .update(quotes)
-    .set({ status: "closed" })
-    .where(and(eq(quotes.id, id), isParty))
-    .returning();
-  found(closed);
+  await foundRow(
+    db
+      .update(quotes)
+      .set({ status: "closed" })
+      .where(and(eq(quotes.id, id), isParty))
+      .returning(),
+  );
 }

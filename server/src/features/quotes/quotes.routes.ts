@@ -1,6 +1,6 @@
 import { idParamsSchema, pageSchema } from "@hotel-invest/common";
 import { quoteInputSchema, quoteQuerySchema, quoteSchema } from "@hotel-invest/common/mall";
-import { languageOf } from "../../http/error-reply.ts";
+import { languageOf } from "../../http/language.ts";
 import { route } from "../../http/route.ts";
 import { closeQuote } from "./quote-status.ts";
 import { listQuotes, readQuote, requestQuote } from "./quotes.service.ts";

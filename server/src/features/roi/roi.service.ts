@@ -2,7 +2,7 @@ import type { Page, PageQuery } from "@hotel-invest/common";
 import { calculateRoi, type NewRoiScenario, type RoiScenario } from "@hotel-invest/common/roi";
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { found } from "../../http/errors.ts";
+import { foundRow } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import { roiScenarios } from "./roi.table.ts";
@@ -43,9 +43,10 @@ export function listScenarios(
 }
 
 export async function deleteScenario(db: Database, userId: string, id: string): Promise<void> {
-  const [deleted] = await db
-    .delete(roiScenarios)
-    .where(and(eq(roiScenarios.id, id), eq(roiScenarios.userId, userId)))
-    .returning({ id: roiScenarios.id });
-  found(deleted);
+  await foundRow(
+    db
+      .delete(roiScenarios)
+      .where(and(eq(roiScenarios.id, id), eq(roiScenarios.userId, userId)))
+      .returning({ id: roiScenarios.id }),
+  );
 }

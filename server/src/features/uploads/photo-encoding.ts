@@ -1,7 +1,7 @@
 /** Only pixels survive an upload: what is served is always a JPEG of our own making. */
 import { MAX_PHOTO_PIXELS } from "@hotel-invest/common/uploads";
 import sharp, { type Sharp } from "sharp";
-import { ApiError } from "../../http/errors.ts";
+import { ApiError, refusalAt } from "../../http/errors.ts";
 
 export const PHOTO_SIZES = ["full", "thumbnail"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -19,9 +19,6 @@ sharp.unblock({
   operation: ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 
-const refusal = (status: 400 | 413, code: string, en: string, zh: string): ApiError =>
-  new ApiError(status, code, { en, zh }, { fields: { photo: { en, zh } } });
-
 const toJpeg = (image: Sharp, size: PhotoSize): Sharp =>
   image
     .resize(LONGEST_SIDE[size], LONGEST_SIDE[size], { fit: "inside", withoutEnlargement: true })
@@ -34,18 +31,19 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
     const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
     const header = await image.metadata();
     if (header.width * header.height > MAX_PHOTO_PIXELS) {
-      throw refusal(413, "too_large", "The limit is 50 megapixels", "照片不能超过 5000 万像素");
+      throw refusalAt("photo", 413, "too_large", {
+        en: "The limit is 50 megapixels",
+        zh: "照片不能超过 5000 万像素",
+      });
     }
     const { data, info } = await toJpeg(image, "full").toBuffer({ resolveWithObject: true });
     const thumbnail = await toJpeg(sharp(data), "thumbnail").toBuffer();
     return { full: data, thumbnail, width: info.width, height: info.height };
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    throw refusal(
-      400,
-      "not_an_image",
-      "This is not a readable JPEG, PNG or WebP image",
-      "这不是可读取的 JPEG、PNG 或 WebP 图片",
-    );
+    throw refusalAt("photo", 400, "not_an_image", {
+      en: "This is not a readable JPEG, PNG or WebP image",
+      zh: "这不是可读取的 JPEG、PNG 或 WebP 图片",
+    });
   }
 }
