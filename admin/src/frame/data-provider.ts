@@ -44,8 +44,8 @@ export const dataProvider: DataProvider = {
     data: await Promise.all(ids.map((id) => api<never>(pathOf(resource, id)))),
   }),
   create: async (resource, { data }) => ({ data: await api(pathOf(resource), { body: data }) }),
-  update: async (resource, { id, data, meta }) => ({
-    data: await api(pathOf(resource, id), { method: meta?.method ?? "PUT", body: data }),
+  update: async (resource, { id, data }) => ({
+    data: await api(pathOf(resource, id), { method: "PUT", body: data }),
   }),
   async delete(resource, { id, previousData }) {
     await api(pathOf(resource, id), { method: "DELETE" });

@@ -1,11 +1,10 @@
 import { articleInputSchema } from "@hotel-invest/common/news";
 import ArticleOutlined from "@mui/icons-material/ArticleOutlined";
 import type { ReactElement } from "react";
-import { BooleanField, Create, DataTable, List, SimpleForm, TextInput } from "react-admin";
-import { FreshEdit } from "../../parts/FreshEdit.tsx";
+import { BooleanField, DataTable, List, TextInput } from "react-admin";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { TimeInput } from "../../parts/TimeInput.tsx";
-import { validateWith } from "../../parts/validate-with.ts";
+import { formPages, RecordForm } from "../../parts/RecordForm.tsx";
 import type { ConsoleSection } from "../../section.ts";
 
 const ArticleList = (): ReactElement => (
@@ -19,27 +18,11 @@ const ArticleList = (): ReactElement => (
 );
 
 const ArticleForm = (): ReactElement => (
-  <SimpleForm
-    validate={validateWith(articleInputSchema)}
-    warnWhenUnsavedChanges
-    sx={{ maxWidth: 760 }}
-  >
+  <RecordForm schema={articleInputSchema}>
     <TextInput source="title" />
     <TextInput source="body" multiline minRows={12} helperText="resources.articles.bodyNote" />
     <TimeInput source="publishedAt" helperText="resources.articles.timeNote" />
-  </SimpleForm>
-);
-
-const ArticleCreate = (): ReactElement => (
-  <Create redirect="list">
-    <ArticleForm />
-  </Create>
-);
-
-const ArticleEdit = (): ReactElement => (
-  <FreshEdit>
-    <ArticleForm />
-  </FreshEdit>
+  </RecordForm>
 );
 
 export const articlesSection: ConsoleSection = {
@@ -49,8 +32,7 @@ export const articlesSection: ConsoleSection = {
       name: "articles",
       icon: ArticleOutlined,
       list: ArticleList,
-      create: ArticleCreate,
-      edit: ArticleEdit,
+      ...formPages(<ArticleForm />),
     },
   ],
   strings: {

@@ -3,22 +3,17 @@ import { brandFieldsSchema } from "@hotel-invest/common/brands";
 import LoyaltyOutlined from "@mui/icons-material/LoyaltyOutlined";
 import type { ReactElement } from "react";
 import {
-  Create,
   DataTable,
   List,
   NumberInput,
-  SaveButton,
   SearchInput,
   SelectField,
   SelectInput,
-  SimpleForm,
   TextInput,
-  Toolbar,
 } from "react-admin";
 import { useWording } from "../../language.ts";
-import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { YuanField, YuanInput } from "../../parts/money.tsx";
-import { validateWith } from "../../parts/validate-with.ts";
+import { formPages, RecordForm } from "../../parts/RecordForm.tsx";
 import type { ConsoleSection } from "../../section.ts";
 
 function useTierChoices(): { id: string; name: string }[] {
@@ -52,15 +47,7 @@ function BrandList(): ReactElement {
 
 function BrandForm(): ReactElement {
   return (
-    <SimpleForm
-      validate={validateWith(brandFieldsSchema)}
-      toolbar={
-        <Toolbar>
-          <SaveButton />
-        </Toolbar>
-      }
-      warnWhenUnsavedChanges
-    >
+    <RecordForm schema={brandFieldsSchema} actions={null}>
       <TextInput source="name" isRequired helperText="resources.brands.nameNote" />
       <SelectInput source="tier" isRequired choices={useTierChoices()} />
       <TextInput source="segment" isRequired helperText="resources.brands.segmentNote" />
@@ -71,21 +58,9 @@ function BrandForm(): ReactElement {
       <NumberInput source="minRooms" />
       <TextInput source="profile" multiline minRows={3} />
       <TextInput source="policyText" multiline minRows={3} />
-    </SimpleForm>
+    </RecordForm>
   );
 }
-
-const BrandCreate = (): ReactElement => (
-  <Create redirect="list" sx={{ maxWidth: 640 }}>
-    <BrandForm />
-  </Create>
-);
-
-const BrandEdit = (): ReactElement => (
-  <FreshEdit sx={{ maxWidth: 640 }}>
-    <BrandForm />
-  </FreshEdit>
-);
 
 export const brandsSection: ConsoleSection = {
   order: 40,
@@ -94,8 +69,7 @@ export const brandsSection: ConsoleSection = {
       name: "brands",
       icon: LoyaltyOutlined,
       list: BrandList,
-      create: BrandCreate,
-      edit: BrandEdit,
+      ...formPages(<BrandForm />),
     },
   ],
   strings: {

@@ -10,17 +10,14 @@ import {
   ArrayInput,
   BooleanField,
   BooleanInput,
-  Create,
   DataTable,
   List,
   SelectInput,
-  SimpleForm,
   SimpleFormIterator,
   TextInput,
 } from "react-admin";
 import { useWording } from "../../language.ts";
-import { FreshEdit } from "../../parts/FreshEdit.tsx";
-import { validateWith } from "../../parts/validate-with.ts";
+import { formPages, RecordForm } from "../../parts/RecordForm.tsx";
 import type { ConsoleSection } from "../../section.ts";
 import { VideoInput } from "./VideoInput.tsx";
 
@@ -42,11 +39,7 @@ function CourseList(): ReactElement {
 function CourseForm(): ReactElement {
   const say = useWording();
   return (
-    <SimpleForm
-      validate={validateWith(courseInputSchema)}
-      warnWhenUnsavedChanges
-      sx={{ maxWidth: 760 }}
-    >
+    <RecordForm schema={courseInputSchema}>
       <TextInput source="title" />
       <TextInput source="teacher" parse={String} />
       <SelectInput
@@ -61,23 +54,11 @@ function CourseForm(): ReactElement {
           <VideoInput />
         </SimpleFormIterator>
       </ArrayInput>
-    </SimpleForm>
+    </RecordForm>
   );
 }
 
 const NEW_COURSE = { lessons: [{ title: "" }] };
-
-const CourseCreate = (): ReactElement => (
-  <Create redirect="list" record={NEW_COURSE}>
-    <CourseForm />
-  </Create>
-);
-
-const CourseEdit = (): ReactElement => (
-  <FreshEdit>
-    <CourseForm />
-  </FreshEdit>
-);
 
 export const coursesSection: ConsoleSection = {
   order: 50,
@@ -86,8 +67,7 @@ export const coursesSection: ConsoleSection = {
       name: "courses",
       icon: SchoolOutlined,
       list: CourseList,
-      create: CourseCreate,
-      edit: CourseEdit,
+      ...formPages(<CourseForm />, NEW_COURSE),
     },
   ],
   strings: {

@@ -1,8 +1,9 @@
 import type { SalonEvent } from "@hotel-invest/common/events";
 import { Box, Typography } from "@mui/material";
 import type { ReactNode } from "react";
-import { DataTable, ListBase, Pagination, useRecordContext } from "react-admin";
+import { DataTable, ListBase, useRecordContext } from "react-admin";
 import { useWording } from "../../language.ts";
+import { PageControls } from "../../parts/PageControls.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 
 export function Attendees(): ReactNode {
@@ -30,7 +31,7 @@ export function Attendees(): ReactNode {
             field={TimeField}
           />
         </DataTable>
-        <Pagination rowsPerPageOptions={[]} />
+        <PageControls />
       </ListBase>
     </Box>
   );

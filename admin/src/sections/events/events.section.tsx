@@ -5,23 +5,13 @@ import {
 } from "@hotel-invest/common/events";
 import EventOutlined from "@mui/icons-material/EventOutlined";
 import type { ReactElement } from "react";
-import {
-  AutocompleteInput,
-  Create,
-  DataTable,
-  List,
-  NumberInput,
-  SaveButton,
-  SimpleForm,
-  TextInput,
-  Toolbar,
-} from "react-admin";
+import { AutocompleteInput, DataTable, List, NumberInput, TextInput } from "react-admin";
 import { useWording } from "../../language.ts";
 import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { TimeInput } from "../../parts/TimeInput.tsx";
 import { useCityChoices } from "../../parts/use-cities.ts";
-import { validateWith } from "../../parts/validate-with.ts";
+import { formPages, RecordForm } from "../../parts/RecordForm.tsx";
 import type { ConsoleSection } from "../../section.ts";
 import { Attendees } from "./Attendees.tsx";
 import { CancelEventButton } from "./CancelEventButton.tsx";
@@ -48,34 +38,17 @@ function EventList(): ReactElement {
 }
 
 function EventForm(): ReactElement {
-  const toolbar = (
-    <Toolbar sx={{ justifyContent: "space-between" }}>
-      <SaveButton />
-      <CancelEventButton />
-    </Toolbar>
-  );
   return (
-    <SimpleForm
-      validate={validateWith(eventInputSchema)}
-      toolbar={toolbar}
-      warnWhenUnsavedChanges
-      sx={{ maxWidth: 760 }}
-    >
+    <RecordForm schema={eventInputSchema} actions={<CancelEventButton />}>
       <TextInput source="title" />
       <AutocompleteInput source="city" choices={useCityChoices()} translateChoice={false} />
       <TextInput source="venue" />
       <TimeInput source="startsAt" />
       <NumberInput source="capacity" />
       <TextInput source="description" multiline minRows={4} parse={String} />
-    </SimpleForm>
+    </RecordForm>
   );
 }
-
-const EventCreate = (): ReactElement => (
-  <Create redirect="list">
-    <EventForm />
-  </Create>
-);
 
 const EventEdit = (): ReactElement => (
   <FreshEdit>
@@ -87,7 +60,13 @@ const EventEdit = (): ReactElement => (
 export const eventsSection: ConsoleSection = {
   order: 60,
   resources: [
-    { name: "events", icon: EventOutlined, list: EventList, create: EventCreate, edit: EventEdit },
+    {
+      name: "events",
+      icon: EventOutlined,
+      list: EventList,
+      ...formPages(<EventForm />),
+      edit: EventEdit,
+    },
   ],
   strings: {
     resources: {

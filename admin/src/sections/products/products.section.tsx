@@ -1,21 +1,12 @@
 import { productOfferSchema, PRODUCTS, type Product } from "@hotel-invest/common/accounts";
 import SellOutlined from "@mui/icons-material/SellOutlined";
 import type { ReactElement } from "react";
-import {
-  BooleanField,
-  BooleanInput,
-  DataTable,
-  EditButton,
-  List,
-  SaveButton,
-  SimpleForm,
-  Toolbar,
-} from "react-admin";
+import { BooleanField, BooleanInput, DataTable, EditButton, List } from "react-admin";
 import { useWording } from "../../language.ts";
 import { FreshEdit } from "../../parts/FreshEdit.tsx";
 import { YuanField, YuanInput } from "../../parts/money.tsx";
 import { ProductName } from "../../parts/ProductName.tsx";
-import { validateWith } from "../../parts/validate-with.ts";
+import { RecordForm } from "../../parts/RecordForm.tsx";
 import type { ConsoleSection } from "../../section.ts";
 
 function ProductList(): ReactElement {
@@ -44,18 +35,10 @@ function ProductList(): ReactElement {
 function ProductEdit(): ReactElement {
   return (
     <FreshEdit title={<ProductName source="id" />} sx={{ maxWidth: 480 }}>
-      <SimpleForm
-        validate={validateWith(productOfferSchema)}
-        toolbar={
-          <Toolbar>
-            <SaveButton />
-          </Toolbar>
-        }
-        warnWhenUnsavedChanges
-      >
+      <RecordForm schema={productOfferSchema} actions={null}>
         <YuanInput source="priceCents" helperText="resources.products.priceNote" />
         <BooleanInput source="onSale" />
-      </SimpleForm>
+      </RecordForm>
     </FreshEdit>
   );
 }

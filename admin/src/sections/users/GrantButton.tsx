@@ -1,19 +1,9 @@
 import { grantSchema, PRODUCT_IDS, PRODUCTS } from "@hotel-invest/common/accounts";
-import {
-  Button,
-  Dialog,
-  DialogActions,
-  DialogContent,
-  DialogContentText,
-  DialogTitle,
-} from "@mui/material";
+import { Button, DialogContentText } from "@mui/material";
 import { useState, type ReactElement } from "react";
 import {
-  Form,
   FormDataConsumer,
-  HttpError,
   NumberInput,
-  SaveButton,
   SelectInput,
   TextInput,
   useRecordContext,
@@ -21,8 +11,8 @@ import {
 } from "react-admin";
 import { api } from "../../api.ts";
 import { useWording } from "../../language.ts";
+import { FormDialog } from "../../parts/FormDialog.tsx";
 import { useAction } from "../../parts/use-action.ts";
-import { validateWith } from "../../parts/validate-with.ts";
 import { DistrictInput } from "./DistrictInput.tsx";
 
 const BLANK = { productId: "credit-10" };
@@ -38,63 +28,40 @@ export function GrantButton(): ReactElement {
     zh: "已发放",
   });
 
-  const submit = (values: object): Promise<unknown> =>
-    grant.mutateAsync(values).then(
-      () => setOpen(false),
-      (error: unknown) => (error instanceof HttpError ? error.body?.errors : undefined),
-    );
-
   return (
     <>
       <Button variant="contained" onClick={() => setOpen(true)}>
         {translate("resources.purchases.grant")}
       </Button>
-      <Dialog open={open} maxWidth="xs" fullWidth>
-        <DialogTitle>
-          {translate("resources.purchases.grantTo", { name: user?.phone ?? user?.email })}
-        </DialogTitle>
-        <Form
-          resource="purchases"
-          record={BLANK}
-          validate={validateWith(grantSchema)}
-          onSubmit={submit}
-        >
-          <DialogContent sx={{ pt: 0 }}>
-            <DialogContentText sx={{ mb: 2 }}>
-              {translate("resources.purchases.grantNote")}
-            </DialogContentText>
-            <SelectInput
-              source="productId"
-              choices={PRODUCT_IDS.map((id) => ({ id, name: say(PRODUCTS[id].name) }))}
-              isRequired
-            />
-            <FormDataConsumer>
-              {({ formData }) =>
-                formData.productId === "district-unlock" ? (
-                  <DistrictInput />
-                ) : (
-                  <NumberInput
-                    source="quantity"
-                    defaultValue={1}
-                    min={1}
-                    shouldUnregister
-                    isRequired
-                  />
-                )
-              }
-            </FormDataConsumer>
-            <TextInput
-              source="reference"
-              helperText="resources.purchases.referenceNote"
-              isRequired
-            />
-          </DialogContent>
-          <DialogActions sx={{ px: 3, pb: 2 }}>
-            <Button onClick={() => setOpen(false)}>{translate("ra.action.cancel")}</Button>
-            <SaveButton label="ra.action.confirm" icon={<></>} alwaysEnable={!grant.isPending} />
-          </DialogActions>
-        </Form>
-      </Dialog>
+      <FormDialog
+        open={open}
+        onClose={() => setOpen(false)}
+        title={translate("resources.purchases.grantTo", { name: user?.phone ?? user?.email })}
+        resource="purchases"
+        blank={BLANK}
+        schema={grantSchema}
+        action={grant}
+        submitLabel="ra.action.confirm"
+      >
+        <DialogContentText sx={{ mb: 2 }}>
+          {translate("resources.purchases.grantNote")}
+        </DialogContentText>
+        <SelectInput
+          source="productId"
+          choices={PRODUCT_IDS.map((id) => ({ id, name: say(PRODUCTS[id].name) }))}
+          isRequired
+        />
+        <FormDataConsumer>
+          {({ formData }) =>
+            formData.productId === "district-unlock" ? (
+              <DistrictInput />
+            ) : (
+              <NumberInput source="quantity" defaultValue={1} min={1} shouldUnregister isRequired />
+            )
+          }
+        </FormDataConsumer>
+        <TextInput source="reference" helperText="resources.purchases.referenceNote" isRequired />
+      </FormDialog>
     </>
   );
 }
