@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { idSchema, instantSchema, pageQuerySchema, textSchema } from "../api.schema.ts";
+import {
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  queryNumber,
+  textSchema,
+} from "../api.schema.ts";
 import { fault } from "../faults.ts";
 import { photoUrlSchema } from "../uploads/upload.schema.ts";
 
@@ -42,8 +48,7 @@ export const messageSchema = z
 export type Message = z.infer<typeof messageSchema>;
 
 export const messageQuerySchema = pageQuerySchema.extend({
-  /** Left empty, as by a client that has seen no message yet, it is 0. */
-  after: z.preprocess(Number, seqSchema).default(0),
+  after: queryNumber(seqSchema).default(0),
   limit: pageQuerySchema.shape.limit.unwrap().default(100),
 });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;

@@ -20,8 +20,7 @@ export const LISTING_STATUS_NAMES: Record<ListingStatus, Wording> = {
 };
 
 /** What an owner may ask for. Only an operator makes a listing live or rejected. */
-export const OWNER_STATUSES = ["draft", "pending", "withdrawn", "closed"] as const;
-export type OwnerStatus = (typeof OWNER_STATUSES)[number];
+export type OwnerStatus = Exclude<ListingStatus, "live" | "rejected">;
 
 const OWNER_MOVES: Record<ListingStatus, OwnerStatus[]> = {
   draft: ["draft", "pending"],

@@ -5,7 +5,7 @@ import { fault } from "../faults.ts";
 import { centsSchema } from "../money.ts";
 import { photoUrlsSchema } from "../uploads/index.ts";
 import type { Wording } from "../wording.ts";
-import { LISTING_STATUSES, OWNER_STATUSES } from "./listing-status.ts";
+import { LISTING_STATUSES } from "./listing-status.ts";
 
 export const LISTING_TYPES = ["transfer", "lease"] as const;
 export type ListingType = (typeof LISTING_TYPES)[number];
@@ -86,8 +86,9 @@ export const newListingSchema = listingFieldsSchema.partial().extend({
 });
 export type NewListing = z.infer<typeof newListingSchema>;
 
+/** A listing may be sent back as it was read, so `status` may also be the one that it has. */
 export const listingChangeSchema = listingFieldsSchema
-  .extend({ status: z.enum(OWNER_STATUSES) })
+  .extend({ status: z.enum(LISTING_STATUSES) })
   .partial();
 export type ListingChange = z.infer<typeof listingChangeSchema>;
 

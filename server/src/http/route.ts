@@ -41,6 +41,10 @@ export function validate<Schema extends z.ZodType>(
   throw invalidFields(Object.fromEntries([...fields].reverse()));
 }
 
+/** A filter left blank, as in `?city=&type=lease`, is no filter. */
+const filledIn = (query: Record<string, string>): Record<string, string> =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+
 async function readJson(http: Context): Promise<unknown> {
   try {
     return await http.req.json();
@@ -61,7 +65,7 @@ export function route<const Spec extends RouteSpec>(
     if (params?.error) throw notFound();
     const request = {
       params: params?.data,
-      query: spec.query && validate(spec.query, http.req.query()),
+      query: spec.query && validate(spec.query, filledIn(http.req.query())),
       headers: spec.headers && validate(spec.headers, http.req.header()),
       body: spec.body && validate(spec.body, await readJson(http)),
       user,

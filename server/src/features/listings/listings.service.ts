@@ -7,10 +7,11 @@ import {
   type ListingChange,
   type ListingStatus,
   type NewListing,
+  type OwnerStatus,
 } from "@hotel-invest/common/listings";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { ApiError, found, foundRow, notFound } from "../../http/errors.ts";
+import { ApiError, found, foundRow, invalidFields, notFound } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import type { Caller, Services } from "../../http/services.ts";
 import { ownUploadIds, setPublicPhotos } from "../uploads/uploads.service.ts";
@@ -35,6 +36,18 @@ const cannotMove = (from: ListingStatus): ApiError =>
       ? { en: "A closed listing can't be changed", zh: "已关闭的项目不能再修改" }
       : { en: "This listing's status doesn't allow that", zh: "项目当前的状态不允许此操作" },
   );
+
+/** An operator's verdict asks for nothing if the listing already has it, and is refused otherwise. */
+function statusAskedFor(
+  sent: ListingStatus | undefined,
+  held: ListingStatus,
+): OwnerStatus | undefined {
+  if (sent !== "live" && sent !== "rejected") return sent;
+  if (sent === held) return undefined;
+  throw invalidFields({
+    status: { en: "Only an operator sets this status", zh: "该状态只能由平台审核后设置" },
+  });
+}
 
 export async function readListing(
   db: Database,
@@ -74,7 +87,7 @@ export async function changeListing(
   { db, market }: Services,
   ownerId: string,
   id: string,
-  { status: asked, photoUrls, ...facts }: ListingChange,
+  { status: sent, photoUrls, ...facts }: ListingChange,
 ): Promise<ListingRow> {
   const { geography } = await market.view();
   const edits = {
@@ -84,6 +97,7 @@ export async function changeListing(
   return db.transaction(async (tx) => {
     const [row] = await tx.select().from(listings).where(ownListing(ownerId, id)).for("update");
     const before = found(row);
+    const asked = statusAskedFor(sent, before.status);
     const after = { ...before, ...edits };
     // A replayed or empty edit must not cost a live listing its place.
     const settled =

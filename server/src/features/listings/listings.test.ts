@@ -125,3 +125,17 @@ test("the 51st new listing of a day is refused, though a replay is not", async (
   expect([status, headers.has("retry-after")]).toEqual([429, true]);
   await submitListing(agent, { clientId: "n0" });
 });
+
+test("a live listing may be sent back whole, and only an edit takes it to pending", async () => {
+  const live = await liveListing(owner, operator);
+  const sendBack = (edits) => owner.patch(`/listings/${live.id}`, { ...live, ...edits });
+  expect((await sendBack({})).body).toEqual(live);
+  expect((await sendBack({ rooms: 81 })).body).toMatchObject({ rooms: 81, status: "pending" });
+  expect((await sendBack({})).body.fields).toHaveProperty("status");
+});
+
+test("a filter left blank is no filter", async () => {
+  const { id } = await liveListing(owner, operator);
+  const { body } = await server.guest.get("/listings?q=&type=&city=&minRooms=&limit=&cursor=");
+  expect(body.items[0].id).toBe(id);
+});
