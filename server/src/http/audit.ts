@@ -1,3 +1,4 @@
+/** The record of what operators changed. */
 import { arrayContains, eq } from "drizzle-orm";
 import type { Database } from "../db/database.ts";
 import { auditLog } from "./audit.table.ts";

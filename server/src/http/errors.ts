@@ -1,3 +1,4 @@
+/** The refusals that features throw. `error-reply.ts` turns them into replies. */
 import type { Wording } from "@hotel-invest/common";
 
 export type ErrorStatus = 400 | 401 | 402 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 503;

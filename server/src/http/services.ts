@@ -1,3 +1,4 @@
+/** What the HTTP layer and the features know of each other. */
 import type { Logger } from "pino";
 import type { Config } from "../config.ts";
 import type { Database } from "../db/database.ts";

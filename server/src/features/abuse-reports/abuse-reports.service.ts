@@ -1,3 +1,4 @@
+/** Users' complaints about listings, and operators' verdicts on them. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { AbuseCase, AbuseReport, NewAbuseReport } from "@hotel-invest/common/listings";
 import { and, eq, getTableColumns, inArray, ne, sql } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** Courses and their lessons. Anyone sees an outline; only those admitted get its videos. */
 import type { Page } from "@hotel-invest/common";
 import type { CourseInput, CourseQuery, editableCourseSchema } from "@hotel-invest/common/academy";
 import { and, eq, inArray, notInArray, sql } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** Where each learner stopped in each lesson. */
 import type { Progress, ProgressInput } from "@hotel-invest/common/academy";
 import { and, eq, getTableColumns } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";

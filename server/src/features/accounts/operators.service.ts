@@ -1,3 +1,4 @@
+/** Who may use the console. Only the command line changes this. */
 import { eq, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { operators, users } from "./accounts.table.ts";

@@ -1,3 +1,4 @@
+/** WebAuthn: enrolling a passkey once signed in, and signing in with one. */
 import type { Passkey, PasskeyEnrolment, PasskeySignIn, User } from "@hotel-invest/common/accounts";
 import {
   generateAuthenticationOptions,

@@ -1,3 +1,4 @@
+/** Bearer tokens. Only their hashes are stored, so a copy of the database signs nobody in. */
 import { createHash, randomBytes } from "node:crypto";
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";

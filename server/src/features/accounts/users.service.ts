@@ -1,3 +1,4 @@
+/** Accounts, made by a first sign-in, and the profile that their users edit. */
 import { randomInt } from "node:crypto";
 import type { Language } from "@hotel-invest/common";
 import type { Profile, User } from "@hotel-invest/common/accounts";

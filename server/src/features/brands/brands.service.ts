@@ -1,3 +1,4 @@
+/** Brands, with their stores in each city as the market data has them. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import {
   matchBrands,

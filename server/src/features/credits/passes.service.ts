@@ -1,3 +1,4 @@
+/** Entitlements that are held rather than spent: membership, districts and the client finder. */
 import type { PassKind } from "@hotel-invest/common/accounts";
 import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";

@@ -1,3 +1,4 @@
+/** The catalogue is fixed in code; the operator sets only prices and what is on sale. */
 import {
   PRODUCT_IDS,
   PRODUCTS,

@@ -1,3 +1,4 @@
+/** Salons. A status is worked out on reading, so nothing has to run when one fills or ends. */
 import type { Page } from "@hotel-invest/common";
 import type { EventInput, EventQuery, EventStatus, SalonEvent } from "@hotel-invest/common/events";
 import { and, eq, getTableColumns, gt, lte, not, sql } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** A favourite stores only its target's id, so its title follows the target and goes with it. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { Favourite, FavouriteTarget, FavouriteType } from "@hotel-invest/common/favourites";
 import { and, eq } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** Monthly figures for the country, a city or, once paid for, a district. */
 import {
   COUNTRY_CODE,
   INDUSTRY_UNITS,

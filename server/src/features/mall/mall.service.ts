@@ -1,3 +1,4 @@
+/** Suppliers' products and services, which are reviewed as listings are. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { MallItem, MallItemInput } from "@hotel-invest/common/mall";
 import { and, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";

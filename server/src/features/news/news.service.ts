@@ -1,3 +1,4 @@
+/** Articles. One dated in the future is scheduled, and only operators see it. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { Article, ArticleInput, ArticleSummary } from "@hotel-invest/common/news";
 import { and, eq, getTableColumns, lte, sql, type SQL } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** The monthly books that owners enter for analysis. */
 import type { Page, PageQuery, Point } from "@hotel-invest/common";
 import type { OpsEntry, OpsEntryFields } from "@hotel-invest/common/operations";
 import { and, eq, type SQL } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** Requests for a price. The answer comes in the chat, and payment is settled offline. */
 import { randomUUID } from "node:crypto";
 import { formatNumber, type Language, type Page } from "@hotel-invest/common";
 import type { Quote, QuoteInput, QuoteQuery } from "@hotel-invest/common/mall";

@@ -1,3 +1,4 @@
+/** Saved ROI scenarios. The server works out each result itself. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import { calculateRoi, type NewRoiScenario, type RoiScenario } from "@hotel-invest/common/roi";
 import { and, eq } from "drizzle-orm";

@@ -1,3 +1,4 @@
+/** Photos: files in the data folder, private until an approved item shows them. */
 import { createHash, randomUUID } from "node:crypto";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
