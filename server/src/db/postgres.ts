@@ -4,7 +4,7 @@ import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths.ts";
 import { Refusal } from "../refusal.ts";
 import type { Connection, Database } from "./database.ts";
-import { refuseNewerSchema } from "./schema-version.ts";
+import { refuseUnknownSchema } from "./schema-version.ts";
 
 // The embedded database gives bigint as a number, and every stored amount fits one.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -45,7 +45,7 @@ export async function connectPostgres(url: string): Promise<Connection> {
   try {
     // Processes that start together take turns.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await refuseNewerSchema(drizzle(client));
+    await refuseUnknownSchema(drizzle(client));
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
   } finally {
     client.release(true);

@@ -1,4 +1,4 @@
-import { formatYuanCompact } from "@hotel-invest/common";
+import { formatYuan, formatYuanCompact } from "@hotel-invest/common";
 import { createContext, use, useEffect, useState, type ReactElement } from "react";
 import type { z } from "zod";
 import { Field, Input, Text } from "@/components/ui";
@@ -10,9 +10,6 @@ import { planStrings } from "./plan.strings";
 export const FaultContext = createContext<(label: string, faulty: boolean) => void>(
   () => undefined,
 );
-
-/** A sum this large is read back in 万, since a slipped zero is easy to miss. */
-const ECHO_FROM_CENTS = 1_000_000;
 
 interface NumberFieldProps {
   label: string;
@@ -49,7 +46,9 @@ export function NumberField(props: NumberFieldProps): ReactElement {
   }
 
   const inUse = entered ?? standIn?.value ?? 0;
-  const echo = notation === YUAN && inUse >= ECHO_FROM_CENTS && formatYuanCompact(inUse, language);
+  // A large sum is read back in 万, since a slipped zero is easy to miss.
+  const compact = formatYuanCompact(inUse, language);
+  const echo = notation === YUAN && compact !== formatYuan(inUse) && compact;
   return (
     <Field
       label={label}
