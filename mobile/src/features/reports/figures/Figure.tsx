@@ -63,7 +63,7 @@ export function Figure({ id, large, wide }: FigureProps): ReactElement {
         variant={large ? "title" : "heading"}
         tone={value ? "default" : "muted"}
       />
-      {city && <Text variant="caption">{`${strings.city} ${city}`}</Text>}
+      {city && <Text variant="caption" className="-mr-2">{`${strings.city} ${city}`}</Text>}
       {remark ? <Text variant="caption">{remark}</Text> : null}
     </Touchable>
   );

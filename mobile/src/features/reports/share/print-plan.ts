@@ -29,7 +29,8 @@ function gridFigure({ terms, yearlyRentCents }: Appraisal, language: Language): 
   const heading = ["", ...adrsCents.map((cents) => formatYuan(cents))];
   return html`<figure>
     <figcaption>${strings.gridRent}</figcaption>
-    ${table(heading, body, [1, adrsCents.length])} ${note(strings.gridHint)}
+    ${table(heading, body, [1, adrsCents.length])}
+    ${note(yearlyRentCents === null ? strings.ceilingsHint : strings.gridHint)}
   </figure>`;
 }
 
