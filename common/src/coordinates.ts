@@ -19,6 +19,7 @@ export type Datum = (typeof DATUMS)[number];
 
 export const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 export function toGcj02(point: Point, datum: Datum): Point {
   if (datum === "gcj02") return { lat: point.lat, lng: point.lng };

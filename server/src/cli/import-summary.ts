@@ -8,6 +8,7 @@ import {
   type RowFault,
   type RowPlace,
 } from "@hotel-invest/common/market";
+import { terminalText } from "./terminal-text.ts";
 
 const COUNTS = ["added", "changed", "unchanged", "merged"] as const;
 
@@ -80,7 +81,7 @@ export function summaryText(
   skippedPath: string,
 ): string {
   const { files, repeatedFiles, repeats, faults, lateRows, notes } = summary;
-  return [
+  return terminalText([
     ...repeatedFiles.map(
       ({ name, importId }) =>
         `${name} was imported before, as import ${importId}, and is left out. Give --as-of to take it again; to mend a wrong --datum, run \`import undo\` first.`,
@@ -98,7 +99,5 @@ export function summaryText(
     ),
     ...notes.map(({ en }) => en),
     ...verdict(summary, options, skippedPath),
-  ]
-    .map((line) => line.replace(/\p{Control}/gu, " "))
-    .join("\n");
+  ]);
 }

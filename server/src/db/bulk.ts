@@ -4,14 +4,28 @@ import { getTableColumns, getTableName, is, sql, SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { copyRows } from "./copy.ts";
 import type { Database } from "./database.ts";
+import { nameList } from "./sql-parts.ts";
 
 export const BATCH_ROWS = 10_000;
 
-const arrayElement = (value: string | number | null | undefined): string | number =>
+type Scalar = string | number | null | undefined;
+
+const arrayElement = (value: Scalar): string | number =>
   typeof value === "string" ? `"${value.replace(/["\\]/g, "\\$&")}"` : (value ?? "NULL");
 
-export const arrayOf = (values: (string | number | null | undefined)[], type: string): SQL =>
+export const arrayOf = (values: Scalar[], type: string): SQL =>
   sql`${`{${values.map(arrayElement).join(",")}}`}::text::${sql.raw(type)}[]`;
+
+/** `rows` as a table named `name`, for a FROM clause. `types` has each column's name and type. */
+export function tableOf(name: string, types: Record<string, string>, rows: Scalar[][]): SQL {
+  const arrays = Object.values(types).map((type, at) =>
+    arrayOf(
+      rows.map((row) => row[at]),
+      type,
+    ),
+  );
+  return sql`unnest(${sql.join(arrays, sql`, `)}) ${sql.raw(name)} (${nameList(Object.keys(types))})`;
+}
 
 /** Only for scalar and JSON columns. */
 export async function insertMany<Table extends PgTable>(

@@ -1,5 +1,5 @@
 /** Outlines and names for a viewport, in as much detail as a screen of it can show. */
-import type { Bounds, Point } from "@hotel-invest/common";
+import type { Bounds } from "@hotel-invest/common";
 import type { BaseMap, MapLabel } from "@hotel-invest/common/geo";
 import type { PlaceKind } from "@hotel-invest/common/market";
 import { and, between, inArray, sql } from "drizzle-orm";
@@ -9,6 +9,7 @@ import { places } from "../market/market.table.ts";
 import type { MarketView } from "../market/market.ts";
 import type { Geography } from "./geography.ts";
 import { englishPlaceName, shortName } from "./names.ts";
+import { within } from "./shape.ts";
 import { placeTown, towns } from "./towns.ts";
 
 /** The widest view, in degrees, that shows each thing. */
@@ -29,9 +30,6 @@ const LABELLED_KINDS: PlaceKind[] = [
   "hospital",
   "mall",
 ];
-
-const within = ({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean =>
-  lat >= south && lat <= north && lng >= west && lng <= east;
 
 function landIn(geography: Geography, bounds: Bounds, span: number): BaseMap["land"] {
   const level =

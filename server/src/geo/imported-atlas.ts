@@ -1,4 +1,5 @@
 /** The operator's own boundaries. They name only districts, so cities follow from their codes. */
+import { groupBy } from "../statistics.ts";
 import { cityCodeOf, isMainland } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { builtInAtlas } from "./built-in-atlas.ts";
@@ -31,11 +32,8 @@ function toCity(code: string, boundaries: Boundary[]): AtlasCity {
 }
 
 export function importedAtlas(boundaries: Boundary[]): Atlas {
-  const byCity = new Map<string, Boundary[]>();
-  for (const boundary of boundaries.filter(({ code }) => isMainland(code))) {
-    const code = cityCodeOf(boundary.code);
-    byCity.set(code, [...(byCity.get(code) ?? []), boundary]);
-  }
+  const mainland = boundaries.filter(({ code }) => isMainland(code));
+  const byCity = groupBy(mainland, ({ code }) => cityCodeOf(code));
   const cities = [...byCity].map(([code, parts]) => toCity(code, parts));
   const uncovered = boundaries
     .filter(({ code }) => !isMainland(code))

@@ -6,6 +6,7 @@ import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
 import type { City, District, Geography, Location } from "./geography.ts";
 import { lazy } from "../memo.ts";
+import { sumBy } from "../statistics.ts";
 import { englishName } from "./names.ts";
 import { overlap, type Shape } from "./shape.ts";
 
@@ -51,7 +52,7 @@ function indexCity(source: AtlasCity, nameEn: string): IndexedCity {
     })),
   );
   const districts = lazy(() => lands().flatMap(({ location }) => location.district ?? []));
-  const areaKm2 = lazy(() => lands().reduce((sum, { shape }) => sum + shape.areaKm2, 0));
+  const areaKm2 = lazy(() => sumBy(lands(), ({ shape }) => shape.areaKm2));
   const city: City = {
     code,
     name,

@@ -1,13 +1,21 @@
 /** The plane geometry of one administrative area. */
-import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Bounds, type Point } from "@hotel-invest/common";
+import {
+  EARTH_RADIUS_KM,
+  KM_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Bounds,
+  type Point,
+} from "@hotel-invest/common";
+import { sumBy } from "../statistics.ts";
 
 /** GeoJSON MultiPolygon coordinates. */
 export type Polygons = number[][][][];
 
-const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
-
 export const overlap = (a: Bounds, b: Bounds): boolean =>
   a.west <= b.east && a.east >= b.west && a.south <= b.north && a.north >= b.south;
+
+export const within = ({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean =>
+  lat >= south && lat <= north && lng >= west && lng <= east;
 
 export function boundsOfAll(boxes: Bounds[]): Bounds {
   return {
@@ -58,10 +66,7 @@ export class Shape {
   }
 
   get areaKm2(): number {
-    return this.rings.reduce(
-      (sum, { points, isHole }) => sum + (isHole ? -1 : 1) * ringAreaKm2(points),
-      0,
-    );
+    return sumBy(this.rings, ({ points, isHole }) => (isHole ? -1 : 1) * ringAreaKm2(points));
   }
 
   /** The longitudes at which the outline crosses a parallel. */
@@ -77,10 +82,9 @@ export class Shape {
     return lngs;
   }
 
-  holds({ lat, lng }: Point): boolean {
-    const { south, west, north, east } = this.bounds;
-    if (lat < south || lat > north || lng < west || lng > east) return false;
-    return this.crossings(lat).filter((crossing) => crossing > lng).length % 2 === 1;
+  holds(point: Point): boolean {
+    if (!within(this.bounds, point)) return false;
+    return this.crossings(point.lat).filter((lng) => lng > point.lng).length % 2 === 1;
   }
 
   /** Flat-earth distance to the outline, which is exact enough over a few kilometres. */

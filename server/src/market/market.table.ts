@@ -62,6 +62,8 @@ export const hotels = pgTable(
   (table) => [index().on(table.cityCode), index("hotels_name_key").on(storedNameKey(table.name))],
 );
 
+export const hotelIsOpen = sql`coalesce(${hotels.status} = 'open', ${hotels.closed} is null)`;
+
 export const hotelMonths = pgTable(
   "hotel_months",
   {

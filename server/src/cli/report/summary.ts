@@ -15,6 +15,7 @@ import {
   type ReportHotel,
   type SiteReport,
 } from "@hotel-invest/common/report";
+import { terminalText } from "../terminal-text.ts";
 
 const CURVE_POINTS_SHOWN = 12;
 
@@ -78,6 +79,5 @@ export function summarise(report: SiteReport, tier: Tier): string {
       report.sources.map(({ table, source, asOf }) => `  ${table}: ${source}, ${asOf}`),
     ),
   ];
-  // Imported names must not be able to send the terminal commands.
-  return lines.map((line) => line.replace(/\p{Cc}/gu, " ")).join("\n");
+  return terminalText(lines);
 }

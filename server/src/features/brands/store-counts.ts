@@ -1,6 +1,6 @@
-import { and, count, isNotNull, sql } from "drizzle-orm";
+import { and, count, isNotNull } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { hotels } from "../../market/market.table.ts";
+import { hotelIsOpen, hotels } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
 import { rememberFor } from "../../memo.ts";
 
@@ -9,12 +9,7 @@ export const storeCounts = rememberFor(async (_: MarketView, db: Database) => {
   const rows = await db
     .select({ brand: hotels.brand, cityCode: hotels.cityCode, stores: count() })
     .from(hotels)
-    .where(
-      and(
-        isNotNull(hotels.brand),
-        sql`coalesce(${hotels.status} = 'open', ${hotels.closed} is null)`,
-      ),
-    )
+    .where(and(isNotNull(hotels.brand), hotelIsOpen))
     .groupBy(hotels.brand, hotels.cityCode);
   const byBrand = new Map<string | null, Record<string, number>>();
   for (const { brand, cityCode, stores } of rows) {

@@ -3,8 +3,9 @@
  * each, the tightest fives form first, and then lone hotels join a group close by. So hotels of
  * different towns share a group only when none of them has one near.
  */
-import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Point } from "@hotel-invest/common";
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from "@hotel-invest/common";
 import Flatbush from "flatbush";
+import { sum } from "../../statistics.ts";
 
 export const MIN_BLOCK_HOTELS = 5;
 const REACHES_KM = [1, 2, 5, 15, Infinity];
@@ -20,7 +21,7 @@ type Member<Hotel> = Spot & { hotel: Hotel };
 type Group<Hotel> = Spot & { members: Member<Hotel>[]; spread: number };
 
 const between = (a: Spot, b: Spot): number => Math.hypot(a.x - b.x, a.y - b.y);
-export const mean = (values: number[]): number => values.reduce((a, b) => a + b) / values.length;
+export const mean = (values: number[]): number => sum(values) / values.length;
 
 function indexOf(spots: Spot[]): Flatbush {
   const index = new Flatbush(spots.length);
@@ -92,10 +93,10 @@ export function groupNeighbours<Hotel extends Point & { name: string }>(
   const ordered = [...hotels].sort(
     (a, b) => a.lat - b.lat || a.lng - b.lng || (a.name < b.name ? -1 : 1),
   );
-  const kmPerLat = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
-  const kmPerLng = kmPerLat * Math.cos(mean(ordered.map(({ lat }) => lat)) * RADIANS_PER_DEGREE);
+  const kmPerLng =
+    KM_PER_DEGREE * Math.cos(mean(ordered.map(({ lat }) => lat)) * RADIANS_PER_DEGREE);
   const free = new Set(
-    ordered.map((hotel) => ({ hotel, x: hotel.lng * kmPerLng, y: hotel.lat * kmPerLat })),
+    ordered.map((hotel) => ({ hotel, x: hotel.lng * kmPerLng, y: hotel.lat * KM_PER_DEGREE })),
   );
   let groups: Group<Hotel>[] = [];
   for (const reach of REACHES_KM) {

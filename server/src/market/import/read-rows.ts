@@ -1,7 +1,7 @@
 /** Turns a file's rows into rows for `staged`, and notes those that can't be. */
 import { Readable } from "node:stream";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { cleanCell, Misread } from "./cells/cell.ts";
+import { cleanCell, EMPTY_CELL, Misread } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
 import type { Fields, ValuesOf } from "./fields.ts";
 import type { Input } from "./inputs.ts";
@@ -18,7 +18,6 @@ export interface RowReading {
 /** Few enough that a server which is importing goes on answering. */
 const BATCH_ROWS = 1000;
 
-const EMPTY = new Misread("is empty", "不能为空");
 const TOO_WIDE = new Misread(
   "has more cells than the header; a value that holds the separator needs quotation marks",
   "单元格比表头多；含分隔符的值需要加引号",
@@ -34,8 +33,8 @@ function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields>
   for (const { key, field, index, exponent } of columns) {
     const cell = cleanCell(cells[index] ?? "");
     const value =
-      (cell ? field.read(cell, exponent) : null) ?? (field.required ? EMPTY : undefined);
-    if (value instanceof Misread) faults.push(new Misread(value.cause.en, value.cause.zh, key));
+      (cell ? field.read(cell, exponent) : null) ?? (field.required ? EMPTY_CELL : undefined);
+    if (value instanceof Misread) faults.push(value.blaming(key));
     else values[key] = value;
   }
   return faults.length > 0 ? faults : values;

@@ -3,7 +3,7 @@ import { formatNumber, type Wording } from "@hotel-invest/common";
 import { type ImportSummary, LISTED_ROWS, type RowCounts } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import { arrayOf } from "../../db/bulk.ts";
+import { tableOf } from "../../db/bulk.ts";
 import { type Database, queryRows } from "../../db/database.ts";
 import { columnNames, keyNames, nameList } from "../../db/sql-parts.ts";
 import type { Geography } from "../../geo/geography.ts";
@@ -82,21 +82,17 @@ export async function lateLines(
   { outdated }: Settled,
 ): Promise<number[]> {
   if (outdated.length === 0) return [];
-  const blockIds = arrayOf(
-    outdated.map(({ blockId }) => blockId),
-    "int",
-  );
-  const periods = arrayOf(
-    outdated.map(({ period }) => period),
-    "int",
+  const frozen = tableOf(
+    "frozen",
+    { block_id: "int", [period]: "int" },
+    outdated.map((sum) => [sum.blockId, sum.period]),
   );
   const rows = await queryRows<{ line: number }>(
     tx,
     sql`select distinct line from staged
       join ${changesTo(table)} using (${nameList(keyNames(table))})
       join ${blockMembers} using (hotel_id)
-      join unnest(${blockIds}, ${periods}) frozen (block_id, ${sql.raw(period)})
-        using (block_id, ${sql.raw(period)})
+      join ${frozen} using (block_id, ${sql.raw(period)})
       order by line limit ${LISTED_ROWS}`,
   );
   return rows.map(({ line }) => line);

@@ -1,8 +1,6 @@
 /** Seeded chance, so that the sample is the same on every machine. */
-import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Point } from "@hotel-invest/common";
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from "@hotel-invest/common";
 import { randomLcg, randomNormal } from "d3-random";
-
-const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** `bearing` is in radians. */
 export function moved({ lat, lng }: Point, km: number, bearing: number): Point {

@@ -2,6 +2,7 @@
 import { distanceKm } from "@hotel-invest/common";
 import { GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
 import { provinceCodeOf } from "../../geo/area-codes.ts";
+import { sumBy } from "../../statistics.ts";
 import type { NewRow } from "../store/rows.ts";
 import type { SampleCity } from "./sample-city.ts";
 import type { StoredHotel } from "./trading.ts";
@@ -23,7 +24,7 @@ export function originsOf(host: SampleCity, towns: SampleCity[]): Shares {
     })
     .sort((a, b) => b.pull - a.pull)
     .slice(0, grade.reachKm > 2 ? 11 : 4);
-  const totalPull = senders.reduce((sum, { pull }) => sum + pull, 0);
+  const totalPull = sumBy(senders, ({ pull }) => pull);
   return {
     ...Object.fromEntries(senders.map(({ code, pull }) => [code, (0.55 * pull) / totalPull])),
     [city.code]: 0.28 - grade.leisure * 0.2,
@@ -69,7 +70,7 @@ export function* guestsOf(
       value,
       weight: share * town.dice.between(0.8, 1.2),
     }));
-    const total = drawn.reduce((sum, { weight }) => sum + weight, 0);
+    const total = sumBy(drawn, ({ weight }) => weight);
     for (const { value, weight } of drawn) {
       yield { hotelId: hotel.id, year, dim, value, nights: Math.round((sold * weight) / total) };
     }

@@ -2,6 +2,7 @@
 import { monthAt, yearOf } from "@hotel-invest/common";
 import type { Database } from "../../db/database.ts";
 import { loadGeography } from "../../geo/load-geography.ts";
+import { sum, sumBy } from "../../statistics.ts";
 import { loadMarket } from "../store/load-market.ts";
 import type { MarketLoader } from "../store/rows.ts";
 import { brandRows, inventBrands } from "./brands.ts";
@@ -28,12 +29,11 @@ const LEFT_OUT = "460300";
 
 /** How many hotels each city gets besides its anchored ones, so that the total fits the scale. */
 function shareOut(towns: SampleCity[], scale: number): number[] {
-  const anchored = towns.reduce((sum, town) => sum + anchoredCount(town), 0);
+  const anchored = sumBy(towns, anchoredCount);
   const weights = towns.map(
     ({ grade }) => grade.hotels + grade.hotelsPerScale * Math.max(0, scale - 1),
   );
-  const perWeight =
-    Math.max(0, HOTELS_AT_SCALE_1 * scale - anchored) / weights.reduce((a, b) => a + b);
+  const perWeight = Math.max(0, HOTELS_AT_SCALE_1 * scale - anchored) / sum(weights);
   return weights.map((weight) => Math.round(weight * perWeight));
 }
 
@@ -85,7 +85,7 @@ export async function loadMarketSample(db: Database, options: SampleOptions = {}
     .map((city) => new SampleCity(city, geography));
   const shares = shareOut(towns, scale);
   const sizes = towns.map((town, at) => anchoredCount(town) + shares[at]);
-  const total = sizes.reduce((a, b) => a + b);
+  const total = sum(sizes);
 
   await loadMarket(db, { sample: true, source: "Sample data", asOf: lastMonth }, async (loader) => {
     let written = 0;

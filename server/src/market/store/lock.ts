@@ -1,8 +1,11 @@
 import { is, sql } from "drizzle-orm";
 import { NodePgDatabase, NodePgTransaction } from "drizzle-orm/node-postgres";
+import pLimit, { type LimitFunction } from "p-limit";
 import type { Database } from "../../db/database.ts";
+import { memoised } from "../../memo.ts";
 
-const turns = new WeakMap<Database, Promise<unknown>>();
+/** Writers of one process queue here, so that waiting takes no connection from the pool. */
+const queueOf = memoised<Database, LimitFunction>(() => pLimit(1));
 
 export const isEmbedded = (db: Database): boolean =>
   !is(db, NodePgDatabase) && !is(db, NodePgTransaction);
@@ -31,15 +34,12 @@ export function asMarketWriter<Result>(
   db: Database,
   work: (session: Database) => Promise<Result>,
 ): Promise<Result> {
-  const run = (): Promise<Result> =>
+  return queueOf(db)(() =>
     isEmbedded(db)
       ? withRoomToWork(db, work)
       : db.transaction(async (tx) => {
           await tx.execute(sql`select pg_advisory_xact_lock(hashtext('market'))`);
           return withRoomToWork(tx, work);
-        });
-  // Writers of one process queue here, so that waiting takes no connection from the pool.
-  const turn = (turns.get(db) ?? Promise.resolve()).then(run, run);
-  turns.set(db, turn);
-  return turn;
+        }),
+  );
 }

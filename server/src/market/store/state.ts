@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
 import { blockCosts, blockGuests, blockMembers, blockMonths, blocks } from "../blocks.table.ts";
-import { cityMarkets, hotels, marketState } from "../market.table.ts";
+import { cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
 import { hotelIds, importJournal, imports } from "./imports.table.ts";
 import { isEmbedded } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
@@ -83,8 +83,7 @@ export async function publish(tx: Database, publication: Publication): Promise<v
       from latest group by 1
     ), counted as (
       select city_code, count(*) filter (
-        where kind is distinct from 'homestay'
-          and coalesce(status = 'open', closed is null)
+        where kind is distinct from 'homestay' and ${hotelIsOpen}
       ) as open_hotels
       from ${hotels} where ${changed} group by 1
     )

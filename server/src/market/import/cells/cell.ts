@@ -14,6 +14,10 @@ export class Misread {
   ) {
     this.cause = { en, zh };
   }
+
+  blaming(field: string): Misread {
+    return new Misread(this.cause.en, this.cause.zh, field);
+  }
 }
 
 /**
@@ -35,6 +39,8 @@ export function cleanCell(raw: string): string {
     .replace(/^="(.*)"$|^'([=+\-@].*)$/, "$1$2");
   return EMPTY.test(text) ? "" : text;
 }
+
+export const EMPTY_CELL = new Misread("is empty", "不能为空");
 
 /** For comparing words: neither case, width, spaces nor punctuation count. */
 export const wordKey = (text: string): string =>

@@ -1,7 +1,7 @@
 import { formatNumber, toGcj02 } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import { arrayOf } from "../../../db/bulk.ts";
+import { tableOf } from "../../../db/bulk.ts";
 import { queryRows } from "../../../db/database.ts";
 import { cityCodeOf, isMainland, isMunicipality } from "../../../geo/area-codes.ts";
 import type { Geography } from "../../../geo/geography.ts";
@@ -51,23 +51,15 @@ async function relocate(
       if (city !== row.city || district !== row.district) moves.push([row.id, city, district]);
     },
   );
-  const arrays = ["int", "text", "text"].map((type, at) =>
-    arrayOf(
-      moves.map((move) => move[at]),
-      type,
-    ),
-  );
+  const moved = tableOf("moves", { id: "int", city: "text", district: "text" }, moves);
   const given = onlyColumns(table, {
     id: sql`id`,
     city_code: sql`city`,
     district_code: sql`district`,
   });
-  await prepareChanges(
-    context,
-    table,
-    sql`select ${given} from unnest(${sql.join(arrays, sql`, `)}) moves (id, city, district)`,
-    { columns: { district_code: sql`given.district_code` } },
-  );
+  await prepareChanges(context, table, sql`select ${given} from ${moved}`, {
+    columns: { district_code: sql`given.district_code` },
+  });
   return outside;
 }
 

@@ -168,7 +168,7 @@ export const guestsSpec = tableSpec({
     const readers = { ...GUEST_VALUE_READERS, origin: originReader(context.geography) };
     return rowsOfHotels(context, (values) => {
       const value = readers[values.dim](values.value, 0);
-      if (value instanceof Misread) return new Misread(value.cause.en, value.cause.zh, "value");
+      if (value instanceof Misread) return value.blaming("value");
       return { ...values, value, spelling: wordKey(values.value) };
     });
   },

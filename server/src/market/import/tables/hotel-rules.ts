@@ -1,6 +1,6 @@
 /** How a hotel's brand, group and tier follow from what is known. An estimate never replaces a fact. */
 import { sql, type SQL } from "drizzle-orm";
-import { arrayOf } from "../../../db/bulk.ts";
+import { tableOf } from "../../../db/bulk.ts";
 import { queryRows } from "../../../db/database.ts";
 import { brands, hotels } from "../../market.table.ts";
 import type { MergeRules } from "../../store/changes.ts";
@@ -30,9 +30,11 @@ export async function hotelRules(
         lateral (values (given.brand), (old.brand)) named (brand)
       where named.brand is not null`,
   );
-  const names = inUse.map(({ brand }) => brand);
-  const chains = names.map(chainNamed);
-  const facts = [names, chains.map((chain) => chain?.group), chains.map((chain) => chain?.tier)];
+  const chains = tableOf(
+    "chain",
+    { name: "text", brand_group: "text", tier: "text" },
+    inUse.map(({ brand }) => [brand, chainNamed(brand)?.group, chainNamed(brand)?.tier]),
+  );
   const brandTier = sql`coalesce(listed.tier, chain.tier)`;
   return {
     columns: {
@@ -50,11 +52,7 @@ export async function hotelRules(
     },
     derive: {
       joins: sql`
-        left join unnest(${sql.join(
-          facts.map((values) => arrayOf(values, "text")),
-          sql`, `,
-        )})
-          chain (name, brand_group, tier) on chain.name = merged.brand
+        left join ${chains} on chain.name = merged.brand
         left join ${stored(brands)} listed on listed.name = merged.brand`,
       columns: {
         brand_group: sql`coalesce(merged.brand_group, chain.brand_group)`,

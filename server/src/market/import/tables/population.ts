@@ -1,6 +1,9 @@
+import { formatNumber } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
+import { queryRows } from "../../../db/database.ts";
 import type { Geography } from "../../../geo/geography.ts";
 import { population } from "../../market.table.ts";
+import { prepareChanges } from "../../store/changes.ts";
 import { firstFreeId } from "../../store/ids.ts";
 import { areaCode } from "../cells/area-code.ts";
 import { Misread } from "../cells/cell.ts";
@@ -47,6 +50,20 @@ function areaOf(
   return districtCode && (lat ?? lng ?? lngLat ?? latLng) === undefined
     ? wholeDistrict(districtCode, context.geography)
     : place(values, context);
+}
+
+async function noteUnknownDistricts({ db, geography, notes }: ImportContext): Promise<void> {
+  const given = await queryRows<{ code: string }>(
+    db,
+    sql`select distinct district_code as code from staged where lat is null`,
+  );
+  const unknown = given.filter(({ code }) => !geography.district(code) && !geography.city(code));
+  if (unknown.length === 0) return;
+  const count = formatNumber(unknown.length);
+  notes.push({
+    en: `District codes with no boundary, such as ${unknown[0].code}: ${count}. They count for their city alone.`,
+    zh: `${count} 个区划代码没有边界（如 ${unknown[0].code}），只计入所在城市。`,
+  });
 }
 
 export const populationSpec = tableSpec({
@@ -105,4 +122,9 @@ export const populationSpec = tableSpec({
     };
   },
   collapses: [{ by: ["id"], strict: true }],
+  async prepare(context) {
+    await noteUnknownDistricts(context);
+    await prepareChanges(context, population, sql`table staged`);
+    return [population];
+  },
 });

@@ -1,5 +1,5 @@
 import { type Point, toGcj02 } from "@hotel-invest/common";
-import { Misread } from "../cells/cell.ts";
+import { EMPTY_CELL, Misread } from "../cells/cell.ts";
 import { coordinatePair, degrees } from "../cells/numbers.ts";
 import { optional, type ValuesOf } from "../fields.ts";
 import type { ImportContext } from "./table-spec.ts";
@@ -32,9 +32,12 @@ export interface Placed extends Point {
   city: string;
 }
 
-const EMPTY = ["is empty", "不能为空"] as const;
-const SWAPPED = ["has latitude and longitude swapped", "经度和纬度写反了"] as const;
-const OUTSIDE = ["is outside mainland China's districts", "不在中国内地的行政区范围内"] as const;
+const SWAPPED = new Misread("has latitude and longitude swapped", "经度和纬度写反了", "position");
+const OUTSIDE = new Misread(
+  "is outside mainland China's districts",
+  "不在中国内地的行政区范围内",
+  "position",
+);
 
 /** Six decimals are 11 cm. Rounding makes one position the same in every spelling and format. */
 const rounded = (degree: number): number => Math.round(degree * 1e6) / 1e6;
@@ -44,7 +47,7 @@ export function place(
   { geography, datum }: ImportContext,
 ): Placed | Misread {
   const given = lat !== undefined && lng !== undefined ? { lat, lng } : (lngLat ?? latLng);
-  if (!given) return new Misread(...EMPTY, lat === undefined ? "lat" : "lng");
+  if (!given) return EMPTY_CELL.blaming(lat === undefined ? "lat" : "lng");
   const onEarth = Math.abs(given.lat) <= 90 && Math.abs(given.lng) <= 180;
   const converted = onEarth ? toGcj02(given, datum) : given;
   const point = { lat: rounded(converted.lat), lng: rounded(converted.lng) };
@@ -60,5 +63,5 @@ export function place(
     };
   }
   const swapped = Math.abs(given.lng) <= 90 && geography.locate({ lat: given.lng, lng: given.lat });
-  return swapped ? new Misread(...SWAPPED, "position") : new Misread(...OUTSIDE, "position");
+  return swapped ? SWAPPED : OUTSIDE;
 }
