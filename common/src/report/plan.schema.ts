@@ -52,11 +52,5 @@ export const termChangesSchema = z.object(
   ),
 ) as z.ZodType<TermChanges, TermChanges>;
 
-export function termChanges(before: LeasePlan, after: LeasePlan): TermChanges {
-  const terms = Object.keys({ ...before, ...after }) as (keyof LeasePlan)[];
-  const changed = terms.filter((term) => before[term] !== after[term]);
-  return Object.fromEntries(changed.map((term) => [term, after[term] ?? null]));
-}
-
 export const withTerms = (plan: LeasePlan | null, changes: TermChanges): LeasePlan =>
   Object.fromEntries(Object.entries({ ...plan, ...changes }).filter(([, value]) => value !== null));

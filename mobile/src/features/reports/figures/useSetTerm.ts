@@ -9,8 +9,7 @@ export function useSetTerm(): <Name extends keyof LeasePlan>(
 ) => void {
   const { report, appraisal } = useShownSite();
   const edit = useEditReport(report.id);
-  return (name, value) => {
-    const { [name]: _before, ...others } = { ...appraisal.plan, tier: appraisal.tier };
-    edit({ plan: { ...others, ...(value !== undefined && { [name]: value }) } });
-  };
+  // The first term also settles the tier that the report opened on.
+  const opened = appraisal.plan.tier === undefined && { tier: appraisal.tier };
+  return (name, value) => edit({ terms: { ...opened, [name]: value ?? null } });
 }

@@ -1,16 +1,9 @@
 /** A change to a report's name or plan is kept on the phone until the server has taken it. */
-import {
-  termChanges,
-  withTerms,
-  type ReportChanges,
-  type ReportSummary,
-} from "@hotel-invest/common/report";
+import { withTerms, type ReportChanges, type ReportSummary } from "@hotel-invest/common/report";
 import type { Action } from "@reduxjs/toolkit";
 import { selectOwnerId } from "@/redux/session.slice";
 import type { AppState, AppThunk } from "@/redux/state";
 import { selectValue, valueStored } from "@/redux/values.slice";
-import { reportsApi } from "../reports.api";
-import { selectLibrary } from "./library.api";
 
 /** By report id. */
 export type Edits = Record<string, ReportChanges | undefined>;
@@ -34,25 +27,19 @@ export function withEdit<Notes extends Pick<ReportSummary, "plan">>(
   notes: Notes,
   { terms, ...others }: ReportChanges = {},
 ): Notes {
-  return { ...notes, ...others, ...(terms && { plan: withTerms(notes.plan, terms) }) };
+  const edited = { ...notes, ...others };
+  return terms ? { ...edited, plan: withTerms(edited.plan, terms) } : edited;
 }
 
-function selectShownPlan(state: AppState, id: string): ReportSummary["plan"] {
-  const notes =
-    selectLibrary(state)?.reports.find((report) => report.id === id) ??
-    reportsApi.endpoints.siteReport.select(id)(state as never).data;
-  return withEdit({ plan: notes?.plan ?? null }, selectEdits(state)[id]).plan;
-}
-
-/** Of a plan, only the terms that changed are kept: the rest may be newer on another device. */
+/** A whole `plan` replaces the terms that were changed before it. */
 export const editReport =
-  (id: string, { plan, ...notes }: ReportChanges): AppThunk<Promise<unknown>> =>
+  (id: string, changes: ReportChanges): AppThunk<Promise<unknown>> =>
   (dispatch, getState, { flush }) => {
-    const state = getState();
-    const edits = selectEdits(state);
-    const changed = plan && termChanges(selectShownPlan(state, id) ?? {}, plan);
-    const terms = changed && { terms: { ...edits[id]?.terms, ...changed } };
-    dispatch(editsStored(state, { ...edits, [id]: { ...edits[id], ...notes, ...terms } }));
+    const edits = selectEdits(getState());
+    const { terms: earlier, ...unsent } = edits[id] ?? {};
+    const terms = { ...(changes.plan === undefined && earlier), ...changes.terms };
+    const edit = { ...unsent, ...changes, ...(Object.keys(terms).length > 0 && { terms }) };
+    dispatch(editsStored(getState(), { ...edits, [id]: edit }));
     return flush();
   };
 

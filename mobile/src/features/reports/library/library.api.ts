@@ -15,10 +15,6 @@ const libraryApi = api.injectEndpoints({
 });
 export const { useReportLibraryQuery } = libraryApi;
 
-/** The library as the screens have it. */
-export const selectLibrary = (state: AppState): Library | undefined =>
-  libraryApi.endpoints.reportLibrary.select(selectOwnerId(state))(state as never).data;
-
 let lastTask: Promise<unknown> = Promise.resolve();
 
 /** One at a time, so that a list fetched before a rename can't be stored after it. */
