@@ -133,6 +133,8 @@ test("a long chat opens at its end, and polls only in the foreground", async ({ 
   await page.clock.install();
   await page.goto(`/chat/${chat.id}`);
   await expect(bubble(page, "Line 55.")).toBeInViewport();
+  // Lines are drawn in batches, and each batch moves the button.
+  await expect(bubble(page, "Line 6.")).toHaveCount(1);
   await page.getByRole("button", { name: "Earlier messages" }).click();
   await expect(bubble(page, "Line 1.")).toHaveCount(1);
 

@@ -19,7 +19,7 @@ interface ChipProps extends Omit<PressableProps, "children"> {
 
 export function Chip({ label, selected, icon, ...rest }: ChipProps): ReactElement {
   return (
-    <Touchable className="min-h-11 min-w-11 justify-center" {...rest}>
+    <Touchable className="min-h-11 min-w-11 justify-center rounded-full" {...rest}>
       <View
         className={cn(
           "min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3.5",
