@@ -12,6 +12,13 @@ export const MARKUP = "外滩<i data-markup>&amp;</i>";
 const SHANGHAI = { lat: 31.2304, lng: 121.4737, radiusKm: 3 };
 const CHENGDU = { lat: 30.657, lng: 104.08, radiusKm: 3 };
 
+/** With a rent and a seller's claim, the lease plan shows all of its parts. */
+const PLAN = {
+  rent: { cents: 345, per: "sqmDay" },
+  claimedAdrCents: 560_00,
+  claimedOccupancy: 0.9,
+};
+
 async function idOf(sent: Promise<Reply<unknown>>): Promise<string> {
   const { status, body } = await sent;
   expect(status, JSON.stringify(body)).toBeLessThan(300);
@@ -41,7 +48,7 @@ async function trade(user: TestUser, seller: TestUser, operator: TestUser) {
 async function study(user: TestUser) {
   await idOf(user.post("/roi-scenarios", { name: MARKUP, inputs: input.ROI_INPUTS }));
   return {
-    report: await idOf(user.post("/site-reports", { ...SHANGHAI, name: MARKUP })),
+    report: await idOf(user.post("/site-reports", { ...SHANGHAI, name: MARKUP, plan: PLAN })),
     otherReport: await idOf(user.post("/site-reports", CHENGDU)),
     cityReport: await idOf(user.post("/site-reports", { cityCode: "330100" })),
     search: await idOf(user.post("/client-searches", { ...SHANGHAI, label: MARKUP })),

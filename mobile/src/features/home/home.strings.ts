@@ -27,7 +27,7 @@ export const homeStrings = defineStrings({
   zh: {
     title: "酒店投资",
     evaluate: "选址评估",
-    evaluatePitch: "看清周边 2–5 公里的酒店、房价、客源与人群。",
+    evaluatePitch: "看清周边 2–5 公里的\n酒店、房价、客源与人群",
     evaluateAction: "开始评估",
     tiles: {
       listings: "转让租赁",
