@@ -21,8 +21,8 @@ export type MapLabel = z.infer<typeof mapLabelSchema>;
 
 export const baseMapSchema = z
   .object({
-    /** Areas, each as rings of [lat, lng] to be filled by the even-odd rule. */
-    land: z.array(z.array(z.array(z.tuple([z.number(), z.number()])))),
+    /** Areas, each as rings to be filled by the even-odd rule. A ring is an encoded polyline. */
+    land: z.array(z.array(z.string())),
     /** The most important first, so that a crowded map can leave out the later ones. */
     labels: z.array(mapLabelSchema),
   })

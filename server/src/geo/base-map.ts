@@ -2,6 +2,7 @@
 import type { Bounds } from "@hotel-invest/common";
 import type { BaseMap, MapLabel } from "@hotel-invest/common/geo";
 import type { PlaceKind } from "@hotel-invest/common/market";
+import polyline from "@googlemaps/polyline-codec";
 import { and, between, inArray, sql } from "drizzle-orm";
 import simplify from "simplify-js";
 import type { Database } from "../db/database.ts";
@@ -38,16 +39,12 @@ function landIn(geography: Geography, bounds: Bounds, span: number): BaseMap["la
       : span > SHOWN_UP_TO.districts
         ? "city"
         : "district";
-  const tolerance = span * TOLERANCE;
-  // Digits finer than a tenth of the tolerance would only lengthen the reply.
-  const scale = 10 ** Math.min(6, Math.ceil(1 - Math.log10(tolerance)));
-  const rounded = (degree: number): number => Math.round(degree * scale) / scale;
   return geography.outlines(bounds, level).map((shape) =>
     shape
       .outline()
-      .map((ring) => simplify(ring, tolerance))
+      .map((ring) => simplify(ring, span * TOLERANCE))
       .filter((ring) => ring.length > 3)
-      .map((ring) => ring.map(({ x, y }): [number, number] => [rounded(y), rounded(x)])),
+      .map((ring) => polyline.encode(ring.map(({ x, y }) => [y, x]))),
   );
 }
 

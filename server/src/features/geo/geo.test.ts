@@ -1,5 +1,6 @@
 import type { Page } from "@hotel-invest/common";
 import type { BaseMap, City, District, PlaceMatch } from "@hotel-invest/common/geo";
+import polyline from "@googlemaps/polyline-codec";
 import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { cityMarkets, hotels, marketState, places } from "../../market/market.table.ts";
@@ -161,6 +162,7 @@ describe("the base map", () => {
   test("shows districts and stations close up", async () => {
     const { land, labels } = await mapOf("south=31.2&west=121.4&north=31.3&east=121.56");
     expect(land.length).toBeGreaterThan(5);
+    expect(polyline.decode(land[0][0])[0].map(Math.round)).toEqual([31, 121]);
     expect(labels.map(({ name }) => name)).toEqual(
       expect.arrayContaining(["上海", "黄浦区", "陆家嘴"]),
     );
@@ -172,6 +174,6 @@ describe("the base map", () => {
   test("stays small for the whole world", async () => {
     const map = await mapOf("south=-90&west=-180&north=90&east=180");
     expect(new Set(map.labels.map(({ kind }) => kind))).toEqual(new Set(["city"]));
-    expect(JSON.stringify(map).length).toBeLessThan(200_000);
+    expect(JSON.stringify(map).length).toBeLessThan(130_000);
   });
 });

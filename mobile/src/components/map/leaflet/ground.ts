@@ -1,4 +1,5 @@
 /** What lies under everything: the operator's street tiles, or else land, water and a grid. */
+import { decode } from "@googlemaps/polyline-codec";
 import L from "leaflet";
 import type { Colors } from "@/theme";
 import { MAX_ZOOM } from "../geometry";
@@ -26,12 +27,15 @@ export function groundLayer({ land, bounds }: MapSheet, colors: Colors): L.Layer
   );
   const abroad = L.polygon(INLAND_ASIA, { ...flat, stroke: false, fillColor: colors.border });
   const areas = land.map((rings) =>
-    L.polygon(rings, {
-      ...flat,
-      fillColor: colors["map-land"],
-      color: colors["map-line"],
-      weight: 1,
-    }),
+    L.polygon(
+      rings.map((ring) => decode(ring)),
+      {
+        ...flat,
+        fillColor: colors["map-land"],
+        color: colors["map-line"],
+        weight: 1,
+      },
+    ),
   );
   // With no streets, only a grid shows that the map is moving under a finger.
   const grid = L.gridLayer({ pane: "grid", tileSize: 64, minZoom: 10, className: "map-grid" });
