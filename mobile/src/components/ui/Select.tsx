@@ -104,7 +104,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
       {Platform.OS === "ios" ? (
         <WheelSelect {...props} placeholder={placeholder} />
       ) : (
-        <View className={cn(controlClasses(Boolean(props.error)), "px-0 android:overflow-hidden")}>
+        <View className={cn(controlClasses(Boolean(props.error)), "android:overflow-hidden px-0")}>
           <OptionPicker {...props} placeholder={placeholder} />
           {Platform.OS === "web" && (
             <View className="pointer-events-none absolute right-3">
