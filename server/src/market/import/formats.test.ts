@@ -97,6 +97,22 @@ describe("the same table, saved another way", () => {
   });
 });
 
+test("figures that can't be what they seem are refused, not shrunk", async () => {
+  await take("hotels", joined());
+  const costs = ["hotel_id,month,revenue,rent", "1,2026-03,800000,0.25", "2,2026-03,80,20"];
+  const { faults } = await take("costs", [...costs, "注：未经审计"]);
+  expect(faults.map(({ column }) => column)).toEqual(["rent", "revenue"]);
+  await expect(take("costs", ["成本表（单位：万元）", ...costs])).rejects.toThrow("单位：万元");
+  const firms = ["单位：万达", "name,lng,lat,登记状态", "甲,121.4,31.2,存续", "乙,121.4,31.2,注销"];
+  expect((await take("companies", firms)).faults).toMatchObject([{ row: 4, value: "注销" }]);
+});
+
+test("a known id that makes a new hotel is pointed out", async () => {
+  await take("hotels", joined());
+  const { notes } = await take("hotels", ["id,name,lng,lat", "1,云杉大酒店,121.48,31.2304"]);
+  expect(notes.at(-1)?.en).toContain("already gave their ids (such as 1)");
+});
+
 test("columns chosen by number never make a row of data the header", async () => {
   const file = [",店,x度,y度,a,b", "0,云杉,121.4,31.2,9,9", "1,望湖,121.5,31.2,2,3"];
   const summary = await take("hotels", file, { columns: { name: "#2", lng: "#3", lat: "#4" } });

@@ -23,6 +23,9 @@ type Reading = Pick<ImportOptions, "table" | "sheet" | "columns">;
 const COORDINATE_KEYS = [...POSITION_FORMS.flat(), "polygons"];
 const OUTLINE_ROWS = 5;
 
+/** As in 单位：万元, but not 单位：万达酒店. */
+const LARGE_UNIT = /单位[:：\s]*(?:人民币)?(?:百万|[千万亿])(?:元|人|间|平方米|(?!\p{L}))/u;
+
 const NEEDS_DATUM = {
   en: "it has coordinates, so say which datum they are in; a wrong one moves every point by 400 to 1,400 m. Use --datum gcj02 for Amap, Tencent, Ctrip and Meituan, --datum bd09 for Baidu, and --datum wgs84 for GPS, OpenStreetMap and Tianditu.",
   zh: "文件含有坐标，请选择坐标系；选错会使每个点偏移 400 至 1,400 米。高德、腾讯、携程、美团为 GCJ-02，百度为 BD-09，GPS、OpenStreetMap、天地图为 WGS-84。",
@@ -113,6 +116,16 @@ function refuseRivalSheets(file: InputFile, reading: Reading, sheets: Sheet[]): 
   });
 }
 
+/** Such a title doesn't say which columns it means, and passing it over would shrink their figures. */
+function refuseUnitInTitle(file: InputFile, { title = "" }: Sheet): void {
+  const [unit] = LARGE_UNIT.exec(title) ?? [];
+  if (!unit) return;
+  throw refuseFile(file, {
+    en: `a line above the header says "${unit}". Remove it, and put the unit in each header that it applies to, as in 营业收入(万元).`,
+    zh: `表头上方写有“${unit}”。请删去该行，并把单位写进相应的表头，如“营业收入(万元)”。`,
+  });
+}
+
 export async function openInput(file: InputFile, options: ImportOptions): Promise<Input> {
   const { sha256, sheets, sheet } = await openSheet(file, options);
   refuseRivalSheets(file, options, sheets);
@@ -123,6 +136,7 @@ export async function openInput(file: InputFile, options: ImportOptions): Promis
     options.columns,
   );
   refuseMissingColumns(file, options, sheet);
+  refuseUnitInTitle(file, sheet);
   const inUse = foundKeys(options, sheet);
   if (!options.datum && inUse.some((key) => COORDINATE_KEYS.includes(key))) {
     throw refuseFile(file, NEEDS_DATUM);

@@ -264,7 +264,7 @@ test("undo goes back through imports one by one, and a dry run changes nothing",
   const imports = [
     ["hotels", `id,name,lat,lng,price\n1,甲,${north(0)},300\n2,乙,39.9,116.4,200`],
     ["hotels", `id,name,lat,lng,price,rooms\n7,甲,${north(100)},350,90\n1,丙,30.27,120.15,,`],
-    ["costs", "hotel_id,month,revenue,rent\n7,2026-01,100,20"],
+    ["costs", "hotel_id,month,revenue,rent\n7,2026-01,1000,200"],
     ["brands", "name,tier,segment,rank,franchiseFeeCents\n云杉,economy,商务,1,5000"],
     ["companies", `name,lat,lng,staff\n甲公司,${north(0)},300`],
   ] as const;

@@ -23,6 +23,7 @@ const TOO_WIDE = new Misread(
   "单元格比表头多；含分隔符的值需要加引号",
 );
 const TOTALS = /^(?:合计|总计|小计|(?:grand )?totals?)[:：]?$/i;
+const FOOTNOTE = /^(?:备?注|说明|数据来源|notes?|source)[:：]/i;
 
 function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields> | Misread[] {
   if (cells.length > sheet.header.length && cells.slice(sheet.header.length).some(cleanCell)) {
@@ -40,12 +41,15 @@ function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields>
   return faults.length > 0 ? faults : values;
 }
 
-/** Of rows that can't be read: an empty one, a line of totals, or the header again. */
+/** Of rows that can't be read: an empty one, a line of totals, a footnote, or the header again. */
 function holdsNoData(cells: string[], header: string[]): boolean {
   const texts = cells.map(cleanCell);
   const first = texts.find(Boolean);
   return (
-    !first || TOTALS.test(first) || texts.every((text, at) => text === cleanCell(header[at] ?? ""))
+    !first ||
+    TOTALS.test(first) ||
+    FOOTNOTE.test(first) ||
+    texts.every((text, at) => text === cleanCell(header[at] ?? ""))
   );
 }
 

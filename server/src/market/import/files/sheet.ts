@@ -14,6 +14,8 @@ export interface Heading {
   headerRow: number;
   /** How many of its cells name a known column. */
   known: number;
+  /** The text of the rows above it. */
+  title?: string;
 }
 
 export interface Sheet extends Heading {
@@ -50,6 +52,7 @@ export const findHeading = (rows: string[][], knows: KnowsHeader): Heading | und
       header,
       headerRow: at + 1,
       known: header.filter(knows).length,
+      title: rows.slice(0, at).flat().join(" "),
     })),
   );
 

@@ -1,4 +1,5 @@
 /** The tables whose rows are about one hotel and one period. */
+import { COST_CATEGORIES } from "@hotel-invest/common/market";
 import { sql, type SQL } from "drizzle-orm";
 import { availableNights } from "../../blocks/block-sums.ts";
 import { hotelMonths, hotels } from "../../market.table.ts";
@@ -8,7 +9,7 @@ import { reportMonth, year } from "../cells/dates.ts";
 import { amount, count, price } from "../cells/numbers.ts";
 import { originReader } from "../cells/origins.ts";
 import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
-import { optional, required } from "../fields.ts";
+import { optional, required, type ValuesOf } from "../fields.ts";
 import { rowsOfHotels } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
@@ -183,11 +184,34 @@ const costFields = {
   rent: optional("rent 租金 房租 物业租金", amount, "180000"),
   staff: optional("staff 人工 人工成本 人力成本 工资 人力 labour labor payroll", amount, "130000"),
   energy: optional("energy 能耗 水电 水电费 能源 能耗成本 utilities", amount, "45000"),
-  supplies: optional("supplies 物耗 易耗品 耗材 客用品", amount, "52000"),
+  supplies: optional("supplies 物耗 物料消耗 易耗品 耗材 客用品", amount, "52000"),
   marketing: optional("marketing 营销 营销费用 营销费 推广费 销售费用", amount, "60000"),
   franchise: optional("franchise 加盟费 加盟管理费 品牌管理费 管理费", amount, "48000"),
   other: optional("other 其他 其他成本 其他费用 其它", amount, "30000"),
 };
+
+/** Less for a month means that the revenue is in 万. */
+const MIN_MONTH_CENTS = 500_00;
+
+const COST_FAULTS = {
+  tooLittle: new Misread(
+    "is under ¥500; if it is in 万, end the header with (万元)",
+    "不足 500 元；若单位是万元，请在表头注明“(万元)”",
+    "revenue",
+  ),
+  aShare: new Misread(
+    "is under ¥1; give the amount, not its share of revenue",
+    "不足 1 元；请填写金额，而不是占收入的比例",
+  ),
+};
+
+function costFault(values: ValuesOf<typeof costFields> & { revenue: number }): Misread | undefined {
+  const isUnder = (cents: number | undefined, least: number): boolean =>
+    Boolean(cents && cents < least);
+  if (isUnder(values.revenue, MIN_MONTH_CENTS)) return COST_FAULTS.tooLittle;
+  const share = COST_CATEGORIES.find((category) => isUnder(values[category], 100));
+  return share && COST_FAULTS.aShare.blaming(share);
+}
 
 export const costsSpec = tableSpec({
   fields: {
@@ -202,6 +226,6 @@ export const costsSpec = tableSpec({
   },
   needsOneOf: Object.keys(costFields).map((key) => [key]),
   period: "month",
-  rowMaker: async (context) => rowsOfHotels(context),
+  rowMaker: async (context) => rowsOfHotels(context, (values) => costFault(values) ?? values),
   collapses: [{ by: ["hotel_id", "month"], strict: true }],
 });

@@ -109,6 +109,20 @@ async function noteLackOfPrices({ db, stored, notes }: ImportContext): Promise<v
   });
 }
 
+async function noteReusedIds({ db, stored, notes }: ImportContext): Promise<void> {
+  const [{ reused, example }] = await queryRows<{ reused: number; example: string }>(
+    db,
+    sql`select count(distinct added.id) as reused, min(source_id) as example
+      from ${changesTo(hotels)} added join ${stored(hotelIds)} known using (source, source_id)
+      where is_new`,
+  );
+  if (reused === 0) return;
+  notes.push({
+    en: `Added as new hotels, though this source already gave their ids (such as ${example}) to others: ${formatNumber(reused)}. To correct a hotel, change its name and its position in separate imports.`,
+    zh: `${formatNumber(reused)} 家酒店作为新酒店添加，但该来源已把其 ID（如 ${example}）用于其他酒店。如需更正，请分两次导入，分别修改名称和位置。`,
+  });
+}
+
 async function prepareHotels(context: ImportContext): Promise<void> {
   const { stored, asOf } = context;
   const { columns, derive } = await hotelRules(context, sql`table staged`);
@@ -163,6 +177,7 @@ export const hotelsSpec = tableSpec({
     await prepareHotels(context);
     await noteEstimates(context);
     await noteLackOfPrices(context);
+    await noteReusedIds(context);
     const price = {
       hotel_id: sql`id`,
       month: sql`${context.asOf}::smallint`,

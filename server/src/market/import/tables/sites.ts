@@ -55,6 +55,11 @@ export const placesSpec = tableSpec({
   collapses: [{ by: ["id"] }],
 });
 
+const DISSOLVED = new Misread(
+  "says that the company no longer trades; remove the row, or skip bad rows",
+  "企业已不再经营；请删去该行，或选择跳过问题行",
+);
+
 export const companiesSpec = tableSpec({
   fields: {
     name: required(
@@ -68,6 +73,10 @@ export const companiesSpec = tableSpec({
       "staff 员工人数 员工数 参保人数 从业人数 人数 employees",
       count(5_000_000),
       "350",
+    ),
+    // Only checked, so that a registry's export brings in no dissolved firm.
+    status: optional("status 登记状态 经营状态 企业状态", (cell) =>
+      /注销|吊销|撤销|停业|歇业|清算|dissolved|closed|revoked/i.test(cell) ? DISSOLVED : null,
     ),
   },
   needsOneOf: POSITION_FORMS,
