@@ -64,7 +64,9 @@ test("the same lease pays back in some places and not in others", async () => {
   const paysBack = [];
   for (const centre of centres) {
     const figures = await makeFigures(server.db, view, { ...centre, radiusKm: 3 });
-    const { readings } = appraise(figures, "midscale", { monthlyRentCents: 20_000_000 });
+    const { readings } = appraise(figures, "midscale", {
+      rent: { cents: 20_000_000, per: "month" },
+    });
     paysBack.push(readings.payback_full.value !== null);
   }
   expect(paysBack).toEqual([true, true, true, false, false]);
