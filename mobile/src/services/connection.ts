@@ -1,33 +1,46 @@
-/** "Online" means that the backend answers. NetInfo's own probe goes to Google, which China blocks. */
-import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+/**
+ * "Online" means that the backend answers. NetInfo only says when to ask it: on Android its verdict
+ * is the system's, which rests on reaching Google, and China blocks that.
+ */
+import NetInfo from "@react-native-community/netinfo";
 import axios from "axios";
 import { API_URL } from "./config";
 
-const HEALTH_URL = `${API_URL}/health`;
+const PATIENCE_MS = 15_000;
+const PAUSE_MS = { online: 60_000, offline: 3000 };
 
-export const recheckConnection = (): void => void NetInfo.refresh();
-
-async function isOnline({ isConnected, isInternetReachable }: NetInfoState): Promise<boolean> {
-  if (isConnected !== false) return isInternetReachable !== false;
-  // NetInfo doesn't probe without a network, but a backend on the same machine needs none.
-  return axios.get(HEALTH_URL, { timeout: 2000 }).then(
+const backendAnswers = (): Promise<boolean> =>
+  axios.get(`${API_URL}/health`, { timeout: PATIENCE_MS }).then(
     () => true,
     () => false,
   );
-}
 
+let watcher: (() => Promise<void>) | undefined;
+
+export const recheckConnection = (): void => void watcher?.();
+
+/** Returns the function that stops it. */
 export function watchConnection(onChange: (online: boolean) => void): () => void {
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: HEALTH_URL,
-    reachabilityMethod: "GET",
-    reachabilityTest: async ({ status }) => status === 200,
-    reachabilityShortTimeout: 3000,
-  });
-  let latest: NetInfoState;
-  return NetInfo.addEventListener(async (state) => {
-    latest = state;
-    const online = await isOnline(state);
-    if (latest === state) onChange(online);
-  });
+  let [asked, answered] = [0, 0];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function probe(): Promise<void> {
+    const turn = ++asked;
+    const online = await backendAnswers();
+    // A probe that hung on the last network says nothing of this one.
+    if (turn < answered || watcher !== probe) return;
+    answered = turn;
+    clearTimeout(timer);
+    timer = setTimeout(probe, online ? PAUSE_MS.online : PAUSE_MS.offline);
+    onChange(online);
+  }
+
+  watcher = probe;
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const unsubscribe = NetInfo.addEventListener(probe);
+  return () => {
+    if (watcher === probe) watcher = undefined;
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }

@@ -1,5 +1,6 @@
 /** Launches and closes the whole app. What it stored is still there at the next launch of a test. */
 import { join } from "node:path";
+import axios from "axios";
 import { renderRouter, waitFor } from "expo-router/testing-library";
 import * as stores from "@/redux/store";
 import { http } from "@/services/http";
@@ -8,6 +9,8 @@ import { disk } from "./disk";
 import { adapter, network } from "./network";
 
 Object.assign(http.defaults, { adapter, proxy: false });
+// The connection's probe goes round the app's client, but over the same network.
+axios.get = (url, config) => axios.request({ ...config, url, adapter, proxy: false });
 const startStore = jest.spyOn(stores, "startStore");
 
 afterEach(async () => {

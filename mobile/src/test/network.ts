@@ -7,18 +7,18 @@ type Meddler = (
 ) => Promise<AxiosResponse>;
 
 const overHttp = axios.getAdapter("http");
-const listeners = new Set<(state: object) => void>();
+const listeners = new Set<(state: object) => unknown>();
 const meddlers = new Map<string, Meddler>();
 let online = true;
 
-const state = () => ({ isConnected: true, isInternetReachable: online });
+// As Android reports a network on which Google is blocked.
+const STATE = { isConnected: true, isInternetReachable: false };
 
 export const netInfo = {
   configure: () => undefined,
-  refresh: async () => listeners.forEach((listener) => listener(state())),
   addEventListener(listener) {
     listeners.add(listener);
-    listener(state());
+    listener(STATE);
     return () => listeners.delete(listener);
   },
 };
@@ -32,9 +32,9 @@ export async function adapter(config: InternalAxiosRequestConfig): Promise<Axios
 }
 
 export const network = {
-  setOnline(value: boolean) {
+  async setOnline(value: boolean) {
     online = value;
-    return netInfo.refresh();
+    await Promise.all([...listeners].map((listener) => listener(STATE)));
   },
   /** Handles every request to `url` until `reset`. */
   meddle: (url: string, meddler: Meddler) => meddlers.set(url, meddler),
