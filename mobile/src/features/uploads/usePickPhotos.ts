@@ -4,7 +4,9 @@ import {
   UIImagePickerPreferredAssetRepresentationMode as Representation,
   type ImagePickerAsset,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 import { useStrings } from "@/i18n";
+import { readLocalFile } from "@/services/files";
 import { uploadStrings } from "./uploads.strings";
 
 interface Picked {
@@ -12,6 +14,12 @@ interface Picked {
   uris: string[];
   /** Why any were left out. */
   problem?: string;
+}
+
+/** Android hands over a JPEG or PNG of its own making, but with the original's type and size. */
+async function asHandedOver(asset: ImagePickerAsset): Promise<ImagePickerAsset> {
+  if (Platform.OS !== "android" || !asset.width) return asset;
+  return { ...asset, mimeType: undefined, fileSize: (await readLocalFile(asset.uri)).byteLength };
 }
 
 function faultOf(asset: ImagePickerAsset): "notAnImage" | "tooLarge" | undefined {
@@ -34,7 +42,7 @@ export function usePickPhotos(): (room: number) => Promise<Picked> {
       preferredAssetRepresentationMode: Representation.Compatible,
     }).catch(() => null);
     if (!result) return { uris: [], problem: strings.notAnImage };
-    const assets = result.assets ?? [];
+    const assets = await Promise.all((result.assets ?? []).map(asHandedOver));
     const fault = assets.map(faultOf).find(Boolean);
     const usable = assets.filter((asset) => !faultOf(asset)).map(({ uri }) => uri);
     const overflow = usable.length > room ? strings.tooMany(room) : undefined;
