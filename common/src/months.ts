@@ -8,7 +8,7 @@ import { fault } from "./faults.ts";
 export type Month = number;
 
 // China keeps UTC+8 all year.
-const CHINA_OFFSET_MS = 8 * 3_600_000;
+export const CHINA_OFFSET_MS = 8 * 3_600_000;
 const DAY_MS = 86_400_000;
 const MONTH_SUFFIXES = Array.from({ length: 12 }, (_, at) => `-${String(at + 1).padStart(2, "0")}`);
 

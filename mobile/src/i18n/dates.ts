@@ -1,10 +1,9 @@
-import { tz } from "@date-fns/tz/tz";
-import type { Language } from "@hotel-invest/common";
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { CHINA_OFFSET_MS, type Language } from "@hotel-invest/common";
 import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { zhCN } from "date-fns/locale/zh-CN";
 
-const CHINA = tz("+08:00");
 const LOCALES = { en: enUS, zh: zhCN };
 
 const PATTERNS = {
@@ -24,8 +23,7 @@ export function formatDate(
   language: Language,
   style: DateStyle = "date",
 ): string {
-  return format(new Date(value), PATTERNS[style][language], {
-    in: CHINA,
-    locale: LOCALES[language],
-  });
+  // Shifted by hand, because time-zone libraries ask `Intl` for offsets, which Hermes can't give.
+  const clock = new UTCDateMini(new Date(value).getTime() + CHINA_OFFSET_MS);
+  return format(clock, PATTERNS[style][language], { locale: LOCALES[language] });
 }
