@@ -27,7 +27,8 @@ export function DrawnMap({ onViewport, ...map }: MapProps): ReactElement {
         setViewport(next);
         onViewport?.(next);
       }}
-      dom={{ style: { flex: 1 }, scrollEnabled: false }}
+      // Android's web view otherwise keeps every drag from the page around it.
+      dom={{ style: { flex: 1 }, scrollEnabled: false, nestedScrollEnabled: !map.still }}
     />
   );
 }
