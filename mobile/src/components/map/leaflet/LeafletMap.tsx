@@ -50,10 +50,15 @@ export default function LeafletMap(props: LeafletMapProps): ReactElement {
   }, [map]);
   useFocus(map, props.focus, inset);
 
+  // Apart from the ground, or each new sheet would blank the tiles and fetch them again.
+  useLayer(
+    map,
+    useCallback(() => (tileUrl ? tileLayer(tileUrl) : undefined), [tileUrl]),
+  );
   useLayer(
     map,
     useCallback(
-      () => (tileUrl ? tileLayer(tileUrl) : sheet && groundLayer(sheet, colors)),
+      () => (sheet && !tileUrl ? groundLayer(sheet, colors) : undefined),
       [tileUrl, sheet, colors],
     ),
   );
