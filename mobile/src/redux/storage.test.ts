@@ -122,6 +122,8 @@ test("field case Storage: a slow reply for someone who signed out reaches neithe
   await documents.put("early", "the first user's");
   await act(() => slow.reached);
 
+  const exported = files.exportFile("report.xlsx");
+  exported.write("the first user's");
   await act(async () => store.dispatch(signedOut({ ownerId: first.id })));
   await act(async () => store.dispatch(signedIn(second.session)));
   await balance(1);
@@ -135,6 +137,7 @@ test("field case Storage: a slow reply for someone who signed out reaches neithe
   for (const trace of [first.id, first.email, '"creditsLeft":7'])
     expect(stored).not.toContain(trace);
   expect(await documents.ids()).toEqual([]);
+  expect(exported.exists).toBe(false);
 });
 
 test("when a session ends and someone else signs in, the first user's outbox waits for them unseen", async () => {

@@ -47,8 +47,17 @@ export async function documentIds(shelf: Shelf): Promise<string[]> {
   return names.filter((name) => !name.endsWith(DRAFT));
 }
 
+const exportsFolder = (): Directory => new Directory(Paths.cache, "exports");
+
+/** For a file that is shared. It must outlast the share sheet, so it goes only at sign-out. */
+export function exportFile(name: string): File {
+  exportsFolder().create({ idempotent: true });
+  return new File(exportsFolder(), name);
+}
+
 export async function eraseFiles(ownerId: string): Promise<void> {
-  const folder = new Directory(Paths.document, "users", ownerId);
-  if (folder.exists) folder.delete();
+  for (const folder of [new Directory(Paths.document, "users", ownerId), exportsFolder()]) {
+    if (folder.exists) folder.delete();
+  }
   await Image.clearDiskCache();
 }
