@@ -16,7 +16,7 @@ function ChatImage({ url }: { url: string }): ReactElement {
         <Photo
           url={isLocalPhoto(url) ? url : thumbnailUrl(url)}
           label={image}
-          className="h-44 w-44 rounded-lg"
+          className="h-44 w-44 rounded-lg border border-border"
         />
       </Touchable>
       <Sheet tall open={open} title={image} onClose={() => setOpen(false)}>

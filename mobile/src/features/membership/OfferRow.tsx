@@ -33,16 +33,18 @@ export function OfferRow({ product, scope, onBuy, buying }: OfferRowProps): Reac
   const strings = useStrings(membershipStrings);
   const name = useWording()(PRODUCTS[product.id].name);
   const online = useOnline();
-  const { holds } = useEntitlements();
+  const { holds, isMember } = useEntitlements();
   const { kind } = product;
   const owned = kind === "districtUnlock" && scope !== undefined && holds(kind, scope);
   const renews = (kind === "member" || kind === "clientFinderYear") && holds(kind);
   const paid = useAppSelector(selectUnspentUnlock) !== undefined && kind === "districtUnlock";
+  const unitPrice = useUnitPrice(product);
+  const included = isMember && kind === "districtUnlock";
   const verb = strings[paid ? "unlock" : renews ? "renew" : "buy"];
   return (
     <ListRow
       title={name}
-      subtitle={useUnitPrice(product)}
+      subtitle={included ? strings.included : unitPrice}
       className="min-h-16"
       trailing={
         <View className="flex-row items-center gap-3">

@@ -8,7 +8,7 @@ export const uploadStrings = defineStrings({
     hint: (count: number, most: number) => `${count} of ${most}. The first is the cover.`,
     notAnImage: "That file is not a JPEG, PNG or WebP image",
     tooLarge: "A photo can be at most 10 MB and 50 megapixels",
-    tooMany: (room: number) => `There was room for only ${room} more`,
+    tooMany: (room: number) => `Only the first ${room} could be added`,
   },
   zh: {
     add: "添加照片",
