@@ -1,3 +1,4 @@
+import { planSchema } from "@hotel-invest/common/report";
 import { appraise } from "@hotel-invest/common/lease";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "@hotel-invest/common/test";
 import { comparisonRows } from "./compare/comparison";
@@ -5,7 +6,8 @@ import { performanceChart } from "./figures/chart-data";
 import { staleNotice } from "./figures/headings";
 import { blanksText } from "./figures/readings";
 import { marginText, verdictOn } from "./figures/verdict";
-import { readTerm, TERMS, writeTerm } from "./plan/plan-terms";
+import { readTerm, writeTerm } from "./plan/notation";
+import { TERMS } from "./plan/plan-terms";
 
 function siteWith(given, plan = {}, rest = {}) {
   const report = reportWith(given, rest);
@@ -40,7 +42,7 @@ test.each([
   ["rooms", "80.5", { fault: "Enter a whole number" }],
   ["adrCents", "1。2。3", { fault: "Enter a number" }],
 ])("%s typed as %j", (name, text, outcome) => {
-  expect(readTerm(name, text, TERMS[name].notation, "en")).toEqual(outcome);
+  expect(readTerm(planSchema.shape[name], text, TERMS[name].notation, "en")).toEqual(outcome);
 });
 
 test("a term is written without needless zeros, and zero as 0", () => {
