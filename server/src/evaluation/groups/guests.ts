@@ -2,7 +2,7 @@ import { AGE_BANDS, GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-in
 import { blank, type Reading, type Series } from "@hotel-invest/common/report";
 import { provinceCodeOf } from "../../geo/area-codes.ts";
 import { addByCategory } from "../../market/snapshot/categories.ts";
-import type { Block } from "../../market/snapshot/snapshot.ts";
+import type { Block, CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
 import { measured, sharesOf, type Readings } from "../readings.ts";
 import { groupBy, ranked, sum, sumBy } from "../../statistics.ts";
@@ -26,6 +26,14 @@ const TOP_ORIGINS = 10;
 /** One dim's values with their nights, largest first. */
 type Nights = [value: string, nights: number][];
 
+const isOf = (dim: GuestDim, name: string): boolean => name.startsWith(`${dim} `);
+
+/** A dim that is released nowhere in the city, though others are, was not in its files. */
+function isImported({ knows, blocks }: CitySnapshot, dim: GuestDim): boolean {
+  const released = blocks.items[0]?.guests.values.names ?? [];
+  return knows.guests && (released.length === 0 || released.some((name) => isOf(dim, name)));
+}
+
 function guestRowsOf(blocks: Block[]): Int32Array {
   const rows = new Int32Array(sumBy(blocks, (block) => block.guestsTo - block.guestsFrom));
   let count = 0;
@@ -43,7 +51,7 @@ function nightsByDim({ blocks, city }: Area): Record<GuestDim, Nights> {
   const largestFirst = ranked(totals);
   const nightsOf = (dim: GuestDim): Nights =>
     largestFirst
-      .filter(([name]) => name.startsWith(`${dim} `))
+      .filter(([name]) => isOf(dim, name))
       .map(([name, nights]) => [name.slice(dim.length + 1), nights]);
   return Object.fromEntries(GUEST_DIMS.map((dim) => [dim, nightsOf(dim)])) as Record<
     GuestDim,
@@ -66,14 +74,14 @@ function inAgeOrder(ages: Nights): Nights {
 }
 
 export function guests(area: Area): Readings<Id> {
-  const { cityCode, knows } = area.city;
+  const { cityCode } = area.city;
   const byDim = nightsByDim(area);
   function reading(
     dim: GuestDim,
     figure: (nights: Nights, whole: number) => number | Series,
   ): Reading {
     const whole = totalOf(byDim[dim]);
-    if (whole === 0) return blank(knows.guests ? "confidential" : "no_data");
+    if (whole === 0) return blank(isImported(area.city, dim) ? "confidential" : "no_data");
     return whole < MIN_NIGHTS
       ? blank("small_sample", whole)
       : measured(figure(byDim[dim], whole), whole);

@@ -1,4 +1,4 @@
-import { monthOfYear, monthText } from "@hotel-invest/common";
+import { monthOfYear, monthText, type Month } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
 import { UNKNOWN } from "../../market/snapshot/month-grid.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
@@ -10,11 +10,13 @@ import { wasSettled, type SameStore } from "../block-year.ts";
 import { lastYear, type Segment } from "../segment.ts";
 import { bitCount } from "../sets/bits.ts";
 import { gauge, monthly } from "../sets/columns.ts";
+import type { HotelSet } from "../sets/hotel-set.ts";
 import { countWhere, sumBy } from "../../statistics.ts";
 import { comparisonWindow, type Window } from "../windows.ts";
 import { blockYears } from "./performance.ts";
 
 const FULL_FROM_OCCUPANCY = 0.85;
+const RECENT_MONTHS = 4;
 const SAME_STORE = ["occ_yoy", "adr_yoy", "revpar_yoy"] as const;
 const SEASON = ["season_curve", "trough_occ", "full_months", "cny_effect"] as const;
 
@@ -36,13 +38,21 @@ const priceGainTo = monthly((month) => {
   return gauge([0.6, 1.6], (hotel) => priceGain(hotel, window));
 });
 
+/** A hotel list stamps its prices on today's month, and a supplier's history often ends a little before. */
+function latestPriceGain(hotels: HotelSet, latest: Month): Reading {
+  for (let month = latest; month > latest - RECENT_MONTHS; month--) {
+    const gain = medianIn(hotels, priceGainTo(month));
+    if (gain.n > 0) return gain;
+  }
+  return blank("short_history");
+}
+
 function priceTrends({ city, open }: Area): Readings<"price_yoy" | "price_trend"> {
   const { priceMonth } = city.latest;
   if (priceMonth === null) return allOf(["price_yoy", "price_trend"], blank("no_data"));
-  const change = derived([medianIn(open, priceGainTo(priceMonth))], (gain) => gain - 1);
   const { curve, n } = chainedPriceIndex(open, priceMonth);
   return {
-    price_yoy: change.n === 0 ? blank("short_history") : change,
+    price_yoy: derived([latestPriceGain(open, priceMonth)], (gain) => gain - 1),
     price_trend: n === 0 ? blank("short_history") : measured(curve, n),
   };
 }

@@ -44,7 +44,7 @@ const HOTELS = [
   { name: "F", km: 1.1, opened: "2026-03", "2026-06": [450] },
 ];
 
-async function marketOf(hotels) {
+async function marketOf(hotels, addMore?) {
   const server = await startTestServer();
   onTestFinished(server.stop);
   await loadMarket(server.db, { source: "test", asOf: parseMonth("2026-06") }, async (loader) => {
@@ -71,6 +71,7 @@ async function marketOf(hotels) {
         }),
     );
     await loader.add("hotel_months", months);
+    await addMore?.(loader, ids);
   });
   const user = await server.signUp({ credits: 5 });
   return async (pin = PEOPLES_SQUARE) =>
@@ -135,4 +136,23 @@ test("with only four hotels reporting, results are withheld", async () => {
   for (const id of ["occupancy", "adr", "revpar"]) {
     expect(indicators[id]).toMatchObject({ value: null, reason: "confidential" });
   }
+});
+
+test("a later price with no year before it, or a dim that no file gave, hides nothing", async () => {
+  const reportOn = await marketOf(HOTELS, async (loader, ids) => {
+    const month = parseMonth("2026-08");
+    await loader.add(
+      "hotel_months",
+      ids.map((hotelId) => ({ hotelId, month, listPrice: 30000 })),
+    );
+    const guests = { year: 2025, dim: "purpose", value: "business", nights: 1000 };
+    await loader.add(
+      "guests",
+      ids.map((hotelId) => ({ hotelId, ...guests })),
+    );
+  });
+  const { indicators } = await reportOn();
+  expect(percent(indicators.price_yoy, 2)).toBe(-2.78);
+  expect(indicators.business_share.value).toBe(1);
+  expect(indicators.repeat_share).toMatchObject({ value: null, reason: "no_data" });
 });
