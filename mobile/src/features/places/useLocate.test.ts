@@ -44,3 +44,16 @@ test("field case Location: a position that never comes is given up at 8 s", asyn
   await act(() => jest.advanceTimersByTimeAsync(1));
   expect(locator.current).toMatchObject({ locating: false, failed: true });
 });
+
+test("a user who takes 20 s to allow it still gets a position", async () => {
+  jest.useFakeTimers();
+  const locator = device(true, inShanghai);
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockReturnValue(new Promise((resolve) => setTimeout(resolve, 20_000, { granted: true })));
+  let locating;
+  await act(async () => void (locating = locator.current.locate()));
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  expect(await locating).not.toBeNull();
+  expect(locator.current.failed).toBe(false);
+});

@@ -8,7 +8,13 @@ const PATIENCE_MS = 8000;
 async function readPosition(): Promise<Point | null> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return null;
-  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+  // Timed from here, since a user may take a while over the permission dialog.
+  const position = await Promise.race([
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null)),
+  ]);
+  if (!position) return null;
+  const { coords } = position;
   // The one place where the device's WGS-84 becomes the GCJ-02 that everything else uses.
   return toGcj02({ lat: coords.latitude, lng: coords.longitude }, "wgs84");
 }
@@ -25,12 +31,9 @@ export function useLocate(): Locator {
   const [status, setStatus] = useState<"idle" | "locating" | "failed">("idle");
   const locate = useCallback(async () => {
     setStatus("locating");
-    const point = await new Promise<Point | null>((resolve) => {
-      const timer = setTimeout(resolve, PATIENCE_MS, null);
-      readPosition()
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timer));
-    });
+    const timer = setTimeout(setStatus, PATIENCE_MS, "failed");
+    const point = await readPosition().catch(() => null);
+    clearTimeout(timer);
     setStatus(point ? "idle" : "failed");
     return point;
   }, []);
