@@ -109,7 +109,7 @@ test("figures that can't be what they seem are refused, not shrunk", async () =>
 
 test("a known id that makes a new hotel is pointed out", async () => {
   await take("hotels", joined());
-  const { notes } = await take("hotels", ["id,name,lng,lat", "1,云杉大酒店,121.48,31.2304"]);
+  const { notes } = await take("hotels", ["id,name,lng,lat", "1,临江饭店,121.48,31.2304"]);
   expect(notes.at(-1)?.en).toContain("already gave their ids (such as 1)");
 });
 

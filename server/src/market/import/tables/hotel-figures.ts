@@ -1,5 +1,4 @@
 /** The tables whose rows are about one hotel and one period. */
-import { COST_CATEGORIES } from "@hotel-invest/common/market";
 import { sql, type SQL } from "drizzle-orm";
 import { availableNights } from "../../blocks/block-sums.ts";
 import { hotelMonths, hotels } from "../../market.table.ts";
@@ -9,7 +8,8 @@ import { reportMonth, year } from "../cells/dates.ts";
 import { amount, count, price } from "../cells/numbers.ts";
 import { originReader } from "../cells/origins.ts";
 import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
-import { optional, required, type ValuesOf } from "../fields.ts";
+import { optional, required } from "../fields.ts";
+import { costFault, guestYearFault, monthFault } from "./figure-faults.ts";
 import { rowsOfHotels } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
@@ -22,29 +22,6 @@ const hotelId = required(
 );
 const month = required("month 月份 年月 统计月份 月 日期 时间 date period", reportMonth, "2026-03");
 const nights = count(1_000_000);
-
-/** Less for a night means that the revenue is in 万. */
-const MIN_NIGHT_CENTS = 500;
-
-const REVENUE_FAULTS = {
-  noRevenue: new Misread(
-    "is needed beside nights sold",
-    "填了已售间夜就必须填客房收入",
-    "roomRevenue",
-  ),
-  noNights: new Misread("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
-  tooLittle: new Misread(
-    "comes to under ¥5 a night; if it is in 万, end the header with (万元)",
-    "折合每间夜不足 5 元；若单位是万元，请在表头注明“(万元)”",
-    "roomRevenue",
-  ),
-};
-
-function revenueFault(sold?: number, roomRevenue?: number): Misread | undefined {
-  if (sold === undefined) return roomRevenue === undefined ? undefined : REVENUE_FAULTS.noNights;
-  if (roomRevenue === undefined) return REVENUE_FAULTS.noRevenue;
-  return roomRevenue < sold * MIN_NIGHT_CENTS ? REVENUE_FAULTS.tooLittle : undefined;
-}
 
 /** Staged rows that meet `condition`, on `sold` and `nights` as they would be once stored. */
 const monthsWhere =
@@ -120,8 +97,7 @@ export const hotelMonthsSpec = tableSpec({
     zh: "酒店 ID 是酒店表中的 ID。挂牌价会向用户公开，请勿填入平均房价（ADR）；经营数据请用保密的“已售间夜”和“客房收入”。",
   },
   period: "month",
-  rowMaker: async (context) =>
-    rowsOfHotels(context, (values) => revenueFault(values.sold, values.roomRevenue) ?? values),
+  rowMaker: async (context) => rowsOfHotels(context, (values) => monthFault(values) ?? values),
   collapses: [
     {
       by: ["hotel_id", "month"],
@@ -168,6 +144,8 @@ export const guestsSpec = tableSpec({
   async rowMaker(context) {
     const readers = { ...GUEST_VALUE_READERS, origin: originReader(context.geography) };
     return rowsOfHotels(context, (values) => {
+      const fault = guestYearFault(values.year);
+      if (fault) return fault;
       const value = readers[values.dim](values.value, 0);
       if (value instanceof Misread) return value.blaming("value");
       return { ...values, value, spelling: wordKey(values.value) };
@@ -189,29 +167,6 @@ const costFields = {
   franchise: optional("franchise 加盟费 加盟管理费 品牌管理费 管理费", amount, "48000"),
   other: optional("other 其他 其他成本 其他费用 其它", amount, "30000"),
 };
-
-/** Less for a month means that the revenue is in 万. */
-const MIN_MONTH_CENTS = 500_00;
-
-const COST_FAULTS = {
-  tooLittle: new Misread(
-    "is under ¥500; if it is in 万, end the header with (万元)",
-    "不足 500 元；若单位是万元，请在表头注明“(万元)”",
-    "revenue",
-  ),
-  aShare: new Misread(
-    "is under ¥1; give the amount, not its share of revenue",
-    "不足 1 元；请填写金额，而不是占收入的比例",
-  ),
-};
-
-function costFault(values: ValuesOf<typeof costFields> & { revenue: number }): Misread | undefined {
-  const isUnder = (cents: number | undefined, least: number): boolean =>
-    Boolean(cents && cents < least);
-  if (isUnder(values.revenue, MIN_MONTH_CENTS)) return COST_FAULTS.tooLittle;
-  const share = COST_CATEGORIES.find((category) => isUnder(values[category], 100));
-  return share && COST_FAULTS.aShare.blaming(share);
-}
 
 export const costsSpec = tableSpec({
   fields: {

@@ -151,11 +151,13 @@ export const hotelsSpec = tableSpec({
         if (placed instanceof Misread) return placed;
         const { name, opened, closed } = values;
         if (opened && closed && closed < opened) return CLOSED_FIRST;
+        const id = matcher.idOf(placed, values);
+        if (id instanceof Misread) return id;
         const brand = brandEstimated
           ? recogniseChain(name)?.name
           : values.brand?.replace(INDEPENDENT, "");
         return Object.assign(values, placed, {
-          id: matcher.idOf(placed, values),
+          id,
           source: file.source,
           brandEstimated,
           brand: brand || null,

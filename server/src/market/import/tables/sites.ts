@@ -3,7 +3,8 @@ import { sql } from "drizzle-orm";
 import { companies, places, storedNameKey } from "../../market.table.ts";
 import { firstFreeId } from "../../store/ids.ts";
 import { Misread, text } from "../cells/cell.ts";
-import { count, size } from "../cells/numbers.ts";
+import { size } from "../cells/numbers.ts";
+import { staffCount } from "../cells/staff.ts";
 import { flag, placeKind } from "../cells/words.ts";
 import { optional, required, type ValuesOf } from "../fields.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
@@ -70,8 +71,8 @@ export const companiesSpec = tableSpec({
     ...POSITION_FIELDS,
     industry: optional("industry 行业 所属行业 行业门类 行业分类", text(60), "信息技术"),
     staff: optional(
-      "staff 员工人数 员工数 参保人数 从业人数 人数 employees",
-      count(5_000_000),
+      "staff 员工人数 员工数 参保人数 从业人数 人数 employees 人员规模",
+      staffCount,
       "350",
     ),
     // Only checked, so that a registry's export brings in no dissolved firm.

@@ -1,0 +1,107 @@
+/** Figures that read well but can't be what they seem. Once in a released sum, they would stay. */
+import { type Month, monthAt, yearOf } from "@hotel-invest/common";
+import { COST_CATEGORIES } from "@hotel-invest/common/market";
+import { Misread } from "../cells/cell.ts";
+
+const MONTH_NOT_OVER = new Misread(
+  "has not ended in China, so its totals are partial; import them once it has. Until then, a row may give only prices",
+  "该月尚未结束，数据不完整，请在月底之后导入；此前只能导入价格",
+  "month",
+);
+const YEAR_NOT_OVER = new Misread(
+  "has not ended in China, so its guests are those of part of a year; import them once it has",
+  "该年尚未结束，客源数据不完整，请在年底之后导入",
+  "year",
+);
+
+const hasEnded = (month: Month): boolean => month < monthAt(new Date());
+
+export const guestYearFault = (year: number): Misread | undefined =>
+  year < yearOf(monthAt(new Date())) ? undefined : YEAR_NOT_OVER;
+
+/** Outside these, revenue is in another unit than its header says. */
+const NIGHT_CENTS = { min: 5_00, max: 20_000_00 };
+const MONTH_CENTS = { min: 500_00, max: 200_000_000_00 };
+
+const REVENUE_FAULTS = {
+  noRevenue: new Misread(
+    "is needed beside nights sold",
+    "填了已售间夜就必须填客房收入",
+    "roomRevenue",
+  ),
+  noNights: new Misread("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
+  tooLittle: new Misread(
+    "comes to under ¥5 a night; if it is in 万, end the header with (万元)",
+    "折合每间夜不足 5 元；若单位是万元，请在表头注明“(万元)”",
+    "roomRevenue",
+  ),
+  tooMuch: new Misread(
+    "comes to over ¥20,000 a night; if it is in yuan, take the unit, such as (万元), out of the header",
+    "折合每间夜超过 2 万元；若单位是元，请删去表头中的“(万元)”等单位",
+    "roomRevenue",
+  ),
+};
+
+/** What adds up over a month, unlike a price. */
+const MONTH_TOTALS = ["sold", "roomRevenue", "available", "hourlySold", "newReviews"] as const;
+
+type MonthFigures = { month: Month } & Partial<Record<(typeof MONTH_TOTALS)[number], number>>;
+
+export function monthFault(values: MonthFigures): Misread | undefined {
+  const { month, sold, roomRevenue, hourlySold = 0 } = values;
+  const hasTotals = MONTH_TOTALS.some((total) => values[total] !== undefined);
+  if (hasTotals && !hasEnded(month)) return MONTH_NOT_OVER;
+  if (sold === undefined) return roomRevenue === undefined ? undefined : REVENUE_FAULTS.noNights;
+  if (roomRevenue === undefined) return REVENUE_FAULTS.noRevenue;
+  if (roomRevenue < sold * NIGHT_CENTS.min) return REVENUE_FAULTS.tooLittle;
+  const most = Math.max(sold + hourlySold, 1) * NIGHT_CENTS.max;
+  return roomRevenue > most ? REVENUE_FAULTS.tooMuch : undefined;
+}
+
+const COST_FAULTS = {
+  tooLittle: new Misread(
+    "is under ¥500; if it is in 万, end the header with (万元)",
+    "不足 500 元；若单位是万元，请在表头注明“(万元)”",
+    "revenue",
+  ),
+  tooMuch: new Misread(
+    "is too much for this hotel's month; if it is in yuan, take the unit, such as (万元), out of the header",
+    "远超该酒店一个月的合理金额；若单位是元，请删去表头中的“(万元)”等单位",
+    "revenue",
+  ),
+  aShare: new Misread(
+    "is under ¥1; give the amount, not its share of revenue",
+    "不足 1 元；请填写金额，而不是占收入的比例",
+  ),
+  tooSmall: new Misread(
+    "is under a thousandth of revenue; give the amount, not a percentage, and if it is in 万, end the header with (万元)",
+    "不足收入的千分之一；请填写金额而不是百分比，若单位是万元，请在表头注明“(万元)”",
+  ),
+};
+
+/** A cost may be many times the revenue of a month that the hotel was shut, but not above this. */
+const IDLE_COST_CENTS = 5_000_000_00;
+
+/** Unlike the others, these are never a trifle. */
+const MAIN_COSTS = new Set(["rent", "staff", "energy"]);
+
+type Costs = { month: Month; revenue: number } & Partial<
+  Record<(typeof COST_CATEGORIES)[number], number>
+>;
+
+export function costFault(values: Costs): Misread | undefined {
+  const { month, revenue } = values;
+  if (!hasEnded(month)) return MONTH_NOT_OVER;
+  if (revenue > 0 && revenue < MONTH_CENTS.min) return COST_FAULTS.tooLittle;
+  if (revenue > MONTH_CENTS.max) return COST_FAULTS.tooMuch;
+  for (const category of COST_CATEGORIES) {
+    const cost = values[category] ?? 0;
+    if (cost > 0 && cost < 100) return COST_FAULTS.aShare.blaming(category);
+    if (cost > 0 && cost < revenue / 1000 && MAIN_COSTS.has(category)) {
+      return COST_FAULTS.tooSmall.blaming(category);
+    }
+    if (cost > Math.max(revenue * 10, IDLE_COST_CENTS))
+      return COST_FAULTS.tooMuch.blaming(category);
+  }
+  return undefined;
+}
