@@ -28,7 +28,11 @@ test("industry data charts the country and a city, and a district once it is unl
   await chooseShanghai(page);
   await field(page, "District").selectOption("310101");
   await expect(occupancy).toHaveCount(0);
+  const coverage = page.getByText(/Occupancy: \d+ months/).filter({ visible: true });
+  await expect(coverage).toBeVisible();
   await button(page, "Unlock this district").click();
+  await expect(page.getByTestId("buy-district-unlock")).toBeVisible();
+  await expect(coverage).toBeVisible();
   await page.getByTestId("buy-district-unlock").click();
   await button(page, /^Pay/).click();
   await expect(occupancy).toBeVisible();

@@ -1,1 +1,2 @@
 export * from "./indicator.schema.ts";
+export * from "./charts.ts";

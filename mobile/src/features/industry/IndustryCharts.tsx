@@ -1,4 +1,8 @@
-import type { CityIndicator, IndustryData } from "@hotel-invest/common/industry";
+import {
+  INDUSTRY_CHARTS,
+  type CityIndicator,
+  type IndustryData,
+} from "@hotel-invest/common/industry";
 import type { ReactElement } from "react";
 import { formatsFor, LineChart, monthAxis } from "@/components/charts";
 import { Card, EmptyState, Notice, Stat, Text } from "@/components/ui";
@@ -20,8 +24,8 @@ function IndicatorCard({
   indicator: Charted;
   rows: CityIndicator[];
 }): ReactElement {
-  const title = useStrings(industryStrings).indicators[indicator];
   const language = useLanguage();
+  const title = INDUSTRY_CHARTS[indicator][language];
   const { labels, axisLabels, valuesOf } = monthAxis(rows, language);
   const { format, formatTick } = formatsFor(CHART_UNITS[indicator], language);
   return (

@@ -6,8 +6,8 @@ import { View } from "react-native";
 import { CityPicker, EmptyState, QueryView, Screen, Select } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useDistrictsQuery } from "@/redux/cities.api";
-import { failureOf } from "@/services/failure";
 import { openMembership, useRequireSignIn } from "@/services/navigation";
+import { lockedCoverage } from "./coverage";
 import { useIndustryDataQuery } from "./industry.api";
 import { industryStrings } from "./industry.strings";
 import { IndustryCharts } from "./IndustryCharts";
@@ -27,7 +27,7 @@ export function IndustryScreen(): ReactElement {
   );
   // Nobody is offered a district of a city that has nothing to show.
   const cityHasData = Boolean(useIndustryDataQuery({ cityCode }).currentData?.items.length);
-  const isLocked = query.isError && failureOf(query.error, language).status === 402;
+  const coverage = lockedCoverage(query, language);
 
   return (
     <Screen title={strings.title} onRefresh={query.refetch} sample={query.data?.sample}>
@@ -48,11 +48,11 @@ export function IndustryScreen(): ReactElement {
           />
         )}
       </View>
-      {isLocked ? (
+      {coverage ? (
         <EmptyState
           icon="lock-closed-outline"
           title={strings.locked(districts.find(({ value }) => value === districtCode)?.label ?? "")}
-          message={strings.lockedHint}
+          message={coverage}
           action={{
             label: strings.unlock,
             onPress: () => requireSignIn(() => openMembership(districtCode)),

@@ -6,12 +6,6 @@ export const industryStrings = defineStrings({
     country: "Whole country",
     district: "District",
     wholeCity: "Whole city",
-    indicators: {
-      hotel_count: "Hotels",
-      adr: "Average daily rate",
-      occupancy: "Occupancy",
-      revpar: "RevPAR",
-    },
     noPerformance: "Too few hotels here report results to show rates and occupancy.",
     basis:
       "Rates and occupancy are pooled over the hotels that report results, in groups of five or more.",
@@ -20,8 +14,6 @@ export const industryStrings = defineStrings({
     empty: "No data for this area yet",
     emptyHint: "Try another city or district.",
     locked: (district: string) => `${district} is locked`,
-    lockedHint:
-      "Unlock this district, or become a member, to see its hotels, rates and occupancy by month.",
     unlock: "Unlock this district",
   },
   zh: {
@@ -29,14 +21,12 @@ export const industryStrings = defineStrings({
     country: "全国",
     district: "区县",
     wholeCity: "全市",
-    indicators: { hotel_count: "酒店数", adr: "平均房价", occupancy: "出租率", revpar: "单房收益" },
     noPerformance: "该区域上报经营数据的酒店太少，暂不显示房价和出租率。",
     basis: "房价与出租率按上报的酒店汇总，每组至少五家。",
     cities: (latest, most) => `最新月份含 ${latest} 个城市的经营数据，最全的月份为 ${most} 个。`,
     empty: "该区域暂无数据",
     emptyHint: "换个城市或区县看看。",
     locked: (district) => `${district}数据尚未解锁`,
-    lockedHint: "解锁该区县或开通会员，即可查看逐月酒店数、房价和出租率。",
     unlock: "解锁该区县",
   },
 });

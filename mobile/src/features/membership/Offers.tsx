@@ -1,10 +1,10 @@
 import { PRODUCTS, type Product } from "@hotel-invest/common/accounts";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState, type ReactElement } from "react";
-import { EmptyState, ListGroup, Section } from "@/components/ui";
+import { EmptyState, ListGroup, Section, Text } from "@/components/ui";
+import { lockedCoverage } from "@/features/industry/coverage";
 import { useIndustryDataQuery } from "@/features/industry/industry.api";
 import { useLanguage, useStrings, useWording } from "@/i18n";
-import { failureOf } from "@/services/failure";
 import type { Billing } from "./billing";
 import { DistrictChoice } from "./DistrictChoice";
 import { membershipStrings } from "./membership.strings";
@@ -32,9 +32,9 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
   const [districtMissed, setDistrictMissed] = useState(false);
   const figures = useIndustryDataQuery(district ? { districtCode: district } : skipToken);
   const isEmpty = figures.currentData?.items.length === 0;
-  const isLocked = figures.isError && failureOf(figures.error, language).status === 402;
+  const coverage = lockedCoverage(figures, language);
   // A district is paid for only once it has turned out to have figures.
-  const scope = isLocked || (figures.currentData && !isEmpty) ? district : undefined;
+  const scope = coverage || (figures.currentData && !isEmpty) ? district : undefined;
   const unchosen = districtMissed && !scope ? strings.chooseDistrict : undefined;
 
   function order(store: Billing, { id, kind }: Product): void {
@@ -64,6 +64,7 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
                 error={isEmpty ? strings.emptyDistrict : unchosen}
               />
             )}
+            {kind === "districtUnlock" && coverage ? <Text className="p-4">{coverage}</Text> : null}
             {offers.map((product) => (
               <OfferRow
                 key={product.id}

@@ -1,6 +1,7 @@
 /** Monthly figures for the country, a city or, once paid for, a district. */
 import {
   COUNTRY_CODE,
+  describeCoverage,
   INDUSTRY_UNITS,
   type IndustryArea,
   type IndustryData,
@@ -46,9 +47,10 @@ export async function readIndustryData(
   // A district with nothing to show is not locked, so that nobody is asked to pay for it.
   const isPaid = districtCode && figures.length > 0;
   if (isPaid && !(user && (await mayReadDistrict(db, user.id, districtCode)))) {
+    const coverage = describeCoverage(figures);
     throw paymentRequired({
-      en: "District data needs an unlock or a membership",
-      zh: "区县数据需要单独解锁或开通会员",
+      en: `An unlock or a membership opens this district’s data:\n${coverage.en}`,
+      zh: `解锁或开通会员后，可查看该区县的以下数据：\n${coverage.zh}`,
     });
   }
   const items = figures.map((figure) => ({

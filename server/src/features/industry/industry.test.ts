@@ -124,3 +124,21 @@ test("without opening months, only the latest hotel count is given", async () =>
   expect(await figures("cityCode=110000", "2026-06")).toEqual({ hotel_count: 5 });
   expect(await figures("cityCode=110000", "2026-05")).not.toHaveProperty("hotel_count");
 });
+
+test("a locked district tells anyone its charts and months, and none of its figures", async () => {
+  await loadMarket(server.db, { source: "test", asOf: JUNE }, async (loader) => {
+    await loader.addHotels([{ name: "Thin", lat: 23.13, lng: 113.267 } as NewRow<"hotels">]);
+  });
+  const coverage = async (code: string) => {
+    const { body } = await server.guest.get<{ message: string }>(
+      `/indicators?districtCode=${code}`,
+    );
+    return body.message.split("\n").slice(1).join("; ");
+  };
+  expect(await coverage("310101")).toBe(
+    "Hotels: 36 months; Average daily rate: 2 months; Occupancy: 2 months; RevPAR: 2 months",
+  );
+  expect(await coverage("440104")).toBe(
+    "Hotels: 1 month only; Average daily rate: no data; Occupancy: no data; RevPAR: no data",
+  );
+});
