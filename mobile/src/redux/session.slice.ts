@@ -19,10 +19,12 @@ export const sessionSlice = createSlice({
       state.user = payload.user;
     },
     userUpdated(state, { payload }: PayloadAction<User>) {
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.token !== null && state.user?.id === payload.id) state.user = payload;
     },
+    /** The account may have been deleted, so its contact details go. Signing in brings them back. */
     tokenRefused(state) {
       state.token = null;
+      if (state.user) Object.assign(state.user, { phone: null, email: null });
     },
     /** Everything that is stored for `ownerId` is wiped on this action. */
     signedOut(state, { payload }: PayloadAction<{ ownerId: string }>) {

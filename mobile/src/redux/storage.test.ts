@@ -155,3 +155,11 @@ test("when a session ends and someone else signs in, the first user's outbox wai
   await waitFor(() => expect(store.getState().outbox.jobs).toEqual([]));
   expect((await first.client.get("/listings/mine")).data.items).toHaveLength(1);
 });
+
+test("a refused session takes the contact details off the disk", async () => {
+  const { user, store } = await launchAs();
+  await balance(0);
+  await act(async () => store.dispatch(tokenRefused()));
+  await waitFor(() => expect([...disk].flat().join()).not.toContain(user.email));
+  expect(disk.get("persist:session")).toContain(user.id);
+});
