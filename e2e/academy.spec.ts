@@ -26,7 +26,11 @@ test("a lesson really plays, resumes where it was left, and is marked finished",
   await button(page, "Continue learning").click();
   await expect.poll(() => playedTo(page)).toBeGreaterThan(0);
   expect(await playedTo(page)).toBeGreaterThanOrEqual(12);
+  // Finished offline, and sent on reconnecting.
+  await page.context().setOffline(true);
   await seek(page, 29);
+  await expect(page.locator("video")).toHaveJSProperty("ended", true);
+  await page.context().setOffline(false);
   await expect(page.getByRole("button", { name: "看懂商圈" })).toContainText("Finished");
 });
 

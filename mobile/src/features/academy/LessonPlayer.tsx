@@ -5,10 +5,12 @@ import { useLayoutEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Notice } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { useAppDispatch, useAppSelector, useOnline } from "@/redux/hooks";
+import { selectOwnerId } from "@/redux/session.slice";
 import { absoluteUrl } from "@/services/config";
-import { useSaveProgressMutation } from "./academy.api";
 import { academyStrings } from "./academy.strings";
 import { followPlayback } from "./playback";
+import { keepProgress } from "./progress.saga";
 
 interface LessonPlayerProps {
   courseId: string;
@@ -24,13 +26,14 @@ export function LessonPlayer({ onRetry, ...props }: LessonPlayerProps): ReactEle
   const [{ courseId, lesson, startAt }] = useState(props);
   const player = useVideoPlayer(lesson.videoUrl && absoluteUrl(lesson.videoUrl));
   const { status } = useEvent(player, "statusChange", { status: player.status });
-  const [saveProgress, saving] = useSaveProgressMutation();
+  const [dispatch, online] = [useAppDispatch(), useOnline()];
+  const [ownerId] = useState(useAppSelector(selectOwnerId));
   // A layout effect is cleaned up before the player is released.
   useLayoutEffect(() => {
     const save = (positionSec: number): void =>
-      void saveProgress({ courseId, lessonId: lesson.id, positionSec });
+      void dispatch(keepProgress(ownerId, { courseId, lessonId: lesson.id, positionSec }));
     return followPlayback(player, { startAt, seconds: lesson.seconds, save });
-  }, [player, courseId, lesson, startAt, saveProgress]);
+  }, [player, courseId, lesson, startAt, dispatch, ownerId]);
   return (
     <View>
       <View className="aspect-video bg-scrim">
@@ -49,7 +52,7 @@ export function LessonPlayer({ onRetry, ...props }: LessonPlayerProps): ReactEle
           action={{ label: strings.retry, onPress: onRetry }}
         />
       )}
-      {saving.isError && status !== "error" && (
+      {!online && status !== "error" && (
         <Notice tone="warning" className="rounded-none" message={strings.notSaved} />
       )}
     </View>

@@ -2,12 +2,7 @@ import type { Page } from "@hotel-invest/common";
 import type { Course, CourseStage, Progress, ProgressInput } from "@hotel-invest/common/academy";
 import { api, cursorPaging } from "@/redux/api";
 
-export const {
-  useCoursesInfiniteQuery,
-  useCourseQuery,
-  useCourseProgressQuery,
-  useSaveProgressMutation,
-} = api.enhanceEndpoints({ addTagTypes: ["Progress"] }).injectEndpoints({
+export const academyApi = api.enhanceEndpoints({ addTagTypes: ["Progress"] }).injectEndpoints({
   endpoints: (build) => ({
     courses: build.infiniteQuery<Page<Course>, CourseStage | null, string | null>({
       infiniteQueryOptions: cursorPaging,
@@ -31,3 +26,5 @@ export const {
     }),
   }),
 });
+
+export const { useCoursesInfiniteQuery, useCourseQuery, useCourseProgressQuery } = academyApi;

@@ -20,7 +20,7 @@ export const academyStrings = defineStrings({
     join: "Become a member to watch",
     cannotPlay: "This video can't be played right now.",
     retry: "Retry",
-    notSaved: "Your progress could not be saved. It will be tried again as you watch.",
+    notSaved: "Your progress is kept on this device, and will be sent once you are online.",
   },
   zh: {
     title: "酒店学院",
@@ -40,6 +40,6 @@ export const academyStrings = defineStrings({
     join: "开通会员后观看",
     cannotPlay: "视频暂时无法播放。",
     retry: "重试",
-    notSaved: "学习进度未能保存，继续观看时会自动重试。",
+    notSaved: "学习进度已保存在本机，联网后自动同步。",
   },
 });

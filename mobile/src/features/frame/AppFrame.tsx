@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/confirm";
+import { progressSaga } from "@/features/academy/progress.saga";
 import { useEventReminders } from "@/features/events/useEventReminders";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
@@ -33,7 +34,7 @@ function Navigator(): ReactElement {
 export function AppFrame(): ReactElement | null {
   const [running, setRunning] = useState<RunningStore>();
   useEffect(() => {
-    const starting = startStore([outboxSaga, receiptsSaga, reportsSaga]);
+    const starting = startStore([outboxSaga, progressSaga, receiptsSaga, reportsSaga]);
     void starting.then(setRunning).then(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);
