@@ -77,7 +77,7 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
     ...terms,
     monthlyRentCents: 38_000_000,
     priceCents: 800_000_000,
-    leaseRemainingMonths: 84,
+    leaseRemainingMonths: 0,
   });
   const user = await signIn({ credits: 1 });
   await page.goto(`/listing/${id}`);
@@ -96,10 +96,24 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
         takeover: true,
         rent: { cents: 38_000_000, per: "month" },
         upfrontCents: 800_000_000,
-        leaseMonths: 84,
+        leaseMonths: 0,
       },
       indicators: { market_rent: known, transfer_price: known, transfer_rate: known },
     });
+  await expect(page.getByText("No rent pays back").first()).toBeVisible();
+
+  // An edit of one term leaves the rent that another device has set meanwhile.
+  const report = `/site-reports/${page.url().slice(-36)}`;
+  await page.goto(`${page.url()}/plan`);
+  const rooms = page.getByRole("textbox", { name: /^Rooms/ });
+  await expect(rooms).toHaveValue("96");
+  await expect(page.locator('path[d*="NaN"]')).toHaveCount(0);
+  const rent = { cents: 30_000_000, per: "month" };
+  await user.patch(report, { terms: { rent } });
+  await rooms.fill("110");
+  await expect
+    .poll(async () => (await user.get(report)).body.plan)
+    .toMatchObject({ rooms: 110, rent });
 });
 
 test("a favourite that is reported and taken down is no longer available", async ({

@@ -41,7 +41,10 @@ const RENT_FORMULAS = {
   rent_cover: (terms, rent) => (rent > 0 ? yearlyEarnings(terms) / rent : "not_applicable"),
   breakeven_occ: (terms, rent) =>
     over(terms.yearlyFixedCostCents + rent, DAYS_A_YEAR * terms.rooms * nightMargin(terms)),
-  payback_simple: (terms, rent) => over(12 * terms.upfrontCents, yearlyEarnings(terms) - rent),
+  payback_simple: (terms, rent) =>
+    terms.leaseMonths > 0
+      ? over(12 * terms.upfrontCents, yearlyEarnings(terms) - rent)
+      : "no_payback",
   payback_full: (terms, rent) => paybackMonth(terms, rent) ?? "no_payback",
   lease_margin: (terms, rent) => {
     const month = paybackMonth(terms, rent);

@@ -29,7 +29,8 @@ export const planSchema = z
     occupancy: fraction,
     adrCents: centsSchema,
     paybackYears: z.number().min(0.5).max(30),
-    leaseMonths: z.int().min(1).max(360),
+    /** As wide as a listing's remaining lease, or a default would stand in for what it states. */
+    leaseMonths: z.int().min(0).max(840),
     rentFreeMonths: z.int().min(0).max(36),
     rentRise: fraction,
     rentRiseEveryMonths: z.int().min(1).max(360),

@@ -3,6 +3,7 @@ import { defineStrings } from "@/i18n";
 interface Assumed {
   takeover: boolean;
   rooms: string;
+  leaseMonths: number;
   upfront: string;
   occupancy: string;
   occupancyFrom: string;
@@ -20,8 +21,17 @@ export const verdictStrings = defineStrings({
     lateEvenFree: (target: number, month: number) =>
       `Even rent-free, the money is back in month ${month}, not by month ${target}.`,
     neverEvenFree: "Even rent-free, the money is not back within the lease.",
-    assumes: ({ takeover, rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }: Assumed) =>
-      `Assumes ${takeover ? "taking over" : "opening"} ${rooms}, ${upfront} upfront, ${occupancy} occupancy (${occupancyFrom}) and ${adr} ADR (${adrFrom}). Before tax and loans.`,
+    assumes: ({
+      takeover,
+      rooms,
+      leaseMonths,
+      upfront,
+      occupancy,
+      occupancyFrom,
+      adr,
+      adrFrom,
+    }: Assumed) =>
+      `Assumes ${takeover ? "taking over" : "opening"} ${rooms} on a ${leaseMonths}-month lease, ${upfront} upfront, ${occupancy} occupancy (${occupancyFrom}) and ${adr} ADR (${adrFrom}). Before tax and loans.`,
     under: (rent: string, gap: string) => `Your rent, ${rent}, is ${gap} under the limit.`,
     over: (rent: string, gap: string) => `Your rent, ${rent}, is ${gap} over the limit.`,
     yourRent: (rent: string) => `Your rent is ${rent}.`,
@@ -43,8 +53,8 @@ export const verdictStrings = defineStrings({
     lateEvenFree: (target, month) =>
       `即使免租也要到第 ${month} 个月才回本，晚于 ${target} 个月的目标。`,
     neverEvenFree: "即使免租，租期内也无法回本。",
-    assumes: ({ takeover, rooms, upfront, occupancy, occupancyFrom, adr, adrFrom }) =>
-      `按${takeover ? "接手" : "新开"} ${rooms}、前期投入 ${upfront}、出租率 ${occupancy}（${occupancyFrom}）、平均房价 ${adr}（${adrFrom}）测算，未计税费和贷款。`,
+    assumes: ({ takeover, rooms, leaseMonths, upfront, occupancy, occupancyFrom, adr, adrFrom }) =>
+      `按${takeover ? "接手" : "新开"} ${rooms}、租期 ${leaseMonths} 个月、前期投入 ${upfront}、出租率 ${occupancy}（${occupancyFrom}）、平均房价 ${adr}（${adrFrom}）测算，未计税费和贷款。`,
     under: (rent, gap) => `您的租金 ${rent}，比上限低 ${gap}。`,
     over: (rent, gap) => `您的租金 ${rent}，比上限高 ${gap}。`,
     yourRent: (rent) => `您的租金为 ${rent}。`,

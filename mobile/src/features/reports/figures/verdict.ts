@@ -76,6 +76,7 @@ export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
     assumes: strings.assumes({
       takeover: appraisal.plan.takeover ?? false,
       rooms: formatFigure(terms.rooms, "rooms", language),
+      leaseMonths: terms.leaseMonths,
       upfront: formatYuanCompact(terms.upfrontCents, language),
       occupancy: formatFigure(occupancy.value, "share", language),
       occupancyFrom: seedName(occupancy.from, appraisal)[language],
