@@ -22,7 +22,7 @@ export const LOCATION_SIGNALS: Signal[] = [
     strength: { en: "The tier is scarce here", zh: "该档次供给偏少" },
     risk: { en: "The tier is crowded here", zh: "该档次供给偏多" },
     evidence: {
-      en: "The tier’s share of the city’s rooms, less its share here, is {value}.",
+      en: "The tier’s share of the city’s supply, less its share here, is {value}.",
       zh: "{tier}的档次缺口（全市占比减周边占比）为 {value}。",
     },
   },
@@ -33,8 +33,8 @@ export const LOCATION_SIGNALS: Signal[] = [
     step: 0.12,
     strength: { en: "Rivals are ageing", zh: "竞品普遍老化" },
     evidence: {
-      en: "{value} of the tier’s rooms are 8 or more years old.",
-      zh: "{value} 的{tier}客房店龄已达 8 年以上。",
+      en: "{value} of the tier’s supply is 8 or more years old.",
+      zh: "{value} 的{tier}供给店龄已达 8 年以上。",
     },
   },
   {
@@ -44,8 +44,8 @@ export const LOCATION_SIGNALS: Signal[] = [
     step: -0.12,
     risk: { en: "Rivals are new", zh: "竞品普遍较新" },
     evidence: {
-      en: "{value} of the tier’s rooms are under 3 years old.",
-      zh: "{value} 的{tier}客房店龄不足 3 年。",
+      en: "{value} of the tier’s supply is under 3 years old.",
+      zh: "{value} 的{tier}供给店龄不足 3 年。",
     },
   },
   {
@@ -56,7 +56,7 @@ export const LOCATION_SIGNALS: Signal[] = [
     strength: { en: "Rivals are poorly rated", zh: "竞品口碑偏弱" },
     risk: { en: "Rivals are well rated", zh: "竞品口碑很强" },
     evidence: {
-      en: "{value} of the tier’s rooms are in hotels rated under 4.5.",
+      en: "{value} of the tier’s supply is in hotels rated under 4.5.",
       zh: "{tier}酒店中评分低于 4.5 的占 {value}。",
     },
   },

@@ -43,6 +43,15 @@ const large = (suffix: Wording): UnitRule => ({
   format: (value, language) => formatCompact(coarse(value), language) + suffix[language],
 });
 
+/** A whole city can have well under one room to the km². */
+const fine = (rule: UnitRule): UnitRule => ({
+  ...rule,
+  format: (value, language) =>
+    value < 10
+      ? formatNumber(value, 2).replace(/\.?0+$/, "") + rule.symbol[language]
+      : rule.format(value, language),
+});
+
 const money = (suffix: Wording, format: UnitRule["format"]): UnitRule => ({
   scale: 0.01,
   symbol: { en: `¥${suffix.en}`, zh: `元${suffix.zh}` },
@@ -51,7 +60,7 @@ const money = (suffix: Wording, format: UnitRule["format"]): UnitRule => ({
 
 export const UNITS = {
   count: large(same("")),
-  perKm2: large(same("/km²")),
+  perKm2: fine(large(same("/km²"))),
   perDay: large({ en: "/day", zh: "/日" }),
   perYear: large({ en: "/yr", zh: "/年" }),
   area: large(same(" m²")),

@@ -45,8 +45,8 @@ export const competition = {
       "大于零表示该档次在范围内比全市更稀缺。",
     ],
     [
-      "tier's share of the city's rooms − its share here",
-      "该档次在全市客房中的占比 − 在范围内的占比",
+      "tier's share of the city's supply − its share here",
+      "该档次在全市供给中的占比 − 在范围内的占比",
     ],
   ),
   comp_price: fromHotels(

@@ -9,10 +9,11 @@ async function readPosition(): Promise<Point | null> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return null;
   // Timed from here, since a user may take a while over the permission dialog.
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const position = await Promise.race([
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
-    new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null)),
-  ]);
+    new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), PATIENCE_MS))),
+  ]).finally(() => clearTimeout(timer));
   if (!position) return null;
   const { coords } = position;
   // The one place where the device's WGS-84 becomes the GCJ-02 that everything else uses.

@@ -1,4 +1,4 @@
-import { planSchema } from "@hotel-invest/common/report";
+import { formatFigure, planSchema } from "@hotel-invest/common/report";
 import { appraise } from "@hotel-invest/common/lease";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "@hotel-invest/common/test";
 import { comparisonRows } from "./compare/comparison";
@@ -26,6 +26,25 @@ test("a rent is judged against the limit, with the room there is for error", () 
   expect(marginText(appraisal, "en")).toBe(
     "To pay back by month 60, ADR can fall to ¥296 (−1.6%), or occupancy can fall to 78.5% (−1.5 pt).",
   );
+});
+
+test("a lease with no month left never pays back, and the verdict states the term", () => {
+  const plan = planSchema.parse({ ...WORKED_PLAN, takeover: true, leaseMonths: 0 });
+  const { appraisal } = siteWith(WORKED_MARKET, plan);
+  expect(verdictOn(appraisal, "en")).toMatchObject({
+    rent: null,
+    assumes: expect.stringContaining("0-month lease"),
+    ownRent: { bearable: false },
+  });
+  expect(marginText(appraisal, "en")).toBeNull();
+  for (const id of ["payback_simple", "payback_full", "irr"])
+    expect(appraisal.readings[id].reason).toBe("no_payback");
+  expect(verdictOn(siteWith(WORKED_MARKET).appraisal, "en").assumes).toContain("144-month lease");
+});
+
+test("a low density keeps its decimals", () => {
+  const shown = [0, 0.28, 4.5, 812.4].map((value) => formatFigure(value, "perKm2", "en"));
+  expect(shown).toEqual(["0/km²", "0.28/km²", "4.5/km²", "812/km²"]);
 });
 
 test("a site that can bear no rent says what it would take", () => {
