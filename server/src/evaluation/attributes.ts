@@ -2,15 +2,14 @@
 import { byTier } from "@hotel-invest/common";
 import { gauge, monthly, packedGauge, trait } from "./sets/columns.ts";
 
-const USUAL_CENTS = [6000, 240_000] as const;
 const FRESH_UNDER_MONTHS = 3 * 12;
 
-export const ROOMS = gauge([10, 1000], (hotel) => hotel.rooms);
-export const PRICE = gauge(USUAL_CENTS, (hotel) => hotel.price);
+export const ROOMS = gauge((hotel) => hotel.rooms);
+export const PRICE = gauge((hotel) => hotel.price);
 
 /** Only for open hotels, which are the first rows of their city's prices. */
 export const priceIn = monthly((month) =>
-  packedGauge(USUAL_CENTS, ([first]) => first.prices.in(month) ?? new Int32Array(0)),
+  packedGauge(([first]) => first.prices.in(month) ?? new Int32Array(0)),
 );
 
 export const IN_TIER = byTier((tier) => trait((hotel) => hotel.tier === tier));

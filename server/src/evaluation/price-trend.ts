@@ -48,7 +48,7 @@ function changeInto(month: Month, { among, rows }: HotelRows): { pairs: number; 
  * chain, and only the newest unbroken run is given, starting at 1.
  */
 export function chainedPriceIndex(hotels: HotelSet, latest: Month): { curve: Series; n: number } {
-  const cities = hotels.parts();
+  const cities = hotels.byList();
   let run: { curve: Series; n: number } = { curve: [], n: 0 };
   for (let month = latest - HISTORY_MONTHS + 2; month <= latest; month++) {
     const changes = cities.map((city) => changeInto(month, city));

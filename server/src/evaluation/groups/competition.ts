@@ -19,7 +19,7 @@ import { gauge, trait } from "../sets/columns.ts";
 
 const WEAK_UNDER_RATING = 4.5;
 const WEAK = trait(({ rating }) => (rating === null ? null : rating < WEAK_UNDER_RATING));
-const YEAR_REVIEWS = gauge([1, 10_000], (hotel) => hotel.yearReviews);
+const YEAR_REVIEWS = gauge((hotel) => hotel.yearReviews);
 const NEED_A_PIN = [
   "rival_km",
   "rivals_1km",

@@ -31,9 +31,7 @@ const agedIn = monthly((month) =>
   trait(({ refreshed }) => (refreshed === null ? null : month - refreshed >= AGED_FROM_MONTHS)),
 );
 const yearsOldIn = monthly((month) =>
-  gauge([0.5, 50], ({ refreshed }) =>
-    refreshed === null ? null : Math.max(0, month - refreshed) / 12,
-  ),
+  gauge(({ refreshed }) => (refreshed === null ? null : Math.max(0, month - refreshed) / 12)),
 );
 
 /** Supply a year ago. Without opening months, nothing would seem to have changed since. */

@@ -20,7 +20,6 @@ const BAND_YUAN = 100;
 // Dearer hotels share one band, or a single suite would add dozens of empty ones.
 const TOP_BAND = 20;
 const PRAISED_FROM_RATING = 4.7;
-const USUAL_LIFT = [0.7, 3] as const;
 
 const BANDS = Array.from({ length: TOP_BAND + 1 }, (_, band) => {
   const from = band * BAND_YUAN;
@@ -30,8 +29,8 @@ const BANDS = Array.from({ length: TOP_BAND + 1 }, (_, band) => {
 const PRICE_BAND = grouping(({ price }) =>
   price === null ? null : BANDS[Math.min(TOP_BAND, Math.floor(price / 100 / BAND_YUAN))],
 );
-const WEEKEND_RATIO = gauge(USUAL_LIFT, (hotel) => hotel.weekendRatio);
-const HOLIDAY_RATIO = gauge(USUAL_LIFT, (hotel) => hotel.holidayRatio);
+const WEEKEND_RATIO = gauge((hotel) => hotel.weekendRatio);
+const HOLIDAY_RATIO = gauge((hotel) => hotel.holidayRatio);
 const PRAISED = trait(({ rating }) => (rating === null ? null : rating >= PRAISED_FROM_RATING));
 const TIERED_BY_PRICE = trait((hotel) => hotel.tierOrigin === "price");
 

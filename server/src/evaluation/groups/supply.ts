@@ -28,7 +28,7 @@ type Id =
   | "homestays"
   | "ring_mix";
 
-const RATING = gauge([3, 5.01], (hotel) => hotel.rating);
+const RATING = gauge((hotel) => hotel.rating);
 const BRAND = grouping((hotel) => hotel.brand);
 const OWNER = grouping((hotel) => hotel.group ?? hotel.brand);
 const BRAND_ESTIMATED = trait((hotel) => hotel.brandEstimated);

@@ -35,7 +35,7 @@ function priceGain(hotel: Hotel, { first, last }: Window): number | null {
 
 const priceGainTo = monthly((month) => {
   const window = comparisonWindow(month, 1);
-  return gauge([0.6, 1.6], (hotel) => priceGain(hotel, window));
+  return gauge((hotel) => priceGain(hotel, window));
 });
 
 /** A hotel list stamps its prices on today's month, and a supplier's history often ends a little before. */

@@ -7,13 +7,13 @@ import { categorise, type Categories } from "../../market/snapshot/categories.ts
 import { UNKNOWN } from "../../market/snapshot/month-grid.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { memoised } from "../../memo.ts";
-import { BitPlanes, type Scale } from "./bit-planes.ts";
 import { wordsFor } from "./bits.ts";
+import { Ranking } from "./ranking.ts";
 
 /** Yes or no, a bit for each hotel. One for which it is unknown is on neither side. */
 export type Trait = (hotels: Hotel[]) => Record<"yes" | "no", Int32Array>;
 /** A figure that is never negative. */
-export type Gauge = (hotels: Hotel[]) => BitPlanes;
+export type Gauge = (hotels: Hotel[]) => Ranking;
 export type Grouping = (hotels: Hotel[]) => Categories;
 
 export const trait = (test: (hotel: Hotel) => boolean | null): Trait =>
@@ -28,13 +28,11 @@ export const trait = (test: (hotel: Hotel) => boolean | null): Trait =>
   });
 
 /** For values that the snapshot already holds side by side. */
-export const packedGauge = (
-  scale: Scale,
-  valuesOf: (hotels: Hotel[]) => BitPlanes["values"],
-): Gauge => memoised((hotels) => new BitPlanes(hotels.length, valuesOf(hotels), scale));
+export const packedGauge = (valuesOf: (hotels: Hotel[]) => Ranking["values"]): Gauge =>
+  memoised((hotels) => new Ranking(hotels.length, valuesOf(hotels)));
 
-export const gauge = (scale: Scale, pick: (hotel: Hotel) => number | null): Gauge =>
-  packedGauge(scale, (hotels) => new Float64Array(hotels.map((hotel) => pick(hotel) ?? UNKNOWN)));
+export const gauge = (pick: (hotel: Hotel) => number | null): Gauge =>
+  packedGauge((hotels) => new Float64Array(hotels.map((hotel) => pick(hotel) ?? UNKNOWN)));
 
 export const grouping = (nameOf: (hotel: Hotel) => string | null): Grouping =>
   memoised((hotels) => categorise(hotels.map(nameOf)));

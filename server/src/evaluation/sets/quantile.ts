@@ -1,10 +1,6 @@
-/** An exact quantile of chosen rows from several lists, found by halving them plane by plane. */
-import { valueAt } from "../../statistics.ts";
-import { PLANES, type BitPlanes } from "./bit-planes.ts";
-import { bitCount, lowestBit, type Bits } from "./bits.ts";
-
-// Picking among the last few values costs about this many words of a pass for each of them.
-const WORDS_PER_PICK = 5;
+/** An exact quantile of chosen rows from several lists, with no sorting. */
+import { countIn, type Bits } from "./bits.ts";
+import type { Ranking } from "./ranking.ts";
 
 export interface Quantile {
   /** NaN if no value is known. */
@@ -13,86 +9,85 @@ export interface Quantile {
   n: number;
 }
 
-/** One list's rows in a search. Those still in are `left`, which is as long as `words`. */
-export interface Search extends Bits {
-  left: Int32Array;
-}
+/** The values of one list's chosen rows, lowest first, read from the front. */
+export class Ascending {
+  readonly length: number;
+  /** How many have been read. */
+  taken = 0;
+  /** For each mark, how many chosen rows come before it; -1 until that is asked. */
+  private readonly counts: number[] = [0];
+  /** Where in the order the last walk ended, and how many chosen rows are before there. */
+  private position = 0;
+  private passed = 0;
 
-export const searchIn = ({ from, words }: Bits): Search => ({
-  from,
-  words,
-  left: new Int32Array(words.length),
-});
-
-/** Starts with those whose value is known, and counts them. */
-function start({ from, words, left }: Search, { bits }: BitPlanes): number {
-  let count = 0;
-  for (let at = 0; at < left.length; at++) {
-    count = (count + bitCount((left[at] = words[at] & bits[(from + at) | 0]))) | 0;
+  constructor(
+    private readonly chosen: Bits,
+    private readonly ranking: Ranking,
+  ) {
+    for (let mark = 1; mark <= ranking.marks; mark++) this.counts.push(-1);
+    this.length = this.countBefore(ranking.marks);
   }
-  return count;
-}
 
-/**
- * Leaves in those whose bit in plane `by` is set (with `flip` 0) or clear (with -1), and counts how
- * many of them have their bit in the next plane set.
- */
-function sift(
-  { from, left }: Search,
-  { bits, words }: BitPlanes,
-  by: number,
-  flip: number,
-): number {
-  const first = by * words + from;
-  let count = 0;
-  for (let at = 0; at < left.length; at++) {
-    const kept = left[at] & (bits[(first + at) | 0] ^ flip);
-    left[at] = kept;
-    count = (count + bitCount(kept & bits[(first + at + words) | 0])) | 0;
+  private countBefore(mark: number): number {
+    const { before, words } = this.ranking;
+    if (this.counts[mark] < 0) this.counts[mark] = countIn(this.chosen, before, (mark - 1) * words);
+    return this.counts[mark];
   }
-  return count;
-}
 
-/** Sifts once more, and adds the values of those who are left to `found`. */
-function collect(
-  { from, left }: Search,
-  { bits, words, values }: BitPlanes,
-  by: number,
-  flip: number,
-  found: number[],
-): void {
-  const first = by * words + from;
-  for (let at = 0; at < left.length; at++) {
-    for (let set = left[at] & (bits[(first + at) | 0] ^ flip); set !== 0; set &= (set - 1) | 0) {
-      found.push(values[((from + at) << 5) | lowestBit(set)]);
+  private lastMarkBefore(nth: number): number {
+    let mark = 0;
+    for (let step = this.ranking.marks >> 1; step > 0; step >>= 1) {
+      if (this.countBefore(mark + step) < nth) mark += step;
     }
+    return mark;
+  }
+
+  /** The nth lowest, from 1, or Infinity if there are fewer. */
+  nth(nth: number): number {
+    if (nth > this.length) return Infinity;
+    const { order, values } = this.ranking;
+    const { words } = this.chosen;
+    const mark = this.lastMarkBefore(nth);
+    const resumes = this.passed < nth && this.passed > this.counts[mark];
+    let position = resumes ? this.position : this.ranking.positionOf(mark);
+    let passed = resumes ? this.passed : this.counts[mark];
+    while (passed < nth) {
+      const row = order[position++];
+      passed += (words[row >> 5] >> row) & 1;
+    }
+    this.position = position;
+    this.passed = passed;
+    return values[order[position - 1]];
   }
 }
 
-/** `searches` and `planes` are side by side, one for each list. */
-export function quantileOf(searches: Search[], planes: BitPlanes[], fraction: number): Quantile {
+/** Takes the `count` lowest values that are left in the lists, and gives the highest of them. */
+function take(lists: Ascending[], count: number): number {
+  let highest = -Infinity;
+  for (let left = count; left > 0;) {
+    // The list that is lowest this far on can't have passed the value that is sought.
+    const step = Math.ceil(left / lists.length);
+    let leader = lists[0];
+    let lowest = Infinity;
+    for (const list of lists) {
+      const value = list.nth(list.taken + step);
+      if (value >= lowest) continue;
+      lowest = value;
+      leader = list;
+    }
+    leader.taken += step;
+    left -= step;
+    highest = Math.max(highest, lowest);
+  }
+  return highest;
+}
+
+export function quantileOf(lists: Ascending[], fraction: number): Quantile {
   let n = 0;
-  let words = 0;
-  for (let list = 0; list < searches.length; list++) {
-    n += start(searches[list], planes[list]);
-    words += searches[list].left.length;
-  }
-  let position = (n - 1) * fraction;
-  let plane = 0;
-  let flip = 0;
-  for (let count = n; plane + 1 < PLANES && count * WORDS_PER_PICK > words; plane++) {
-    let lower = count;
-    for (let list = 0; list < searches.length; list++)
-      lower -= sift(searches[list], planes[list], plane, flip);
-    const isHigher = position >= lower;
-    // The two ranks to interpolate between are on either side of this split.
-    if (!isHigher && position > lower - 1) break;
-    if (isHigher) position -= lower;
-    count = isHigher ? count - lower : lower;
-    flip = isHigher ? 0 : -1;
-  }
-  const found: number[] = [];
-  for (let list = 0; list < searches.length; list++)
-    collect(searches[list], planes[list], plane, flip, found);
-  return { value: n === 0 ? NaN : valueAt(found, position), n };
+  for (const list of lists) n += list.length;
+  if (n === 0) return { value: NaN, n };
+  const position = (n - 1) * fraction;
+  const below = take(lists, Math.floor(position) + 1);
+  const between = position % 1;
+  return { value: between === 0 ? below : below + (take(lists, 1) - below) * between, n };
 }

@@ -1,0 +1,44 @@
+/** One figure of a list's rows in order, with marks that let a search among some of them skip ahead. */
+import { wordsFor } from "./bits.ts";
+
+// More marks shorten a search's walk, and each takes a bit of memory for every row.
+const LONGEST_STRETCH = 256;
+const MOST_MARKS = 16;
+
+export class Ranking {
+  /** The rows whose value is known, lowest first. */
+  readonly order: Uint16Array | Int32Array;
+  /** A power of two. They cut the order into equal stretches: mark 0 is its start, and this one its end. */
+  readonly marks: number = 1;
+  readonly words: number;
+  /** For each mark but 0, `words` words with a bit for each row that comes before it. */
+  readonly before: Int32Array;
+
+  /** A value that is negative or absent is unknown. */
+  constructor(
+    rows: number,
+    readonly values: Int32Array | Float64Array,
+  ) {
+    const known: number[] = [];
+    for (let row = 0; row < rows; row++) if (values[row] >= 0) known.push(row);
+    known.sort((a, b) => values[a] - values[b]);
+    this.order = rows <= 2 ** 16 ? new Uint16Array(known) : new Int32Array(known);
+    while (this.marks < MOST_MARKS && this.marks * LONGEST_STRETCH < known.length) this.marks *= 2;
+    this.words = wordsFor(rows);
+    this.before = new Int32Array(this.marks * this.words);
+    const passed = new Int32Array(this.words);
+    for (let mark = 1, at = 0; mark <= this.marks; mark++) {
+      for (; at < this.positionOf(mark); at++) passed[known[at] >> 5] |= 1 << known[at];
+      this.before.set(passed, (mark - 1) * this.words);
+    }
+  }
+
+  positionOf(mark: number): number {
+    return Math.floor((mark * this.order.length) / this.marks);
+  }
+
+  /** A bit for each row whose value is known. */
+  get known(): Int32Array {
+    return this.before.subarray((this.marks - 1) * this.words);
+  }
+}
