@@ -27,6 +27,8 @@ test("the log shrinks again within a minute of a large write", async () => {
     sql`create table probe as select repeat('x', 1000) from generate_series(1, 50000)`,
   );
   expect(segments().length).toBeGreaterThan(2);
+  // Near a segment's end, a checkpoint also makes the next one.
+  await db.execute(sql`select pg_switch_wal()`);
   vi.advanceTimersByTime(60_000).useRealTimers();
   await expect.poll(() => segments().length).toBe(1);
   await close();
