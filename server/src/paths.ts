@@ -6,5 +6,6 @@ const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`
 
 export const MIGRATIONS_DIR = fromRoot("server/drizzle");
 export const ASSETS_DIR = fromRoot("server/assets");
+export const WORKBOOK_READER = fromRoot("server/threads/read-workbook.mjs");
 export const APP_BUILD_DIR = fromRoot("mobile/dist");
 export const CONSOLE_BUILD_DIR = fromRoot("admin/dist");

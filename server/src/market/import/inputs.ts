@@ -126,6 +126,17 @@ function refuseUnitInTitle(file: InputFile, { title = "" }: Sheet): void {
   });
 }
 
+function refuseMergedTotals(file: InputFile, sheet: Sheet, columns: Column[]): void {
+  const totals = columns.filter(({ field }) => field.read.addsUp).map(({ index }) => index);
+  const merged = sheet.merged?.find(({ column }) => totals.includes(column));
+  if (!merged) return;
+  const [header, row] = [sheet.header[merged.column], merged.row];
+  throw refuseFile(file, {
+    en: `"${header}" has a merged cell at row ${row}, which could be each row's figure or their total. Unmerge it, and give each row its own.`,
+    zh: `“${header}”列第 ${row} 行是合并单元格，无法判断是每行的数值还是合计。请取消合并，并逐行填写。`,
+  });
+}
+
 export async function openInput(file: InputFile, options: ImportOptions): Promise<Input> {
   const { sha256, sheets, sheet } = await openSheet(file, options);
   refuseRivalSheets(file, options, sheets);
@@ -142,6 +153,7 @@ export async function openInput(file: InputFile, options: ImportOptions): Promis
     throw refuseFile(file, NEEDS_DATUM);
   }
   const columns = matched.filter(({ key }) => inUse.includes(key));
+  refuseMergedTotals(file, sheet, columns);
   return {
     ...file,
     sheet,

@@ -22,10 +22,6 @@ const TOO_WIDE = new Misread(
   "has more cells than the header; a value that holds the separator needs quotation marks",
   "单元格比表头多；含分隔符的值需要加引号",
 );
-const EMPTY_OR_MERGED = new Misread(
-  "is empty; if it is part of a merged cell, unmerge that and fill in every row",
-  "不能为空；若是合并单元格，请取消合并并填写每一行",
-);
 const LONE_CELL = new Misread(
   "has only one cell filled; if it is a note or a heading, remove the row",
   "只有一个单元格有内容；若是注释或小标题，请删去该行",
@@ -39,11 +35,10 @@ function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields>
   }
   const values: Record<string, unknown> = {};
   const faults: Misread[] = [];
-  const empty = sheet.name ? EMPTY_OR_MERGED : EMPTY_CELL;
   for (const { key, field, index, exponent } of columns) {
     const cell = cleanCell(cells[index] ?? "");
     const value =
-      (cell ? field.read(cell, exponent) : null) ?? (field.required ? empty : undefined);
+      (cell ? field.read(cell, exponent) : null) ?? (field.required ? EMPTY_CELL : undefined);
     if (value instanceof Misread) faults.push(value.blaming(key));
     else values[key] = value;
   }

@@ -24,7 +24,14 @@ export class Misread {
  * Reads a cell that isn't empty. Null means that it says "unknown". `exponent` is the power of ten
  * of a unit in the header, 4 for 万元.
  */
-export type CellReader<Value> = (text: string, exponent: number) => Value | null | Misread;
+export interface CellReader<Value> {
+  (text: string, exponent: number): Value | null | Misread;
+  /** It reads figures that add up over rows, as nights do and prices don't. */
+  addsUp?: boolean;
+}
+
+export const addingUp = <Value>(read: CellReader<Value>): CellReader<Value> =>
+  Object.assign(read, { addsUp: true });
 
 const PLAIN_NUMBER = /^[\d.]+$/;
 const EMPTY = /^(?:[-–—－/]*|\[\]|暂无.{0,4}|无|未知|不详|#?n\/a|na|nan|null|none|\\N)$/i;

@@ -1,5 +1,5 @@
 import { formatNumber, type Point } from "@hotel-invest/common";
-import { type CellReader, Misread } from "./cell.ts";
+import { addingUp, type CellReader, Misread } from "./cell.ts";
 
 /** Powers of ten. */
 export const MULTIPLIERS: Record<string, number> = { 千: 3, 万: 4, 百万: 6, 亿: 8 };
@@ -69,19 +69,24 @@ const unambiguous =
 
 /** Booking and map sites write 0 where they have no price, rating or room count. */
 export const zeroIsUnknown = (read: CellReader<number>): CellReader<number> =>
-  refined(read, (value) => value || null);
+  Object.assign(
+    refined(read, (value) => value || null),
+    { addsUp: read.addsUp },
+  );
 
 const COUNTED = "间夜?|间客?房|人次?|[晚个条张床家名位]|rooms?|nights?|people|beds?";
 
 export const count = (max: number): CellReader<number> =>
-  refined(unambiguous(upTo(max, quantity({ after: COUNTED }))), (value) =>
-    Number.isInteger(value) ? value : NOT_WHOLE,
+  addingUp(
+    refined(unambiguous(upTo(max, quantity({ after: COUNTED }))), (value) =>
+      Number.isInteger(value) ? value : NOT_WHOLE,
+    ),
   );
 
 /** Head counts are often modelled, and so come with fractions. */
-export const headCount = refined(upTo(1e8, quantity({ after: COUNTED })), Math.round);
+export const headCount = addingUp(refined(upTo(1e8, quantity({ after: COUNTED })), Math.round));
 
-export const size = upTo(1e10, quantity({ after: `${COUNTED}|m2|sqm|平方米|平米?` }));
+export const size = addingUp(upTo(1e10, quantity({ after: `${COUNTED}|m2|sqm|平方米|平米?` })));
 
 const yuan = quantity({
   before: "¥|rmb|cny",
@@ -93,7 +98,7 @@ const yuan = quantity({
 const money = (maxCents: number): CellReader<number> =>
   refined(unambiguous(upTo(maxCents, yuan, 100)), Math.round);
 
-export const amount = money(1e13);
+export const amount = addingUp(money(1e13));
 export const price = zeroIsUnknown(money(1e8));
 export const rating = zeroIsUnknown(upTo(5, quantity({ after: "分|/ ?5(?:\\.0)?分?" })));
 

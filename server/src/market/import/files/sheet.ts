@@ -18,9 +18,17 @@ export interface Heading {
   title?: string;
 }
 
+/** `column` is a position in the header, and `row` the cell's first, as a spreadsheet numbers it. */
+export interface MergedCell {
+  column: number;
+  row: number;
+}
+
 export interface Sheet extends Heading {
   /** Only a workbook's sheets have one. */
   name?: string;
+  /** Cells below the header whose value `rows` repeats for each row that they span. */
+  merged?: MergedCell[];
   /** Every row below the header, empty ones too. May be read more than once. */
   rows(onProgress?: (share: number) => void): AsyncIterable<string[]> | Iterable<string[]>;
 }

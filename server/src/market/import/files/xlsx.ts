@@ -1,59 +1,43 @@
-import type { Readable } from "node:stream";
-import readWorkbook, { type Row } from "read-excel-file/node";
-import { openPromise as openZip } from "yauzl";
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import type { Row } from "read-excel-file/node";
+import { WORKBOOK_READER } from "../../../paths.ts";
 import { MarketRefusal } from "../../store/refusal.ts";
 import {
   findHeading,
   HEADER_WINDOW,
   type InputFile,
   type KnowsHeader,
+  type MergedCell,
   refuseFile,
   rowsOf,
   type Sheet,
 } from "./sheet.ts";
+import { type Merge, readLayout } from "./xlsx-layout.ts";
 
-const MAX_ROWS = 200_000;
-const MAX_UNPACKED_BYTES = 200 * 2 ** 20;
-/** The reader fills in every cell up to the last row and column, however few have a value. */
-const MAX_CELLS = 20_000_000;
-
-const TOO_LARGE = {
-  en: "an xlsx file may have 200,000 rows and 200 MB unpacked. Save it as CSV, which may be 1 GB.",
-  zh: "xlsx 文件最多 20 万行、解压后 200 MB。请另存为 CSV 后导入。",
-};
 const UNREADABLE = {
   en: "this is not an xlsx file that can be read. Open it in Excel or WPS and save it as xlsx or CSV.",
   zh: "无法读取此 xlsx 文件。请用 Excel 或 WPS 打开，另存为 xlsx 或 CSV。",
 };
 
-const CELL_WITH_VALUE = /<(?:\w+:)?c\b[^<>]*? r="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
-const columnNumber = (letters: string): number =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+/** A sheet that holds only a chart has no `data`. */
+type Workbook = { sheet: string; data?: Row[] }[];
 
-async function fitsLimits(worksheet: Readable): Promise<boolean> {
-  let [rows, columns] = [0, 0];
-  for await (const xml of worksheet.setEncoding("latin1") as AsyncIterable<string>) {
-    for (const [, letters, row] of xml.matchAll(CELL_WITH_VALUE)) {
-      rows = Math.max(rows, Number(row));
-      columns = Math.max(columns, columnNumber(letters));
-    }
-    if (rows > MAX_ROWS + 1 || rows * columns > MAX_CELLS) return false;
-  }
-  return true;
+async function readWorkbook(file: InputFile): Promise<[Merge[][], Workbook]> {
+  const merges = await readLayout(file);
+  const [workbook] = await once(new Worker(WORKBOOK_READER, { workerData: file.path }), "message");
+  return [merges, workbook];
 }
 
-/** The reader holds a whole workbook in memory, so its size is found out first, by streaming. */
-async function refuseIfTooLarge(file: InputFile): Promise<void> {
-  const zip = await openZip(file.path);
-  let unpacked = 0;
-  for await (const entry of zip.eachEntry()) {
-    unpacked += entry.uncompressedSize;
-    if (unpacked > MAX_UNPACKED_BYTES) throw refuseFile(file, TOO_LARGE);
-    if (!entry.fileName.endsWith(".xml")) continue;
-    if (!(await fitsLimits(await zip.openReadStreamPromise(entry)))) {
-      throw refuseFile(file, TOO_LARGE);
-    }
-  }
+/** Gives a merged cell's value to each row that it spans, except one that holds nothing else. */
+function fillDown(rows: Row[], { column, top, bottom }: Merge): MergedCell[] {
+  const value = rows[top]?.[column] ?? null;
+  if (value === null) return [];
+  const lacking = rows
+    .slice(top + 1, bottom + 1)
+    .filter((row) => row[column] === null && row.some((cell) => cell !== null));
+  for (const row of lacking) row[column] = value;
+  return lacking.length > 0 ? [{ column, row: top + 1 }] : [];
 }
 
 // A date cell has no time zone. The reader gives its digits as UTC.
@@ -63,15 +47,14 @@ const toCells = (row: Row): string[] =>
   );
 
 export async function openXlsx(file: InputFile, knows: KnowsHeader): Promise<Sheet[]> {
-  const workbook = await refuseIfTooLarge(file)
-    .then(() => readWorkbook(file.path))
-    .catch((error: unknown) => {
-      throw error instanceof MarketRefusal ? error : refuseFile(file, UNREADABLE);
-    });
-  return workbook.flatMap(({ sheet: name, data }) => {
+  const [merges, workbook] = await readWorkbook(file).catch((error: unknown) => {
+    throw error instanceof MarketRefusal ? error : refuseFile(file, UNREADABLE);
+  });
+  return workbook.flatMap(({ sheet: name, data = [] }, at) => {
+    const filled = (merges.at(at) ?? []).flatMap((merge) => fillDown(data, merge));
     const heading = findHeading(data.slice(0, HEADER_WINDOW).map(toCells), knows);
-    return heading
-      ? { ...heading, name, rows: rowsOf(data.slice(heading.headerRow), toCells) }
-      : [];
+    if (!heading) return [];
+    const merged = filled.filter(({ row }) => row > heading.headerRow);
+    return { ...heading, name, merged, rows: rowsOf(data.slice(heading.headerRow), toCells) };
   });
 }
