@@ -1,7 +1,9 @@
 import type { MarketTable } from "@hotel-invest/common/market";
 import { boundariesSpec } from "./boundaries.ts";
 import { brandsSpec } from "./brands.ts";
-import { costsSpec, guestsSpec, hotelMonthsSpec } from "./hotel-figures.ts";
+import { costsSpec } from "./costs.ts";
+import { guestsSpec } from "./guests.ts";
+import { hotelMonthsSpec } from "./hotel-months.ts";
 import { hotelsSpec } from "./hotels.ts";
 import { populationSpec } from "./population.ts";
 import { companiesSpec, placesSpec } from "./sites.ts";

@@ -1,27 +1,16 @@
-/** The tables whose rows are about one hotel and one period. */
 import { sql, type SQL } from "drizzle-orm";
 import { availableNights } from "../../blocks/block-sums.ts";
 import { hotelMonths, hotels } from "../../market.table.ts";
 import { onlyColumns, prepareChanges } from "../../store/changes.ts";
-import { identifier, Misread, text, wordKey } from "../cells/cell.ts";
-import { reportMonth, year } from "../cells/dates.ts";
+import { Misread } from "../cells/cell.ts";
 import { amount, count, price } from "../cells/numbers.ts";
-import { originReader } from "../cells/origins.ts";
-import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
-import { optional, required } from "../fields.ts";
-import { costFault, guestYearFault, monthFault } from "./figure-faults.ts";
+import { optional } from "../fields.ts";
+import { monthFault } from "./figure-faults.ts";
 import { rowsOfHotels } from "./hotel-identity.ts";
+import { hotelId, month, nights } from "./hotel-period.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
-
-const hotelId = required(
-  "hotel_id 酒店ID 酒店编号 酒店代码 门店编号 门店ID id 编号",
-  identifier,
-  "H001",
-);
-const month = required("month 月份 年月 统计月份 月 日期 时间 date period", reportMonth, "2026-03");
-const nights = count(1_000_000);
 
 /** Staged rows that meet `condition`, on `sold` and `nights` as they would be once stored. */
 const monthsWhere =
@@ -130,57 +119,4 @@ export const hotelMonthsSpec = tableSpec({
     await prepareLatestPrices(context);
     return [hotelMonths, hotels];
   },
-});
-
-export const guestsSpec = tableSpec({
-  fields: {
-    hotelId,
-    year: required("year 年份 年度 年", year, "2025"),
-    dim: required("dim 维度 类别 dimension", guestDim, "客源地"),
-    value: required("value 取值 值 分类 项目", text(60), "杭州"),
-    nights: required("nights 间夜数 间夜 间夜量 房晚 room_nights", nights, "1800"),
-  },
-  period: "year",
-  async rowMaker(context) {
-    const readers = { ...GUEST_VALUE_READERS, origin: originReader(context.geography) };
-    return rowsOfHotels(context, (values) => {
-      const fault = guestYearFault(values.year);
-      if (fault) return fault;
-      const value = readers[values.dim](values.value, 0);
-      if (value instanceof Misread) return value.blaming("value");
-      return { ...values, value, spelling: wordKey(values.value) };
-    });
-  },
-  // A row given twice counts once, but 携程 and 美团 add up to the OTA channel.
-  collapses: [
-    { by: ["hotel_id", "year", "dim", "value", "spelling"], strict: true },
-    { by: ["hotel_id", "year", "dim", "value"], combine: { nights: sql`sum(nights)` } },
-  ],
-});
-
-const costFields = {
-  rent: optional("rent 租金 房租 物业租金", amount, "180000"),
-  staff: optional("staff 人工 人工成本 人力成本 工资 人力 labour labor payroll", amount, "130000"),
-  energy: optional("energy 能耗 水电 水电费 能源 能耗成本 utilities", amount, "45000"),
-  supplies: optional("supplies 物耗 物料消耗 易耗品 耗材 客用品", amount, "52000"),
-  marketing: optional("marketing 营销 营销费用 营销费 推广费 销售费用", amount, "60000"),
-  franchise: optional("franchise 加盟费 加盟管理费 品牌管理费 管理费", amount, "48000"),
-  other: optional("other 其他 其他成本 其他费用 其它", amount, "30000"),
-};
-
-export const costsSpec = tableSpec({
-  fields: {
-    hotelId,
-    month,
-    revenue: required(
-      "revenue 营业收入 营收 总收入 总营收 收入 营业额 total_revenue",
-      amount,
-      "820000",
-    ),
-    ...costFields,
-  },
-  needsOneOf: Object.keys(costFields).map((key) => [key]),
-  period: "month",
-  rowMaker: async (context) => rowsOfHotels(context, (values) => costFault(values) ?? values),
-  collapses: [{ by: ["hotel_id", "month"], strict: true }],
 });
