@@ -483,8 +483,10 @@ CREATE TABLE "guests" (
 	"year" smallint NOT NULL,
 	"dim" text NOT NULL,
 	"value" text NOT NULL,
+	"spelling" text DEFAULT '' NOT NULL,
+	"is_part" boolean DEFAULT false NOT NULL,
 	"nights" integer NOT NULL,
-	CONSTRAINT "guests_hotel_id_year_dim_value_pk" PRIMARY KEY("hotel_id","year","dim","value")
+	CONSTRAINT "guests_pk" PRIMARY KEY("hotel_id","year","dim","value","spelling")
 );
 --> statement-breakpoint
 CREATE TABLE "hotel_months" (
@@ -577,6 +579,11 @@ CREATE TABLE "hotel_ids" (
 	"source" text NOT NULL,
 	"source_id" text NOT NULL,
 	CONSTRAINT "hotel_ids_hotel_id_source_source_id_pk" PRIMARY KEY("hotel_id","source","source_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hotel_sightings" (
+	"hotel_id" integer PRIMARY KEY NOT NULL,
+	"month" smallint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "import_journal" (

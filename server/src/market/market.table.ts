@@ -82,7 +82,7 @@ export const hotelMonths = pgTable(
   (table) => [primaryKey({ columns: [table.hotelId, table.month] })],
 );
 
-/** Confidential. */
+/** Confidential. A value has a row for each spelling, so that 美团 can be corrected without 携程. */
 export const guests = pgTable(
   "guests",
   {
@@ -90,9 +90,14 @@ export const guests = pgTable(
     year: smallint().notNull(),
     dim: text({ enum: GUEST_DIMS }).notNull(),
     value: text().notNull(),
+    spelling: text().notNull().default(""),
+    /** Whether the spelling names only a part of the value, as 美团 does of the OTA channel. */
+    isPart: boolean().notNull().default(false),
     nights: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.hotelId, table.year, table.dim, table.value] })],
+  ({ hotelId, year, dim, value, spelling }) => [
+    primaryKey({ name: "guests_pk", columns: [hotelId, year, dim, value, spelling] }),
+  ],
 );
 
 /** Confidential. */

@@ -91,6 +91,8 @@ async function stageRows(
   job.onProgress?.("comparing", BEGINS_AT.comparing);
   for (const { fault, lines } of spec.checks ?? []) await staging.reject(lines(context), fault);
   for (const collapse of spec.collapses) await staging.collapse(collapse);
+  for (const { fault, lines } of spec.finalChecks ?? [])
+    await staging.reject(lines(context), fault);
   return faults;
 }
 

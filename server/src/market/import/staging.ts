@@ -9,7 +9,7 @@ import { Misread } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
 import type { Collapse, StagedRow } from "./tables/table-spec.ts";
 
-const EXTRA_TYPES = { line: "integer", city: "text", spelling: "text" };
+const EXTRA_TYPES = { line: "integer", city: "text", gone: "boolean" };
 
 export class Staging {
   private readonly types: Record<string, string>;

@@ -109,3 +109,14 @@ export async function applyChanges(tx: Database, table: PgTable, journal: Journa
   );
   await analyzeIfMuchChanged(tx, table, changes);
 }
+
+/** Deletes the rows that meet `condition`, so that `undo` can put them back. */
+export async function removeRows(
+  tx: Database,
+  table: PgTable,
+  condition: SQL,
+  journal: Journal,
+): Promise<void> {
+  await journal(table, "replaced", sql`select * from ${table} where ${condition}`);
+  await tx.execute(sql`delete from ${table} where ${condition}`);
+}

@@ -45,3 +45,12 @@ export const hotelIds = pgTable(
     index().on(table.sourceId),
   ],
 );
+
+/**
+ * The latest month for which a `hotels` file described each hotel. Kept apart from the hotel, which
+ * would otherwise change with every monthly snapshot.
+ */
+export const hotelSightings = pgTable("hotel_sightings", {
+  hotelId: integer().primaryKey(),
+  month: month().notNull(),
+});

@@ -4,7 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
 import { blockCosts, blockGuests, blockMembers, blockMonths, blocks } from "../blocks.table.ts";
 import { cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
-import { hotelIds, importJournal, imports } from "./imports.table.ts";
+import { hotelIds, hotelSightings, importJournal, imports } from "./imports.table.ts";
 import { isEmbedded } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
 import { MARKET_DATA } from "./rows.ts";
@@ -16,6 +16,7 @@ export const JOURNALLED_TABLES = [
   blocks,
   blockMembers,
   hotelIds,
+  hotelSightings,
 ];
 
 const HOLDS_SAMPLE = {

@@ -1,10 +1,14 @@
 import { sql } from "drizzle-orm";
-import { Misread, text, wordKey } from "../cells/cell.ts";
+import { guests } from "../../market.table.ts";
+import { prepareChanges } from "../../store/changes.ts";
+import { EMPTY_CELL, Misread, text } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
 import { originReader } from "../cells/origins.ts";
 import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
 import { required } from "../fields.ts";
 import { guestYearFault } from "./figure-faults.ts";
+import { dropReplacedSpellings, findReplacedSpellings, SPELLING_CHECKS } from "./guest-merging.ts";
+import { spellingOf } from "./guest-spellings.ts";
 import { rowsOfHotels } from "./hotel-identity.ts";
 import { hotelId, nights } from "./hotel-period.ts";
 import { tableSpec } from "./table-spec.ts";
@@ -23,14 +27,17 @@ export const guestsSpec = tableSpec({
     return rowsOfHotels(context, (values) => {
       const fault = guestYearFault(values.year);
       if (fault) return fault;
-      const value = readers[values.dim](values.value, 0);
+      const value = readers[values.dim](values.value, 0) ?? EMPTY_CELL;
       if (value instanceof Misread) return value.blaming("value");
-      return { ...values, value, spelling: wordKey(values.value) };
+      return { ...values, value, ...spellingOf(values.value, value, context.geography) };
     });
   },
-  // A row given twice counts once, but 携程 and 美团 add up to the OTA channel.
-  collapses: [
-    { by: ["hotel_id", "year", "dim", "value", "spelling"], strict: true },
-    { by: ["hotel_id", "year", "dim", "value"], combine: { nights: sql`sum(nights)` } },
-  ],
+  collapses: [{ by: ["hotel_id", "year", "dim", "value", "spelling"], strict: true }],
+  finalChecks: SPELLING_CHECKS,
+  finish: dropReplacedSpellings,
+  async prepare(context) {
+    await findReplacedSpellings(context);
+    await prepareChanges(context, guests, sql`table staged`);
+    return [guests];
+  },
 });

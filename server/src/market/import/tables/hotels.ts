@@ -2,14 +2,15 @@ import { formatNumber } from "@hotel-invest/common";
 import { sql, type SQL } from "drizzle-orm";
 import { queryRows } from "../../../db/database.ts";
 import { hotelMonths, hotels } from "../../market.table.ts";
-import { changesTo, onlyColumns, prepareChanges } from "../../store/changes.ts";
-import { hotelIds } from "../../store/imports.table.ts";
+import { changesTo, onlyColumns, prepareChanges, removeRows } from "../../store/changes.ts";
+import { hotelIds, hotelSightings } from "../../store/imports.table.ts";
 import { recogniseChain } from "../brands/recognise-chain.ts";
 import { identifier, Misread, text } from "../cells/cell.ts";
 import { eventMonth } from "../cells/dates.ts";
 import { count, price, rating, zeroIsUnknown } from "../cells/numbers.ts";
 import { hotelKind, hotelStatus, tier } from "../cells/words.ts";
 import { optional, required } from "../fields.ts";
+import { prepareSightings, trimOlderRows } from "./hotel-backfill.ts";
 import { hotelMatcher } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
@@ -176,6 +177,7 @@ export const hotelsSpec = tableSpec({
     },
   ],
   async prepare(context) {
+    await trimOlderRows(context);
     await prepareHotels(context);
     await noteEstimates(context);
     await noteLackOfPrices(context);
@@ -191,7 +193,8 @@ export const hotelsSpec = tableSpec({
       sql`select ${onlyColumns(hotelMonths, price)} from staged where list_price is not null`,
     );
     await prepareChanges(context, hotelIds, GIVEN_IDS);
-    return [hotels, hotelMonths, hotelIds];
+    await prepareSightings(context);
+    return [hotels, hotelMonths, hotelIds, hotelSightings];
   },
   /** A source that renumbers a hotel no longer means it by the old number. */
   async finish(tx, journal) {
@@ -199,9 +202,11 @@ export const hotelsSpec = tableSpec({
       with given as (${GIVEN_IDS})
       select * from ${hotelIds} where (hotel_id, source) in (select hotel_id, source from given)
       except table given`);
-    await journal(hotelIds, "replaced", sql`table dropped_ids`);
-    await tx.execute(
-      sql`delete from ${hotelIds} where (hotel_id, source, source_id) in (table dropped_ids)`,
+    await removeRows(
+      tx,
+      hotelIds,
+      sql`(hotel_id, source, source_id) in (table dropped_ids)`,
+      journal,
     );
   },
 });

@@ -27,8 +27,8 @@ export interface FileContext {
   has(key: string): boolean;
 }
 
-/** A stored row's properties, its key among them, and the `city` that it counts for. */
-export type StagedRow = object & { city?: string; spelling?: string };
+/** A stored row's properties, its key among them, the `city` that it counts for, and if it is `gone`. */
+export type StagedRow = object & { city?: string; gone?: boolean };
 
 /** How staged rows that agree on `by` become one. */
 export interface Collapse {
@@ -37,6 +37,11 @@ export interface Collapse {
   combine?: Record<string, SQL>;
   /** Whether differing values in any other column are a fault. */
   strict?: boolean;
+}
+
+export interface Check {
+  fault: Misread;
+  lines(context: ImportContext): SQL;
 }
 
 export interface TableSpec<Declared extends Fields = Fields> {
@@ -50,7 +55,9 @@ export interface TableSpec<Declared extends Fields = Fields> {
   rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
   collapses: Collapse[];
   /** Faults that show only beside stored rows. `lines` selects `line` from `staged`. */
-  checks?: { fault: Misread; lines(context: ImportContext): SQL }[];
+  checks?: Check[];
+  /** The same, for those that need the repeats merged first. */
+  finalChecks?: Check[];
   /** Prepares the changes, if more than `staged` is merged in. Gives the tables that change. */
   prepare?(context: ImportContext): Promise<PgTable[]>;
   /** Runs in the import's transaction, once the changes are applied. */
