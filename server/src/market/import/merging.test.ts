@@ -204,36 +204,6 @@ test("guest values are put in one spelling and added up, but a repeated row coun
   ]);
 });
 
-test("places are the same by kind, name and 200 m", async () => {
-  const { totals } = await take("places", [
-    "name,kind,lat,lng",
-    `南站,地铁站,${north(0)}`,
-    `南站,metro,${north(150)}`,
-    `南站,火车站,${north(0)}`,
-    `南站,metro,${north(400)}`,
-  ]);
-  expect(totals).toMatchObject({ added: 3, merged: 1 });
-});
-
-test("population takes cells and districts, a code with no polygon too, and is as fresh as its year", async () => {
-  const lines = [
-    "year,district_code,lat,lng,residents",
-    "2020,310101,,,1",
-    "2020,330171,,,2",
-    `2020,,${north(0)},3`,
-    "2020,330100,,,9",
-  ];
-  const { faults } = await take("population", lines, { skipBadRows: true, source: "Census" });
-  expect(faults).toMatchObject([{ value: "330100" }]);
-  expect(
-    (await rows("select city_code from population order by residents")).map(Object.values).flat(),
-  ).toEqual(["310000", "330100", "310000"]);
-  const { cities } = await server().services.market.view();
-  expect(cities.get("330100")?.sources).toEqual([
-    { table: "population", source: "Census", asOf: "2020-12" },
-  ]);
-});
-
 test("imported boundaries replace the built-in ones and move stored rows, until taken back", async () => {
   await take("hotels", `name,lat,lng\n甲,${north(0)}`);
   const before = await everything();

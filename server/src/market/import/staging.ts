@@ -7,7 +7,7 @@ import { type Database, queryRows } from "../../db/database.ts";
 import { columnNames, isAnyOf, nameList } from "../../db/sql-parts.ts";
 import { Misread } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
-import type { Collapse, StagedRow } from "./tables/table-spec.ts";
+import { type Collapse, firstOf, type StagedRow } from "./tables/table-spec.ts";
 
 const EXTRA_TYPES = { line: "integer", city: "text", gone: "boolean" };
 
@@ -85,9 +85,7 @@ export class Staging {
     await this.db.execute(sql`analyze repeated (${key})`);
     if (strict) await this.rejectConflicts(collapse);
     const names = [...columnNames(this.table), ...Object.keys(EXTRA_TYPES)];
-    const first = (name: string): SQL =>
-      sql.raw(`(array_agg("${name}" order by line) filter (where "${name}" is not null))[1]`);
-    const values = names.map((name) => combine[name] ?? first(name));
+    const values = names.map((name) => combine[name] ?? firstOf(name));
     await this.db.execute(sql`
       insert into staged (${nameList(names)}, merged)
       select ${sql.join(values, sql`, `)}, sum(merged + 1) - 1 from repeated group by ${key}`);

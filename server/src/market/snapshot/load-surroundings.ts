@@ -6,6 +6,7 @@ import type { Database } from "../../db/database.ts";
 import { groupBy } from "../../statistics.ts";
 import { companies, places, population } from "../market.table.ts";
 import { categorise } from "./categories.ts";
+import { latestCells } from "./latest-cells.ts";
 import { Located, PointIndex } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
 import type { CitySnapshot, Companies, People, Place, PlacesByKind } from "./snapshot.ts";
@@ -34,12 +35,9 @@ const toPeople = (row: PopulationRow): People & Point => ({
   incomeHigh: row.incomeHigh,
 });
 
-/** `rows` are newest first. Each cell or district keeps its latest year, and last year's residents. */
-function latestYears(
-  rows: PopulationRow[],
-  keyOf: (row: PopulationRow) => string | null,
-): (People & Point)[] {
-  return [...groupBy(rows, keyOf).values()].map(([latest, before]) => {
+/** `rows` are newest first. Each district keeps its latest year, and last year's residents. */
+function latestYears(rows: PopulationRow[]): People[] {
+  return [...groupBy(rows, (row) => row.districtCode).values()].map(([latest, before]) => {
     const people = toPeople(latest);
     if (before?.year === latest.year - 1) people.residentsYearBefore = before.residents;
     return people;
@@ -55,15 +53,9 @@ export async function loadPeople(
     .from(population)
     .where(eq(population.cityCode, cityCode))
     .orderBy(desc(population.year), population.id);
-  const cellRows = rows.filter((row) => row.lat !== null);
-  // A supplier's grid may shift between years, so older cells would count people twice.
-  const cells = latestYears(cellRows, ({ lat, lng }) => `${lat},${lng}`).filter(
-    ({ year }) => year === cellRows[0].year,
-  );
-  const districtRows = rows.filter((row) => row.lat === null);
   return {
-    cells: new Located(cells),
-    districts: latestYears(districtRows, (row) => row.districtCode),
+    cells: new Located(latestCells(rows.filter((row) => row.lat !== null).map(toPeople))),
+    districts: latestYears(rows.filter((row) => row.lat === null)),
   };
 }
 

@@ -4,25 +4,15 @@ import { queryRows } from "../../../db/database.ts";
 import type { Geography } from "../../../geo/geography.ts";
 import { population } from "../../market.table.ts";
 import { prepareChanges } from "../../store/changes.ts";
-import { firstFreeId } from "../../store/ids.ts";
 import { areaCode } from "../cells/area-code.ts";
 import { Misread } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
 import { headCount } from "../cells/numbers.ts";
 import { type Field, optional, required, type ValuesOf } from "../fields.ts";
+import { districtFault } from "./lost-units.ts";
+import { type Area, areaMatcher } from "./population-identity.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
-import { lookUpIn } from "./stored-rows.ts";
-import { type ImportContext, tableSpec } from "./table-spec.ts";
-
-interface Area {
-  lat: number | null;
-  lng: number | null;
-  cityCode: string;
-  districtCode: string | null;
-}
-
-const keyOf = (year: number, { lat, lng, districtCode }: Area): string =>
-  lat === null ? `${year} ${districtCode}` : `${year} ${lat} ${lng}`;
+import { firstOf, type ImportContext, tableSpec } from "./table-spec.ts";
 
 const ageBand = (band: string, example: string): Field<number, false> =>
   optional(`age_${band.replace("-", "_")} ${band}岁 ${band}岁人口 ${band}`, headCount, example);
@@ -43,12 +33,12 @@ function wholeDistrict(districtCode: string, geography: Geography): Area | Misre
 }
 
 function areaOf(
-  values: ValuesOf<typeof POSITION_FIELDS> & { districtCode?: string },
+  values: ValuesOf<typeof POSITION_FIELDS> & { districtCode?: string; residents?: number },
   context: ImportContext,
 ): Area | Misread {
-  const { lat, lng, lngLat, latLng, districtCode } = values;
+  const { lat, lng, lngLat, latLng, districtCode, residents } = values;
   return districtCode && (lat ?? lng ?? lngLat ?? latLng) === undefined
-    ? wholeDistrict(districtCode, context.geography)
+    ? (districtFault(districtCode, residents) ?? wholeDistrict(districtCode, context.geography))
     : place(values, context);
 }
 
@@ -100,14 +90,7 @@ export const populationSpec = tableSpec({
   needsOneOf: [...POSITION_FORMS, ["districtCode"]],
   period: "year",
   async rowMaker(context) {
-    const ids = new Map<string, number>();
-    const lookUpCities = lookUpIn<Area & { id: number; year: number }>(
-      context.db,
-      sql`select city_code as key, id, year, lat, lng, district_code as "districtCode"
-        from ${context.stored(population)} area`,
-      (stored) => ids.set(keyOf(stored.year, stored), stored.id),
-    );
-    let nextId = await firstFreeId(context.db, population);
+    const { lookUpCities, idOf } = await areaMatcher(context);
     return async (batch) => {
       const areas = batch.map((values) => areaOf(values, context));
       await lookUpCities(
@@ -115,13 +98,22 @@ export const populationSpec = tableSpec({
       );
       return areas.map((area, at) => {
         if (area instanceof Misread) return area;
-        const key = keyOf(batch[at].year, area);
-        if (!ids.has(key)) ids.set(key, nextId++);
-        return Object.assign(batch[at], area, { id: ids.get(key), city: area.cityCode });
+        const row = Object.assign(batch[at], area, { city: area.cityCode });
+        const id = idOf(row);
+        return id instanceof Misread ? id : Object.assign(row, { id });
       });
     };
   },
-  collapses: [{ by: ["id"], strict: true }],
+  // Repeats of a cell may differ a little in their centres, but not in their figures.
+  collapses: [
+    {
+      by: ["id"],
+      strict: true,
+      combine: Object.fromEntries(
+        ["lat", "lng", "district_code"].map((name) => [name, firstOf(name)]),
+      ),
+    },
+  ],
   async prepare(context) {
     await noteUnknownDistricts(context);
     await prepareChanges(context, population, sql`table staged`);

@@ -3,7 +3,7 @@
  * their key, put in the temporary table `staged`, merged where they repeat, and then applied.
  */
 import type { Datum, Month, Wording } from "@hotel-invest/common";
-import type { SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../../../db/database.ts";
 import type { Geography } from "../../../geo/geography.ts";
@@ -38,6 +38,9 @@ export interface Collapse {
   /** Whether differing values in any other column are a fault. */
   strict?: boolean;
 }
+
+export const firstOf = (column: string): SQL =>
+  sql.raw(`(array_agg("${column}" order by line) filter (where "${column}" is not null))[1]`);
 
 export interface Check {
   fault: Misread;
