@@ -68,6 +68,32 @@ describe("a snapshot of an earlier month", () => {
   });
 });
 
+test("words for no brand are no brand or group, and end a stored one", async () => {
+  const words = [
+    "自营",
+    "否",
+    "无品牌",
+    "非连锁酒店",
+    "单体店",
+    "自有品牌",
+    "单体（非连锁）",
+    "No",
+    "自由岛",
+  ];
+  const give = (cells: (word: string) => string) =>
+    take("hotels", [
+      "name,lat,lng,brand,group",
+      ...words.map((word, at) => `店${at},${SPOT},${cells(word)}`),
+    ]);
+  await give(() => "汉庭,华住");
+  await give((word) => `${word},${word}`);
+  expect(
+    await values(
+      "select brand, brand_group from hotels where coalesce(brand, brand_group) is not null",
+    ),
+  ).toEqual([["自由岛", "自由岛"]]);
+});
+
 describe("a later guests file", () => {
   const give = (dim: string, cells: string) =>
     take("guests", [

@@ -14,6 +14,7 @@ const TIER_BY_PRICE = sql`case
   when merged.list_price is not null then 'luxury' end`;
 
 // `given.brand_estimated` says that the name was searched for a brand, whether or not it held one.
+// A brand or group of '' says that there is none.
 const TAKES_BRAND = sql`case when given.brand_estimated
   then old.brand is null or old.brand_estimated else given.brand is not null end`;
 const STATED_TIER = sql`coalesce(given.tier, case when old.tier_origin = 'stated' then old.tier end)`;
@@ -41,13 +42,13 @@ export async function hotelRules(
       source_id: sql`coalesce(old.source_id, given.source_id)`,
       source: sql`case when old.source_id is null and given.source_id is not null
         then given.source else coalesce(old.source, given.source) end`,
-      brand: sql`case when ${TAKES_BRAND} then given.brand else old.brand end`,
+      brand: sql`case when ${TAKES_BRAND} then nullif(given.brand, '') else old.brand end`,
       brand_estimated: sql`case when ${TAKES_BRAND}
         then given.brand_estimated and given.brand is not null
         else coalesce(old.brand_estimated, false) end`,
-      brand_group: sql`case when ${TAKES_BRAND} and old.brand is distinct from given.brand
+      brand_group: sql`nullif(case when ${TAKES_BRAND} and old.brand is distinct from given.brand
         and old.brand is not null then given.brand_group
-        else coalesce(given.brand_group, old.brand_group) end`,
+        else coalesce(given.brand_group, old.brand_group) end, '')`,
       tier: STATED_TIER,
     },
     derive: {

@@ -13,6 +13,7 @@ import { optional, required } from "../fields.ts";
 import { prepareSightings, trimOlderRows } from "./hotel-backfill.ts";
 import { hotelMatcher } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
+import { brandOrGroup } from "./no-brand.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
@@ -25,7 +26,6 @@ export const LIST_PRICE = optional(
 export const medianPrice = (column: string): SQL =>
   sql.raw(`round(percentile_cont(0.5) within group (order by ${column}))`);
 
-const INDEPENDENT = /^(?:单体|独立|无品牌|非连锁|其他|其它|independent|unbranded|other)(?:酒店)?$/i;
 const CLOSED_FIRST = new Misread("is before the hotel opened", "早于开业时间", "closed");
 
 const fields = {
@@ -52,8 +52,12 @@ const fields = {
     tier,
     "舒适型",
   ),
-  brand: optional("brand 品牌 酒店品牌 品牌名称 所属品牌 brand_name", text(60), "示例品牌"),
-  brandGroup: optional("group 集团 所属集团 酒店集团 集团名称 brand_group", text(60), "示例集团"),
+  brand: optional("brand 品牌 酒店品牌 品牌名称 所属品牌 brand_name", brandOrGroup, "示例品牌"),
+  brandGroup: optional(
+    "group 集团 所属集团 酒店集团 集团名称 brand_group",
+    brandOrGroup,
+    "示例集团",
+  ),
   kind: optional("kind 业态 住宿类型", hotelKind, "酒店"),
   status: optional("status 状态 营业状态 经营状态", hotelStatus, "营业"),
   opened: optional(
@@ -154,14 +158,12 @@ export const hotelsSpec = tableSpec({
         if (opened && closed && closed < opened) return CLOSED_FIRST;
         const id = matcher.idOf(placed, values);
         if (id instanceof Misread) return id;
-        const brand = brandEstimated
-          ? recogniseChain(name)?.name
-          : values.brand?.replace(INDEPENDENT, "");
+        const brand = brandEstimated ? recogniseChain(name)?.name : values.brand;
         return Object.assign(values, placed, {
           id,
           source: file.source,
           brandEstimated,
-          brand: brand || null,
+          brand,
         });
       });
     };

@@ -1,4 +1,5 @@
 /** Places and companies: the same if they have the same name, and kind, within 200 m. */
+import type { PlaceKind } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import { companies, places, storedNameKey } from "../../market.table.ts";
 import { firstFreeId } from "../../store/ids.ts";
@@ -7,12 +8,19 @@ import { size } from "../cells/numbers.ts";
 import { staffCount } from "../cells/staff.ts";
 import { flag, placeKind } from "../cells/words.ts";
 import { optional, required, type ValuesOf } from "../fields.ts";
+import { isDissolved, prepareCompanies, removeDissolved } from "./dissolved-firms.ts";
+import { placeFault } from "./lost-units.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
 import { lookUpIn } from "./stored-rows.ts";
 import { type ImportContext, type StagedRow, tableSpec } from "./table-spec.ts";
 
-type Site = ValuesOf<typeof POSITION_FIELDS> & { name: string; kind?: string };
+type Site = ValuesOf<typeof POSITION_FIELDS> & {
+  name: string;
+  kind?: PlaceKind;
+  size?: number;
+  gone?: boolean;
+};
 
 /** Each row is also given the `constants`. */
 async function siteMaker(
@@ -21,19 +29,28 @@ async function siteMaker(
   constants: object = {},
 ): Promise<(batch: Site[]) => Promise<(StagedRow | Misread)[]>> {
   const index = new NearbyIndex();
+  const storedNames = new Set<string>();
   const lookUpNames = lookUpIn<Known & { kind: string }>(
     context.db,
     sql`select ${storedNameKey(sql`name`)} as key, id, lat, lng,
       ${table === places ? sql`kind` : sql`''`} as kind from ${context.stored(table)} site`,
-    (stored) => index.add(`${stored.kind} ${stored.key}`, stored),
+    (stored) => {
+      index.add(`${stored.kind} ${stored.key}`, stored);
+      storedNames.add(stored.key);
+    },
   );
   let nextId = await firstFreeId(context.db, table);
   return async (batch) => {
     const names = batch.map(({ name }) => nameKey(name));
     await lookUpNames(names);
     return batch.map((values, at) => {
+      const fault = values.kind && placeFault(values.kind, values.size);
+      if (fault) return fault;
       const placed = place(values, context);
-      if (placed instanceof Misread) return placed;
+      if (placed instanceof Misread) {
+        // A dissolved firm needs a position only to be told from a stored one.
+        return values.gone && !storedNames.has(names[at]) ? { id: nextId++, gone: true } : placed;
+      }
       const key = `${values.kind ?? ""} ${names[at]}`;
       const [same] = index.within(key, placed, SAME_SPOT_KM);
       const id = same?.id ?? nextId++;
@@ -56,11 +73,6 @@ export const placesSpec = tableSpec({
   collapses: [{ by: ["id"] }],
 });
 
-const DISSOLVED = new Misread(
-  "says that the company no longer trades; remove the row, or skip bad rows",
-  "企业已不再经营；请删去该行，或选择跳过问题行",
-);
-
 export const companiesSpec = tableSpec({
   fields: {
     name: required(
@@ -75,12 +87,12 @@ export const companiesSpec = tableSpec({
       staffCount,
       "350",
     ),
-    // Only checked, so that a registry's export brings in no dissolved firm.
-    status: optional("status 登记状态 经营状态 企业状态", (cell) =>
-      /注销|吊销|撤销|停业|歇业|清算|dissolved|closed|revoked/i.test(cell) ? DISSOLVED : null,
-    ),
+    gone: optional("status 登记状态 经营状态 企业状态", isDissolved),
   },
   needsOneOf: POSITION_FORMS,
   rowMaker: (context) => siteMaker(context, companies),
-  collapses: [{ by: ["id"] }],
+  // A firm may be registered again under its old name.
+  collapses: [{ by: ["id"], combine: { gone: sql`bool_and(gone is true)` } }],
+  prepare: prepareCompanies,
+  finish: removeDissolved,
 });
