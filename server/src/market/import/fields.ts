@@ -1,7 +1,13 @@
 /** The columns that a table's files may have, and how a file's headers are matched to them. */
 import { type CellReader, wordKey } from "./cells/cell.ts";
-import { MULTIPLIERS } from "./cells/numbers.ts";
-import { type InputFile, type KnowsHeader, refuseFile } from "./files/sheet.ts";
+import { readUnit, type Unit, UNITS } from "./cells/units.ts";
+import {
+  columnLabel,
+  type Heading,
+  type InputFile,
+  type KnowsHeader,
+  refuseFile,
+} from "./files/sheet.ts";
 
 export interface Field<Value = unknown, Required extends boolean = boolean> {
   /** As `--column` and the English template have it. */
@@ -48,40 +54,47 @@ export interface Column {
   exponent: number;
 }
 
-const UNITS =
-  "元|yuan|rmb|cny|间夜|间|晚|人次|人|个|条|家|m2|平方米|度|分|5分制|满分5分|必填|选填|wgs84|gcj02|bd09";
-const UNIT_NOTE = new RegExp(`^(?:单位|人民币)*(百万|[千万亿])?(?:${UNITS})*$`);
-
 interface Header {
   /** The keys that it may be known by. */
   keys: string[];
-  exponent: number;
+  unit?: Unit;
 }
 
 /** Sets a unit aside, as in 营收(万元). Any other note, as in 价格(美元), is part of the name. */
 function readHeader(cell: string): Header {
-  const text = cell.normalize("NFKC").trim();
+  const text = cell.slice(0, 200).normalize("NFKC").trim();
   const [, name, bracketed, suffix = ""] =
     /^(.+?)(?:[([【](.*)[)\]】]|[/_ ]?((?:百万|[千万亿])元|万人|cents|fen))$/i.exec(text) ?? [];
-  const note = bracketed ?? suffix;
-  const noteKey = wordKey(note);
   // Map services nest their fields, as in biz_ext.rating.
   const keys = [wordKey(text), wordKey(text.replace(/^biz_ext\./, ""))];
-  if (/^(?:cents|fen)$/.test(noteKey) || (noteKey === "分" && !name.includes("分"))) {
-    return { keys: [...keys, wordKey(name)], exponent: -2 };
-  }
-  const unit = name && !/[$€£%]/.test(note) && UNIT_NOTE.exec(noteKey);
-  if (!unit) return { keys: /[$€£%]/.test(text) ? [] : keys, exponent: 0 };
-  return { keys: [...keys, wordKey(name)], exponent: MULTIPLIERS[unit[1]] ?? 0 };
+  const unit = name ? readUnit(bracketed ?? suffix) : undefined;
+  if (!unit) return { keys: /[$€£%]/.test(text) ? [] : keys };
+  return { keys: [...keys, wordKey(name)], unit };
+}
+
+export function unitFits({ name, read }: Field, unit?: Unit): boolean {
+  // A fee for each room is a sum of money, but is headed as a price is: 元/间.
+  const units = name.endsWith("_per_room") ? UNITS.price : read.units;
+  return !unit || !units || units.test(unit.name);
+}
+
+/** 分 is a hundredth of a yuan, but also a rating's point. */
+export function exponentOf({ read }: Field, unit?: Unit): number {
+  const isFen = unit && /^(?:分|fen|cents)/.test(unit.name) && read.units?.test("元");
+  return isFen ? -2 : (unit?.exponent ?? 0);
 }
 
 /** A column named by its number, as in #4. */
 const NUMBERED = /^#(\d+)$/;
 
+/** The choices that hold for any sheet. */
+export const namedByHeader = (named: Record<string, string> = {}): Record<string, string> =>
+  Object.fromEntries(Object.entries(named).filter(([, given]) => given && !NUMBERED.test(given)));
+
 export function knowsHeader(fields: Fields, named: Record<string, string> = {}): KnowsHeader {
   const known = new Set([
     ...Object.values(fields).flatMap(({ spellings }) => spellings),
-    ...Object.values(named).flatMap((given) => (NUMBERED.test(given) ? [] : wordKey(given))),
+    ...Object.values(namedByHeader(named)).map(wordKey),
   ]);
   return (cell) => cell.length < 200 && readHeader(cell).keys.some((key) => key && known.has(key));
 }
@@ -92,7 +105,7 @@ export function findColumns(
   header: string[],
   named: Record<string, string> = {},
 ): Map<string, number[]> {
-  const headers = header.map((cell) => readHeader(cell.slice(0, 200)));
+  const headers = header.map(readHeader);
   const placesOf = (key: string): number[] =>
     headers.flatMap(({ keys }, index) => (key && keys.includes(key) ? index : []));
   function placesNamed(given: string): number[] {
@@ -102,10 +115,15 @@ export function findColumns(
     return exact.length > 0 ? exact : placesOf(wordKey(given));
   }
   const taken = Object.values(named).flatMap(placesNamed);
-  const recognised = ({ spellings }: Field): number[] =>
-    spellings
+  function recognised(field: Field): number[] {
+    const found = field.spellings
       .map((spelling) => placesOf(spelling).filter((index) => !taken.includes(index)))
-      .find((places) => places.length > 0) ?? [];
+      .filter((places) => places.length > 0);
+    const fitting = found
+      .map((places) => places.filter((index) => unitFits(field, headers[index].unit)))
+      .find((places) => places.length > 0);
+    return fitting ?? found[0] ?? [];
+  }
   return new Map(
     Object.entries(fields).map(([key, field]) => [
       key,
@@ -117,18 +135,24 @@ export function findColumns(
 export function matchColumns(
   file: InputFile,
   fields: Fields,
-  header: string[],
+  heading: Heading,
   named: Record<string, string> = {},
 ): Column[] {
+  const { header } = heading;
   return [...findColumns(fields, header, named)].flatMap(([key, places]) => {
     const field = fields[key];
     const [index] = places;
     if (places.length > 1) {
       const positions = places.map((place) => `#${place + 1}`).join(", ");
-      throw refuseFile(file, {
-        en: `columns ${positions} could each be ${field.name}. Choose one, as in --column "${field.name}=#${index + 1}".`,
-        zh: `第 ${positions} 列都可能是${field.label}，请指定一列。`,
-      });
+      const labels = places.map((place) => columnLabel(heading, place));
+      throw refuseFile(
+        file,
+        {
+          en: `columns ${positions} (${labels.join("; ")}) could each be ${field.name}. Choose one.`,
+          zh: `第 ${positions} 列（${labels.join("；")}）都可能是${field.label}，请指定一列。`,
+        },
+        `--column "${field.name}=#NUMBER"`,
+      );
     }
     if (places.length === 0 && named[field.name]) {
       throw refuseFile(file, {
@@ -137,6 +161,17 @@ export function matchColumns(
       });
     }
     if (places.length === 0) return [];
-    return { key, field, index, exponent: readHeader(header[index].slice(0, 200)).exponent };
+    const { unit } = readHeader(header[index]);
+    if (!unitFits(field, unit)) {
+      throw refuseFile(
+        file,
+        {
+          en: `the unit of "${header[index]}" doesn't fit ${field.name}. Choose another column, or leave ${field.name} out.`,
+          zh: `“${header[index]}”的单位不适用于${field.label}。请另选一列，或不导入该字段。`,
+        },
+        `--column ${field.name}=`,
+      );
+    }
+    return { key, field, index, exponent: exponentOf(field, unit) };
   });
 }

@@ -3,8 +3,8 @@ import { toGcj02 } from "@hotel-invest/common";
 import { MARKET_TABLES } from "@hotel-invest/common/market";
 import iconv from "iconv-lite";
 import { describe, expect, test } from "vitest";
-import writeXlsx from "write-excel-file/node";
 import { useImports } from "../../test/imports.ts";
+import { workbook } from "../../test/workbook.ts";
 import { importTemplate } from "./templates.ts";
 
 const { take, rows, write, skippedPath } = useImports();
@@ -39,7 +39,6 @@ const EXPECTED = [
 const stored = () => rows(`select ${Object.keys(EXPECTED[0]).join()} from hotels order by id`);
 const joined = (separator = ",", lineEnd = "\n") =>
   CLEAN.map((cells) => cells.join(separator)).join(lineEnd);
-const workbook = (sheets) => writeXlsx(sheets).toBuffer();
 
 describe("the same table, saved another way", () => {
   test.each(
@@ -154,7 +153,7 @@ describe("a file that can't be read is refused with its cause", () => {
       {},
       /recognised as name.*x1, lat, lng.*--column name=/,
     ],
-    ["a header twice", "name,lat,lng,价格,价格\nA,31,121,1,2", {}, /#4, #5.*list_price=#4/],
+    ["a header twice", "name,lat,lng,价格,价格\nA,31,121,1,2", {}, /#4, #5.*list_price=#NUMBER/],
     ["an unknown field", joined(), { columns: { cost: "rooms" } }, /no field "cost"/],
     ["an unknown header", joined(), { columns: { rooms: "beds" } }, /no column "beds"/],
     [

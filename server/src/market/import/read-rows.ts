@@ -1,10 +1,12 @@
 /** Turns a file's rows into rows for `staged`, and notes those that can't be. */
 import { Readable } from "node:stream";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { cleanCell, EMPTY_CELL, Misread } from "./cells/cell.ts";
+import { cleanCell, EMPTY_CELL, errorIn, Misread } from "./cells/cell.ts";
+import { refuseUnitOutsideHeader } from "./doubtful-layout.ts";
 import type { FaultLog } from "./fault-log.ts";
 import type { Fields, ValuesOf } from "./fields.ts";
 import type { Input } from "./inputs.ts";
+import { holdsNoData, isFootnote } from "./non-data-rows.ts";
 import type { RowMaker, StagedRow } from "./tables/table-spec.ts";
 
 export interface RowReading {
@@ -26,8 +28,8 @@ const LONE_CELL = new Misread(
   "has only one cell filled; if it is a note or a heading, remove the row",
   "只有一个单元格有内容；若是注释或小标题，请删去该行",
 );
-const TOTALS = /^(?:合计|总计|小计|(?:grand )?totals?)[:：]?$/i;
-const FOOTNOTE = /^(?:备?注|说明|数据来源|notes?|source)[:：]/i;
+
+const isLone = (cells: string[]): boolean => cells.filter(cleanCell).length === 1;
 
 function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields> | Misread[] {
   if (cells.length > sheet.header.length && cells.slice(sheet.header.length).some(cleanCell)) {
@@ -38,24 +40,13 @@ function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields>
   for (const { key, field, index, exponent } of columns) {
     const cell = cleanCell(cells[index] ?? "");
     const value =
-      (cell ? field.read(cell, exponent) : null) ?? (field.required ? EMPTY_CELL : undefined);
+      (cell ? (errorIn(cell) ?? field.read(cell, exponent)) : null) ??
+      (field.required ? EMPTY_CELL : undefined);
     if (value instanceof Misread) faults.push(value.blaming(key));
     else values[key] = value;
   }
   if (faults.length === 0) return values;
-  return cells.filter(cleanCell).length === 1 ? [LONE_CELL] : faults;
-}
-
-/** Of rows that can't be read: an empty one, a line of totals, a footnote, or the header again. */
-function holdsNoData(cells: string[], header: string[]): boolean {
-  const texts = cells.map(cleanCell);
-  const first = texts.find(Boolean);
-  return (
-    !first ||
-    TOTALS.test(first) ||
-    FOOTNOTE.test(first) ||
-    texts.every((text, at) => text === cleanCell(header[at] ?? ""))
-  );
+  return isLone(cells) && !cells.some(errorIn) ? [LONE_CELL] : faults;
 }
 
 async function* inBatches<Item>(
@@ -86,8 +77,15 @@ export async function readRows(
       if (faults.badRows >= maxBadRows) return line;
       line++;
       const row = Array.isArray(values) ? values : (made.next().value as StagedRow | Misread);
-      if (!Array.isArray(row) && !(row instanceof Misread)) good.push(Object.assign(row, { line }));
-      else if (!holdsNoData(batch[at], input.sheet.header)) faults.add(line, [row].flat());
+      if (!Array.isArray(row) && !(row instanceof Misread)) {
+        good.push(Object.assign(row, { line }));
+        continue;
+      }
+      const cells = batch[at];
+      if (isLone(cells) || isFootnote(cells)) {
+        refuseUnitOutsideHeader(input, cells.join(" "), input.columns);
+      }
+      if (!holdsNoData(cells, input)) faults.add(line, [row].flat());
     }
     if (good.length > 0) await stage(good);
     await yieldToEventLoop();

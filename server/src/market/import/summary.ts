@@ -10,12 +10,13 @@ import type { Geography } from "../../geo/geography.ts";
 import type { Settled } from "../blocks/settle-blocks.ts";
 import { blockMembers } from "../blocks.table.ts";
 import { changesTo } from "../store/changes.ts";
+import { columnLabel } from "./files/sheet.ts";
 import { type Input, placeOfLine } from "./inputs.ts";
 
 export const NO_ROWS: RowCounts = { added: 0, changed: 0, unchanged: 0, merged: 0 };
 
 export function describeColumns({ name, sheet, columns }: Input): ImportSummary["files"][number] {
-  const header = sheet.header.map((cell) => cell.trim());
+  const header = sheet.header.map((_, index) => columnLabel(sheet, index));
   return {
     name,
     used: columns.map(({ field, index }) => ({ field: field.name, header: header[index] })),
@@ -23,14 +24,16 @@ export function describeColumns({ name, sheet, columns }: Input): ImportSummary[
   };
 }
 
-/** Rows above a header are passed over, and that must never go unseen. */
+/** Other sheets and the rows above a header are passed over, and that must never go unseen. */
 export const notesOnHeaders = (inputs: Input[]): Wording[] =>
-  inputs
-    .filter(({ sheet }) => sheet.headerRow > 1)
-    .map(({ name, sheet: { headerRow } }) => ({
-      en: `${name}: the header is row ${headerRow}, so the rows above it are not read.`,
-      zh: `${name}：表头在第 ${headerRow} 行，其上各行不会读取。`,
-    }));
+  inputs.flatMap(({ name, sheet, sheetNote }) => {
+    const row = sheet.firstHeaderRow ?? sheet.headerRow;
+    const rowsAbove = {
+      en: `${name}: the header is row ${row}, so the rows above it are not read.`,
+      zh: `${name}：表头在第 ${row} 行，其上各行不会读取。`,
+    };
+    return [...(sheetNote ? [sheetNote] : []), ...(row > 1 ? [rowsAbove] : [])];
+  });
 
 export async function countRows(
   db: Database,

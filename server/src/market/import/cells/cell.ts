@@ -28,10 +28,15 @@ export interface CellReader<Value> {
   (text: string, exponent: number): Value | null | Misread;
   /** It reads figures that add up over rows, as nights do and prices don't. */
   addsUp?: boolean;
+  /** It reads figures, and these are the units that they may be in. */
+  units?: RegExp;
 }
 
 export const addingUp = <Value>(read: CellReader<Value>): CellReader<Value> =>
   Object.assign(read, { addsUp: true });
+
+export const measuredIn = <Value>(units: RegExp, read: CellReader<Value>): CellReader<Value> =>
+  Object.assign(read, { units });
 
 const PLAIN_NUMBER = /^[\d.]+$/;
 const EMPTY = /^(?:[-–—－/]*|\[\]|暂无.{0,4}|无|未知|不详|#?n\/a|na|nan|null|none|\\N)$/i;
@@ -48,6 +53,25 @@ export function cleanCell(raw: string): string {
 }
 
 export const EMPTY_CELL = new Misread("is empty", "不能为空");
+
+/** Stands for a formula whose result the file doesn't hold. */
+export const UNCALCULATED = "#UNCALCULATED!";
+
+const NO_RESULT = new Misread(
+  "is a formula with no saved result; open the file in Excel or WPS and save it again",
+  "是未保存计算结果的公式，请用 Excel 或 WPS 打开后重新保存",
+);
+const FORMULA_ERROR = new Misread(
+  "is a formula's error; mend the formula or empty the cell",
+  "是公式的错误值，请修正公式或清空该格",
+);
+const ERROR_VALUE = /^(?:#(?:DIV\/0!|[A-Z]{3,}[!?]|GETTING_DATA)|Err:5\d\d)$/;
+
+/** The fault in a cell whose formula gave no value, whatever its column holds. */
+export function errorIn(cell: string): Misread | undefined {
+  if (cell === UNCALCULATED) return NO_RESULT;
+  return ERROR_VALUE.test(cell) ? FORMULA_ERROR : undefined;
+}
 
 /** For comparing words: neither case, width, spaces nor punctuation count. */
 export const wordKey = (text: string): string =>

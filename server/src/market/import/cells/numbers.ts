@@ -1,8 +1,6 @@
 import { formatNumber, type Point } from "@hotel-invest/common";
-import { addingUp, type CellReader, Misread } from "./cell.ts";
-
-/** Powers of ten. */
-export const MULTIPLIERS: Record<string, number> = { 千: 3, 万: 4, 百万: 6, 亿: 8 };
+import { addingUp, type CellReader, measuredIn, Misread } from "./cell.ts";
+import { MULTIPLIERS, UNITS } from "./units.ts";
 
 const NUMERAL = String.raw`([-+]?(?:[1-9]\d{0,2}(?:[, ]\d{3})+|\d+)?(?:\.\d*)?)(?:e([-+]?\d{1,3}))?`;
 const NOT_A_NUMBER = new Misread("is not a number", "不是数字");
@@ -71,22 +69,29 @@ const unambiguous =
 export const zeroIsUnknown = (read: CellReader<number>): CellReader<number> =>
   Object.assign(
     refined(read, (value) => value || null),
-    { addsUp: read.addsUp },
+    { addsUp: read.addsUp, units: read.units },
   );
 
 const COUNTED = "间夜?|间客?房|人次?|[晚个条张床家名位]|rooms?|nights?|people|beds?";
 
+function wholeNumber(max: number): CellReader<number> {
+  const read = unambiguous(upTo(max, quantity({ after: COUNTED })));
+  return refined(read, (value) => (Number.isInteger(value) ? value : NOT_WHOLE));
+}
+
 export const count = (max: number): CellReader<number> =>
-  addingUp(
-    refined(unambiguous(upTo(max, quantity({ after: COUNTED }))), (value) =>
-      Number.isInteger(value) ? value : NOT_WHOLE,
-    ),
-  );
+  measuredIn(UNITS.things, addingUp(wholeNumber(max)));
 
 /** Head counts are often modelled, and so come with fractions. */
-export const headCount = addingUp(refined(upTo(1e8, quantity({ after: COUNTED })), Math.round));
+export const headCount = measuredIn(
+  UNITS.people,
+  addingUp(refined(upTo(1e8, quantity({ after: COUNTED })), Math.round)),
+);
 
-export const size = addingUp(upTo(1e10, quantity({ after: `${COUNTED}|m2|sqm|平方米|平米?` })));
+export const size = measuredIn(
+  UNITS.size,
+  addingUp(upTo(1e10, quantity({ after: `${COUNTED}|m2|sqm|平方米|平米?` }))),
+);
 
 const yuan = quantity({
   before: "¥|rmb|cny",
@@ -98,9 +103,12 @@ const yuan = quantity({
 const money = (maxCents: number): CellReader<number> =>
   refined(unambiguous(upTo(maxCents, yuan, 100)), Math.round);
 
-export const amount = addingUp(money(1e13));
-export const price = zeroIsUnknown(money(1e8));
-export const rating = zeroIsUnknown(upTo(5, quantity({ after: "分|/ ?5(?:\\.0)?分?" })));
+export const amount = measuredIn(UNITS.amount, addingUp(money(1e13)));
+export const price = measuredIn(UNITS.price, zeroIsUnknown(money(1e8)));
+export const rating = measuredIn(
+  UNITS.rating,
+  zeroIsUnknown(upTo(5, quantity({ after: "分|/ ?5(?:\\.0)?分?" }))),
+);
 
 const decimalDegrees = quantity({ before: "[NE]|北纬|东经", after: "[°度]? ?[NE]?" });
 const SEXAGESIMAL =

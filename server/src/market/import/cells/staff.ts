@@ -1,7 +1,8 @@
 /** A company's staff, as a head count or as the range that a registry gives. */
 import { LARGE_COMPANY_STAFF, SIZE_BANDS, sizeBandOf } from "@hotel-invest/common/clients";
-import { addingUp, type CellReader, Misread } from "./cell.ts";
+import { addingUp, type CellReader, measuredIn, Misread } from "./cell.ts";
 import { count } from "./numbers.ts";
+import { UNITS } from "./units.ts";
 
 const exactly = count(5_000_000);
 
@@ -19,7 +20,7 @@ const RANGES: [RegExp, (first: number, second: number) => [number, number]][] = 
 ];
 
 /** Users see only a size band, so the start of a range can stand for it if both ends share one. */
-export const staffCount: CellReader<number> = addingUp((cell, exponent) => {
+const countOrRange: CellReader<number> = (cell, exponent) => {
   const exact = exactly(cell, exponent);
   if (!(exact instanceof Misread) || exponent !== 0) return exact;
   const typed = cell.normalize("NFKC").replace(/[ ,人]/g, "");
@@ -32,4 +33,6 @@ export const staffCount: CellReader<number> = addingUp((cell, exponent) => {
     return most < LARGE_COMPANY_STAFF ? null : SPANS_BANDS;
   }
   return exact;
-});
+};
+
+export const staffCount = measuredIn(UNITS.people, addingUp(countOrRange));

@@ -3,15 +3,8 @@ import { pipeline } from "node:stream";
 import { CsvError, type Info, type Options, parse } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import iconv from "iconv-lite";
-import {
-  findHeading,
-  HEADER_WINDOW,
-  type InputFile,
-  type KnowsHeader,
-  likeliest,
-  refuseFile,
-  type Sheet,
-} from "./sheet.ts";
+import { findHeading, HEADER_WINDOW } from "./heading.ts";
+import { type InputFile, type KnowsHeader, likeliest, refuseFile, type Sheet } from "./sheet.ts";
 
 export interface TextFile extends InputFile {
   bytes: number;

@@ -10,36 +10,47 @@ export interface InputFile {
 
 export interface Heading {
   header: string[];
-  /** From 1, as a spreadsheet numbers it. */
+  /** From 1, as a spreadsheet numbers it. Of several rows, the last. */
   headerRow: number;
   /** How many of its cells name a known column. */
   known: number;
   /** The text of the rows above it. */
   title?: string;
+  /** For a header of several rows: its first, and each column's headings from the top. */
+  firstHeaderRow?: number;
+  stacks?: string[][];
 }
 
-/** `column` is a position in the header, and `row` the cell's first, as a spreadsheet numbers it. */
-export interface MergedCell {
-  column: number;
-  row: number;
+/** A merged cell's first and last rows and columns, which count from 0. */
+export interface Merge {
+  top: number;
+  bottom: number;
+  left: number;
+  right: number;
 }
 
 export interface Sheet extends Heading {
   /** Only a workbook's sheets have one. */
   name?: string;
-  /** Cells below the header whose value `rows` repeats for each row that they span. */
-  merged?: MergedCell[];
+  hidden?: boolean;
+  /** Merged cells below the header, each down to the last row that `rows` repeats its value for. */
+  merged?: Merge[];
   /** Every row below the header, empty ones too. May be read more than once. */
   rows(onProgress?: (share: number) => void): AsyncIterable<string[]> | Iterable<string[]>;
 }
 
 export type KnowsHeader = (cell: string) => boolean;
 
-/** How far down a header is looked for. */
-export const HEADER_WINDOW = 30;
+/** `flag` is the way out on the command line. The console has its own, and shows only the wording. */
+export function refuseFile({ name }: InputFile, { en, zh }: Wording, flag?: string): MarketRefusal {
+  const refusal = new MarketRefusal({ en: `${name}: ${en}`, zh: `${name}：${zh}` });
+  if (flag) refusal.message += ` Use ${flag}.`;
+  return refusal;
+}
 
-export const refuseFile = ({ name }: InputFile, { en, zh }: Wording): MarketRefusal =>
-  new MarketRefusal({ en: `${name}: ${en}`, zh: `${name}：${zh}` });
+/** A column's header, with any headings above and below it. */
+export const columnLabel = ({ header, stacks }: Heading, index: number): string =>
+  (stacks?.[index] ?? [header[index]]).map((cell) => cell.trim()).join(" / ");
 
 const words = ({ header }: Heading): number => header.filter((cell) => /\p{L}/u.test(cell)).length;
 
@@ -53,16 +64,6 @@ export function likeliest<Candidate extends Heading>(
     .filter(({ header }) => header.some((cell) => cell.trim()))
     .sort((a, b) => known(b) - known(a) || words(b) - words(a))[0];
 }
-
-export const findHeading = (rows: string[][], knows: KnowsHeader): Heading | undefined =>
-  likeliest(
-    rows.slice(0, HEADER_WINDOW).map((header, at) => ({
-      header,
-      headerRow: at + 1,
-      known: header.filter(knows).length,
-      title: rows.slice(0, at).flat().join(" "),
-    })),
-  );
 
 /** The `rows` of a sheet that is held in memory. */
 export const rowsOf = <Item>(items: Item[], toCells: (item: Item) => string[]): Sheet["rows"] =>
