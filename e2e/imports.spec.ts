@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
+import { across, down, workbook } from "../server/src/test/workbook.ts";
 import { openConsole } from "./support/console.ts";
 import { backendFixture, expect, test as sharedTest } from "./support/test.ts";
 
@@ -42,9 +43,11 @@ test("an operator uploads, matches, previews, imports and takes back a file", as
   expect(await downloaded(page, "Download a template")).toContain(
     "id,name,lng,lat,address,list_price",
   );
-  await page
-    .locator("input[type=file]")
-    .setInputFiles({ name: "三月.csv", mimeType: "text/csv", buffer: Buffer.from(FILE) });
+  await page.locator("input[type=file]").setInputFiles({
+    name: "三月_shanghai_hotels_export.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(FILE),
+  });
   await expect(page.getByRole("combobox", { name: "name" })).toHaveText("酒店名称");
   await choose(page, "list_price", "大床价");
   await expect(page.getByRole("button", { name: "Preview" })).toBeDisabled();
@@ -79,10 +82,38 @@ test("an operator uploads, matches, previews, imports and takes back a file", as
 
   await page.getByRole("menuitem", { name: "Imports" }).click();
   await page
-    .getByRole("row", { name: /Hotels 三月 .*operator@example.com/ })
+    .getByRole("row", { name: /Hotels 三月.*operator@example.com/ })
     .getByRole("button", { name: "Undo" })
     .click();
   await page.getByRole("dialog").getByRole("button", { name: "Undo" }).click();
   await expect(page.getByText("Undone")).toBeVisible();
   expect(await coverage()).toMatchObject({ covered: false });
+  await expect(page.getByRole("link", { name: "Import a file" })).toBeInViewport({ ratio: 1 });
+});
+
+test("an operator is asked which sheet, and which of a group's columns", async ({
+  page,
+  operator,
+}) => {
+  const data = [
+    [down("酒店名称"), down("经度"), down("纬度"), across("去年同期"), null, "本期"],
+    [null, null, null, "房间数", "备注", "房量"],
+    ["云杉酒店", 121.47, 31.23, 80, null, 120],
+  ];
+  const buffer = await workbook(["1月", "2月"].map((sheet) => ({ sheet, data })));
+  const preview = page.getByRole("button", { name: "Preview" });
+
+  await openConsole(page, operator, "imports/create");
+  await page.locator("input[type=file]").setInputFiles({ name: "按月.xlsx", mimeType: "", buffer });
+  await expect(page.getByText("Several sheets hold this table")).toBeVisible();
+  await expect(preview).toBeHidden();
+  await choose(page, "Sheet", "2月");
+  await choose(page, "Coordinate system", "GCJ-02");
+  await page.getByLabel("Replace the sample data").check();
+
+  await preview.click();
+  await expect(page.getByRole("alert")).toHaveText(/"去年同期" may make it .* leave it out\.$/);
+  await choose(page, "rooms", "本期 / 房量");
+  await preview.click();
+  await expect(page.getByText(/sheet "2月" is read.* their own import: 1月/)).toBeVisible();
 });

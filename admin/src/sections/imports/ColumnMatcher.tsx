@@ -6,13 +6,18 @@ import { words } from "./imports.strings.ts";
 import { PlainTable } from "./PlainTable.tsx";
 import { FIELD_GRID } from "./Step.tsx";
 
-/** For each field, a position such as `#3`, or nothing. */
+/** For each field, a position such as `#3`, or empty to leave it out. One that is absent is undecided. */
 export type Columns = Record<string, string>;
 
-const positionOf = (index: number | null): string => (index === null ? "" : `#${index + 1}`);
+const LEFT_OUT = "none";
 
+const positionOf = (index: number): string => `#${index + 1}`;
+
+/** The rest stay undecided, so that the server says why if it has doubts about one. */
 export const recognisedColumns = ({ fields }: FileOutline): Columns =>
-  Object.fromEntries(fields.map(({ name, column }) => [name, positionOf(column)]));
+  Object.fromEntries(
+    fields.flatMap(({ name, column }) => (column === null ? [] : [[name, positionOf(column)]])),
+  );
 
 interface Props {
   outline: FileOutline;
@@ -35,11 +40,13 @@ export function ColumnMatcher({ outline, columns, disabled, onChange }: Props): 
             required={required}
             error={required && !columns[name]}
             disabled={disabled}
-            value={columns[name]}
-            onChange={({ target }) => onChange({ ...columns, [name]: target.value })}
+            value={name in columns ? columns[name] || LEFT_OUT : ""}
+            onChange={({ target }) =>
+              onChange({ ...columns, [name]: target.value === LEFT_OUT ? "" : target.value })
+            }
             sx={{ m: 0 }}
           >
-            <MenuItem value="">{say(words.notUsed)}</MenuItem>
+            <MenuItem value={LEFT_OUT}>{say(words.notUsed)}</MenuItem>
             {outline.headers.map((header, index) => (
               <MenuItem key={index} value={positionOf(index)}>
                 {header.trim() || positionOf(index)}

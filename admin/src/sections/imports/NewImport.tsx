@@ -49,6 +49,7 @@ export function NewImport(): ReactElement {
     retry: false,
   });
   const error = upload.error ?? outline.error;
+  const needsSheet = outline.data?.sheet === null && outline.data.sheets.length > 1;
 
   function choose({ target }: ChangeEvent<HTMLInputElement>): void {
     const file = target.files?.[0];
@@ -95,7 +96,8 @@ export function NewImport(): ReactElement {
             <TextField
               select
               label={say(words.sheet)}
-              value={outline.data.sheet}
+              required={needsSheet}
+              value={outline.data.sheet ?? ""}
               sx={CHOICE}
               onChange={({ target }) => setSheet(target.value)}
             >
@@ -124,9 +126,10 @@ export function NewImport(): ReactElement {
           />
         )}
         {outline.isLoading && <LinearProgress aria-label={say(words.working)} />}
+        {needsSheet && <Alert severity="info">{say(words.chooseSheet)}</Alert>}
         {error && <Alert severity="error">{error.message}</Alert>}
       </Step>
-      {fileId && outline.data && (
+      {fileId && outline.data && !needsSheet && (
         <ImportForm
           key={`${fileId} ${table} ${sheet}`}
           fileId={fileId}

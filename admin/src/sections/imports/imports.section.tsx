@@ -11,6 +11,8 @@ import { NewImport } from "./NewImport.tsx";
 import { UndoButton } from "./UndoButton.tsx";
 
 const ONE_LINE = { whiteSpace: "nowrap" };
+/** Names of files and operators have no spaces to wrap at, and would push the page off the screen. */
+const WRAPPED = { overflowWrap: "anywhere" };
 
 function ImportHistory(): ReactElement {
   const say = useWording();
@@ -27,9 +29,10 @@ function ImportHistory(): ReactElement {
           sx={ONE_LINE}
           render={({ table }) => say(MARKET_TABLE_NAMES[table])}
         />
-        <DataTable.Col source="source" />
+        <DataTable.Col source="source" cellSx={() => WRAPPED} />
         <DataTable.Col<ImportRecord>
           source="files"
+          cellSx={() => WRAPPED}
           render={({ files }) => files.join(", ") || "–"}
         />
         <DataTable.Col source="asOf" sx={ONE_LINE} />
@@ -37,6 +40,7 @@ function ImportHistory(): ReactElement {
         <DataTable.NumberCol source="changed" />
         <DataTable.Col<ImportRecord>
           source="ranBy"
+          cellSx={() => WRAPPED}
           render={({ ranBy }) => (ranBy === "system" ? say(words.system) : ranBy)}
         />
         <DataTable.Col<ImportRecord> source="undo" render={undoCell} />

@@ -17,7 +17,11 @@ export const words = {
     zh: "文件超过 200 MB，请拆分或改用命令行导入。",
   },
   sheet: { en: "Sheet", zh: "工作表" },
-  notUsed: { en: "Not in this file", zh: "文件中没有" },
+  chooseSheet: {
+    en: "Several sheets hold this table. Choose one; for each of the others, choose the file again afterwards.",
+    zh: "有多个工作表符合，请选择一个；导入后再次选择该文件，即可导入其余工作表。",
+  },
+  notUsed: { en: "Leave out", zh: "不导入" },
   firstRows: { en: "The file's first rows", zh: "文件的前几行" },
   datum: { en: "Coordinate system", zh: "坐标系" },
   datumHelp: {
