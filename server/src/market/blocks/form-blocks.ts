@@ -9,6 +9,7 @@ import { blockMembers, blocks } from "../blocks.table.ts";
 import { costs, guests, hotelMonths, hotels } from "../market.table.ts";
 import { claimIds, firstFreeId } from "../store/ids.ts";
 import type { Journal } from "../store/journal.ts";
+import { IS_TRADING } from "./block-sums.ts";
 import { groupNeighbours, mean } from "./group-neighbours.ts";
 
 export interface Forming {
@@ -28,9 +29,9 @@ interface Waiting {
 const IS_WAITING = sql`tier is not null and kind is distinct from 'homestay'
   and not exists (select from ${blockMembers} where hotel_id = hotel.id)
   and (
-    exists (select from ${hotelMonths} where hotel_id = hotel.id and sold is not null)
-    or exists (select from ${guests} where hotel_id = hotel.id)
-    or exists (select from ${costs} where hotel_id = hotel.id)
+    exists (select from ${hotelMonths} where hotel_id = hotel.id and ${IS_TRADING.hotel_months})
+    or exists (select from ${guests} where hotel_id = hotel.id and ${IS_TRADING.guests})
+    or exists (select from ${costs} where hotel_id = hotel.id and ${IS_TRADING.costs})
   )`;
 
 /** Too few were waiting before, so only a city where one of the written hotels waits can gain a block. */

@@ -133,3 +133,120 @@ test("costs are released by category, with the revenue of those who gave it", as
     ["staff", 500, 5000],
   ]);
 });
+
+test("a hotel that sold nothing is no reporter, and its rooms are in no sum", async () => {
+  await hotels(Array(6).fill(100));
+  const shut = (month: string, hotelIds: number[]) => hotelIds.map((id) => `${id},${month},0,0,0`);
+  await months([
+    ...ids(1, 4).map((id) => `${id},2026-04,1000,300000,`),
+    ...shut("2026-04", [5, 6]),
+  ]);
+  expect(await rows("select from blocks")).toEqual([]);
+  await months([
+    ...june(ids(1, 5)),
+    ...shut("2026-06", [6]),
+    ...shut("2026-05", ids(1, 5)),
+    "6,2026-05,2345,789123,",
+  ]);
+  expect(await sums()).toEqual([[15_000, 5000, 1_500_000, null]]);
+  expect(await values("select count(*) from block_members")).toEqual([[6]]);
+});
+
+test.each([
+  ["nights", "2001,300000", "125,300000", 0],
+  ["revenue", "1000,1600001", "1000,100000", 0],
+  ["neither", "2000,1600000", "125,100000", 1],
+])("one hotel with over four fifths of %s", async (_figure, first, others, count) => {
+  await hotels(Array(5).fill(100));
+  await months(ids(1, 5).map((id) => `${id},2026-06,${id === 1 ? first : others},`));
+  expect(await sums()).toHaveLength(count);
+});
+
+test.each([
+  [[90, 0, 0, 0, 0], null],
+  [[90, 1, 1, 1, 1], null],
+  [[50, 40, 0, 0, 0], null],
+  [[50, 40, 30, 0, 0], 120],
+  [[0, 0, 0, 0, 0], 0],
+])("hourly nights of %j are released as %s", async (hourly, sum) => {
+  await hotels(Array(5).fill(100));
+  await months(hourly.flatMap((nights, n) => june([n + 1], String(nights))));
+  expect(await sums()).toEqual([[15_000, 5000, 1_500_000, sum]]);
+});
+
+test("a cost is withheld if the others give 0 for it, or have little or no revenue", async () => {
+  await hotels(Array(5).fill(100));
+  await take("costs", [
+    "hotel_id,month,revenue,rent,franchise",
+    ...ids(1, 5).flatMap((id) => [
+      `${id},2026-04,${id < 5 ? 800_000 : 0},200000,`,
+      `${id},2026-05,${id === 1 ? 800_000 : 600},200000,`,
+      `${id},2026-06,800000,200000,${id === 1 ? 48_000 : 0}`,
+    ]),
+  ]);
+  expect(await values("select month % 12 + 1, category from block_costs")).toEqual([[6, "rent"]]);
+});
+
+test("guests that are nearly all one hotel's become other, or withhold their dim", async () => {
+  await hotels(Array(5).fill(100));
+  await take("guests", [
+    "hotel_id,year,dim,value,nights",
+    ...ids(1, 5).flatMap((id) => [
+      `${id},2025,origin,北京,1000`,
+      `${id},2025,channel,direct,1000`,
+      `${id},2025,purpose,other,${id === 1 ? 9000 : 1}`,
+    ]),
+    "1,2025,origin,拉萨,200",
+    ...["携程", "美团", "飞猪"].map((platform) => `1,2025,channel,${platform},300`),
+  ]);
+  expect(await values("select dim, value, nights from block_guests order by 2")).toEqual([
+    ["origin", "110000", 5000],
+    ["origin", "other", 200],
+  ]);
+});
+
+const notesOf = ({ notes }: { notes: { en: string }[] }) => notes.map(({ en }) => en).join("\n");
+
+test("a corrected room count says which sums need restating, and other changes don't", async () => {
+  await hotels(Array(5).fill(200));
+  await months(june(ids(1, 5)));
+  expect(notesOf(await hotels(Array(5).fill(100)))).toMatch(/: 1\..*--restate/);
+  expect(await sums()).toEqual([[30_000, 5000, 1_500_000, null]]);
+  const priced = "id,name,lat,lng,rooms,list_price\n1,店0,31.23,121.47,100,300";
+  expect(notesOf(await take("hotels", priced))).not.toContain("--restate");
+  await take("hotels", priced, { restate: true });
+  expect(await sums()).toEqual([[15_000, 5000, 1_500_000, null]]);
+});
+
+test("a sum withheld for a mistyped room count is released once that is corrected", async () => {
+  await hotels([1000, 100, 100, 100, 100]);
+  await months(june(ids(1, 5)));
+  await hotels(Array(5).fill(100));
+  expect(await sums()).toEqual([[15_000, 5000, 1_500_000, null]]);
+});
+
+test("a block changes tier once all its hotels have, and undo takes that back", async () => {
+  await hotels(Array(5).fill(100));
+  await months(june(ids(1, 5)));
+  await hotels(Array(5).fill(100), (id) => (id < 5 ? "upscale,hotel" : "midscale,hotel"));
+  expect(await values("select tier from blocks")).toEqual([["midscale"]]);
+  const before = await everything();
+  await hotels(Array(5).fill(100), () => "upscale,hotel");
+  expect(await values("select tier from blocks")).toEqual([["upscale"]]);
+  await undoImport(server().db, {});
+  expect(await everything()).toEqual(before);
+});
+
+test("the summary counts hotels whose new prices take them out of their block's tier", async () => {
+  await hotels(Array(5).fill(100), () => ",hotel");
+  const prices = (yuan: number, hotelIds: number[]) =>
+    take("hotel_months", [
+      "hotel_id,month,list_price",
+      ...hotelIds.map((id) => `${id},2026-07,${yuan}`),
+    ]);
+  await prices(400, ids(1, 5));
+  await months(june(ids(1, 5)));
+  expect(notesOf(await prices(500, [1, 2]))).toContain("stay under the old one: 2.");
+  expect(notesOf(await prices(500, [3, 4, 5]))).not.toContain("old one");
+  expect(await values("select tier from blocks")).toEqual([["upscale"]]);
+});
