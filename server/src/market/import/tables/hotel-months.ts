@@ -2,15 +2,22 @@ import { sql, type SQL } from "drizzle-orm";
 import { availableNights } from "../../blocks/block-sums.ts";
 import { hotelMonths, hotels } from "../../market.table.ts";
 import { onlyColumns, prepareChanges } from "../../store/changes.ts";
-import { Misread } from "../cells/cell.ts";
+import { Misread, wordKey } from "../cells/cell.ts";
 import { amount, count, price } from "../cells/numbers.ts";
 import { optional } from "../fields.ts";
+import { achievedRateCheck } from "./achieved-rates.ts";
+import { noteSplitBlocks } from "./block-notes.ts";
+import { DAY_CHECKS } from "./day-figures.ts";
 import { monthFault } from "./figure-faults.ts";
 import { rowsOfHotels } from "./hotel-identity.ts";
 import { hotelId, month, nights } from "./hotel-period.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
+import { numberingFiles } from "./whole-files.ts";
+
+/** In a PMS export, these head the achieved rate. */
+const RATE_HEADERS = ["房价", "rate"].map(wordKey);
 
 /** Staged rows that meet `condition`, on `sold` and `nights` as they would be once stored. */
 const monthsWhere =
@@ -43,10 +50,13 @@ export const hotelMonthsSpec = tableSpec({
   fields: {
     hotelId,
     month,
-    listPrice: LIST_PRICE,
-    weekendPrice: optional("weekend_price 周末价 周末价格 周末房价", price, "368"),
+    listPrice: {
+      ...LIST_PRICE,
+      spellings: LIST_PRICE.spellings.filter((header) => !RATE_HEADERS.includes(header)),
+    },
+    weekendPrice: optional("weekend_price 周末价 周末价格 周末挂牌价", price, "368"),
     holidayPrice: optional(
-      "holiday_price 节假日价 节假日价格 假日价 假日价格 节假日房价",
+      "holiday_price 节假日价 节假日价格 假日价 假日价格 节假日挂牌价",
       price,
       "528",
     ),
@@ -86,7 +96,8 @@ export const hotelMonthsSpec = tableSpec({
     zh: "酒店 ID 是酒店表中的 ID。挂牌价会向用户公开，请勿填入平均房价（ADR）；经营数据请用保密的“已售间夜”和“客房收入”。",
   },
   period: "month",
-  rowMaker: async (context) => rowsOfHotels(context, (values) => monthFault(values) ?? values),
+  rowMaker: async (context) =>
+    numberingFiles(context, await rowsOfHotels(context, (values) => monthFault(values) ?? values)),
   collapses: [
     {
       by: ["hotel_id", "month"],
@@ -97,6 +108,8 @@ export const hotelMonthsSpec = tableSpec({
     },
   ],
   checks: [
+    ...["listPrice", "weekendPrice", "holidayPrice"].map(achievedRateCheck),
+    ...DAY_CHECKS,
     {
       fault: new Misread(
         "is more than the nights available (by default, the hotel's rooms × the month's days)",
@@ -117,6 +130,7 @@ export const hotelMonthsSpec = tableSpec({
   async prepare(context) {
     await prepareChanges(context, hotelMonths, sql`table staged`);
     await prepareLatestPrices(context);
+    await noteSplitBlocks(context);
     return [hotelMonths, hotels];
   },
 });
