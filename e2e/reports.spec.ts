@@ -161,7 +161,7 @@ test("saved reports are named, searched, compared and deleted", async ({ page, s
   await page.getByRole("checkbox", { name: /Old cinema/ }).click();
   await button(page, "Compare 2 reports").click();
   const rents = page.getByTestId("compare-At a glance walk_away_rent");
-  await expect(rents).toContainText(/¥0\.60.*¥1\.58/);
+  await expect(rents).toContainText(/¥0\.59.*¥1\.58/);
   await expect(rents.getByRole("img", { name: "leads" })).toHaveCount(1);
 
   await page.goto(`/reports/${city.id}/indicators`);

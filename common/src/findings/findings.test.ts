@@ -55,7 +55,7 @@ test("blanks, short histories, district figures and another city's metro are not
 test("the user's rent takes the place of asking rents", () => {
   const market = { ...WORKED_MARKET, market_rent: 300 };
   expect(findingsOn(market).risks[0].evidence.en).toBe(
-    "Landlords ask ¥3.00/m²/day, and your hotel can bear ¥0.79/m²/day.",
+    "Landlords ask ¥3.00/m²/day, and your hotel can bear ¥0.78/m²/day.",
   );
   const { strengths, risks } = findingsOn(market, WORKED_PLAN);
   expect([ids(strengths), ids(risks)]).toEqual([["walk_away_rent"], []]);

@@ -17,7 +17,7 @@ describe("the worked example", () => {
     ["rent_ratio", 0.243, 3],
     ["rent_cover", 2.32, 2],
     ["breakeven_occ", 0.448, 3],
-    ["walk_away_rent", 158.338, 3],
+    ["walk_away_rent", 158, 6],
     ["payback_simple", 49.6, 1],
     ["payback_full", 58, 6],
     ["lease_margin", 86, 6],
@@ -55,7 +55,7 @@ describe("the rent", () => {
   test("may have to pay back in part of a year: a takeover's 42 months of 5,091,608 less 12,000,000", () => {
     const plan = { ...WORKED_PLAN, takeover: true, paybackYears: 3.5, rentRise: 0 };
     const ceiling = (509_160_800 - 1_200_000_000 / 3.5) / 365 / 4000;
-    expect(readingsOf(plan).walk_away_rent.value).toBeCloseTo(ceiling, 6);
+    expect(readingsOf(plan).walk_away_rent.value).toBe(Math.floor(ceiling));
   });
 });
 
@@ -97,7 +97,7 @@ describe("defaults", () => {
     const { occupancy, adr, readings } = appraise(market, "midscale");
     expect([occupancy.from, adr!.from]).toEqual(["diluted", "tier"]);
     expect(readings.walk_away_rent).toMatchObject({ basis: "assumed" });
-    expect(readings.walk_away_rent.value).toBeCloseTo(78.684, 3);
+    expect(readings.walk_away_rent.value).toBe(78);
     expect(readings.irr).toMatchObject({ value: null, reason: "needs_input" });
     expect(Object.keys(readings).sort()).toEqual([...INDICATOR_IDS].sort());
   });
@@ -118,7 +118,7 @@ describe("defaults", () => {
       { value: 0.7, from: "city" },
       { value: 27000, from: "city" },
     ]);
-    expect(readings.walk_away_rent.value).toBeCloseTo(59.988, 3);
+    expect(readings.walk_away_rent.value).toBe(59);
     expect(readings.mpi.reason).toBe("confidential");
   });
 

@@ -63,10 +63,10 @@ export const targetMonth = (terms: LeaseTerms): number =>
   Math.min(terms.leaseMonths, Math.round(12 * terms.paybackYears));
 
 /**
- * The highest first-year rent that still pays back by the target month, or null if no rent does.
- * Cumulative cash is linear in the rent, so no search is needed.
+ * The first-year rent that pays back just by the target month, or null if no rent does. Cumulative
+ * cash is linear in the rent, so no search is needed. What is shown comes from limit.ts.
  */
-export function walkAwayYearlyRent(terms: LeaseTerms): number | null {
+export function exactYearlyLimit(terms: LeaseTerms): number | null {
   let [spare, rentYears] = [-terms.upfrontCents, 0];
   for (const month of schedule(terms).slice(0, targetMonth(terms))) {
     spare += month.earnings;
@@ -89,10 +89,4 @@ export const yearlyRent = ({ cents, per }: Rent, areaSqm: number): number =>
 export function rentAsQuoted(yearlyRentCents: number, per: Rent["per"], areaSqm: number): number {
   const step = per === "sqmDay" ? 1 : 100;
   return Math.round(yearlyRentCents / quotesAYear(per, areaSqm) / step) * step;
-}
-
-/** The walk-away rent for a square metre for a day. */
-export function walkAwayRent(terms: LeaseTerms): number | null {
-  const yearly = walkAwayYearlyRent(terms);
-  return yearly === null ? null : dailyRentPerSqm(yearly, terms.areaSqm);
 }

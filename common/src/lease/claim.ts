@@ -1,7 +1,8 @@
 /** What a seller says that the hotel achieves, set against its market. */
 import { numberIn } from "../report/index.ts";
 import type { Appraisal } from "./appraise.ts";
-import { walkAwayRent, yearlyRevenue } from "./cash.ts";
+import { yearlyRevenue } from "./cash.ts";
+import { walkAwayRent } from "./limit.ts";
 import { marketAdr, marketOccupancy, type Seed } from "./seeds.ts";
 
 /** A claim within this of the market is unremarkable. */

@@ -13,11 +13,11 @@ import {
   DAYS_A_YEAR,
   nightMargin,
   paybackMonth,
-  walkAwayRent,
   yearlyEarnings,
   yearlyRevenue,
 } from "./cash.ts";
 import { yearlyIrr } from "./irr.ts";
+import { walkAwayRent } from "./limit.ts";
 import { dilutedOccupancy } from "./seeds.ts";
 import type { LeaseTerms } from "./terms.ts";
 

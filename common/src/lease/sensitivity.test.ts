@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
+import { exactYearlyLimit } from "./cash.ts";
 import {
   appraise,
   cashCurve,
@@ -9,7 +10,6 @@ import {
   paybackThresholds,
   sensitivityGrid,
   toRoiInputs,
-  walkAwayYearlyRent,
 } from "./index.ts";
 
 const market = reportWith({ ...WORKED_MARKET, price_ceiling: 40000 });
@@ -23,7 +23,7 @@ test("the cash curve is flat through the works, dips on opening, and feels the r
   ]);
 });
 
-test("the walk-away rent pays back in the target month, and a yuan more does not", () => {
+test("the exact limit pays back in the target month, and a yuan more does not", () => {
   const plans = fc.record({
     adrCents: fc.integer({ min: 30_000, max: 60_000 }),
     paybackYears: fc.integer({ min: 4, max: 15 }),
@@ -32,7 +32,7 @@ test("the walk-away rent pays back in the target month, and a yuan more does not
   fc.assert(
     fc.property(plans, (plan) => {
       const varied = { ...terms, ...plan };
-      const [rent, target] = [walkAwayYearlyRent(varied)!, Math.min(144, 12 * plan.paybackYears)];
+      const [rent, target] = [exactYearlyLimit(varied)!, Math.min(144, 12 * plan.paybackYears)];
       expect(cashCurve(varied, rent)[target]).toBeCloseTo(0, 2);
       expect(paybackMonth(varied, rent)).toBeLessThanOrEqual(target);
       expect(cashCurve(varied, rent + 100)[target]).toBeLessThan(0);
@@ -47,7 +47,7 @@ test("the grid varies ADR across and occupancy down", () => {
   expect(rows[2].cells[2]).toMatchObject({ isPlan: true, paybackMonth: 58, onTarget: true });
   expect(rows[4].occupancy).toBeCloseTo(0.7);
   expect(rows[4].cells[1]).toMatchObject({ paybackMonth: 125, onTarget: false });
-  expect(rows[4].cells[1].walkAwayRent).toBeCloseTo(59.988, 3);
+  expect(rows[4].cells[1].walkAwayRent).toBe(59);
   expect(sensitivityGrid({ ...terms, occupancy: 0.97 }, null).rows).toHaveLength(4);
 });
 
@@ -64,7 +64,7 @@ test("a seller's claim is set against the tier's undiluted results", () => {
   const check = checkClaim(appraise(market, "midscale", claim))!;
   expect(check).toMatchObject({ verdict: "inLine", aboveCeiling: false });
   expect(check.excess).toBeCloseTo(240 / 233.34 - 1, 6);
-  expect(check.outcomes!.claimed.walkAwayRent).toBeCloseTo(158.338, 3);
+  expect(check.outcomes!.claimed.walkAwayRent).toBe(158);
   expect(check.outcomes!.market.revenueCents / 100).toBeCloseTo(36_500 * 233.34 * 1.03, 0);
 });
 

@@ -1,5 +1,6 @@
 /** How wrong a plan can afford to be. */
-import { cashCurve, paybackMonth, targetMonth, walkAwayRent } from "./cash.ts";
+import { cashCurve, paybackMonth, targetMonth } from "./cash.ts";
+import { walkAwayRent } from "./limit.ts";
 import type { LeaseTerms } from "./terms.ts";
 
 const ADR_SHIFTS = [-0.2, -0.1, 0, 0.1, 0.2];

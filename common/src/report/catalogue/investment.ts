@@ -101,8 +101,8 @@ export const investment = {
       "在目标年限内仍能回本的最高租金。",
     ],
     [
-      "highest first-year rent with cumulative cash ≥ 0 at the target, ÷ 365 ÷ area",
-      "目标期末累计现金流 ≥ 0 的最高首年租金 ÷ 365 ÷ 面积",
+      "highest first-year rent with cumulative cash ≥ 0 at the target, ÷ 365 ÷ area, rounded down to the fen",
+      "目标期末累计现金流 ≥ 0 的最高首年租金 ÷ 365 ÷ 面积，不足一分的部分舍去",
     ],
   ),
   payback_simple: fromPlan(

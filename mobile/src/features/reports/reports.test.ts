@@ -17,15 +17,31 @@ function siteWith(given, plan = {}, rest = {}) {
 test("a rent is judged against the limit, with the room there is for error", () => {
   const { appraisal } = siteWith(WORKED_MARKET, WORKED_PLAN);
   expect(verdictOn(appraisal, "en")).toMatchObject({
-    meaning: "Up to ¥192,600 a month for 4,000 m² gets your money back by month 60.",
+    meaning: "Up to ¥192,200 a month for 4,000 m² gets your money back by month 60.",
     ownRent: {
-      text: "Your rent, ¥1.50/m²/day, is 5.3% under the limit. The money is back in month 58.",
+      text: "Your rent, ¥1.50/m²/day, is 5.1% under the limit. The money is back in month 58.",
       bearable: true,
     },
   });
   expect(marginText(appraisal, "en")).toBe(
     "To pay back by month 60, ADR can fall to ¥296 (−1.6%), or occupancy can fall to 78.5% (−1.5 pt).",
   );
+});
+
+test("the limit is rounded down wherever it is shown, and a rent at it pays back in time", () => {
+  // Exactly, the limit is 59.988 fen.
+  const plan = { adrCents: 27000, occupancy: 0.7, rent: { cents: 59, per: "sqmDay" } };
+  const site = siteWith(WORKED_MARKET, plan);
+  expect(verdictOn(site.appraisal, "en")).toMatchObject({
+    headline: "¥0.59/m²/day",
+    ownRent: { text: "Your rent, ¥0.59/m²/day, is at the limit. The money is back in month 60." },
+  });
+  expect(comparisonRows([site], "en")[1].cells[0].value).toBe("¥0.59/m²/day");
+});
+
+test("a monthly limit of millions is not shortened, which could round it up", () => {
+  const { appraisal } = siteWith(WORKED_MARKET, { rooms: 1000, adrCents: 30000, occupancy: 0.8 });
+  expect(verdictOn(appraisal, "en").meaning).toContain("Up to ¥1,922,300 a month");
 });
 
 test("a lease with no month left never pays back, and the verdict states the term", () => {

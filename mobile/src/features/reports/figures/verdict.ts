@@ -1,19 +1,21 @@
 /** The answer in words: the rent that a site can bear, what that assumes, and how the user's compares. */
-import { formatYuanCompact, type Language } from "@hotel-invest/common";
+import { formatYuan, formatYuanCompact, type Language } from "@hotel-invest/common";
 import {
   dailyRentPerSqm,
   paybackMonth,
   paybackThresholds,
+  rentStanding,
   seedName,
   targetMonth,
-  walkAwayYearlyRent,
+  walkAwayMonthlyRent,
+  walkAwayRent,
   type Appraisal,
   type LeaseTerms,
 } from "@hotel-invest/common/lease";
 import { formatFigure, type LeasePlan } from "@hotel-invest/common/report";
 import { verdictStrings } from "./verdict.strings";
 
-const HUNDRED_YUAN = 10_000;
+const MILLION_YUAN = 100_000_000;
 
 export interface Verdict {
   /** The walk-away rent. Null if there is none, and `headline` then says so or is a dash. */
@@ -28,34 +30,34 @@ export interface Verdict {
 export const hasTerms = (plan: LeasePlan | null): boolean =>
   Object.keys(plan ?? {}).some((term) => term !== "tier");
 
-function meaningOf(terms: LeaseTerms, ceiling: number | null, language: Language): string {
+function meaningOf(terms: LeaseTerms, language: Language): string {
   const [strings, target] = [verdictStrings[language], targetMonth(terms)];
-  if (ceiling !== null) {
+  const monthly = walkAwayMonthlyRent(terms);
+  if (monthly !== null) {
     const area = formatFigure(terms.areaSqm, "area", language);
-    // A limit is rounded down, so that the sum that is shown is itself safe.
-    const monthly = Math.floor(ceiling / 12 / HUNDRED_YUAN) * HUNDRED_YUAN;
-    const meaning = strings.ceiling(formatYuanCompact(monthly, language), area, target);
+    // From a million up the short form drops digits, and could round the limit up.
+    const sum = monthly < MILLION_YUAN ? formatYuanCompact(monthly, language) : formatYuan(monthly);
+    const meaning = strings.ceiling(sum, area, target);
     return target === terms.leaseMonths ? meaning + strings.leaseEndsThen : meaning;
   }
   const month = paybackMonth(terms, 0);
   return month === null ? strings.neverEvenFree : strings.lateEvenFree(target, month);
 }
 
-function ownRentOf(
-  terms: LeaseTerms,
-  rent: number,
-  ceiling: number | null,
-  language: Language,
-): Verdict["ownRent"] {
+function ownRentOf(terms: LeaseTerms, rent: number, language: Language): Verdict["ownRent"] {
   const strings = verdictStrings[language];
   const quoted = formatFigure(dailyRentPerSqm(rent, terms.areaSqm), "rent", language);
   const month = paybackMonth(terms, rent);
   const payback = month === null ? strings.neverBack : strings.backIn(month);
-  if (ceiling === null) return { text: strings.yourRent(quoted) + payback, bearable: false };
+  const standing = rentStanding(terms, rent);
+  if (!standing) return { text: strings.yourRent(quoted) + payback, bearable: false };
 
-  const gap = formatFigure(Math.abs(rent / ceiling - 1), "share", language);
-  const bearable = rent <= ceiling;
-  return { text: (bearable ? strings.under : strings.over)(quoted, gap) + payback, bearable };
+  const { bearable, gap } = standing;
+  const text =
+    gap === null
+      ? (bearable ? strings.atLimit : strings.justOver)(quoted)
+      : (bearable ? strings.under : strings.over)(quoted, formatFigure(gap, "share", language));
+  return { text: text + payback, bearable };
 }
 
 export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
@@ -64,15 +66,12 @@ export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
   if (!terms || !adr)
     return { rent: null, headline: "—", meaning: strings.needsAdr, assumes: null, ownRent: null };
 
-  const ceiling = walkAwayYearlyRent(terms);
-  const rent =
-    ceiling === null
-      ? null
-      : formatFigure(dailyRentPerSqm(ceiling, terms.areaSqm), "rent", language);
+  const limit = walkAwayRent(terms);
+  const rent = limit === null ? null : formatFigure(limit, "rent", language);
   return {
     rent,
     headline: rent ?? strings.noRent,
-    meaning: meaningOf(terms, ceiling, language),
+    meaning: meaningOf(terms, language),
     assumes: strings.assumes({
       takeover: appraisal.plan.takeover ?? false,
       rooms: formatFigure(terms.rooms, "rooms", language),
@@ -83,7 +82,7 @@ export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
       adr: formatFigure(adr.value, "yuan", language),
       adrFrom: seedName(adr.from, appraisal)[language],
     }),
-    ownRent: yearlyRentCents === null ? null : ownRentOf(terms, yearlyRentCents, ceiling, language),
+    ownRent: yearlyRentCents === null ? null : ownRentOf(terms, yearlyRentCents, language),
   };
 }
 
@@ -92,7 +91,7 @@ export function marginText(
   { terms, yearlyRentCents }: Appraisal,
   language: Language,
 ): string | null {
-  if (!terms || (yearlyRentCents === null && walkAwayYearlyRent(terms) !== null)) return null;
+  if (!terms || (yearlyRentCents === null && walkAwayRent(terms) !== null)) return null;
   const strings = verdictStrings[language];
   const { adrCents, occupancy } = paybackThresholds(terms, yearlyRentCents ?? 0);
   const ways: string[] = [];
