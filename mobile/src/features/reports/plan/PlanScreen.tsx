@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -9,6 +9,7 @@ import {
   Screen,
   Section,
   Segmented,
+  useLeaveGuard,
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { titleOf } from "../figures/headings";
@@ -19,7 +20,7 @@ import { useSetTerm } from "../figures/useSetTerm";
 import { useEditReport } from "../library/useReports";
 import { shareStrings } from "../share/share.strings";
 import { ShareSheet } from "../share/ShareSheet";
-import { FaultContext } from "./NumberField";
+import { DraftsContext, faultyLabels, type Drafts } from "./drafts";
 import type { Term } from "./plan-terms";
 import { planStrings } from "./plan.strings";
 import { AnswerBar, MarketStanding, PlanResults } from "./PlanResults";
@@ -116,14 +117,10 @@ function Plan(): ReactElement {
   const edit = useEditReport(report.id);
   const { bottom } = useSafeAreaInsets();
   const [sharing, setSharing] = useState(false);
-  const [faults, setFaults] = useState<string[]>([]);
+  const [drafts, setDrafts] = useState<Drafts>({});
   const [resets, setResets] = useState(0);
-  const onFault = useCallback((label: string, faulty: boolean) => {
-    setFaults((labels) => {
-      if (labels.includes(label) === faulty) return labels;
-      return faulty ? [...labels, label] : labels.filter((other) => other !== label);
-    });
-  }, []);
+  const faults = faultyLabels(drafts, appraisal.plan);
+  useLeaveGuard(faults.length > 0);
 
   async function reset(): Promise<void> {
     const question = {
@@ -133,6 +130,7 @@ function Plan(): ReactElement {
     };
     if (!(await confirm({ ...question, destructive: true }))) return;
     edit({ plan: { tier: appraisal.tier } });
+    setDrafts({});
     setResets(resets + 1);
   }
 
@@ -150,7 +148,7 @@ function Plan(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + 24 }}
       >
-        <FaultContext value={onFault}>
+        <DraftsContext value={[drafts, setDrafts]}>
           <View className="gap-4 px-4 pt-2">
             {form}
             <ListGroup>
@@ -158,7 +156,7 @@ function Plan(): ReactElement {
             </ListGroup>
             <Button label={strings.reset} variant="destructive" onPress={reset} />
           </View>
-        </FaultContext>
+        </DraftsContext>
       </ScrollView>
       {sharing && <ShareSheet onClose={() => setSharing(false)} />}
     </Screen>

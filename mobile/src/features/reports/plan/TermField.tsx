@@ -3,46 +3,50 @@ import { planSchema, rentSchema, type Rent } from "@hotel-invest/common/report";
 import type { ReactElement } from "react";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
-import { useSetTerm } from "../figures/useSetTerm";
+import type { Box } from "./drafts";
 import { writeTerm, YUAN } from "./notation";
 import { NumberField } from "./NumberField";
 import { originOf, RENT_LABELS, termInUse, TERMS, writeAssumed, type Term } from "./plan-terms";
 import { planStrings } from "./plan.strings";
 
 export function TermField({ name }: { name: Term }): ReactElement {
-  const [{ appraisal }, language, setTerm] = [useShownSite(), useLanguage(), useSetTerm()];
+  const [{ appraisal }, language] = [useShownSite(), useLanguage()];
   const hints: Partial<Record<Term, string>> = useStrings(planStrings).hints;
-  const [entered, inUse] = [appraisal.plan[name], termInUse(appraisal, name)];
-  const isAssumed = entered === undefined && inUse !== undefined;
+  const inUse = termInUse(appraisal, name);
+  const isAssumed = appraisal.plan[name] === undefined && inUse !== undefined;
+  const box: Box<Term> = {
+    name,
+    label: TERMS[name].label[language],
+    numberIn: (held) => held,
+    termFrom: (typed) => typed,
+  };
   return (
     <NumberField
-      label={TERMS[name].label[language]}
+      box={box}
       notation={TERMS[name].notation}
       schema={planSchema.shape[name]}
-      entered={entered}
       standIn={isAssumed ? { value: inUse, text: writeAssumed(name, inUse) } : undefined}
       hints={[isAssumed && originOf(appraisal, name, language), hints[name]]}
-      unusual={appraisal.unusual[name]}
-      onChange={(value) => setTerm(name, value)}
     />
   );
 }
 
 /** One way to quote the rent. The one last typed in holds it, and the others show what it comes to. */
 export function RentField({ per }: Pick<Rent, "per">): ReactElement {
-  const [{ appraisal }, language, setTerm] = [useShownSite(), useLanguage(), useSetTerm()];
-  const { plan, costs, yearlyRentCents, unusual } = appraisal;
-  const entered = plan.rent?.per === per ? plan.rent.cents : undefined;
+  const [{ costs, yearlyRentCents }, language] = [useShownSite().appraisal, useLanguage()];
   const value = yearlyRentCents === null ? null : rentAsQuoted(yearlyRentCents, per, costs.areaSqm);
+  const box: Box<"rent"> = {
+    name: "rent",
+    label: RENT_LABELS[per][language],
+    numberIn: (rent) => (rent?.per === per ? rent.cents : undefined),
+    termFrom: (cents) => ({ cents, per }),
+  };
   return (
     <NumberField
-      label={RENT_LABELS[per][language]}
+      box={box}
       notation={YUAN}
       schema={rentSchema.shape.cents}
-      entered={entered}
       standIn={value === null ? undefined : { value, text: writeTerm(value, YUAN) }}
-      unusual={entered === undefined ? undefined : unusual.rent}
-      onChange={(cents) => setTerm("rent", cents === undefined ? undefined : { cents, per })}
     />
   );
 }

@@ -47,7 +47,7 @@ export const POINTS: Notation = { ...PERCENT, unit: { en: "points", zh: "个点"
 export const writeTerm = (value: number, { scale, decimals }: Notation): string =>
   formatNumber(value * scale, decimals).replace(/\.?0+$/, "");
 
-type Typed =
+export type Typed =
   { value: number | undefined; fault?: undefined } | { value?: undefined; fault: string };
 
 /** Checks a text by the plan's own schema, and states a broken bound in the unit that was typed. */

@@ -12,6 +12,9 @@ export const planStrings = defineStrings({
     unusual: { low: "Unusually low. Is it right?", high: "Unusually high. Is it right?" },
     checkUnusual: "This rests on an unusual figure, marked below.",
     checkFields: (labels: string[]) => `Not used until corrected: ${labels.join(", ")}`,
+    notInUse: "Not in use.",
+    keeps: (figure: string, unit: string) =>
+      `Not in use. The plan keeps ${figure}${unit === "%" ? "" : " "}${unit}.`,
     results: "What it returns",
     resultsHint: "Before tax and loans",
     needsRent: "Enter the landlord’s rent to see break-even, payback and IRR.",
@@ -69,6 +72,8 @@ export const planStrings = defineStrings({
     unusual: { low: "明显偏低，请核对", high: "明显偏高，请核对" },
     checkUnusual: "结果基于异常数值，请核对下方标出的项目。",
     checkFields: (labels) => `以下填写有误，尚未计入：${labels.join("、")}`,
+    notInUse: "此项未计入",
+    keeps: (figure, unit) => `未计入，仍按 ${figure}${unit === "%" ? "" : " "}${unit}测算`,
     results: "回报测算",
     resultsHint: "未计税费和贷款",
     needsRent: "填写业主的报价，即可看到保本出租率、回本周期和内部收益率。",
