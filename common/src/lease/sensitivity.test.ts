@@ -6,8 +6,9 @@ import {
   appraise,
   cashCurve,
   checkClaim,
+  lowestOnTarget,
+  marginIn,
   paybackMonth,
-  paybackThresholds,
   sensitivityGrid,
   toRoiInputs,
 } from "./index.ts";
@@ -53,10 +54,11 @@ test("the grid varies ADR across and occupancy down", () => {
 
 test("the thresholds use up the ¥580,281 that is spare at month 60", () => {
   // 56 months less a ramp of 1.35 sell 54.65 × 2,433.3 = 132,981.7 nights, which earn ¥225.74 each.
-  const { adrCents, occupancy } = paybackThresholds(terms, RENT);
+  const adrCents = lowestOnTarget(terms, RENT, "adrCents");
+  const occupancy = lowestOnTarget(terms, RENT, "occupancy");
   expect(adrCents! / 100).toBeCloseTo(300 - 580_281 / 132_981.7 / (1.03 * 0.86), 2);
   expect(occupancy).toBeCloseTo(0.8 * (1 - 580_281 / (132_981.7 * 225.74)), 5);
-  expect(paybackThresholds(terms, 3 * RENT).occupancy).toBeNull();
+  expect(marginIn(terms, 3 * RENT, "occupancy")).toBeNull();
 });
 
 test("a seller's claim is set against the tier's undiluted results", () => {

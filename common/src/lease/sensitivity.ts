@@ -1,5 +1,5 @@
 /** How wrong a plan can afford to be. */
-import { cashCurve, paybackMonth, targetMonth } from "./cash.ts";
+import { paybackMonth, targetMonth } from "./cash.ts";
 import { walkAwayRent } from "./limit.ts";
 import type { LeaseTerms } from "./terms.ts";
 
@@ -40,32 +40,4 @@ export function sensitivityGrid(terms: LeaseTerms, yearlyRentCents: number | nul
     return [{ occupancy, cells }];
   });
   return { adrsCents, rows };
-}
-
-/** Cash at the target month is linear in either term, so two points give its zero. */
-function lowestOnTarget(
-  terms: LeaseTerms,
-  yearlyRentCents: number,
-  term: "adrCents" | "occupancy",
-): number | null {
-  const probe = term === "adrCents" ? 100_000 : 1;
-  const [atZero, atProbe] = [0, probe].map(
-    (value) => cashCurve({ ...terms, [term]: value }, yearlyRentCents)[targetMonth(terms)],
-  );
-  return atProbe > atZero ? (probe * -atZero) / (atProbe - atZero) : null;
-}
-
-export interface Thresholds {
-  adrCents: number | null;
-  /** Null if even a full hotel would be late. */
-  occupancy: number | null;
-}
-
-/** The lowest ADR, and the lowest occupancy, that still pay back on time if the other holds. */
-export function paybackThresholds(terms: LeaseTerms, yearlyRentCents: number): Thresholds {
-  const occupancy = lowestOnTarget(terms, yearlyRentCents, "occupancy");
-  return {
-    adrCents: lowestOnTarget(terms, yearlyRentCents, "adrCents"),
-    occupancy: occupancy !== null && occupancy <= 1 ? occupancy : null,
-  };
 }

@@ -24,7 +24,7 @@ test("a rent is judged against the limit, with the room there is for error", () 
     },
   });
   expect(marginText(appraisal, "en")).toBe(
-    "To pay back by month 60, ADR can fall to ¥296 (−1.6%), or occupancy can fall to 78.5% (−1.5 pt).",
+    "To pay back by month 60, ADR can fall to ¥296 (−1.3%), or occupancy can fall to 78.5% (−1.5 pt).",
   );
 });
 
@@ -42,6 +42,21 @@ test("the limit is rounded down wherever it is shown, and a rent at it pays back
 test("a monthly limit of millions is not shortened, which could round it up", () => {
   const { appraisal } = siteWith(WORKED_MARKET, { rooms: 1000, adrCents: 30000, occupancy: 0.8 });
   expect(verdictOn(appraisal, "en").meaning).toContain("Up to ¥1,922,300 a month");
+});
+
+test("a margin too small to show is called none, and not a fall to a higher ADR", () => {
+  const plan = { ...WORKED_PLAN, adrCents: 30010, rent: { cents: 19_280_000, per: "month" } };
+  expect(marginText(siteWith(WORKED_MARKET, plan).appraisal, "en")).toBe(
+    "No margin is left: to pay back by month 60, neither ADR nor occupancy can fall.",
+  );
+});
+
+test("a comparison names the source of the occupancy and of the ADR", () => {
+  const rows = comparisonRows([siteWith(WORKED_MARKET, { adrCents: 45000 })], "en");
+  expect(rows.slice(2, 4).map(({ cells }) => cells[0])).toMatchObject([
+    { value: "62.5%", note: expect.stringContaining("this tier nearby") },
+    { value: "¥450", note: "your figure" },
+  ]);
 });
 
 test("a lease with no month left never pays back, and the verdict states the term", () => {

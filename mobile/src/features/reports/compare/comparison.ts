@@ -1,5 +1,5 @@
 /** The rows of a side-by-side comparison, and which report leads each. */
-import type { Language, Wording } from "@hotel-invest/common";
+import type { Language } from "@hotel-invest/common";
 import { seedName } from "@hotel-invest/common/lease";
 import {
   formatFigure,
@@ -67,7 +67,11 @@ const AT_A_GLANCE: IndicatorGroup = {
   ],
 };
 
-const ASSUMED: Wording = { en: "Occupancy and ADR behind that rent", zh: "测算所用的出租率和房价" };
+/** A row each, since either may be the user's while the other is the market's. */
+const ASSUMED = [
+  { key: "occupancy", title: { en: "Occupancy behind that rent", zh: "测算所用的出租率" } },
+  { key: "adr", title: { en: "ADR behind that rent", zh: "测算所用的平均房价" } },
+] as const;
 
 function indicatorCells(sites: Site[], id: IndicatorId, language: Language): Cell[] {
   const texts = sites.map((site) => readingText(site, id, language));
@@ -90,12 +94,13 @@ function indicatorCells(sites: Site[], id: IndicatorId, language: Language): Cel
   }));
 }
 
-function assumedCell({ appraisal }: Site, language: Language): Cell {
-  const { occupancy, adr } = appraisal;
-  const figures =
-    adr &&
-    `${formatFigure(occupancy.value, "share", language)} · ${formatFigure(adr.value, "yuan", language)}`;
-  return { value: figures, note: adr && seedName(adr.from, appraisal)[language], leads: false };
+function assumedCell({ appraisal }: Site, id: "occupancy" | "adr", language: Language): Cell {
+  const seed = appraisal[id];
+  return {
+    value: seed && formatFigure(seed.value, INDICATORS[id].unit, language),
+    note: seed && seedName(seed.from, appraisal)[language],
+    leads: false,
+  };
 }
 
 /** The key figures, then every group. A row that is blank for all is left out. */
@@ -116,7 +121,11 @@ export function comparisonRows(sites: Site[], language: Language): Row[] {
   });
   const rows: Row[] = groups.flat();
   const afterRent = rows.findIndex(({ key }) => key.endsWith("walk_away_rent")) + 1;
-  const cells = sites.map((site) => assumedCell(site, language));
-  if (afterRent > 0) rows.splice(afterRent, 0, { key: "assumed", title: ASSUMED[language], cells });
+  const assumed = ASSUMED.map(({ key, title }) => ({
+    key: `assumed ${key}`,
+    title: title[language],
+    cells: sites.map((site) => assumedCell(site, key, language)),
+  }));
+  if (afterRent > 0) rows.splice(afterRent, 0, ...assumed);
   return rows;
 }

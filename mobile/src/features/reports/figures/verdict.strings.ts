@@ -43,6 +43,8 @@ export const verdictStrings = defineStrings({
     adrMustRise: (adr: string, gap: string) => `ADR must reach ${adr} (${gap})`,
     occupancyCanFall: (share: string, gap: string) => `occupancy can fall to ${share} (${gap})`,
     occupancyMustRise: (share: string, gap: string) => `occupancy must reach ${share} (${gap})`,
+    noMargin: (month: number) =>
+      `No margin is left: to pay back by month ${month}, neither ADR nor occupancy can fall.`,
     margin: (month: number, rentFree: boolean, ways: string[]) =>
       `To pay back by month ${month}${rentFree ? " with no rent" : ""}, ${ways.join(", or ")}.`,
   },
@@ -68,6 +70,7 @@ export const verdictStrings = defineStrings({
     adrMustRise: (adr, gap) => `平均房价须达到 ${adr}（${gap}）`,
     occupancyCanFall: (share, gap) => `出租率最低可到 ${share}（${gap}）`,
     occupancyMustRise: (share, gap) => `出租率须达到 ${share}（${gap}）`,
+    noMargin: (month) => `已没有余地：要在 ${month} 个月内回本，平均房价和出租率都不能再低。`,
     margin: (month, rentFree, ways) =>
       `${rentFree ? "零租金下" : ""}要在 ${month} 个月内回本，${ways.join("，或")}。`,
   },

@@ -2,8 +2,8 @@
 import { formatYuan, formatYuanCompact, type Language } from "@hotel-invest/common";
 import {
   dailyRentPerSqm,
+  marginIn,
   paybackMonth,
-  paybackThresholds,
   rentStanding,
   seedName,
   targetMonth,
@@ -93,19 +93,19 @@ export function marginText(
 ): string | null {
   if (!terms || (yearlyRentCents === null && walkAwayRent(terms) !== null)) return null;
   const strings = verdictStrings[language];
-  const { adrCents, occupancy } = paybackThresholds(terms, yearlyRentCents ?? 0);
+  const adr = marginIn(terms, yearlyRentCents ?? 0, "adrCents");
+  const occupancy = marginIn(terms, yearlyRentCents ?? 0, "occupancy");
   const ways: string[] = [];
-  if (adrCents !== null && terms.adrCents > 0) {
-    const say = adrCents <= terms.adrCents ? strings.adrCanFall : strings.adrMustRise;
-    const gap = formatFigure(adrCents / terms.adrCents - 1, "change", language);
-    ways.push(say(formatFigure(Math.ceil(adrCents / 100) * 100, "yuan", language), gap));
+  if (adr && adr.room !== "none" && terms.adrCents > 0) {
+    const say = adr.room === "spare" ? strings.adrCanFall : strings.adrMustRise;
+    const gap = formatFigure(adr.lowest / terms.adrCents - 1, "change", language);
+    ways.push(say(formatFigure(adr.lowest, "yuan", language), gap));
   }
-  if (occupancy !== null) {
-    const say = occupancy <= terms.occupancy ? strings.occupancyCanFall : strings.occupancyMustRise;
-    const gap = formatFigure(occupancy - terms.occupancy, "points", language);
-    ways.push(say(formatFigure(occupancy, "share", language), gap));
+  if (occupancy && occupancy.room !== "none") {
+    const say = occupancy.room === "spare" ? strings.occupancyCanFall : strings.occupancyMustRise;
+    const gap = formatFigure(occupancy.lowest - terms.occupancy, "points", language);
+    ways.push(say(formatFigure(occupancy.lowest, "share", language), gap));
   }
-  return ways.length > 0
-    ? strings.margin(targetMonth(terms), yearlyRentCents === null, ways)
-    : null;
+  if (ways.length > 0) return strings.margin(targetMonth(terms), yearlyRentCents === null, ways);
+  return adr?.room === "none" ? strings.noMargin(targetMonth(terms)) : null;
 }
