@@ -135,8 +135,11 @@ test("an owner enters a month, reads both scores, and corrects a cost", async ({
 
   await button(page, "Edit figures").click();
   await field(page, "Rent").fill("9000");
+  await field(page, "Energy").fill("6");
   await button(page, "Save and analyse").click();
   await expect(page.getByTestId("score-health")).toContainText("Cost health100");
+  await expect(page.getByTestId("cost-energy")).toContainText("Check this");
+  await expect(page.getByTestId("cost-energy")).not.toContainText("In line");
 });
 
 test("one credit finds clients even if the reply is lost; they can be followed, and read offline", async ({

@@ -8,30 +8,56 @@ import { costTerms } from "./terms.ts";
 export type UnusualTerms = Partial<Record<keyof LeasePlan, "low" | "high">>;
 
 type Range = [low: number, high: number];
+type NumericTerm = Exclude<keyof LeasePlan, "tier" | "takeover" | "brand">;
 
-const DAILY_RENT_CENTS: Range = [10, 3000];
 const OCCUPANCY: Range = [0.2, 1];
+const ADR_WITHOUT_MARKET: Range = [5000, 1_000_000];
+/** Any less is the area of one room, which alone would make a hotel of one room. */
+const SMALLEST_SQM = 150;
 
-export function unusualTerms(
-  { tier, plan, costs, yearlyRentCents }: Assumptions,
+const around = (value: number, factor: number): Range => [value / factor, value * factor];
+
+/** Null where no entry can be told from a slip, or where the term has no effect. */
+function usualRanges(
+  { tier, plan, costs }: Assumptions,
   market: TierReadings,
-): UnusualTerms {
+): Record<NumericTerm, Range | null> {
   const usual = costTerms(tier, { rooms: costs.rooms });
-  const around = (value: number, factor: number): Range => [value / factor, value * factor];
-  const adr = marketAdr(market);
-  // A hotel with little lease left can change hands for very little.
-  const upfrontFactor = plan.takeover ? 40 : 4;
-  const checks: [keyof LeasePlan, number | undefined | null, Range | null][] = [
-    ["areaSqm", plan.areaSqm, [usual.areaSqm / 2, usual.areaSqm * 4]],
-    ["rent", yearlyRentCents && dailyRentPerSqm(yearlyRentCents, costs.areaSqm), DAILY_RENT_CENTS],
-    ["upfrontCents", plan.upfrontCents, around(usual.upfrontCents, upfrontFactor)],
-    ["yearlyFixedCostCents", plan.yearlyFixedCostCents, around(usual.yearlyFixedCostCents, 4)],
-    ["occupancy", plan.occupancy, OCCUPANCY],
-    ["claimedOccupancy", plan.claimedOccupancy, OCCUPANCY],
-    ["adrCents", plan.adrCents, adr && around(adr.value, 3)],
-  ];
+  const marketRate = marketAdr(market);
+  const adr = marketRate ? around(marketRate.value, 3) : ADR_WITHOUT_MARKET;
+  const fullService = tier === "upscale" || tier === "luxury";
+  return {
+    rooms: [5, 1000],
+    areaSqm: [Math.max(SMALLEST_SQM, usual.areaSqm / 2), usual.areaSqm * 4],
+    // Fen for a square metre for a day.
+    rent: [10, 3000],
+    // A hotel with little lease left can change hands for very little.
+    upfrontCents: around(usual.upfrontCents, plan.takeover ? 40 : 4),
+    yearlyFixedCostCents: around(usual.yearlyFixedCostCents, 4),
+    costPerNightCents: around(usual.costPerNightCents, 4),
+    revenueShare: [0.02, 0.5],
+    otherIncomeShare: [0.005, fullService ? 1 : 0.25],
+    occupancy: OCCUPANCY,
+    adrCents: adr,
+    paybackYears: [plan.takeover ? 0 : 1, fullService ? 20 : 15],
+    leaseMonths: plan.takeover ? null : [36, Infinity],
+    rentFreeMonths: [0, fullService ? 24 : 18],
+    rentRise: [0.005, 0.2],
+    rentRiseEveryMonths: costs.rentRise > 0 ? [12, Infinity] : null,
+    rampStart: [0.1, 1],
+    rampStep: costs.rampStart < 1 ? [0.01, 1] : null,
+    claimedAdrCents: adr,
+    claimedOccupancy: OCCUPANCY,
+  };
+}
+
+export function unusualTerms(assumptions: Assumptions, market: TierReadings): UnusualTerms {
+  const { plan, costs, yearlyRentCents } = assumptions;
+  const entered = { ...plan, rent: dailyRentPerSqm(yearlyRentCents ?? 0, costs.areaSqm) };
+  const ranges = usualRanges(assumptions, market);
   const unusual: UnusualTerms = {};
-  for (const [term, value, range] of checks) {
+  for (const term of Object.keys(ranges) as NumericTerm[]) {
+    const [value, range] = [entered[term], ranges[term]];
     // Nobody types 0 by forgetting a unit.
     if (!value || !range) continue;
     if (value < range[0]) unusual[term] = "low";

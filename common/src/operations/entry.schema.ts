@@ -81,7 +81,7 @@ export const opsAnalysisSchema = z
         category: z.enum(COST_CATEGORIES),
         ratio: z.number(),
         benchmark: costBenchmarkSchema.nullable(),
-        /** The points of health that it costs; null without a benchmark. */
+        /** The points of health that it costs; null without a benchmark, or if it is too low to believe. */
         penalty: z.number().nullable(),
       }),
     ),

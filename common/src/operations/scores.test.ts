@@ -1,5 +1,10 @@
 import { expect, test } from "vitest";
-import { opsEntryFieldsSchema, scoreCompetitiveness, scoreHealth } from "./index.ts";
+import {
+  isDoubtfulCost,
+  opsEntryFieldsSchema,
+  scoreCompetitiveness,
+  scoreHealth,
+} from "./index.ts";
 
 const period = { scope: "nearby", fromMonth: "2026-06", toMonth: "2026-06" } as const;
 const median = (ratio: number) => ({ ...period, ratio, blockCount: 3 });
@@ -18,6 +23,24 @@ test("a blank category is left out, while zero is a cost", () => {
   const health = healthOf({ rent: 0 });
   expect(health).toMatchObject({ healthScore: 100, costs: [{ category: "rent", ratio: 0 }] });
   expect(health.blankCategories).toHaveLength(6);
+});
+
+test("a cost with its 万 forgotten is doubted, and earns no score", () => {
+  const { costs, healthScore } = scoreHealth(
+    { revenueCents: 900_000_00, costLines: { energy: 6_00 } },
+    benchmarks,
+  );
+  expect([isDoubtfulCost(costs[0]), costs[0].penalty, healthScore]).toEqual([true, null, null]);
+});
+
+test.each([
+  ["staff", 0, true],
+  ["franchise", 0.000005, true],
+  ["franchise", 0, false],
+  ["marketing", 0.0004, false],
+  ["energy", 0.01, false],
+] as const)("%s at %d of revenue is doubted: %s", (category, ratio, doubted) => {
+  expect(isDoubtfulCost({ category, ratio })).toBe(doubted);
 });
 
 test("with no benchmark for any entered cost there is no score", () => {

@@ -1,4 +1,4 @@
-import type { OpsAnalysis } from "@hotel-invest/common/operations";
+import { isDoubtfulCost, type OpsAnalysis } from "@hotel-invest/common/operations";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -21,6 +21,7 @@ import { operationsStrings } from "./operations.strings";
 function Analysis(analysis: OpsAnalysis): ReactElement {
   const strings = useStrings(operationsStrings);
   const { entry, sample } = analysis;
+  const hasDoubts = analysis.costs.some(isDoubtfulCost);
   return (
     <>
       <View className="flex-row items-center gap-2">
@@ -35,6 +36,7 @@ function Analysis(analysis: OpsAnalysis): ReactElement {
       <Card className="flex-row gap-4">
         {(["health", "competitiveness"] as const).map((name) => {
           const score = analysis[`${name}Score`];
+          const note = score === null ? strings.noBenchmark : strings[`${name}Note`];
           return (
             <Stat
               key={name}
@@ -43,7 +45,7 @@ function Analysis(analysis: OpsAnalysis): ReactElement {
               className="flex-1"
               label={strings[name]}
               value={score === null ? null : String(score)}
-              note={score === null ? strings.noBenchmark : strings[`${name}Note`]}
+              note={name === "health" && hasDoubts ? strings.checkCosts : note}
             />
           );
         })}

@@ -1,6 +1,11 @@
 /** The evidence under the two scores. */
 import { formatNumber } from "@hotel-invest/common";
-import type { CostBenchmark, OpsAnalysis, TierBenchmark } from "@hotel-invest/common/operations";
+import {
+  isDoubtfulCost,
+  type CostBenchmark,
+  type OpsAnalysis,
+  type TierBenchmark,
+} from "@hotel-invest/common/operations";
 import { formatFigure } from "@hotel-invest/common/report";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -38,10 +43,12 @@ function CostRow({
   const basisOf = useBasis();
   const share = (value: number): string => formatFigure(value, "share", language);
   const isOver = (penalty ?? 0) >= 0.05;
+  const isDoubtful = isDoubtfulCost({ category, ratio });
   return (
     <View className="gap-0.5 px-4 py-3" testID={`cost-${category}`}>
       <View className="flex-row items-center gap-2">
         <Text className="shrink">{strings.categories[category]}</Text>
+        {isDoubtful && <Badge tone="warning" label={strings.check} />}
         {penalty !== null && (
           <Badge
             tone={isOver ? "destructive" : "primary"}
@@ -52,6 +59,11 @@ function CostRow({
           {share(ratio)}
         </Text>
       </View>
+      {isDoubtful && (
+        <Text variant="caption" tone="warning">
+          {strings.tooLow}
+        </Text>
+      )}
       <Text variant="caption" tone={benchmark ? "default" : "muted"}>
         {benchmark
           ? `${strings.median(share(benchmark.ratio))} · ${strings.groups(benchmark.blockCount)}`
