@@ -75,3 +75,22 @@ test("a slip in the plan, a site that never pays and a short lease each lead the
   const takeover = { ...WORKED_PLAN, takeover: true, upfrontCents: 380_000_000, leaseMonths: 30 };
   expect(firstRisk(takeover)).toBe("The lease is short");
 });
+
+test("a seller's claim is a risk if it is doubted, and only then", () => {
+  const risksOf = (claim: LeasePlan) =>
+    findingsOn(WORKED_MARKET, { ...WORKED_PLAN, ...claim }).risks;
+  expect(risksOf({ claimedAdrCents: 42000, claimedOccupancy: 0.95 })[0].evidence).toEqual({
+    en: "Claimed: ADR ¥420 (market ¥311), Occupancy 95.0% (market 75.0%). Ask for the records before you sign.",
+    zh: "卖方声称平均房价 ¥420（市场为 ¥311）、出租率 95.0%（市场为 75.0%），签约前请索要经营报表。",
+  });
+  expect(ids(risksOf({ claimedAdrCents: 27000, claimedOccupancy: 0.9 }))).toEqual(["tier_adr"]);
+  expect(risksOf({ claimedAdrCents: 32000 })).toEqual([]);
+});
+
+test("in Chinese, a small pipeline doesn't read as the opposite of past growth", () => {
+  const { strengths, risks } = findingsOn({ tier_pipeline: 0, supply_growth: 0.1 });
+  expect([strengths[0].headline.zh, risks[0].headline.zh]).toEqual([
+    "同档筹建酒店很少",
+    "供给增长较快",
+  ]);
+});

@@ -69,8 +69,8 @@ export const MARKET_SIGNALS: Signal[] = [
     theme: "pipeline",
     weight: 3,
     step: -0.04,
-    strength: { en: "Little new supply is coming", zh: "新增供给很少" },
-    risk: { en: "New supply is coming", zh: "新增供给较多" },
+    strength: { en: "Little new supply is coming", zh: "同档筹建酒店很少" },
+    risk: { en: "New supply is coming", zh: "同档筹建酒店较多" },
     evidence: {
       en: "Hotels being built would add {value} to the tier’s rooms.",
       zh: "{tier}筹建客房相当于在营客房的 {value}。",

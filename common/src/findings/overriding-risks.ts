@@ -1,5 +1,6 @@
 /** Risks that put the whole answer in doubt, and so come before any measured one. */
 import type { Appraisal } from "../lease/index.ts";
+import { claimRisk } from "./claim-risk.ts";
 import type { Finding } from "./signal.ts";
 
 const RISKS: [applies: (appraisal: Appraisal) => boolean, Finding][] = [
@@ -39,5 +40,8 @@ const RISKS: [applies: (appraisal: Appraisal) => boolean, Finding][] = [
   ],
 ];
 
-export const overridingRisks = (appraisal: Appraisal): Finding[] =>
-  RISKS.filter(([applies]) => applies(appraisal)).map(([, finding]) => finding);
+export function overridingRisks(appraisal: Appraisal): Finding[] {
+  const risks = RISKS.filter(([applies]) => applies(appraisal)).map(([, finding]) => finding);
+  const claim = claimRisk(appraisal);
+  return claim ? [...risks, claim] : risks;
+}

@@ -25,6 +25,8 @@ export interface ClaimCheck {
   lopsided: boolean;
   /** The claimed ADR is more than nine in ten of the tier even ask. */
   aboveCeiling: boolean;
+  /** Too good to take on trust, for any of the three reasons above. */
+  doubtful: boolean;
   /** The plan on the seller's word and on the market's figures. Null unless both are whole. */
   outcomes: Record<"claimed" | "market", ClaimOutcome> | null;
 }
@@ -58,13 +60,17 @@ export function checkClaim({ plan, costs, readings }: Appraisal): ClaimCheck | n
     return { revenueCents: yearlyRevenue(terms), walkAwayRent: walkAwayRent(terms) };
   };
 
+  const verdict = verdictOn(excess);
+  const lopsided = verdict !== "above" && known.some((part) => part > TOLERANCE);
+  const aboveCeiling = (adr?.claimed ?? 0) > (numberIn(readings.price_ceiling) ?? Infinity);
   return {
     adr,
     occupancy,
     excess,
-    verdict: verdictOn(excess),
-    lopsided: verdictOn(excess) !== "above" && known.some((part) => part > TOLERANCE),
-    aboveCeiling: (adr?.claimed ?? 0) > (numberIn(readings.price_ceiling) ?? Infinity),
+    verdict,
+    lopsided,
+    aboveCeiling,
+    doubtful: verdict === "above" || lopsided || aboveCeiling,
     outcomes:
       adr?.market && occupancy?.market
         ? {

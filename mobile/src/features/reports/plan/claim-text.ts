@@ -64,7 +64,7 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
     verdict: [judged, lopsided && strings.lopsided, aboveCeiling && strings.aboveCeiling]
       .filter(Boolean)
       .join(language === "zh" ? "" : " "),
-    doubtful: verdict === "above" || lopsided || aboveCeiling,
+    doubtful: check.doubtful,
     rows,
     footnote: sources.size > 0 ? strings.marketIs([...sources]) : null,
   };

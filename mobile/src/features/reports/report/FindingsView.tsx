@@ -21,7 +21,11 @@ function Side({ side, findings }: { side: keyof typeof SIDES; findings: Finding[
         {strings[side]}
       </Text>
       {findings.map(({ id, headline, evidence }) => (
-        <Touchable key={id} className="min-h-11 flex-row gap-2 py-1" onPress={() => explain(id)}>
+        <Touchable
+          key={headline.en}
+          className="min-h-11 flex-row gap-2 py-1"
+          onPress={() => explain(id)}
+        >
           <Icon name={icon} color={color} size={18} />
           <View className="flex-1">
             <Text variant="label">{say(headline)}</Text>
