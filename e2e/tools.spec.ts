@@ -172,3 +172,20 @@ test("one credit finds clients even if the reply is lost; they can be followed, 
   await button(page, /Within 3 km/).click();
   await expect(nearest).toBeVisible();
 });
+
+test("a search that the user owns is offered free, even from beyond the list's first page", async ({
+  page,
+  signIn,
+}) => {
+  const user = await signIn({ credits: 22 });
+  const { id } = (await user.post("/client-searches", { cityCode: "310000" })).body;
+  for (let later = 0; later < 20; later++)
+    await user.post("/client-searches", { lat: 31.2304, lng: 121.4737, radiusKm: 2 });
+  await page.goto("/clients");
+  await page.getByRole("radio", { name: "Large firms in a city" }).click();
+  await expect(button(page, /^Open your result/)).toHaveCount(0);
+  await chooseShanghai(page);
+  await button(page, /^Open your result of .*, free/).click();
+  await expect(page).toHaveURL(`/clients/${id}`);
+  expect((await user.get("/entitlements")).body).toMatchObject({ creditsLeft: 1 });
+});

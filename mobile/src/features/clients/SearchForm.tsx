@@ -18,15 +18,16 @@ import {
 } from "@/components/ui";
 import { useEntitlements } from "@/features/membership/entitlements.api";
 import { PinField } from "@/features/places";
-import { useStrings } from "@/i18n";
+import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { useOnline, useUser } from "@/redux/hooks";
 import { usePaidRequest } from "@/redux/usePaidRequest";
 import { useRunClientSearchMutation } from "./clients.api";
 import { clientStrings } from "./clients.strings";
+import { useOwnedSearch } from "./useOwnedSearch";
 
 const RADII_KM = [1, 2, 3, 4, 5];
 
-/** The price, the button, and what went wrong with this very request. */
+/** The price, the button, and what went wrong with this very request. A result already owned leads. */
 function RunSearch({
   request,
   missing,
@@ -36,7 +37,9 @@ function RunSearch({
 }): ReactElement {
   const strings = useStrings(clientStrings);
   const errorMessage = useErrorMessage();
+  const language = useLanguage();
   const online = useOnline();
+  const owned = useOwnedSearch(request);
   const navigation = useNavigation();
   const { creditsLeft, holds } = useEntitlements();
   const sendOnce = usePaidRequest("clientSearch");
@@ -65,7 +68,20 @@ function RunSearch({
   return (
     <View className="gap-2">
       {outcome?.asked === asked && <Notice tone="warning" message={outcome.problem} />}
-      <Button label={strings.find} disabled={!online} loading={busy} onPress={run} />
+      {owned && (
+        <Button
+          icon="document-text-outline"
+          label={strings.owned(formatDate(owned.createdAt, language))}
+          onPress={() => router.push(`/clients/${owned.id}`)}
+        />
+      )}
+      <Button
+        label={strings.find}
+        variant={owned ? "secondary" : "primary"}
+        disabled={!online}
+        loading={busy}
+        onPress={run}
+      />
       <Text variant="caption" className="text-center">
         {online
           ? [price, strings.cap(MAX_COMPANIES_KEPT)].filter(Boolean).join("\n")

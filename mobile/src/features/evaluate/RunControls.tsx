@@ -1,5 +1,4 @@
-import { distanceKm } from "@hotel-invest/common";
-import type { ReportRequest, ReportSummary } from "@hotel-invest/common/report";
+import { isSameScope, type ReportRequest } from "@hotel-invest/common/report";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -21,14 +20,6 @@ interface RunControlsProps {
   beside?: ReactNode;
   /** Called before a report opens. */
   onLeave?(): void;
-}
-
-const SAME_SPOT_KM = 0.1;
-
-function answers(report: ReportSummary, { lat, lng, radiusKm, cityCode }: ReportRequest): boolean {
-  if (lat === undefined || lng === undefined)
-    return report.radiusKm === null && report.cityCode === cityCode;
-  return report.radiusKm === radiusKm && distanceKm(report, { lat, lng }) <= SAME_SPOT_KM;
 }
 
 function useCostLine(): string {
@@ -56,7 +47,7 @@ export function RunControls({
   const online = useOnline();
   const { run, running, failure } = useRunReport(request, onLeave);
   const { reports } = useSavedReports();
-  const owned = request && reports.find((report) => answers(report, request));
+  const owned = request && reports.find((report) => isSameScope(report, request));
   return (
     <View className="gap-2">
       {failure && (
