@@ -1,12 +1,14 @@
 import { areaName } from "@hotel-invest/common/geo";
 import type { IndustryArea } from "@hotel-invest/common/industry";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useState, type ReactElement } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CityPicker, EmptyState, QueryView, Screen, Select } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useDistrictsQuery } from "@/redux/cities.api";
-import { openMembership, useRequireSignIn } from "@/services/navigation";
+import { useSignedIn } from "@/redux/hooks";
+import { openMembership, openSignIn } from "@/services/navigation";
 import { lockedCoverage } from "./coverage";
 import { useIndustryDataQuery } from "./industry.api";
 import { industryStrings } from "./industry.strings";
@@ -15,10 +17,10 @@ import { IndustryCharts } from "./IndustryCharts";
 export function IndustryScreen(): ReactElement {
   const strings = useStrings(industryStrings);
   const language = useLanguage();
-  const requireSignIn = useRequireSignIn();
-  const [area, setArea] = useState<IndustryArea>({});
-  const { cityCode, districtCode } = area;
-  const query = useIndustryDataQuery(area);
+  const signedIn = useSignedIn();
+  // In the route, so that Membership can return to the district that was bought.
+  const { cityCode, districtCode } = useLocalSearchParams<IndustryArea>();
+  const query = useIndustryDataQuery({ cityCode, districtCode });
   const districts = (useDistrictsQuery(cityCode ?? skipToken).currentData ?? []).map(
     (district) => ({
       value: district.code,
@@ -29,6 +31,11 @@ export function IndustryScreen(): ReactElement {
   const cityHasData = Boolean(useIndustryDataQuery({ cityCode }).currentData?.items.length);
   const coverage = lockedCoverage(query, language);
 
+  // A guest may turn out to own the district, or to be a member.
+  async function offerIfStillLocked(): Promise<void> {
+    if (lockedCoverage(await query.refetch(), language)) openMembership(districtCode);
+  }
+
   return (
     <Screen title={strings.title} onRefresh={query.refetch} sample={query.data?.sample}>
       <View className="flex-row gap-3">
@@ -36,7 +43,9 @@ export function IndustryScreen(): ReactElement {
           className="flex-1"
           anyLabel={strings.country}
           value={cityCode}
-          onChange={(code) => setArea({ cityCode: code ?? undefined })}
+          onChange={(code) =>
+            router.setParams({ cityCode: code ?? undefined, districtCode: undefined })
+          }
         />
         {cityCode && cityHasData && districts.length > 0 && (
           <Select<string | undefined>
@@ -44,7 +53,7 @@ export function IndustryScreen(): ReactElement {
             label={strings.district}
             options={[{ value: undefined, label: strings.wholeCity }, ...districts]}
             value={districtCode}
-            onChange={(code) => setArea({ cityCode, districtCode: code })}
+            onChange={(code) => router.setParams({ districtCode: code })}
           />
         )}
       </View>
@@ -55,7 +64,8 @@ export function IndustryScreen(): ReactElement {
           message={coverage}
           action={{
             label: strings.unlock,
-            onPress: () => requireSignIn(() => openMembership(districtCode)),
+            onPress: () =>
+              signedIn ? openMembership(districtCode) : openSignIn(() => void offerIfStillLocked()),
           }}
         />
       ) : (

@@ -1,5 +1,6 @@
 import { PRODUCTS, type Product } from "@hotel-invest/common/accounts";
 import { skipToken } from "@reduxjs/toolkit/query";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { EmptyState, ListGroup, Section, Text } from "@/components/ui";
 import { lockedCoverage } from "@/features/industry/coverage";
@@ -10,6 +11,7 @@ import { DistrictChoice } from "./DistrictChoice";
 import { membershipStrings } from "./membership.strings";
 import { OfferRow } from "./OfferRow";
 import { TestStoreSheet } from "./TestStoreSheet";
+import { useDistrict } from "./useDistrict";
 import { usePurchase } from "./usePurchase";
 
 type Kind = Product["kind"];
@@ -27,8 +29,14 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
   const strings = useStrings(membershipStrings);
   const say = useWording();
   const language = useLanguage();
-  const { buying, buy } = usePurchase();
   const [district, setDistrict] = useState(askedDistrict);
+  const { cityCode, name: districtName } = useDistrict(district);
+  const { buying, buy } = usePurchase((districtCode) => {
+    // Going back would show the district that was asked about, which is still locked.
+    if (askedDistrict && districtCode && districtCode !== askedDistrict)
+      router.dismissTo({ pathname: "/industry", params: { cityCode, districtCode } });
+    else router.back();
+  });
   const [districtMissed, setDistrictMissed] = useState(false);
   const figures = useIndustryDataQuery(district ? { districtCode: district } : skipToken);
   const isEmpty = figures.currentData?.items.length === 0;
@@ -76,7 +84,7 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
           </ListGroup>
         </Section>
       ))}
-      <TestStoreSheet products={products} />
+      <TestStoreSheet products={products} districtName={districtName} />
     </>
   );
 }

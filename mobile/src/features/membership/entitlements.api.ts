@@ -2,7 +2,7 @@ import type { Entitlements, PassKind } from "@hotel-invest/common/accounts";
 import { api } from "@/redux/api";
 import { useUser } from "@/redux/hooks";
 
-export const { useEntitlementsQuery } = api.injectEndpoints({
+export const { useEntitlementsQuery, useLazyEntitlementsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     entitlements: build.query<Entitlements, undefined>({
       query: () => "/entitlements",
@@ -10,6 +10,9 @@ export const { useEntitlementsQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const holdsIn = (held: Entitlements | undefined, kind: PassKind, scope?: string): boolean =>
+  held?.items.some((item) => item.kind === kind && (!scope || item.scope === scope)) ?? false;
 
 interface Holdings {
   /** Undefined for a guest, and until the server has answered. */
@@ -24,8 +27,6 @@ export function useEntitlements(): Holdings {
     skip: useUser() === null,
     refetchOnFocus: true,
   });
-  const holds: Holdings["holds"] = (kind, scope) =>
-    currentData?.items.some((item) => item.kind === kind && (!scope || item.scope === scope)) ??
-    false;
+  const holds: Holdings["holds"] = (kind, scope) => holdsIn(currentData, kind, scope);
   return { creditsLeft: currentData?.creditsLeft, isMember: holds("member"), holds };
 }

@@ -6,6 +6,7 @@ import { useStrings, useWording } from "@/i18n";
 import { useAppDispatch } from "@/redux/hooks";
 import { useRequireSignIn } from "@/services/navigation";
 import type { Billing } from "./billing";
+import { holdsIn, useLazyEntitlementsQuery } from "./entitlements.api";
 import { membershipStrings } from "./membership.strings";
 import { purchase } from "./purchases";
 
@@ -14,22 +15,27 @@ interface Purchasing {
   buy(billing: Billing, productId: ProductId, scope?: string): void;
 }
 
-/** Buys, says how it went, and after a grant returns to the screen that asked. */
-export function usePurchase(): Purchasing {
+/** Buys, says how it went, and after a grant leaves by `goOn`, which is told any district bought. */
+export function usePurchase(goOn: (district?: string) => void): Purchasing {
   const strings = useStrings(membershipStrings);
   const say = useWording();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
+  const [fetchEntitlements] = useLazyEntitlementsQuery();
   const [buying, setBuying] = useState<ProductId>();
   async function run(billing: Billing, productId: ProductId, scope?: string): Promise<void> {
     setBuying(productId);
-    const outcome = await dispatch(purchase(billing, productId, scope));
+    // Someone who chose a district as a guest may turn out to own it.
+    const owned =
+      scope && holdsIn((await fetchEntitlements(undefined)).data, "districtUnlock", scope);
+    const outcome = owned ? "owned" : await dispatch(purchase(billing, productId, scope));
     setBuying(undefined);
     if (outcome === "cancelled" || outcome === "failed") toast(strings[outcome]);
+    if (outcome === "owned") toast(strings.ownedAlready);
     if (outcome !== "granted") return;
     toast(strings.granted(say(PRODUCTS[productId].name)));
-    if (navigation.isFocused() && router.canGoBack()) router.back();
+    if (navigation.isFocused() && router.canGoBack()) goOn(scope);
   }
   return { buying, buy: (...order) => requireSignIn(() => void run(...order)) };
 }
