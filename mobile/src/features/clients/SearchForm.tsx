@@ -70,6 +70,7 @@ function RunSearch({
       {outcome?.asked === asked && <Notice tone="warning" message={outcome.problem} />}
       {owned && (
         <Button
+          size="small"
           icon="document-text-outline"
           label={strings.owned(formatDate(owned.createdAt, language))}
           onPress={() => router.push(`/clients/${owned.id}`)}
