@@ -30,7 +30,7 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
   const say = useWording();
   const language = useLanguage();
   const [district, setDistrict] = useState(askedDistrict);
-  const { cityCode, name: districtName } = useDistrict(district);
+  const { cityCode } = useDistrict(district);
   const { buying, buy } = usePurchase((districtCode) => {
     // Going back would show the district that was asked about, which is still locked.
     if (askedDistrict && districtCode && districtCode !== askedDistrict)
@@ -77,14 +77,16 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
               <OfferRow
                 key={product.id}
                 {...{ product, scope }}
-                buying={kind === "districtUnlock" && figures.isFetching ? product.id : buying}
+                buying={
+                  kind === "districtUnlock" && figures.isFetching ? product.id : buying?.productId
+                }
                 onBuy={billing && (() => order(billing, product))}
               />
             ))}
           </ListGroup>
         </Section>
       ))}
-      <TestStoreSheet products={products} districtName={districtName} />
+      <TestStoreSheet products={products} district={buying?.scope} />
     </>
   );
 }

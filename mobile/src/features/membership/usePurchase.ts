@@ -11,7 +11,7 @@ import { membershipStrings } from "./membership.strings";
 import { purchase } from "./purchases";
 
 interface Purchasing {
-  buying: ProductId | undefined;
+  buying: { productId: ProductId; scope?: string } | undefined;
   buy(billing: Billing, productId: ProductId, scope?: string): void;
 }
 
@@ -23,9 +23,9 @@ export function usePurchase(goOn: (district?: string) => void): Purchasing {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const [fetchEntitlements] = useLazyEntitlementsQuery();
-  const [buying, setBuying] = useState<ProductId>();
+  const [buying, setBuying] = useState<Purchasing["buying"]>();
   async function run(billing: Billing, productId: ProductId, scope?: string): Promise<void> {
-    setBuying(productId);
+    setBuying({ productId, scope });
     // Someone who chose a district as a guest may turn out to own it.
     const owned =
       scope && holdsIn((await fetchEntitlements(undefined)).data, "districtUnlock", scope);
