@@ -1,9 +1,12 @@
 /** Adds up released block-months: the only way that occupancy, ADR and RevPAR are reached. */
 import { monthText, type Month } from "@hotel-invest/common";
 import type { PerformanceTrend } from "@hotel-invest/common/report";
-import { UNKNOWN } from "../market/snapshot/month-grid.ts";
-import type { Block, BlockHistory } from "../market/snapshot/snapshot.ts";
-import { groupBy } from "../statistics.ts";
+import {
+  HISTORY_MONTHS,
+  resultsAt,
+  type Block,
+  type BlockHistory,
+} from "../market/snapshot/snapshot.ts";
 import type { Window } from "./windows.ts";
 
 export interface Sums {
@@ -25,41 +28,43 @@ export const revparOf = ({ revenue, available }: Sums): number => revenue / avai
 
 /** The month must be released. */
 export function addBlockMonth(sums: Sums, { history, row }: Block, month: Month): void {
-  sums.available += history.available.at(row, month);
-  sums.sold += history.sold.at(row, month);
-  sums.revenue += history.revenue.at(row, month);
+  const at = resultsAt(history, row, month);
+  sums.available += history.results[at];
+  sums.sold += history.results[at + 1];
+  sums.revenue += history.results[at + 2];
 }
 
-function addRows(sums: Sums, history: BlockHistory, rows: number[], month: Month): void {
-  const available = history.available.in(month);
-  const sold = history.sold.in(month);
-  const revenue = history.revenue.in(month);
-  if (!available || !sold || !revenue) return;
-  let availableSum = 0;
-  let soldSum = 0;
-  let revenueSum = 0;
-  for (let at = 0; at < rows.length; at++) {
-    const row = rows[at];
-    if (available[row] === UNKNOWN) continue;
-    availableSum += available[row];
-    soldSum += sold[row];
-    revenueSum += revenue[row];
+/** `starts` are where the blocks' results start, and `offset` leads from there to a month. */
+function addMonth(sums: Sums, results: Float64Array, starts: number[], offset: number): void {
+  let available = 0;
+  let sold = 0;
+  let revenue = 0;
+  for (let block = 0; block < starts.length; block++) {
+    const at = (starts[block] + offset) | 0;
+    available += results[at];
+    sold += results[(at + 1) | 0];
+    revenue += results[(at + 2) | 0];
   }
-  sums.available += availableSum;
-  sums.sold += soldSum;
-  sums.revenue += revenueSum;
+  sums.available += available;
+  sums.sold += sold;
+  sums.revenue += revenue;
 }
 
 /** Oldest first. A month with nothing released is left out. */
 export function sumByMonth(blocks: Block[], { first, last }: Window): MonthSums[] {
-  const cities = [...groupBy(blocks, (block) => block.history)].map(([history, own]) => ({
-    history,
-    rows: own.map(({ row }) => row),
-  }));
+  const cities: { history: BlockHistory; starts: number[] }[] = [];
+  for (const { history, row } of blocks) {
+    if (cities.at(-1)?.history !== history) cities.push({ history, starts: [] });
+    cities[cities.length - 1].starts.push(resultsAt(history, row, history.first));
+  }
   const months: MonthSums[] = [];
-  for (let month = first; month <= last; month++) {
+  for (let month = first; month <= last && cities.length > 0; month++) {
     const sums = { month, available: 0, sold: 0, revenue: 0 };
-    for (const { history, rows } of cities) addRows(sums, history, rows, month);
+    for (const { history, starts } of cities) {
+      // Across a border, a block's city may have other months than the pin's.
+      if (month < history.first || month >= history.first + HISTORY_MONTHS) continue;
+      addMonth(sums, history.results, starts, resultsAt(history, 0, month));
+    }
     if (sums.available > 0) months.push(sums);
   }
   return months;

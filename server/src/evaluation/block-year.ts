@@ -26,7 +26,7 @@ export interface BlockYear {
   roomsAtListPrice: number;
   /** Over the months in which hourly stays are released. */
   hourly: number;
-  soldBesideHourly: number;
+  besideHourly: Sums;
   sameStore: Record<"year" | "quarter", SameStore>;
 }
 
@@ -79,7 +79,7 @@ function summarise(block: Block, last: Month | null): BlockYear {
     pricedRooms: 0,
     roomsAtListPrice: 0,
     hourly: 0,
-    soldBesideHourly: 0,
+    besideHourly: noSums(),
     sameStore: {
       year: pairWithYearBefore(block, comparisonWindow(last, 12)),
       quarter: pairWithYearBefore(block, comparisonWindow(last, 3)),
@@ -94,7 +94,7 @@ function summarise(block: Block, last: Month | null): BlockYear {
     addIfAllPriced(year, block, month);
     if (history.hourlySold.at(row, month) === UNKNOWN) continue;
     year.hourly += history.hourlySold.at(row, month);
-    year.soldBesideHourly += history.sold.at(row, month);
+    addBlockMonth(year.besideHourly, block, month);
   }
   year.reporters = hotelsAt(block, seats);
   return year;

@@ -134,9 +134,12 @@ export function indexAtlas(atlas: Atlas): Geography {
     city: (code) => byCode.get(code),
     cityOf,
     district: (code) => cityOf(code)?.districts.find((district) => district.code === code),
-    citiesTouching: (bounds) => [
-      ...new Set(landsIn(widened(bounds)).map(({ location }) => location.city)),
-    ],
+    citiesTouching(bounds) {
+      const wide = widened(bounds);
+      return reaching(wide)
+        .filter(({ lands }) => lands().some(({ shape }) => overlap(shape.bounds, wide)))
+        .map(({ city }) => city);
+    },
     locate(point) {
       if (atlas.uncovered.some((shape) => shape.holds(point))) return null;
       const near = landsNear(point);

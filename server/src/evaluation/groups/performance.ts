@@ -35,7 +35,7 @@ function realisation(years: BlockYear[]): number {
 }
 
 const hourlyRatio = (years: BlockYear[]): number =>
-  sumBy(years, (year) => year.hourly) / sumBy(years, (year) => year.soldBesideHourly);
+  sumBy(years, (year) => year.hourly) / sumBy(years, (year) => year.besideHourly.sold);
 
 function coverage({ area }: Segment, years: BlockYear[], rooms: Reading): Reading {
   if (!area.city.knows.results) return blank("no_data");

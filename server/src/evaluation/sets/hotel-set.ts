@@ -1,9 +1,9 @@
 /** A set of hotels from any cities, which is filtered and counted 32 hotels at a time. */
 import { addByCategory } from "../../market/snapshot/categories.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
-import { bitsAt, countIn, masked, rowsOf, type Bits } from "./bits.ts";
+import { bitsAt, masked, rowsOf, type Bits } from "./bits.ts";
 import type { Gauge, Grouping, Trait } from "./columns.ts";
-import { Ascending, quantileOf, type Quantile } from "./quantile.ts";
+import { quantileOf, type ChosenValues, type Quantile } from "./quantile.ts";
 
 /** Positions in one of a snapshot's lists of hotels, ascending. */
 export interface HotelRows {
@@ -20,26 +20,31 @@ export interface Sum {
 interface Part {
   among: Hotel[];
   chosen: Bits;
+  /** The same as positions, once they have been asked for. */
+  rows: Int32Array | null;
 }
+
+const rowsIn = (part: Part): Int32Array => (part.rows ??= rowsOf(part.chosen));
 
 export class HotelSet {
   readonly size: number = 0;
 
   private constructor(private readonly parts: Part[]) {
-    for (const { chosen } of parts) this.size += countIn(chosen, chosen.words);
+    for (const { chosen } of parts) this.size += chosen.count;
   }
 
   static of(lists: HotelRows[]): HotelSet {
     const parts: Part[] = [];
     for (const { among, rows } of lists) {
-      if (rows.length > 0) parts.push({ among, chosen: bitsAt(rows, among.length) });
+      if (rows.length > 0) parts.push({ among, chosen: bitsAt(rows, among.length), rows });
     }
     return new HotelSet(parts);
   }
 
   private narrowed(narrow: (part: Part) => Bits): HotelSet {
     const parts: Part[] = [];
-    for (const part of this.parts) parts.push({ among: part.among, chosen: narrow(part) });
+    for (const part of this.parts)
+      parts.push({ among: part.among, chosen: narrow(part), rows: null });
     return new HotelSet(parts);
   }
 
@@ -78,31 +83,35 @@ export class HotelSet {
   }
 
   byList(): HotelRows[] {
-    return this.parts.map(({ among, chosen }) => ({ among, rows: rowsOf(chosen).slice() }));
+    return this.parts.map((part) => ({ among: part.among, rows: rowsIn(part) }));
   }
 
   sum(gauge: Gauge): Sum {
     let total = 0;
     let known = 0;
-    for (const { among, chosen } of this.whereKnown(gauge).parts) {
-      const [{ values }, rows] = [gauge(among), rowsOf(chosen)];
-      for (let at = 0; at < rows.length; at++) total += values[rows[at]];
-      known += rows.length;
+    for (const part of this.parts) {
+      const { values } = gauge(part.among);
+      const rows = rowsIn(part);
+      for (let at = 0; at < rows.length; at++) {
+        if (!(values[rows[at]] >= 0)) continue;
+        total += values[rows[at]];
+        known++;
+      }
     }
     return { total, known };
   }
 
   quantile(gauge: Gauge, fraction: number): Quantile {
-    const lists: Ascending[] = [];
-    for (const { among, chosen } of this.parts) lists.push(new Ascending(chosen, gauge(among)));
+    const lists: ChosenValues[] = [];
+    for (const part of this.parts) lists.push({ ranking: gauge(part.among), chosen: part.chosen });
     return quantileOf(lists, fraction);
   }
 
   /** Each group's sum of `weight`, or its number of hotels. Groups that come to 0 are left out. */
   totalsBy(grouping: Grouping, weight?: Gauge): Map<string, number> {
     const totals = new Map<string, number>();
-    for (const { among, chosen } of this.parts) {
-      addByCategory(totals, grouping(among), rowsOf(chosen), weight?.(among).values);
+    for (const part of this.parts) {
+      addByCategory(totals, grouping(part.among), rowsIn(part), weight?.(part.among).values);
     }
     return totals;
   }

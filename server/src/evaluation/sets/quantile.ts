@@ -1,5 +1,6 @@
-/** An exact quantile of chosen rows from several lists, with no sorting. */
-import { countIn, type Bits } from "./bits.ts";
+/** An exact quantile of chosen rows from one list or several, with no sorting. */
+import { valueAt } from "../../statistics.ts";
+import { countIn, lowestBit, type Bits } from "./bits.ts";
 import type { Ranking } from "./ranking.ts";
 
 export interface Quantile {
@@ -9,85 +10,104 @@ export interface Quantile {
   n: number;
 }
 
-/** The values of one list's chosen rows, lowest first, read from the front. */
-export class Ascending {
-  readonly length: number;
-  /** How many have been read. */
-  taken = 0;
-  /** For each mark, how many chosen rows come before it; -1 until that is asked. */
-  private readonly counts: number[] = [0];
-  /** Where in the order the last walk ended, and how many chosen rows are before there. */
-  private position = 0;
-  private passed = 0;
+export interface ChosenValues {
+  ranking: Ranking;
+  chosen: Bits;
+}
 
-  constructor(
-    private readonly chosen: Bits,
-    private readonly ranking: Ranking,
-  ) {
-    for (let mark = 1; mark <= ranking.marks; mark++) this.counts.push(-1);
-    this.length = this.countBefore(ranking.marks);
+const NO_OTHERS: number[] = [];
+
+/** How many values come before a mark: the list's chosen ones, and `others` among them. */
+function countBefore({ ranking, chosen }: ChosenValues, mark: number, others = NO_OTHERS): number {
+  let count = countIn(chosen, ranking.before, (mark - 1) * ranking.words);
+  if (others.length === 0) return count;
+  const limit = ranking.valueAt(mark);
+  for (let at = 0; at < others.length; at++) count += Number(others[at] < limit);
+  return count;
+}
+
+/** The last mark, short of the end, that has at most `most` values before it. */
+function lastMark(
+  list: ChosenValues,
+  most: number,
+  others = NO_OTHERS,
+): { mark: number; passed: number } {
+  let mark = 0;
+  let passed = 0;
+  for (let step = list.ranking.marks >> 1; step > 0; step >>= 1) {
+    const count = countBefore(list, mark + step, others);
+    if (count > most) continue;
+    mark += step;
+    passed = count;
   }
+  return { mark, passed };
+}
 
-  private countBefore(mark: number): number {
-    const { before, words } = this.ranking;
-    if (this.counts[mark] < 0) this.counts[mark] = countIn(this.chosen, before, (mark - 1) * words);
-    return this.counts[mark];
+/** Walks the order from `from`, and gives the position of the `nth` chosen row, counting from 1. */
+function walk(
+  { ranking: { order }, chosen: { words } }: ChosenValues,
+  from: number,
+  nth: number,
+): number {
+  let at = from;
+  for (let left = nth; left > 0; at = (at + 1) | 0) {
+    const row = order[at];
+    left = (left - ((words[row >> 5] >> row) & 1)) | 0;
   }
+  return at - 1;
+}
 
-  private lastMarkBefore(nth: number): number {
-    let mark = 0;
-    for (let step = this.ranking.marks >> 1; step > 0; step >>= 1) {
-      if (this.countBefore(mark + step) < nth) mark += step;
-    }
-    return mark;
-  }
+function valueInOne(list: ChosenValues, position: number): number {
+  const { order, values } = list.ranking;
+  const rank = Math.floor(position);
+  const { mark, passed } = lastMark(list, rank);
+  const at = walk(list, list.ranking.positionOf(mark), rank - passed + 1);
+  const below = values[order[at]];
+  if (rank === position) return below;
+  return below + (values[order[walk(list, at + 1, 1)]] - below) * (position - rank);
+}
 
-  /** The nth lowest, from 1, or Infinity if there are fewer. */
-  nth(nth: number): number {
-    if (nth > this.length) return Infinity;
-    const { order, values } = this.ranking;
-    const { words } = this.chosen;
-    const mark = this.lastMarkBefore(nth);
-    const resumes = this.passed < nth && this.passed > this.counts[mark];
-    let position = resumes ? this.position : this.ranking.positionOf(mark);
-    let passed = resumes ? this.passed : this.counts[mark];
-    while (passed < nth) {
-      const row = order[position++];
-      passed += (words[row >> 5] >> row) & 1;
-    }
-    this.position = position;
-    this.passed = passed;
-    return values[order[position - 1]];
+/** Adds the chosen values that lie between two marks. */
+function gather(
+  found: number[],
+  { ranking, chosen }: ChosenValues,
+  from: number,
+  to: number,
+): void {
+  const { before, words, values } = ranking;
+  for (let at = chosen.from; at < chosen.to; at++) {
+    let set = chosen.words[at] & before[(to - 1) * words + at];
+    if (from > 0) set &= ~before[(from - 1) * words + at];
+    for (; set !== 0; set &= (set - 1) | 0) found.push(values[(at << 5) | lowestBit(set)]);
   }
 }
 
-/** Takes the `count` lowest values that are left in the lists, and gives the highest of them. */
-function take(lists: Ascending[], count: number): number {
-  let highest = -Infinity;
-  for (let left = count; left > 0;) {
-    // The list that is lowest this far on can't have passed the value that is sought.
-    const step = Math.ceil(left / lists.length);
-    let leader = lists[0];
-    let lowest = Infinity;
-    for (const list of lists) {
-      const value = list.nth(list.taken + step);
-      if (value >= lowest) continue;
-      lowest = value;
-      leader = list;
-    }
-    leader.taken += step;
-    left -= step;
-    highest = Math.max(highest, lowest);
-  }
-  return highest;
+/** The longest list's marks cut the others' values too, and leave few to compare. */
+function valueInSeveral(longest: ChosenValues, lists: ChosenValues[], position: number): number {
+  const others: number[] = [];
+  for (const list of lists) if (list !== longest) gather(others, list, 0, list.ranking.marks);
+  const { mark, passed } = lastMark(longest, position, others);
+  let end = mark + 1;
+  while (countBefore(longest, end, others) < position + 1) end++;
+  const [least, limit] = [longest.ranking.valueAt(mark), longest.ranking.valueAt(end)];
+  const near = others.filter((value) => value >= least && value < limit);
+  gather(near, longest, mark, end);
+  return valueAt(near, position - passed);
 }
 
-export function quantileOf(lists: Ascending[], fraction: number): Quantile {
+export function quantileOf(lists: ChosenValues[], fraction: number): Quantile {
   let n = 0;
-  for (const list of lists) n += list.length;
+  let longest = lists[0];
+  let most = 0;
+  for (const list of lists) {
+    const known = countBefore(list, list.ranking.marks);
+    n += known;
+    if (known <= most) continue;
+    most = known;
+    longest = list;
+  }
   if (n === 0) return { value: NaN, n };
   const position = (n - 1) * fraction;
-  const below = take(lists, Math.floor(position) + 1);
-  const between = position % 1;
-  return { value: between === 0 ? below : below + (take(lists, 1) - below) * between, n };
+  if (most === n) return { value: valueInOne(longest, position), n };
+  return { value: valueInSeveral(longest, lists, position), n };
 }

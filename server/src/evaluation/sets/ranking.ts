@@ -37,6 +37,12 @@ export class Ranking {
     return Math.floor((mark * this.order.length) / this.marks);
   }
 
+  /** No value before the mark is higher, and none after it is lower. */
+  valueAt(mark: number): number {
+    if (mark === 0) return -Infinity;
+    return mark === this.marks ? Infinity : this.values[this.order[this.positionOf(mark)]];
+  }
+
   /** A bit for each row whose value is known. */
   get known(): Int32Array {
     return this.before.subarray((this.marks - 1) * this.words);

@@ -8,7 +8,14 @@ import { MonthGrid } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
 import { southFirst } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
-import { HISTORY_MONTHS, type Block, type BlockHistory, type GuestNights } from "./snapshot.ts";
+import {
+  HISTORY_MONTHS,
+  RESULTS_A_MONTH,
+  resultsAt,
+  type Block,
+  type BlockHistory,
+  type GuestNights,
+} from "./snapshot.ts";
 
 export interface LoadedBlocks {
   blocks: Block[];
@@ -16,15 +23,16 @@ export interface LoadedBlocks {
   guestYear: number | null;
 }
 
-const FIGURES = {
-  reporters: blockMonths.reporters,
-  available: blockMonths.available,
-  sold: blockMonths.sold,
-  hourlySold: blockMonths.hourlySold,
-  revenue: blockMonths.roomRevenue,
-};
-const COLUMNS = [blockMonths.blockId, blockMonths.month, ...Object.values(FIGURES)];
-const [ID, MONTH, FIRST_FIGURE] = COLUMNS.keys();
+const COLUMNS = [
+  blockMonths.blockId,
+  blockMonths.month,
+  blockMonths.reporters,
+  blockMonths.hourlySold,
+  blockMonths.available,
+  blockMonths.sold,
+  blockMonths.roomRevenue,
+];
+const [ID, MONTH, REPORTERS, HOURLY, RESULTS] = COLUMNS.keys();
 
 /** The latest released month, unless hotels have since reported a whole year that isn't released. */
 function lastPerformanceMonth(released: Month | null, reported: Month | null): Month | null {
@@ -36,22 +44,23 @@ function readHistory(
   rowOf: Map<number, number>,
   last: Month | null,
 ): BlockHistory {
-  const grids = Object.keys(FIGURES).map((figure, position) => {
-    const grid = new MonthGrid<Int32Array | Float64Array>(
-      figure === "revenue" ? Float64Array : Int32Array,
-      rowOf.size,
-      last,
-      HISTORY_MONTHS,
-    );
-    for (const batch of batches) {
-      for (let at = 0; at < batch.length; at += COLUMNS.length) {
-        const row = rowOf.get(batch[at + ID]) as number;
-        grid.set(row, batch[at + MONTH], batch[at + FIRST_FIGURE + position]);
-      }
+  const history = {
+    reporters: new MonthGrid(rowOf.size, last, HISTORY_MONTHS),
+    hourlySold: new MonthGrid(rowOf.size, last, HISTORY_MONTHS),
+    results: new Float64Array(rowOf.size * HISTORY_MONTHS * RESULTS_A_MONTH),
+    first: (last ?? 0) - HISTORY_MONTHS + 1,
+  };
+  for (const batch of batches) {
+    for (let at = 0; at < batch.length; at += COLUMNS.length) {
+      const [row, month] = [rowOf.get(batch[at + ID]) as number, batch[at + MONTH]];
+      if (month < history.first) continue;
+      history.reporters.set(row, month, batch[at + REPORTERS]);
+      history.hourlySold.set(row, month, batch[at + HOURLY]);
+      const results = batch.subarray(at + RESULTS, at + RESULTS + RESULTS_A_MONTH);
+      history.results.set(results, resultsAt(history, row, month));
     }
-    return [figure, grid];
-  });
-  return Object.fromEntries(grids) as BlockHistory;
+  }
+  return history;
 }
 
 export async function loadBlocks(
@@ -65,7 +74,7 @@ export async function loadBlocks(
   const rowOf = new Map(rows.map(({ id }, row) => [id, row]));
 
   const batches = await readPacked(db, blockMonths.blockId, [...rowOf.keys()], COLUMNS);
-  const released = latestWith(batches, COLUMNS.length, MONTH, FIRST_FIGURE);
+  const released = latestWith(batches, COLUMNS.length, MONTH, REPORTERS);
   const performanceMonth = lastPerformanceMonth(released, hotels.reportedMonth);
   const history = readHistory(batches, rowOf, performanceMonth);
 

@@ -126,7 +126,7 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
     MONTH_COLUMNS,
   );
   const priceMonth = latestWith(batches, WIDTH, MONTH, LIST);
-  const prices = new MonthGrid(Int32Array, rows.length, priceMonth, HISTORY_MONTHS);
+  const prices = new MonthGrid(rows.length, priceMonth, HISTORY_MONTHS);
   // Open hotels first and from the south, so that a circle's rows are close together.
   const lateness = (stored: HotelRow): number => Number(!isOpenHotel(standingOf(stored)));
   rows.sort((a, b) => lateness(a) - lateness(b) || southFirst(a, b));

@@ -4,23 +4,21 @@ import type { Month } from "@hotel-invest/common";
 export const UNKNOWN = -1;
 
 /** One figure for each month and each hotel or block (a row). */
-export class MonthGrid<Cells extends Int32Array | Float64Array> {
+export class MonthGrid {
   private readonly first: Month;
-  private readonly columns: Cells[];
+  private readonly columns: Int32Array[];
 
   /** With no `last` month the grid is empty, and takes no memory. */
   constructor(
-    Storage: new (length: number) => Cells,
     readonly rows: number,
     last: Month | null,
     width: number,
   ) {
     const months = last === null ? 0 : width;
-    const cells = new Storage(rows * months).fill(UNKNOWN);
+    const cells = new Int32Array(rows * months).fill(UNKNOWN);
     this.first = (last ?? 0) - months + 1;
-    this.columns = Array.from(
-      { length: months },
-      (_, at) => cells.subarray(at * rows, (at + 1) * rows) as Cells,
+    this.columns = Array.from({ length: months }, (_, at) =>
+      cells.subarray(at * rows, (at + 1) * rows),
     );
   }
 
@@ -29,7 +27,7 @@ export class MonthGrid<Cells extends Int32Array | Float64Array> {
   }
 
   /** Every row's figure, if the grid reaches that month. */
-  in(month: Month): Cells | undefined {
+  in(month: Month): Int32Array | undefined {
     const at = month - this.first;
     return at >= 0 && at < this.columns.length ? this.columns[at] : undefined;
   }

@@ -8,6 +8,7 @@ import {
   RADIANS_PER_DEGREE,
   type Point,
 } from "@hotel-invest/common";
+import { zeros } from "./zeros.ts";
 
 // A micrometre, so that rounding can't drop a point that is on the edge.
 const EDGE_KM = 1e-9;
@@ -103,7 +104,9 @@ export class Located<Item extends Point> {
     const { rows, chordsSquared } = this.index.search(centre, radiusKm);
     const km = new Array<number>(rows.length);
     for (let at = 0; at < rows.length; at++) km[at] = arcKm(chordsSquared[at]);
-    return { among: this.items, rows: rows.slice(), km };
+    const kept = zeros(rows.length);
+    kept.set(rows);
+    return { among: this.items, rows: kept, km };
   }
 
   within(centre: Point, radiusKm: number): Item[] {

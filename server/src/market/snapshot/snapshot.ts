@@ -32,16 +32,24 @@ export interface Hotel extends Point {
   weekendRatio: number | null;
   holidayRatio: number | null;
   /** The whole city's list prices, and this hotel's row in them. Open hotels come first. */
-  prices: MonthGrid<Int32Array>;
+  prices: MonthGrid;
   row: number;
 }
 
-export interface BlockHistory extends Record<
-  "reporters" | "available" | "sold" | "hourlySold",
-  MonthGrid<Int32Array>
-> {
-  revenue: MonthGrid<Float64Array>;
+/** In `BlockHistory.results`, a month is this many numbers: nights available, nights sold and revenue. */
+export const RESULTS_A_MONTH = 3;
+
+export interface BlockHistory {
+  reporters: MonthGrid;
+  hourlySold: MonthGrid;
+  /** Block by block, as they are added up: `HISTORY_MONTHS` from `first`, and 0 where unreleased. */
+  results: Float64Array;
+  first: Month;
 }
+
+/** Where a block's month starts in `results`. */
+export const resultsAt = ({ first }: BlockHistory, row: number, month: Month): number =>
+  (row * HISTORY_MONTHS + month - first) * RESULTS_A_MONTH;
 
 /** A city's released guest nights in its latest year of them. A block's rows are consecutive. */
 export interface GuestNights {
