@@ -1,5 +1,5 @@
 /** One year's population cells. Files give only centres, so the cells' size is read from their spacing. */
-import { EARTH_RADIUS_KM, type Point, RADIANS_PER_DEGREE } from "@hotel-invest/common";
+import { KM_PER_DEGREE, type Point, RADIANS_PER_DEGREE } from "@hotel-invest/common";
 import { median } from "../statistics.ts";
 
 /** In km. A side is missing where too few cells have a neighbour that way. */
@@ -9,7 +9,6 @@ export interface CellSize {
 }
 
 const AXES = ["east", "north"] as const;
-const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 /** More than rounding or a datum's conversion moves a centre, and less than the finest grid's step. */
 const SAME_CELL_KM = 0.015;
 /** Cells are up to "1 km", which on a grid of degrees or geohashes is a little more. */

@@ -82,5 +82,8 @@ export function crowd(
       (all, living, working) => (1000 * all) / (living + working),
     ),
   };
-  return { readings, year: (cells[0] ?? districts[0])?.year ?? null };
+  // Where places were last counted in different years, the oldest is the one to own up to.
+  const counted = cells.length > 0 ? cells : districts;
+  const oldest = counted.reduce((year, row) => Math.min(year, row.year), Infinity);
+  return { readings, year: counted.length > 0 ? oldest : null };
 }

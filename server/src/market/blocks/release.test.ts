@@ -228,7 +228,10 @@ test("a sum withheld for a mistyped room count is released once that is correcte
 test("a block changes tier once all its hotels have, and undo takes that back", async () => {
   await hotels(Array(5).fill(100));
   await months(june(ids(1, 5)));
-  await hotels(Array(5).fill(100), (id) => (id < 5 ? "upscale,hotel" : "midscale,hotel"));
+  const split = await hotels(Array(5).fill(100), (id) =>
+    id < 5 ? "upscale,hotel" : "midscale,hotel",
+  );
+  expect(notesOf(split)).toContain("stay under the old one: 4.");
   expect(await values("select tier from blocks")).toEqual([["midscale"]]);
   const before = await everything();
   await hotels(Array(5).fill(100), () => "upscale,hotel");

@@ -7,6 +7,7 @@ import { LISTED_ROWS, type RowFault } from "@hotel-invest/common/market";
 import { stringify } from "csv-stringify";
 import type { Misread } from "./cells/cell.ts";
 import type { Column } from "./fields.ts";
+import { columnLabel } from "./files/sheet.ts";
 import type { Input } from "./inputs.ts";
 import { POSITION_FORMS } from "./tables/position.ts";
 
@@ -20,6 +21,12 @@ function columnsAtFault({ columns }: Input, field?: string): Column[] {
   if (own.length > 0 || !ofPosition) return own;
   return columns.filter(({ key }) => POSITION_FORMS.flat().includes(key));
 }
+
+/** An unread column keeps the headings over it, without which it could pass for another. */
+const flatHeader = ({ sheet, columns }: Input): string[] =>
+  sheet.header.map((name, at) =>
+    columns.some(({ index }) => index === at) ? name : columnLabel(sheet, at),
+  );
 
 export class FaultLog {
   badRows = 0;
@@ -61,17 +68,18 @@ export class FaultLog {
     return listed.slice(0, LISTED_ROWS);
   }
 
-  /** Each file's header and bad rows, with the fault beside them, ready to be mended and imported. */
+  /** Each file's header and bad rows. The fault comes last, so that columns keep their numbers. */
   private async *skippedRows(): AsyncIterable<string[]> {
     let headed: string | undefined;
     for await (const { input, cells, faults } of this.badLines()) {
-      const { header } = input.sheet;
-      if (headed !== header.join()) yield ["import_fault", ...header];
+      const header = flatHeader(input);
+      if (headed !== header.join()) yield [...header, "import_fault"];
       headed = header.join();
       const causes = faults.map(({ column, cause }) =>
         `${column} ${cause.en} / ${cause.zh}`.trim(),
       );
-      yield [`${input.name}:${faults[0].row} ${causes.join("; ")}`, ...cells];
+      const blanks = header.slice(cells.length).fill("");
+      yield [...cells, ...blanks, `${input.name}:${faults[0].row} ${causes.join("; ")}`];
     }
   }
 

@@ -1,9 +1,10 @@
+import { readFile } from "node:fs/promises";
 import { beforeEach, describe, expect, test } from "vitest";
 import { useImports } from "../../test/imports.ts";
 import { across, down, workbook } from "../../test/workbook.ts";
 import { outlineFile } from "./inputs.ts";
 
-const { take, rows, write } = useImports();
+const { take, rows, write, skippedPath } = useImports();
 
 beforeEach(() => take("hotels", ["id,name,lng,lat,rooms", "1,云杉酒店,121.47,31.23,100"]));
 
@@ -40,6 +41,21 @@ describe.each([
     expect(fields.find(({ name }) => name === "sold")?.column).toBeNull();
     await take("hotel_months", file, { columns: { sold: "#3" } });
     expect(await results()).toEqual(RESULTS);
+  });
+
+  test("leaves a file of skipped rows whose columns are read as its own were", async () => {
+    const data = twoRows(
+      [across("本月"), null, "本年累计"],
+      ["间夜", "房费", "间夜数"],
+      ["很多", 360_000, 2500],
+    );
+    const columns = { sold: "#3" };
+    const sound = [1, "2024-02", 1200, 360_000, 3700];
+    await take("hotel_months", await save([...data, sound]), { columns, skipBadRows: true });
+    const mended = (await readFile(skippedPath(), "utf8")).replace("很多", "1200");
+    await expect(take("hotel_months", mended)).rejects.toThrow("recognised as sold");
+    await take("hotel_months", mended, { columns });
+    expect(await results()).toEqual([...RESULTS, ...RESULTS]);
   });
 
   test("is refused where one header is divided, even if bad rows are skipped", async () => {
@@ -97,7 +113,7 @@ test("details of the export, right above the header, are no headings", async () 
 });
 
 describe("units", () => {
-  const CENSUS = ["年份,区县代码,常住人口", "2020,310101,66"];
+  const CENSUS = ["年份,区县代码,常住人口", "2020,310101,662030"];
 
   test.each([
     [["计量单位（万人）", ...CENSUS]],

@@ -78,7 +78,7 @@ export async function readRows(
       line++;
       const row = Array.isArray(values) ? values : (made.next().value as StagedRow | Misread);
       if (!Array.isArray(row) && !(row instanceof Misread)) {
-        good.push(Object.assign(row, { line }));
+        good.push(Object.assign(row, { line, file: input.lineOffset }));
         continue;
       }
       const cells = batch[at];

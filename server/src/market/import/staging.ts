@@ -9,7 +9,8 @@ import { Misread } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
 import { type Collapse, firstOf, type StagedRow } from "./tables/table-spec.ts";
 
-const EXTRA_TYPES = { line: "integer", city: "text", gone: "boolean" };
+/** `file` tells the files apart, so that sound ones can't hide a mistake that only a whole file shows. */
+const EXTRA_TYPES = { line: "integer", file: "integer", city: "text", gone: "boolean" };
 
 export class Staging {
   private readonly types: Record<string, string>;

@@ -108,8 +108,8 @@ export function notesOnSums({ released, outdated }: Settled, restated = false): 
     zh: `重述了 ${stale} 个分组期间的汇总数。`,
   };
   const frozenNote = {
-    en: `Block periods with late rows: ${stale}. The rows are kept, but the released sums stay as they were. Add --restate to change them.`,
-    zh: `${stale} 个分组期间有迟到的数据：数据已保存，但已发布的汇总数不变。如需更新，请勾选“重述汇总数”。`,
+    en: `Block periods that are now out of date: ${stale}. The rows are kept, but the released sums stay as they were. Add --restate to change them.`,
+    zh: `${stale} 个分组期间的汇总数已过时：数据已保存，但已发布的汇总数不变。如需更新，请勾选“重述汇总数”。`,
   };
   return [
     { en: `Block sums released: ${fresh}.`, zh: `发布了 ${fresh} 项分组汇总数。` },

@@ -14,7 +14,6 @@ import { hotelId, month, nights } from "./hotel-period.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
-import { numberingFiles } from "./whole-files.ts";
 
 /** In a PMS export, these head the achieved rate. */
 const RATE_HEADERS = ["房价", "rate"].map(wordKey);
@@ -96,8 +95,7 @@ export const hotelMonthsSpec = tableSpec({
     zh: "酒店 ID 是酒店表中的 ID。挂牌价会向用户公开，请勿填入平均房价（ADR）；经营数据请用保密的“已售间夜”和“客房收入”。",
   },
   period: "month",
-  rowMaker: async (context) =>
-    numberingFiles(context, await rowsOfHotels(context, (values) => monthFault(values) ?? values)),
+  rowMaker: async (context) => rowsOfHotels(context, (values) => monthFault(values) ?? values),
   collapses: [
     {
       by: ["hotel_id", "month"],

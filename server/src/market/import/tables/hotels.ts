@@ -10,6 +10,7 @@ import { eventMonth } from "../cells/dates.ts";
 import { count, price, rating, zeroIsUnknown } from "../cells/numbers.ts";
 import { hotelKind, hotelStatus, tier } from "../cells/words.ts";
 import { optional, required } from "../fields.ts";
+import { noteSplitBlocks } from "./block-notes.ts";
 import { prepareSightings, trimOlderRows } from "./hotel-backfill.ts";
 import { hotelMatcher } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
@@ -181,6 +182,7 @@ export const hotelsSpec = tableSpec({
   async prepare(context) {
     await trimOlderRows(context);
     await prepareHotels(context);
+    await noteSplitBlocks(context);
     await noteEstimates(context);
     await noteLackOfPrices(context);
     await noteReusedIds(context);
