@@ -50,7 +50,7 @@ export async function readIndustryData(
     const coverage = describeCoverage(figures);
     throw paymentRequired({
       en: `An unlock or a membership opens this district’s data:\n${coverage.en}`,
-      zh: `解锁或开通会员后，可查看该区县的以下数据：\n${coverage.zh}`,
+      zh: `解锁或开通会员后可查看：\n${coverage.zh}`,
     });
   }
   const items = figures.map((figure) => ({
