@@ -88,7 +88,7 @@ function valueInSeveral(longest: ChosenValues, lists: ChosenValues[], position: 
   for (const list of lists) if (list !== longest) gather(others, list, 0, list.ranking.marks);
   const { mark, passed } = lastMark(longest, position, others);
   let end = mark + 1;
-  while (countBefore(longest, end, others) < position + 1) end++;
+  while (countBefore(longest, end, others) <= Math.ceil(position)) end++;
   const [least, limit] = [longest.ranking.valueAt(mark), longest.ranking.valueAt(end)];
   const near = others.filter((value) => value >= least && value < limit);
   gather(near, longest, mark, end);
