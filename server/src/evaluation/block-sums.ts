@@ -1,12 +1,8 @@
 /** Adds up released block-months: the only way that occupancy, ADR and RevPAR are reached. */
 import { monthText, type Month } from "@hotel-invest/common";
 import type { PerformanceTrend } from "@hotel-invest/common/report";
-import {
-  HISTORY_MONTHS,
-  resultsAt,
-  type Block,
-  type BlockHistory,
-} from "../market/snapshot/snapshot.ts";
+import { HISTORY_MONTHS, resultsAt, type Block } from "../market/snapshot/snapshot.ts";
+import { groupBy } from "../statistics.ts";
 import type { Window } from "./windows.ts";
 
 export interface Sums {
@@ -52,11 +48,10 @@ function addMonth(sums: Sums, results: Float64Array, starts: number[], offset: n
 
 /** Oldest first. A month with nothing released is left out. */
 export function sumByMonth(blocks: Block[], { first, last }: Window): MonthSums[] {
-  const cities: { history: BlockHistory; starts: number[] }[] = [];
-  for (const { history, row } of blocks) {
-    if (cities.at(-1)?.history !== history) cities.push({ history, starts: [] });
-    cities[cities.length - 1].starts.push(resultsAt(history, row, history.first));
-  }
+  const cities = [...groupBy(blocks, (block) => block.history)].map(([history, own]) => ({
+    history,
+    starts: own.map(({ row }) => resultsAt(history, row, history.first)),
+  }));
   const months: MonthSums[] = [];
   for (let month = first; month <= last && cities.length > 0; month++) {
     const sums = { month, available: 0, sold: 0, revenue: 0 };

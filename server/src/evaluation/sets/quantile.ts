@@ -21,7 +21,7 @@ const NO_OTHERS: number[] = [];
 function countBefore({ ranking, chosen }: ChosenValues, mark: number, others = NO_OTHERS): number {
   let count = countIn(chosen, ranking.before, (mark - 1) * ranking.words);
   if (others.length === 0) return count;
-  const limit = ranking.valueAt(mark);
+  const limit = ranking.cutAt(mark);
   for (let at = 0; at < others.length; at++) count += Number(others[at] < limit);
   return count;
 }
@@ -89,7 +89,7 @@ function valueInSeveral(longest: ChosenValues, lists: ChosenValues[], position: 
   const { mark, passed } = lastMark(longest, position, others);
   let end = mark + 1;
   while (countBefore(longest, end, others) <= Math.ceil(position)) end++;
-  const [least, limit] = [longest.ranking.valueAt(mark), longest.ranking.valueAt(end)];
+  const [least, limit] = [longest.ranking.cutAt(mark), longest.ranking.cutAt(end)];
   const near = others.filter((value) => value >= least && value < limit);
   gather(near, longest, mark, end);
   return valueAt(near, position - passed);

@@ -38,7 +38,7 @@ export class Ranking {
   }
 
   /** No value before the mark is higher, and none after it is lower. */
-  valueAt(mark: number): number {
+  cutAt(mark: number): number {
     if (mark === 0) return -Infinity;
     return mark === this.marks ? Infinity : this.values[this.order[this.positionOf(mark)]];
   }
