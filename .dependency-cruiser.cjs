@@ -18,7 +18,7 @@ module.exports = {
     },
     forbid(
       "layers-know-no-feature",
-      "^server/src/(evaluation|market|geo|http|db)/",
+      "^server/src/(evaluation|importer|market|geo|http|db)/",
       "^server/src/(features|cli)/",
     ),
     forbid(

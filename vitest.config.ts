@@ -22,7 +22,7 @@ export default defineConfig({
         test: {
           ...limits,
           name: "postgres",
-          include: ["server/src/{db,features,market,http,cli}/**/*.test.ts"],
+          include: ["server/src/{db,features,importer,market,http,cli}/**/*.test.ts"],
           exclude: ["**/*.embedded.test.ts"],
         },
       },

@@ -7,8 +7,8 @@ import {
 } from "@hotel-invest/common/market";
 import { SingleBar } from "cli-progress";
 import { Argument, Command, InvalidArgumentError, Option } from "commander";
-import { runImport } from "../market/import/run-import.ts";
-import { importTemplate } from "../market/import/templates.ts";
+import { runImport } from "../importer/run-import.ts";
+import { importTemplate } from "../importer/templates.ts";
 import { undoImport } from "../market/store/undo.ts";
 import { Refusal } from "../refusal.ts";
 import { summaryText } from "./import-summary.ts";

@@ -6,7 +6,7 @@ import type { MarketTable } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 import { queryRows } from "../db/database.ts";
-import { type ImportJob, runImport } from "../market/import/run-import.ts";
+import { type ImportJob, runImport } from "../importer/run-import.ts";
 import { clearMarket, JOURNALLED_TABLES, publish } from "../market/store/state.ts";
 import { startTestServer, type TestServer } from "./server.ts";
 

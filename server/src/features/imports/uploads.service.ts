@@ -5,7 +5,7 @@ import { mkdir, readdir, readFile, rm, stat, writeFile } from "node:fs/promises"
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { ApiError } from "../../http/errors.ts";
-import type { InputFile } from "../../market/import/files/sheet.ts";
+import type { InputFile } from "../../importer/files/sheet.ts";
 
 const KEPT_MS = 24 * 3_600_000;
 

@@ -1,0 +1,121 @@
+/** The part of an import that changes the database, in one transaction. */
+import { monthAt, type Month, toMonth } from "@hotel-invest/common";
+import type { ImportOptions, RowCounts } from "@hotel-invest/common/market";
+import { getTableColumns, sql } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import { type Database, queryRows } from "../db/database.ts";
+import { settleBlocks, type Settled } from "../market/blocks/settle-blocks.ts";
+import { applyChanges, citiesChanging } from "../market/store/changes.ts";
+import { claimIds } from "../market/store/ids.ts";
+import { imports } from "../market/store/imports.table.ts";
+import { type Journal, journalOf } from "../market/store/journal.ts";
+import { clearMarket, publish } from "../market/store/state.ts";
+import { dropOldJournals } from "../market/store/undo.ts";
+import type { Input } from "./inputs.ts";
+import { TABLE_SPECS } from "./tables/index.ts";
+import type { ImportContext } from "./tables/table-spec.ts";
+
+export interface PreparedImport {
+  options: ImportOptions & { ranBy: string };
+  context: ImportContext;
+  inputs: Input[];
+  /** Those with prepared changes. */
+  tables: PgTable[];
+  totals: RowCounts;
+  replacesSample: boolean;
+}
+
+async function distinctStaged<Value>(
+  tx: Database,
+  column: string,
+  lines = [0, Infinity],
+): Promise<Value[]> {
+  const [after, upTo] = lines.map((line) => Math.min(line, 2 ** 31 - 1));
+  const rows = await queryRows<{ value: Value }>(
+    tx,
+    sql`select distinct ${sql.raw(column)} as value from staged
+      where ${sql.raw(column)} is not null and line > ${after} and line <= ${upTo} order by 1`,
+  );
+  return rows.map(({ value }) => value);
+}
+
+async function citiesBySource(tx: Database, inputs: Input[]): Promise<Record<string, string[]>> {
+  const cities = new Map<string, string[]>();
+  for (const [at, { source, lineOffset }] of inputs.entries()) {
+    const codes = await distinctStaged<string>(tx, "city", [
+      lineOffset,
+      inputs[at + 1]?.lineOffset ?? Infinity,
+    ]);
+    cities.set(source, [...new Set([...(cities.get(source) ?? []), ...codes])]);
+  }
+  return Object.fromEntries(cities);
+}
+
+/** Unless the operator says, a table with periods is as fresh as its latest: a census, as its year. */
+function freshness({ options, context }: PreparedImport, periods: number[]): Month {
+  const latest = periods.at(-1);
+  if (options.asOf || latest === undefined) return context.asOf;
+  const month = TABLE_SPECS[options.table].period === "year" ? toMonth(latest, 12) : latest;
+  return Math.min(month, monthAt(new Date()));
+}
+
+/** New room counts or tiers may let blocks form. Restating with hotels looks at every period again. */
+async function settle(
+  tx: Database,
+  { options: { table, restate }, context: { geography } }: PreparedImport,
+  { journal, cityCodes, periods }: { journal: Journal; cityCodes: string[]; periods: number[] },
+): Promise<Settled> {
+  const isHotels = table === "hotels";
+  if (!isHotels && !("hotelId" in TABLE_SPECS[table].fields)) return { released: 0, outdated: [] };
+  return settleBlocks(tx, {
+    journal,
+    cityCodes,
+    geography,
+    restate,
+    written: isHotels ? sql`select id from staged` : sql`select hotel_id from staged`,
+    periods: isHotels && restate ? undefined : { [table]: periods },
+  });
+}
+
+export async function commitImport(
+  tx: Database,
+  prepared: PreparedImport,
+): Promise<{ importId: number; settled: Settled }> {
+  const { options, context, inputs, tables, totals } = prepared;
+  const { table: tableName, ranBy } = options;
+  const spec = TABLE_SPECS[tableName];
+  const periods = spec.period ? await distinctStaged<number>(tx, spec.period) : [];
+  const credited = await citiesBySource(tx, inputs);
+  const touched = Object.values(credited).flat();
+  for (const table of tables)
+    touched.push(...(await citiesChanging({ ...context, db: tx }, table)));
+  const cityCodes = [...new Set(touched)];
+
+  if (prepared.replacesSample) await clearMarket(tx);
+  const [{ importId }] = await tx
+    .insert(imports)
+    .values({
+      tableName,
+      source: Object.keys(credited).join(", "),
+      asOf: freshness(prepared, periods),
+      ranBy,
+      files: inputs.map(({ name, fingerprint }) => ({ name, fingerprint })),
+      citiesBySource: credited,
+      cityCodes,
+      added: totals.added,
+      changed: totals.changed,
+      undoable: true,
+    })
+    .returning({ importId: imports.id });
+  const journal = journalOf(tx, importId);
+  for (const table of tables) {
+    await applyChanges(tx, table, journal);
+    if (getTableColumns(table).id?.generatedIdentity) await claimIds(tx, table);
+  }
+  await spec.finish?.(tx, journal);
+
+  const settled = await settle(tx, prepared, { journal, cityCodes, periods });
+  await dropOldJournals(tx);
+  await publish(tx, { sample: false, cityCodes, boundariesChanged: tableName === "boundaries" });
+  return { importId, settled };
+}

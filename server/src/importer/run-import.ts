@@ -1,0 +1,181 @@
+/** One import, from files to summary. All of it is taken, or none. */
+import { monthAt, parseMonth } from "@hotel-invest/common";
+import { type ImportOptions, type ImportSummary, LISTED_ROWS } from "@hotel-invest/common/market";
+import { and, eq, isNull, sql, TransactionRollbackError } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "../db/database.ts";
+import { builtInGeography, loadGeography } from "../geo/load-geography.ts";
+import { prepareChanges } from "../market/store/changes.ts";
+import { imports } from "../market/store/imports.table.ts";
+import { asMarketWriter } from "../market/store/lock.ts";
+import { MarketRefusal } from "../market/store/refusal.ts";
+import { MARKET_DATA } from "../market/store/rows.ts";
+import { holdsSample, refuseToMix } from "../market/store/state.ts";
+import { commitImport, type PreparedImport } from "./commit-import.ts";
+import { FaultLog } from "./fault-log.ts";
+import type { InputFile } from "./files/sheet.ts";
+import { type Input, openInput, placeOfLine } from "./inputs.ts";
+import { readRows } from "./read-rows.ts";
+import { Staging } from "./staging.ts";
+import {
+  countRows,
+  describeColumns,
+  lateLines,
+  listRepeats,
+  NO_ROWS,
+  notesOnHeaders,
+  notesOnSums,
+} from "./summary.ts";
+import { TABLE_SPECS } from "./tables/index.ts";
+import type { ImportContext } from "./tables/table-spec.ts";
+
+export type ImportStep = "reading" | "comparing" | "saving";
+
+export interface ImportJob extends ImportOptions {
+  files: InputFile[];
+  ranBy: string;
+  /** Where skipped rows are written. */
+  skippedPath: string;
+  /** `share` is of the whole import. */
+  onProgress?(step: ImportStep, share: number): void;
+}
+
+/** Roughly how far along an import is when each later step begins. */
+const BEGINS_AT = { comparing: 0.6, saving: 0.8 };
+
+const NO_DATA = { en: "There are no rows below the header.", zh: "表头之下没有数据行。" };
+
+async function findRepeatedFiles(
+  db: Database,
+  job: ImportJob,
+  inputs: Input[],
+): Promise<Map<Input, number>> {
+  if (job.asOf || job.restate) return new Map();
+  const earlier = await db
+    .select({ id: imports.id, files: imports.files })
+    .from(imports)
+    .where(and(eq(imports.tableName, job.table), isNull(imports.undoneAt)));
+  const importIds = new Map(
+    earlier.flatMap(({ id, files }) => files.map((file) => [file.fingerprint, id])),
+  );
+  return new Map(
+    inputs.flatMap((input) => {
+      const importId = importIds.get(input.fingerprint);
+      return importId ? [[input, importId]] : [];
+    }),
+  );
+}
+
+async function stageRows(
+  job: ImportJob,
+  context: ImportContext,
+  inputs: Input[],
+): Promise<FaultLog> {
+  const spec = TABLE_SPECS[job.table];
+  const faults = new FaultLog(inputs);
+  const staging = new Staging(context.db, MARKET_DATA[job.table], faults);
+  await staging.create();
+  const reading = {
+    makeRows: await spec.rowMaker(context),
+    faults,
+    maxBadRows: job.skipBadRows ? Infinity : LISTED_ROWS + 1,
+    stage: staging.add.bind(staging),
+  };
+  let lastLine = 0;
+  for (const [at, input] of inputs.entries()) {
+    input.lineOffset = lastLine;
+    lastLine = await readRows(input, reading, (share) =>
+      job.onProgress?.("reading", ((at + share) / inputs.length) * BEGINS_AT.comparing),
+    );
+  }
+  job.onProgress?.("comparing", BEGINS_AT.comparing);
+  for (const { fault, lines } of spec.checks ?? []) await staging.reject(lines(context), fault);
+  for (const collapse of spec.collapses) await staging.collapse(collapse);
+  for (const { fault, lines } of spec.finalChecks ?? [])
+    await staging.reject(lines(context), fault);
+  return faults;
+}
+
+async function prepareTables(job: ImportJob, context: ImportContext): Promise<PgTable[]> {
+  const { prepare } = TABLE_SPECS[job.table];
+  if (prepare) return prepare(context);
+  await prepareChanges(context, MARKET_DATA[job.table], sql`table staged`);
+  return [MARKET_DATA[job.table]];
+}
+
+/** A dry run saves too, and rolls back, where only that can tell what happens to released sums. */
+async function save(prepared: PreparedImport, summary: ImportSummary): Promise<void> {
+  const { table, dryRun, restate } = prepared.options;
+  const { fields, period } = TABLE_SPECS[table];
+  const confidential = "hotelId" in fields;
+  if (dryRun && !confidential && !restate) return;
+  await prepared.context.db
+    .transaction(async (tx) => {
+      const { importId, settled } = await commitImport(tx, prepared);
+      if (settled.released + settled.outdated.length > 0)
+        summary.notes.push(...notesOnSums(settled, restate));
+      if (confidential && period && !restate) {
+        const lines = await lateLines(tx, MARKET_DATA[table], period, settled);
+        summary.lateRows = lines.map((line) => placeOfLine(prepared.inputs, line));
+      }
+      if (dryRun) tx.rollback();
+      summary.importId = importId;
+    })
+    .catch((error: unknown) => {
+      if (!(error instanceof TransactionRollbackError)) throw error;
+    });
+}
+
+async function importInputs(db: Database, job: ImportJob, opened: Input[]): Promise<ImportSummary> {
+  const replacesSample = Boolean(job.replaceSample && (await holdsSample(db)));
+  if (!replacesSample) await refuseToMix(db, false);
+  const repeated = await findRepeatedFiles(db, job, opened);
+  const inputs = opened.filter((input) => !repeated.has(input));
+  const summary: ImportSummary = {
+    outcome: "repeated",
+    importId: null,
+    files: inputs.map(describeColumns),
+    repeatedFiles: [...repeated].map(([{ name }, importId]) => ({ name, importId })),
+    totals: NO_ROWS,
+    cities: [],
+    repeats: [],
+    badRows: 0,
+    faults: [],
+    lateRows: [],
+    notes: notesOnHeaders(inputs),
+  };
+  if (inputs.length === 0) return summary;
+
+  const context: ImportContext = {
+    db,
+    stored: (table) => (replacesSample ? sql`(select * from ${table} where false)` : sql`${table}`),
+    geography: replacesSample ? builtInGeography() : await loadGeography(db),
+    datum: job.datum ?? "gcj02",
+    asOf: job.asOf ? parseMonth(job.asOf) : monthAt(new Date()),
+    source: job.source,
+    notes: summary.notes,
+  };
+  const faults = await stageRows(job, context, inputs);
+  summary.badRows = faults.badRows;
+  summary.faults = await faults.firstFaults();
+  if (faults.badRows > 0 && !job.skipBadRows) return { ...summary, outcome: "faulty" };
+
+  const tables = await prepareTables(job, context);
+  const { totals, cities } = await countRows(db, MARKET_DATA[job.table], context.geography);
+  if (totals.added + totals.changed + totals.unchanged === 0) {
+    if (faults.badRows === 0) throw new MarketRefusal(NO_DATA);
+    return { ...summary, outcome: "faulty", notes: [] };
+  }
+  const repeats = await listRepeats(db, MARKET_DATA[job.table], inputs);
+  if (faults.badRows > 0) await faults.writeSkippedRows(job.skippedPath);
+  job.onProgress?.("saving", BEGINS_AT.saving);
+  await save({ options: job, context, inputs, tables, totals, replacesSample }, summary);
+  return { ...summary, outcome: job.dryRun ? "previewed" : "taken", totals, cities, repeats };
+}
+
+/** Throws a `MarketRefusal` for a fault in a whole file or option. Bad rows are in the summary. */
+export async function runImport(db: Database, job: ImportJob): Promise<ImportSummary> {
+  const inputs: Input[] = [];
+  for (const file of job.files) inputs.push(await openInput(file, job));
+  return asMarketWriter(db, (session) => importInputs(session, job, inputs));
+}

@@ -1,0 +1,118 @@
+/** The parts of an import's summary that are read from its temporary tables. */
+import { formatNumber, type Wording } from "@hotel-invest/common";
+import { type ImportSummary, LISTED_ROWS, type RowCounts } from "@hotel-invest/common/market";
+import { sql } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import { tableOf } from "../db/bulk.ts";
+import { type Database, queryRows } from "../db/database.ts";
+import { columnNames, keyNames, nameList } from "../db/sql-parts.ts";
+import type { Geography } from "../geo/geography.ts";
+import type { Settled } from "../market/blocks/settle-blocks.ts";
+import { blockMembers } from "../market/blocks.table.ts";
+import { changesTo } from "../market/store/changes.ts";
+import { columnLabel } from "./files/sheet.ts";
+import { type Input, placeOfLine } from "./inputs.ts";
+
+export const NO_ROWS: RowCounts = { added: 0, changed: 0, unchanged: 0, merged: 0 };
+
+export function describeColumns({ name, sheet, columns }: Input): ImportSummary["files"][number] {
+  const header = sheet.header.map((_, index) => columnLabel(sheet, index));
+  return {
+    name,
+    used: columns.map(({ field, index }) => ({ field: field.name, header: header[index] })),
+    ignored: header.filter((cell, at) => cell && !columns.some(({ index }) => index === at)),
+  };
+}
+
+/** Other sheets and the rows above a header are passed over, and that must never go unseen. */
+export const notesOnHeaders = (inputs: Input[]): Wording[] =>
+  inputs.flatMap(({ name, sheet, sheetNote }) => {
+    const row = sheet.firstHeaderRow ?? sheet.headerRow;
+    const rowsAbove = {
+      en: `${name}: the header is row ${row}, so the rows above it are not read.`,
+      zh: `${name}：表头在第 ${row} 行，其上各行不会读取。`,
+    };
+    return [...(sheetNote ? [sheetNote] : []), ...(row > 1 ? [rowsAbove] : [])];
+  });
+
+export async function countRows(
+  db: Database,
+  table: PgTable,
+  geography: Geography,
+): Promise<Pick<ImportSummary, "totals" | "cities">> {
+  const [{ code: _all, ...totals }, ...byCity] = await queryRows<
+    RowCounts & { code: string | null }
+  >(
+    db,
+    sql`select city as code, count(*) filter (where is_new) as added,
+        count(*) filter (where not is_new) as changed,
+        count(*) filter (where is_new is null) as unchanged, coalesce(sum(merged), 0) as merged
+      from staged left join ${changesTo(table)} using (${nameList(keyNames(table))})
+      group by rollup (city) order by grouping(city) desc, count(*) desc, city`,
+  );
+  const cities = byCity.flatMap(({ code, ...counts }) => {
+    if (!code) return [];
+    const city = geography.city(code);
+    return { code, name: { en: city?.nameEn ?? code, zh: city?.name ?? code }, ...counts };
+  });
+  return { totals, cities };
+}
+
+export async function listRepeats(
+  db: Database,
+  table: PgTable,
+  inputs: Input[],
+): Promise<ImportSummary["repeats"]> {
+  const name = columnNames(table).includes("name")
+    ? sql`(array_agg(name order by line))[1]`
+    : sql`null`;
+  const groups = await queryRows<{ name: string | null; lines: number[] }>(
+    db,
+    sql`select ${name} as name, to_json((array_agg(line order by line))[:10]) as lines
+      from repeated group by ${nameList(keyNames(table))} order by min(line) limit ${LISTED_ROWS}`,
+  );
+  return groups.map(({ name, lines }) => ({
+    name,
+    rows: lines.map((line) => placeOfLine(inputs, line)),
+  }));
+}
+
+/** The first lines that changed a hotel's figures for a period whose sum is frozen. */
+export async function lateLines(
+  tx: Database,
+  table: PgTable,
+  period: string,
+  { outdated }: Settled,
+): Promise<number[]> {
+  if (outdated.length === 0) return [];
+  const frozen = tableOf(
+    "frozen",
+    { block_id: "int", [period]: "int" },
+    outdated.map((sum) => [sum.blockId, sum.period]),
+  );
+  const rows = await queryRows<{ line: number }>(
+    tx,
+    sql`select distinct line from staged
+      join ${changesTo(table)} using (${nameList(keyNames(table))})
+      join ${blockMembers} using (hotel_id)
+      join ${frozen} using (block_id, ${sql.raw(period)})
+      order by line limit ${LISTED_ROWS}`,
+  );
+  return rows.map(({ line }) => line);
+}
+
+export function notesOnSums({ released, outdated }: Settled, restated = false): Wording[] {
+  const [fresh, stale] = [formatNumber(released), formatNumber(outdated.length)];
+  const restatedNote = {
+    en: `Block periods restated: ${stale}.`,
+    zh: `重述了 ${stale} 个分组期间的汇总数。`,
+  };
+  const frozenNote = {
+    en: `Block periods that are now out of date: ${stale}. The rows are kept, but the released sums stay as they were. Add --restate to change them.`,
+    zh: `${stale} 个分组期间的汇总数已过时：数据已保存，但已发布的汇总数不变。如需更新，请勾选“重述汇总数”。`,
+  };
+  return [
+    { en: `Block sums released: ${fresh}.`, zh: `发布了 ${fresh} 项分组汇总数。` },
+    ...(outdated.length > 0 ? [restated ? restatedNote : frozenNote] : []),
+  ];
+}

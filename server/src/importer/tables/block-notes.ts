@@ -1,0 +1,31 @@
+import { formatNumber } from "@hotel-invest/common";
+import { sql } from "drizzle-orm";
+import { queryRows } from "../../db/database.ts";
+import { SHARED_TIER } from "../../market/blocks/corrected-blocks.ts";
+import { blockMembers, blocks } from "../../market/blocks.table.ts";
+import { hotels } from "../../market/market.table.ts";
+import { changesTo } from "../../market/store/changes.ts";
+import type { ImportContext } from "./table-spec.ts";
+
+/** Once the changes to hotels are prepared: tells of those whose block won't follow their new tier. */
+export async function noteSplitBlocks({ db, stored, notes }: ImportContext): Promise<void> {
+  const [{ staying }] = await queryRows<{ staying: number }>(
+    db,
+    sql`select coalesce(sum(leaving), 0)::int as staying from (
+        select count(*) filter (where tier <> old_tier and tier <> block_tier) as leaving
+        from (
+          select block_id, block.tier as block_tier, old.tier as old_tier,
+            coalesce(change.tier, old.tier) as tier
+          from ${stored(blockMembers)} seated join ${blocks} block on block.id = block_id
+          join ${hotels} old on old.id = hotel_id
+          left join ${changesTo(hotels)} change on change.id = hotel_id
+        ) members
+        group by block_id having ${SHARED_TIER} is null
+      ) split`,
+  );
+  if (staying === 0) return;
+  notes.push({
+    en: `Hotels that change tier while their results stay under the old one: ${formatNumber(staying)}. Moving one hotel's would reveal them, so a block changes tier only when all its hotels have.`,
+    zh: `${formatNumber(staying)} 家酒店的档次已变，但其经营数据仍计入原档次：单独移动会暴露单店数据，只有同一分组的酒店都改为同一档次时才整组移动。`,
+  });
+}

@@ -1,0 +1,78 @@
+/**
+ * What is particular to importing one table. The rest is the same for all: rows are read, given
+ * their key, put in the temporary table `staged`, merged where they repeat, and then applied.
+ */
+import type { Datum, Month, Wording } from "@hotel-invest/common";
+import { sql, type SQL } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "../../db/database.ts";
+import type { Geography } from "../../geo/geography.ts";
+import type { Workspace } from "../../market/store/changes.ts";
+import type { Journal } from "../../market/store/journal.ts";
+import type { Misread } from "../cells/cell.ts";
+import type { Fields, ValuesOf } from "../fields.ts";
+
+export interface ImportContext extends Workspace {
+  geography: Geography;
+  datum: Datum;
+  asOf: Month;
+  /** As the operator gave it. */
+  source?: string;
+  /** For the summary. */
+  notes: Wording[];
+}
+
+export interface FileContext {
+  source: string;
+  has(key: string): boolean;
+}
+
+/** A stored row's properties, its key among them, the `city` that it counts for, and if it is `gone`. */
+export type StagedRow = object & { city?: string; gone?: boolean };
+
+/** How staged rows that agree on `by` become one. */
+export interface Collapse {
+  by: string[];
+  /** An aggregate for a column. Any other takes its first value. */
+  combine?: Record<string, SQL>;
+  /** Whether differing values in any other column are a fault. */
+  strict?: boolean;
+}
+
+export const firstOf = (column: string): SQL =>
+  sql.raw(`(array_agg("${column}" order by line) filter (where "${column}" is not null))[1]`);
+
+export interface Check {
+  fault: Misread;
+  lines(context: ImportContext): SQL;
+}
+
+export interface TableSpec<Declared extends Fields = Fields> {
+  fields: Declared;
+  /** Besides the required fields: the file must have every field of one of these sets. */
+  needsOneOf?: string[][];
+  /** For someone whose file lacks a column, where a guess would do harm. */
+  advice?: Wording;
+  /** The column that says what time a row is about. */
+  period?: "month" | "year";
+  rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
+  collapses: Collapse[];
+  /** Faults that show only beside stored rows. `lines` selects `line` from `staged`. */
+  checks?: Check[];
+  /** The same, for those that need the repeats merged first. */
+  finalChecks?: Check[];
+  /** Prepares the changes, if more than `staged` is merged in. Gives the tables that change. */
+  prepare?(context: ImportContext): Promise<PgTable[]>;
+  /** Runs in the import's transaction, once the changes are applied. */
+  finish?(tx: Database, journal: Journal): Promise<void>;
+}
+
+/** Gives a row or a fault for each of a batch, having looked up the stored rows that it may repeat. */
+export type RowMaker<Declared extends Fields> = (
+  batch: ValuesOf<Declared>[],
+  file: FileContext,
+) => Promise<(StagedRow | Misread)[]>;
+
+/** Checks a spec against its own fields, then forgets them, so that all specs have one type. */
+export const tableSpec = <Declared extends Fields>(spec: TableSpec<Declared>): TableSpec =>
+  spec as unknown as TableSpec;
