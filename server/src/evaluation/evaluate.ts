@@ -14,7 +14,7 @@ import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/
 import { offers, type Offer } from "./groups/offers.ts";
 import { isComing } from "./groups/pipeline.ts";
 import { measure, type Setting } from "./measure.ts";
-import { presentHotel, presentReadings } from "./present.ts";
+import { presentHotel, presentHotels, presentReadings } from "./present.ts";
 import { medianPriceByMonth } from "./price-trend.ts";
 
 export interface Surroundings extends Omit<Setting, "areaKm2"> {
@@ -25,15 +25,7 @@ export interface Surroundings extends Omit<Setting, "areaKm2"> {
 
 export type Evaluation = Omit<
   ReportFigures,
-  | "lat"
-  | "lng"
-  | "radiusKm"
-  | "cityCode"
-  | "districtCode"
-  | "areaNames"
-  | "sample"
-  | "sources"
-  | "hotels"
+  "lat" | "lng" | "radiusKm" | "cityCode" | "districtCode" | "areaNames" | "sample" | "sources"
 >;
 
 const baselines = new WeakMap<CitySnapshot, Baseline>();
@@ -63,9 +55,9 @@ function comingHotels({ snapshots, circle }: Area): ReportFigures["pipelineHotel
   return hotels.flatMap((hotel, at) => (isComing(hotel) ? presentHotel(hotel, km[at]) : []));
 }
 
-/** `sorted` is the open hotels, nearest first. The caller lists them in the report. */
-export function evaluate(area: Area, sorted: HotelList, around: Surroundings): Evaluation {
+export function evaluate(area: Area, around: Surroundings): Evaluation {
   const { circle, open } = area;
+  const sorted = nearestFirst(area.found);
   const { priceMonth, performanceMonth, guestYear } = area.city.latest;
   const city = cityBaseline(area.city, around.cityAreaKm2);
   const own = circle
@@ -104,6 +96,7 @@ export function evaluate(area: Area, sorted: HotelList, around: Surroundings): E
     })),
     crowd: { ageBands: mapOf(indicators.age_mix), incomeBands: mapOf(indicators.income_mix) },
     places: own.places,
+    hotels: presentHotels(sorted),
     pipelineHotels: comingHotels(area),
   };
 }

@@ -36,7 +36,6 @@ export function presentReadings<Id extends IndicatorId>(
   return Object.fromEntries(entries) as Record<Id, Reading>;
 }
 
-/** `km` must stay last: the server encodes all before it just once. */
 export const presentHotel = (hotel: Hotel, km: number): ReportHotel => ({
   name: hotel.name,
   brand: hotel.brand,

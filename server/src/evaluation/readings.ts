@@ -8,7 +8,7 @@ import {
   type TierIndicatorId,
 } from "@hotel-invest/common/report";
 import { median } from "../statistics.ts";
-import type { Gauge } from "./sets/columns.ts";
+import type { NumberColumn } from "./sets/columns.ts";
 import type { HotelSet, Sum } from "./sets/hotel-set.ts";
 
 export type Readings<Id extends AreaIndicatorId | TierIndicatorId> = Record<Id, Reading>;
@@ -33,14 +33,15 @@ export const counted = (count: number): Reading => measured(count, count);
 export const estimatedIf = (isEstimate: boolean, reading: Reading): Reading =>
   isEstimate && reading.value !== null ? { ...reading, basis: "estimated" } : reading;
 
-export function quantileIn(hotels: HotelSet, gauge: Gauge, fraction: number): Reading {
-  const { value, n } = hotels.quantile(gauge, fraction);
+export function quantileIn(hotels: HotelSet, column: NumberColumn, fraction: number): Reading {
+  const { value, n } = hotels.quantile(column, fraction);
   return n < (fraction === 0.5 ? MIN_FOR_MEDIAN : MIN_FOR_QUANTILE)
     ? tooFew(n)
     : measured(value, n);
 }
 
-export const medianIn = (hotels: HotelSet, gauge: Gauge): Reading => quantileIn(hotels, gauge, 0.5);
+export const medianIn = (hotels: HotelSet, column: NumberColumn): Reading =>
+  quantileIn(hotels, column, 0.5);
 
 export function medianOf<Item>(items: Item[], pick: (item: Item) => number | null): Reading {
   const values = items.map(pick).filter((value) => value !== null);
@@ -54,8 +55,8 @@ export function summed({ total, known }: Sum, all: number, imported: boolean): R
   return mostlyKnown(known, all) ? measured(total, known, all) : tooFew(known);
 }
 
-export const sumIn = (hotels: HotelSet, gauge: Gauge, imported: boolean): Reading =>
-  summed(hotels.sum(gauge), hotels.size, imported);
+export const sumIn = (hotels: HotelSet, column: NumberColumn, imported: boolean): Reading =>
+  summed(hotels.sum(column), hotels.size, imported);
 
 export function sumOf<Item>(
   items: Item[],

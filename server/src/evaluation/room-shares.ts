@@ -3,7 +3,7 @@ import type { Reading, Series } from "@hotel-invest/common/report";
 import { sumBy } from "../statistics.ts";
 import { ROOMS } from "./attributes.ts";
 import { measured, mostlyKnown, partOf, tooFew } from "./readings.ts";
-import type { Grouping, Trait } from "./sets/columns.ts";
+import type { CategoryColumn, FlagColumn } from "./sets/columns.ts";
 import type { HotelSet, Sum } from "./sets/hotel-set.ts";
 
 const roomsMostlyKnown = (hotels: HotelSet): boolean =>
@@ -35,20 +35,20 @@ export function roomMix(
   return shareReading(shares, whole, all, byRooms);
 }
 
-export function roomShare(hotels: HotelSet, trait: Trait): Reading {
+export function roomShare(hotels: HotelSet, column: FlagColumn): Reading {
   const sides = roomMix(hotels, [
-    ["yes", hotels.where(trait)],
-    ["no", hotels.whereNot(trait)],
+    ["yes", hotels.where(column)],
+    ["no", hotels.whereNot(column)],
   ]);
   return partOf(sides, "yes");
 }
 
 /** The largest group's share of all the hotels, grouped or not. */
-export function topShare(hotels: HotelSet, grouping: Grouping): Reading {
+export function topShare(hotels: HotelSet, column: CategoryColumn): Reading {
   const byRooms = roomsMostlyKnown(hotels);
   const whole = weigh(hotels, byRooms);
   let top = 0;
-  for (const total of hotels.totalsBy(grouping, byRooms ? ROOMS : undefined).values())
+  for (const total of hotels.totalsBy(column, byRooms ? ROOMS : undefined).values())
     top = Math.max(top, total);
   return shareReading(top / whole.total, whole, hotels, byRooms);
 }

@@ -15,11 +15,11 @@ import {
 } from "../readings.ts";
 import { roomShare } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { gauge, trait } from "../sets/columns.ts";
+import { numberColumn, flagColumn } from "../sets/columns.ts";
 
 const WEAK_UNDER_RATING = 4.5;
-const WEAK = trait(({ rating }) => (rating === null ? null : rating < WEAK_UNDER_RATING));
-const YEAR_REVIEWS = gauge((hotel) => hotel.yearReviews);
+const WEAK = flagColumn(({ rating }) => (rating === null ? null : rating < WEAK_UNDER_RATING));
+const YEAR_REVIEWS = numberColumn((hotel) => hotel.yearReviews);
 const NEED_A_PIN = [
   "rival_km",
   "rivals_1km",

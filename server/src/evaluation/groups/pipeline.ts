@@ -15,23 +15,27 @@ import {
 } from "../readings.ts";
 import { roomShare } from "../room-shares.ts";
 import type { TierSegment } from "../segment.ts";
-import { gauge, monthly, trait } from "../sets/columns.ts";
+import { numberColumn, monthly, flagColumn } from "../sets/columns.ts";
 import type { HotelSet } from "../sets/hotel-set.ts";
 
 const AGED_FROM_MONTHS = 8 * 12;
 
 export const isComing = (hotel: Hotel): boolean => hotel.status === "pipeline" && !hotel.homestay;
 
-const COMING = trait(isComing);
-const CLOSED = trait((hotel) => hotel.status === "closed");
-const DATED = trait((hotel) => hotel.opened !== null);
-const openIn = monthly((month) => trait((hotel) => wasOpenIn(hotel, month)));
-const openedAfter = monthly((month) => trait((hotel) => (hotel.opened ?? 0) > month));
+const COMING = flagColumn(isComing);
+const CLOSED = flagColumn((hotel) => hotel.status === "closed");
+const DATED = flagColumn((hotel) => hotel.opened !== null);
+const openIn = monthly((month) => flagColumn((hotel) => wasOpenIn(hotel, month)));
+const openedAfter = monthly((month) => flagColumn((hotel) => (hotel.opened ?? 0) > month));
 const agedIn = monthly((month) =>
-  trait(({ refreshed }) => (refreshed === null ? null : month - refreshed >= AGED_FROM_MONTHS)),
+  flagColumn(({ refreshed }) =>
+    refreshed === null ? null : month - refreshed >= AGED_FROM_MONTHS,
+  ),
 );
 const yearsOldIn = monthly((month) =>
-  gauge(({ refreshed }) => (refreshed === null ? null : Math.max(0, month - refreshed) / 12)),
+  numberColumn(({ refreshed }) =>
+    refreshed === null ? null : Math.max(0, month - refreshed) / 12,
+  ),
 );
 
 /** Supply a year ago. Without opening months, nothing would seem to have changed since. */

@@ -13,7 +13,13 @@ import {
   type Readings,
 } from "../readings.ts";
 import type { TierSegment } from "../segment.ts";
-import { gauge, grouping, trait, type Gauge, type Trait } from "../sets/columns.ts";
+import {
+  numberColumn,
+  categoryColumn,
+  flagColumn,
+  type NumberColumn,
+  type FlagColumn,
+} from "../sets/columns.ts";
 import type { HotelSet } from "../sets/hotel-set.ts";
 
 const BAND_YUAN = 100;
@@ -26,13 +32,15 @@ const BANDS = Array.from({ length: TOP_BAND + 1 }, (_, band) => {
   return band === TOP_BAND ? `${from}+` : `${from}-${from + BAND_YUAN}`;
 });
 
-const PRICE_BAND = grouping(({ price }) =>
+const PRICE_BAND = categoryColumn(({ price }) =>
   price === null ? null : BANDS[Math.min(TOP_BAND, Math.floor(price / 100 / BAND_YUAN))],
 );
-const WEEKEND_RATIO = gauge((hotel) => hotel.weekendRatio);
-const HOLIDAY_RATIO = gauge((hotel) => hotel.holidayRatio);
-const PRAISED = trait(({ rating }) => (rating === null ? null : rating >= PRAISED_FROM_RATING));
-const TIERED_BY_PRICE = trait((hotel) => hotel.tierOrigin === "price");
+const WEEKEND_RATIO = numberColumn((hotel) => hotel.weekendRatio);
+const HOLIDAY_RATIO = numberColumn((hotel) => hotel.holidayRatio);
+const PRAISED = flagColumn(({ rating }) =>
+  rating === null ? null : rating >= PRAISED_FROM_RATING,
+);
+const TIERED_BY_PRICE = flagColumn((hotel) => hotel.tierOrigin === "price");
 
 function priceBands(hotels: HotelSet): Reading {
   const byBand = hotels.totalsBy(PRICE_BAND);
@@ -52,7 +60,8 @@ function priceBands(hotels: HotelSet): Reading {
 export function price({
   open,
 }: Area): Readings<"price_median" | "price_bands" | "weekend_premium" | "holiday_premium"> {
-  const lift = (ratios: Gauge): Reading => derived([medianIn(open, ratios)], (ratio) => ratio - 1);
+  const lift = (ratios: NumberColumn): Reading =>
+    derived([medianIn(open, ratios)], (ratio) => ratio - 1);
   return {
     price_median: medianIn(open, PRICE),
     price_bands: priceBands(open),
@@ -61,9 +70,9 @@ export function price({
   };
 }
 
-function premiumFor(hotels: HotelSet, trait: Trait): Reading {
-  const those = medianIn(hotels.where(trait), PRICE);
-  const others = medianIn(hotels.whereNot(trait), PRICE);
+function premiumFor(hotels: HotelSet, column: FlagColumn): Reading {
+  const those = medianIn(hotels.where(column), PRICE);
+  const others = medianIn(hotels.whereNot(column), PRICE);
   const n = those.n + others.n;
   return those.value === null || others.value === null
     ? tooFew(n)

@@ -12,7 +12,7 @@ import {
   type Readings,
 } from "../readings.ts";
 import { roomMix, roomShare, topShare } from "../room-shares.ts";
-import { gauge, grouping, trait } from "../sets/columns.ts";
+import { numberColumn, categoryColumn, flagColumn } from "../sets/columns.ts";
 import { HotelSet } from "../sets/hotel-set.ts";
 
 type Id =
@@ -28,11 +28,11 @@ type Id =
   | "homestays"
   | "ring_mix";
 
-const RATING = gauge((hotel) => hotel.rating);
-const BRAND = grouping((hotel) => hotel.brand);
-const OWNER = grouping((hotel) => hotel.group ?? hotel.brand);
-const BRAND_ESTIMATED = trait((hotel) => hotel.brandEstimated);
-const OPEN_HOMESTAY = trait((hotel) => hotel.homestay && hotel.status === "open");
+const RATING = numberColumn((hotel) => hotel.rating);
+const BRAND = categoryColumn((hotel) => hotel.brand);
+const OWNER = categoryColumn((hotel) => hotel.group ?? hotel.brand);
+const BRAND_ESTIMATED = flagColumn((hotel) => hotel.brandEstimated);
+const OPEN_HOMESTAY = flagColumn((hotel) => hotel.homestay && hotel.status === "open");
 
 export const tierMix = (hotels: HotelSet, byRooms?: boolean): Reading =>
   estimatedIf(

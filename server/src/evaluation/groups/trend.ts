@@ -9,7 +9,7 @@ import { allOf, derived, estimatedIf, measured, medianIn, type Readings } from "
 import { wasSettled, type SameStore } from "../block-year.ts";
 import { lastYear, type Segment } from "../segment.ts";
 import { bitCount } from "../sets/bits.ts";
-import { gauge, monthly } from "../sets/columns.ts";
+import { numberColumn, monthly } from "../sets/columns.ts";
 import type { HotelSet } from "../sets/hotel-set.ts";
 import { countWhere, sumBy } from "../../statistics.ts";
 import { comparisonWindow, type Window } from "../windows.ts";
@@ -35,7 +35,7 @@ function priceGain(hotel: Hotel, { first, last }: Window): number | null {
 
 const priceGainTo = monthly((month) => {
   const window = comparisonWindow(month, 1);
-  return gauge((hotel) => priceGain(hotel, window));
+  return numberColumn((hotel) => priceGain(hotel, window));
 });
 
 /** A hotel list stamps its prices on today's month, and a supplier's history often ends a little before. */

@@ -11,12 +11,12 @@ import { wordsFor } from "./bits.ts";
 import { Ranking } from "./ranking.ts";
 
 /** Yes or no, a bit for each hotel. One for which it is unknown is on neither side. */
-export type Trait = (hotels: Hotel[]) => Record<"yes" | "no", Int32Array>;
+export type FlagColumn = (hotels: Hotel[]) => Record<"yes" | "no", Int32Array>;
 /** A figure that is never negative. */
-export type Gauge = (hotels: Hotel[]) => Ranking;
-export type Grouping = (hotels: Hotel[]) => Categories;
+export type NumberColumn = (hotels: Hotel[]) => Ranking;
+export type CategoryColumn = (hotels: Hotel[]) => Categories;
 
-export const trait = (test: (hotel: Hotel) => boolean | null): Trait =>
+export const flagColumn = (test: (hotel: Hotel) => boolean | null): FlagColumn =>
   memoised((hotels) => {
     const words = wordsFor(hotels.length);
     const sides = { yes: new Int32Array(words), no: new Int32Array(words) };
@@ -28,13 +28,13 @@ export const trait = (test: (hotel: Hotel) => boolean | null): Trait =>
   });
 
 /** For values that the snapshot already holds side by side. */
-export const packedGauge = (valuesOf: (hotels: Hotel[]) => Ranking["values"]): Gauge =>
+export const packedColumn = (valuesOf: (hotels: Hotel[]) => Ranking["values"]): NumberColumn =>
   memoised((hotels) => new Ranking(hotels.length, valuesOf(hotels)));
 
-export const gauge = (pick: (hotel: Hotel) => number | null): Gauge =>
-  packedGauge((hotels) => new Float64Array(hotels.map((hotel) => pick(hotel) ?? UNKNOWN)));
+export const numberColumn = (pick: (hotel: Hotel) => number | null): NumberColumn =>
+  packedColumn((hotels) => new Float64Array(hotels.map((hotel) => pick(hotel) ?? UNKNOWN)));
 
-export const grouping = (nameOf: (hotel: Hotel) => string | null): Grouping =>
+export const categoryColumn = (nameOf: (hotel: Hotel) => string | null): CategoryColumn =>
   memoised((hotels) => categorise(hotels.map(nameOf)));
 
 /** For a question that depends on a month. Across a border that is the pin's city's month. */

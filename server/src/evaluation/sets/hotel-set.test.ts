@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { gauge, grouping, trait } from "./columns.ts";
+import { numberColumn, categoryColumn, flagColumn } from "./columns.ts";
 import { HotelSet } from "./hotel-set.ts";
 
-const PRICE = gauge((hotel) => hotel.price);
-const PRAISED = trait((hotel) => hotel.praised);
-const BRAND = grouping((hotel) => hotel.brand);
+const PRICE = numberColumn((hotel) => hotel.price);
+const PRAISED = flagColumn((hotel) => hotel.praised);
+const BRAND = categoryColumn((hotel) => hotel.brand);
 
 const hotel = fc.record({
   // Ordinary prices, many equal ones, and extreme ones.

@@ -2,7 +2,7 @@
 import { addByCategory } from "../../market/snapshot/categories.ts";
 import type { Hotel } from "../../market/snapshot/snapshot.ts";
 import { bitsAt, masked, rowsOf, type Bits } from "./bits.ts";
-import type { Gauge, Grouping, Trait } from "./columns.ts";
+import type { NumberColumn, CategoryColumn, FlagColumn } from "./columns.ts";
 import { quantileOf, type ChosenValues, type Quantile } from "./quantile.ts";
 
 /** Positions in one of a snapshot's lists of hotels, ascending. */
@@ -48,16 +48,16 @@ export class HotelSet {
     return new HotelSet(parts);
   }
 
-  where(trait: Trait): HotelSet {
-    return this.narrowed(({ among, chosen }) => masked(chosen, trait(among).yes));
+  where(column: FlagColumn): HotelSet {
+    return this.narrowed(({ among, chosen }) => masked(chosen, column(among).yes));
   }
 
-  whereNot(trait: Trait): HotelSet {
-    return this.narrowed(({ among, chosen }) => masked(chosen, trait(among).no));
+  whereNot(column: FlagColumn): HotelSet {
+    return this.narrowed(({ among, chosen }) => masked(chosen, column(among).no));
   }
 
-  whereKnown(gauge: Gauge): HotelSet {
-    return this.narrowed(({ among, chosen }) => masked(chosen, gauge(among).known));
+  whereKnown(column: NumberColumn): HotelSet {
+    return this.narrowed(({ among, chosen }) => masked(chosen, column(among).known));
   }
 
   /** The two sets must draw on different lists. */
@@ -86,11 +86,11 @@ export class HotelSet {
     return this.parts.map((part) => ({ among: part.among, rows: rowsIn(part) }));
   }
 
-  sum(gauge: Gauge): Sum {
+  sum(column: NumberColumn): Sum {
     let total = 0;
     let known = 0;
     for (const part of this.parts) {
-      const { values } = gauge(part.among);
+      const { values } = column(part.among);
       const rows = rowsIn(part);
       for (let at = 0; at < rows.length; at++) {
         if (!(values[rows[at]] >= 0)) continue;
@@ -101,17 +101,17 @@ export class HotelSet {
     return { total, known };
   }
 
-  quantile(gauge: Gauge, fraction: number): Quantile {
+  quantile(column: NumberColumn, fraction: number): Quantile {
     const lists: ChosenValues[] = [];
-    for (const part of this.parts) lists.push({ ranking: gauge(part.among), chosen: part.chosen });
+    for (const part of this.parts) lists.push({ ranking: column(part.among), chosen: part.chosen });
     return quantileOf(lists, fraction);
   }
 
   /** Each group's sum of `weight`, or its number of hotels. Groups that come to 0 are left out. */
-  totalsBy(grouping: Grouping, weight?: Gauge): Map<string, number> {
+  totalsBy(column: CategoryColumn, weight?: NumberColumn): Map<string, number> {
     const totals = new Map<string, number>();
     for (const part of this.parts) {
-      addByCategory(totals, grouping(part.among), rowsIn(part), weight?.(part.among).values);
+      addByCategory(totals, column(part.among), rowsIn(part), weight?.(part.among).values);
     }
     return totals;
   }

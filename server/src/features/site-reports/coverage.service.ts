@@ -15,12 +15,12 @@ import { guests } from "../../evaluation/groups/guests.ts";
 import { medianPriceByMonth } from "../../evaluation/price-trend.ts";
 import { lastYear, wholeSegment } from "../../evaluation/segment.ts";
 import type { MarketView } from "../../market/market.ts";
-import { areaNames, findSite, locateScope, type Site } from "./site.ts";
+import { areaNames, findReportArea, locateScope, type ReportArea } from "./report-area.ts";
 
 const anyKnown = (readings: Reading[]): boolean => readings.some(({ value }) => value !== null);
 
 /** Asks the report's own code, so that the promise and the report can't differ. */
-function sectionsOf({ area, district }: Site, view: MarketView): SiteCoverage["sections"] {
+function sectionsOf({ area, district }: ReportArea, view: MarketView): SiteCoverage["sections"] {
   const { age_mix, income_mix } = crowd(area, district?.code ?? null, blank("no_data")).readings;
   return {
     hotels: area.open.size >= MIN_REPORT_HOTELS,
@@ -38,17 +38,17 @@ const NO_SECTIONS = Object.fromEntries(
 ) as SiteCoverage["sections"];
 
 export async function checkCoverage(view: MarketView, circle: Circle): Promise<SiteCoverage> {
-  const site = await findSite(view, circle);
-  const { city, district } = site ?? locateScope(view, circle) ?? {};
-  const latest = site?.area.city.latest;
+  const covered = await findReportArea(view, circle);
+  const { city, district } = covered ?? locateScope(view, circle) ?? {};
+  const latest = covered?.area.city.latest;
   return {
-    covered: site !== null,
+    covered: covered !== null,
     cityCode: city?.code ?? null,
     districtCode: district?.code ?? null,
     areaNames: areaNames(view.geography, [city?.code, district?.code]),
-    hotelCount: site?.area.open.size ?? 0,
+    hotelCount: covered?.area.open.size ?? 0,
     asOf: latest ? monthText(latest.priceMonth ?? latest.hotelMonth) : null,
     sample: view.sample,
-    sections: site ? sectionsOf(site, view) : NO_SECTIONS,
+    sections: covered ? sectionsOf(covered, view) : NO_SECTIONS,
   };
 }

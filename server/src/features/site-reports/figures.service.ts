@@ -7,8 +7,8 @@ import {
 } from "@hotel-invest/common/report";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../../db/database.ts";
-import { nearestFirst, type Area, type HotelList } from "../../evaluation/area.ts";
-import { evaluate, type Evaluation, type Surroundings } from "../../evaluation/evaluate.ts";
+import type { Area } from "../../evaluation/area.ts";
+import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
 import { offers, type Offer } from "../../evaluation/groups/offers.ts";
 import { presentHotels } from "../../evaluation/present.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
@@ -16,7 +16,7 @@ import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import { liveOffers } from "../listings/listing-offers.ts";
-import { areaNames, findSite, type Site } from "./site.ts";
+import { areaNames, findReportArea, type ReportArea } from "./report-area.ts";
 
 // A city's medians barely move with one listing, and reading all of them would slow every report.
 const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Database>({
@@ -47,31 +47,34 @@ function sourcesOf(view: MarketView, { city, snapshots, found }: Area): ReportFi
   return [...distinct.values()].filter(({ table }) => table !== "costs" && table !== "brands");
 }
 
-/** A report that is sure to succeed, in two parts so that they can be packed side by side. */
-export interface Draft {
-  /** Nearest first; none in a city report. */
-  hotels: HotelList;
-  workOutRest(): Omit<ReportFigures, "hotels">;
-}
-
-async function siteToReportOn(view: MarketView, scope: ReportScope): Promise<Site> {
-  const site = await findSite(view, scope);
-  if (!site) throw areaNotCovered();
-  const hotelCount = site.area.open.size;
+async function areaToReportOn(view: MarketView, scope: ReportScope): Promise<ReportArea> {
+  const covered = await findReportArea(view, scope);
+  if (!covered) throw areaNotCovered();
+  const hotelCount = covered.area.open.size;
   if (hotelCount < MIN_REPORT_HOTELS) {
     throw new ApiError(422, "too_few_hotels", {
       en: `A report needs ${MIN_REPORT_HOTELS} hotels and this circle has ${hotelCount}. Widen it or move the pin.`,
       zh: `生成报告至少需要 ${MIN_REPORT_HOTELS} 家酒店，此范围内只有 ${hotelCount} 家。请扩大半径或移动选址点。`,
     });
   }
-  return site;
+  return covered;
 }
 
-function withHead(
+/** `ownOffers` is for a caller that has already read them, beside its other queries. */
+export async function makeFigures(
+  db: Database,
   view: MarketView,
-  { area, city, district, centre }: Site,
-  evaluation: Evaluation,
-): Omit<ReportFigures, "hotels"> {
+  scope: ReportScope,
+  ownOffers?: Offer[],
+): Promise<ReportFigures> {
+  const { area, city, district, centre } = await areaToReportOn(view, scope);
+  const evaluation = evaluate(area, {
+    cityAreaKm2: city.areaKm2,
+    districtCode: district?.code ?? null,
+    hubs: view.hubs,
+    offers: ownOffers ?? (await offersIn(db, scope)),
+    cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
+  });
   const { value, cityValue } = evaluation.indicators.top_origins;
   const origins = [value, cityValue].flatMap((mix) =>
     Array.isArray(mix) ? mix.map(({ key }) => key) : [],
@@ -87,32 +90,4 @@ function withHead(
     sources: sourcesOf(view, area),
     ...evaluation,
   };
-}
-
-export async function draftReport(
-  db: Database,
-  view: MarketView,
-  scope: ReportScope,
-  ownOffers: Offer[],
-): Promise<Draft> {
-  const site = await siteToReportOn(view, scope);
-  const { area, city, district } = site;
-  const around = {
-    cityAreaKm2: city.areaKm2,
-    districtCode: district?.code ?? null,
-    hubs: view.hubs,
-    offers: ownOffers,
-    cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
-  };
-  const hotels = nearestFirst(area.found);
-  return { hotels, workOutRest: () => withHead(view, site, evaluate(area, hotels, around)) };
-}
-
-export async function makeFigures(
-  db: Database,
-  view: MarketView,
-  scope: ReportScope,
-): Promise<ReportFigures> {
-  const { hotels, workOutRest } = await draftReport(db, view, scope, await offersIn(db, scope));
-  return { ...workOutRest(), hotels: presentHotels(hotels) };
 }

@@ -14,9 +14,8 @@ import type { Services } from "../../http/services.ts";
 import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
 import { spendCredit } from "../credits/ledger.service.ts";
 import { holdsPass } from "../credits/passes.service.ts";
-import { draftReport, offersIn } from "./figures.service.ts";
-import { hotelsJson } from "./hotel-json.ts";
-import { BODY_FORMAT, startPacking } from "./report-body.ts";
+import { makeFigures, offersIn } from "./figures.service.ts";
+import { BODY_FORMAT, packReport } from "./report-body.ts";
 import { readReport } from "./site-reports.service.ts";
 import { siteReports, type ReportHead } from "./site-reports.table.ts";
 
@@ -30,7 +29,7 @@ const MEMBER_REPORTS: Limit = {
   },
 };
 
-function headOf(figures: Omit<ReportFigures, "hotels">): ReportHead {
+function headOf(figures: ReportFigures): ReportHead {
   const { lat, lng, radiusKm, cityCode, districtCode, sample } = figures;
   const ownNames = Object.entries(figures.areaNames).filter(
     ([code]) => code === cityCode || code === districtCode,
@@ -75,7 +74,7 @@ export async function buyReport(
   ]);
   if (earlierId) return readReport(db, userId, earlierId);
 
-  const draft = await draftReport(db, view, scope, offers);
+  const figures = await makeFigures(db, view, scope, offers);
   const row = {
     id: randomUUID(),
     userId,
@@ -84,9 +83,8 @@ export async function buyReport(
     saved: true,
     plan: plan ?? null,
   };
-  const finishPacking = startPacking(hotelsJson(draft.hotels));
-  const figures = draft.workOutRest();
-  const packing = finishPacking({ ...row, ...figures });
+  // Compressed on another thread while the payment is made.
+  const packing = packReport({ ...row, ...figures });
   const boughtId = await commitOnce(db, paid, row.id, async (tx) => {
     await pay(tx, userId, isMember, row.id);
     const stored = { ...row, head: headOf(figures), format: BODY_FORMAT, body: await packing };

@@ -1,6 +1,6 @@
 /** A report is packed once, and the same bytes are both stored and sent. */
 import { promisify } from "node:util";
-import { constants, createGzip, gunzip, gzip } from "node:zlib";
+import { constants, gunzip, gzip } from "node:zlib";
 import type { SiteReport } from "@hotel-invest/common/report";
 import type { Context } from "hono";
 import { acceptsGzip } from "../../http/compression.ts";
@@ -9,16 +9,6 @@ export const BODY_FORMAT = 1;
 
 // One chunk holds a dense report, so zlib's thread never has to wait for this one.
 const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
-
-/** Compresses the hotel list on another thread, and gives the function that adds the rest. */
-export function startPacking(
-  hotels: Buffer,
-): (rest: Omit<SiteReport, "hotels">) => Promise<Buffer> {
-  const packer = createGzip(PACKING);
-  packer.write(hotels);
-  return async (rest) =>
-    Buffer.concat(await packer.end(`,${JSON.stringify(rest).slice(1)}`).toArray());
-}
 
 export const packReport = (report: SiteReport): Promise<Buffer> =>
   promisify(gzip)(JSON.stringify(report), PACKING);

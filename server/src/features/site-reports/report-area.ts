@@ -6,7 +6,7 @@ import { circleArea, cityArea, type Area } from "../../evaluation/area.ts";
 import type { Geography, Location } from "../../geo/geography.ts";
 import { snapshotsAround, type MarketView } from "../../market/market.ts";
 
-export interface Site extends Location {
+export interface ReportArea extends Location {
   centre: Point;
   area: Area;
 }
@@ -18,7 +18,10 @@ export function locateScope({ geography }: MarketView, scope: ReportScope): Loca
 }
 
 /** Null outside every covered city. */
-export async function findSite(view: MarketView, scope: ReportScope): Promise<Site | null> {
+export async function findReportArea(
+  view: MarketView,
+  scope: ReportScope,
+): Promise<ReportArea | null> {
   const location = locateScope(view, scope);
   const openHotels = (location && view.cities.get(location.city.code)?.openHotels) ?? 0;
   if (!location || openHotels < COVERED_CITY_HOTELS) return null;
