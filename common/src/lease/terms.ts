@@ -3,7 +3,25 @@ import type { Tier } from "../tiers.ts";
 
 /** All that the cash model needs besides the rent, with no blanks. */
 export type LeaseTerms = Required<
-  Omit<LeasePlan, "tier" | "takeover" | "rent" | "brand" | "claimedAdrCents" | "claimedOccupancy">
+  Pick<
+    LeasePlan,
+    | "rooms"
+    | "areaSqm"
+    | "upfrontCents"
+    | "yearlyFixedCostCents"
+    | "costPerNightCents"
+    | "revenueShare"
+    | "otherIncomeShare"
+    | "occupancy"
+    | "adrCents"
+    | "paybackYears"
+    | "leaseMonths"
+    | "rentFreeMonths"
+    | "rentRise"
+    | "rentRiseEveryMonths"
+    | "rampStart"
+    | "rampStep"
+  >
 >;
 
 /** The terms that don't come from the market. */

@@ -8,7 +8,26 @@ import { costTerms } from "./terms.ts";
 export type UnusualTerms = Partial<Record<keyof LeasePlan, "low" | "high">>;
 
 type Range = [low: number, high: number];
-type NumericTerm = Exclude<keyof LeasePlan, "tier" | "takeover" | "brand">;
+type NumericTerm =
+  | "rooms"
+  | "areaSqm"
+  | "upfrontCents"
+  | "yearlyFixedCostCents"
+  | "costPerNightCents"
+  | "revenueShare"
+  | "otherIncomeShare"
+  | "occupancy"
+  | "adrCents"
+  | "paybackYears"
+  | "leaseMonths"
+  | "rentFreeMonths"
+  | "rentRise"
+  | "rentRiseEveryMonths"
+  | "rampStart"
+  | "rampStep"
+  | "rent"
+  | "claimedAdrCents"
+  | "claimedOccupancy";
 
 const OCCUPANCY: Range = [0.2, 1];
 const ADR_WITHOUT_MARKET: Range = [5000, 1_000_000];

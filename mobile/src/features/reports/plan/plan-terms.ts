@@ -4,7 +4,25 @@ import { seedName, type Appraisal } from "@hotel-invest/common/lease";
 import { BASIS_NAMES, type LeasePlan, type Rent } from "@hotel-invest/common/report";
 import { counted, MONTHS, PERCENT, POINTS, writeTerm, YUAN, type Notation } from "./notation";
 
-export type Term = Exclude<keyof LeasePlan, "tier" | "takeover" | "rent" | "brand">;
+export type Term =
+  | "rooms"
+  | "areaSqm"
+  | "upfrontCents"
+  | "yearlyFixedCostCents"
+  | "costPerNightCents"
+  | "revenueShare"
+  | "otherIncomeShare"
+  | "occupancy"
+  | "adrCents"
+  | "paybackYears"
+  | "leaseMonths"
+  | "rentFreeMonths"
+  | "rentRise"
+  | "rentRiseEveryMonths"
+  | "rampStart"
+  | "rampStep"
+  | "claimedAdrCents"
+  | "claimedOccupancy";
 
 const term = (
   en: string,
