@@ -1,6 +1,7 @@
 export * from "./catalogue/index.ts";
 export * from "./labels.ts";
 export * from "./plan-upgrade.ts";
+export * from "./open-report.ts";
 export * from "./plan.schema.ts";
 export * from "./reading.schema.ts";
 export * from "./report.schema.ts";

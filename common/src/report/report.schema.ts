@@ -107,6 +107,7 @@ const headSchema = z.object({
 
 /** What evaluation makes: the frozen part of a report. */
 export const reportFiguresSchema = headSchema.extend({
+  format: z.int().describe("The version of this layout"),
   sources: z.array(z.object({ table: z.string(), source: z.string(), asOf: z.string() })),
   latest: z
     .object({
@@ -139,6 +140,9 @@ export const reportFiguresSchema = headSchema.extend({
 export type ReportFigures = z.infer<typeof reportFiguresSchema>;
 
 const ownership = { id: idSchema, userId: idSchema.nullable(), createdAt: instantSchema };
+
+/** The version of a report's layout. A field added after format 1 must be nullable. */
+export const REPORT_FORMAT = 2;
 
 export const siteReportSchema = reportFiguresSchema
   .extend({ ...ownership, ...notesSchema.shape })

@@ -1,6 +1,7 @@
 import {
   AREA_INDICATOR_IDS,
   blank,
+  REPORT_FORMAT,
   TIER_INDICATOR_IDS,
   type IndicatorId,
   type Reading,
@@ -22,6 +23,7 @@ function readings(ids: IndicatorId[], given: Given) {
 /** A report that is blank but for the readings given, which are midscale's where a tier matters. */
 export function reportWith(given: Given, rest: Partial<ReportFigures> = {}): ReportFigures {
   return {
+    format: REPORT_FORMAT,
     lat: 31.23,
     lng: 121.48,
     radiusKm: 2,

@@ -25,7 +25,15 @@ export interface Surroundings extends Omit<Setting, "areaKm2"> {
 
 export type Evaluation = Omit<
   ReportFigures,
-  "lat" | "lng" | "radiusKm" | "cityCode" | "districtCode" | "areaNames" | "sample" | "sources"
+  | "format"
+  | "lat"
+  | "lng"
+  | "radiusKm"
+  | "cityCode"
+  | "districtCode"
+  | "areaNames"
+  | "sample"
+  | "sources"
 >;
 
 const baselines = new WeakMap<CitySnapshot, Baseline>();

@@ -2,6 +2,7 @@
 import { boundsAround, distanceKm } from "@hotel-invest/common";
 import {
   MIN_REPORT_HOTELS,
+  REPORT_FORMAT,
   type ReportFigures,
   type ReportScope,
 } from "@hotel-invest/common/report";
@@ -80,6 +81,7 @@ export async function makeFigures(
     Array.isArray(mix) ? mix.map(({ key }) => key) : [],
   );
   return {
+    format: REPORT_FORMAT,
     lat: centre.lat,
     lng: centre.lng,
     radiusKm: area.circle?.radiusKm ?? null,

@@ -15,7 +15,7 @@ import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
 import { spendCredit } from "../credits/ledger.service.ts";
 import { holdsPass } from "../credits/passes.service.ts";
 import { makeFigures, offersIn } from "./figures.service.ts";
-import { BODY_FORMAT, packReport } from "./report-body.ts";
+import { packReport } from "./report-body.ts";
 import { readReport } from "./site-reports.service.ts";
 import { siteReports, type ReportHead } from "./site-reports.table.ts";
 
@@ -87,7 +87,7 @@ export async function buyReport(
   const packing = packReport({ ...row, ...figures });
   const boughtId = await commitOnce(db, paid, row.id, async (tx) => {
     await pay(tx, userId, isMember, row.id);
-    const stored = { ...row, head: headOf(figures), format: BODY_FORMAT, body: await packing };
+    const stored = { ...row, head: headOf(figures), format: figures.format, body: await packing };
     await storeQuery(tx).execute(stored);
   });
   return boughtId === row.id ? packing : readReport(db, userId, boughtId);

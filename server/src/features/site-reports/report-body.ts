@@ -5,8 +5,6 @@ import type { SiteReport } from "@hotel-invest/common/report";
 import type { Context } from "hono";
 import { acceptsGzip } from "../../http/compression.ts";
 
-export const BODY_FORMAT = 1;
-
 // One chunk holds a dense report, so zlib's thread never has to wait for this one.
 const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
 

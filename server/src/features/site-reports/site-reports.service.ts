@@ -1,6 +1,11 @@
 /** A user's own reports, which are free to read for good. */
 import type { Page, PageQuery } from "@hotel-invest/common";
-import type { ReportChanges, ReportSummary, TermChanges } from "@hotel-invest/common/report";
+import {
+  openReport,
+  type ReportChanges,
+  type ReportSummary,
+  type TermChanges,
+} from "@hotel-invest/common/report";
 import { and, eq, getTableColumns, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
@@ -20,8 +25,13 @@ const ownReport = (userId: string, id: string): SQL | undefined =>
 /** The frozen figures with today's name and plan, packed. */
 export async function readReport(db: Database, userId: string, id: string): Promise<Buffer> {
   const [row] = await db.select().from(siteReports).where(ownReport(userId, id));
-  const { body, name, saved, plan } = found(row);
-  return packReport({ ...(await unpackReport(body)), name, saved, plan });
+  const { body, format, name, saved, plan } = found(row);
+  return packReport({
+    ...openReport({ ...(await unpackReport(body)), format }),
+    name,
+    saved,
+    plan,
+  });
 }
 
 export async function listReports(
