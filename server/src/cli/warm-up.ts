@@ -1,6 +1,6 @@
 import { storeCounts } from "../features/brands/store-counts.ts";
 import { countryFigures } from "../features/industry/country.ts";
-import { searchPlaces } from "../geo/search/search-places.ts";
+import { searchPlaces } from "../search/search-places.ts";
 import type { Services } from "../http/services.ts";
 
 /** Works out what a process keeps about the whole country, before any user has to wait for it. */

@@ -1,7 +1,7 @@
 import { boundsAround } from "@hotel-invest/common";
 import { describe, expect, test } from "vitest";
 import { builtInAtlas } from "./built-in-atlas.ts";
-import { builtInGeography, geographyOf } from "./load-geography.ts";
+import { builtInGeography, geographyOf } from "./choose-geography.ts";
 import { boundsOfAll } from "./shape.ts";
 
 const square = (west: number, south: number, side = 0.1) => [

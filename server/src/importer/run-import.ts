@@ -4,7 +4,8 @@ import { type ImportOptions, type ImportSummary, LISTED_ROWS } from "@hotel-inve
 import { and, eq, isNull, sql, TransactionRollbackError } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../db/database.ts";
-import { builtInGeography, loadGeography } from "../geo/load-geography.ts";
+import { builtInGeography } from "../geo/choose-geography.ts";
+import { loadGeography } from "../market/load-geography.ts";
 import { prepareChanges } from "../market/store/changes.ts";
 import { imports } from "../market/store/imports.table.ts";
 import { asMarketWriter } from "../market/store/lock.ts";

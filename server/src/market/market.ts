@@ -4,7 +4,7 @@ import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { Database } from "../db/database.ts";
 import type { Geography } from "../geo/geography.ts";
-import { loadGeography } from "../geo/load-geography.ts";
+import { loadGeography } from "./load-geography.ts";
 import { cityMarkets, marketState } from "./market.table.ts";
 import { loadSnapshot, snapshotBytes } from "./snapshot/load-snapshot.ts";
 import { loadHubs } from "./snapshot/load-surroundings.ts";

@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from "@hotel-invest/common";
 import { geocodeRequestSchema, MAX_ADDRESS_LENGTH } from "@hotel-invest/common/geo";
 import type { Database } from "../../db/database.ts";
-import { searchPlaces } from "../../geo/search/search-places.ts";
+import { searchPlaces } from "../../search/search-places.ts";
 import type { MarketView } from "../../market/market.ts";
 import { Refusal } from "../../refusal.ts";
 import { sumBy } from "../../statistics.ts";

@@ -7,7 +7,7 @@ import type { Database } from "../../db/database.ts";
 import { ApiError, invalidFields, refusalAt } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
-import { cityFigures } from "../industry/series.ts";
+import { cityFigures } from "../../evaluation/industry-series.ts";
 import { purchases } from "./credits.table.ts";
 import { addCredits } from "./ledger.service.ts";
 import { extendPass } from "./passes.service.ts";

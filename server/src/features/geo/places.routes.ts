@@ -5,8 +5,8 @@ import {
   geocodeRequestSchema,
   placeMatchSchema,
 } from "@hotel-invest/common/geo";
-import { drawBaseMap } from "../../geo/base-map.ts";
-import { searchPlaces } from "../../geo/search/search-places.ts";
+import { drawBaseMap } from "./base-map.ts";
+import { searchPlaces } from "../../search/search-places.ts";
 import { route } from "../../http/route.ts";
 
 export const geocode = route(

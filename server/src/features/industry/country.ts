@@ -12,7 +12,7 @@ import { hotels } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
 import { rememberFor } from "../../memo.ts";
 import { HISTORY_MONTHS, statusOf } from "../../market/snapshot/snapshot.ts";
-import { hotelCounts, performanceFigures, type Figure } from "./series.ts";
+import { hotelCounts, performanceFigures, type Figure } from "../../evaluation/industry-series.ts";
 
 async function countryHotelCounts(view: MarketView, db: Database): Promise<Figure[]> {
   const { kind, status, opened, closed } = hotels;

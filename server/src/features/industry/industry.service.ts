@@ -14,7 +14,7 @@ import { wholeList } from "../../http/paging.ts";
 import type { Caller, Services } from "../../http/services.ts";
 import { holdsPass } from "../credits/passes.service.ts";
 import { countryFigures } from "./country.ts";
-import { cityFigures } from "./series.ts";
+import { cityFigures } from "../../evaluation/industry-series.ts";
 
 function cityAskedFor(geography: Geography, { cityCode, districtCode }: IndustryArea): string {
   if (districtCode) {

@@ -1,6 +1,6 @@
 /** Finds a chain in a hotel's name. A miss only leaves a hotel independent, so doubt counts as no. */
 import { type Tier, TIERS } from "@hotel-invest/common";
-import { builtInGeography } from "../../geo/load-geography.ts";
+import { builtInGeography } from "../../geo/choose-geography.ts";
 import { lazy } from "../../memo.ts";
 import { shortName } from "../../geo/names.ts";
 import { wordKey } from "../cells/cell.ts";

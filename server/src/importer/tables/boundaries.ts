@@ -6,7 +6,7 @@ import { queryRows } from "../../db/database.ts";
 import { cityCodeOf, isMainland, isMunicipality } from "../../geo/area-codes.ts";
 import type { Geography } from "../../geo/geography.ts";
 import type { Boundary } from "../../geo/imported-atlas.ts";
-import { geographyOf } from "../../geo/load-geography.ts";
+import { geographyOf } from "../../geo/choose-geography.ts";
 import { blocks } from "../../market/blocks.table.ts";
 import { boundaries, companies, hotels, places, population } from "../../market/market.table.ts";
 import { onlyColumns, prepareChanges } from "../../market/store/changes.ts";

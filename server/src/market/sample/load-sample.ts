@@ -1,7 +1,7 @@
 /** Fictional market data on the real geography, the same for the same options and month. */
 import { monthAt, yearOf } from "@hotel-invest/common";
 import type { Database } from "../../db/database.ts";
-import { loadGeography } from "../../geo/load-geography.ts";
+import { loadGeography } from "../load-geography.ts";
 import { sum, sumBy } from "../../statistics.ts";
 import { loadMarket } from "../store/load-market.ts";
 import type { MarketLoader } from "../store/rows.ts";

@@ -3,7 +3,7 @@ import { monthAt, type Month } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
 import { type Database, queryRows } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
-import { loadGeography } from "../../geo/load-geography.ts";
+import { loadGeography } from "../load-geography.ts";
 import { settleBlocks } from "../blocks/settle-blocks.ts";
 import { hotels } from "../market.table.ts";
 import { BatchLoader, type Tally } from "./batch-loader.ts";

@@ -2,12 +2,12 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { inArray, sql, type Column, type SQL } from "drizzle-orm";
 import pLimit from "p-limit";
-import { queryRows, type Database } from "../../db/database.ts";
-import { isAnyOf } from "../../db/sql-parts.ts";
-import { hotels, places } from "../../market/market.table.ts";
-import type { MarketView } from "../../market/market.ts";
-import { lazy, rememberFor } from "../../memo.ts";
-import { spellOut, SPELT_KINDS } from "../names.ts";
+import { queryRows, type Database } from "../db/database.ts";
+import { isAnyOf } from "../db/sql-parts.ts";
+import { hotels, places } from "../market/market.table.ts";
+import type { MarketView } from "../market/market.ts";
+import { lazy, rememberFor } from "../memo.ts";
+import { spellOut, SPELT_KINDS } from "../geo/names.ts";
 import { indexNames, type NameIndex } from "./name-index.ts";
 
 export const LISTED_TABLES = ["place", "hotel"] as const;

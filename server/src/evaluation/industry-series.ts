@@ -1,10 +1,10 @@
 /** Monthly industry figures, by the rules that site reports use. */
 import { monthText, type Month } from "@hotel-invest/common";
 import type { IndustryIndicator } from "@hotel-invest/common/industry";
-import { blocksInDistrict, wasOpenIn } from "../../evaluation/area.ts";
-import { performanceTrend, sumByMonth, type MonthSums } from "../../evaluation/block-sums.ts";
-import { windowEnding } from "../../evaluation/windows.ts";
-import { HISTORY_MONTHS, type CitySnapshot } from "../../market/snapshot/snapshot.ts";
+import { blocksInDistrict, wasOpenIn } from "./area.ts";
+import { performanceTrend, sumByMonth, type MonthSums } from "./block-sums.ts";
+import { windowEnding } from "./windows.ts";
+import { HISTORY_MONTHS, type CitySnapshot } from "../market/snapshot/snapshot.ts";
 
 export interface Figure {
   month: string;

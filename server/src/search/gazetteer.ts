@@ -1,12 +1,12 @@
 /** Provinces, cities, districts and towns, by every name that people type for them. */
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Point } from "@hotel-invest/common";
-import { isMunicipality, provinceCodeOf } from "../area-codes.ts";
-import { provinces } from "../built-in-atlas.ts";
-import type { City, Geography, Location } from "../geography.ts";
-import { rememberFor } from "../../memo.ts";
-import { englishName, shortName } from "../names.ts";
-import { placeTown, towns, type Town } from "../towns.ts";
+import { isMunicipality, provinceCodeOf } from "../geo/area-codes.ts";
+import { provinces } from "../geo/built-in-atlas.ts";
+import type { City, Geography, Location } from "../geo/geography.ts";
+import { rememberFor } from "../memo.ts";
+import { englishName, shortName } from "../geo/names.ts";
+import { placeTown, towns, type Town } from "../geo/towns.ts";
 import { fold, type NameIndex } from "./name-index.ts";
 
 /** A province has its capital's `city` and `centre`. */

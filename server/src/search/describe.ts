@@ -1,9 +1,9 @@
 /** Turns candidates into the matches that a user is shown. */
 import type { PlaceMatch } from "@hotel-invest/common/geo";
 import { inArray } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
-import { hotels, places } from "../../market/market.table.ts";
-import type { Geography } from "../geography.ts";
+import type { Database } from "../db/database.ts";
+import { hotels, places } from "../market/market.table.ts";
+import type { Geography } from "../geo/geography.ts";
 import type { Candidate } from "./candidates.ts";
 import type { Area } from "./gazetteer.ts";
 

@@ -1,5 +1,5 @@
 /** Everything that the readings of an address may mean. */
-import type { City } from "../geography.ts";
+import type { City } from "../geo/geography.ts";
 import { LISTED_TABLES, type Directory, type ListedTable } from "./directory.ts";
 import { liesIn, type Area, type Gazetteer } from "./gazetteer.ts";
 import { FIT, searchFor, type Fit } from "./name-index.ts";

@@ -5,13 +5,13 @@ import type { PlaceKind } from "@hotel-invest/common/market";
 import polyline from "@googlemaps/polyline-codec";
 import { and, between, inArray, sql } from "drizzle-orm";
 import simplify from "simplify-js";
-import type { Database } from "../db/database.ts";
-import { places } from "../market/market.table.ts";
-import type { MarketView } from "../market/market.ts";
-import type { Geography } from "./geography.ts";
-import { englishPlaceName, shortName } from "./names.ts";
-import { within } from "./shape.ts";
-import { placeTown, towns } from "./towns.ts";
+import type { Database } from "../../db/database.ts";
+import { places } from "../../market/market.table.ts";
+import type { MarketView } from "../../market/market.ts";
+import type { Geography } from "../../geo/geography.ts";
+import { englishPlaceName, shortName } from "../../geo/names.ts";
+import { within } from "../../geo/shape.ts";
+import { placeTown, towns } from "../../geo/towns.ts";
 
 /** The widest view, in degrees, that shows each thing. */
 const SHOWN_UP_TO = { cityOutlines: 30, districts: 6, towns: 1.2, places: 1.2 };

@@ -1,8 +1,8 @@
 /** Place search: exact names before prefixes, then substrings; areas, then places, then hotels. */
 import type { GeocodeRequest, PlaceMatch } from "@hotel-invest/common/geo";
-import type { Database } from "../../db/database.ts";
-import type { MarketView } from "../../market/market.ts";
-import type { City } from "../geography.ts";
+import type { Database } from "../db/database.ts";
+import type { MarketView } from "../market/market.ts";
+import type { City } from "../geo/geography.ts";
 import {
   MAX_MATCHES,
   partialMatches,
