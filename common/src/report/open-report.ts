@@ -1,6 +1,7 @@
 /** A report is sold once and read for good, so whatever reads a stored one opens it here. */
 import { TIERS, type Tier } from "../tiers.ts";
 import { AREA_INDICATOR_IDS, TIER_INDICATOR_IDS } from "./catalogue/index.ts";
+import { upgradeRelease1Plan } from "./plan-upgrade.ts";
 import { blank, type Reading } from "./reading.schema.ts";
 import { REPORT_FORMAT, siteReportSchema, type SiteReport } from "./report.schema.ts";
 
@@ -29,11 +30,13 @@ function readingsOf<Id extends string>(ids: Id[], stored?: StoredReadings): Reco
 
 /** Gives today's layout: fields and indicators added since are blank, and retired indicators go. */
 export function openReport(stored: StoredReport): SiteReport {
+  const { format = 1, plan = null } = stored;
   const tiers = TIERS.map((tier) => [tier, readingsOf(TIER_INDICATOR_IDS, stored.tiers[tier])]);
   return {
     ...NULLS,
     ...stored,
     format: REPORT_FORMAT,
+    plan: format === 1 ? upgradeRelease1Plan(plan) : plan,
     indicators: readingsOf(AREA_INDICATOR_IDS, stored.indicators),
     tiers: Object.fromEntries(tiers) as SiteReport["tiers"],
   };
