@@ -1,3 +1,4 @@
+export * from "./app-endpoints.ts";
 export * from "./api.schema.ts";
 export * from "./coordinates.ts";
 export * from "./faults.ts";

@@ -1,5 +1,5 @@
 /** The one RTK Query api. Features add their endpoints and tags to it from their own folders. */
-import type { Page } from "@hotel-invest/common";
+import type { ApiPath, Page } from "@hotel-invest/common";
 import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import {
   failureOf,
@@ -32,7 +32,11 @@ function cacheEntry(state: AppState, request: ApiRequest): CacheEntry | undefine
   };
 }
 
-const send: BaseQueryFn<string | ApiRequest, unknown, ApiFailure> = async (input, call, extra) => {
+const send: BaseQueryFn<ApiPath<"GET"> | ApiRequest, unknown, ApiFailure> = async (
+  input,
+  call,
+  extra,
+) => {
   const request = typeof input === "string" ? { url: input } : input;
   const state = call.getState() as AppState;
   const cached = cacheEntry(state, request);

@@ -1,3 +1,4 @@
+import { pathPart } from "@hotel-invest/common";
 import { areaName, type City, type District } from "@hotel-invest/common/geo";
 import { useCallback } from "react";
 import { api } from "./api";
@@ -11,7 +12,7 @@ const citiesApi = api.injectEndpoints({
       transformResponse: ({ items }: { items: City[] }) => items,
     }),
     districts: build.query<District[], string>({
-      query: (cityCode) => `/cities/${cityCode}/districts`,
+      query: (cityCode) => `/cities/${pathPart(cityCode)}/districts`,
       transformResponse: ({ items }: { items: District[] }) => items,
     }),
   }),

@@ -1,4 +1,5 @@
 /** Writes that wait for the network, in the order that they were made. */
+import type { ApiCall } from "@hotel-invest/common";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { ApiFailure } from "@/services/failure";
 import { signedOut } from "./session.slice";
@@ -8,7 +9,7 @@ export interface Job<Data = unknown> {
   id: string;
   /** Whose list shows it, such as "listing". */
   kind: string;
-  request: { method: "POST" | "PUT" | "PATCH"; url: string; data: Data };
+  request: ApiCall<"POST" | "PUT" | "PATCH"> & { data: Data };
   /** Local images. Each is uploaded first, and its URL takes the place of its URI in `data`. */
   images?: string[];
   /** Cache tags to invalidate once it is sent. */

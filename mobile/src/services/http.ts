@@ -1,5 +1,6 @@
 /** The axios client: who is asking, in which language, and what a 401 or a 402 opens. */
-import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
+import type { ApiCall, ApiPath } from "@hotel-invest/common";
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { selectOnline } from "@/redux/connection.slice";
 import { selectOwnerId, tokenRefused } from "@/redux/session.slice";
 import { selectLanguage } from "@/redux/settings.slice";
@@ -20,18 +21,33 @@ declare module "axios" {
   }
 }
 
-export type ApiRequest = Pick<
+type RequestOptions = Pick<
   AxiosRequestConfig,
-  "method" | "params" | "data" | "headers" | "timeout" | "offline" | "paywall"
-> & { url: string };
+  "params" | "data" | "headers" | "timeout" | "signal" | "offline" | "paywall"
+>;
 
-export const http = axios.create({
+export type ApiRequest = RequestOptions & (ApiCall | { method?: undefined; url: ApiPath<"GET"> });
+
+/** The part of axios that the app uses, narrowed to the server's paths. */
+interface Http {
+  request<Reply>(request: ApiRequest): Promise<AxiosResponse<Reply>>;
+  post<Reply>(
+    url: ApiPath<"POST">,
+    data?: unknown,
+    options?: AxiosRequestConfig,
+  ): Promise<AxiosResponse<Reply>>;
+  getUri(request: ApiRequest): string;
+}
+
+const client = axios.create({
   baseURL: API_URL,
   allowAbsoluteUrls: false,
   timeout: 15_000,
   transitional: { clarifyTimeoutError: true },
   paramsSerializer: { indexes: null },
 });
+
+export const http: Http = client;
 
 function dropIfOwnerChanged(store: AppStore, request?: AxiosRequestConfig): void {
   const state = store.getState();
@@ -61,7 +77,7 @@ function onRefusal(store: AppStore, error: AxiosError): never {
 
 /** Returns the function that disconnects it again. */
 export function connectHttp(store: AppStore): () => void {
-  const { request, response } = http.interceptors;
+  const { request, response } = client.interceptors;
   const outgoing = request.use(
     (config) => {
       const state = store.getState();

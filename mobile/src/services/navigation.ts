@@ -1,9 +1,10 @@
 /** Sign-in and Membership open over whichever screen asked, once, and return to it. */
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { useCallback, useEffect } from "react";
 import { useStore } from "react-redux";
 import { selectSignedIn } from "@/redux/session.slice";
 import type { AppState } from "@/redux/state";
+import { ROUTES } from "./routes";
 
 type Gate = "/sign-in" | "/membership";
 
@@ -27,8 +28,9 @@ export const openMembership = (district?: string): void =>
 
 /** After a deep link there is no screen to go back to, so this goes up from `/a/ID/b`, or else Home. */
 export function goBackFrom(path: string): void {
+  const parent = /^(\/[^/]+\/[^/]+)\/./.exec(path)?.[1] as Href | undefined;
   if (router.canGoBack()) router.back();
-  else router.replace(/^(\/[^/]+\/[^/]+)\/./.exec(path)?.[1] ?? "/");
+  else router.replace(parent ?? ROUTES.home);
 }
 
 export const goBack = (): void => goBackFrom("/");

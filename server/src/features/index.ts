@@ -1,4 +1,5 @@
-import type { Feature } from "../http/services.ts";
+import type { AppEndpoint } from "@hotel-invest/common";
+import type { Feature, Route } from "../http/services.ts";
 import { abuseReportsFeature } from "./abuse-reports/abuse-reports.feature.ts";
 import { academyFeature } from "./academy/academy.feature.ts";
 import { accountsFeature } from "./accounts/accounts.feature.ts";
@@ -21,7 +22,7 @@ import { roiFeature } from "./roi/roi.feature.ts";
 import { siteReportsFeature } from "./site-reports/site-reports.feature.ts";
 import { uploadsFeature } from "./uploads/uploads.feature.ts";
 
-export const features: Feature[] = [
+const all = [
   abuseReportsFeature,
   academyFeature,
   accountsFeature,
@@ -43,4 +44,16 @@ export const features: Feature[] = [
   roiFeature,
   siteReportsFeature,
   uploadsFeature,
-];
+] as const;
+
+type EndpointOf<R> =
+  R extends Route<infer Method extends string, infer Path extends `/${string}`>
+    ? `${Uppercase<Method>} ${Path}`
+    : never;
+type Unserved = Exclude<AppEndpoint, EndpointOf<(typeof all)[number]["routes"][number]>>;
+
+/**
+ * Fails to compile if the app lists a call that no route serves. A feature's routes count only if
+ * it is declared with `satisfies Feature`, which keeps their paths in its type.
+ */
+export const features: [Unserved] extends [never] ? Feature[] : { noRouteFor: Unserved } = [...all];

@@ -59,7 +59,7 @@ export function route<const Spec extends RouteSpec>(
   spec: Spec,
   handle: Handler<Spec>,
   changedAnything?: (reply: Reply<Spec>) => boolean,
-): Route {
+): Route<Spec["method"], Spec["path"]> {
   async function run(http: Context, user: Caller | null, services: Services): Promise<Response> {
     const params = spec.params?.safeParse(http.req.param());
     if (params?.error) throw notFound();

@@ -44,8 +44,8 @@ export interface RouteSpec {
   status?: 201;
 }
 
-export interface Route {
-  spec: RouteSpec;
+export interface Route<Method = RouteSpec["method"], Path = string> {
+  spec: RouteSpec & { method: Method; path: Path };
   run(http: Context, caller: Caller | null, services: Services): Promise<Response>;
 }
 

@@ -18,6 +18,7 @@ import {
   type IconName,
 } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useCoursesInfiniteQuery } from "./academy.api";
 import { academyStrings } from "./academy.strings";
 import { CourseSummary } from "./CourseSummary";
@@ -32,7 +33,7 @@ const STAGE_ICONS: Record<CourseStage, IconName> = {
 
 function CourseCard({ course }: { course: Course }): ReactElement {
   return (
-    <Card className="flex-row items-center" onPress={() => router.push(`/academy/${course.id}`)}>
+    <Card className="flex-row items-center" onPress={() => router.push(ROUTES.course(course.id))}>
       <View className="h-16 w-16 items-center justify-center rounded-lg bg-accent">
         <Icon name={STAGE_ICONS[course.stage]} size={28} color="primary" />
       </View>

@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { Course, CourseStage, Progress, ProgressInput } from "@hotel-invest/common/academy";
 import { api, cursorPaging } from "@/redux/api";
 
@@ -13,7 +13,7 @@ export const academyApi = api.enhanceEndpoints({ addTagTypes: ["Progress"] }).in
     }),
     // A membership unlocks its videos.
     course: build.query<Course, string>({
-      query: (id) => `/courses/${encodeURIComponent(id)}`,
+      query: (id) => `/courses/${pathPart(id)}`,
       providesTags: ["Entitlements"],
     }),
     courseProgress: build.query<Page<Progress>, string>({

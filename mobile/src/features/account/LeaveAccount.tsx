@@ -8,6 +8,7 @@ import { useStrings } from "@/i18n";
 import { useAppDispatch, useAppSelector } from "@/redux/hooks";
 import { signedOut } from "@/redux/session.slice";
 import { http } from "@/services/http";
+import { ROUTES } from "@/services/routes";
 import { useDeleteAccountMutation } from "./account.api";
 import { accountStrings } from "./account.strings";
 
@@ -23,7 +24,7 @@ export function LeaveAccount({ user }: { user: User }): ReactElement {
 
   function leave(): void {
     dispatch(signedOut({ ownerId: user.id }));
-    router.dismissTo("/me");
+    router.dismissTo(ROUTES.me);
   }
 
   async function signOut(): Promise<void> {

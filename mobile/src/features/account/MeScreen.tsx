@@ -1,5 +1,5 @@
 import type { User } from "@hotel-invest/common/accounts";
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import {
@@ -20,6 +20,7 @@ import { useCityName } from "@/redux/cities.api";
 import { useAppDispatch, useSignedIn, useUser } from "@/redux/hooks";
 import { userUpdated } from "@/redux/session.slice";
 import { openMembership, openSignIn, useRequireSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { useMeQuery } from "./account.api";
 import { accountStrings } from "./account.strings";
 
@@ -36,7 +37,7 @@ function Identity({ user }: { user: User }): ReactElement {
   const cityName = useCityName();
   const about = [...user.roles.map((role) => strings.roleNames[role]), cityName(user.city)];
   return (
-    <Touchable className="flex-row items-center gap-3" onPress={() => router.push("/profile")}>
+    <Touchable className="flex-row items-center gap-3" onPress={() => router.push(ROUTES.profile)}>
       <View className="h-14 w-14 items-center justify-center rounded-full bg-accent">
         <Text variant="title" tone="primary" aria-hidden>
           {[...user.displayName][0]}
@@ -88,7 +89,7 @@ export function MeScreen(): ReactElement {
   const user = useUser();
   const requireSignIn = useRequireSignIn();
   // After a session has ended, what is saved on the phone stays readable without signing in.
-  const open = (path: string): void =>
+  const open = (path: Href): void =>
     user ? router.push(path) : requireSignIn(() => router.push(path));
   return (
     <Screen tab title={strings.me}>
@@ -117,7 +118,7 @@ export function MeScreen(): ReactElement {
         <ListRow
           icon="settings-outline"
           title={strings.settings}
-          onPress={() => router.push("/settings")}
+          onPress={() => router.push(ROUTES.settings)}
         />
       </ListGroup>
     </Screen>

@@ -6,6 +6,7 @@ import { usePasskeysOffered } from "@/features/sign-in/passkeys";
 import { useStrings } from "@/i18n";
 import { useAppDispatch, useAppSelector, useSignedIn, useUser } from "@/redux/hooks";
 import { settingsChanged, type Settings } from "@/redux/settings.slice";
+import { ROUTES } from "@/services/routes";
 import { accountStrings } from "./account.strings";
 import { LeaveAccount } from "./LeaveAccount";
 import { PasskeySettings } from "./PasskeySettings";
@@ -81,7 +82,7 @@ export function SettingsScreen(): ReactElement {
             icon="person-outline"
             title={strings.profile}
             subtitle={strings.profileHint}
-            onPress={() => router.push("/profile")}
+            onPress={() => router.push(ROUTES.profile)}
           />
         </ListGroup>
       )}

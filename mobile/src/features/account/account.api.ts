@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { Passkey, Profile, User } from "@hotel-invest/common/accounts";
 import { api } from "@/redux/api";
 
@@ -17,7 +17,7 @@ const accountApi = api.enhanceEndpoints({ addTagTypes: ["Me"] }).injectEndpoints
     }),
     passkeys: build.query<Page<Passkey>, undefined>({ query: () => "/me/passkeys" }),
     removePasskey: build.mutation<unknown, string>({
-      query: (id) => ({ url: `/me/passkeys/${id}`, method: "DELETE" }),
+      query: (id) => ({ url: `/me/passkeys/${pathPart(id)}`, method: "DELETE" }),
     }),
   }),
 });

@@ -17,6 +17,7 @@ import {
 import { roiStrings } from "@/features/roi/roi.strings";
 import { useLanguage, useStrings } from "@/i18n";
 import { useTierOptions } from "@/i18n/useTierOptions";
+import { ROUTES } from "@/services/routes";
 import { useBrandsInfiniteQuery } from "./brands.api";
 import { brandStrings } from "./brands.strings";
 import { positioning, useSegmentOptions } from "./brands.utils";
@@ -38,7 +39,7 @@ function BrandRow(brand: Brand): ReactElement {
         </Text>
       }
       value={brand.storeCount === null ? undefined : stores(formatNumber(brand.storeCount))}
-      onPress={() => router.push(`/brands/${brand.id}`)}
+      onPress={() => router.push(ROUTES.brand(brand.id))}
     />
   );
 }
@@ -51,13 +52,13 @@ function Tools(): ReactElement {
         {...look}
         icon="sparkles-outline"
         label={useStrings(brandStrings).match}
-        onPress={() => router.push("/brand-match")}
+        onPress={() => router.push(ROUTES.brandMatch)}
       />
       <Button
         {...look}
         icon="calculator-outline"
         label={useStrings(roiStrings).title}
-        onPress={() => router.push("/roi")}
+        onPress={() => router.push(ROUTES.roi)}
       />
     </View>
   );

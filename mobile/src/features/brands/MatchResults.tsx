@@ -20,6 +20,7 @@ import {
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useCityName } from "@/redux/cities.api";
+import { ROUTES } from "@/services/routes";
 import { useBrandMatchesQuery } from "./brands.api";
 import { brandStrings } from "./brands.strings";
 import { estimateReturn, positioning } from "./brands.utils";
@@ -81,7 +82,7 @@ function MatchCard({ match, project, rooms }: MatchProps & { rooms: number }): R
         <Button
           {...look}
           label={strings.viewBrand}
-          onPress={() => router.push(`/brands/${brand.id}`)}
+          onPress={() => router.push(ROUTES.brand(brand.id))}
         />
         <Button {...look} label={strings.estimate} onPress={() => estimateReturn(brand, rooms)} />
       </View>

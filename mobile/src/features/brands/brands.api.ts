@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type {
   Brand,
   BrandFilters,
@@ -21,7 +21,7 @@ export const {
         params: { ...queryArg, cursor: pageParam },
       }),
     }),
-    brand: build.query<Brand, string>({ query: (id) => `/brands/${encodeURIComponent(id)}` }),
+    brand: build.query<Brand, string>({ query: (id) => `/brands/${pathPart(id)}` }),
     brandSegments: build.query<Page<string>, undefined>({ query: () => "/brand-segments" }),
     brandMatches: build.query<BrandMatches, BrandMatchQuery>({
       query: (params) => ({ url: "/brand-matches", params }),

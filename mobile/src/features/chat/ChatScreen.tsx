@@ -23,7 +23,7 @@ function SubjectBar({ conversation }: { conversation: Conversation }): ReactElem
       title={subjectTitle ?? strings.gone[subjectType]}
       subtitle={subjectTitle ? note : undefined}
       className="border-b border-border"
-      onPress={subjectState === "live" ? () => router.push(`${path}/${subjectId}`) : undefined}
+      onPress={subjectState === "live" ? () => router.push(path(subjectId)) : undefined}
     />
   );
 }

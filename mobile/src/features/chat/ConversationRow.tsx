@@ -4,13 +4,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { chatStrings } from "./chat.strings";
 import { formatWhen } from "./chat.utils";
 import { useChatOutbox } from "./useSending";
 
 export const SUBJECTS = {
-  listing: { icon: "business-outline", path: "/listing" },
-  mallItem: { icon: "storefront-outline", path: "/mall" },
+  listing: { icon: "business-outline", path: ROUTES.listing },
+  mallItem: { icon: "storefront-outline", path: ROUTES.mallItem },
 } as const;
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactElement {
@@ -24,7 +25,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   return (
     <Touchable
       className="flex-row items-center gap-3 px-4 py-3"
-      onPress={() => router.push(`/chat/${id}`)}
+      onPress={() => router.push(ROUTES.chat(id))}
     >
       <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
         <Icon name={SUBJECTS[subjectType].icon} size={22} color="primary" />

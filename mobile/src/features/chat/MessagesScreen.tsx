@@ -2,6 +2,7 @@ import { router, useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 import { EmptyState, PagedList, Screen, SignedInOnly } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { chatStrings } from "./chat.strings";
 import { ConversationRow } from "./ConversationRow";
 import { INBOX_POLLING, useConversationsInfiniteQuery } from "./conversations.api";
@@ -9,7 +10,7 @@ import { INBOX_POLLING, useConversationsInfiniteQuery } from "./conversations.ap
 function Inbox(): ReactElement {
   const strings = useStrings(chatStrings);
   const query = useConversationsInfiniteQuery(undefined, useIsFocused() ? INBOX_POLLING : {});
-  const browse = { label: strings.browse, onPress: () => router.navigate("/listings") };
+  const browse = { label: strings.browse, onPress: () => router.navigate(ROUTES.listings) };
   return (
     <PagedList
       variant="rows"

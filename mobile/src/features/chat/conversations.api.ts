@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { Conversation, Subject, UnreadTotal } from "@hotel-invest/common/conversations";
 import { api, cursorPaging } from "@/redux/api";
 import { foregroundPolling } from "@/redux/foreground";
@@ -14,7 +14,7 @@ const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] }).inject
       providesTags: ["Inbox"],
     }),
     conversation: build.query<Conversation, string>({
-      query: (id) => `/conversations/${encodeURIComponent(id)}`,
+      query: (id) => `/conversations/${pathPart(id)}`,
     }),
     unreadTotal: build.query<UnreadTotal, undefined>({
       query: () => "/me/unread",
@@ -25,7 +25,11 @@ const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] }).inject
       invalidatesTags: ["Inbox"],
     }),
     markRead: build.mutation<undefined, { id: string; seq: number }>({
-      query: ({ id, seq }) => ({ url: `/conversations/${id}/read`, method: "POST", data: { seq } }),
+      query: ({ id, seq }) => ({
+        url: `/conversations/${pathPart(id)}/read`,
+        method: "POST",
+        data: { seq },
+      }),
       invalidatesTags: ["Inbox"],
     }),
   }),

@@ -1,5 +1,5 @@
 /** A chat's messages. Each poll asks only for those after the last one held, and appends them. */
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { Message } from "@hotel-invest/common/conversations";
 import { api } from "@/redux/api";
 import { selectOwnerId } from "@/redux/session.slice";
@@ -20,7 +20,7 @@ const historyApi = api.enhanceEndpoints({ addTagTypes: ["ChatHistory"] }).inject
     chatHistory: build.query<Message[], Span>({
       providesTags: ["ChatHistory"],
       async queryFn(span, { getState }, _, send) {
-        const url = `/conversations/${span.id}/messages`;
+        const url = `/conversations/${pathPart(span.id)}/messages` as const;
         const ownerId = selectOwnerId(getState() as AppState);
         const held = heldHistory(getState(), span);
         let history = held ?? [];

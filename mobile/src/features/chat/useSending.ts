@@ -1,3 +1,4 @@
+import { pathPart } from "@hotel-invest/common";
 import type { Message, MessageInput } from "@hotel-invest/common/conversations";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
@@ -21,7 +22,7 @@ export function useSending(conversationId: string): {
       id,
       request: {
         method: "POST",
-        url: `/conversations/${conversationId}/messages`,
+        url: `/conversations/${pathPart(conversationId)}/messages`,
         data: { ...content, clientId: id },
       },
       images: content.imageUrl ? [content.imageUrl] : [],

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ListRow, PagedList, Screen, Section, SignedInOnly, Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useClientSearchesInfiniteQuery } from "./clients.api";
 import { clientStrings } from "./clients.strings";
 import { SearchForm } from "./SearchForm";
@@ -14,7 +15,7 @@ function SearchRow(search: ClientSearch): ReactElement {
     <ListRow
       title={place}
       subtitle={`${scope}\n${count}`}
-      onPress={() => router.push(`/clients/${search.id}`)}
+      onPress={() => router.push(ROUTES.clientSearch(search.id))}
     />
   );
 }

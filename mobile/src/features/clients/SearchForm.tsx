@@ -21,6 +21,7 @@ import { PinField } from "@/features/places";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { useOnline, useUser } from "@/redux/hooks";
 import { usePaidRequest } from "@/redux/usePaidRequest";
+import { ROUTES } from "@/services/routes";
 import { useRunClientSearchMutation } from "./clients.api";
 import { clientStrings } from "./clients.strings";
 import { useOwnedSearch } from "./useOwnedSearch";
@@ -58,7 +59,7 @@ function RunSearch({
     try {
       const search = await sendOnce(request, (key) => runSearch({ data: request, key }).unwrap());
       if (search.keptCount === 0) setOutcome({ asked, problem: strings.nothingFound });
-      else if (navigation.isFocused()) router.push(`/clients/${search.id}`);
+      else if (navigation.isFocused()) router.push(ROUTES.clientSearch(search.id));
     } catch (error) {
       setOutcome({ asked, problem: errorMessage(error) });
     }
@@ -73,7 +74,7 @@ function RunSearch({
           size="small"
           icon="document-text-outline"
           label={strings.owned(formatDate(owned.createdAt, language))}
-          onPress={() => router.push(`/clients/${owned.id}`)}
+          onPress={() => router.push(ROUTES.clientSearch(owned.id))}
         />
       )}
       <Button

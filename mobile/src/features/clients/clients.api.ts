@@ -1,8 +1,8 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page, type PathPart } from "@hotel-invest/common";
 import type { ClientSearch, Company, NewClientSearch } from "@hotel-invest/common/clients";
 import { api, cursorPaging } from "@/redux/api";
 
-const pathOf = (id: string): string => `/client-searches/${encodeURIComponent(id)}`;
+const pathOf = (id: string): `/client-searches/${PathPart}` => `/client-searches/${pathPart(id)}`;
 
 export const {
   useClientSearchesInfiniteQuery,

@@ -8,6 +8,7 @@ import { CHINA, MapView } from "@/components/map";
 import { cn, IconButton, Notice, OfflineBanner, toast } from "@/components/ui";
 import { LocateButton, PlaceSearch, placeStrings, useLocate, usePinFocus } from "@/features/places";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { evaluateStrings } from "./evaluate.strings";
 import { SitePanel } from "./SitePanel";
 import { movedTo, useSite, type Site } from "./useSite";
@@ -76,7 +77,7 @@ export function EvaluateScreen(): ReactElement {
           floating
           icon="document-text-outline"
           label={strings.savedReports}
-          onPress={() => router.push("/reports")}
+          onPress={() => router.push(ROUTES.reports)}
         />
         <LocateButton locating={locating} onPress={() => void goToDevice()} />
       </View>

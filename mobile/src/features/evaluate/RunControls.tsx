@@ -7,6 +7,7 @@ import { useEntitlements } from "@/features/membership/entitlements.api";
 import { useSavedReports } from "@/features/reports/library/useReports";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { useOnline, useSignedIn } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { evaluateStrings } from "./evaluate.strings";
 import { useRunReport } from "./useRunReport";
 
@@ -65,7 +66,7 @@ export function RunControls({
           label={strings.owned(formatDate(owned.createdAt, language, "date"))}
           onPress={() => {
             onLeave?.();
-            router.push(`/reports/${owned.id}`);
+            router.push(ROUTES.report(owned.id));
           }}
         />
       )}

@@ -7,6 +7,7 @@ import { useSignedIn } from "@/redux/hooks";
 import { usePaidRequest } from "@/redux/usePaidRequest";
 import { failureOf, type ApiFailure } from "@/services/failure";
 import { openSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 
 /** The client has already opened Sign-in or Membership for these. */
 const GATED = [401, 402];
@@ -39,7 +40,7 @@ export function useRunReport(request: ReportRequest | null, onDone?: () => void)
       createReport({ request: asked, idempotencyKey }).unwrap(),
     );
     onDone?.();
-    if (navigation.isFocused()) router.push(`/reports/${id}`);
+    if (navigation.isFocused()) router.push(ROUTES.report(id));
   }
 
   async function run(): Promise<void> {

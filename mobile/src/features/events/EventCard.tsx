@@ -8,6 +8,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge, Card, cn, SampleBadge, Text, type Tone } from "@/components/ui";
 import { formatDate, useLanguage, useStrings, useWording } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { eventStrings } from "./events.strings";
 
 const TONES: Record<EventStatus, Tone> = {
@@ -39,7 +40,7 @@ export function EventCard({ event }: { event: SalonEvent }): ReactElement {
   const language = useLanguage();
   const tone = isToBeHeld(event) ? "primary" : "muted";
   return (
-    <Card className="flex-row items-center" onPress={() => router.push(`/events/${event.id}`)}>
+    <Card className="flex-row items-center" onPress={() => router.push(ROUTES.event(event.id))}>
       <View
         className={cn(
           "min-w-16 items-center rounded-lg p-2",

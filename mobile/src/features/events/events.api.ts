@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type {
   EventQuery,
   HeldSeat,
@@ -31,7 +31,7 @@ export const {
       providesTags: ["Events"],
     }),
     event: build.query<SalonEvent, string>({
-      query: (id) => `/events/${encodeURIComponent(id)}`,
+      query: (id) => `/events/${pathPart(id)}`,
       providesTags: ["Events"],
     }),
     heldSeats: build.query<Page<HeldSeat>, undefined>({
@@ -44,7 +44,7 @@ export const {
       invalidatesTags: ["Events"],
     }),
     giveUpSeat: build.mutation<Registration, string>({
-      query: (eventId) => ({ url: `/registrations/${eventId}`, method: "DELETE" }),
+      query: (eventId) => ({ url: `/registrations/${pathPart(eventId)}`, method: "DELETE" }),
       invalidatesTags: ["Events"],
     }),
     notices: build.query<Page<Notice>, undefined>({
@@ -52,7 +52,7 @@ export const {
       providesTags: ["Events"],
     }),
     dismissNotice: build.mutation<undefined, string>({
-      query: (id) => ({ url: `/notices/${id}`, method: "DELETE" }),
+      query: (id) => ({ url: `/notices/${pathPart(id)}`, method: "DELETE" }),
       invalidatesTags: ["Events"],
     }),
   }),

@@ -3,20 +3,21 @@ import {
   type Favourite,
   type FavouriteType,
 } from "@hotel-invest/common/favourites";
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState, ListRow, PagedList, Screen, Segmented, SignedInOnly } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { FavouriteButton } from "./FavouriteButton";
 import { keyOf, useFavouritesInfiniteQuery } from "./favourites.api";
 import { favouriteStrings } from "./favourites.strings";
 
-const PATHS: Record<FavouriteType, { list: string; item: string }> = {
-  listing: { list: "/listings", item: "/listing" },
-  brand: { list: "/brands", item: "/brands" },
-  course: { list: "/academy", item: "/academy" },
-  company: { list: "/clients", item: "/clients" },
+const PATHS: Record<FavouriteType, { list: Href; item(id: string): Href }> = {
+  listing: { list: ROUTES.listings, item: ROUTES.listing },
+  brand: { list: ROUTES.brands, item: ROUTES.brand },
+  course: { list: ROUTES.academy, item: ROUTES.course },
+  company: { list: ROUTES.clients, item: ROUTES.clientSearch },
 };
 
 function FavouriteRow({ targetType, targetId, title, subtitle, openId }: Favourite): ReactElement {
@@ -28,7 +29,7 @@ function FavouriteRow({ targetType, targetId, title, subtitle, openId }: Favouri
         subtitle={subtitle ?? undefined}
         trailing={<View />}
         className="flex-1 pr-0"
-        onPress={openId ? () => router.push(`${PATHS[targetType].item}/${openId}`) : undefined}
+        onPress={openId ? () => router.push(PATHS[targetType].item(openId)) : undefined}
       />
       <FavouriteButton targetType={targetType} targetId={targetId} />
     </View>

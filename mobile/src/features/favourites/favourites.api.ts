@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { Favourite, FavouriteTarget, FavouriteType } from "@hotel-invest/common/favourites";
 import { api, cursorPaging } from "@/redux/api";
 
@@ -24,7 +24,10 @@ const favouritesApi = api.enhanceEndpoints({ addTagTypes: ["Favourites"] }).inje
       query: ({ target, wanted }) =>
         wanted
           ? { url: "/favourites", method: "POST", data: target }
-          : { url: `/favourites/${keyOf(target)}`, method: "DELETE" },
+          : {
+              url: `/favourites/${pathPart(target.targetType)}/${pathPart(target.targetId)}`,
+              method: "DELETE",
+            },
       onQueryStarted({ target, wanted }, { dispatch, queryFulfilled }): void {
         const key = keyOf(target);
         const shown = dispatch(

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { EmptyState, Screen } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { frameStrings } from "./frame.strings";
 
 export function NotFoundScreen(): ReactElement {
@@ -11,7 +12,7 @@ export function NotFoundScreen(): ReactElement {
       <EmptyState
         icon="compass-outline"
         title={strings.notFoundHint}
-        action={{ label: strings.goHome, onPress: () => router.replace("/") }}
+        action={{ label: strings.goHome, onPress: () => router.replace(ROUTES.home) }}
       />
     </Screen>
   );

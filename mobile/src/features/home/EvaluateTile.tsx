@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useColors } from "@/theme";
 import { homeStrings } from "./home.strings";
 
@@ -55,7 +56,7 @@ export function EvaluateTile(): ReactElement {
   return (
     <Touchable
       className="overflow-hidden rounded-lg bg-primary"
-      onPress={() => router.navigate("/evaluate")}
+      onPress={() => router.navigate(ROUTES.evaluate)}
     >
       <RadiusArt />
       <View className="items-start gap-1.5 p-4 pr-36">

@@ -1,4 +1,4 @@
-import { router, useNavigation } from "expo-router";
+import { router, useNavigation, type Href } from "expo-router";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import {
   ListGroup,
@@ -18,6 +18,7 @@ import { ArticleRow } from "@/features/news/ArticleRow";
 import { useArticlesInfiniteQuery } from "@/features/news/news.api";
 import { useStrings } from "@/i18n";
 import { useSignedIn } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { EvaluateTile } from "./EvaluateTile";
 import { homeStrings } from "./home.strings";
 import { ToolTiles } from "./ToolTiles";
@@ -26,7 +27,7 @@ const PREVIEW_COUNT = 3;
 
 interface PreviewProps<Data> {
   title: string;
-  path: string;
+  path: Href;
   query: Query<Data>;
   empty: string;
   /** Something falsy if there is nothing to show. */
@@ -65,7 +66,7 @@ export function HomeScreen(): ReactElement {
       <ToolTiles />
       <Preview
         title={strings.latestListings}
-        path="/listings"
+        path={ROUTES.listings}
         query={listings}
         empty={strings.noListings}
       >
@@ -74,13 +75,18 @@ export function HomeScreen(): ReactElement {
           items.map((listing) => <ListingCard key={listing.id} listing={listing} />)
         }
       </Preview>
-      <Preview title={strings.nextEvent} path="/events" query={events} empty={strings.noEvent}>
+      <Preview
+        title={strings.nextEvent}
+        path={ROUTES.events}
+        query={events}
+        empty={strings.noEvent}
+      >
         {({ pages }) => {
           const next = pages[0].items.find(isToBeHeld);
           return next && <EventCard event={next} />;
         }}
       </Preview>
-      <Preview title={strings.news} path="/news" query={news} empty={strings.noNews}>
+      <Preview title={strings.news} path={ROUTES.news} query={news} empty={strings.noNews}>
         {({ pages: [{ items }] }) =>
           items.length > 0 && (
             <ListGroup>

@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { homeStrings } from "./home.strings";
 
-/** Each name is also the path that its tile opens. */
+/** Each name is also the route that its tile opens. */
 const TILES = [
   { name: "listings", icon: "business-outline" },
   { name: "industry", icon: "stats-chart-outline" },
@@ -25,7 +26,7 @@ export function ToolTiles(): ReactElement {
         <Touchable
           key={name}
           className="w-1/4 items-center gap-1.5 px-0.5"
-          onPress={() => router.navigate(`/${name}`)}
+          onPress={() => router.navigate(ROUTES[name])}
         >
           <View className="h-12 w-12 items-center justify-center rounded-lg bg-accent">
             <Icon name={icon} size={24} color="primary" />

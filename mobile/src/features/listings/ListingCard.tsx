@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { Card, Photo, SampleBadge, Text, Touchable } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { listingStrings } from "./listings.strings";
 import { PhotoCaption } from "./PhotoCaption";
 import { joinFacts, useListingText } from "./useListingText";
@@ -20,7 +21,7 @@ export function ListingCard({
   const cover = listing.photoUrls.at(0);
   return (
     <Card flush testID="listing-card">
-      <Touchable className="flex-row" onPress={() => router.push(`/listing/${listing.id}`)}>
+      <Touchable className="flex-row" onPress={() => router.push(ROUTES.listing(listing.id))}>
         <View className="min-h-28 w-28">
           <Photo url={cover && thumbnailUrl(cover)} icon="business-outline" className="flex-1" />
           {cover ? (

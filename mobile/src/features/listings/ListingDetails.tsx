@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge, Card, Icon, ListRow, SampleBadge, Section, Text } from "@/components/ui";
 import { formatDate, useLanguage, useStrings, useWording } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { Gallery } from "./Gallery";
 import { ListingFigures } from "./ListingFigures";
 import { listingStrings } from "./listings.strings";
@@ -18,7 +19,7 @@ function evaluate(listing: Listing): void {
     leaseMonths: listing.leaseRemainingMonths,
   });
   const params = Object.fromEntries(given.filter(([, value]) => value !== null));
-  router.navigate({ pathname: "/evaluate", params });
+  router.navigate({ pathname: ROUTES.evaluate, params });
 }
 
 export function ListingDetails({ listing }: { listing: Listing }): ReactElement {

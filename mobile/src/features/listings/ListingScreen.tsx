@@ -7,6 +7,7 @@ import { FavouriteButton } from "@/features/favourites/FavouriteButton";
 import { useLanguage, useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
 import { failureOf } from "@/services/failure";
+import { ROUTES } from "@/services/routes";
 import { ListingDetails } from "./ListingDetails";
 import { useListingQuery } from "./listings.api";
 import { listingStrings } from "./listings.strings";
@@ -21,7 +22,7 @@ function MainAction({ listing, own }: { listing: Listing; own: boolean }): React
       label={strings.edit}
       icon="create-outline"
       disabled={listing.status === "closed"}
-      onPress={() => router.push({ pathname: "/publish", params: { id: listing.id } })}
+      onPress={() => router.push({ pathname: ROUTES.publish, params: { id: listing.id } })}
     />
   ) : (
     <Button
@@ -59,7 +60,7 @@ export function ListingScreen(): ReactElement {
         <EmptyState
           icon="business-outline"
           title={strings.gone}
-          action={{ label: strings.seeOthers, onPress: () => router.navigate("/listings") }}
+          action={{ label: strings.seeOthers, onPress: () => router.navigate(ROUTES.listings) }}
         />
       ) : (
         <QueryView query={query}>

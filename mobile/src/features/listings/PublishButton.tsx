@@ -3,13 +3,14 @@ import type { ReactElement } from "react";
 import { Button, type Action } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useRequireSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { listingStrings } from "./listings.strings";
 
 export function usePublishAction(): Action {
   const requireSignIn = useRequireSignIn();
   return {
     label: useStrings(listingStrings).publish,
-    onPress: () => requireSignIn(() => router.push("/publish")),
+    onPress: () => requireSignIn(() => router.push(ROUTES.publish)),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type {
   Listing,
   ListingCluster,
@@ -36,15 +36,19 @@ const listingsApi = api.enhanceEndpoints({ addTagTypes: ["Listings"] }).injectEn
       providesTags: ["Listings"],
     }),
     listing: build.query<Listing, string>({
-      query: (id) => `/listings/${encodeURIComponent(id)}`,
+      query: (id) => `/listings/${pathPart(id)}`,
       providesTags: ["Listings"],
     }),
     moveListing: build.mutation<Listing, { id: string; status: OwnerStatus }>({
-      query: ({ id, status }) => ({ url: `/listings/${id}`, method: "PATCH", data: { status } }),
+      query: ({ id, status }) => ({
+        url: `/listings/${pathPart(id)}`,
+        method: "PATCH",
+        data: { status },
+      }),
       invalidatesTags: ["Listings"],
     }),
     deleteListing: build.mutation<unknown, string>({
-      query: (id) => ({ url: `/listings/${id}`, method: "DELETE" }),
+      query: (id) => ({ url: `/listings/${pathPart(id)}`, method: "DELETE" }),
       invalidatesTags: ["Listings"],
     }),
     reportListing: build.mutation<unknown, NewAbuseReport>({

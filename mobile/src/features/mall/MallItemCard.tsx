@@ -16,6 +16,7 @@ import {
   type Tone,
 } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { mallStrings } from "./mall.strings";
 
 export const CATEGORY_ICONS: Record<MallCategory, IconName> = {
@@ -75,7 +76,7 @@ export function MallItemCard({
   const cover = item.photoUrls.at(0);
   return (
     <Card flush>
-      <Touchable className="flex-row" onPress={() => router.push(`/mall/${item.id}`)}>
+      <Touchable className="flex-row" onPress={() => router.push(ROUTES.mallItem(item.id))}>
         <Photo
           url={cover && thumbnailUrl(cover)}
           icon={CATEGORY_ICONS[item.category]}

@@ -17,6 +17,7 @@ import { useOpenChat } from "@/features/chat/useOpenChat";
 import { Gallery } from "@/features/listings/Gallery";
 import { useStrings, useWording } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { useMallItemQuery } from "./mall.api";
 import { mallStrings } from "./mall.strings";
 import { CATEGORY_ICONS, ItemPrice, ItemState } from "./MallItemCard";
@@ -52,7 +53,10 @@ function ItemActions({ item, own }: { item: MallItem; own: boolean }): ReactElem
   const { openChat, opening } = useOpenChat();
   if (own)
     return (
-      <Button label={strings.edit} onPress={() => router.push(`/my-shop/item?id=${item.id}`)} />
+      <Button
+        label={strings.edit}
+        onPress={() => router.push({ pathname: ROUTES.myShopItem, params: { id: item.id } })}
+      />
     );
   return (
     <View className="flex-row gap-3">

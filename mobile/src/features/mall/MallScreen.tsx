@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Button, Chips, EmptyState, PagedList, Screen, Segmented } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useMallItemsInfiniteQuery } from "./mall.api";
 import { mallStrings } from "./mall.strings";
 import { MallItemCard } from "./MallItemCard";
@@ -26,7 +27,7 @@ export function MallScreen(): ReactElement {
           label={strings.shop}
           variant="ghost"
           size="small"
-          onPress={() => router.push("/my-shop")}
+          onPress={() => router.push(ROUTES.myShop)}
         />
       }
     >

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button, Screen, Segmented, SignedInOnly } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { mallStrings } from "./mall.strings";
 import { OwnItems } from "./OwnItems";
 import { QuoteList } from "./QuoteList";
@@ -23,7 +24,11 @@ export function MyShopScreen(): ReactElement {
       scroll={false}
       footer={
         mayPublish && (
-          <Button label={strings.publish} icon="add" onPress={() => router.push("/my-shop/item")} />
+          <Button
+            label={strings.publish}
+            icon="add"
+            onPress={() => router.push(ROUTES.myShopItem)}
+          />
         )
       }
     >

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Divider, EmptyState, PagedList, useConfirmedAction } from "@/components/ui";
 import { ActionRow } from "@/features/publishing/ActionRow";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import {
   useDeleteMallItemMutation,
   useOwnMallItemsInfiniteQuery,
@@ -21,7 +22,10 @@ function OwnItemCard({ item }: { item: MallItem }): ReactElement {
   const [withdrawItem] = useWithdrawMallItemMutation();
   const [deleteItem] = useDeleteMallItemMutation();
   const actions = [
-    { label: edit, onPress: () => router.push(`/my-shop/item?id=${item.id}`) },
+    {
+      label: edit,
+      onPress: () => router.push({ pathname: ROUTES.myShopItem, params: { id: item.id } }),
+    },
     item.status !== "hidden" && confirmed(strings.withdraw, () => withdrawItem(item.id)),
     confirmed(strings.remove, () => deleteItem(item.id)),
   ];

@@ -6,6 +6,7 @@ import { Button, FormError, NumberField, Sheet, TextField, useZodForm } from "@/
 import { useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
 import { useRequireSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { useRequestQuoteMutation } from "./mall.api";
 import { mallStrings } from "./mall.strings";
 
@@ -23,7 +24,7 @@ export function QuoteButton({ itemId }: { itemId: string }): ReactElement {
     form.reset();
     setClientId(randomUUID());
     setOpen(false);
-    router.push(`/chat/${conversationId}`);
+    router.push(ROUTES.chat(conversationId));
   });
   return (
     <>

@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import { ActionRow } from "@/features/publishing/ActionRow";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useCloseQuoteMutation, useQuotesInfiniteQuery } from "./mall.api";
 import { shopStrings } from "./shop.strings";
 
@@ -37,7 +38,7 @@ function QuoteCard({ quote, side }: Side & { quote: Quote }): ReactElement {
   ];
   const actions = [
     quote.status !== "closed" && confirmed(strings.close, () => closeQuote(quote.id)),
-    { label: strings.openChat, onPress: () => router.push(`/chat/${quote.conversationId}`) },
+    { label: strings.openChat, onPress: () => router.push(ROUTES.chat(quote.conversationId)) },
   ];
   return (
     <Card flush>

@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type {
   MallCategory,
   MallItem,
@@ -41,22 +41,22 @@ export const {
       providesTags: ["Mall"],
     }),
     mallItem: build.query<MallItem, string>({
-      query: (id) => `/mall-items/${encodeURIComponent(id)}`,
+      query: (id) => `/mall-items/${pathPart(id)}`,
       providesTags: ["Mall"],
     }),
     saveMallItem: build.mutation<MallItem, { id?: string; data: MallItemInput }>({
       query: ({ id, data }) =>
         id
-          ? { url: `/mall-items/${id}`, method: "PUT", data }
+          ? { url: `/mall-items/${pathPart(id)}`, method: "PUT", data }
           : { url: "/mall-items", method: "POST", data },
       invalidatesTags: ["Mall"],
     }),
     withdrawMallItem: build.mutation<MallItem, string>({
-      query: (id) => ({ url: `/mall-items/${id}/withdraw`, method: "POST" }),
+      query: (id) => ({ url: `/mall-items/${pathPart(id)}/withdraw`, method: "POST" }),
       invalidatesTags: ["Mall"],
     }),
     deleteMallItem: build.mutation<undefined, string>({
-      query: (id) => ({ url: `/mall-items/${id}`, method: "DELETE" }),
+      query: (id) => ({ url: `/mall-items/${pathPart(id)}`, method: "DELETE" }),
       invalidatesTags: ["Mall"],
     }),
     quotes: build.infiniteQuery<Page<Quote>, QuoteQuery["side"], string | null>({
@@ -72,7 +72,7 @@ export const {
       invalidatesTags: ["Quotes", "Inbox"],
     }),
     closeQuote: build.mutation<Quote, string>({
-      query: (id) => ({ url: `/quotes/${id}/close`, method: "POST" }),
+      query: (id) => ({ url: `/quotes/${pathPart(id)}/close`, method: "POST" }),
       invalidatesTags: ["Quotes"],
     }),
   }),

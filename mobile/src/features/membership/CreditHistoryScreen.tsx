@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { EmptyState, ListRow, PagedList, Screen, SignedInOnly, Text } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { titleOf } from "../reports/figures/headings";
 import { useSavedReports, type SavedReport } from "../reports/library/useReports";
 import { useLedgerInfiniteQuery } from "./membership.api";
@@ -28,7 +29,7 @@ function LedgerRow({
           {(change > 0 ? "+" : "") + formatNumber(change)}
         </Text>
       }
-      onPress={report && (() => router.push(`/reports/${report.id}`))}
+      onPress={report && (() => router.push(ROUTES.report(report.id)))}
     />
   );
 }

@@ -15,6 +15,7 @@ import { useStrings } from "@/i18n";
 import { useAppDispatch, useUser } from "@/redux/hooks";
 import { useServiceInfoQuery } from "@/redux/service.api";
 import { useGate, useRequireSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import type { Billing } from "./billing";
 import { HeldReceipts } from "./HeldReceipts";
 import { Holdings } from "./Holdings";
@@ -87,7 +88,7 @@ export function MembershipScreen(): ReactElement {
       label={strings.history}
       variant="outline"
       size="small"
-      onPress={() => router.push("/credit-history")}
+      onPress={() => router.push(ROUTES.creditHistory)}
     />
   );
   return (

@@ -6,6 +6,7 @@ import { EmptyState, ListGroup, Section, Text } from "@/components/ui";
 import { lockedCoverage } from "@/features/industry/coverage";
 import { useIndustryDataQuery } from "@/features/industry/industry.api";
 import { useLanguage, useStrings, useWording } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import type { Billing } from "./billing";
 import { DistrictChoice } from "./DistrictChoice";
 import { membershipStrings } from "./membership.strings";
@@ -34,7 +35,7 @@ export function Offers({ products, billing, askedDistrict }: OffersProps): React
   const { buying, buy } = usePurchase((districtCode) => {
     // Going back would show the district that was asked about, which is still locked.
     if (askedDistrict && districtCode && districtCode !== askedDistrict)
-      router.dismissTo({ pathname: "/industry", params: { cityCode, districtCode } });
+      router.dismissTo({ pathname: ROUTES.industry, params: { cityCode, districtCode } });
     else router.back();
   });
   const [districtMissed, setDistrictMissed] = useState(false);

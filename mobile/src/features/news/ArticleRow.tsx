@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SampleBadge, Text, Touchable } from "@/components/ui";
 import { formatDate, useLanguage } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 
 export function Dateline({
   article,
@@ -20,7 +21,10 @@ export function Dateline({
 
 export function ArticleRow({ article }: { article: ArticleSummary }): ReactElement {
   return (
-    <Touchable className="gap-1.5 px-4 py-3" onPress={() => router.push(`/news/${article.id}`)}>
+    <Touchable
+      className="gap-1.5 px-4 py-3"
+      onPress={() => router.push(ROUTES.article(article.id))}
+    >
       <Text className="font-semibold" numberOfLines={2}>
         {article.title}
       </Text>

@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { Article, ArticleSummary } from "@hotel-invest/common/news";
 import { api, cursorPaging } from "@/redux/api";
 
@@ -8,6 +8,6 @@ export const { useArticlesInfiniteQuery, useArticleQuery } = api.injectEndpoints
       infiniteQueryOptions: cursorPaging,
       query: ({ pageParam }) => ({ url: "/articles/headlines", params: { cursor: pageParam } }),
     }),
-    article: build.query<Article, string>({ query: (id) => `/articles/${encodeURIComponent(id)}` }),
+    article: build.query<Article, string>({ query: (id) => `/articles/${pathPart(id)}` }),
   }),
 });

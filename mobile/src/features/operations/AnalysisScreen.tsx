@@ -14,6 +14,7 @@ import {
 } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { CostComparison, EarningsComparison } from "./Comparisons";
 import { useDeleteOpsEntryMutation, useOpsAnalysisQuery } from "./operations.api";
 import { operationsStrings } from "./operations.strings";
@@ -71,7 +72,7 @@ export function AnalysisScreen(): ReactElement {
       <IconButton
         icon="create-outline"
         label={strings.edit}
-        onPress={() => router.push(`/operations/${id}/edit`)}
+        onPress={() => router.push(ROUTES.operationsEdit(id))}
       />
       <IconButton icon="trash-outline" {...remove} />
     </>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Screen, SignedInOnly, SkeletonRows } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { EntryForm } from "./EntryForm";
 import { useOpsEntriesInfiniteQuery } from "./operations.api";
 import { operationsStrings } from "./operations.strings";
@@ -27,7 +28,7 @@ export function NewEntryScreen(): ReactElement {
       key={user.id}
       title={strings.add}
       start={{ hotelName, lat, lng, rooms, tier }}
-      onSaved={({ id }) => router.replace(`/operations/${id}`)}
+      onSaved={({ id }) => router.replace(ROUTES.operationsEntry(id))}
     />
   );
 }

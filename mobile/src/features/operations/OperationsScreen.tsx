@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Button, EmptyState, ListRow, PagedList, Screen, SignedInOnly } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { useOpsEntriesInfiniteQuery } from "./operations.api";
 import { operationsStrings } from "./operations.strings";
 
@@ -20,7 +21,7 @@ function Entries(): ReactElement {
         <ListRow
           title={hotelName}
           subtitle={`${formatDate(month, language, "month")} · ${strings.revenue} ${formatYuanCompact(revenueCents, language)}`}
-          onPress={() => router.push(`/operations/${id}`)}
+          onPress={() => router.push(ROUTES.operationsEntry(id))}
         />
       )}
     />
@@ -35,7 +36,11 @@ export function OperationsScreen(): ReactElement {
       scroll={false}
       footer={
         useUser() && (
-          <Button label={strings.add} icon="add" onPress={() => router.push("/operations/new")} />
+          <Button
+            label={strings.add}
+            icon="add"
+            onPress={() => router.push(ROUTES.operationsNew)}
+          />
         )
       }
     >

@@ -1,8 +1,8 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page, type PathPart } from "@hotel-invest/common";
 import type { OpsAnalysis, OpsEntry, OpsEntryFields } from "@hotel-invest/common/operations";
 import { api, cursorPaging } from "@/redux/api";
 
-const pathOf = (id: string): string => `/ops-entries/${encodeURIComponent(id)}`;
+const pathOf = (id: string): `/ops-entries/${PathPart}` => `/ops-entries/${pathPart(id)}`;
 
 export const {
   useOpsEntriesInfiniteQuery,

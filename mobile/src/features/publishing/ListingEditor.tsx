@@ -16,6 +16,7 @@ import { listingStrings } from "@/features/listings/listings.strings";
 import { PhotoPickerField } from "@/features/uploads/PhotoPickerField";
 import { useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { listingFormSchema, type ListingFormValues } from "./listing-form.schema";
 import { PlaceFields } from "./PlaceFields";
 import { publishingStrings } from "./publishing.strings";
@@ -45,7 +46,7 @@ export function ListingEditor({ initial, isLive, ...target }: EditorProps): Reac
     if (isLive && !(await confirm({ ...question, confirmLabel: strings.submit }))) return;
     await saveListing(values);
     allowLeaving();
-    if (target.isNew) router.dismissTo("/my-listings");
+    if (target.isNew) router.dismissTo(ROUTES.myListings);
     else goBack();
   });
 

@@ -5,6 +5,7 @@ import { toast, useConfirmedAction, useErrorMessage, type Action } from "@/compo
 import { useDeleteListingMutation, useMoveListingMutation } from "@/features/listings/listings.api";
 import { listingStrings } from "@/features/listings/listings.strings";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { ActionRow } from "./ActionRow";
 import { publishingStrings } from "./publishing.strings";
 
@@ -33,7 +34,7 @@ export function OwnerActions({ listing: { id, status } }: { listing: Listing }):
   const actions = [
     status !== "closed" && {
       label: edit,
-      onPress: () => router.push({ pathname: "/publish", params: { id } }),
+      onPress: () => router.push({ pathname: ROUTES.publish, params: { id } }),
     },
     status === "withdrawn"
       ? { label: strings.resubmit, onPress: resubmit }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Card, confirm, Notice, Text } from "@/components/ui";
 import { listingStrings } from "@/features/listings/listings.strings";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { ActionRow } from "./ActionRow";
 import { publishingStrings } from "./publishing.strings";
 import { useListingOutbox, type ListingJob } from "./useListingOutbox";
@@ -33,7 +34,7 @@ export function UnsentCard({ job: { id, request, failure } }: { job: ListingJob 
         actions={[
           editable && {
             label: edit,
-            onPress: () => router.push({ pathname: "/publish", params: { id } }),
+            onPress: () => router.push({ pathname: ROUTES.publish, params: { id } }),
           },
           Boolean(failure) && { label: strings.retry, onPress: () => outbox.retry(id) },
           { label: strings.delete, onPress: discard },

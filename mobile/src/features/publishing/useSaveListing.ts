@@ -1,3 +1,4 @@
+import { pathPart } from "@hotel-invest/common";
 import { toast } from "@/components/ui";
 import { isLocalPhoto } from "@/features/uploads/PhotoPickerField";
 import { useStrings } from "@/i18n";
@@ -24,7 +25,7 @@ export function useSaveListing({
       id,
       request: isNew
         ? { method: "POST", url: "/listings", data: { ...values, clientId: id } }
-        : { method: "PATCH", url: `/listings/${id}`, data: values },
+        : { method: "PATCH", url: `/listings/${pathPart(id)}`, data: values },
       images: values.photoUrls.filter(isLocalPhoto),
       invalidates: ["Listings"],
     });

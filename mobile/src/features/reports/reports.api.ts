@@ -1,5 +1,5 @@
 /** Each call to the server leaves its result on the phone too. */
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page, type PathPart } from "@hotel-invest/common";
 import {
   numberIn,
   reportSummarySchema,
@@ -19,7 +19,7 @@ type Send = (request: ApiRequest) => unknown;
 /** So many of the newest saved reports are fetched ahead; an older one is kept once it is opened. */
 const FETCHED_AHEAD = 100;
 
-const pathOf = (id: string): string => `/site-reports/${encodeURIComponent(id)}`;
+const pathOf = (id: string): `/site-reports/${PathPart}` => `/site-reports/${pathPart(id)}`;
 // The shelf holds these replies, so the offline cache needn't.
 const ask = async <Data>(send: Send, request: ApiRequest): Promise<Reply<Data>> =>
   (await send({ ...request, offline: false })) as Reply<Data>;
@@ -112,7 +112,7 @@ export const reportsApi = api.injectEndpoints({
       queryFn({ id, changes }, call, _options, send) {
         const { revise } = openLibrary(call);
         return inTurn(async () => {
-          const request = { url: pathOf(id), method: "PATCH", data: changes };
+          const request = { url: pathOf(id), method: "PATCH", data: changes } as const;
           const reply = await ask<ReportSummary>(send, request);
           if (reply.data) await revise(withReport(reply.data));
           return reply;

@@ -20,6 +20,7 @@ import {
 import { useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
 import { useRequireSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { MONTHLY_AMOUNTS, startingInputs } from "./prefill";
 import { useSaveRoiScenarioMutation } from "./roi.api";
 import { roiStrings } from "./roi.strings";
@@ -62,7 +63,7 @@ export function RoiScreen(): ReactElement {
         <IconButton
           icon="folder-open-outline"
           label={strings.scenarios}
-          onPress={() => router.push("/scenarios")}
+          onPress={() => router.push(ROUTES.scenarios)}
         />
       }
     >

@@ -2,6 +2,7 @@
 import { queryNumber } from "@hotel-invest/common";
 import { roiInputsSchema, type RoiInputs } from "@hotel-invest/common/roi";
 import { router } from "expo-router";
+import { ROUTES } from "@/services/routes";
 
 export const MONTHLY_AMOUNTS = [
   "otherIncomeCents",
@@ -14,7 +15,7 @@ export const MONTHLY_AMOUNTS = [
 
 /** `feesOnly` warns that the upfront investment is only a brand's fees. */
 export const openRoi = (params: Partial<RoiInputs> & { name?: string; feesOnly?: 1 }): void =>
-  router.push({ pathname: "/roi", params });
+  router.push({ pathname: ROUTES.roi, params });
 
 /** Monthly amounts start at 0 and the rest blank. A parameter that isn't a valid input is ignored. */
 export function startingInputs(params: Record<string, unknown>): Partial<RoiInputs> {

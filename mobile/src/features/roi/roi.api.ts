@@ -1,4 +1,4 @@
-import type { Page } from "@hotel-invest/common";
+import { pathPart, type Page } from "@hotel-invest/common";
 import type { NewRoiScenario, RoiScenario } from "@hotel-invest/common/roi";
 import { api, cursorPaging } from "@/redux/api";
 
@@ -18,7 +18,7 @@ export const {
       invalidatesTags: ["RoiScenarios"],
     }),
     deleteRoiScenario: build.mutation<unknown, string>({
-      query: (id) => ({ url: `/roi-scenarios/${id}`, method: "DELETE" }),
+      query: (id) => ({ url: `/roi-scenarios/${pathPart(id)}`, method: "DELETE" }),
       invalidatesTags: ["RoiScenarios"],
     }),
   }),

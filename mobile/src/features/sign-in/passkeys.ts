@@ -21,13 +21,15 @@ export function usePasskeysOffered(): boolean {
 }
 
 export async function signInWithPasskey(): Promise<Session | null> {
-  const { data: options } = await http.post("/auth/passkey/challenge");
+  const { data: options } =
+    await http.post<Parameters<typeof Library.get>[0]>("/auth/passkey/challenge");
   const credential = await (await library()).get(options).catch(() => null);
   return credential && (await http.post<Session>("/auth/passkey/verify", { credential })).data;
 }
 
 export async function enrolPasskey(name: string): Promise<Passkey | null> {
-  const { data: options } = await http.post("/me/passkeys/challenge");
+  const { data: options } =
+    await http.post<Parameters<typeof Library.create>[0]>("/me/passkeys/challenge");
   const credential = await (await library()).create(options).catch(() => null);
   return credential && (await http.post<Passkey>("/me/passkeys", { name, credential })).data;
 }

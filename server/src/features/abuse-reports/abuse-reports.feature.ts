@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { abuseReportRoutes } from "./abuse-reports.routes.ts";
 
-export const abuseReportsFeature: Feature = { routes: abuseReportRoutes };
+export const abuseReportsFeature = { routes: abuseReportRoutes } satisfies Feature;

@@ -4,7 +4,7 @@ import { loadSampleCourses } from "./academy.sample.ts";
 import { courseEditingRoutes } from "./course-editing.routes.ts";
 import { videoRoutes } from "./videos.routes.ts";
 
-export const academyFeature: Feature = {
+export const academyFeature = {
   routes: [...academyRoutes, ...courseEditingRoutes, ...videoRoutes],
   loadSample: loadSampleCourses,
-};
+} satisfies Feature;

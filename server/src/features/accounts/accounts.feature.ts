@@ -4,6 +4,6 @@ import { passkeyRoutes } from "./passkeys.routes.ts";
 import { profileRoutes } from "./profile.routes.ts";
 import { signInRoutes } from "./sign-in.routes.ts";
 
-export const accountsFeature: Feature = {
+export const accountsFeature = {
   routes: [...signInRoutes, ...passkeyRoutes, ...profileRoutes, ...directoryRoutes],
-};
+} satisfies Feature;

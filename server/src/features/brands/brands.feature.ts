@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { brandsRoutes } from "./brands.routes.ts";
 
-export const brandsFeature: Feature = { routes: brandsRoutes };
+export const brandsFeature = { routes: brandsRoutes } satisfies Feature;

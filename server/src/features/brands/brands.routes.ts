@@ -12,7 +12,10 @@ import type { Access, Route } from "../../http/services.ts";
 import { findMatches, listBrands, listSegments, readBrand, saveBrand } from "./brands.service.ts";
 
 /** The console reads the same brands as everyone, at its own path. */
-const readingRoutes = (path: string, access: Access): Route[] => [
+const readingRoutes = <Path extends string>(
+  path: Path,
+  access: Access,
+): Route<"get", Path | `${Path}/:id`>[] => [
   route(
     {
       method: "get",

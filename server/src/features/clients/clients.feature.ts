@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { clientsRoutes } from "./clients.routes.ts";
 
-export const clientsFeature: Feature = { routes: clientsRoutes };
+export const clientsFeature = { routes: clientsRoutes } satisfies Feature;

@@ -3,7 +3,7 @@ import { creditRoutes } from "./credits.routes.ts";
 import { eraseReferences } from "./purchases.service.ts";
 import { salesRoutes } from "./sales.routes.ts";
 
-export const creditsFeature: Feature = {
+export const creditsFeature = {
   routes: [...creditRoutes, ...salesRoutes],
   eraseUser: eraseReferences,
-};
+} satisfies Feature;

@@ -5,8 +5,8 @@ import { noticeRoutes } from "./notices.routes.ts";
 import { seatRoutes } from "./seats.routes.ts";
 import { freeSeatsOf } from "./seats.service.ts";
 
-export const eventsFeature: Feature = {
+export const eventsFeature = {
   routes: [...eventRoutes, ...seatRoutes, ...noticeRoutes],
   loadSample: loadSampleEvents,
   eraseUser: freeSeatsOf,
-};
+} satisfies Feature;

@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { favouriteRoutes } from "./favourites.routes.ts";
 
-export const favouritesFeature: Feature = { routes: favouriteRoutes };
+export const favouritesFeature = { routes: favouriteRoutes } satisfies Feature;

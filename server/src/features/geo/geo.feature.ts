@@ -2,4 +2,6 @@ import type { Feature } from "../../http/services.ts";
 import { listCities, listDistricts } from "./cities.routes.ts";
 import { baseMap, geocode } from "./places.routes.ts";
 
-export const geoFeature: Feature = { routes: [listCities, listDistricts, geocode, baseMap] };
+export const geoFeature = {
+  routes: [listCities, listDistricts, geocode, baseMap],
+} satisfies Feature;

@@ -42,4 +42,4 @@ const service = route(
   }),
 );
 
-export const healthFeature: Feature = { routes: [health, service] };
+export const healthFeature = { routes: [health, service] } satisfies Feature;

@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { importRoutes } from "./imports.routes.ts";
 
-export const importsFeature: Feature = { routes: importRoutes };
+export const importsFeature = { routes: importRoutes } satisfies Feature;

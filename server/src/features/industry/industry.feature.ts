@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { industryRoutes } from "./industry.routes.ts";
 
-export const industryFeature: Feature = { routes: industryRoutes };
+export const industryFeature = { routes: industryRoutes } satisfies Feature;

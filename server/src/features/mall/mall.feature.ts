@@ -2,4 +2,4 @@ import type { Feature } from "../../http/services.ts";
 import { mallRoutes } from "./mall.routes.ts";
 import { loadSampleMall } from "./mall.sample.ts";
 
-export const mallFeature: Feature = { routes: mallRoutes, loadSample: loadSampleMall };
+export const mallFeature = { routes: mallRoutes, loadSample: loadSampleMall } satisfies Feature;

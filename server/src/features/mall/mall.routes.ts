@@ -22,7 +22,7 @@ import {
 import { mallItems } from "./mall.table.ts";
 
 const listing = { method: "get", reply: pageSchema(mallItemSchema) } as const;
-const one = { path: "/mall-items/:id", params: idParamsSchema };
+const one = { path: "/mall-items/:id", params: idParamsSchema } as const;
 
 export const mallRoutes = [
   route(

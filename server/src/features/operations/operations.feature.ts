@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { operationsRoutes } from "./operations.routes.ts";
 
-export const operationsFeature: Feature = { routes: operationsRoutes };
+export const operationsFeature = { routes: operationsRoutes } satisfies Feature;

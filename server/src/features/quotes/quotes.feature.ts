@@ -2,4 +2,7 @@ import type { Feature } from "../../http/services.ts";
 import { quoteRoutes } from "./quotes.routes.ts";
 import { loadSampleEnquiries } from "./quotes.sample.ts";
 
-export const quotesFeature: Feature = { routes: quoteRoutes, loadSample: loadSampleEnquiries };
+export const quotesFeature = {
+  routes: quoteRoutes,
+  loadSample: loadSampleEnquiries,
+} satisfies Feature;

@@ -5,7 +5,11 @@ import type { Route } from "../../http/services.ts";
 import { decide, type ReviewedTable } from "./review.service.ts";
 
 /** `POST {path}/:id/approve` and `/reject`. Rejecting a live item takes it down. */
-export function reviewRoutes(path: string, table: ReviewedTable, rejectedStatus: string): Route[] {
+export function reviewRoutes(
+  path: `/admin/${string}`,
+  table: ReviewedTable,
+  rejectedStatus: string,
+): Route<"post", `/admin/${string}`>[] {
   const shared = {
     method: "post",
     access: "operator",

@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { roiRoutes } from "./roi.routes.ts";
 
-export const roiFeature: Feature = { routes: roiRoutes };
+export const roiFeature = { routes: roiRoutes } satisfies Feature;

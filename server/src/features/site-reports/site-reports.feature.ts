@@ -1,4 +1,4 @@
 import type { Feature } from "../../http/services.ts";
 import { siteReportRoutes } from "./site-reports.routes.ts";
 
-export const siteReportsFeature: Feature = { routes: siteReportRoutes };
+export const siteReportsFeature = { routes: siteReportRoutes } satisfies Feature;

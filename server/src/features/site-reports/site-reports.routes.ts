@@ -8,7 +8,6 @@ import {
   siteReportSchema,
 } from "@hotel-invest/common/report";
 import { route } from "../../http/route.ts";
-import type { Route } from "../../http/services.ts";
 import { idempotencyHeadersSchema } from "../credits/idempotency.service.ts";
 import { checkCoverage } from "./coverage.service.ts";
 import { buyReport } from "./purchase.service.ts";
@@ -17,7 +16,7 @@ import { changeReport, deleteReport, listReports, readReport } from "./site-repo
 
 const oneReport = { path: "/site-reports/:id", access: "user", params: idParamsSchema } as const;
 
-export const siteReportRoutes: Route[] = [
+export const siteReportRoutes = [
   route(
     {
       method: "get",

@@ -2,7 +2,7 @@ import type { Feature } from "../../http/services.ts";
 import { uploadRoutes } from "./uploads.routes.ts";
 import { erasePhotos } from "./uploads.service.ts";
 
-export const uploadsFeature: Feature = {
+export const uploadsFeature = {
   routes: uploadRoutes,
   eraseUser: erasePhotos,
-};
+} satisfies Feature;

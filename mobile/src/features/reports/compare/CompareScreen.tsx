@@ -17,6 +17,7 @@ import {
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { Amount } from "../figures/Figure";
 import { reachOf, titleOf } from "../figures/headings";
 import { tierName } from "../figures/named-rows";
@@ -69,7 +70,7 @@ function ColumnHeads({ sites, withTiers }: { sites: Site[]; withTiers: boolean }
         <Touchable
           key={report.id}
           className="min-h-11 flex-1 justify-end"
-          onPress={() => router.push(`/reports/${report.id}`)}
+          onPress={() => router.push(ROUTES.report(report.id))}
         >
           <Text variant="label" numberOfLines={2} className="font-semibold">
             {titleOf(report, language)}
@@ -148,7 +149,7 @@ export function CompareScreen(): ReactElement {
   const awaited = queries.find((query) => !query.currentData);
   if (!awaited && sites.length > 1) return <Comparison sites={sites} />;
 
-  const choose = { label: strings.choose, onPress: () => router.replace("/reports") };
+  const choose = { label: strings.choose, onPress: () => router.replace(ROUTES.reports) };
   const state: ReactNode = awaited ? (
     <QueryView query={awaited}>{() => null}</QueryView>
   ) : (

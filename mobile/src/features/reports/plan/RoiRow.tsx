@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useShownSite } from "../figures/site-context";
 import { planStrings } from "./plan.strings";
 
@@ -19,7 +20,7 @@ export function RoiRow(): ReactElement {
       icon="calculator-outline"
       title={strings.roi}
       subtitle={strings.roiHint}
-      onPress={() => router.push({ pathname: "/roi", params })}
+      onPress={() => router.push({ pathname: ROUTES.roi, params })}
     />
   );
 }

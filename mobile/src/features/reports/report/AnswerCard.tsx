@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { Amount } from "../figures/Figure";
 import { useShownSite } from "../figures/site-context";
 import { hasTerms, verdictOn } from "../figures/verdict";
@@ -42,7 +43,7 @@ export function AnswerCard(): ReactElement {
         label={hasTerms(report.plan) ? strings.editPlan : strings.startPlan}
         size="small"
         className="mt-1"
-        onPress={() => router.push(`/reports/${report.id}/plan`)}
+        onPress={() => router.push(ROUTES.reportPlan(report.id))}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { MapView } from "@/components/map";
 import { Chips, IconButton, Screen, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
+import { ROUTES } from "@/services/routes";
 import { useColors } from "@/theme";
 import { figureStrings } from "../figures/figures.strings";
 import { titleOf } from "../figures/headings";
@@ -66,7 +67,7 @@ function Legend({ hotels }: { hotels: ReportHotel[] }): ReactElement {
 
 export function HotelMapPreview(): ReactElement {
   const [{ report }, { openMap }] = [useShownSite(), useStrings(reportStrings)];
-  const open = (): void => router.push(`/reports/${report.id}/map`);
+  const open = (): void => router.push(ROUTES.reportMap(report.id));
   return (
     <View className="gap-2">
       <View className="overflow-hidden rounded-lg border border-border">

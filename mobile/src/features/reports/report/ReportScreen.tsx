@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { figureStrings } from "../figures/figures.strings";
 import { reachAndDate, staleNotice, subtitleOf, titleOf } from "../figures/headings";
 import { isBlank, sourceList } from "../figures/readings";
@@ -40,12 +41,12 @@ function NextSteps(): ReactElement {
         icon="list-outline"
         title={strings.allIndicators(INDICATOR_IDS.length)}
         subtitle={strings.withValue(known)}
-        onPress={() => router.push(`/reports/${id}/indicators`)}
+        onPress={() => router.push(ROUTES.reportIndicators(id))}
       />
       <ListRow
         icon="git-compare-outline"
         title={strings.compare}
-        onPress={() => router.push({ pathname: "/reports", params: { compare: id } })}
+        onPress={() => router.push({ pathname: ROUTES.reports, params: { compare: id } })}
       />
       <RoiRow />
     </ListGroup>
@@ -87,7 +88,7 @@ function Report(): ReactElement {
       <IconButton
         icon="search-outline"
         label={strings.searchIndicators}
-        onPress={() => router.push(`/reports/${report.id}/indicators`)}
+        onPress={() => router.push(ROUTES.reportIndicators(report.id))}
       />
       <IconButton icon="share-outline" label={strings.share} onPress={() => openSheet("share")} />
       <IconButton

@@ -18,6 +18,7 @@ import {
 import { useRefresh } from "@/components/ui/useRefresh";
 import { useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { ROUTES } from "@/services/routes";
 import { MAX_COMPARED } from "../compare/comparison";
 import { placeOf } from "../figures/headings";
 import { matches } from "../library/search";
@@ -45,7 +46,7 @@ function SavedReports(): ReactElement {
   const managed = reports.find(({ id }) => id === managedId);
 
   function press({ id }: SavedReport): void {
-    if (!chosen) router.push(`/reports/${id}`);
+    if (!chosen) router.push(ROUTES.report(id));
     else if (chosen.includes(id)) setChosen(chosen.filter((other) => other !== id));
     else if (chosen.length < MAX_COMPARED) setChosen([...chosen, id]);
     else toast(strings.atMostThree);
@@ -57,7 +58,7 @@ function SavedReports(): ReactElement {
       return (
         <EmptyState icon="search-outline" title={strings.noMatch} message={strings.noMatchHint} />
       );
-    const action = { label: strings.evaluate, onPress: () => router.navigate("/evaluate") };
+    const action = { label: strings.evaluate, onPress: () => router.navigate(ROUTES.evaluate) };
     return (
       <QueryView query={sync}>
         {() => (
@@ -85,7 +86,7 @@ function SavedReports(): ReactElement {
       label={strings.compareChosen(chosen.length)}
       disabled={chosen.length < 2}
       onPress={() =>
-        router.push({ pathname: "/reports/compare", params: { ids: chosen.join(",") } })
+        router.push({ pathname: ROUTES.reportsCompare, params: { ids: chosen.join(",") } })
       }
     />
   );
