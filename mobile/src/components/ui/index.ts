@@ -1,3 +1,4 @@
+export { ActionRow } from "./ActionRow";
 export { Badge, Notice, SampleBadge, type Tone } from "./Badge";
 export { Button, IconButton, type Action } from "./Button";
 export { Card, Divider, Section } from "./Card";

@@ -1,8 +1,7 @@
 import type { Message } from "@hotel-invest/common/conversations";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/ui";
-import { ActionRow } from "@/features/publishing/ActionRow";
+import { ActionRow, Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
 import { Bubble } from "./Bubble";

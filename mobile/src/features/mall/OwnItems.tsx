@@ -2,8 +2,7 @@ import type { MallItem } from "@hotel-invest/common/mall";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Divider, EmptyState, PagedList, useConfirmedAction } from "@/components/ui";
-import { ActionRow } from "@/features/publishing/ActionRow";
+import { ActionRow, Divider, EmptyState, PagedList, useConfirmedAction } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import {

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import {
+  ActionRow,
   Badge,
   Card,
   Divider,
@@ -13,7 +14,6 @@ import {
   useConfirmedAction,
   type Tone,
 } from "@/components/ui";
-import { ActionRow } from "@/features/publishing/ActionRow";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { useCloseQuoteMutation, useQuotesInfiniteQuery } from "./mall.api";

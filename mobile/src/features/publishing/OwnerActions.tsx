@@ -1,12 +1,17 @@
 import { ownerMayMove, type Listing, type OwnerStatus } from "@hotel-invest/common/listings";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { toast, useConfirmedAction, useErrorMessage, type Action } from "@/components/ui";
+import {
+  ActionRow,
+  toast,
+  useConfirmedAction,
+  useErrorMessage,
+  type Action,
+} from "@/components/ui";
 import { useDeleteListingMutation, useMoveListingMutation } from "@/features/listings/listings.api";
 import { listingStrings } from "@/features/listings/listings.strings";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { ActionRow } from "./ActionRow";
 import { publishingStrings } from "./publishing.strings";
 
 type Outcome = Promise<{ error?: unknown }>;

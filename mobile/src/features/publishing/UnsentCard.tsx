@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Card, confirm, Notice, Text } from "@/components/ui";
+import { ActionRow, Card, confirm, Notice, Text } from "@/components/ui";
 import { listingStrings } from "@/features/listings/listings.strings";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { ActionRow } from "./ActionRow";
 import { publishingStrings } from "./publishing.strings";
 import { useListingOutbox, type ListingJob } from "./useListingOutbox";
 

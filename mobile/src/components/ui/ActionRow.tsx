@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, type Action } from "@/components/ui";
+import { Button, type Action } from "./Button";
 
 /** The buttons at the foot of a card. `false` stands for one that doesn't apply. */
 export function ActionRow({ actions }: { actions: (Action | false)[] }): ReactElement {
