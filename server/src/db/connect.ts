@@ -1,3 +1,5 @@
+import { mkdir } from "node:fs/promises";
+import { refusalFor } from "../refusal.ts";
 import type { Connection } from "./database.ts";
 
 export interface Storage {
@@ -9,6 +11,9 @@ export interface Storage {
 
 /** Opens the database and brings its schema up to date. Only the driver in use is loaded. */
 export async function connect({ databaseUrl, dataDir }: Storage): Promise<Connection> {
+  await mkdir(dataDir, { recursive: true }).catch((error: unknown) => {
+    throw refusalFor("Can't use the data folder", error);
+  });
   return databaseUrl
     ? (await import("./postgres.ts")).connectPostgres(databaseUrl)
     : (await import("./embedded.ts")).connectEmbedded(dataDir);

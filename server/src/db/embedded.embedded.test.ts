@@ -43,3 +43,27 @@ test("each commit is synced to disk", async () => {
   expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(3);
   await close();
 });
+
+test("a database that lost its PG_VERSION is refused, and left as it was", async () => {
+  const folder = join(storage.dataDir, "database");
+  const changeTimes = () =>
+    fs
+      .readdirSync(folder, { recursive: true })
+      .map((name) => fs.statSync(join(folder, name)).mtimeMs);
+  fs.rmSync(join(folder, "PG_VERSION"));
+  const before = changeTimes();
+  await expect(connect(storage)).rejects.toThrow("lost its PG_VERSION");
+  expect(changeTimes()).toEqual(before);
+});
+
+test("a copy that lacks the empty folders opens", async () => {
+  const folder = join(storage.dataDir, "database");
+  const paths = fs.readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
+  for (const path of paths.sort().reverse()) {
+    if (fs.statSync(path).isDirectory() && fs.readdirSync(path).length === 0) fs.rmdirSync(path);
+  }
+  const { db, close } = await connect(storage);
+  await db.execute(sql`checkpoint`);
+  expect((await db.execute(sql`select from installation`)).rows).toHaveLength(1);
+  await close();
+});

@@ -1,8 +1,9 @@
+import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths.ts";
-import { Refusal } from "../refusal.ts";
+import { refusalFor } from "../refusal.ts";
 import type { Connection, Database } from "./database.ts";
 import { refuseUnknownSchema } from "./schema-version.ts";
 
@@ -30,25 +31,28 @@ function pooledDatabase(pool: pg.Pool): Database {
   return db;
 }
 
+/** Processes that start together take turns. A transaction's lock also works through PgBouncer. */
+const migrateInTurn = (db: Database, pool: pg.Pool): Promise<void> =>
+  db.transaction(async (turn) => {
+    await turn.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
+    await refuseUnknownSchema(db);
+    await migrate(drizzle(pool), { migrationsFolder: MIGRATIONS_DIR });
+  });
+
 export async function connectPostgres(url: string): Promise<Connection> {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
-    // Compiling a query takes longer than any of ours runs.
-    options: "-c jit=off",
+    // Compiling a query takes longer than any of ours runs. PgBouncer refuses this as a start option.
+    onConnect: (client) => client.query("set jit = off"),
   });
   pool.on("error", survive).on("connect", (client) => client.on("error", survive));
-
-  const client = await pool.connect().catch((cause: Error) => {
-    throw new Refusal(`Can't connect to the database in DATABASE_URL: ${cause.message}`);
-  });
+  const db = pooledDatabase(pool);
   try {
-    // Processes that start together take turns.
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await refuseUnknownSchema(drizzle(client));
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    client.release(true);
+    await migrateInTurn(db, pool);
+  } catch (error) {
+    await pool.end();
+    throw refusalFor("Can't use the database in DATABASE_URL", error);
   }
-  return { db: pooledDatabase(pool), close: () => pool.end() };
+  return { db, close: () => pool.end() };
 }

@@ -1,12 +1,17 @@
-/** For queries on every paid request: building and planning one costs more than running it. */
+/** For queries on every paid request: building one costs more than running it. */
 import { getTableColumns, sql, type Placeholder, type Table } from "drizzle-orm";
 import type { Database } from "./database.ts";
 
-export function preparedOnce<Query>(prepare: (db: Database) => Query): (db: Database) => Query {
+/** A named statement belongs to one connection, and PgBouncer hands out a different one each time. */
+export const UNNAMED = "";
+
+export function preparedOnce<Query>(
+  build: (db: Database) => { prepare(name: string): Query },
+): (db: Database) => Query {
   // By session, which all the transactions on one connection share.
   const queries = new WeakMap<object, Query>();
   return (db) => {
-    const query = queries.get(db._.session) ?? prepare(db);
+    const query = queries.get(db._.session) ?? build(db).prepare(UNNAMED);
     queries.set(db._.session, query);
     return query;
   };

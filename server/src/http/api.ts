@@ -7,6 +7,7 @@ import type { z } from "zod";
 import { isDatabaseDown } from "./error-reply.ts";
 import { ApiError, notFound } from "./errors.ts";
 import type { Access, Caller, RouteSpec, Services } from "./services.ts";
+import { inUploadTurn } from "./upload-turns.ts";
 
 export type Authenticate = (token: string) => Promise<Caller | null>;
 
@@ -87,8 +88,9 @@ export function createApi(services: Services, authenticate: Authenticate): OpenA
       spec.path,
       // Before the body is read, so that only those who may upload can make the server hold one.
       async (http, next) => {
-        http.set("caller", await admit(http, spec.access, authenticate));
-        await next();
+        const caller = await admit(http, spec.access, authenticate);
+        http.set("caller", caller);
+        await (caller && spec.upload ? inUploadTurn(caller.id, next) : next());
       },
       limitBody(spec.upload?.maxBytes ?? MAX_JSON_BYTES),
       (http) =>

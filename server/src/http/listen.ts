@@ -12,8 +12,22 @@ export interface Listener {
   close(): Promise<void>;
 }
 
-export async function listen(app: Hono, host: string, wantedPort: number): Promise<Listener> {
-  const server = createServer(getRequestListener(app.fetch));
+/** A large video on a slow line takes hours, so a body is cut off for stalling and not for being slow. */
+const LONGEST_REQUEST_MS = 12 * 3_600_000;
+const LONGEST_STALL_MS = 120_000;
+
+export async function listen(
+  app: Hono,
+  host: string,
+  wantedPort: number,
+  stallMs = LONGEST_STALL_MS,
+): Promise<Listener> {
+  const server = createServer({ requestTimeout: LONGEST_REQUEST_MS }, (request, response) =>
+    response.setTimeout(stallMs, () => {
+      const isWorkingOnReply = request.complete && !response.headersSent;
+      if (!isWorkingOnReply) request.socket.destroy();
+    }),
+  ).on("request", getRequestListener(app.fetch));
   await once(server.listen(wantedPort, host), "listening").catch((error: Error) => {
     throw new Refusal(`Can't listen on port ${wantedPort} (${error.message}). Try another --port.`);
   });

@@ -3,6 +3,7 @@ import { boundsAround, type Point } from "@hotel-invest/common";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { Database } from "../db/database.ts";
+import { UNNAMED } from "../db/prepared.ts";
 import type { Geography } from "../geo/geography.ts";
 import { loadGeography } from "./load-geography.ts";
 import { cityMarkets, marketState } from "./market.table.ts";
@@ -61,7 +62,7 @@ export class Market {
   private readonly readState;
 
   constructor(private readonly db: Database) {
-    this.readState = db.select().from(marketState).prepare("market_state");
+    this.readState = db.select().from(marketState).prepare(UNNAMED);
   }
 
   /** One quick query. Don't call it inside a transaction. */

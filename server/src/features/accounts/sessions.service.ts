@@ -30,8 +30,7 @@ const callerQuery = preparedOnce((db) =>
         eq(sessions.tokenHash, sql.placeholder("tokenHash")),
         gt(sessions.createdAt, oldestValid),
       ),
-    )
-    .prepare("caller"),
+    ),
 );
 
 export async function findCaller(db: Database, token: string): Promise<Caller | null> {

@@ -21,6 +21,16 @@ export const SENDS_FOR_A_CONTACT: Limit[] = [
       zh: "今日验证码次数已用完，请明天再试。",
     },
   },
+  // Aliyun's SMS service refuses a number's sixth code in an hour.
+  {
+    name: "codes-an-hour",
+    max: 5,
+    per: HOUR_SECONDS,
+    wording: {
+      en: "That is five codes in an hour. Try again later.",
+      zh: "一小时内最多发送 5 次验证码，请稍后再试。",
+    },
+  },
   {
     name: "codes-a-minute",
     max: 1,

@@ -145,8 +145,12 @@ describe("on serve", () => {
   const forget = (limit) =>
     server.db.execute(sql`delete from usage_counters where limit_name = ${limit}`);
 
-  test("one send a minute and ten a day", async () => {
+  test("one send a minute, five an hour and ten a day", async () => {
     for (let count = 0; count < 10; count++) {
+      if (count === 5) {
+        expect((await ask("eager")).body.message).toMatch(/five codes in an hour/);
+        await forget("codes-an-hour");
+      }
       expect((await ask("eager")).status).toBe(200);
       expect((await ask("eager")).status).toBe(429);
       await forget("codes-a-minute");

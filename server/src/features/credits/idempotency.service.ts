@@ -26,8 +26,7 @@ const keyQuery = preparedOnce((db) =>
         eq(idempotencyKeys.userId, sql.placeholder("userId")),
         eq(idempotencyKeys.key, sql.placeholder("key")),
       ),
-    )
-    .prepare("idempotency_key"),
+    ),
 );
 
 const claimQuery = preparedOnce((db) =>
@@ -35,8 +34,7 @@ const claimQuery = preparedOnce((db) =>
     .insert(idempotencyKeys)
     .values(placeholdersFor(idempotencyKeys))
     .onConflictDoNothing()
-    .returning({ key: idempotencyKeys.key })
-    .prepare("claim_key"),
+    .returning({ key: idempotencyKeys.key }),
 );
 
 /** The id of what this key already bought. Ask before doing any work that could now fail. */

@@ -18,8 +18,7 @@ const passQuery = preparedOnce((db) =>
         eq(passes.scope, sql.placeholder("scope")),
         passIsCurrent,
       ),
-    )
-    .prepare("current_pass"),
+    ),
 );
 
 export async function holdsPass(

@@ -1,6 +1,8 @@
 import { serviceInfoSchema } from "@hotel-invest/common/accounts";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
+import { isDiskFull } from "../../db/disk-space.ts";
+import { ApiError } from "../../http/errors.ts";
 import { route } from "../../http/route.ts";
 import type { Feature } from "../../http/services.ts";
 import { senderFor } from "../accounts/codes.service.ts";
@@ -11,12 +13,18 @@ const health = route(
   {
     method: "get",
     path: "/health",
-    summary: "Whether the server and its database answer",
+    summary: "Whether the server and its database answer, and its disk has room",
     access: "guest",
     reply: z.object({ status: z.literal("ok"), mode: z.enum(["demo", "live"]) }),
   },
   async (_, { db, config }) => {
     await db.execute(sql`select 1`);
+    if (await isDiskFull(config.dataDir)) {
+      throw new ApiError(503, "disk_full", {
+        en: "The server's disk is full",
+        zh: "服务器磁盘已满",
+      });
+    }
     return { status: "ok" as const, mode: config.mode };
   },
 );

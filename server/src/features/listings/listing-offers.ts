@@ -24,7 +24,7 @@ const OFFER_COLUMNS = { type, lat, lng, rooms, areaSqm, priceCents, monthlyRentC
 const boundsQuery = preparedOnce((db) => {
   const [south, north, west, east] = ["south", "north", "west", "east"].map(sql.placeholder);
   const within = and(between(lat, south, north), between(lng, west, east));
-  return db.select(OFFER_COLUMNS).from(listings).where(and(isLive, within)).prepare("live_offers");
+  return db.select(OFFER_COLUMNS).from(listings).where(and(isLive, within));
 });
 
 export async function liveOffers(

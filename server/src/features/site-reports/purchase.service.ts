@@ -48,7 +48,7 @@ function headOf(figures: ReportFigures): ReportHead {
 }
 
 const storeQuery = preparedOnce((db) =>
-  db.insert(siteReports).values(placeholdersFor(siteReports)).prepare("store_report"),
+  db.insert(siteReports).values(placeholdersFor(siteReports)),
 );
 
 const pay = (tx: Database, userId: string, isMember: boolean, reportId: string): Promise<void> =>

@@ -1,5 +1,6 @@
 /** Only pixels survive an upload: what is served is always a JPEG of our own making. */
 import { MAX_PHOTO_PIXELS } from "@hotel-invest/common/uploads";
+import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
 import { ApiError, refusalAt } from "../../http/errors.ts";
 
@@ -19,13 +20,18 @@ sharp.unblock({
   operation: ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 
+// A progressive 50-megapixel JPEG takes 300 MB to decode, on a thread that reports need for gzip.
+const oneAtATime = pLimit(1);
+sharp.cache(false);
+sharp.concurrency(1);
+
 const toJpeg = (image: Sharp, size: PhotoSize): Sharp =>
   image
     .resize(LONGEST_SIDE[size], LONGEST_SIDE[size], { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality: 80 });
 
-export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+async function encode(bytes: Buffer): Promise<EncodedPhoto> {
   try {
     // Phones write JPEGs that draw warnings, so only errors are refused.
     const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
@@ -47,3 +53,5 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
     });
   }
 }
+
+export const encodePhoto = (bytes: Buffer): Promise<EncodedPhoto> => oneAtATime(encode, bytes);

@@ -3,11 +3,11 @@ import { createHash, randomUUID } from "node:crypto";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { uploadIdOf, type Upload } from "@hotel-invest/common/uploads";
-import { and, eq, exists, inArray } from "drizzle-orm";
+import { and, eq, exists, inArray, sum } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { discardOnCommit } from "../../db/discarded-files.ts";
 import { isDatabaseDown } from "../../http/error-reply.ts";
-import { found, invalidFields, notFound } from "../../http/errors.ts";
+import { found, invalidFields, notFound, refusalAt } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import type { Services } from "../../http/services.ts";
 import { encodePhoto, PHOTO_SIZES, type PhotoSize } from "./photo-encoding.ts";
@@ -20,6 +20,20 @@ const DAILY_UPLOADS: Limit = {
   per: "day",
   wording: { en: "You can upload 300 photos a day", zh: "每天最多上传 300 张照片" },
 };
+
+const QUOTA_BYTES = 500 * 2 ** 20;
+
+async function requireRoom(db: Database, userId: string): Promise<void> {
+  const [{ used }] = await db
+    .select({ used: sum(uploads.bytes) })
+    .from(uploads)
+    .where(eq(uploads.userId, userId));
+  if (Number(used) < QUOTA_BYTES) return;
+  throw refusalAt("photo", 413, "quota_full", {
+    en: "Your account's 500 MB for photos is full",
+    zh: "您账号的 500 MB 照片空间已用完",
+  });
+}
 
 type UploadRow = typeof uploads.$inferSelect;
 type Original = Pick<UploadRow, "userId" | "contentHash">;
@@ -43,6 +57,7 @@ async function addUpload(
   original: Original,
   bytes: Buffer,
 ): Promise<UploadRow> {
+  await requireRoom(db, original.userId);
   await countUse(db, DAILY_UPLOADS, original.userId);
   const { width, height, ...files } = await encodePhoto(bytes);
   const id = randomUUID();
@@ -57,7 +72,7 @@ async function addUpload(
     );
     const [added] = await db
       .insert(uploads)
-      .values({ ...original, id, width, height })
+      .values({ ...original, id, width, height, bytes: files.full.length + files.thumbnail.length })
       .onConflictDoNothing()
       .returning();
     if (added) return added;

@@ -11,6 +11,8 @@ export const uploads = pgTable(
     contentHash: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
+    /** On disk, in all its sizes. 0 if it was stored before accounts had a quota. */
+    bytes: integer().notNull().default(0),
     ...created,
   },
   (table) => [uniqueIndex().on(table.userId, table.contentHash)],
