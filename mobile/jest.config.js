@@ -2,7 +2,7 @@ const preset = require("jest-expo/jest-preset");
 
 // Packages that ship only ES modules, or untranspiled JSX, to React Native.
 const UNTRANSPILED =
-  "nativewind|@rn-primitives|immer|react-redux|@reduxjs|@shopify|d3-|internmap|hucre";
+  "nativewind|@rn-primitives|immer|react-redux|@reduxjs|@shopify|d3-|internmap|hucre|uuid";
 
 module.exports = {
   preset: "jest-expo",

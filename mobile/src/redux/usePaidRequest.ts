@@ -1,5 +1,5 @@
-import { randomUUID } from "expo-crypto";
 import type { ApiFailure } from "@/services/failure";
+import { newId } from "@/services/ids";
 import { storeValue, useAppDispatch } from "./hooks";
 import { selectOwnerId } from "./session.slice";
 import type { AppThunk } from "./state";
@@ -15,7 +15,7 @@ export const sendOnce =
   async (dispatch, getState) => {
     const ownerId = selectOwnerId(getState());
     const slot = `paidRequest.${name}.${JSON.stringify(request)}`;
-    const key = (selectValue(getState(), ownerId, slot) as string | undefined) ?? randomUUID();
+    const key = (selectValue(getState(), ownerId, slot) as string | undefined) ?? newId();
     const forget = (): Promise<void> => dispatch(storeValue(ownerId, slot, undefined));
     await dispatch(storeValue(ownerId, slot, key));
     const reply = await send(key).catch(async (failure: ApiFailure) => {

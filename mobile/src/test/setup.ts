@@ -10,7 +10,7 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [],
 }));
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
 jest.mock("@/services/config", () => ({
   ...jest.requireActual("@/services/config"),
   API_URL: `${process.env.TEST_BACKEND_URL}/api`,

@@ -1,8 +1,8 @@
 import { pathPart } from "@hotel-invest/common";
 import type { Message, MessageInput } from "@hotel-invest/common/conversations";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useOutbox } from "@/features/outbox/useOutbox";
+import { newId } from "@/services/ids";
 
 export type Content = Omit<MessageInput, "clientId">;
 
@@ -17,7 +17,7 @@ export function useSending(conversationId: string): {
   const outbox = useChatOutbox(conversationId);
   const [delivered, setDelivered] = useState<Message[]>([]);
   async function send(content: Content): Promise<void> {
-    const id = randomUUID();
+    const id = newId();
     const outcome = await outbox.send<Message>({
       id,
       request: {

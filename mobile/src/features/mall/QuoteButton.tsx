@@ -1,10 +1,10 @@
 import { quoteFormSchema } from "@hotel-invest/common/mall";
-import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Button, FormError, NumberField, Sheet, TextField, useZodForm } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
+import { newId } from "@/services/ids";
 import { useRequireSignIn } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
 import { useRequestQuoteMutation } from "./mall.api";
@@ -16,13 +16,13 @@ export function QuoteButton({ itemId }: { itemId: string }): ReactElement {
   const online = useOnline();
   const requireSignIn = useRequireSignIn();
   const [open, setOpen] = useState(false);
-  const [clientId, setClientId] = useState(() => randomUUID());
+  const [clientId, setClientId] = useState(() => newId());
   const [requestQuote] = useRequestQuoteMutation();
   const form = useZodForm(quoteFormSchema, { note: "", quantity: null });
   const send = form.submit(async (values) => {
     const { conversationId } = await requestQuote({ ...values, itemId, clientId }).unwrap();
     form.reset();
-    setClientId(randomUUID());
+    setClientId(newId());
     setOpen(false);
     router.push(ROUTES.chat(conversationId));
   });

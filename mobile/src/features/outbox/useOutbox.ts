@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import { selectOnline } from "@/redux/connection.slice";
 import { useAppDispatch, useAppSelector } from "@/redux/hooks";
@@ -8,6 +7,7 @@ import { selectLanguage } from "@/redux/settings.slice";
 import type { AppThunk } from "@/redux/state";
 import { localFailure } from "@/services/failure";
 import { keepCopy, removeDocument } from "@/services/files";
+import { newId } from "@/services/ids";
 import { imageShelf, outcomes, selectOwnJobs, type Outcome } from "./outbox.saga";
 
 // At three bytes a character at worst, the stored queue stays under 1 MB.
@@ -42,7 +42,7 @@ export const sendJob =
     const kept = selectOwnJobs(getState()).find(({ id }) => id === job.id)?.images ?? [];
     const images = [];
     for (const uri of new Set(uris)) {
-      const image = kept.find((known) => known.uri === uri) ?? { uri, copy: randomUUID() };
+      const image = kept.find((known) => known.uri === uri) ?? { uri, copy: newId() };
       if (!kept.includes(image)) {
         await keepCopy(imageShelf(ownerId), image.copy, uri).catch(() => {
           throw localFailure("photo_not_kept", PHOTO_NOT_KEPT[selectLanguage(getState())]);

@@ -1,5 +1,4 @@
 import { BLANK_LISTING } from "@hotel-invest/common/listings";
-import { randomUUID } from "expo-crypto";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { QueryView, Screen, SignedInOnly } from "@/components/ui";
@@ -7,13 +6,14 @@ import { useListingQuery } from "@/features/listings/listings.api";
 import { listingStrings } from "@/features/listings/listings.strings";
 import { useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
+import { newId } from "@/services/ids";
 import { ListingEditor, type EditorProps } from "./ListingEditor";
 import { publishingStrings } from "./publishing.strings";
 import { useListingOutbox, type ListingJob } from "./useListingOutbox";
 
 /** What the editor starts from, unless it has to be fetched. Unsent text is newer than the server's. */
 function startAtHand(id: string | undefined, jobs: ListingJob[]): EditorProps | undefined {
-  if (!id) return { id: randomUUID(), isNew: true, isLive: false, initial: BLANK_LISTING };
+  if (!id) return { id: newId(), isNew: true, isLive: false, initial: BLANK_LISTING };
   const request = jobs.find((job) => job.id === id)?.request;
   return request && { id, isNew: request.method === "POST", isLive: false, initial: request.data };
 }
