@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { apiClient } from "../test/client.ts";
 import { runCommand, startServerProcess } from "../test/process.ts";
 import { createStorage } from "../test/storage.ts";
@@ -27,7 +27,8 @@ test("on a full disk, health says so, the server exits, and nothing bought is lo
   onTestFinished(() => server.stop("SIGKILL"));
   const guest = apiClient(server.url);
   const email = "buyer@example.com";
-  const { demoCode: code } = (await guest.post("/auth/code", { email })).body;
+  await guest.post("/auth/code", { email });
+  const code = await vi.waitFor(() => /buyer@example.com: (\d{6})/.exec(server.output.stdout)[1]);
   const { token } = (await guest.post("/auth/verify", { email, code })).body;
   const buy = () =>
     apiClient(server.url, token)

@@ -7,6 +7,7 @@ import { brandsFeature } from "./brands/brands.feature.ts";
 import { clientsFeature } from "./clients/clients.feature.ts";
 import { conversationsFeature } from "./conversations/conversations.feature.ts";
 import { creditsFeature } from "./credits/credits.feature.ts";
+import { directoryFeature } from "./directory/directory.feature.ts";
 import { eventsFeature } from "./events/events.feature.ts";
 import { favouritesFeature } from "./favourites/favourites.feature.ts";
 import { geoFeature } from "./geo/geo.feature.ts";
@@ -17,7 +18,6 @@ import { listingsFeature } from "./listings/listings.feature.ts";
 import { mallFeature } from "./mall/mall.feature.ts";
 import { newsFeature } from "./news/news.feature.ts";
 import { operationsFeature } from "./operations/operations.feature.ts";
-import { quotesFeature } from "./quotes/quotes.feature.ts";
 import { roiFeature } from "./roi/roi.feature.ts";
 import { siteReportsFeature } from "./site-reports/site-reports.feature.ts";
 import { uploadsFeature } from "./uploads/uploads.feature.ts";
@@ -28,8 +28,8 @@ const all = [
   accountsFeature,
   brandsFeature,
   clientsFeature,
-  conversationsFeature,
   creditsFeature,
+  directoryFeature,
   eventsFeature,
   favouritesFeature,
   geoFeature,
@@ -40,7 +40,8 @@ const all = [
   mallFeature,
   newsFeature,
   operationsFeature,
-  quotesFeature,
+  // After listings and the mall, since its sample is about theirs.
+  conversationsFeature,
   roiFeature,
   siteReportsFeature,
   uploadsFeature,

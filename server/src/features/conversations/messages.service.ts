@@ -9,7 +9,7 @@ import type { Database } from "../../db/database.ts";
 import { ApiError, found, notFound } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
-import { markQuotesAnswered } from "../quotes/quote-status.ts";
+import { markQuotesAnswered } from "./quote-status.ts";
 import { signedPhotoUrl } from "../uploads/photo-urls.ts";
 import { ownUploadIds } from "../uploads/uploads.service.ts";
 import { conversations, messages, participants } from "./conversations.table.ts";

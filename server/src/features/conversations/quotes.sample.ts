@@ -2,8 +2,8 @@
 import { and, desc, eq } from "drizzle-orm";
 import type { Services } from "../../http/services.ts";
 import { sampleUser } from "../accounts/accounts.sample.ts";
-import { openConversation } from "../conversations/conversations.service.ts";
-import { appendMessage } from "../conversations/messages.service.ts";
+import { openConversation } from "./conversations.service.ts";
+import { appendMessage } from "./messages.service.ts";
 import { isLive, listings } from "../listings/listings.table.ts";
 import { isOnSale } from "../mall/mall.service.ts";
 import { mallItems } from "../mall/mall.table.ts";

@@ -2,7 +2,7 @@ import { QUOTE_STATUSES } from "@hotel-invest/common/mall";
 import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { created, randomId } from "../../db/columns.ts";
 import { owned, users } from "../accounts/accounts.table.ts";
-import { ofConversation } from "../conversations/conversations.table.ts";
+import { ofConversation } from "./conversations.table.ts";
 
 export const quotes = pgTable(
   "quotes",

@@ -7,7 +7,7 @@ import {
 } from "@hotel-invest/common/accounts";
 import { route } from "../../http/route.ts";
 import { listAccounts, listAudit, readAccount } from "./directory.service.ts";
-import { readUser } from "./users.service.ts";
+import { readUser } from "../accounts/users.service.ts";
 
 const searchSchema = pageQuerySchema.extend({ q: textSchema(0, 254).optional() });
 

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 import { startTestServer } from "../../test/server.ts";
-import { operators, users } from "./accounts.table.ts";
+import { operators, users } from "../accounts/accounts.table.ts";
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -13,7 +13,7 @@ import { found } from "../../http/errors.ts";
 import { idsOnPage, paginate } from "../../http/paging.ts";
 import { creditBalances } from "../credits/credits.table.ts";
 import { readEntitlements } from "../credits/entitlements.service.ts";
-import { operators, users } from "./accounts.table.ts";
+import { operators, users } from "../accounts/accounts.table.ts";
 
 type Search = PageQuery & { q?: string };
 

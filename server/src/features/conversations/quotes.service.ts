@@ -6,8 +6,8 @@ import { eq, getTableColumns } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { paginate } from "../../http/paging.ts";
 import { users } from "../accounts/accounts.table.ts";
-import { openConversation, requireOpenSubject } from "../conversations/conversations.service.ts";
-import { appendMessage } from "../conversations/messages.service.ts";
+import { openConversation, requireOpenSubject } from "./conversations.service.ts";
+import { appendMessage } from "./messages.service.ts";
 import { quotes } from "./quotes.table.ts";
 
 const selectQuotes = (db: Database) =>
