@@ -5,13 +5,11 @@ import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { LISTED_ROWS, type RowFault } from "@hotel-invest/common/market";
 import { stringify } from "csv-stringify";
-import type { Misread } from "./cells/cell.ts";
+import type { Fault } from "./cells/cell.ts";
 import type { Column } from "./fields.ts";
 import { columnLabel } from "./files/sheet.ts";
 import type { Input } from "./inputs.ts";
 import { POSITION_FORMS } from "./tables/position.ts";
-
-type Fault = Pick<Misread, "cause" | "field">;
 
 const MAX_VALUE_LENGTH = 80;
 

@@ -1,7 +1,7 @@
 /** Turns a file's rows into rows for `staged`, and notes those that can't be. */
 import { Readable } from "node:stream";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { cleanCell, EMPTY_CELL, errorIn, Misread } from "./cells/cell.ts";
+import { cleanCell, EMPTY_CELL, errorIn, Fault } from "./cells/cell.ts";
 import { refuseUnitOutsideHeader } from "./doubtful-layout.ts";
 import type { FaultLog } from "./fault-log.ts";
 import type { Fields, ValuesOf } from "./fields.ts";
@@ -20,29 +20,29 @@ export interface RowReading {
 /** Few enough that a server which is importing goes on answering. */
 const BATCH_ROWS = 1000;
 
-const TOO_WIDE = new Misread(
+const TOO_WIDE = new Fault(
   "has more cells than the header; a value that holds the separator needs quotation marks",
   "单元格比表头多；含分隔符的值需要加引号",
 );
-const LONE_CELL = new Misread(
+const LONE_CELL = new Fault(
   "has only one cell filled; if it is a note or a heading, remove the row",
   "只有一个单元格有内容；若是注释或小标题，请删去该行",
 );
 
 const isLone = (cells: string[]): boolean => cells.filter(cleanCell).length === 1;
 
-function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields> | Misread[] {
+function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields> | Fault[] {
   if (cells.length > sheet.header.length && cells.slice(sheet.header.length).some(cleanCell)) {
     return [TOO_WIDE];
   }
   const values: Record<string, unknown> = {};
-  const faults: Misread[] = [];
+  const faults: Fault[] = [];
   for (const { key, field, index, exponent } of columns) {
     const cell = cleanCell(cells[index] ?? "");
     const value =
       (cell ? (errorIn(cell) ?? field.read(cell, exponent)) : null) ??
       (field.required ? EMPTY_CELL : undefined);
-    if (value instanceof Misread) faults.push(value.blaming(key));
+    if (value instanceof Fault) faults.push(value.blaming(key));
     else values[key] = value;
   }
   if (faults.length === 0) return values;
@@ -76,8 +76,8 @@ export async function readRows(
     for (const [at, values] of read.entries()) {
       if (faults.badRows >= maxBadRows) return line;
       line++;
-      const row = Array.isArray(values) ? values : (made.next().value as StagedRow | Misread);
-      if (!Array.isArray(row) && !(row instanceof Misread)) {
+      const row = Array.isArray(values) ? values : (made.next().value as StagedRow | Fault);
+      if (!Array.isArray(row) && !(row instanceof Fault)) {
         good.push(Object.assign(row, { line, file: input.lineOffset }));
         continue;
       }

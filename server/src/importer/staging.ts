@@ -5,7 +5,7 @@ import type { PgTable } from "drizzle-orm/pg-core";
 import { copyRows, type Row } from "../db/copy.ts";
 import { type Database, queryRows } from "../db/database.ts";
 import { columnNames, isAnyOf, nameList } from "../db/sql-parts.ts";
-import { Misread } from "./cells/cell.ts";
+import { Fault } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
 import { type Collapse, firstOf, type StagedRow } from "./tables/table-spec.ts";
 
@@ -44,7 +44,7 @@ export class Staging {
   }
 
   /** Notes the lines that `query` selects as bad, and takes them out of the table `from`. */
-  async reject(query: SQL, fault: Misread, from = "staged"): Promise<void> {
+  async reject(query: SQL, fault: Fault, from = "staged"): Promise<void> {
     const [{ lines }] = await queryRows<{ lines: number[] | null }>(
       this.db,
       sql`select json_agg(line) as lines from (${query}) bad`,
@@ -62,7 +62,7 @@ export class Staging {
       await this.reject(
         sql`select line from repeated where (${key}) in (
           select ${key} from repeated group by ${key} having count(distinct ${nameList([name])}) > 1)`,
-        new Misread(
+        new Fault(
           "differs between rows that are about the same thing",
           "与同一对象的其他行不一致",
           property,

@@ -3,7 +3,7 @@ import { stripVTControlCharacters } from "node:util";
 import type { Wording } from "@hotel-invest/common";
 
 /** Why a cell or row can't be taken. Returned, not thrown: a file may hold millions. */
-export class Misread {
+export class Fault {
   readonly cause: Wording;
 
   /** `field` is the one to blame, when the fault lies between cells. */
@@ -15,8 +15,8 @@ export class Misread {
     this.cause = { en, zh };
   }
 
-  blaming(field: string): Misread {
-    return new Misread(this.cause.en, this.cause.zh, field);
+  blaming(field: string): Fault {
+    return new Fault(this.cause.en, this.cause.zh, field);
   }
 }
 
@@ -25,7 +25,7 @@ export class Misread {
  * of a unit in the header, 4 for 万元.
  */
 export interface CellReader<Value> {
-  (text: string, exponent: number): Value | null | Misread;
+  (text: string, exponent: number): Value | null | Fault;
   /** It reads figures that add up over rows, as nights do and prices don't. */
   addsUp?: boolean;
   /** It reads figures, and these are the units that they may be in. */
@@ -52,23 +52,23 @@ export function cleanCell(raw: string): string {
   return EMPTY.test(text) ? "" : text;
 }
 
-export const EMPTY_CELL = new Misread("is empty", "不能为空");
+export const EMPTY_CELL = new Fault("is empty", "不能为空");
 
 /** Stands for a formula whose result the file doesn't hold. */
 export const UNCALCULATED = "#UNCALCULATED!";
 
-const NO_RESULT = new Misread(
+const NO_RESULT = new Fault(
   "is a formula with no saved result; open the file in Excel or WPS and save it again",
   "是未保存计算结果的公式，请用 Excel 或 WPS 打开后重新保存",
 );
-const FORMULA_ERROR = new Misread(
+const FORMULA_ERROR = new Fault(
   "is a formula's error; mend the formula or empty the cell",
   "是公式的错误值，请修正公式或清空该格",
 );
 const ERROR_VALUE = /^(?:#(?:DIV\/0!|[A-Z]{3,}[!?]|GETTING_DATA)|Err:5\d\d)$/;
 
 /** The fault in a cell whose formula gave no value, whatever its column holds. */
-export function errorIn(cell: string): Misread | undefined {
+export function errorIn(cell: string): Fault | undefined {
   if (cell === UNCALCULATED) return NO_RESULT;
   return ERROR_VALUE.test(cell) ? FORMULA_ERROR : undefined;
 }
@@ -84,20 +84,20 @@ export const text =
   (maxLength: number): CellReader<string> =>
   (cell) => {
     if (/[\ufffd\p{Surrogate}]/u.test(cell)) {
-      return new Misread(
+      return new Fault(
         "has garbled characters; save the whole file as UTF-8 or GBK",
         "含有乱码，请将整个文件存为 UTF-8 或 GBK",
       );
     }
     if (cell.length <= maxLength) return cell.normalize("NFC");
-    return new Misread(`is longer than ${maxLength} characters`, `超过 ${maxLength} 个字符`);
+    return new Fault(`is longer than ${maxLength} characters`, `超过 ${maxLength} 个字符`);
   };
 
 /** An id or code. A spreadsheet may have made a number of it. */
 export const identifier: CellReader<string> = (cell, exponent) => {
   const id = cell.normalize("NFKC").replace(/^(\d+)\.0+$/, "$1");
   if (!/^\d(\.\d+)?e\+\d+$/i.test(id)) return text(100)(id, exponent);
-  return new Misread(
+  return new Fault(
     "has lost digits to a spreadsheet; format the column as text and export it again",
     "已被表格软件改写为科学计数法，请将该列设为文本后重新导出",
   );
@@ -112,6 +112,6 @@ export function choice<Value extends string>(spellings: Record<Value, string>): 
     ),
   );
   const chinese = values.map((value) => spellings[value].split(" ")[0]).join("、");
-  const unknown = new Misread(`is not one of ${values.join(", ")}`, `应为${chinese}之一`);
+  const unknown = new Fault(`is not one of ${values.join(", ")}`, `应为${chinese}之一`);
   return (cell) => byKey.get(wordKey(cell)) ?? unknown;
 }

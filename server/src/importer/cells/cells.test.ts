@@ -2,7 +2,7 @@ import { monthText } from "@hotel-invest/common";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { TABLE_SPECS } from "../tables/index.ts";
-import { cleanCell, identifier, Misread } from "./cell.ts";
+import { cleanCell, identifier, Fault } from "./cell.ts";
 import { eventMonth, reportMonth } from "./dates.ts";
 import { amount, coordinatePair, count, degrees, price, rating } from "./numbers.ts";
 import { tier } from "./words.ts";
@@ -10,7 +10,7 @@ import { tier } from "./words.ts";
 const SEEDED = { seed: 20270106, numRuns: 300 };
 const fullWidth = (text: string) =>
   text.replace(/[!-~]/g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0));
-const causeOf = (result: unknown) => (result instanceof Misread ? result.cause.en : result);
+const causeOf = (result: unknown) => (result instanceof Fault ? result.cause.en : result);
 
 describe("numbers", () => {
   test.each([

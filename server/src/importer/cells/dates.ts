@@ -1,14 +1,14 @@
 /** Months and years as people and spreadsheets write them. The machine's time zone plays no part. */
 import { daysIn, type Month, monthAt, toMonth, yearOf } from "@hotel-invest/common";
-import { type CellReader, Misread } from "./cell.ts";
+import { type CellReader, Fault } from "./cell.ts";
 
-const NOT_A_MONTH = new Misread("is not a month such as 2026-03", "不是月份，应写作 2026-03");
-const NOT_A_YEAR = new Misread("is not a year such as 2026", "不是年份，应写作 2026");
-const AMBIGUOUS = new Misread(
+const NOT_A_MONTH = new Fault("is not a month such as 2026-03", "不是月份，应写作 2026-03");
+const NOT_A_YEAR = new Fault("is not a year such as 2026", "不是年份，应写作 2026");
+const AMBIGUOUS = new Fault(
   "could be either of two months; write it as 2026-03",
   "无法确定是哪个月，请写作 2026-03",
 );
-const FAR_AHEAD = new Misread("is too far in the future", "日期过于靠后");
+const FAR_AHEAD = new Fault("is too far in the future", "日期过于靠后");
 
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const DAY_MS = 86_400_000;
@@ -18,13 +18,13 @@ const ZONED = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(?:Z|[+-]\d\d:?\d\d)$/;
 
 const thisMonth = (): Month => monthAt(new Date());
 
-function dated(year: number, monthOfYear: number, day = 1): Month | Misread {
+function dated(year: number, monthOfYear: number, day = 1): Month | Fault {
   const month = toMonth(year, monthOfYear);
   const exists = monthOfYear >= 1 && monthOfYear <= 12 && day >= 1 && day <= daysIn(month);
   return exists ? month : NOT_A_MONTH;
 }
 
-function named(name: string, year: string): Month | Misread {
+function named(name: string, year: string): Month | Fault {
   const number = MONTH_NAMES.indexOf(name.slice(0, 3).toLowerCase()) + 1;
   if (year.length === 4) return dated(Number(year), number);
   // Excel saves a month as Mar-26.
@@ -32,12 +32,12 @@ function named(name: string, year: string): Month | Misread {
   return dated(recent > yearOf(thisMonth()) + 10 ? recent - 100 : recent, number);
 }
 
-function yearLast(first: number, second: number, year: number): Month | Misread {
+function yearLast(first: number, second: number, year: number): Month | Fault {
   if (first > 12) return dated(year, second, first);
   return second > 12 || first === second ? dated(year, first, second) : AMBIGUOUS;
 }
 
-const FORMS: [RegExp, (...parts: string[]) => Month | Misread][] = [
+const FORMS: [RegExp, (...parts: string[]) => Month | Fault][] = [
   // As a number, October loses its last digit.
   [/^\d{4}\.1$/, () => AMBIGUOUS],
   [
@@ -57,7 +57,7 @@ const FORMS: [RegExp, (...parts: string[]) => Month | Misread][] = [
   [/^(?:\d\d?[ -])?([a-z]{3,9})\.?[ -](?:\d\d?,? )?(\d{4}|\d\d)$/i, named],
 ];
 
-function readMonth(cell: string): Month | Misread {
+function readMonth(cell: string): Month | Fault {
   const typed = cell.normalize("NFKC");
   if (ZONED.test(typed)) return monthAt(new Date(typed));
   const date = typed.replace(TIME_OF_DAY, "");
@@ -68,8 +68,8 @@ function readMonth(cell: string): Month | Misread {
   return NOT_A_MONTH;
 }
 
-function plausible(month: Month | Misread, yearsAhead: number): Month | Misread {
-  if (month instanceof Misread) return month;
+function plausible(month: Month | Fault, yearsAhead: number): Month | Fault {
+  if (month instanceof Fault) return month;
   if (!(month >= toMonth(1900, 1))) return NOT_A_MONTH;
   return month > thisMonth() + 12 * yearsAhead ? FAR_AHEAD : month;
 }

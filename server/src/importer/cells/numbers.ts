@@ -1,16 +1,16 @@
 import { formatNumber, type Point } from "@hotel-invest/common";
-import { addingUp, type CellReader, measuredIn, Misread } from "./cell.ts";
+import { addingUp, type CellReader, measuredIn, Fault } from "./cell.ts";
 import { MULTIPLIERS, UNITS } from "./units.ts";
 
 const NUMERAL = String.raw`([-+]?(?:[1-9]\d{0,2}(?:[, ]\d{3})+|\d+)?(?:\.\d*)?)(?:e([-+]?\d{1,3}))?`;
-const NOT_A_NUMBER = new Misread("is not a number", "不是数字");
-const NEGATIVE = new Misread("is negative", "不能为负数");
-const NOT_WHOLE = new Misread("is not a whole number", "不是整数");
-const DECIMAL_COMMA = new Misread(
+const NOT_A_NUMBER = new Fault("is not a number", "不是数字");
+const NEGATIVE = new Fault("is negative", "不能为负数");
+const NOT_WHOLE = new Fault("is not a whole number", "不是整数");
+const DECIMAL_COMMA = new Fault(
   "has a decimal comma; write decimals with a point",
   "小数点写成了逗号",
 );
-const THOUSANDS_POINT = new Misread(
+const THOUSANDS_POINT = new Fault(
   "could have a decimal point or a thousands point; write it without separators",
   "无法判断句点是小数点还是千位分隔符，请去掉分隔符",
 );
@@ -40,7 +40,7 @@ function quantity({ before = "", after, shift = 0 }: Quantity): CellReader<numbe
 /** Refuses values outside 0 to `max`, which the message gives divided by `per`. */
 function upTo(max: number, read: CellReader<number>, per = 1): CellReader<number> {
   const limit = formatNumber(max / per);
-  const tooLarge = new Misread(`is more than ${limit}`, `不能大于 ${limit}`);
+  const tooLarge = new Fault(`is more than ${limit}`, `不能大于 ${limit}`);
   return (cell, exponent) => {
     const value = read(cell, exponent);
     if (typeof value !== "number") return value;
@@ -51,7 +51,7 @@ function upTo(max: number, read: CellReader<number>, per = 1): CellReader<number
 
 function refined(
   read: CellReader<number>,
-  refine: (value: number) => number | null | Misread,
+  refine: (value: number) => number | null | Fault,
 ): CellReader<number> {
   return (cell, exponent) => {
     const value = read(cell, exponent);
@@ -131,7 +131,7 @@ export const coordinatePair =
       .map((part) => degrees(part, 0));
     const [a, b] = parts;
     if (parts.length !== 2 || typeof a !== "number" || typeof b !== "number") {
-      return new Misread("is not a pair of coordinates", "不是一对经纬度");
+      return new Fault("is not a pair of coordinates", "不是一对经纬度");
     }
     return first === "lng" ? { lng: a, lat: b } : { lat: a, lng: b };
   };

@@ -1,7 +1,7 @@
 import { OTHER, OVERSEAS } from "@hotel-invest/common/market";
 import type { Geography } from "../../geo/geography.ts";
 import { englishName, shortName } from "../../geo/names.ts";
-import { type CellReader, choice, Misread, wordKey } from "./cell.ts";
+import { type CellReader, choice, Fault, wordKey } from "./cell.ts";
 
 const elsewhere = choice({
   [OVERSEAS]:
@@ -10,17 +10,17 @@ const elsewhere = choice({
   [OTHER]: "其他 其它 others",
 });
 
-const UNKNOWN = new Misread(
+const UNKNOWN = new Fault(
   "is not a mainland city's name or code, overseas or other",
   "应为内地城市的名称或代码、境外或其他",
 );
-const SEVERAL = new Misread(
+const SEVERAL = new Fault(
   "fits more than one city; give the city's Chinese name or its code",
   "对应多个城市，请写城市全称或代码",
 );
 
-function byName(areas: { names: string[]; cityCode: string }[]): Map<string, string | Misread> {
-  const cityCodes = new Map<string, string | Misread>();
+function byName(areas: { names: string[]; cityCode: string }[]): Map<string, string | Fault> {
+  const cityCodes = new Map<string, string | Fault>();
   for (const { names, cityCode } of areas) {
     for (const key of names.map(wordKey)) {
       cityCodes.set(key, (cityCodes.get(key) ?? cityCode) === cityCode ? cityCode : SEVERAL);

@@ -1,6 +1,6 @@
 import { latSchema, lngSchema } from "@hotel-invest/common";
 import { z } from "zod";
-import { type CellReader, Misread } from "./cell.ts";
+import { type CellReader, Fault } from "./cell.ts";
 
 const polygonSchema = z.array(z.array(z.tuple([lngSchema, latSchema], z.number())).min(4)).min(1);
 const geometrySchema = z.union([
@@ -17,7 +17,7 @@ export const polygons: CellReader<number[][][][]> = (cell) => {
   try {
     return geometrySchema.parse(JSON.parse(cell));
   } catch {
-    return new Misread(
+    return new Fault(
       "is not a Polygon or MultiPolygon in degrees of longitude and latitude",
       "不是以经纬度表示的 Polygon 或 MultiPolygon",
     );

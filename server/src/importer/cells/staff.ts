@@ -1,13 +1,13 @@
 /** A company's staff, as a head count or as the range that a registry gives. */
 import { LARGE_COMPANY_STAFF, SIZE_BANDS, sizeBandOf } from "@hotel-invest/common/clients";
-import { addingUp, type CellReader, measuredIn, Misread } from "./cell.ts";
+import { addingUp, type CellReader, measuredIn, Fault } from "./cell.ts";
 import { count } from "./numbers.ts";
 import { UNITS } from "./units.ts";
 
 const exactly = count(5_000_000);
 
 const BANDS = SIZE_BANDS.join(", ");
-const SPANS_BANDS = new Misread(
+const SPANS_BANDS = new Fault(
   `spans several size bands (${BANDS}), so large firms would be miscounted; give a head count such as 参保人数, empty the cell, or leave the column out with --column staff=`,
   `跨越多个规模档（${BANDS}），会使大型企业的统计出错；请改填具体人数（如参保人数）、清空该格，或不导入此列`,
 );
@@ -22,7 +22,7 @@ const RANGES: [RegExp, (first: number, second: number) => [number, number]][] = 
 /** Users see only a size band, so the start of a range can stand for it if both ends share one. */
 const countOrRange: CellReader<number> = (cell, exponent) => {
   const exact = exactly(cell, exponent);
-  if (!(exact instanceof Misread) || exponent !== 0) return exact;
+  if (!(exact instanceof Fault) || exponent !== 0) return exact;
   const typed = cell.normalize("NFKC").replace(/[ ,人]/g, "");
   for (const [pattern, ends] of RANGES) {
     const match = pattern.exec(typed);

@@ -1,7 +1,7 @@
 /** The closed lists, as Chinese booking sites, map services and hotel systems spell them. */
 import { type Tier, TIERS } from "@hotel-invest/common";
 import type { GUEST_VALUES, GuestDim, PlaceKind } from "@hotel-invest/common/market";
-import { type CellReader, choice, Misread } from "./cell.ts";
+import { type CellReader, choice, Fault } from "./cell.ts";
 
 const tierWord = choice<Tier>({
   economy: "经济 快捷 经济连锁 平价 budget",
@@ -65,7 +65,7 @@ const yesOrNo = choice({
 
 export const flag: CellReader<boolean> = (cell) => {
   const answer = yesOrNo(cell.replace(/\.0$/, ""), 0);
-  return answer instanceof Misread ? answer : answer === "yes";
+  return answer instanceof Fault ? answer : answer === "yes";
 };
 
 export const guestDim = choice<GuestDim>({

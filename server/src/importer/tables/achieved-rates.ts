@@ -3,7 +3,7 @@ import { sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { nameList } from "../../db/sql-parts.ts";
 import { hotelMonths } from "../../market/market.table.ts";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 import type { Check } from "./table-spec.ts";
 
 /** A true list price is within ¥1 of the achieved rate in a few rows of a hundred. */
@@ -16,7 +16,7 @@ export function achievedRateCheck(field: string): Check {
   const isRateOf = (nights: SQL): SQL =>
     sql`abs(${price}::bigint * ${nights} - revenue) < 100::bigint * ${nights}`;
   return {
-    fault: new Misread(
+    fault: new Fault(
       `looks like the achieved rate, which is confidential: this file's prices, or this hotel's, often equal room revenue ÷ nights sold. Prices are shown to users, so give public ones, or leave the column out with --column ${column}=`,
       "疑似平均房价（保密数据）：该文件或该酒店的价格多处等于客房收入 ÷ 已售间夜。价格会向用户公开，请填写公开的挂牌价，或不导入该列",
       field,

@@ -11,7 +11,7 @@ import { blocks } from "../../market/blocks.table.ts";
 import { boundaries, companies, hotels, places, population } from "../../market/market.table.ts";
 import { onlyColumns, prepareChanges } from "../../market/store/changes.ts";
 import { areaCode } from "../cells/area-code.ts";
-import { Misread, text } from "../cells/cell.ts";
+import { Fault, text } from "../cells/cell.ts";
 import { polygons } from "../cells/polygons.ts";
 import { required } from "../fields.ts";
 import type { Known } from "./matching.ts";
@@ -19,7 +19,7 @@ import { eachStored } from "./stored-rows.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
 const LOCATED_TABLES = [hotels, places, companies, population, blocks];
-const PROVINCE = new Misread(
+const PROVINCE = new Fault(
   "is a province; give its districts",
   "是省级代码，请提供区县边界",
   "code",

@@ -2,7 +2,7 @@
 import { sql } from "drizzle-orm";
 import { DAYS_IN_MONTH } from "../../market/blocks/block-sums.ts";
 import { hotels } from "../../market/market.table.ts";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 import type { Check } from "./table-spec.ts";
 
 /** With room for extra beds, and for a room that is let twice in a day. */
@@ -20,7 +20,7 @@ const WHOLE_MONTHS = sql`staged join ${hotels} hotel on hotel.id = hotel_id
 
 export const DAY_CHECKS: Check[] = [
   {
-    fault: new Misread(
+    fault: new Fault(
       "looks like one day's, as nearly all of this file's rows are no more than their hotels could sell in a day. Give each month's totals; if these are, give the month's nights available too",
       "疑似单日数据：该文件几乎每一行都不超过酒店一天可售的间夜。请填写整月合计；若确为整月数据，请同时提供当月的可售间夜",
       "sold",
@@ -35,7 +35,7 @@ export const DAY_CHECKS: Check[] = [
         )) >= greatest(${MIN_DAY_ROWS}, 0.8 * count(*)))`,
   },
   {
-    fault: new Misread(
+    fault: new Fault(
       "is about the hotel's room count, so the row is one day's. Give the month's totals, with nights available as rooms × days",
       "与酒店的客房数相当，该行是单日数据。请填写整月合计，可售间夜为客房数 × 天数",
       "available",

@@ -1,14 +1,14 @@
 /** Figures that read well but can't be what they seem. Once in a released sum, they would stay. */
 import { type Month, monthAt, yearOf } from "@hotel-invest/common";
 import { COST_CATEGORIES } from "@hotel-invest/common/market";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 
-const MONTH_NOT_OVER = new Misread(
+const MONTH_NOT_OVER = new Fault(
   "has not ended in China, so its totals are partial; import them once it has. Until then, a row may give only prices",
   "该月尚未结束，数据不完整，请在月底之后导入；此前只能导入价格",
   "month",
 );
-const YEAR_NOT_OVER = new Misread(
+const YEAR_NOT_OVER = new Fault(
   "has not ended in China, so its guests are those of part of a year; import them once it has",
   "该年尚未结束，客源数据不完整，请在年底之后导入",
   "year",
@@ -16,7 +16,7 @@ const YEAR_NOT_OVER = new Misread(
 
 const hasEnded = (month: Month): boolean => month < monthAt(new Date());
 
-export const guestYearFault = (year: number): Misread | undefined =>
+export const guestYearFault = (year: number): Fault | undefined =>
   year < yearOf(monthAt(new Date())) ? undefined : YEAR_NOT_OVER;
 
 /** Outside these, revenue is in another unit than its header says. */
@@ -24,18 +24,18 @@ const NIGHT_CENTS = { min: 5_00, max: 20_000_00 };
 const MONTH_CENTS = { min: 500_00, max: 200_000_000_00 };
 
 const REVENUE_FAULTS = {
-  noRevenue: new Misread(
+  noRevenue: new Fault(
     "is needed beside nights sold",
     "填了已售间夜就必须填客房收入",
     "roomRevenue",
   ),
-  noNights: new Misread("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
-  tooLittle: new Misread(
+  noNights: new Fault("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
+  tooLittle: new Fault(
     "comes to under ¥5 a night; if it is in 万, end the header with (万元)",
     "折合每间夜不足 5 元；若单位是万元，请在表头注明“(万元)”",
     "roomRevenue",
   ),
-  tooMuch: new Misread(
+  tooMuch: new Fault(
     "comes to over ¥20,000 a night; if it is in yuan, take the unit, such as (万元), out of the header",
     "折合每间夜超过 2 万元；若单位是元，请删去表头中的“(万元)”等单位",
     "roomRevenue",
@@ -47,7 +47,7 @@ const MONTH_TOTALS = ["sold", "roomRevenue", "available", "hourlySold", "newRevi
 
 type MonthFigures = { month: Month } & Partial<Record<(typeof MONTH_TOTALS)[number], number>>;
 
-export function monthFault(values: MonthFigures): Misread | undefined {
+export function monthFault(values: MonthFigures): Fault | undefined {
   const { month, sold, roomRevenue, hourlySold = 0 } = values;
   const hasTotals = MONTH_TOTALS.some((total) => values[total] !== undefined);
   if (hasTotals && !hasEnded(month)) return MONTH_NOT_OVER;
@@ -59,21 +59,21 @@ export function monthFault(values: MonthFigures): Misread | undefined {
 }
 
 const COST_FAULTS = {
-  tooLittle: new Misread(
+  tooLittle: new Fault(
     "is under ¥500; if it is in 万, end the header with (万元)",
     "不足 500 元；若单位是万元，请在表头注明“(万元)”",
     "revenue",
   ),
-  tooMuch: new Misread(
+  tooMuch: new Fault(
     "is too much for this hotel's month; if it is in yuan, take the unit, such as (万元), out of the header",
     "远超该酒店一个月的合理金额；若单位是元，请删去表头中的“(万元)”等单位",
     "revenue",
   ),
-  aShare: new Misread(
+  aShare: new Fault(
     "is under ¥1; give the amount, not its share of revenue",
     "不足 1 元；请填写金额，而不是占收入的比例",
   ),
-  tooSmall: new Misread(
+  tooSmall: new Fault(
     "is under a thousandth of revenue; give the amount, not a percentage, and if it is in 万, end the header with (万元)",
     "不足收入的千分之一；请填写金额而不是百分比，若单位是万元，请在表头注明“(万元)”",
   ),
@@ -89,7 +89,7 @@ type Costs = { month: Month; revenue: number } & Partial<
   Record<(typeof COST_CATEGORIES)[number], number>
 >;
 
-export function costFault(values: Costs): Misread | undefined {
+export function costFault(values: Costs): Fault | undefined {
   const { month, revenue } = values;
   if (!hasEnded(month)) return MONTH_NOT_OVER;
   if (revenue > 0 && revenue < MONTH_CENTS.min) return COST_FAULTS.tooLittle;

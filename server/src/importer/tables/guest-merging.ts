@@ -7,7 +7,7 @@ import type { Database } from "../../db/database.ts";
 import { guests } from "../../market/market.table.ts";
 import { removeRows } from "../../market/store/changes.ts";
 import type { Journal } from "../../market/store/journal.ts";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 import type { Check, ImportContext } from "./table-spec.ts";
 
 const VALUE = sql`hotel_id, year, dim, value`;
@@ -42,7 +42,7 @@ const linesOf = (values: SQL): SQL => sql`select line from staged where (${VALUE
 
 export const SPELLING_CHECKS: Check[] = [
   {
-    fault: new Misread(
+    fault: new Fault(
       "would count nights twice, since the file gives both OTA and its platforms for this hotel and year; keep the total or the platforms",
       "同一酒店同一年份既有 OTA 合计又有各平台，会重复计数；请只保留合计或各平台",
       "value",
@@ -52,7 +52,7 @@ export const SPELLING_CHECKS: Check[] = [
         group by ${VALUE} having count(distinct is_part) > 1`),
   },
   {
-    fault: new Misread(
+    fault: new Fault(
       "may overlap nights that an earlier import gave under another name, as 美团 does OTA, or 昆山 苏州. Give the earlier rows again in this file, with 0 nights for any that no longer count",
       "可能与此前以其他名称导入的间夜重叠（如美团与 OTA、昆山与苏州）。请在本文件中一并列出此前的行，不再计入的填 0",
       "value",

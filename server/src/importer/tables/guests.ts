@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { guests } from "../../market/market.table.ts";
 import { prepareChanges } from "../../market/store/changes.ts";
-import { EMPTY_CELL, Misread, text } from "../cells/cell.ts";
+import { EMPTY_CELL, Fault, text } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
 import { originReader } from "../cells/origins.ts";
 import { GUEST_VALUE_READERS, guestDim } from "../cells/words.ts";
@@ -28,7 +28,7 @@ export const guestsSpec = tableSpec({
       const fault = guestYearFault(values.year);
       if (fault) return fault;
       const value = readers[values.dim](values.value, 0) ?? EMPTY_CELL;
-      if (value instanceof Misread) return value.blaming("value");
+      if (value instanceof Fault) return value.blaming("value");
       return { ...values, value, ...spellingOf(values.value, value, context.geography) };
     });
   },

@@ -4,7 +4,7 @@ import { sql, type SQL } from "drizzle-orm";
 import { hotels, storedNameKey } from "../../market/market.table.ts";
 import { firstFreeId } from "../../market/store/ids.ts";
 import { hotelIds } from "../../market/store/imports.table.ts";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
 import { lookUpIn } from "./stored-rows.ts";
 import type { ImportContext, StagedRow } from "./table-spec.ts";
@@ -15,7 +15,7 @@ const SAME_NAME_AND_ID_KM = 5;
 const ROW_NUMBER = /^\d{1,5}$/;
 const LIKE_NAME_KM = 1;
 
-const MOVED_AND_RENAMED = new Misread(
+const MOVED_AND_RENAMED = new Fault(
   "is the id of a stored hotel nearby, but both name and position differ. To correct that hotel, change them in separate imports; for another hotel, give another id or none",
   "附近已有酒店使用此 ID，但名称和位置都不同。如需更正，请分两次导入，分别修改名称和位置；若是另一家酒店，请改用其他 ID 或留空",
   "sourceId",
@@ -39,7 +39,7 @@ interface Named {
 interface HotelMatcher {
   /** Must have been given a row before `idOf` is. */
   lookUp(batch: Named[]): Promise<void>;
-  idOf(point: Point, row: Named): number | Misread;
+  idOf(point: Point, row: Named): number | Fault;
 }
 
 /**
@@ -76,7 +76,7 @@ export async function hotelMatcher(context: ImportContext): Promise<HotelMatcher
     });
   }
 
-  function idOf(point: Point, { name, sourceId }: Named): number | Misread {
+  function idOf(point: Point, { name, sourceId }: Named): number | Fault {
     const key = nameKey(name);
     const sameId = (km: number): Known[] => (sourceId ? byId.within(sourceId, point, km) : []);
     const same =
@@ -98,13 +98,13 @@ interface Found {
   city: string;
 }
 
-const UNKNOWN_ID = new Misread(
+const UNKNOWN_ID = new Fault(
   "is not the id of any imported hotel; import the hotels first, with their id column",
   "没有这个 ID 的酒店，请先导入带 ID 列的酒店表",
   "hotelId",
 );
 
-function ambiguousId(sources: string[]): Misread {
+function ambiguousId(sources: string[]): Fault {
   const names = [...new Set(sources)].sort();
   const [en, zh] =
     names.length > 1
@@ -113,7 +113,7 @@ function ambiguousId(sources: string[]): Misread {
           `请在“数据来源”中填写：${names.join("、")}之一`,
         ]
       : [`the source ${names[0]} gave it to each`, `来源“${names[0]}”中此 ID 不唯一`];
-  return new Misread(`fits more than one hotel; ${en}`, `对应多家酒店，${zh}`, "hotelId");
+  return new Fault(`fits more than one hotel; ${en}`, `对应多家酒店，${zh}`, "hotelId");
 }
 
 type Owner = Found & { source: string };
@@ -121,7 +121,7 @@ type Owner = Found & { source: string };
 const areOne = (owners: Owner[]): boolean =>
   owners.length > 0 && owners.every(({ hotelId }) => hotelId === owners[0].hotelId);
 
-function theOneMeant(owners: Owner[] | undefined, source?: string): Found | Misread {
+function theOneMeant(owners: Owner[] | undefined, source?: string): Found | Fault {
   if (!owners) return UNKNOWN_ID;
   const fitting = areOne(owners) ? owners : owners.filter((owner) => owner.source === source);
   if (!areOne(fitting)) return ambiguousId(owners.map((owner) => owner.source));
@@ -131,8 +131,8 @@ function theOneMeant(owners: Owner[] | undefined, source?: string): Found | Misr
 /** Makes the rows of a table that names its hotels by `hotel_id`, of values that `check` has passed. */
 export function rowsOfHotels<Values extends { hotelId: string }>(
   context: ImportContext,
-  check: (values: Values) => object | Misread = (values) => values,
-): (batch: Values[]) => Promise<(StagedRow | Misread)[]> {
+  check: (values: Values) => object | Fault = (values) => values,
+): (batch: Values[]) => Promise<(StagedRow | Fault)[]> {
   const bySourceId = new Map<string, Owner[]>();
   const lookUpIds = lookUpIn<{ id: number; city: string; source: string }>(
     context.db,
@@ -146,9 +146,9 @@ export function rowsOfHotels<Values extends { hotelId: string }>(
     await lookUpIds(batch.map(({ hotelId }) => hotelId));
     return batch.map((values) => {
       const row = check(values);
-      if (row instanceof Misread) return row;
+      if (row instanceof Fault) return row;
       const hotel = theOneMeant(bySourceId.get(values.hotelId), context.source);
-      return hotel instanceof Misread ? hotel : Object.assign(row, hotel);
+      return hotel instanceof Fault ? hotel : Object.assign(row, hotel);
     });
   };
 }

@@ -2,7 +2,7 @@ import { sql, type SQL } from "drizzle-orm";
 import { availableNights } from "../../market/blocks/block-sums.ts";
 import { hotelMonths, hotels } from "../../market/market.table.ts";
 import { onlyColumns, prepareChanges } from "../../market/store/changes.ts";
-import { Misread, wordKey } from "../cells/cell.ts";
+import { Fault, wordKey } from "../cells/cell.ts";
 import { amount, count, price } from "../cells/numbers.ts";
 import { optional } from "../fields.ts";
 import { achievedRateCheck } from "./achieved-rates.ts";
@@ -109,7 +109,7 @@ export const hotelMonthsSpec = tableSpec({
     ...["listPrice", "weekendPrice", "holidayPrice"].map(achievedRateCheck),
     ...DAY_CHECKS,
     {
-      fault: new Misread(
+      fault: new Fault(
         "is more than the nights available (by default, the hotel's rooms × the month's days)",
         "超过可售间夜（默认为客房数 × 当月天数）",
         "sold",
@@ -117,7 +117,7 @@ export const hotelMonthsSpec = tableSpec({
       lines: monthsWhere(sql`sold > nights`),
     },
     {
-      fault: new Misread(
+      fault: new Fault(
         "needs the nights available: give that column, or import the hotel's room count",
         "缺少可售间夜：请提供该列，或先导入酒店的客房数",
         "sold",

@@ -5,7 +5,7 @@ import { hotelMonths, hotels } from "../../market/market.table.ts";
 import { changesTo, onlyColumns, prepareChanges, removeRows } from "../../market/store/changes.ts";
 import { hotelIds, hotelSightings } from "../../market/store/imports.table.ts";
 import { recogniseChain } from "../brands/recognise-chain.ts";
-import { identifier, Misread, text } from "../cells/cell.ts";
+import { identifier, Fault, text } from "../cells/cell.ts";
 import { eventMonth } from "../cells/dates.ts";
 import { count, price, rating, zeroIsUnknown } from "../cells/numbers.ts";
 import { hotelKind, hotelStatus, tier } from "../cells/words.ts";
@@ -27,7 +27,7 @@ export const LIST_PRICE = optional(
 export const medianPrice = (column: string): SQL =>
   sql.raw(`round(percentile_cont(0.5) within group (order by ${column}))`);
 
-const CLOSED_FIRST = new Misread("is before the hotel opened", "早于开业时间", "closed");
+const CLOSED_FIRST = new Fault("is before the hotel opened", "早于开业时间", "closed");
 
 const fields = {
   sourceId: optional(
@@ -154,11 +154,11 @@ export const hotelsSpec = tableSpec({
       const brandEstimated = !file.has("brand");
       return batch.map((values) => {
         const placed = place(values, context);
-        if (placed instanceof Misread) return placed;
+        if (placed instanceof Fault) return placed;
         const { name, opened, closed } = values;
         if (opened && closed && closed < opened) return CLOSED_FIRST;
         const id = matcher.idOf(placed, values);
-        if (id instanceof Misread) return id;
+        if (id instanceof Fault) return id;
         const brand = brandEstimated ? recogniseChain(name)?.name : values.brand;
         return Object.assign(values, placed, {
           id,

@@ -6,7 +6,7 @@ import { guestsSpec } from "./guests.ts";
 import { hotelMonthsSpec } from "./hotel-months.ts";
 import { hotelsSpec } from "./hotels.ts";
 import { populationSpec } from "./population.ts";
-import { companiesSpec, placesSpec } from "./sites.ts";
+import { companiesSpec, placesSpec } from "./surroundings.ts";
 import type { TableSpec } from "./table-spec.ts";
 
 export const TABLE_SPECS: Record<MarketTable, TableSpec> = {

@@ -4,7 +4,7 @@ import { sql } from "drizzle-orm";
 import { CellGrid } from "../../market/cell-grid.ts";
 import { population } from "../../market/market.table.ts";
 import { firstFreeId } from "../../market/store/ids.ts";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 import { type LookUp, lookUpIn } from "./stored-rows.ts";
 import type { ImportContext } from "./table-spec.ts";
 
@@ -25,10 +25,10 @@ type StoredCell = Counted & Point & { id: number };
 interface AreaMatcher {
   /** Must have been given a row's city before `idOf` is given the row. */
   lookUpCities: LookUp;
-  idOf(row: Counted): number | Misread;
+  idOf(row: Counted): number | Fault;
 }
 
-const OVERLAPS = new Misread(
+const OVERLAPS = new Fault(
   "lies in a stored cell of the same year that has another centre, so its people would count twice. Give the stored centres, or undo that import first",
   "落在同一年份已有的网格内，但中心点不同，会重复计数。请使用已有网格的中心点，或先撤销那次导入",
   "position",
@@ -70,7 +70,7 @@ export async function areaMatcher({ db, stored }: ImportContext): Promise<AreaMa
   );
   let nextId = await firstFreeId(db, population);
 
-  function idOf(row: Counted): number | Misread {
+  function idOf(row: Counted): number | Fault {
     const { lat, lng } = row;
     if (lat === null || lng === null) {
       const id = districtIds.get(districtKey(row)) ?? nextId++;

@@ -5,7 +5,7 @@ import type { Geography } from "../../geo/geography.ts";
 import { population } from "../../market/market.table.ts";
 import { prepareChanges } from "../../market/store/changes.ts";
 import { areaCode } from "../cells/area-code.ts";
-import { Misread } from "../cells/cell.ts";
+import { Fault } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
 import { headCount } from "../cells/numbers.ts";
 import { type Field, optional, required, type ValuesOf } from "../fields.ts";
@@ -17,14 +17,14 @@ import { firstOf, type ImportContext, tableSpec } from "./table-spec.ts";
 const ageBand = (band: string, example: string): Field<number, false> =>
   optional(`age_${band.replace("-", "_")} ${band}岁 ${band}岁人口 ${band}`, headCount, example);
 
-const NO_CITY = new Misread("is in no mainland city", "不属于任何内地城市", "districtCode");
-const WHOLE_CITY = new Misread(
+const NO_CITY = new Fault("is in no mainland city", "不属于任何内地城市", "districtCode");
+const WHOLE_CITY = new Fault(
   "is a whole city, which would count its districts twice",
   "是整个城市，会与其区县重复计数",
   "districtCode",
 );
 
-function wholeDistrict(districtCode: string, geography: Geography): Area | Misread {
+function wholeDistrict(districtCode: string, geography: Geography): Area | Fault {
   const city = geography.cityOf(districtCode);
   if (!city) return NO_CITY;
   const hasDistricts = city.districts.some(({ code }) => code !== city.code);
@@ -35,7 +35,7 @@ function wholeDistrict(districtCode: string, geography: Geography): Area | Misre
 function areaOf(
   values: ValuesOf<typeof POSITION_FIELDS> & { districtCode?: string; residents?: number },
   context: ImportContext,
-): Area | Misread {
+): Area | Fault {
   const { lat, lng, lngLat, latLng, districtCode, residents } = values;
   return districtCode && (lat ?? lng ?? lngLat ?? latLng) === undefined
     ? (districtFault(districtCode, residents) ?? wholeDistrict(districtCode, context.geography))
@@ -93,14 +93,12 @@ export const populationSpec = tableSpec({
     const { lookUpCities, idOf } = await areaMatcher(context);
     return async (batch) => {
       const areas = batch.map((values) => areaOf(values, context));
-      await lookUpCities(
-        areas.map((area) => (area instanceof Misread ? undefined : area.cityCode)),
-      );
+      await lookUpCities(areas.map((area) => (area instanceof Fault ? undefined : area.cityCode)));
       return areas.map((area, at) => {
-        if (area instanceof Misread) return area;
+        if (area instanceof Fault) return area;
         const row = Object.assign(batch[at], area, { city: area.cityCode });
         const id = idOf(row);
-        return id instanceof Misread ? id : Object.assign(row, { id });
+        return id instanceof Fault ? id : Object.assign(row, { id });
       });
     };
   },

@@ -1,5 +1,5 @@
 import { type Point, toGcj02 } from "@hotel-invest/common";
-import { EMPTY_CELL, Misread } from "../cells/cell.ts";
+import { EMPTY_CELL, Fault } from "../cells/cell.ts";
 import { coordinatePair, degrees } from "../cells/numbers.ts";
 import { optional, type ValuesOf } from "../fields.ts";
 import type { ImportContext } from "./table-spec.ts";
@@ -32,8 +32,8 @@ export interface Placed extends Point {
   city: string;
 }
 
-const SWAPPED = new Misread("has latitude and longitude swapped", "经度和纬度写反了", "position");
-const OUTSIDE = new Misread(
+const SWAPPED = new Fault("has latitude and longitude swapped", "经度和纬度写反了", "position");
+const OUTSIDE = new Fault(
   "is outside mainland China's districts",
   "不在中国内地的行政区范围内",
   "position",
@@ -45,7 +45,7 @@ const rounded = (degree: number): number => Math.round(degree * 1e6) / 1e6;
 export function place(
   { lat, lng, lngLat, latLng }: ValuesOf<typeof POSITION_FIELDS>,
   { geography, datum }: ImportContext,
-): Placed | Misread {
+): Placed | Fault {
   const given = lat !== undefined && lng !== undefined ? { lat, lng } : (lngLat ?? latLng);
   if (!given) return EMPTY_CELL.blaming(lat === undefined ? "lat" : "lng");
   const onEarth = Math.abs(given.lat) <= 90 && Math.abs(given.lng) <= 180;

@@ -9,7 +9,7 @@ import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
 import type { Workspace } from "../../market/store/changes.ts";
 import type { Journal } from "../../market/store/journal.ts";
-import type { Misread } from "../cells/cell.ts";
+import type { Fault } from "../cells/cell.ts";
 import type { Fields, ValuesOf } from "../fields.ts";
 
 export interface ImportContext extends Workspace {
@@ -43,7 +43,7 @@ export const firstOf = (column: string): SQL =>
   sql.raw(`(array_agg("${column}" order by line) filter (where "${column}" is not null))[1]`);
 
 export interface Check {
-  fault: Misread;
+  fault: Fault;
   lines(context: ImportContext): SQL;
 }
 
@@ -71,7 +71,7 @@ export interface TableSpec<Declared extends Fields = Fields> {
 export type RowMaker<Declared extends Fields> = (
   batch: ValuesOf<Declared>[],
   file: FileContext,
-) => Promise<(StagedRow | Misread)[]>;
+) => Promise<(StagedRow | Fault)[]>;
 
 /** Checks a spec against its own fields, then forgets them, so that all specs have one type. */
 export const tableSpec = <Declared extends Fields>(spec: TableSpec<Declared>): TableSpec =>

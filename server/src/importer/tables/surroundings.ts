@@ -3,7 +3,7 @@ import type { PlaceKind } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import { companies, places, storedNameKey } from "../../market/market.table.ts";
 import { firstFreeId } from "../../market/store/ids.ts";
-import { Misread, text } from "../cells/cell.ts";
+import { Fault, text } from "../cells/cell.ts";
 import { size } from "../cells/numbers.ts";
 import { staffCount } from "../cells/staff.ts";
 import { flag, placeKind } from "../cells/words.ts";
@@ -15,7 +15,7 @@ import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
 import { lookUpIn } from "./stored-rows.ts";
 import { type ImportContext, type StagedRow, tableSpec } from "./table-spec.ts";
 
-type Site = ValuesOf<typeof POSITION_FIELDS> & {
+type NamedPoint = ValuesOf<typeof POSITION_FIELDS> & {
   name: string;
   kind?: PlaceKind;
   size?: number;
@@ -23,17 +23,17 @@ type Site = ValuesOf<typeof POSITION_FIELDS> & {
 };
 
 /** Each row is also given the `constants`. */
-async function siteMaker(
+async function pointMaker(
   context: ImportContext,
   table: typeof places | typeof companies,
   constants: object = {},
-): Promise<(batch: Site[]) => Promise<(StagedRow | Misread)[]>> {
+): Promise<(batch: NamedPoint[]) => Promise<(StagedRow | Fault)[]>> {
   const index = new NearbyIndex();
   const storedNames = new Set<string>();
   const lookUpNames = lookUpIn<Known & { kind: string }>(
     context.db,
     sql`select ${storedNameKey(sql`name`)} as key, id, lat, lng,
-      ${table === places ? sql`kind` : sql`''`} as kind from ${context.stored(table)} site`,
+      ${table === places ? sql`kind` : sql`''`} as kind from ${context.stored(table)} kept`,
     (stored) => {
       index.add(`${stored.kind} ${stored.key}`, stored);
       storedNames.add(stored.key);
@@ -47,7 +47,7 @@ async function siteMaker(
       const fault = values.kind && placeFault(values.kind, values.size);
       if (fault) return fault;
       const placed = place(values, context);
-      if (placed instanceof Misread) {
+      if (placed instanceof Fault) {
         // A dissolved firm needs a position only to be told from a stored one.
         return values.gone && !storedNames.has(names[at]) ? { id: nextId++, gone: true } : placed;
       }
@@ -69,7 +69,7 @@ export const placesSpec = tableSpec({
     planned: optional("planned 规划中 是否规划 规划", flag, "否"),
   },
   needsOneOf: POSITION_FORMS,
-  rowMaker: (context) => siteMaker(context, places, { approximate: false }),
+  rowMaker: (context) => pointMaker(context, places, { approximate: false }),
   collapses: [{ by: ["id"] }],
 });
 
@@ -90,7 +90,7 @@ export const companiesSpec = tableSpec({
     gone: optional("status 登记状态 经营状态 企业状态", isDissolved),
   },
   needsOneOf: POSITION_FORMS,
-  rowMaker: (context) => siteMaker(context, companies),
+  rowMaker: (context) => pointMaker(context, companies),
   // A firm may be registered again under its old name.
   collapses: [{ by: ["id"], combine: { gone: sql`bool_and(gone is true)` } }],
   prepare: prepareCompanies,
