@@ -36,36 +36,25 @@ export function wasOpenIn(
   return hotel.status === "open" || (hotel.closed ?? 0) > month;
 }
 
+// Many times as fast as `flat`.
+const joined = <Item>(lists: Item[][]): Item[] => ([] as Item[]).concat(...lists);
+
 export function nearestFirst(found: Found<Hotel>[]): HotelList {
-  const hotels: Hotel[] = [];
-  for (const { among, rows } of found) {
-    for (let at = 0; at < rows.length; at++) hotels.push(among[rows[at]]);
-  }
-  const km = ([] as number[]).concat(...found.map((part) => part.km));
-  // Distance and position packed in one number, because only a sort with no comparator is quick.
-  const keys = new Float64Array(km.length);
-  for (let at = 0; at < km.length; at++) keys[at] = Math.round(km[at] * 1e8) * km.length + at;
-  keys.sort();
-  const sorted: HotelList = { hotels: [], km: [] };
-  for (let rank = 0; rank < keys.length; rank++) {
-    const at = keys[rank] - Math.floor(keys[rank] / km.length) * km.length;
-    sorted.hotels.push(hotels[at]);
-    sorted.km.push(km[at]);
-  }
-  return sorted;
+  const hotels = joined(found.map(({ among, rows }) => rows.map((row) => among[row])));
+  const km = joined(found.map((part) => part.km));
+  const order = km.map((_, at) => at).sort((a, b) => km[a] - km[b]);
+  return { hotels: order.map((at) => hotels[at]), km: order.map((at) => km[at]) };
 }
 
 /** Whole blocks only: those centred in the circle whose members all lie within twice its radius. */
 export function blocksInCircle(snapshots: CitySnapshot[], circle: Circle): Block[] {
   const reach = 2 * circle.radiusKm;
-  return ([] as Block[])
-    .concat(...snapshots.map(({ blocks }) => blocks.within(circle, circle.radiusKm)))
-    .filter(
-      (block) =>
-        // Most blocks are so compact that their spread settles it.
-        block.spreadKm <= circle.radiusKm ||
-        block.members.every((member) => !member || distanceKm(circle, member) <= reach),
-    );
+  return joined(snapshots.map(({ blocks }) => blocks.within(circle, circle.radiusKm))).filter(
+    (block) =>
+      // Most blocks are so compact that their spread settles it.
+      block.spreadKm <= circle.radiusKm ||
+      block.members.every((member) => !member || distanceKm(circle, member) <= reach),
+  );
 }
 
 export const blocksInDistrict = (city: CitySnapshot, districtCode: string): Block[] =>
@@ -94,7 +83,7 @@ export function circleArea(city: CitySnapshot, snapshots: CitySnapshot[], circle
 }
 
 const everyOne = ({ items }: Located<Hotel>): HotelSet =>
-  HotelSet.of([{ among: items, rows: Int32Array.from(items.keys()) }]);
+  HotelSet.of([{ among: items, rows: [...items.keys()] }]);
 
 export const cityArea = (city: CitySnapshot): Area => ({
   city,
@@ -115,5 +104,5 @@ export function itemsIn<Item extends Point>(
     if (!located) return [];
     return circle ? located.within(circle, circle.radiusKm) : located.items;
   });
-  return ([] as Item[]).concat(...parts);
+  return joined(parts);
 }

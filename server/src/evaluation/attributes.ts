@@ -7,7 +7,6 @@ const FRESH_UNDER_MONTHS = 3 * 12;
 export const ROOMS = numberColumn((hotel) => hotel.rooms);
 export const PRICE = numberColumn((hotel) => hotel.price);
 
-/** Only for open hotels, which are the first rows of their city's prices. */
 export const priceIn = monthly((month) =>
   packedColumn(([first]) => first.prices.in(month) ?? new Int32Array(0)),
 );

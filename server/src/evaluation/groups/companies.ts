@@ -23,7 +23,7 @@ export function companies({ city, snapshots, circle }: Area): Readings<(typeof I
   let large = 0;
   const byIndustry = new Map<string, number>();
   for (const { index, staff, industries } of snapshots.map((snapshot) => snapshot.companies)) {
-    const rows = circle ? index.search(circle, circle.radiusKm).rows : staff.map((_, row) => row);
+    const rows = circle ? index.search(circle, circle.radiusKm) : staff.map((_, row) => row);
     count += rows.length;
     for (let at = 0; at < rows.length; at++) {
       const row = rows[at];

@@ -74,9 +74,7 @@ export function demand(
 
   function dining(): Reading {
     if (!circle) return blank("not_applicable");
-    const count = sum(
-      snapshots.map(({ dining }) => dining.search(circle, DINING_REACH_KM).rows.length),
-    );
+    const count = sum(snapshots.map(({ dining }) => dining.search(circle, DINING_REACH_KM).length));
     return countOf(count, city.dining.size > 0);
   }
 

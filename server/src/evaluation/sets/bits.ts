@@ -1,5 +1,4 @@
 /** Rows as bits, 32 to a word. `| 0` keeps V8 from checking each sum for overflow. */
-import { zeros } from "../../market/snapshot/zeros.ts";
 
 /** Some of a list's rows. `words` covers the list, and only those from `from` up to `to` have any. */
 export interface Bits {
@@ -28,15 +27,15 @@ export function countIn({ words, from, to }: Bits, masks: Int32Array, start: num
 }
 
 /** `rows` ascend, and there is at least one. */
-export function bitsAt(rows: Int32Array, listLength: number): Bits {
-  const words = zeros(wordsFor(listLength));
+export function bitsAt(rows: number[], listLength: number): Bits {
+  const words = new Int32Array(wordsFor(listLength));
   for (let at = 0; at < rows.length; at++) words[rows[at] >> 5] |= 1 << rows[at];
   return { words, from: rows[0] >> 5, to: (rows[rows.length - 1] >> 5) + 1, count: rows.length };
 }
 
 /** Those that are in `mask`, or with `flip` -1 those that aren't. */
 export function masked({ words, from, to }: Bits, mask: Int32Array, flip = 0): Bits {
-  const kept = zeros(words.length);
+  const kept = new Int32Array(words.length);
   let count = 0;
   for (let at = from; at < to; at++) {
     kept[at] = words[at] & (mask[at] ^ flip);
@@ -46,11 +45,11 @@ export function masked({ words, from, to }: Bits, mask: Int32Array, flip = 0): B
 }
 
 /** Ascending. */
-export function rowsOf({ words, from, to, count }: Bits): Int32Array {
-  const rows = zeros(count);
-  for (let at = from, next = 0; at < to; at++) {
+export function rowsOf({ words, from, to }: Bits): number[] {
+  const rows: number[] = [];
+  for (let at = from; at < to; at++) {
     for (let set = words[at]; set !== 0; set &= (set - 1) | 0) {
-      rows[next++] = (at << 5) | lowestBit(set);
+      rows.push((at << 5) | lowestBit(set));
     }
   }
   return rows;

@@ -25,7 +25,7 @@ const cities = fc
 
 const setOf = (lists, keep) =>
   HotelSet.of(
-    lists.map((among) => ({ among, rows: Int32Array.from(among.filter(keep), ({ row }) => row) })),
+    lists.map((among) => ({ among, rows: Array.from(among.filter(keep), ({ row }) => row) })),
   );
 const membersOf = (set) =>
   set.byList().flatMap(({ among, rows }) => [...rows].map((row) => among[row]));

@@ -8,7 +8,7 @@ import { quantileOf, type ChosenValues, type Quantile } from "./quantile.ts";
 /** Positions in one of a snapshot's lists of hotels, ascending. */
 export interface HotelRows {
   among: Hotel[];
-  rows: Int32Array;
+  rows: number[];
 }
 
 export interface Sum {
@@ -21,10 +21,10 @@ interface Part {
   among: Hotel[];
   chosen: Bits;
   /** The same as positions, once they have been asked for. */
-  rows: Int32Array | null;
+  rows: number[] | null;
 }
 
-const rowsIn = (part: Part): Int32Array => (part.rows ??= rowsOf(part.chosen));
+const rowsIn = (part: Part): number[] => (part.rows ??= rowsOf(part.chosen));
 
 export class HotelSet {
   readonly size: number = 0;
@@ -72,7 +72,6 @@ export class HotelSet {
     });
   }
 
-  /** Only open hotels are found, since only their `row` is their position in a list. */
   has(hotel: Hotel): boolean {
     const { row } = hotel;
     for (const { among, chosen } of this.parts) {

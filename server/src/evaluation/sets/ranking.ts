@@ -1,4 +1,7 @@
-/** One figure of a list's rows in order, with marks that let a search among some of them skip ahead. */
+/**
+ * A column's rows sorted by value, so that a median of some of them needs no sorting. At evenly
+ * spaced marks it keeps a bit set of the rows so far: counting in those finds the right stretch.
+ */
 import { wordsFor } from "./bits.ts";
 
 // More marks shorten a search's walk, and each takes a bit of memory for every row.
@@ -8,7 +11,7 @@ const MOST_MARKS = 16;
 export class Ranking {
   /** The rows whose value is known, lowest first. */
   readonly order: Uint16Array | Int32Array;
-  /** A power of two. They cut the order into equal stretches: mark 0 is its start, and this one its end. */
+  /** How many stretches there are: a power of two, so that a search can halve them. */
   readonly marks: number = 1;
   readonly words: number;
   /** For each mark but 0, `words` words with a bit for each row that comes before it. */

@@ -17,7 +17,7 @@ export function categorise(texts: (string | null)[]): Categories {
 export function addByCategory(
   totals: Map<string, number>,
   { names, codes }: Categories,
-  rows: Int32Array,
+  rows: ArrayLike<number>,
   weights?: Int32Array | Float64Array,
 ): void {
   const byCode = new Float64Array(names.length);

@@ -4,16 +4,18 @@ import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { median } from "../../statistics.ts";
 import { hotelMonths, hotels } from "../market.table.ts";
+import { HotelTable } from "./hotel-table.ts";
 import { MonthGrid, UNKNOWN } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
-import { southFirst } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
-import { HISTORY_MONTHS, isOpenHotel, statusOf, type Hotel } from "./snapshot.ts";
+import { isOpenHotel, statusOf, type Hotel } from "./snapshot.ts";
 
 type HotelRow = typeof hotels.$inferSelect;
 
 export interface LoadedHotels {
   byId: Map<number, Hotel>;
+  open: HotelTable;
+  others: HotelTable;
   knows: Record<"kind" | "status" | "closed" | "rooms", boolean>;
   priceMonth: Month | null;
   /** The latest month for which any hotel gave results, released or not. */
@@ -34,20 +36,17 @@ const MONTH_COLUMNS = [
 const [ID, MONTH, LIST, WEEKEND, HOLIDAY, REVIEWS, REPORTED] = MONTH_COLUMNS.keys();
 const WIDTH = MONTH_COLUMNS.length;
 
-const standingOf = (stored: HotelRow): Pick<Hotel, "status" | "homestay"> => ({
-  status: shared(statusOf(stored)),
-  homestay: stored.kind === "homestay",
-});
+const NO_PRICES = new MonthGrid(0, null, 0);
 
-function toHotel(stored: HotelRow, row: number, prices: Hotel["prices"]): Hotel {
-  const { status, homestay } = standingOf(stored);
+/** Its row and monthly prices come when it joins a table. */
+function toHotel(stored: HotelRow): Hotel {
   return {
     name: stored.name,
     lat: stored.lat,
     lng: stored.lng,
     districtCode: shared(stored.districtCode),
-    homestay,
-    status,
+    homestay: stored.kind === "homestay",
+    status: shared(statusOf(stored)),
     rooms: stored.rooms,
     price: stored.listPrice || null,
     rating: stored.rating,
@@ -62,13 +61,13 @@ function toHotel(stored: HotelRow, row: number, prices: Hotel["prices"]): Hotel 
     yearReviews: null,
     weekendRatio: null,
     holidayRatio: null,
-    prices,
-    row,
+    prices: NO_PRICES,
+    row: 0,
   };
 }
 
 function fillPrices(byId: Map<number, Hotel>, batches: Float64Array[]): void {
-  const pricedIn = new Int32Array(byId.size);
+  const pricedIn = new Map<Hotel, Month>();
   for (const batch of batches) {
     for (let at = 0; at < batch.length; at += WIDTH) {
       const hotel = byId.get(batch[at + ID]) as Hotel;
@@ -76,8 +75,8 @@ function fillPrices(byId: Map<number, Hotel>, batches: Float64Array[]): void {
       // A price of 0 is a sold-out or broken listing, and can't be divided by.
       if (batch[at + LIST] <= 0) continue;
       hotel.prices.set(hotel.row, month, batch[at + LIST]);
-      if (month < pricedIn[hotel.row]) continue;
-      pricedIn[hotel.row] = month;
+      if (month < (pricedIn.get(hotel) ?? 0)) continue;
+      pricedIn.set(hotel, month);
       hotel.price = batch[at + LIST] | 0;
     }
   }
@@ -126,11 +125,13 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
     MONTH_COLUMNS,
   );
   const priceMonth = latestWith(batches, WIDTH, MONTH, LIST);
-  const prices = new MonthGrid(rows.length, priceMonth, HISTORY_MONTHS);
-  // Open hotels first and from the south, so that a circle's rows are close together.
-  const lateness = (stored: HotelRow): number => Number(!isOpenHotel(standingOf(stored)));
-  rows.sort((a, b) => lateness(a) - lateness(b) || southFirst(a, b));
-  const byId = new Map(rows.map((stored, row) => [stored.id, toHotel(stored, row, prices)]));
+  const byId = new Map(rows.map((stored) => [stored.id, toHotel(stored)]));
+  const all = [...byId.values()];
+  const open = new HotelTable(all.filter(isOpenHotel), priceMonth);
+  const others = new HotelTable(
+    all.filter((hotel) => !isOpenHotel(hotel)),
+    priceMonth,
+  );
   fillPrices(byId, batches);
   await yieldToEventLoop();
   const [weekend, holiday] = [WEEKEND, HOLIDAY].map((column) =>
@@ -143,6 +144,8 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
   const given = (field: keyof HotelRow): boolean => rows.some((row) => row[field] !== null);
   return {
     byId,
+    open,
+    others,
     knows: {
       kind: given("kind"),
       status: given("status"),

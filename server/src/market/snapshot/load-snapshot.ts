@@ -5,19 +5,18 @@ import { loadBlocks } from "./load-blocks.ts";
 import { loadHotels } from "./load-hotels.ts";
 import { loadCompanies, loadPeople, loadPlaces } from "./load-surroundings.ts";
 import { Located } from "./point-index.ts";
-import { isOpenHotel, type CitySnapshot } from "./snapshot.ts";
+import type { CitySnapshot } from "./snapshot.ts";
 
 async function read(tx: Database, cityCode: string, sources: DataSource[]): Promise<CitySnapshot> {
   const hotels = await loadHotels(tx, cityCode);
   const { blocks, performanceMonth, guestYear } = await loadBlocks(tx, cityCode, hotels);
   const { knowsPlanned, ...places } = await loadPlaces(tx, cityCode);
-  const lodgings = [...hotels.byId.values()];
   const monthsOf = (table: string): number[] =>
     sources.filter((source) => source.table === table).map(({ asOf }) => parseMonth(asOf));
   return {
     cityCode,
-    hotels: new Located(lodgings.filter(isOpenHotel)),
-    others: new Located(lodgings.filter((hotel) => !isOpenHotel(hotel))),
+    hotels: hotels.open,
+    others: hotels.others,
     blocks: new Located(blocks),
     ...places,
     ...(await loadPeople(tx, cityCode)),

@@ -8,7 +8,6 @@ import {
   RADIANS_PER_DEGREE,
   type Point,
 } from "@hotel-invest/common";
-import { zeros } from "./zeros.ts";
 
 // A micrometre, so that rounding can't drop a point that is on the edge.
 const EDGE_KM = 1e-9;
@@ -18,23 +17,10 @@ function unitVector({ lat, lng }: Point): [number, number, number] {
   return [Math.cos(north) * Math.cos(east), Math.cos(north) * Math.sin(east), Math.sin(north)];
 }
 
-/** 2R·asin(chord ÷ 2) by its series, which is several times as quick, and as exact within 100 km. */
 const arcKm = (chordSquared: number): number =>
-  EARTH_RADIUS_KM *
-  Math.sqrt(chordSquared) *
-  (1 + chordSquared * (1 / 24 + (chordSquared * 3) / 640));
+  2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(chordSquared) / 2);
 
 export const southFirst = (a: Point, b: Point): number => a.lat - b.lat;
-
-let scratch = { rows: new Int32Array(0), chordsSquared: new Float64Array(0) };
-
-/** Allocating for each search would take longer than the search. */
-function roomFor(size: number): typeof scratch {
-  if (scratch.rows.length < size) {
-    scratch = { rows: new Int32Array(size), chordsSquared: new Float64Array(size) };
-  }
-  return scratch;
-}
 
 export class PointIndex {
   private readonly vectors: Float64Array;
@@ -61,32 +47,30 @@ export class PointIndex {
     return low;
   }
 
-  /** Both arrays are overwritten by the next search of any index. */
-  search(centre: Point, radiusKm: number): { rows: Int32Array; chordsSquared: Float64Array } {
+  /** The positions in the circle, ascending. Their distances are added to `km`, if it is given. */
+  search(centre: Point, radiusKm: number, km?: number[]): number[] {
     const { vectors } = this;
     const [x, y, z] = unitVector(centre);
     const reach = (2 * Math.sin((radiusKm + EDGE_KM) / (2 * EARTH_RADIUS_KM))) ** 2;
     const { south, north } = boundsAround(centre, radiusKm);
-    const { rows, chordsSquared } = roomFor(this.size);
-    let count = 0;
+    const rows: number[] = [];
     for (let row = this.firstNorthOf(south), end = this.firstNorthOf(north); row < end; row++) {
       const dx = vectors[row * 3] - x;
       const dy = vectors[row * 3 + 1] - y;
       const dz = vectors[row * 3 + 2] - z;
       const chordSquared = dx * dx + dy * dy + dz * dz;
-      // Written whether or not it counts, since a branch here would be mispredicted half the time.
-      rows[count] = row;
-      chordsSquared[count] = chordSquared;
-      count += Number(chordSquared <= reach);
+      if (chordSquared > reach) continue;
+      rows.push(row);
+      km?.push(arcKm(chordSquared));
     }
-    return { rows: rows.subarray(0, count), chordsSquared };
+    return rows;
   }
 }
 
 /** What a circle holds: positions `among` all the items and, side by side, their distances. */
 export interface Found<Item> {
   among: Item[];
-  rows: Int32Array;
+  rows: number[];
   km: number[];
 }
 
@@ -101,18 +85,11 @@ export class Located<Item extends Point> {
   }
 
   around(centre: Point, radiusKm: number): Found<Item> {
-    const { rows, chordsSquared } = this.index.search(centre, radiusKm);
-    const km = new Array<number>(rows.length);
-    for (let at = 0; at < rows.length; at++) km[at] = arcKm(chordsSquared[at]);
-    const kept = zeros(rows.length);
-    kept.set(rows);
-    return { among: this.items, rows: kept, km };
+    const km: number[] = [];
+    return { among: this.items, rows: this.index.search(centre, radiusKm, km), km };
   }
 
   within(centre: Point, radiusKm: number): Item[] {
-    const { rows } = this.index.search(centre, radiusKm);
-    const items = new Array<Item>(rows.length);
-    for (let at = 0; at < rows.length; at++) items[at] = this.items[rows[at]];
-    return items;
+    return this.index.search(centre, radiusKm).map((row) => this.items[row]);
   }
 }

@@ -31,7 +31,7 @@ export interface Hotel extends Point {
   /** Over the city's last 12 priced months, the median of that price ÷ the month's list price. */
   weekendRatio: number | null;
   holidayRatio: number | null;
-  /** The whole city's list prices, and this hotel's row in them. Open hotels come first. */
+  /** Its `HotelTable`'s list prices, and its row in that table. */
   prices: MonthGrid;
   row: number;
 }
