@@ -5,9 +5,9 @@ import { fileURLToPath } from "node:url";
 import type { Storage } from "../db/connect.ts";
 
 // `npm test` and the benchmarks run the bundle that ships. A test run by itself runs the source.
-const entry = (): string[] =>
-  process.env.SERVER_BUNDLE
-    ? [process.env.SERVER_BUNDLE]
+const entry = ({ SERVER_BUNDLE }: NodeJS.ProcessEnv): string[] =>
+  SERVER_BUNDLE
+    ? [SERVER_BUNDLE]
     : ["--import", "tsx", fileURLToPath(new URL("../cli/main.ts", import.meta.url))];
 
 export interface Running {
@@ -19,9 +19,9 @@ export interface Running {
 }
 
 export function spawnCommand(storage: Storage, args: string[], env = {}): Running {
-  const child = spawn(process.execPath, [...entry(), ...args, "--data-dir", storage.dataDir], {
-    env: { ...process.env, DATABASE_URL: storage.databaseUrl ?? "", ...env },
-  });
+  const settings = { ...process.env, DATABASE_URL: storage.databaseUrl ?? "", ...env };
+  const command = [...entry(settings), ...args, "--data-dir", storage.dataDir];
+  const child = spawn(process.execPath, command, { env: settings });
   const output = { stdout: "", stderr: "" };
   child.stdout.setEncoding("utf8").on("data", (text: string) => (output.stdout += text));
   child.stderr.setEncoding("utf8").on("data", (text: string) => (output.stderr += text));
