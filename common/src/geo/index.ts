@@ -1,3 +1,4 @@
+export * from "./area-codes.ts";
 export * from "./area.schema.ts";
 export * from "./geocode.schema.ts";
 export * from "./base-map.schema.ts";

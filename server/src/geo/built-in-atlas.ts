@@ -5,8 +5,8 @@
 import { existsSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
+import { isMainland, isMunicipality } from "@hotel-invest/common/geo";
 import type { FeatureCollection, MultiPolygon, Polygon } from "geojson";
-import { isMainland, isMunicipality } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { lazy } from "../memo.ts";
 import { Shape } from "./shape.ts";

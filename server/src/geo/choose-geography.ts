@@ -1,5 +1,5 @@
 /** Imported boundaries replace the built-in ones. */
-import { isMainland } from "./area-codes.ts";
+import { isMainland } from "@hotel-invest/common/geo";
 import { builtInAtlas } from "./built-in-atlas.ts";
 import type { Geography } from "./geography.ts";
 import { importedAtlas, type Boundary } from "./imported-atlas.ts";

@@ -1,6 +1,6 @@
 /** The operator's own boundaries. They name only districts, so cities follow from their codes. */
+import { cityCodeOf, isMainland } from "@hotel-invest/common/geo";
 import { groupBy } from "../statistics.ts";
-import { cityCodeOf, isMainland } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { builtInAtlas } from "./built-in-atlas.ts";
 import { boundsOfAll, Shape, type Polygons } from "./shape.ts";

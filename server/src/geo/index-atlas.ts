@@ -1,7 +1,7 @@
 /** Answers geography's questions from an atlas, reading no more of it than they need. */
 import type { Bounds, Point } from "@hotel-invest/common";
+import { cityCodeOf, provinceCodeOf } from "@hotel-invest/common/geo";
 import Flatbush from "flatbush";
-import { cityCodeOf, provinceCodeOf } from "./area-codes.ts";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
 import type { City, District, Geography, Location } from "./geography.ts";

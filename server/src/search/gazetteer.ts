@@ -1,7 +1,7 @@
 /** Provinces, cities, districts and towns, by every name that people type for them. */
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Point } from "@hotel-invest/common";
-import { isMunicipality, provinceCodeOf } from "../geo/area-codes.ts";
+import { isMunicipality, provinceCodeOf } from "@hotel-invest/common/geo";
 import { provinces } from "../geo/built-in-atlas.ts";
 import type { City, Geography, Location } from "../geo/geography.ts";
 import { rememberFor } from "../memo.ts";

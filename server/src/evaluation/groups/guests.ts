@@ -1,6 +1,6 @@
+import { provinceCodeOf } from "@hotel-invest/common/geo";
 import { AGE_BANDS, GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
 import { blank, type Reading, type Series } from "@hotel-invest/common/report";
-import { provinceCodeOf } from "../../geo/area-codes.ts";
 import { addByCategory } from "../../market/snapshot/categories.ts";
 import type { Block, CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";

@@ -1,9 +1,9 @@
 import { formatNumber, toGcj02 } from "@hotel-invest/common";
+import { cityCodeOf, isMainland, isMunicipality } from "@hotel-invest/common/geo";
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { tableOf } from "../../db/bulk.ts";
 import { queryRows } from "../../db/database.ts";
-import { cityCodeOf, isMainland, isMunicipality } from "../../geo/area-codes.ts";
 import type { Geography } from "../../geo/geography.ts";
 import type { Boundary } from "../../geo/imported-atlas.ts";
 import { geographyOf } from "../../geo/choose-geography.ts";

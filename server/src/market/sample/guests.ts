@@ -1,7 +1,7 @@
 /** Who stays: a year's nights by origin, purpose, channel, age and repeat. */
 import { distanceKm } from "@hotel-invest/common";
+import { provinceCodeOf } from "@hotel-invest/common/geo";
 import { GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
-import { provinceCodeOf } from "../../geo/area-codes.ts";
 import { sumBy } from "../../statistics.ts";
 import type { NewRow } from "../store/rows.ts";
 import type { SampleCity } from "./sample-city.ts";

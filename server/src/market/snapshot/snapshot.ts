@@ -54,7 +54,7 @@ export const resultsAt = ({ first }: BlockHistory, row: number, month: Month): n
 /** A city's released guest nights in its latest year of them. A block's rows are consecutive. */
 export interface GuestNights {
   year: number | null;
-  /** Each is a dim, a space, and one of its values. */
+  /** Each is a dimension, a space, and one of its values. */
   values: Categories;
   nights: Float64Array;
 }
