@@ -1,4 +1,4 @@
-const { TOKENS } = require("./src/theme/tokens.ts");
+const { TOKENS } = require("../common/src/theme/tokens.ts");
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {

@@ -1,6 +1,7 @@
 export * from "./app-endpoints.ts";
 export * from "./api.schema.ts";
 export * from "./coordinates.ts";
+export * from "./dates.ts";
 export * from "./faults.ts";
 export * from "./money.ts";
 export * from "./months.ts";

@@ -1,3 +1,4 @@
+export * from "./chart.ts";
 export * from "./columns.ts";
 export * from "./frame.ts";
 export * from "./lines.ts";

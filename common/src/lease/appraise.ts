@@ -4,6 +4,7 @@ import {
   type LeasePlan,
   type Reading,
   type ReportFigures,
+  type SiteReport,
 } from "../report/index.ts";
 import { TIERS, type Tier } from "../tiers.ts";
 import { assume, type Assumptions } from "./assumptions.ts";
@@ -30,4 +31,15 @@ export function appraise(report: ReportFigures, tier: Tier, plan?: LeasePlan | n
 export function openingTier(report: ReportFigures, plan?: LeasePlan | null): Tier {
   const priced = (tier: Tier): boolean => numberIn(report.tiers[tier].tier_price) !== null;
   return plan?.tier ?? (["midscale", ...TIERS] as const).find(priced) ?? "midscale";
+}
+
+/** A report, and what it means for its plan. */
+export interface AppraisedReport {
+  report: SiteReport;
+  appraisal: Appraisal;
+}
+
+/** The app, the exports, the server and the command all get their answer here. */
+export function appraiseReport(report: SiteReport): AppraisedReport {
+  return { report, appraisal: appraise(report, openingTier(report, report.plan), report.plan) };
 }

@@ -1,2 +1,2 @@
-export { formatDate } from "./dates";
-export { defineStrings, useLanguage, useStrings, useWording } from "./strings";
+export { defineStrings, formatDate } from "@hotel-invest/common";
+export { useLanguage, useStrings, useWording } from "./strings";

@@ -3,14 +3,6 @@ import { useCallback } from "react";
 import { useAppSelector } from "@/redux/hooks";
 import { selectLanguage } from "@/redux/settings.slice";
 
-/** A feature's texts. The compiler holds the Chinese to the keys and parameters of the English. */
-export function defineStrings<Texts>(strings: {
-  en: Texts;
-  zh: NoInfer<Texts>;
-}): Record<Language, Texts> {
-  return strings;
-}
-
 export const useLanguage = (): Language => useAppSelector(selectLanguage);
 
 export function useStrings<Texts>(strings: Record<Language, Texts>): Texts {

@@ -1,3 +1,3 @@
-export { PALETTES, type Colors } from "./palettes";
+export type { ColorName, Colors } from "@hotel-invest/common/theme";
+export { PALETTES } from "./palettes";
 export { ThemeRoot, useColors, useScheme } from "./theme";
-export type { ColorName } from "./tokens";

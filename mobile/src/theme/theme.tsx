@@ -1,7 +1,8 @@
+import type { Colors, Scheme } from "@hotel-invest/common/theme";
 import type { ReactElement } from "react";
 import { useColorScheme, View, type ViewProps } from "react-native";
 import { useAppSelector } from "@/redux/hooks";
-import { PALETTES, type Colors, type Scheme } from "./palettes";
+import { PALETTES } from "./palettes";
 
 export function useScheme(): Scheme {
   const device = useColorScheme() === "dark" ? "dark" : "light";

@@ -2,9 +2,11 @@
 import {
   CHART_FONT_SIZE,
   describeSeries,
+  seriesColor,
   slotAt,
   type ChartFrame,
   type ChartInput,
+  type ChartProps,
 } from "@hotel-invest/common/charts";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Platform, View, type GestureResponderEvent } from "react-native";
@@ -12,7 +14,6 @@ import Svg, { G, Line, Text as SvgText } from "react-native-svg";
 import { Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { useColors } from "@/theme";
-import { seriesColor, type ChartProps } from "./chart";
 
 const HEIGHT = 168;
 // A browser would otherwise set SVG text in a serif face.

@@ -1,8 +1,7 @@
-import { layOutColumns } from "@hotel-invest/common/charts";
+import { layOutColumns, seriesColor, type ChartProps } from "@hotel-invest/common/charts";
 import type { ReactElement } from "react";
 import { Rect } from "react-native-svg";
 import { useColors } from "@/theme";
-import { seriesColor, type ChartProps } from "./chart";
 import { ChartSurface } from "./ChartSurface";
 
 /** Draws the first series. Columns that hang below the baseline are amber. */

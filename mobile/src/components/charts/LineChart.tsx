@@ -1,8 +1,13 @@
-import { layOutLines, type ChartFrame, type LineShape } from "@hotel-invest/common/charts";
+import {
+  layOutLines,
+  seriesColor,
+  type ChartFrame,
+  type ChartProps,
+  type LineShape,
+} from "@hotel-invest/common/charts";
 import type { ReactElement } from "react";
 import { Circle, G, Line, Path } from "react-native-svg";
 import { useColors } from "@/theme";
-import { seriesColor, type ChartProps } from "./chart";
 import { ChartSurface } from "./ChartSurface";
 
 interface LinesProps {

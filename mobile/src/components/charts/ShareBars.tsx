@@ -1,10 +1,10 @@
 import { formatFigure } from "@hotel-invest/common/report";
+import type { ShareItem } from "@hotel-invest/common/charts";
 import type { ReactElement } from "react";
 import { View, type DimensionValue } from "react-native";
 import { Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { useColors } from "@/theme";
-import type { ShareItem } from "./chart";
 
 interface ShareBarsProps {
   title: string;

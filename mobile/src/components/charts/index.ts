@@ -1,4 +1,10 @@
-export { formatsFor, monthAxis, seriesColor, type ChartProps, type ShareItem } from "./chart";
+export {
+  formatsFor,
+  monthAxis,
+  seriesColor,
+  type ChartProps,
+  type ShareItem,
+} from "@hotel-invest/common/charts";
 export { ColumnChart } from "./ColumnChart";
 export { LineChart } from "./LineChart";
 export { ShareBars } from "./ShareBars";

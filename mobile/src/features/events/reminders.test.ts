@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Alert } from "react-native";
 // Loaded now, since its zoned dates would otherwise extend the fake Date of the router's test helper.
-import "@/i18n/dates";
+import "@hotel-invest/common";
 import { refetchAll } from "@/redux/api";
 import { signedOut } from "@/redux/session.slice";
 import { launchApp, rememberSession } from "@/test/app";

@@ -1,11 +1,11 @@
 import { formatNumber } from "@hotel-invest/common";
 import { LEDGER_REASON_NAMES, type LedgerEntry } from "@hotel-invest/common/accounts";
+import { titleOf } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { EmptyState, ListRow, PagedList, Screen, SignedInOnly, Text } from "@/components/ui";
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { titleOf } from "../reports/figures/headings";
 import { useSavedReports, type SavedReport } from "../reports/library/useReports";
 import { useLedgerInfiniteQuery } from "./membership.api";
 import { membershipStrings } from "./membership.strings";

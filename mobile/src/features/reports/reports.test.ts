@@ -1,13 +1,17 @@
 import { formatFigure, planSchema } from "@hotel-invest/common/report";
 import { appraise } from "@hotel-invest/common/lease";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "@hotel-invest/common/test";
+import {
+  blanksText,
+  marginText,
+  performanceChart,
+  readTerm,
+  staleNotice,
+  TERMS,
+  verdictOn,
+  writeTerm,
+} from "@hotel-invest/common/report-text";
 import { comparisonRows } from "./compare/comparison";
-import { performanceChart } from "./figures/chart-data";
-import { staleNotice } from "./figures/headings";
-import { blanksText } from "./figures/readings";
-import { marginText, verdictOn } from "./figures/verdict";
-import { readTerm, writeTerm } from "./plan/notation";
-import { TERMS } from "./plan/plan-terms";
 
 function siteWith(given, plan = {}, rest = {}) {
   const report = reportWith(given, rest);

@@ -1,4 +1,5 @@
-import { appraise } from "@hotel-invest/common/lease";
+import { appraise, type AppraisedReport } from "@hotel-invest/common/lease";
+import { hasTerms, reachOf, tierName, titleOf } from "@hotel-invest/common/report-text";
 import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -19,11 +20,8 @@ import { useLanguage, useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
 import { ROUTES } from "@/services/routes";
 import { Amount } from "../figures/Figure";
-import { reachOf, titleOf } from "../figures/headings";
-import { tierName } from "../figures/named-rows";
 import { TierSwitch } from "../figures/TierSwitch";
-import { hasTerms } from "../figures/verdict";
-import { useSite, type Site } from "../library/useReports";
+import { useSite } from "../library/useReports";
 import { compareStrings } from "./compare.strings";
 import { comparisonRows, type Row } from "./comparison";
 
@@ -62,7 +60,13 @@ function ComparisonRow({ row: { title, cells, key } }: { row: Row }): ReactEleme
   );
 }
 
-function ColumnHeads({ sites, withTiers }: { sites: Site[]; withTiers: boolean }): ReactElement {
+function ColumnHeads({
+  sites,
+  withTiers,
+}: {
+  sites: AppraisedReport[];
+  withTiers: boolean;
+}): ReactElement {
   const language = useLanguage();
   return (
     <View className="flex-row gap-2">
@@ -83,7 +87,7 @@ function ColumnHeads({ sites, withTiers }: { sites: Site[]; withTiers: boolean }
   );
 }
 
-function Comparison({ sites }: { sites: Site[] }): ReactElement {
+function Comparison({ sites }: { sites: AppraisedReport[] }): ReactElement {
   const [strings, language, { bottom }] = [
     useStrings(compareStrings),
     useLanguage(),

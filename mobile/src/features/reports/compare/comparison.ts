@@ -1,6 +1,6 @@
 /** The rows of a side-by-side comparison, and which report leads each. */
 import type { Language } from "@hotel-invest/common";
-import { seedName } from "@hotel-invest/common/lease";
+import { seedName, type AppraisedReport } from "@hotel-invest/common/lease";
 import {
   formatFigure,
   INDICATOR_GROUPS,
@@ -9,8 +9,7 @@ import {
   type IndicatorGroup,
   type IndicatorId,
 } from "@hotel-invest/common/report";
-import { readingText } from "../figures/readings";
-import type { Site } from "../library/useReports";
+import { readingText } from "@hotel-invest/common/report-text";
 
 export const MAX_COMPARED = 3;
 
@@ -73,7 +72,7 @@ const ASSUMED = [
   { key: "adr", title: { en: "ADR behind that rent", zh: "测算所用的平均房价" } },
 ] as const;
 
-function indicatorCells(sites: Site[], id: IndicatorId, language: Language): Cell[] {
+function indicatorCells(sites: AppraisedReport[], id: IndicatorId, language: Language): Cell[] {
   const texts = sites.map((site) => readingText(site, id, language));
   const direction = BETTER[id] ?? 0;
   const scores = sites.map(({ appraisal }) => {
@@ -94,7 +93,11 @@ function indicatorCells(sites: Site[], id: IndicatorId, language: Language): Cel
   }));
 }
 
-function assumedCell({ appraisal }: Site, id: "occupancy" | "adr", language: Language): Cell {
+function assumedCell(
+  { appraisal }: AppraisedReport,
+  id: "occupancy" | "adr",
+  language: Language,
+): Cell {
   const seed = appraisal[id];
   return {
     value: seed && formatFigure(seed.value, INDICATORS[id].unit, language),
@@ -104,7 +107,7 @@ function assumedCell({ appraisal }: Site, id: "occupancy" | "adr", language: Lan
 }
 
 /** The key figures, then every group. A row that is blank for all is left out. */
-export function comparisonRows(sites: Site[], language: Language): Row[] {
+export function comparisonRows(sites: AppraisedReport[], language: Language): Row[] {
   const groups = [AT_A_GLANCE, ...INDICATOR_GROUPS].map(({ name, ids }) => {
     const told = ids.filter((id) =>
       sites.some(

@@ -1,10 +1,9 @@
 import type { IndicatorId } from "@hotel-invest/common/report";
+import { blanksText, figureStrings, isBlank, readingText } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { figureStrings } from "./figures.strings";
-import { blanksText, isBlank, readingText } from "./readings";
 import { useExplain, useShownSite } from "./site-context";
 
 const NUMBER_THEN_UNIT = /^([+−]?¥?[\d,.]+[万亿MB%×]?)(.*)$/;

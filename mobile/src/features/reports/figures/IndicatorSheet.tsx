@@ -1,11 +1,10 @@
 import { formatNumber, TIER_NAMES } from "@hotel-invest/common";
 import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
+import { figureStrings, readingText, sourceText } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Divider, SampleBadge, Sheet, Stat, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { figureStrings } from "./figures.strings";
-import { readingText, sourceText } from "./readings";
 import { SeriesView } from "./SeriesView";
 import { useShownSite } from "./site-context";
 

@@ -1,8 +1,8 @@
+import type { NamedRow } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button, ListGroup, Text } from "@/components/ui";
 import { useWording } from "@/i18n";
-import type { NamedRow } from "./named-rows";
 
 export function NamedLine({ row, rank }: { row: NamedRow; rank?: number }): ReactElement {
   return (

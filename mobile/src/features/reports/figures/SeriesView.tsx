@@ -1,10 +1,14 @@
 import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
+import {
+  bandsChart,
+  curveChart,
+  figureStrings,
+  mixItems,
+  mixTitle,
+} from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { ColumnChart, LineChart, ShareBars } from "@/components/charts";
 import { useLanguage, useStrings } from "@/i18n";
-import { bandsChart, curveChart, mixItems } from "./chart-data";
-import { figureStrings } from "./figures.strings";
-import { mixTitle } from "./readings";
 import { useShownSite } from "./site-context";
 
 /** A mix as bars, or a curve as a chart. Nothing for a blank or a single number. */

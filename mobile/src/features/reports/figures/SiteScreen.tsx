@@ -1,9 +1,10 @@
 import type { IndicatorId } from "@hotel-invest/common/report";
+import type { AppraisedReport } from "@hotel-invest/common/lease";
 import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { useDeferredValue, useState, type PropsWithChildren, type ReactElement } from "react";
 import { QueryView, Screen, SignedInOnly } from "@/components/ui";
 import { useUser } from "@/redux/hooks";
-import { useSite, type Site } from "../library/useReports";
+import { useSite } from "../library/useReports";
 import { IndicatorSheet } from "./IndicatorSheet";
 import { ExplainContext, SiteContext, useShownSite } from "./site-context";
 
@@ -39,6 +40,6 @@ export function SiteScreen({
 
 /** Drawn after the rest of the screen, so that charts never hold up the answer or a keystroke. */
 export function Unhurried({ children }: PropsWithChildren): ReactElement | null {
-  const site = useDeferredValue<Site | null>(useShownSite(), null);
+  const site = useDeferredValue<AppraisedReport | null>(useShownSite(), null);
   return site && <SiteContext value={site}>{children}</SiteContext>;
 }

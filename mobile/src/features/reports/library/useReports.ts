@@ -1,11 +1,6 @@
 /** Reports as their owner last left them: the server's notes, under any edit not yet sent. */
-import { appraise, openingTier, type Appraisal } from "@hotel-invest/common/lease";
-import type {
-  LeasePlan,
-  ReportChanges,
-  ReportSummary,
-  SiteReport,
-} from "@hotel-invest/common/report";
+import { appraiseReport, type AppraisedReport } from "@hotel-invest/common/lease";
+import type { LeasePlan, ReportChanges, ReportSummary } from "@hotel-invest/common/report";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useCallback, useMemo } from "react";
 import type { Query } from "@/components/ui";
@@ -40,15 +35,9 @@ export function useEditReport(id: string): (changes: ReportChanges) => void {
   return useCallback((changes) => void dispatch(editReport(id, changes)), [dispatch, id]);
 }
 
-/** A report, and what it means for its plan. */
-export interface Site {
-  report: SiteReport;
-  appraisal: Appraisal;
-}
-
 const NO_NOTES = { name: null, plan: null, saved: true };
 
-export function useSite(id: string | undefined): Query<Site> {
+export function useSite(id: string | undefined): Query<AppraisedReport> {
   const query = useSiteReportQuery(id ?? skipToken, { refetchOnMountOrArgChange: false });
   const { reports, loaded } = useSavedReports();
   const edit = useAppSelector((state) => selectEdits(state)[id ?? ""]);
@@ -65,8 +54,7 @@ export function useSite(id: string | undefined): Query<Site> {
       saved,
       plan: JSON.parse(planJson) as LeasePlan | null,
     };
-    const appraisal = appraise(figures, openingTier(figures, notes.plan), notes.plan);
-    return { report: { ...figures, ...notes }, appraisal };
+    return appraiseReport({ ...figures, ...notes });
   }, [figures, name, saved, planJson]);
   return { ...query, data: site, currentData: site };
 }

@@ -1,13 +1,18 @@
 import { formatYuan, formatYuanCompact } from "@hotel-invest/common";
 import type { LeasePlan } from "@hotel-invest/common/report";
+import {
+  planStrings,
+  readTerm,
+  writeTerm,
+  YUAN,
+  type Notation,
+} from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import type { z } from "zod";
 import { Field, Input, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
 import { useDraft, type Box } from "./drafts";
-import { readTerm, writeTerm, YUAN, type Notation } from "./notation";
-import { planStrings } from "./plan.strings";
 
 interface NumberFieldProps<Term extends keyof LeasePlan> {
   box: Box<Term>;

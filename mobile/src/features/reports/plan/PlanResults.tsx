@@ -1,18 +1,21 @@
 import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
+import {
+  cashChart,
+  figureStrings,
+  marginText,
+  PLAN_RESULTS,
+  planStrings,
+  readingText,
+  verdictOn,
+} from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { LineChart } from "@/components/charts";
 import { Card, Notice, Section, Select, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { cashChart } from "../figures/chart-data";
 import { Amount, FigureGrid } from "../figures/Figure";
-import { figureStrings } from "../figures/figures.strings";
-import { readingText } from "../figures/readings";
 import { useShownSite } from "../figures/site-context";
-import { PLAN_RESULTS } from "../figures/topics";
 import { useSetTerm } from "../figures/useSetTerm";
-import { marginText, verdictOn } from "../figures/verdict";
-import { planStrings } from "./plan.strings";
 
 /** Stays above the form, so that the answer moves in sight of whoever is typing. */
 export function AnswerBar({ faults }: { faults: string[] }): ReactElement {

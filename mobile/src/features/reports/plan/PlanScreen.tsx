@@ -1,3 +1,4 @@
+import { planStrings, titleOf, type Term } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +13,6 @@ import {
   useLeaveGuard,
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { titleOf } from "../figures/headings";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
@@ -21,8 +21,6 @@ import { useEditReport } from "../library/useReports";
 import { shareStrings } from "../share/share.strings";
 import { ShareSheet } from "../share/ShareSheet";
 import { DraftsContext, faultyLabels, type Drafts } from "./drafts";
-import type { Term } from "./plan-terms";
-import { planStrings } from "./plan.strings";
 import { AnswerBar, MarketStanding, PlanResults } from "./PlanResults";
 import { RoiRow } from "./RoiRow";
 import { SellersClaim } from "./SellersClaim";

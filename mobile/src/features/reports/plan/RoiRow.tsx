@@ -1,11 +1,11 @@
 import { toRoiInputs } from "@hotel-invest/common/lease";
+import { planStrings } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { useShownSite } from "../figures/site-context";
-import { planStrings } from "./plan.strings";
 
 export function RoiRow(): ReactElement {
   const [{ terms, costs, yearlyRentCents }, strings] = [

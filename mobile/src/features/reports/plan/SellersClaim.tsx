@@ -1,10 +1,9 @@
+import { claimText, planStrings } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, Notice, Section, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
-import { claimText } from "./claim-text";
-import { planStrings } from "./plan.strings";
 import { TermField } from "./TermField";
 import { TermFields } from "./TermFields";
 

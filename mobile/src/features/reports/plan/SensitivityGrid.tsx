@@ -1,13 +1,12 @@
 import { formatYuan } from "@hotel-invest/common";
 import { sensitivityGrid } from "@hotel-invest/common/lease";
 import { formatFigure, INDICATORS, REASON_NAMES } from "@hotel-invest/common/report";
+import { cellText, planStrings, type GridMeasure } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Section, Segmented, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
-import { cellText, type GridMeasure } from "./grid-text";
-import { planStrings } from "./plan.strings";
 
 export function SensitivityGrid(): ReactElement | null {
   const [{ terms, yearlyRentCents }, language] = [useShownSite().appraisal, useLanguage()];

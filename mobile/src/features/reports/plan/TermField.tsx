@@ -1,13 +1,21 @@
 import { rentAsQuoted } from "@hotel-invest/common/lease";
 import { planSchema, rentSchema, type Rent } from "@hotel-invest/common/report";
+import {
+  originOf,
+  planStrings,
+  RENT_LABELS,
+  termInUse,
+  TERMS,
+  writeAssumed,
+  writeTerm,
+  YUAN,
+  type Term,
+} from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
 import type { Box } from "./drafts";
-import { writeTerm, YUAN } from "./notation";
 import { NumberField } from "./NumberField";
-import { originOf, RENT_LABELS, termInUse, TERMS, writeAssumed, type Term } from "./plan-terms";
-import { planStrings } from "./plan.strings";
 
 export function TermField({ name }: { name: Term }): ReactElement {
   const [{ appraisal }, language] = [useShownSite(), useLanguage()];

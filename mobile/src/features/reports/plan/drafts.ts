@@ -1,10 +1,10 @@
 /** What has been typed into the plan's boxes, and what the plan holds while it is being typed. */
 import type { LeasePlan } from "@hotel-invest/common/report";
+import type { Typed } from "@hotel-invest/common/report-text";
 import { createContext, use, useRef } from "react";
 import { shallowEqual } from "react-redux";
 import { useShownSite } from "../figures/site-context";
 import { useSetTerm } from "../figures/useSetTerm";
-import type { Typed } from "./notation";
 
 type Name = keyof LeasePlan;
 

@@ -1,4 +1,5 @@
 import { BASIS_NAMES, INDICATORS } from "@hotel-invest/common/report";
+import { hasTerms, verdictOn } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -7,7 +8,6 @@ import { useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { Amount } from "../figures/Figure";
 import { useShownSite } from "../figures/site-context";
-import { hasTerms, verdictOn } from "../figures/verdict";
 import { reportStrings } from "./report.strings";
 
 /** The highest rent to sign, and what it assumes. */

@@ -1,23 +1,26 @@
 /** The evidence below the answer. */
 import { TIER_NAMES } from "@hotel-invest/common";
 import { INDICATORS, rivalsIn } from "@hotel-invest/common/report";
+import {
+  figureStrings,
+  hotelRow,
+  performanceChart,
+  pipelineRows,
+  placeRows,
+  priceChart,
+  TOPICS,
+  TREND_METRICS,
+  type Topic,
+  type TrendMetric,
+} from "@hotel-invest/common/report-text";
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { LineChart } from "@/components/charts";
 import { Card, Section, Segmented, Text } from "@/components/ui";
 import { useLanguage, useStrings, useWording } from "@/i18n";
-import {
-  performanceChart,
-  priceChart,
-  TREND_METRICS,
-  type TrendMetric,
-} from "../figures/chart-data";
 import { FigureGrid } from "../figures/Figure";
-import { figureStrings } from "../figures/figures.strings";
-import { hotelRow, pipelineRows, placeRows } from "../figures/named-rows";
 import { NamedRows } from "../figures/NamedRows";
 import { SeriesView } from "../figures/SeriesView";
 import { useShownSite } from "../figures/site-context";
-import { TOPICS, type Topic } from "../figures/topics";
 import { HotelMapPreview } from "./HotelMap";
 import { reportStrings } from "./report.strings";
 

@@ -1,9 +1,9 @@
 import { FINDINGS_RULE, findingsFor, type Finding } from "@hotel-invest/common/findings";
+import { figureStrings } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
-import { figureStrings } from "../figures/figures.strings";
 import { useExplain, useShownSite } from "../figures/site-context";
 import { reportStrings } from "./report.strings";
 

@@ -1,13 +1,12 @@
 import { TIER_NAMES } from "@hotel-invest/common";
 import { rivalsIn } from "@hotel-invest/common/report";
+import { figureStrings, HEADLINE, PUBLIC_HEADLINE } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Notice } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Figure, FigureGrid } from "../figures/Figure";
-import { figureStrings } from "../figures/figures.strings";
 import { useShownSite } from "../figures/site-context";
-import { HEADLINE, PUBLIC_HEADLINE } from "../figures/topics";
 
 /** The tier's results against the city's. Where neither is known, its list prices lead. */
 export function Headline(): ReactElement {

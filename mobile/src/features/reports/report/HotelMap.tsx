@@ -1,6 +1,13 @@
 import { boundsAround, TIERS, type Tier } from "@hotel-invest/common";
-import type { ReportHotel, SiteReport } from "@hotel-invest/common/report";
-import { formatFigure } from "@hotel-invest/common/report";
+import { formatFigure, type ReportHotel, type SiteReport } from "@hotel-invest/common/report";
+import {
+  figureStrings,
+  hotelRow,
+  tierColor,
+  tierCounts,
+  tierName,
+  titleOf,
+} from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import { useMemo, useState, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
@@ -9,9 +16,6 @@ import { Chips, IconButton, Screen, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { useColors } from "@/theme";
-import { figureStrings } from "../figures/figures.strings";
-import { titleOf } from "../figures/headings";
-import { hotelRow, tierColor, tierCounts, tierName } from "../figures/named-rows";
 import { NamedLine } from "../figures/NamedRows";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen } from "../figures/SiteScreen";

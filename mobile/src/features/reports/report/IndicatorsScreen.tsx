@@ -5,6 +5,7 @@ import {
   type IndicatorGroup,
   type IndicatorId,
 } from "@hotel-invest/common/report";
+import { figureStrings, readingText, titleOf } from "@hotel-invest/common/report-text";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -12,9 +13,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState, Screen, SearchField, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings, useWording } from "@/i18n";
 import { Amount } from "../figures/Figure";
-import { figureStrings } from "../figures/figures.strings";
-import { titleOf } from "../figures/headings";
-import { readingText } from "../figures/readings";
 import { useExplain, useShownSite } from "../figures/site-context";
 import { SiteScreen } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";

@@ -1,4 +1,13 @@
 import { INDICATOR_IDS } from "@hotel-invest/common/report";
+import {
+  figureStrings,
+  isBlank,
+  reachAndDate,
+  sourceList,
+  staleNotice,
+  subtitleOf,
+  titleOf,
+} from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
@@ -16,9 +25,6 @@ import {
 import { useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
-import { figureStrings } from "../figures/figures.strings";
-import { reachAndDate, staleNotice, subtitleOf, titleOf } from "../figures/headings";
-import { isBlank, sourceList } from "../figures/readings";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";

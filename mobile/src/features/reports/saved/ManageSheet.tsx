@@ -1,5 +1,6 @@
 import { describeIssue, faultText } from "@hotel-invest/common";
 import { reportChangesSchema, type ReportSummary } from "@hotel-invest/common/report";
+import { placeOf } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import {
   Button,
@@ -14,7 +15,6 @@ import {
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
-import { placeOf } from "../figures/headings";
 import { useEditReport } from "../library/useReports";
 import { useDeleteReportMutation } from "../reports.api";
 import { savedStrings } from "./saved.strings";

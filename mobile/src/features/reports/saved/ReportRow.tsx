@@ -1,11 +1,10 @@
 import { formatNumber } from "@hotel-invest/common";
+import { hasTerms, reachAndDate, subtitleOf, titleOf } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge, Icon, IconButton, SampleBadge, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
-import { reachAndDate, subtitleOf, titleOf } from "../figures/headings";
-import { hasTerms } from "../figures/verdict";
 import type { SavedReport } from "../library/useReports";
 import { savedStrings } from "./saved.strings";
 

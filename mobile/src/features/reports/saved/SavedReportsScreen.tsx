@@ -1,4 +1,5 @@
 import { LANGUAGES } from "@hotel-invest/common";
+import { placeOf } from "@hotel-invest/common/report-text";
 import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -20,7 +21,6 @@ import { useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
 import { ROUTES } from "@/services/routes";
 import { MAX_COMPARED } from "../compare/comparison";
-import { placeOf } from "../figures/headings";
 import { matches } from "../library/search";
 import { useSavedReports, type SavedReport } from "../library/useReports";
 import { useReportIndexSyncQuery } from "../reports.api";

@@ -1,26 +1,25 @@
 import type { Language } from "@hotel-invest/common";
+import { tierName } from "@hotel-invest/common/report-text";
+import type { AppraisedReport } from "@hotel-invest/common/lease";
 
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { ListGroup, ListRow, Notice, Sheet, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { tierName } from "../figures/named-rows";
+import { loadReportFiles } from "@/services/late-code";
 import { useShownSite } from "../figures/site-context";
-import type { Site } from "../library/useReports";
-import { fileNameOf } from "./cover";
 import { deliverFile, deliverPrintable } from "./deliver";
-import { printableReport } from "./printable";
 import { shareStrings } from "./share.strings";
-import { workbookBytes } from "./workbook";
-
-const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 const EXPORTS = {
-  printable: (site: Site, language: Language) =>
-    deliverPrintable(fileNameOf(site, language), printableReport(site, language)),
-  async workbook(site: Site, language: Language) {
+  async printable(site: AppraisedReport, language: Language) {
+    const { fileNameOf, printableReport } = await loadReportFiles();
+    await deliverPrintable(fileNameOf(site, language), printableReport(site, language));
+  },
+  async workbook(site: AppraisedReport, language: Language) {
+    const { fileNameOf, WORKBOOK_TYPE, workbookBytes } = await loadReportFiles();
     const bytes = await workbookBytes(site, language);
-    await deliverFile(`${fileNameOf(site, language)}.xlsx`, bytes, XLSX);
+    await deliverFile(`${fileNameOf(site, language)}.xlsx`, bytes, WORKBOOK_TYPE);
   },
 };
 type Kind = keyof typeof EXPORTS;

@@ -1,4 +1,4 @@
-import { defineStrings } from "@/i18n";
+import { defineStrings } from "../wording.ts";
 
 interface Assumed {
   takeover: boolean;

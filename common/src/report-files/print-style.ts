@@ -1,7 +1,7 @@
-import { PALETTES } from "@/theme";
-import { Markup } from "./markup";
+import { COLORS } from "../theme/index.ts";
+import { Markup } from "./markup.ts";
 
-const { colors } = PALETTES.light;
+const colors = COLORS.light;
 
 export const PRINT_STYLE = new Markup(`
 @page { size: A4; margin: 14mm; }

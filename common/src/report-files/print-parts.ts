@@ -1,15 +1,19 @@
 /** Parts that the printed report's pages share. */
-import type { Language } from "@hotel-invest/common";
-import type { IndicatorId } from "@hotel-invest/common/report";
-import { figureStrings } from "../figures/figures.strings";
-import type { NamedRow } from "../figures/named-rows";
-import { blanksText, isBlank, readingText } from "../figures/readings";
-import type { Site } from "../library/useReports";
-import { html, note, table, type Content } from "./markup";
+import type { Language } from "../wording.ts";
+import type { IndicatorId } from "../report/index.ts";
+import {
+  blanksText,
+  figureStrings,
+  isBlank,
+  readingText,
+  type NamedRow,
+} from "../report-text/index.ts";
+import type { AppraisedReport } from "../lease/index.ts";
+import { html, note, table, type Content } from "./markup.ts";
 
 /** Known figures as tiles; then the blanks, those of `others` too, with their reasons. */
 export function figures(
-  site: Site,
+  site: AppraisedReport,
   language: Language,
   ids: IndicatorId[],
   others: IndicatorId[] = [],

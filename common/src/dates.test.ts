@@ -1,4 +1,5 @@
-import { formatDate } from "./dates";
+import { expect, test } from "vitest";
+import { formatDate } from "./dates.ts";
 
 test("dates are China's, whatever the phone's time zone", () => {
   expect(formatDate("2026-12-31T16:30:00Z", "zh", "dateTime")).toBe("2027年1月1日 00:30");

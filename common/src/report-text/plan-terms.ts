@@ -1,8 +1,9 @@
 /** Each number of a plan: what it is called, and what stands in for it. */
-import { formatNumber, type Language, type Wording } from "@hotel-invest/common";
-import { seedName, type Appraisal } from "@hotel-invest/common/lease";
-import { BASIS_NAMES, type LeasePlan, type Rent } from "@hotel-invest/common/report";
-import { counted, MONTHS, PERCENT, POINTS, writeTerm, YUAN, type Notation } from "./notation";
+import { formatNumber } from "../money.ts";
+import type { Language, Wording } from "../wording.ts";
+import { seedName, type Appraisal } from "../lease/index.ts";
+import { BASIS_NAMES, type LeasePlan, type Rent } from "../report/index.ts";
+import { counted, MONTHS, PERCENT, POINTS, writeTerm, YUAN, type Notation } from "./notation.ts";
 
 export type Term =
   | "rooms"

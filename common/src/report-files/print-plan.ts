@@ -1,19 +1,21 @@
 /** The printed report's lease plan: what it returns, how wrong it can be, and all that it assumes. */
-import { formatYuan, type Language } from "@hotel-invest/common";
-import { sensitivityGrid, type Appraisal } from "@hotel-invest/common/lease";
-import { formatFigure } from "@hotel-invest/common/report";
-import { cashChart } from "../figures/chart-data";
-import { PLAN_RESULTS } from "../figures/topics";
-import { marginText } from "../figures/verdict";
-import type { Site } from "../library/useReports";
-import { claimText } from "../plan/claim-text";
-import { cellText } from "../plan/grid-text";
-import { termRows } from "../plan/plan-terms";
-import { planStrings } from "../plan/plan.strings";
-import { block, html, note, sideBySide, table, type Content } from "./markup";
-import { lineFigure } from "./print-charts";
-import { figures } from "./print-parts";
-import { shareStrings } from "./share.strings";
+import { formatYuan } from "../money.ts";
+import type { Language } from "../wording.ts";
+import { sensitivityGrid, type Appraisal, type AppraisedReport } from "../lease/index.ts";
+import { formatFigure } from "../report/index.ts";
+import {
+  cashChart,
+  cellText,
+  claimText,
+  marginText,
+  PLAN_RESULTS,
+  planStrings,
+  termRows,
+} from "../report-text/index.ts";
+import { block, html, note, sideBySide, table, type Content } from "./markup.ts";
+import { lineFigure } from "./print-charts.ts";
+import { figures } from "./print-parts.ts";
+import { fileStrings } from "./files.strings.ts";
 
 function gridFigure({ terms, yearlyRentCents }: Appraisal, language: Language): Content {
   if (!terms) return null;
@@ -34,7 +36,7 @@ function gridFigure({ terms, yearlyRentCents }: Appraisal, language: Language): 
   </figure>`;
 }
 
-export function planResults(site: Site, language: Language): Content {
+export function planResults(site: AppraisedReport, language: Language): Content {
   const { appraisal } = site;
   return block(
     planStrings[language].results,
@@ -44,7 +46,7 @@ export function planResults(site: Site, language: Language): Content {
   );
 }
 
-export function planAssumptions({ appraisal }: Site, language: Language): Content {
+export function planAssumptions({ appraisal }: AppraisedReport, language: Language): Content {
   const strings = planStrings[language];
   const rows = termRows(appraisal, language).map(({ label, text, unit, origin }) => [
     html`<span class="term">${label}</span>`,
@@ -55,7 +57,7 @@ export function planAssumptions({ appraisal }: Site, language: Language): Conten
   const claim = claimText(appraisal, language);
   return [
     block(
-      shareStrings[language].assumptions,
+      fileStrings[language].assumptions,
       sideBySide(table(null, rows.slice(0, half)), table(null, rows.slice(half))),
     ),
     claim &&

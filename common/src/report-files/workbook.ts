@@ -1,11 +1,12 @@
 /** Lays the sheets out as an xlsx file. */
-import type { Language } from "@hotel-invest/common";
-import type { WriteSheet } from "hucre/xlsx";
-import { loadXlsx } from "@/services/late-code";
-import { figureStrings } from "../figures/figures.strings";
-import type { Site } from "../library/useReports";
-import { shareStrings } from "./share.strings";
-import { SHEETS, type Row } from "./sheets";
+import type { Language } from "../wording.ts";
+import { writeXlsx, type WriteSheet } from "hucre/xlsx";
+import { figureStrings } from "../report-text/index.ts";
+import type { AppraisedReport } from "../lease/index.ts";
+import { fileStrings } from "./files.strings.ts";
+import { SHEETS, type Row } from "./sheets.ts";
+
+export const WORKBOOK_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 /** The heading is bold. A name such as "#N/A" goes in as rich text, or it would become an error value. */
 function specialCells(rows: Row[]): WriteSheet["cells"] {
@@ -24,8 +25,8 @@ function specialCells(rows: Row[]): WriteSheet["cells"] {
   return cells;
 }
 
-function workbookSheets(site: Site, language: Language): WriteSheet[] {
-  const strings = shareStrings[language];
+function workbookSheets(site: AppraisedReport, language: Language): WriteSheet[] {
+  const strings = fileStrings[language];
   return (Object.keys(SHEETS) as (keyof typeof SHEETS)[]).flatMap((key) => {
     const { widths, rows } = SHEETS[key](site, language);
     if (rows.length < 2) return [];
@@ -45,7 +46,6 @@ function workbookSheets(site: Site, language: Language): WriteSheet[] {
   });
 }
 
-export async function workbookBytes(site: Site, language: Language): Promise<Uint8Array> {
-  const { writeXlsx } = await loadXlsx();
+export function workbookBytes(site: AppraisedReport, language: Language): Promise<Uint8Array> {
   return writeXlsx({ sheets: workbookSheets(site, language) });
 }

@@ -1,5 +1,6 @@
 /** An indicator's reading in words, the same on screen and on paper. */
-import { formatNumber, type Language } from "@hotel-invest/common";
+import { formatNumber } from "../money.ts";
+import type { Language } from "../wording.ts";
 import {
   BASIS_NAMES,
   formatFigure,
@@ -14,11 +15,11 @@ import {
   type Reason,
   type ReportFigures,
   type Series,
-} from "@hotel-invest/common/report";
-import { formatDate } from "@/i18n";
-import type { Site } from "../library/useReports";
-import { figureStrings } from "./figures.strings";
-import { verdictStrings } from "./verdict.strings";
+} from "../report/index.ts";
+import { formatDate } from "../dates.ts";
+import type { AppraisedReport } from "../lease/index.ts";
+import { figureStrings } from "./figures.strings.ts";
+import { verdictStrings } from "./verdict.strings.ts";
 
 export const seriesIn = (value: Reading["cityValue"]): Series =>
   Array.isArray(value) ? value : [];
@@ -70,7 +71,7 @@ function reasonText(id: IndicatorId, { reason = "no_data" }: Reading, language: 
 }
 
 export function readingText(
-  { report, appraisal }: Site,
+  { report, appraisal }: AppraisedReport,
   id: IndicatorId,
   language: Language,
 ): ReadingText {
@@ -96,16 +97,24 @@ export function readingText(
 }
 
 /** A mix's name, and what it counts if that isn't the usual. */
-export function mixTitle({ appraisal }: Site, id: IndicatorId, language: Language): string {
+export function mixTitle(
+  { appraisal }: AppraisedReport,
+  id: IndicatorId,
+  language: Language,
+): string {
   const [{ note }, name] = [appraisal.readings[id], INDICATORS[id].name[language]];
   return note ? `${name} · ${NOTE_NAMES[note][language]}` : name;
 }
 
-export const isBlank = ({ appraisal }: Site, id: IndicatorId): boolean =>
+export const isBlank = ({ appraisal }: AppraisedReport, id: IndicatorId): boolean =>
   appraisal.readings[id].value === null;
 
 /** The blanks among some indicators, a line for each reason. */
-export function blanksText(site: Site, ids: readonly IndicatorId[], language: Language): string[] {
+export function blanksText(
+  site: AppraisedReport,
+  ids: readonly IndicatorId[],
+  language: Language,
+): string[] {
   const names = new Map<Reason, string[]>();
   for (const id of ids.filter((one) => isBlank(site, one))) {
     const reason = site.appraisal.readings[id].reason ?? "no_data";

@@ -1,4 +1,4 @@
-import { defineStrings } from "@/i18n";
+import { defineStrings } from "../wording.ts";
 
 /** What the screens and both exports say about a report's figures. */
 export const figureStrings = defineStrings({

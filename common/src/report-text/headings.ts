@@ -1,8 +1,9 @@
 /** What a report is called, what it covers, and how old its data is. */
-import { monthAt, parseMonth, type Language } from "@hotel-invest/common";
-import type { ReportFigures, ReportSummary } from "@hotel-invest/common/report";
-import { formatDate } from "@/i18n";
-import { figureStrings } from "./figures.strings";
+import { monthAt, parseMonth } from "../months.ts";
+import type { Language } from "../wording.ts";
+import type { ReportFigures, ReportSummary } from "../report/index.ts";
+import { formatDate } from "../dates.ts";
+import { figureStrings } from "./figures.strings.ts";
 
 type Heading = Omit<ReportSummary, "hotelCount">;
 

@@ -1,34 +1,42 @@
 /** The printable report: one self-contained HTML document, with no script and nothing to fetch. */
-import type { Language } from "@hotel-invest/common";
-import { FINDINGS_RULE, findingsFor } from "@hotel-invest/common/findings";
-import { formatFigure, INDICATOR_GROUPS, INDICATORS, rivalsIn } from "@hotel-invest/common/report";
+import type { Language } from "../wording.ts";
+import { FINDINGS_RULE, findingsFor } from "../findings/index.ts";
+import { formatFigure, INDICATOR_GROUPS, INDICATORS, rivalsIn } from "../report/index.ts";
 import {
   bandsChart,
   curveChart,
+  figureStrings,
+  HEADLINE,
+  hotelRow,
   mixItems,
+  mixTitle,
   performanceChart,
+  pipelineRows,
+  placeRows,
   priceChart,
+  PUBLIC_HEADLINE,
+  readingText,
+  sourceList,
+  staleNotice,
+  titleOf,
+  TOPICS,
   TREND_METRICS,
-} from "../figures/chart-data";
-import { figureStrings } from "../figures/figures.strings";
-import { staleNotice, titleOf } from "../figures/headings";
-import { hotelRow, pipelineRows, placeRows } from "../figures/named-rows";
-import { mixTitle, readingText, sourceList } from "../figures/readings";
-import { HEADLINE, PUBLIC_HEADLINE, TOPICS, type Topic } from "../figures/topics";
-import { verdictOn } from "../figures/verdict";
-import type { Site } from "../library/useReports";
-import { coverFacts, fileNameOf } from "./cover";
-import { block, html, note, sideBySide, table, type Content } from "./markup";
-import { barsFigure, columnFigure, lineFigure, siteFigure } from "./print-charts";
-import { figures, namedTable } from "./print-parts";
-import { planAssumptions, planResults } from "./print-plan";
-import { PRINT_STYLE } from "./print-style";
-import { shareStrings } from "./share.strings";
+  verdictOn,
+  type Topic,
+} from "../report-text/index.ts";
+import type { AppraisedReport } from "../lease/index.ts";
+import { coverFacts, fileNameOf } from "./cover.ts";
+import { block, html, note, sideBySide, table, type Content } from "./markup.ts";
+import { barsFigure, columnFigure, lineFigure, siteFigure } from "./print-charts.ts";
+import { figures, namedTable } from "./print-parts.ts";
+import { planAssumptions, planResults } from "./print-plan.ts";
+import { PRINT_STYLE } from "./print-style.ts";
+import { fileStrings } from "./files.strings.ts";
 
 const LISTED = 8;
 
-function opening(site: Site, language: Language): Content {
-  const [{ report, appraisal }, strings] = [site, shareStrings[language]];
+function opening(site: AppraisedReport, language: Language): Content {
+  const [{ report, appraisal }, strings] = [site, fileStrings[language]];
   const { headline, meaning, ownRent, assumes } = verdictOn(appraisal, language);
   const warnings = [report.sample && strings.sampleWarning, staleNotice(report, language)];
   const facts = coverFacts(site, language).map(
@@ -46,7 +54,7 @@ function opening(site: Site, language: Language): Content {
     <section>${figures(site, language, [...HEADLINE, ...PUBLIC_HEADLINE])}</section>`;
 }
 
-function findings({ appraisal }: Site, language: Language): Content {
+function findings({ appraisal }: AppraisedReport, language: Language): Content {
   const [found, words] = [findingsFor(appraisal), figureStrings[language]];
   const side = (name: "strengths" | "risks", none: string): Content =>
     block(
@@ -63,7 +71,7 @@ function findings({ appraisal }: Site, language: Language): Content {
   </section>`;
 }
 
-function evidence(site: Site, language: Language): Content {
+function evidence(site: AppraisedReport, language: Language): Content {
   const { report, appraisal } = site;
   const chapter = (topic: Topic, ...extras: Content[]): Content =>
     block(
@@ -104,8 +112,8 @@ function evidence(site: Site, language: Language): Content {
   ];
 }
 
-function catalogue(site: Site, language: Language): Content {
-  const [{ columns, indicators }, words] = [shareStrings[language], figureStrings[language]];
+function catalogue(site: AppraisedReport, language: Language): Content {
+  const [{ columns, indicators }, words] = [fileStrings[language], figureStrings[language]];
   const heading = [
     columns.indicator,
     columns.value,
@@ -138,8 +146,8 @@ function catalogue(site: Site, language: Language): Content {
   </div>`;
 }
 
-export function printableReport(site: Site, language: Language): string {
-  const [strings, { report }] = [shareStrings[language], site];
+export function printableReport(site: AppraisedReport, language: Language): string {
+  const [strings, { report }] = [fileStrings[language], site];
   const sources = sourceList(report, language).map(({ kind, suppliers }) =>
     note(`${kind} · ${suppliers}`),
   );

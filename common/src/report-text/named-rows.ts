@@ -1,14 +1,15 @@
 /** Hotels and places as rows of a list. */
-import { TIER_NAMES, TIERS, type Language, type Tier } from "@hotel-invest/common";
+import { TIER_NAMES, TIERS, type Tier } from "../tiers.ts";
+import type { Language } from "../wording.ts";
 import {
   formatFigure,
   PLACE_KIND_NAMES,
   type ReportFigures,
   type ReportHotel,
   type ReportPlace,
-} from "@hotel-invest/common/report";
-import type { ColorName } from "@/theme";
-import { figureStrings } from "./figures.strings";
+} from "../report/index.ts";
+import type { ColorName } from "../theme/index.ts";
+import { figureStrings } from "./figures.strings.ts";
 
 export interface NamedRow {
   name: string;

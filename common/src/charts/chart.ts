@@ -1,8 +1,9 @@
-import type { Language } from "@hotel-invest/common";
-import { monthSpan, type ChartValue } from "@hotel-invest/common/charts";
-import { formatFigure, type Unit } from "@hotel-invest/common/report";
-import { formatDate } from "@/i18n";
-import type { ColorName } from "@/theme";
+import type { Language } from "../wording.ts";
+import { monthSpan } from "./months.ts";
+import type { ChartValue } from "./frame.ts";
+import { formatFigure, type Unit } from "../report/index.ts";
+import { formatDate } from "../dates.ts";
+import type { ColorName } from "../theme/index.ts";
 
 export interface ChartSeries {
   name: string;

@@ -1,20 +1,23 @@
 /** The app's charts as SVG text, from the same data and geometry, in the light palette. */
-import { distanceKm, type Language } from "@hotel-invest/common";
+import { distanceKm } from "../coordinates.ts";
+import type { Language } from "../wording.ts";
 import {
   CHART_FONT_SIZE,
   layOutColumns,
   layOutLines,
+  seriesColor,
   type ChartFrame,
   type ChartInput,
-} from "@hotel-invest/common/charts";
-import { formatFigure, rivalsIn, type ReportHotel } from "@hotel-invest/common/report";
-import { seriesColor, type ChartProps, type ShareItem } from "@/components/charts";
-import { PALETTES } from "@/theme";
-import { tierColor, tierCounts, tierName } from "../figures/named-rows";
-import type { Site } from "../library/useReports";
-import { html, type Content, type Markup } from "./markup";
+  type ChartProps,
+  type ShareItem,
+} from "../charts/index.ts";
+import { formatFigure, rivalsIn, type ReportHotel } from "../report/index.ts";
+import { COLORS } from "../theme/index.ts";
+import { tierColor, tierCounts, tierName } from "../report-text/index.ts";
+import type { AppraisedReport } from "../lease/index.ts";
+import { html, type Content, type Markup } from "./markup.ts";
 
-const { colors } = PALETTES.light;
+const colors = COLORS.light;
 const SIZE = { width: 340, height: 150 };
 
 const key = (color: string, label: string): Markup =>
@@ -117,7 +120,7 @@ export function barsFigure(title: string, items: ShareItem[], language: Language
 const PLOT_RADIUS = 150;
 
 /** Hotels about the pin, north up, with a ring each kilometre and the rivals outlined. */
-export function siteFigure({ report, appraisal }: Site, language: Language): Content {
+export function siteFigure({ report, appraisal }: AppraisedReport, language: Language): Content {
   const { radiusKm, hotels, lat, lng } = report;
   if (radiusKm === null) return null;
   const perKm = PLOT_RADIUS / radiusKm;

@@ -1,5 +1,5 @@
-import { formatNumber, formatYuan } from "@hotel-invest/common";
-import type { GridCell } from "@hotel-invest/common/lease";
+import { formatNumber, formatYuan } from "../money.ts";
+import type { GridCell } from "../lease/index.ts";
 
 export type GridMeasure = "walkAwayRent" | "paybackMonth";
 

@@ -1,13 +1,7 @@
 /** How a plan's numbers are typed and shown. */
-import {
-  describeIssue,
-  faultText,
-  formatNumber,
-  parseNumber,
-  parseYuan,
-  type Language,
-  type Wording,
-} from "@hotel-invest/common";
+import { describeIssue, faultText } from "../faults.ts";
+import { formatNumber, parseNumber, parseYuan } from "../money.ts";
+import type { Language, Wording } from "../wording.ts";
 import type { z } from "zod";
 
 export interface Notation {

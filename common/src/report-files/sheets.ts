@@ -1,8 +1,8 @@
 /** The spreadsheet's sheets. Figures are numbers in the units that people read; all text stays text. */
-import { monthSpan } from "@hotel-invest/common/charts";
-import type { Language } from "@hotel-invest/common";
-import { findingsFor } from "@hotel-invest/common/findings";
-import { sensitivityGrid } from "@hotel-invest/common/lease";
+import { monthSpan } from "../charts/index.ts";
+import type { Language } from "../wording.ts";
+import { findingsFor } from "../findings/index.ts";
+import { sensitivityGrid, type AppraisedReport } from "../lease/index.ts";
 import {
   INDICATOR_GROUPS,
   INDICATORS,
@@ -10,19 +10,28 @@ import {
   type IndicatorId,
   type ReportHotel,
   type Unit,
-} from "@hotel-invest/common/report";
-import { cashChart, TREND_FIELDS, TREND_METRICS } from "../figures/chart-data";
-import { figureStrings } from "../figures/figures.strings";
-import { staleNotice, titleOf } from "../figures/headings";
-import { tierName } from "../figures/named-rows";
-import { keyLabel, readingText, seriesIn, sourceList, sourceText } from "../figures/readings";
-import { marginText, verdictOn } from "../figures/verdict";
-import type { Site } from "../library/useReports";
-import { claimText } from "../plan/claim-text";
-import { termRows } from "../plan/plan-terms";
-import { planStrings } from "../plan/plan.strings";
-import { coverFacts } from "./cover";
-import { shareStrings } from "./share.strings";
+} from "../report/index.ts";
+import {
+  cashChart,
+  claimText,
+  figureStrings,
+  keyLabel,
+  marginText,
+  planStrings,
+  readingText,
+  seriesIn,
+  sourceList,
+  sourceText,
+  staleNotice,
+  termRows,
+  tierName,
+  titleOf,
+  TREND_FIELDS,
+  TREND_METRICS,
+  verdictOn,
+} from "../report-text/index.ts";
+import { coverFacts } from "./cover.ts";
+import { fileStrings } from "./files.strings.ts";
 
 export type Row = (string | number | null)[];
 
@@ -38,10 +47,10 @@ const amount = (value: unknown, unit: Unit): number | null =>
 const withUnit = (name: string, unit: Unit, language: Language): string =>
   `${name} (${UNITS[unit].symbol[language]})`;
 
-function summary(site: Site, language: Language): Sheet {
+function summary(site: AppraisedReport, language: Language): Sheet {
   const [{ report, appraisal }, strings, words] = [
     site,
-    shareStrings[language],
+    fileStrings[language],
     figureStrings[language],
   ];
   const verdict = verdictOn(appraisal, language);
@@ -80,7 +89,7 @@ function summary(site: Site, language: Language): Sheet {
 }
 
 /** One row for a figure, and one for each part of a mix or curve. */
-function indicatorRows(site: Site, id: IndicatorId, language: Language): Row[] {
+function indicatorRows(site: AppraisedReport, id: IndicatorId, language: Language): Row[] {
   const [{ value, cityValue, n }, { unit, explanation, formula }] = [
     site.appraisal.readings[id],
     INDICATORS[id],
@@ -107,8 +116,8 @@ function indicatorRows(site: Site, id: IndicatorId, language: Language): Row[] {
   );
 }
 
-function indicators(site: Site, language: Language): Sheet {
-  const [{ columns }, words] = [shareStrings[language], figureStrings[language]];
+function indicators(site: AppraisedReport, language: Language): Sheet {
+  const [{ columns }, words] = [fileStrings[language], figureStrings[language]];
   const heading = [
     ...[
       columns.group,
@@ -127,8 +136,8 @@ function indicators(site: Site, language: Language): Sheet {
   return { widths: [20, 18, 16, 13, 13, 11, 26, 11, 10, 44, 60, 60], rows: [heading, ...rows] };
 }
 
-function plan({ appraisal }: Site, language: Language): Sheet {
-  const [{ columns }, words] = [shareStrings[language], figureStrings[language]];
+function plan({ appraisal }: AppraisedReport, language: Language): Sheet {
+  const [{ columns }, words] = [fileStrings[language], figureStrings[language]];
   const rows: Row[] = [
     [columns.term, columns.value, columns.unit, words.basis],
     ...termRows(appraisal, language).map((row) => [row.label, row.amount, row.unit, row.origin]),
@@ -151,7 +160,7 @@ function plan({ appraisal }: Site, language: Language): Sheet {
   return { widths: [30, 14, 14, 14, 14, 14], rows };
 }
 
-function cash({ appraisal }: Site, language: Language): Sheet {
+function cash({ appraisal }: AppraisedReport, language: Language): Sheet {
   const chart = cashChart(appraisal, language);
   const series = chart?.series ?? [];
   const heading = series.map(({ name }) => withUnit(`${chart?.title} · ${name}`, "yuan", language));
@@ -161,12 +170,12 @@ function cash({ appraisal }: Site, language: Language): Sheet {
   ]);
   return {
     widths: [10, 42, 42],
-    rows: [[shareStrings[language].columns.month, ...heading], ...rows],
+    rows: [[fileStrings[language].columns.month, ...heading], ...rows],
   };
 }
 
-function hotels({ report }: Site, language: Language): Sheet {
-  const { columns, open, coming } = shareStrings[language];
+function hotels({ report }: AppraisedReport, language: Language): Sheet {
+  const { columns, open, coming } = fileStrings[language];
   const price = withUnit(figureStrings[language].listPrice, "yuan", language);
   const rowFor =
     (status: string) =>
@@ -194,7 +203,7 @@ function hotels({ report }: Site, language: Language): Sheet {
   return { widths: [44, 10, 12, 20, 9, 9, 14, 14, 12, 12], rows: [heading, ...rows] };
 }
 
-function months({ report, appraisal: { tier } }: Site, language: Language): Sheet {
+function months({ report, appraisal: { tier } }: AppraisedReport, language: Language): Sheet {
   const words = figureStrings[language];
   const trends = [
     { scope: words.allTiers, trend: report.performanceTrend },
@@ -203,7 +212,7 @@ function months({ report, appraisal: { tier } }: Site, language: Language): Shee
     TREND_METRICS.map((metric) => ({ ...one, ...INDICATORS[metric], field: TREND_FIELDS[metric] })),
   );
   const heading = [
-    shareStrings[language].columns.month,
+    fileStrings[language].columns.month,
     withUnit(words.listPrice, "yuan", language),
     ...trends.map(({ scope, name, unit }) =>
       withUnit(`${scope} · ${name[language]}`, unit, language),

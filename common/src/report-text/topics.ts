@@ -1,6 +1,6 @@
 /** The report's chapters and the indicators that each leads with. The full list has the rest. */
-import type { Wording } from "@hotel-invest/common";
-import { SECTION_NAMES, type IndicatorId } from "@hotel-invest/common/report";
+import type { Wording } from "../wording.ts";
+import { SECTION_NAMES, type IndicatorId } from "../report/index.ts";
 
 export interface Topic {
   title: Wording;

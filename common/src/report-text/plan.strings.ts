@@ -1,4 +1,4 @@
-import { defineStrings } from "@/i18n";
+import { defineStrings } from "../wording.ts";
 
 export const planStrings = defineStrings({
   en: {

@@ -1,17 +1,7 @@
-import type { Language } from "@hotel-invest/common";
-import {
-  checkClaim,
-  seedName,
-  type Appraisal,
-  type ClaimedFigure,
-} from "@hotel-invest/common/lease";
-import {
-  formatFigure,
-  INDICATORS,
-  REASON_NAMES,
-  type IndicatorId,
-} from "@hotel-invest/common/report";
-import { planStrings } from "./plan.strings";
+import type { Language } from "../wording.ts";
+import { checkClaim, seedName, type Appraisal, type ClaimedFigure } from "../lease/index.ts";
+import { formatFigure, INDICATORS, REASON_NAMES, type IndicatorId } from "../report/index.ts";
+import { planStrings } from "./plan.strings.ts";
 
 export interface ClaimText {
   verdict: string;

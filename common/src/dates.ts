@@ -1,5 +1,6 @@
 import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { CHINA_OFFSET_MS, type Language } from "@hotel-invest/common";
+import { CHINA_OFFSET_MS } from "./months.ts";
+import type { Language } from "./wording.ts";
 import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { zhCN } from "date-fns/locale/zh-CN";

@@ -1,14 +1,15 @@
 /** What both exports say about themselves. */
-import type { Language } from "@hotel-invest/common";
-import { formatDate } from "@/i18n";
-import { figureStrings } from "../figures/figures.strings";
-import { placeOf, reachOf, titleOf } from "../figures/headings";
-import { tierName } from "../figures/named-rows";
-import type { Site } from "../library/useReports";
-import { shareStrings } from "./share.strings";
+import type { Language } from "../wording.ts";
+import { formatDate } from "../dates.ts";
+import { figureStrings, placeOf, reachOf, tierName, titleOf } from "../report-text/index.ts";
+import type { AppraisedReport } from "../lease/index.ts";
+import { fileStrings } from "./files.strings.ts";
 
-export function coverFacts({ report, appraisal }: Site, language: Language): [string, string][] {
-  const strings = shareStrings[language];
+export function coverFacts(
+  { report, appraisal }: AppraisedReport,
+  language: Language,
+): [string, string][] {
+  const strings = fileStrings[language];
   const position: [string, string] = [
     strings.position,
     `${report.lat.toFixed(5)}, ${report.lng.toFixed(5)}`,
@@ -27,8 +28,8 @@ export function coverFacts({ report, appraisal }: Site, language: Language): [st
 const NAME_LENGTH = 50;
 
 /** With no extension. Only letters and digits of the report's name are kept, so it can't name a path. */
-export function fileNameOf({ report }: Site, language: Language): string {
-  const strings = shareStrings[language];
+export function fileNameOf({ report }: AppraisedReport, language: Language): string {
+  const strings = fileStrings[language];
   const title = [
     ...titleOf(report, language)
       .replace(/[^\p{L}\p{N}]+/gu, " ")

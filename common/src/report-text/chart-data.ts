@@ -1,27 +1,23 @@
 /** What each chart shows. The screens draw these with react-native-svg, and the printed report as SVG text. */
-import {
-  formatNumber,
-  formatYuanCompact,
-  TIER_NAMES,
-  tierSchema,
-  type Language,
-} from "@hotel-invest/common";
+import { formatNumber, formatYuanCompact } from "../money.ts";
+import { TIER_NAMES, tierSchema } from "../tiers.ts";
+import type { Language } from "../wording.ts";
 import {
   cashCurve,
   paybackMonth,
   targetMonth,
   walkAwayYearlyRent,
   type Appraisal,
-} from "@hotel-invest/common/lease";
-import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
-import { formatsFor, monthAxis, type ChartProps, type ShareItem } from "@/components/charts";
-import type { Site } from "../library/useReports";
-import { figureStrings } from "./figures.strings";
-import { tierColor } from "./named-rows";
-import { keyLabel, seriesIn } from "./readings";
+  type AppraisedReport,
+} from "../lease/index.ts";
+import { INDICATORS, type IndicatorId } from "../report/index.ts";
+import { formatsFor, monthAxis, type ChartProps, type ShareItem } from "../charts/index.ts";
+import { figureStrings } from "./figures.strings.ts";
+import { tierColor } from "./named-rows.ts";
+import { keyLabel, seriesIn } from "./readings.ts";
 
 /** Null with under two months, which are no trend. */
-export function priceChart({ report }: Site, language: Language): ChartProps | null {
+export function priceChart({ report }: AppraisedReport, language: Language): ChartProps | null {
   if (report.priceTrend.length < 2) return null;
   const strings = figureStrings[language];
   const { valuesOf, ...axis } = monthAxis(report.priceTrend, language);
@@ -44,7 +40,7 @@ export type TrendMetric = keyof typeof TREND_FIELDS;
 export const TREND_METRICS = Object.keys(TREND_FIELDS) as TrendMetric[];
 
 export function performanceChart(
-  { report, appraisal: { tier } }: Site,
+  { report, appraisal: { tier } }: AppraisedReport,
   metric: TrendMetric,
   language: Language,
 ): ChartProps | null {
@@ -64,7 +60,7 @@ export function performanceChart(
 
 /** An index by month, about its 100. */
 export function curveChart(
-  { appraisal }: Site,
+  { appraisal }: AppraisedReport,
   id: IndicatorId,
   language: Language,
 ): ChartProps | null {
@@ -81,7 +77,7 @@ export function curveChart(
 }
 
 /** A histogram, which opens on its tallest band. */
-export function bandsChart(site: Site, language: Language): ChartProps | null {
+export function bandsChart(site: AppraisedReport, language: Language): ChartProps | null {
   const bands = mixItems(site, "price_bands", language);
   if (bands.length === 0) return null;
   const [title, values] = [INDICATORS.price_bands.name[language], bands.map(({ value }) => value)];
@@ -96,7 +92,7 @@ export function bandsChart(site: Site, language: Language): ChartProps | null {
 }
 
 export function mixItems(
-  { report, appraisal }: Site,
+  { report, appraisal }: AppraisedReport,
   id: IndicatorId,
   language: Language,
 ): ShareItem[] {

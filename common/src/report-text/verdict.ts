@@ -1,5 +1,6 @@
 /** The answer in words: the rent that a site can bear, what that assumes, and how the user's compares. */
-import { formatYuan, formatYuanCompact, type Language } from "@hotel-invest/common";
+import { formatYuan, formatYuanCompact } from "../money.ts";
+import type { Language } from "../wording.ts";
 import {
   dailyRentPerSqm,
   marginIn,
@@ -11,9 +12,9 @@ import {
   walkAwayRent,
   type Appraisal,
   type LeaseTerms,
-} from "@hotel-invest/common/lease";
-import { formatFigure, type LeasePlan } from "@hotel-invest/common/report";
-import { verdictStrings } from "./verdict.strings";
+} from "../lease/index.ts";
+import { formatFigure, type LeasePlan } from "../report/index.ts";
+import { verdictStrings } from "./verdict.strings.ts";
 
 const MILLION_YUAN = 100_000_000;
 
