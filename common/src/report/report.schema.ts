@@ -2,6 +2,7 @@ import { z } from "zod";
 import { areaCodeSchema, idSchema, instantSchema, queryNumber, textSchema } from "../api.schema.ts";
 import { latSchema, lngSchema } from "../coordinates.ts";
 import { fault } from "../faults.ts";
+import { forecastSchema } from "../forecast/index.ts";
 import { PLACE_KINDS } from "../market/index.ts";
 import { tierSchema } from "../tiers.ts";
 import { AREA_INDICATOR_IDS, TIER_INDICATOR_IDS } from "./catalogue/index.ts";
@@ -134,6 +135,9 @@ export const reportFiguresSchema = headSchema.extend({
     ageBands: z.record(z.string(), z.number()),
     incomeBands: z.record(z.string(), z.number()),
   }),
+  forecast: forecastSchema
+    .nullable()
+    .describe("Null in format 1, and where no price is known. A city's is for a typical place"),
   indicators: z.record(z.enum(AREA_INDICATOR_IDS), readingSchema),
   tiers: z.record(tierSchema, z.record(z.enum(TIER_INDICATOR_IDS), readingSchema)),
 });

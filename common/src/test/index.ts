@@ -10,6 +10,8 @@ import {
 } from "../report/index.ts";
 import { TIERS } from "../tiers.ts";
 
+export { forecastWith } from "./forecast.ts";
+
 type Given = Partial<Record<IndicatorId, number | Partial<Reading>>>;
 
 function readings(ids: IndicatorId[], given: Given) {
@@ -44,6 +46,7 @@ export function reportWith(given: Given, rest: Partial<ReportFigures> = {}): Rep
     tierTrends: { economy: [], midscale: [], upscale: [], luxury: [] },
     guestSources: [],
     crowd: { ageBands: {}, incomeBands: {} },
+    forecast: null,
     indicators: readings(AREA_INDICATOR_IDS, given),
     tiers: Object.fromEntries(
       TIERS.map((tier) => [tier, readings(TIER_INDICATOR_IDS, tier === "midscale" ? given : {})]),

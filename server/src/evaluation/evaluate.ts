@@ -34,6 +34,7 @@ export type Evaluation = Omit<
   | "areaNames"
   | "sample"
   | "sources"
+  | "forecast"
 >;
 
 const baselines = new WeakMap<CitySnapshot, Baseline>();

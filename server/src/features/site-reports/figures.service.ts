@@ -90,6 +90,7 @@ export async function makeFigures(
     areaNames: areaNames(view.geography, [city.code, district?.code, ...origins]),
     sample: view.sample,
     sources: sourcesOf(view, area),
+    forecast: null,
     ...evaluation,
   };
 }

@@ -1,0 +1,105 @@
+/**
+ * What a report stores of its forecast: enough to show the evidence, and to weigh it again with a
+ * survey, offline. An effect or a spread is a natural logarithm, so 0.1 is about 10%.
+ */
+import { z } from "zod";
+import { tierSchema } from "../tiers.ts";
+
+const evidenceHotelSchema = z
+  .object({
+    name: z.string(),
+    brand: z.string().nullable(),
+    tier: tierSchema.nullable().describe("Null if only its price suggests one"),
+    rooms: z.int().nullable(),
+    lat: z.number(),
+    lng: z.number(),
+    km: z.number(),
+    priceCents: z.int().describe("Its public list price"),
+    levelCents: z.int().describe("What a hotel like it lists at, at a typical place in this city"),
+    weights: z.record(tierSchema, z.number()).describe("Its share of each tier's evidence"),
+  })
+  .meta({ id: "ForecastHotel" });
+export type EvidenceHotel = z.infer<typeof evidenceHotelSchema>;
+
+const premiumSchema = z.object({
+  effect: z.number().describe("Its list price against a typical chain's of the tier"),
+  spread: z.number().describe("The standard error of `effect`"),
+});
+export type Premium = z.infer<typeof premiumSchema>;
+
+const marketRateSchema = z.object({
+  value: z.number(),
+  source: z.enum(["assumed", "blocks"]),
+  error: z.number().describe("The standard error of `value`"),
+});
+export type MarketRate = z.infer<typeof marketRateSchema>;
+
+const tierForecastSchema = z
+  .object({
+    levelCents: z.int().describe("A typical chain's list price at a typical place in this city"),
+    sensitivity: z.number().describe("How much of the location's effect this tier's prices show"),
+    rest: z
+      .object({ weight: z.number(), mean: z.number() })
+      .describe("All evidence but `hotels`: its share, and its mean of log(price ÷ level)"),
+    scales: z
+      .array(z.object({ reachKm: z.number(), weight: z.number() }))
+      .describe("What one more chain hotel of the tier, at the pin, would weigh at each scale"),
+    priceSpread: z.number().describe("Of a well-known brand's list price here"),
+    anyChain: premiumSchema,
+    independent: premiumSchema,
+    achievedShare: marketRateSchema.describe("ADR ÷ list price"),
+    occupancy: marketRateSchema.describe("Before new rooms dilute it"),
+  })
+  .meta({ id: "TierForecast" });
+export type TierForecast = z.infer<typeof tierForecastSchema>;
+
+const forecastBrandSchema = premiumSchema
+  .extend({
+    name: z.string(),
+    tier: tierSchema,
+    pricedHotels: z.int().describe("In the whole country. With few, it leans on its tier"),
+    franchiseFeeCents: z.int().nullable(),
+    feePerRoomCents: z.int().nullable(),
+    franchiseShare: z.number().nullable().describe("Running fees ÷ revenue"),
+    minRooms: z.int().nullable(),
+    nearest: z
+      .object({ name: z.string(), km: z.number() })
+      .nullable()
+      .describe("Its nearest open hotel in the data, however far"),
+  })
+  .meta({ id: "ForecastBrand" });
+export type ForecastBrand = z.infer<typeof forecastBrandSchema>;
+
+export const accuracySchema = z
+  .object({
+    hotels: z.int().describe("Chain hotels that were held out and forecast"),
+    medianError: z.number().describe("Of |forecast − list price| ÷ list price"),
+    rangeCoverage: z.number().describe("The share whose list price lay in the 80% range"),
+  })
+  .meta({ id: "ForecastAccuracy" });
+export type Accuracy = z.infer<typeof accuracySchema>;
+
+export const forecastSchema = z
+  .object({
+    lat: z.number(),
+    lng: z.number(),
+    tiers: z
+      .record(tierSchema, tierForecastSchema.nullable())
+      .describe("Null where no price says what the tier charges"),
+    hotels: z.array(evidenceHotelSchema).describe("Those that weigh most, nearest first"),
+    brands: z.array(forecastBrandSchema).describe("Those with most priced hotels first"),
+    supply: z
+      .object({ openRooms: z.number(), comingRooms: z.number() })
+      .describe("Rooms of every tier, each counted by its distance"),
+    seasons: z
+      .array(z.number())
+      .nullable()
+      .describe("Each month's occupancy ÷ the year's, January first"),
+    weekendLift: z.number().nullable().describe("Weekend price ÷ list price, − 1"),
+    accuracy: accuracySchema
+      .extend({ scope: z.enum(["city", "country"]) })
+      .nullable()
+      .describe("The country's if the city has too few chain hotels; null if that has too"),
+  })
+  .meta({ id: "Forecast" });
+export type Forecast = z.infer<typeof forecastSchema>;

@@ -1,0 +1,35 @@
+import {
+  ASSUMED_ACHIEVED_SHARE,
+  ASSUMED_OCCUPANCY,
+  type Forecast,
+  type TierForecast,
+} from "../forecast/index.ts";
+import { byTier } from "../tiers.ts";
+
+/** Unless told otherwise, every tier lists at ¥300 in a market too large for new rooms to dilute. */
+export const forecastWith = (
+  tier: Partial<TierForecast> = {},
+  rest: Partial<Forecast> = {},
+): Forecast => ({
+  lat: 31.23,
+  lng: 121.48,
+  tiers: byTier(() => ({
+    levelCents: 30_000,
+    sensitivity: 1,
+    rest: { weight: 1, mean: 0 },
+    scales: [{ reachKm: 2, weight: 0.1 }],
+    priceSpread: 0.2,
+    anyChain: { effect: 0, spread: 0.15 },
+    independent: { effect: -0.1, spread: 0.25 },
+    achievedShare: ASSUMED_ACHIEVED_SHARE,
+    occupancy: ASSUMED_OCCUPANCY,
+    ...tier,
+  })),
+  hotels: [],
+  brands: [],
+  supply: { openRooms: 1e18, comingRooms: 0 },
+  seasons: null,
+  weekendLift: null,
+  accuracy: null,
+  ...rest,
+});
