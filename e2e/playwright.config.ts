@@ -21,7 +21,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // No other host can be reached. Intercepting requests instead would turn the cache off.
-      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost"],
+      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE *.localhost"],
     },
     viewport: { width: 390, height: 844 },
     locale: "en-US",

@@ -14,6 +14,9 @@ export interface Bounds {
   east: number;
 }
 
+export const within = ({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean =>
+  lat >= south && lat <= north && lng >= west && lng <= east;
+
 export const DATUMS = ["gcj02", "wgs84", "bd09"] as const;
 export type Datum = (typeof DATUMS)[number];
 
@@ -25,6 +28,11 @@ export function toGcj02(point: Point, datum: Datum): Point {
   if (datum === "gcj02") return { lat: point.lat, lng: point.lng };
   const from = datum === "wgs84" ? gcoord.WGS84 : gcoord.BD09;
   const [lng, lat] = gcoord.transform([point.lng, point.lat], from, gcoord.GCJ02);
+  return { lat, lng };
+}
+
+export function toWgs84(point: Point): Point {
+  const [lng, lat] = gcoord.transform([point.lng, point.lat], gcoord.GCJ02, gcoord.WGS84);
   return { lat, lng };
 }
 

@@ -18,9 +18,9 @@ export type Backend = Awaited<ReturnType<typeof startBackend>>;
 export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 
 /** On the sample, unless given a database that holds other data. */
-export async function startBackend(filled?: TestStorage) {
+export async function startBackend(filled?: TestStorage, env = {}) {
   const storage = filled ?? (await createStorage({ sample: true }));
-  const server = await startServerProcess(storage, ["demo"]);
+  const server = await startServerProcess(storage, ["demo"], env);
   const guest = apiClient(server.url);
   // The first search builds the place directory, which no test should have to wait for.
   await guest.post("/geo/geocode", { address: "上海" });

@@ -1,5 +1,6 @@
 import type { Language } from "@hotel-invest/common";
 import type { Channel } from "@hotel-invest/common/accounts";
+import type { TileDatum } from "@hotel-invest/common/geo";
 import type { Storage } from "./db/connect.ts";
 import type { Mode } from "./db/installation.ts";
 
@@ -39,6 +40,9 @@ export interface Config extends Storage {
   /** How to reach the operator. */
   contact?: string;
   tileUrl?: string;
+  labelTileUrl?: string;
+  tileDatum?: TileDatum;
+  tileAttribution?: string;
   /** Addresses and ranges whose X-Forwarded-For is believed. */
   trustedProxies?: string[];
   codeSenders?: Partial<Record<Channel, CodeSender>>;

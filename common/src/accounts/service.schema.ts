@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { tileSettingsSchema } from "../geo/index.ts";
 
 /** What this backend's operator has set up, so that the app offers only what will work. */
 export const serviceInfoSchema = z
@@ -9,8 +10,7 @@ export const serviceInfoSchema = z
     billing: z.enum(["test", "store", "offline"]),
     /** How to reach the operator, in their own words. */
     contact: z.string().nullable(),
-    /** A Leaflet template for street tiles in GCJ-02. */
-    tileUrl: z.string().nullable(),
+    ...tileSettingsSchema.shape,
   })
   .meta({ id: "ServiceInfo" });
 export type ServiceInfo = z.infer<typeof serviceInfoSchema>;

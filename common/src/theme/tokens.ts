@@ -19,6 +19,12 @@ export const TOKENS = {
   "map-land": ["50 22% 95%", "200 6% 13%"],
   "map-water": ["200 62% 83%", "208 42% 8%"],
   "map-line": ["220 10% 68%", "210 7% 36%"],
+  // From least to most. Each step is darker, or in the dark lighter, so no hue has to be told apart.
+  "heat-1": ["62 62% 78%", "215 32% 25%"],
+  "heat-2": ["120 38% 66%", "195 52% 31%"],
+  "heat-3": ["168 50% 46%", "170 56% 39%"],
+  "heat-4": ["192 78% 30%", "125 48% 60%"],
+  "heat-5": ["222 72% 18%", "56 96% 72%"],
   // The same in both schemes: what dims a screen or a photo, and what is drawn on top of that.
   scrim: ["0 0% 0%", "0 0% 0%"],
   "scrim-foreground": ["0 0% 100%", "0 0% 100%"],

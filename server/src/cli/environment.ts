@@ -1,18 +1,26 @@
 /** The settings that come from the environment. A wrong one stops the start, and is named. */
 import { resolve } from "node:path";
 import { pathToFileURL } from "node:url";
+import { SUBDOMAIN_RANGE } from "@hotel-invest/common/geo";
 import proxyAddress from "proxy-addr";
 import { z } from "zod";
 import type { Config, ReceiptVerifier } from "../config.ts";
 import { smsGatewaySender, smtpSender } from "../features/accounts/code-senders.ts";
 import { Refusal } from "../refusal.ts";
 
-const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
+const LOOPBACK = /^(([^.]+\.)?localhost|127\.0\.0\.1|\[::1\])$/;
 
 const secureUrl = z.string().refine((text) => {
   const url = URL.parse(text);
   return url?.protocol === "https:" || (url?.protocol === "http:" && LOOPBACK.test(url.hostname));
 }, "must be an https:// address (http:// only for localhost)");
+
+const tileTemplate = secureUrl
+  .regex(/^(?=.*\{x\})(?=.*\{-?y\})(?=.*\{z\})/, "must contain {x}, {y} and {z}")
+  .refine(
+    (template) => !/\{(?!([rsxz]|-?y)\})/.test(template.replace(SUBDOMAIN_RANGE, "")),
+    "may have only {x}, {y}, {z} and a range of subdomains, such as {0-7}, in braces",
+  );
 
 const proxyList = z.string().transform((text, context) => {
   const proxies = text.split(",").map((entry) => entry.trim());
@@ -26,9 +34,16 @@ const proxyList = z.string().transform((text, context) => {
 
 const sharedSchema = z.object({
   OPERATOR_CONTACT: z.string().max(200, "must be at most 200 characters").optional(),
-  MAP_TILE_URL: secureUrl
-    .regex(/^(?=.*\{x\})(?=.*\{-?y\})(?=.*\{z\})/, "must contain {x}, {y} and {z}")
+  MAP_TILE_URL: tileTemplate.optional(),
+  MAP_LABEL_TILE_URL: tileTemplate.optional(),
+  MAP_TILE_DATUM: z
+    .string()
+    .transform((name) => name.toLowerCase().replace("-", ""))
+    .pipe(z.enum(["gcj02", "wgs84", "cgcs2000"], "must be gcj02, wgs84 or cgcs2000"))
+    // The two differ by centimetres.
+    .transform((datum) => (datum === "cgcs2000" ? "wgs84" : datum))
     .optional(),
+  MAP_ATTRIBUTION: z.string().max(200, "must be at most 200 characters").optional(),
 });
 
 const PAIRS = [
@@ -94,9 +109,15 @@ async function loadVerifier(path: string): Promise<ReceiptVerifier> {
 }
 
 /** The settings that `demo` takes too. */
-export function demoSettings(env = process.env): Pick<Config, "contact" | "tileUrl"> {
-  const { OPERATOR_CONTACT, MAP_TILE_URL } = read(sharedSchema, env);
-  return { contact: OPERATOR_CONTACT, tileUrl: MAP_TILE_URL };
+export function demoSettings(source = process.env): Partial<Config> {
+  const env = read(sharedSchema, source);
+  return {
+    contact: env.OPERATOR_CONTACT,
+    tileUrl: env.MAP_TILE_URL,
+    labelTileUrl: env.MAP_LABEL_TILE_URL,
+    tileDatum: env.MAP_TILE_DATUM,
+    tileAttribution: env.MAP_ATTRIBUTION,
+  };
 }
 
 interface LiveSettings {

@@ -3,6 +3,7 @@ import {
   EARTH_RADIUS_KM,
   KM_PER_DEGREE,
   RADIANS_PER_DEGREE,
+  within,
   type Bounds,
   type Point,
 } from "@hotel-invest/common";
@@ -13,9 +14,6 @@ export type Polygons = number[][][][];
 
 export const overlap = (a: Bounds, b: Bounds): boolean =>
   a.west <= b.east && a.east >= b.west && a.south <= b.north && a.north >= b.south;
-
-export const within = ({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean =>
-  lat >= south && lat <= north && lng >= west && lng <= east;
 
 export function boundsOfAll(boxes: Bounds[]): Bounds {
   return {

@@ -1,14 +1,21 @@
 /** What browsers may do with the server's pages and API. */
+import { SUBDOMAIN_RANGE } from "@hotel-invest/common/geo";
 import type { MiddlewareHandler } from "hono";
 import { cors } from "hono/cors";
 import { secureHeaders } from "hono/secure-headers";
 import type { Config } from "../config.ts";
 
-/** Leaflet's `{s}` stands for any subdomain. */
+/** A choice of subdomains lets in any. */
 const tileSource = (template: string): string =>
-  new URL(template.replace(/\/\/[^./]*\{s\}[^./]*\./, "//*.")).origin;
+  new URL(template.replace(SUBDOMAIN_RANGE, "{s}").replace(/\/\/[^./]*\{s\}[^./]*\./, "//*."))
+    .origin;
 
-export function securityHeaders({ mode, tileUrl, publicUrl }: Config): MiddlewareHandler {
+export function securityHeaders({
+  mode,
+  tileUrl,
+  labelTileUrl,
+  publicUrl,
+}: Config): MiddlewareHandler {
   // Picked photos are previewed and read back through blob: and data: URLs.
   const own = ["'self'", "blob:", "data:"];
   return secureHeaders({
@@ -16,7 +23,7 @@ export function securityHeaders({ mode, tileUrl, publicUrl }: Config): Middlewar
       defaultSrc: ["'self'"],
       // react-native-web, Material UI and Leaflet all write styles at run time.
       styleSrc: ["'self'", "'unsafe-inline'"],
-      imgSrc: tileUrl ? [...own, tileSource(tileUrl)] : own,
+      imgSrc: [...own, ...[tileUrl, labelTileUrl].flatMap((url) => (url ? tileSource(url) : []))],
       fontSrc: own,
       connectSrc: own,
       // A lesson's video may be a link to the operator's own host.

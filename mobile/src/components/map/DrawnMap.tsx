@@ -3,13 +3,14 @@ import { useState, type ReactElement } from "react";
 import { useLanguage } from "@/i18n";
 import { useServiceInfoQuery } from "@/redux/service.api";
 import { useColors } from "@/theme";
+import { placeCaptions } from "./captions";
 import { sheetAround } from "./geometry";
 import LeafletMap from "./leaflet/LeafletMap";
 import { useMapSheetQuery } from "./map.api";
 import type { MapProps, Viewport } from "./map.types";
 
 /** Feeds the Leaflet view, which on a phone runs in a web view and can reach nothing by itself. */
-export function DrawnMap({ onViewport, ...map }: MapProps): ReactElement {
+export function DrawnMap({ onViewport, captions = [], ...map }: MapProps): ReactElement {
   const [viewport, setViewport] = useState<Viewport>();
   // Panning would push every list out of the offline cache, so only a still map's sheet is kept.
   const { data: sheet } = useMapSheetQuery(
@@ -20,7 +21,8 @@ export function DrawnMap({ onViewport, ...map }: MapProps): ReactElement {
     <LeafletMap
       {...map}
       sheet={sheet}
-      tileUrl={useServiceInfoQuery(undefined).data?.tileUrl}
+      tiles={useServiceInfoQuery(undefined).data}
+      captions={viewport ? placeCaptions(captions, viewport, map.pin) : []}
       colors={useColors()}
       language={useLanguage()}
       onViewport={(next) => {

@@ -18,6 +18,8 @@ jest.mock("react-native-maps", () => {
     __esModule: true,
     default: StandIn,
     Marker: (props) => <View testID="marker" {...props} />,
+    Polygon: (props) => <View testID="polygon" {...props} />,
+    Polyline: (props) => <View testID="polyline" {...props} />,
     Circle: (props) => <View testID="circle" {...props} />,
   };
 });
@@ -76,6 +78,31 @@ test("a tap goes to the dot or marker under it, or else to the map", async () =>
   fireEvent(map(), "press", tapAt(31.23, 121.49, "marker-press"));
   expect(onPressItem.mock.calls).toEqual([["hotel"], ["cluster"]]);
   expect(onPressMap.mock.calls).toEqual([[{ lat: 31.26, lng: 121.49 }]]);
+});
+
+test("the native map mounts a limited number of dots, and those in view once it is closer", async () => {
+  const dots = Array.from({ length: 2000 }, (_, at) => ({
+    id: `${at}`,
+    lat: PIN.lat + at / 1e5,
+    lng: PIN.lng,
+    color: "chart-1",
+  }));
+  const map = await showNativeMap({
+    dots,
+    radiusKm: null,
+    captions: [{ ...dots[1500], text: "全季 ¥420" }],
+  });
+  const latitudes = () => screen.getAllByTestId("circle").map(({ props }) => props.center.latitude);
+  expect(latitudes()).toHaveLength(201);
+  expect(screen.getByText("全季 ¥420")).toBeTruthy();
+  const { lat: latitude, lng: longitude } = dots[1999];
+  fireEvent(map(), "regionChangeComplete", {
+    latitude,
+    longitude,
+    latitudeDelta: 0.002,
+    longitudeDelta: 0.002,
+  });
+  expect(latitudes()).toContain(latitude);
 });
 
 test("the native map's region is reported as bounds and a web zoom", async () => {

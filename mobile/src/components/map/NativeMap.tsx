@@ -1,14 +1,26 @@
-import { distanceKm, type Point } from "@hotel-invest/common";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { distanceKm, KM_PER_DEGREE, within, type Point } from "@hotel-invest/common";
+import { memo, useEffect, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import Map, { Circle, Marker, type LatLng, type Region } from "react-native-maps";
+import Map, {
+  Circle,
+  Marker,
+  Polygon,
+  Polyline,
+  type LatLng,
+  type Region,
+} from "react-native-maps";
 import { cn, Text } from "@/components/ui";
 import { useColors, useScheme } from "@/theme";
-import { FOCUS_MARGIN, zoomOf } from "./geometry";
-import type { MapDot, MapMarker, MapProps } from "./map.types";
+import { CAPTION_HEIGHT, placeCaptions } from "./captions";
+import { FOCUS_MARGIN, SHADE_OPACITY, zoomOf } from "./geometry";
+import type { MapDot, MapMarker, MapProps, MapShade, PlacedCaption, Viewport } from "./map.types";
 
 const DOT_POINTS = { plain: 4, selected: 8, tappable: 18 };
-const KM_PER_DEGREE = 111.2;
+/** Each dot is a native view. Zooming in shows those that were left out. */
+const MOST_DOTS = 200;
+
+const translucent = (color: string, opacity: number): string =>
+  color.replace("rgb", "rgba").replace(")", `, ${opacity})`);
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -18,6 +30,19 @@ const regionOf = ({ south, west, north, east }: MapProps["focus"]): Region => ({
   latitudeDelta: north - south,
   longitudeDelta: east - west,
 });
+
+function viewportOf(region: Region, width: number): Viewport {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  return {
+    zoom: zoomOf(longitudeDelta, width),
+    bounds: {
+      south: latitude - latitudeDelta / 2,
+      north: latitude + latitudeDelta / 2,
+      west: longitude - longitudeDelta / 2,
+      east: longitude + longitudeDelta / 2,
+    },
+  };
+}
 
 function dotAt(dots: MapDot[], point: Point, reachKm: number): MapDot | undefined {
   return dots
@@ -45,15 +70,50 @@ function MarkerFace({ marker, selected }: { marker: MapMarker; selected: boolean
   );
 }
 
+function CaptionFace({ text, width }: PlacedCaption): ReactElement {
+  return (
+    <View
+      className="items-center justify-center rounded border border-map-line bg-card"
+      style={{ width, height: CAPTION_HEIGHT }}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        className="text-[11px] font-medium leading-[16px]"
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const Shade = memo(function Shade({ color, outlines }: MapShade): ReactElement[] {
+  const fillColor = translucent(useColors()[color], SHADE_OPACITY);
+  return outlines.map((outline, index) => (
+    <Polygon
+      key={index}
+      coordinates={outline.map(([latitude, longitude]) => ({ latitude, longitude }))}
+      fillColor={fillColor}
+      strokeColor="transparent"
+    />
+  ));
+});
+
 /** Apple's and Google's maps of the mainland are both in GCJ-02, so positions pass as they are. */
 export function NativeMap(props: MapProps): ReactElement {
-  const { label, focus, pin, radiusKm, dots = [], markers = [], selectedId, still, inset } = props;
+  const { label, focus, pin, radiusKm, markers = [], selectedId, still, inset } = props;
   const colors = useColors();
   const map = useRef<Map>(null);
   const [size, setSize] = useState({ width: 1, height: 1 });
   const [region, setRegion] = useState(() => regionOf(focus));
   const [ready, setReady] = useState(false);
   const kmPerPoint = (region.latitudeDelta * KM_PER_DEGREE) / size.height;
+  const viewport = viewportOf(region, size.width);
+  const captions = placeCaptions(props.captions ?? [], viewport, pin);
+  const named = new Set([selectedId, ...captions.map(({ id }) => id)]);
+  const dots = (props.dots ?? [])
+    .filter((dot) => within(viewport.bounds, dot))
+    .filter(({ id }, rank) => rank < MOST_DOTS || named.has(id));
 
   const { south, west, north, east, visit } = focus;
   useEffect(() => {
@@ -62,16 +122,7 @@ export function NativeMap(props: MapProps): ReactElement {
 
   function settle(next: Region): void {
     setRegion(next);
-    const { latitude, longitude, latitudeDelta, longitudeDelta } = next;
-    props.onViewport?.({
-      zoom: zoomOf(longitudeDelta, size.width),
-      bounds: {
-        south: latitude - latitudeDelta / 2,
-        north: latitude + latitudeDelta / 2,
-        west: longitude - longitudeDelta / 2,
-        east: longitude + longitudeDelta / 2,
-      },
-    });
+    props.onViewport?.(viewportOf(next, size.width));
   }
 
   function press({ latitude: lat, longitude: lng }: LatLng): void {
@@ -107,16 +158,18 @@ export function NativeMap(props: MapProps): ReactElement {
         nativeEvent.action !== "marker-press" && press(nativeEvent.coordinate)
       }
     >
+      {props.shades?.map((shade) => (
+        <Shade key={shade.color} {...shade} />
+      ))}
       {pin && radiusKm ? (
         <Circle
           center={toLatLng(pin)}
           radius={radiusKm * 1000}
           strokeWidth={2}
           strokeColor={colors.primary}
-          fillColor={colors.primary.replace("rgb", "rgba").replace(")", ", 0.1)")}
+          fillColor={translucent(colors.primary, 0.1)}
         />
       ) : null}
-      {/* Overlays rather than markers, each of which would be a view of its own. */}
       {dots.map((dot) => (
         <Circle
           key={dot.id}
@@ -125,6 +178,24 @@ export function NativeMap(props: MapProps): ReactElement {
           strokeColor={colors.card}
           fillColor={colors[dot.color]}
         />
+      ))}
+      {captions.map((caption) => (
+        <Polyline
+          key={caption.id}
+          coordinates={[caption, caption.centre].map(toLatLng)}
+          strokeColor={colors.foreground}
+        />
+      ))}
+      {captions.map((caption) => (
+        <Marker
+          key={caption.id}
+          coordinate={toLatLng(caption.centre)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          stopPropagation
+          onPress={() => props.onPressItem?.(caption.id)}
+        >
+          <CaptionFace {...caption} />
+        </Marker>
       ))}
       {markers.map((marker) => (
         <Marker

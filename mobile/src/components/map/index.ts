@@ -1,2 +1,2 @@
-export { CHINA } from "./geometry";
+export { CHINA, SHADE_OPACITY } from "./geometry";
 export { MapView } from "./MapView";

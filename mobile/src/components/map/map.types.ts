@@ -14,6 +14,24 @@ export interface MapMarker extends Point {
   shape: "count" | "label";
 }
 
+/** Words that name the dot with the same id. */
+export interface MapCaption extends Point {
+  id: string;
+  text: string;
+}
+
+export interface PlacedCaption extends MapCaption {
+  centre: Point;
+  /** In points. */
+  width: number;
+}
+
+/** All the ground of one colour. Outlines have no holes, and overlap no other. */
+export interface MapShade {
+  color: ColorName;
+  outlines: [lat: number, lng: number][][];
+}
+
 export interface Viewport {
   bounds: Bounds;
   /** As in web maps: the world is 256 × 2^zoom pixels wide. */
@@ -28,7 +46,10 @@ export interface MapProps {
   pin?: Point | null;
   /** Draws a circle around the pin. */
   radiusKm?: number | null;
+  shades?: MapShade[];
+  /** The most important first, here and in `captions`: a map may not have room for all. */
   dots?: MapDot[];
+  captions?: MapCaption[];
   markers?: MapMarker[];
   /** The dot or marker that stands out. */
   selectedId?: string | null;

@@ -1,5 +1,5 @@
 /** Outlines and names for a viewport, in as much detail as a screen of it can show. */
-import type { Bounds } from "@hotel-invest/common";
+import { within, type Bounds } from "@hotel-invest/common";
 import type { BaseMap, MapLabel } from "@hotel-invest/common/geo";
 import type { PlaceKind } from "@hotel-invest/common/market";
 import polyline from "@googlemaps/polyline-codec";
@@ -10,7 +10,6 @@ import { places } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { Geography } from "../../geo/geography.ts";
 import { englishPlaceName, shortName } from "../../geo/names.ts";
-import { within } from "../../geo/shape.ts";
 import { placeTown, towns } from "../../geo/towns.ts";
 
 /** The widest view, in degrees, that shows each thing. */

@@ -47,6 +47,9 @@ const service = route(
     billing: billingOf(config),
     contact: config.contact ?? null,
     tileUrl: config.tileUrl ?? null,
+    labelTileUrl: config.labelTileUrl ?? null,
+    tileDatum: config.tileDatum ?? "gcj02",
+    tileAttribution: config.tileAttribution ?? null,
   }),
 );
 

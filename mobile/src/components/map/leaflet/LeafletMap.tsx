@@ -3,38 +3,34 @@
 import "leaflet/dist/leaflet.css";
 import "./map.css";
 import type { Language } from "@hotel-invest/common";
+import type { TileSettings } from "@hotel-invest/common/geo";
 import type { DOMProps } from "expo/dom";
 import type { LeafletEvent, LeafletMouseEvent } from "leaflet";
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type CSSProperties,
-  type ReactElement,
-} from "react";
+import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from "react";
 import type { Colors } from "@/theme";
 import type { MapSheet } from "../map.api";
-import type { MapProps } from "../map.types";
-import { groundLayer, tileLayer } from "./ground";
+import type { MapProps, PlacedCaption } from "../map.types";
+import { groundLayer } from "./ground";
 import { labelLayer } from "./labels";
-import { dotLayer, markerLayer, pinLayer } from "./overlays";
-import { useFocus, useLayer, useLeaflet, viewportOf } from "./useLeaflet";
+import { captionLayer, dotLayer, markerLayer, pinLayer, shadeLayer } from "./overlays";
+import { creditLayer, PROJECTIONS, tileLayer } from "./tiles";
+import { useLayer } from "./useLayer";
+import { useFocus, useLeaflet, viewportOf } from "./useLeaflet";
 
 /** All of it is JSON or a function, because on a phone it crosses into a web view. */
 interface LeafletMapProps extends MapProps {
   sheet: MapSheet | undefined;
-  tileUrl: string | null | undefined;
+  tiles: TileSettings | undefined;
+  captions: PlacedCaption[];
   colors: Colors;
   language: Language;
   dom?: DOMProps;
 }
 
 export default function LeafletMap(props: LeafletMapProps): ReactElement {
-  const { sheet, tileUrl, colors, language, dots, markers, selectedId, radiusKm, inset } = props;
-  const { lat, lng } = props.pin ?? {};
+  const { tiles, colors, language, captions, selectedId, inset } = props;
   const frame = useRef<HTMLDivElement>(null);
-  const map = useLeaflet(frame, props.still === true);
+  const map = useLeaflet(frame, props.still === true, PROJECTIONS[tiles?.tileDatum ?? "gcj02"]);
 
   const reportView = useEffectEvent(() => map && props.onViewport?.(viewportOf(map)));
   const reportPress = useEffectEvent(({ latlng }: LeafletMouseEvent) =>
@@ -50,40 +46,17 @@ export default function LeafletMap(props: LeafletMapProps): ReactElement {
   }, [map]);
   useFocus(map, props.focus, inset);
 
-  // Apart from the ground, or each new sheet would blank the tiles and fetch them again.
-  useLayer(
-    map,
-    useCallback(() => (tileUrl ? tileLayer(tileUrl) : undefined), [tileUrl]),
-  );
-  useLayer(
-    map,
-    useCallback(
-      () => (sheet && !tileUrl ? groundLayer(sheet, colors) : undefined),
-      [tileUrl, sheet, colors],
-    ),
-  );
-  useLayer(
-    map,
-    useCallback(
-      () => (sheet && !tileUrl ? labelLayer(sheet.labels, language) : undefined),
-      [tileUrl, sheet, language],
-    ),
-  );
-  useLayer(
-    map,
-    useCallback(
-      () => (lat == null || lng == null ? undefined : pinLayer({ lat, lng }, radiusKm, colors)),
-      [lat, lng, radiusKm, colors],
-    ),
-  );
-  useLayer(
-    map,
-    useCallback(() => dots && dotLayer(dots, selectedId, colors), [dots, selectedId, colors]),
-  );
-  useLayer(
-    map,
-    useCallback(() => markers && markerLayer(markers, selectedId), [markers, selectedId]),
-  );
+  const sheet = tiles?.tileUrl ? undefined : props.sheet;
+  useLayer(map, tileLayer, tiles?.tileUrl, 1);
+  useLayer(map, tileLayer, tiles?.labelTileUrl, 2);
+  useLayer(map, creditLayer, tiles?.tileAttribution);
+  useLayer(map, groundLayer, sheet, colors);
+  useLayer(map, shadeLayer, props.shades, colors);
+  useLayer(map, labelLayer, sheet?.labels, language, captions);
+  useLayer(map, pinLayer, props.pin, props.radiusKm, colors);
+  useLayer(map, dotLayer, props.dots, selectedId, colors);
+  useLayer(map, captionLayer, captions, colors);
+  useLayer(map, markerLayer, props.markers, selectedId);
 
   const variables = {
     ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--ink-${name}`, color])),

@@ -1,8 +1,7 @@
-/** What lies under everything: the operator's street tiles, or else land, water and a grid. */
+/** What lies under everything where there are no street tiles: land, water and a grid. */
 import { decode } from "@googlemaps/polyline-codec";
 import L from "leaflet";
 import type { Colors } from "@/theme";
-import { MAX_ZOOM } from "../geometry";
 import type { MapSheet } from "../map.api";
 
 /** Well inside Asia's coasts, so that the countries to the north and west aren't taken for sea. */
@@ -12,8 +11,6 @@ const INLAND_ASIA: L.LatLngTuple[] = [
   [24, 106], [21, 105], [18, 104], [15, 105], [15, 99], [21, 95], [24.5, 91], [23, 86], [22, 78],
   [26, 70], [28, 58], [42, 57], [50, 55],
 ];
-
-export const tileLayer = (url: string): L.Layer => L.tileLayer(url, { maxZoom: MAX_ZOOM });
 
 export function groundLayer({ land, bounds }: MapSheet, colors: Colors): L.Layer {
   const flat = { pane: "ground", interactive: false, fillOpacity: 1 };

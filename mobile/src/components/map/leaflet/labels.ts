@@ -2,6 +2,9 @@
 import type { Language } from "@hotel-invest/common";
 import type { MapLabel } from "@hotel-invest/common/geo";
 import L from "leaflet";
+import { CAPTION_HEIGHT } from "../captions";
+import { textWidth } from "../geometry";
+import type { PlacedCaption } from "../map.types";
 
 const FROM_ZOOM: Record<MapLabel["kind"], number> = {
   city: 0,
@@ -23,14 +26,10 @@ const FROM_ZOOM: Record<MapLabel["kind"], number> = {
 const CITY_UP_TO_ZOOM = 10.5;
 /** Seen whole, the country names only its main cities, not whichever prefecture fills a gap. */
 const COUNTRY_VIEW = { upToZoom: 5, cities: 50 };
-const LETTER = { narrow: 7, wide: 13, height: 18, gap: 7 };
+const LETTER = { height: 18, gap: 7 };
 
 function boxOf(at: L.Point, text: string): L.Bounds {
-  const width = [...text].reduce(
-    (sum, letter) => sum + (letter > "\u00ff" ? LETTER.wide : LETTER.narrow),
-    0,
-  );
-  const half = width / 2 + LETTER.gap;
+  const half = textWidth(text) / 2 + LETTER.gap;
   return L.bounds(at.subtract([half, LETTER.gap]), at.add([half, LETTER.height + LETTER.gap]));
 }
 
@@ -46,10 +45,18 @@ function labelMarker(label: MapLabel, text: string): L.Marker {
   return L.marker(label, { icon, pane: "labels", interactive: false, keyboard: false });
 }
 
-function placeLabels(map: L.Map, labels: MapLabel[], language: Language): L.Marker[] {
+function placeLabels(
+  map: L.Map,
+  labels: MapLabel[],
+  language: Language,
+  captions: PlacedCaption[],
+): L.Marker[] {
   const zoom = map.getZoom();
   const view = map.getBounds().pad(0.15);
-  const taken: L.Bounds[] = [];
+  const taken = captions.map(({ centre, width }) => {
+    const [at, half] = [map.project(centre), L.point(width, CAPTION_HEIGHT).divideBy(2)];
+    return L.bounds(at.subtract(half), at.add(half));
+  });
   return labels
     .filter(({ kind }) => zoom >= FROM_ZOOM[kind] && (kind !== "city" || zoom < CITY_UP_TO_ZOOM))
     .slice(0, zoom < COUNTRY_VIEW.upToZoom ? COUNTRY_VIEW.cities : undefined)
@@ -67,11 +74,16 @@ function placeLabels(map: L.Map, labels: MapLabel[], language: Language): L.Mark
     });
 }
 
-export function labelLayer(labels: MapLabel[], language: Language): L.Layer {
+/** Names give way to `captions`. */
+export function labelLayer(
+  labels: MapLabel[],
+  language: Language,
+  captions: PlacedCaption[],
+): L.Layer {
   const group = L.layerGroup();
   function redraw(map: L.Map): void {
     group.clearLayers();
-    for (const marker of placeLabels(map, labels, language)) group.addLayer(marker);
+    for (const marker of placeLabels(map, labels, language, captions)) group.addLayer(marker);
   }
   group.getEvents = () => ({ moveend: ({ target }) => redraw(target) });
   group.beforeAdd = (map) => {

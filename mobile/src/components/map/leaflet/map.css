@@ -147,3 +147,17 @@
   background: var(--ink-primary);
   color: var(--ink-primary-foreground);
 }
+
+.map-caption span {
+  display: block;
+  overflow: hidden;
+  border: 1px solid var(--ink-map-line);
+  border-radius: 5px;
+  background: var(--ink-card);
+  color: var(--ink-foreground);
+  font-size: 11px;
+  font-weight: 500;
+  line-height: 18px;
+  text-align: center;
+  white-space: nowrap;
+}

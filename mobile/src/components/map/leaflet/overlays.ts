@@ -2,7 +2,9 @@
 import type { Point } from "@hotel-invest/common";
 import L from "leaflet";
 import type { Colors } from "@/theme";
-import type { MapDot, MapMarker } from "../map.types";
+import { CAPTION_HEIGHT } from "../captions";
+import { SHADE_OPACITY } from "../geometry";
+import type { MapDot, MapMarker, MapShade, PlacedCaption } from "../map.types";
 
 type Selection = string | null | undefined;
 
@@ -76,4 +78,35 @@ export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Laye
     const icon = L.divIcon({ html: face, className: "map-marker", iconSize: [44, 44] });
     return L.marker(marker, { icon, zIndexOffset: isSelected ? 900 : 0 });
   });
+}
+
+export function captionLayer(captions: PlacedCaption[], colors: Colors): L.Layer {
+  return pressable(captions, (caption) => {
+    const face = L.DomUtil.create("span");
+    face.textContent = caption.text;
+    face.dataset.testid = "map-caption";
+    const iconSize = L.point(caption.width, CAPTION_HEIGHT);
+    const icon = L.divIcon({ html: face, className: "map-caption", iconSize });
+    return L.featureGroup([
+      L.polyline([caption, caption.centre], {
+        color: colors.foreground,
+        weight: 1,
+        interactive: false,
+      }),
+      L.marker(caption.centre, { icon, keyboard: false }),
+    ]);
+  });
+}
+
+/** One path for each colour, so that no seam shows between its outlines. */
+export function shadeLayer(shades: MapShade[], colors: Colors): L.Layer {
+  const flat = { pane: "shades", interactive: false, stroke: false, smoothFactor: 0 };
+  return L.layerGroup(
+    shades.map(({ color, outlines }) =>
+      L.polygon(
+        outlines.map((outline) => [outline]),
+        { ...flat, fillColor: colors[color], fillOpacity: SHADE_OPACITY },
+      ),
+    ),
+  );
 }

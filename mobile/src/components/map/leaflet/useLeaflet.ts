@@ -5,12 +5,13 @@ import { FOCUS_MARGIN, MAX_ZOOM } from "../geometry";
 import type { MapProps, Viewport } from "../map.types";
 
 /** From the bottom up, all below Leaflet's own pane for dots. */
-const PANES = { ground: 210, grid: 220, circle: 300, labels: 350 };
+const PANES = { ground: 210, grid: 220, shades: 250, circle: 300, labels: 350 };
 /** Leaflet throws if a map is removed while a redraw or a zoom is under way. */
 const SETTLING_MS = 400;
 
-function createMap(element: HTMLElement, still: boolean): L.Map {
+function createMap(element: HTMLElement, still: boolean, crs: L.CRS): L.Map {
   const map = L.map(element, {
+    crs,
     minZoom: 3,
     maxZoom: MAX_ZOOM,
     zoomSnap: 0.1,
@@ -54,6 +55,7 @@ export function viewportOf(map: L.Map): Viewport {
 export function useLeaflet(
   frame: RefObject<HTMLElement | null>,
   still: boolean,
+  crs: L.CRS,
 ): L.Map | undefined {
   const [map, setMap] = useState<L.Map>();
   useEffect(() => {
@@ -64,7 +66,7 @@ export function useLeaflet(
       // A screen that is covered by another has no size, and must keep its view.
       if (element.clientWidth === 0 || element.clientHeight === 0) return;
       if (created) created.invalidateSize();
-      else setMap((created = createMap(element, still)));
+      else setMap((created = createMap(element, still, crs)));
     });
     observer.observe(element);
     return () => {
@@ -73,7 +75,7 @@ export function useLeaflet(
       created?.off("moveend");
       setTimeout(() => created?.remove(), SETTLING_MS);
     };
-  }, [frame, still]);
+  }, [frame, still, crs]);
   return map;
 }
 
@@ -106,12 +108,4 @@ export function useFocus(
     map.on(handlers);
     return () => void map.off(handlers);
   }, [map, south, west, north, east, visit, top, bottom]);
-}
-
-/** Replaces the layer whenever `create` changes. */
-export function useLayer(map: L.Map | undefined, create: () => L.Layer | undefined): void {
-  useEffect(() => {
-    const layer = map && create()?.addTo(map);
-    return () => void layer?.remove();
-  }, [map, create]);
 }
