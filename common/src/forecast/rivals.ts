@@ -9,6 +9,9 @@ type Named = Point & { name: string };
 /** A later import may move a hotel a little. */
 const SAME_HOTEL_KM = 0.3;
 
+export const isSameHotel = (one: Named, other: Named): boolean =>
+  one.name === other.name && distanceKm(one, other) < SAME_HOTEL_KM;
+
 /** The same on every phone, so that two of them never survey one hotel as two. */
 const rivalId = ({ name, lat, lng }: Named): string =>
   `${name}@${lat.toFixed(4)},${lng.toFixed(4)}`;
@@ -36,9 +39,7 @@ export function surveyOf(survey: Survey | null, hotel: Named): SurveyedRival | u
   const id = rivalId(hotel);
   return (
     survey?.rivals.find((rival) => rival.id === id) ??
-    survey?.rivals.find(
-      (rival) => rival.name === hotel.name && distanceKm(rival, hotel) < SAME_HOTEL_KM,
-    )
+    survey?.rivals.find((rival) => isSameHotel(rival, hotel))
   );
 }
 

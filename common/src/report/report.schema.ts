@@ -2,7 +2,7 @@ import { z } from "zod";
 import { areaCodeSchema, idSchema, instantSchema, queryNumber, textSchema } from "../api.schema.ts";
 import { latSchema, lngSchema } from "../coordinates.ts";
 import { fault } from "../faults.ts";
-import { forecastSchema } from "../forecast/index.ts";
+import { forecastSchema, surveySchema } from "../forecast/index.ts";
 import { PLACE_KINDS } from "../market/index.ts";
 import { tierSchema } from "../tiers.ts";
 import { AREA_INDICATOR_IDS, TIER_INDICATOR_IDS } from "./catalogue/index.ts";
@@ -26,8 +26,24 @@ const scopeFields = { lat: latSchema, lng: lngSchema, radiusKm: radiusSchema };
 export type Circle = z.infer<z.ZodObject<typeof scopeFields>>;
 export type ReportScope = Circle | { cityCode: string };
 
+export const scopeOf = ({
+  lat,
+  lng,
+  radiusKm,
+  cityCode,
+}: z.infer<typeof headSchema>): ReportScope =>
+  radiusKm === null ? { cityCode } : { lat, lng, radiusKm };
+
 export const reportRequestSchema = z
-  .object({ ...scopeFields, cityCode: areaCodeSchema, name: reportNameSchema, plan: planSchema })
+  .object({
+    ...scopeFields,
+    cityCode: areaCodeSchema,
+    name: reportNameSchema,
+    plan: planSchema,
+    previousId: idSchema.describe(
+      "One's own report on the same scope, whose name, plan and survey carry over",
+    ),
+  })
   .partial()
   .superRefine((request, context) => {
     const forCity = request.cityCode !== undefined;
@@ -47,6 +63,7 @@ const notesSchema = z.object({
   name: reportNameSchema.nullable(),
   saved: z.boolean(),
   plan: planSchema.nullable(),
+  survey: surveySchema.nullable(),
 });
 export const reportChangesSchema = notesSchema.partial().extend({
   terms: termChangesSchema
@@ -143,7 +160,14 @@ export const reportFiguresSchema = headSchema.extend({
 });
 export type ReportFigures = z.infer<typeof reportFiguresSchema>;
 
-const ownership = { id: idSchema, userId: idSchema.nullable(), createdAt: instantSchema };
+const ownership = {
+  id: idSchema,
+  userId: idSchema.nullable(),
+  createdAt: instantSchema,
+  previousId: idSchema
+    .nullable()
+    .describe("The report that this one ran again, unless that was deleted"),
+};
 
 /** The version of a report's layout. A field added after format 1 must be nullable. */
 export const REPORT_FORMAT = 2;

@@ -78,6 +78,8 @@ async function printReport(db: Database, options: ReportOptions): Promise<void> 
     name: null,
     saved: false,
     plan: null,
+    survey: null,
+    previousId: null,
     ...figures,
   };
   console.log(

@@ -17,7 +17,7 @@ import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import { liveOffers } from "../listings/listing-offers.ts";
-import { areaNames, findReportArea, type ReportArea } from "./report-area.ts";
+import { areaNames, citiesIn, findReportArea, type ReportArea } from "./report-area.ts";
 
 // A city's medians barely move with one listing, and reading all of them would slow every report.
 const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Database>({
@@ -35,10 +35,8 @@ export async function offersIn(db: Database, scope: ReportScope): Promise<Offer[
   return near.filter((offer) => distanceKm(scope, offer) <= scope.radiusKm);
 }
 
-/** Of the pin's city, and of each neighbour that has a hotel in the circle. */
-function sourcesOf(view: MarketView, { city, snapshots, found }: Area): ReportFigures["sources"] {
-  const used = snapshots.filter((snapshot, at) => snapshot === city || found[at].rows.length > 0);
-  const sources = used.flatMap(({ cityCode }) => view.cities.get(cityCode)?.sources ?? []);
+function sourcesOf(view: MarketView, area: Area): ReportFigures["sources"] {
+  const sources = citiesIn(area).flatMap((cityCode) => view.cities.get(cityCode)?.sources ?? []);
   const distinct = new Map(
     sources.map(({ table, source, asOf }) => [
       `${table} ${asOf} ${source}`,

@@ -1,14 +1,18 @@
 /** Sells a report. It is worked out first, so that no failure can cost a credit. */
 import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import {
   numberIn,
+  scopeOf,
   type Circle,
   type ReportFigures,
   type ReportRequest,
   type ReportScope,
+  type SiteReport,
 } from "@hotel-invest/common/report";
 import type { Database } from "../../db/database.ts";
 import { placeholdersFor, preparedOnce } from "../../db/prepared.ts";
+import { invalidFields } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import type { Services } from "../../http/services.ts";
 import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
@@ -56,11 +60,28 @@ const pay = (tx: Database, userId: string, isMember: boolean, reportId: string):
     ? countUse(tx, MEMBER_REPORTS, userId)
     : spendCredit(tx, { userId, reason: "siteReport", causeId: reportId });
 
+/** Any other circle would show hotels at its edge as opened or closed. */
+async function reportToRunAgain(
+  db: Database,
+  userId: string,
+  id: string,
+  scope: ReportScope,
+): Promise<SiteReport> {
+  const previous = await readReport(db, userId, id);
+  if (isDeepStrictEqual(scopeOf(previous), scope)) return previous;
+  throw invalidFields({
+    previousId: {
+      en: "That report is of another pin, radius or city",
+      zh: "该报告的选址点、半径或城市与本次不同",
+    },
+  });
+}
+
 /** Gives the packed report: a new one, or the one that this key already bought. */
 export async function buyReport(
   { db, market }: Services,
   userId: string,
-  { name, plan, cityCode, ...circle }: ReportRequest,
+  { name, plan, previousId, cityCode, ...circle }: ReportRequest,
   key: string | undefined,
 ): Promise<Buffer> {
   // The request's schema lets through either a city or a whole circle.
@@ -72,16 +93,19 @@ export async function buyReport(
     holdsPass(db, userId, "member"),
     offersIn(db, scope),
   ]);
-  if (earlierId) return readReport(db, userId, earlierId);
+  if (earlierId) return packReport(await readReport(db, userId, earlierId));
 
+  const previous = previousId ? await reportToRunAgain(db, userId, previousId, scope) : null;
   const figures = await makeFigures(db, view, scope, offers);
   const row = {
     id: randomUUID(),
     userId,
     createdAt: new Date().toISOString(),
-    name: name ?? null,
+    previousId: previousId ?? null,
+    name: name ?? previous?.name ?? null,
     saved: true,
-    plan: plan ?? null,
+    plan: plan ?? previous?.plan ?? null,
+    survey: previous?.survey ?? null,
   };
   // Compressed on another thread while the payment is made.
   const packing = packReport({ ...row, ...figures });
@@ -90,5 +114,5 @@ export async function buyReport(
     const stored = { ...row, head: headOf(figures), format: figures.format, body: await packing };
     await storeQuery(tx).execute(stored);
   });
-  return boughtId === row.id ? packing : readReport(db, userId, boughtId);
+  return boughtId === row.id ? packing : packReport(await readReport(db, userId, boughtId));
 }

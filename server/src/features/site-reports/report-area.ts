@@ -32,6 +32,12 @@ export async function findReportArea(
   return { ...location, centre: scope, area: circleArea(city, snapshots, scope) };
 }
 
+/** The pin's city, and each neighbour that has a hotel in the circle. */
+export const citiesIn = ({ city, snapshots, found }: Area): string[] =>
+  snapshots
+    .filter((snapshot, at) => snapshot === city || found[at].rows.length > 0)
+    .map(({ cityCode }) => cityCode);
+
 /** Reports carry their areas' names, so that they read the same offline and after a renaming. */
 export function areaNames(
   geography: Geography,

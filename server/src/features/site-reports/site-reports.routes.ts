@@ -7,11 +7,13 @@ import {
   reportSummarySchema,
   siteReportSchema,
 } from "@hotel-invest/common/report";
+import { newerDataSchema } from "@hotel-invest/common/rerun";
 import { route } from "../../http/route.ts";
 import { idempotencyHeadersSchema } from "../credits/idempotency.service.ts";
 import { checkCoverage } from "./coverage.service.ts";
+import { newerDataFor } from "./newer-data.service.ts";
 import { buyReport } from "./purchase.service.ts";
-import { sendPacked } from "./report-body.ts";
+import { packReport, sendPacked } from "./report-body.ts";
 import { changeReport, deleteReport, listReports, readReport } from "./site-reports.service.ts";
 
 const oneReport = { path: "/site-reports/:id", access: "user", params: idParamsSchema } as const;
@@ -56,7 +58,18 @@ export const siteReportRoutes = [
   route(
     { ...oneReport, method: "get", summary: "Read a report again. Free", reply: siteReportSchema },
     async ({ user, params, http }, { db }) =>
-      sendPacked(http, await readReport(db, user.id, params.id), 200),
+      sendPacked(http, await packReport(await readReport(db, user.id, params.id)), 200),
+  ),
+  route(
+    {
+      ...oneReport,
+      method: "get",
+      path: "/site-reports/:id/newer-data",
+      summary: "Whether data has been imported for a report's area since it was made. Free",
+      reply: newerDataSchema,
+    },
+    async ({ user, params }, services) =>
+      newerDataFor(services, await readReport(services.db, user.id, params.id)),
   ),
   route(
     {

@@ -4,6 +4,7 @@ import {
   openReport,
   type ReportChanges,
   type ReportSummary,
+  type SiteReport,
   type TermChanges,
 } from "@hotel-invest/common/report";
 import { and, eq, getTableColumns, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
@@ -11,7 +12,7 @@ import type { Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
 import { found } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
-import { packReport, unpackReport } from "./report-body.ts";
+import { unpackReport } from "./report-body.ts";
 import { siteReports } from "./site-reports.table.ts";
 
 const { body, format, ...summaryColumns } = getTableColumns(siteReports);
@@ -22,16 +23,11 @@ const toSummary = ({ head, ...row }: SummaryRow): ReportSummary => ({ ...row, ..
 const ownReport = (userId: string, id: string): SQL | undefined =>
   and(eq(siteReports.id, id), eq(siteReports.userId, userId));
 
-/** The frozen figures with today's name and plan, packed. */
-export async function readReport(db: Database, userId: string, id: string): Promise<Buffer> {
+/** The frozen figures, with all that its owner has changed since. */
+export async function readReport(db: Database, userId: string, id: string): Promise<SiteReport> {
   const [row] = await db.select().from(siteReports).where(ownReport(userId, id));
-  const { body, format, name, saved, plan } = found(row);
-  return packReport({
-    ...openReport({ ...(await unpackReport(body)), format }),
-    name,
-    saved,
-    plan,
-  });
+  const { body, format, head, ...current } = found(row);
+  return { ...openReport({ ...(await unpackReport(body)), format }), ...current };
 }
 
 export async function listReports(

@@ -1,11 +1,21 @@
+import type { Survey } from "@hotel-invest/common/forecast";
 import type { LeasePlan, ReportSummary } from "@hotel-invest/common/report";
-import { boolean, index, jsonb, pgTable, smallint, text } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
 import { bytes, created, randomId } from "../../db/columns.ts";
 import { owned } from "../accounts/accounts.table.ts";
 
 export type ReportHead = Omit<
   ReportSummary,
-  "id" | "userId" | "createdAt" | "name" | "saved" | "plan"
+  "id" | "userId" | "createdAt" | "name" | "saved" | "plan" | "survey" | "previousId"
 >;
 
 export const siteReports = pgTable(
@@ -16,6 +26,8 @@ export const siteReports = pgTable(
     name: text(),
     saved: boolean().notNull().default(true),
     plan: jsonb().$type<LeasePlan>(),
+    survey: jsonb().$type<Survey>(),
+    previousId: uuid().references((): AnyPgColumn => siteReports.id, { onDelete: "set null" }),
     /** What a list shows, so that it needn't unpack bodies. */
     head: jsonb().$type<ReportHead>().notNull(),
     /** The version of `body`'s layout. */
@@ -24,5 +36,5 @@ export const siteReports = pgTable(
     body: bytes().notNull(),
     ...created,
   },
-  (table) => [index().on(table.userId, table.createdAt, table.id)],
+  (table) => [index().on(table.userId, table.createdAt, table.id), index().on(table.previousId)],
 );

@@ -94,6 +94,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /site-reports/:id", ownerOnly(), { at: "siteReport" }],
   ["PATCH /site-reports/:id", ownerOnly(), { at: "siteReport", body: { saved: false } }],
   ["DELETE /site-reports/:id", ownerOnly(204), { at: "siteReport" }],
+  ["GET /site-reports/:id/newer-data", ownerOnly(), { at: "siteReport" }],
 
   ["POST /admin/import-files", operatorOnly(201), { query: { name: "a.csv" }, body: input.COMPANIES_CSV }],
   ["GET /admin/import-files/:id", operatorOnly(), { at: "importFile", query: { table: "companies" } }],

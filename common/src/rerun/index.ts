@@ -1,0 +1,2 @@
+export * from "./hotel-changes.ts";
+export * from "./newer-data.schema.ts";

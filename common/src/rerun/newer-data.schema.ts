@@ -1,0 +1,13 @@
+import { z } from "zod";
+import { instantSchema } from "../api.schema.ts";
+
+export const newerDataSchema = z
+  .object({
+    updatedAt: instantSchema.nullable().describe("Null if the report has the newest data"),
+    hotels: z
+      .object({ opened: z.int(), closed: z.int(), repriced: z.int() })
+      .nullable()
+      .describe("How many in its circle have changed. Null for a city, or with no newer data"),
+  })
+  .meta({ id: "NewerData" });
+export type NewerData = z.infer<typeof newerDataSchema>;
