@@ -18,7 +18,7 @@ module.exports = {
     },
     forbid(
       "layers-know-no-feature",
-      "^server/src/(evaluation|importer|market|geo|http|db)/",
+      "^server/src/(evaluation|importer|market|search|geo|http|db)/",
       "^server/src/(features|cli)/",
     ),
     forbid(
@@ -30,6 +30,7 @@ module.exports = {
     forbid("kit-knows-no-feature", "^mobile/src/components/", "^mobile/src/features/"),
   ],
   options: {
+    tsPreCompilationDeps: true,
     doNotFollow: { path: "node_modules" },
     enhancedResolveOptions: {
       exportsFields: ["exports"],
