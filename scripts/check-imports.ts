@@ -31,7 +31,9 @@ for (const { source, dependencies } of cruised.modules) {
 const visited = new Set<string>();
 function visit(folder: string, path: string[], examples: string[]): void {
   if (path.includes(folder)) {
-    console.error(["Folders import in a circle:", ...examples.slice(path.indexOf(folder))].join("\n  "));
+    console.error(
+      ["Folders import in a circle:", ...examples.slice(path.indexOf(folder))].join("\n  "),
+    );
     process.exitCode = 1;
   }
   if (visited.has(folder)) return;

@@ -2,6 +2,7 @@
 import { Hono } from "hono";
 import type { Logger } from "pino";
 import type { Config } from "./config.ts";
+import { makeDataFolder } from "./db/data-folder.ts";
 import type { Database } from "./db/database.ts";
 import { claimInstallation } from "./db/installation.ts";
 import { addOperator, DEMO_OPERATOR } from "./features/accounts/operators.service.ts";
@@ -19,6 +20,7 @@ import { Market } from "./market/market.ts";
 import { APP_BUILD_DIR, CONSOLE_BUILD_DIR } from "./paths.ts";
 
 export async function createServices(db: Database, config: Config, log: Logger): Promise<Services> {
+  await makeDataFolder(config.dataDir);
   const secret = await claimInstallation(db, config.mode);
   if (config.mode === "demo") await addOperator(db, DEMO_OPERATOR);
   return { db, config, log, secret, features, market: new Market(db) };

@@ -17,9 +17,13 @@ async function hostOf(server: Server): Promise<string> {
 }
 
 /** Wants a password, and turns down mail for `unknown@example.com` by name, as real ones do. */
-export async function startMailServer(): Promise<Receiver<{ to: string; source: string }>> {
+export async function startMailServer(tls?: {
+  key: Buffer;
+  cert: Buffer;
+}): Promise<Receiver<{ to: string; source: string }>> {
   const received: { to: string; source: string }[] = [];
   const smtp = new SMTPServer({
+    ...(tls && { ...tls, secure: true }),
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     onAuth: ({ username, password }, _, done) =>
@@ -31,7 +35,9 @@ export async function startMailServer(): Promise<Receiver<{ to: string; source: 
       done();
     },
   });
-  const url = `smtp://app:p%40ss@${await hostOf(smtp.server)}`;
+  // A client that distrusts the certificate hangs up, which is no fault of this server's.
+  smtp.on("error", () => {});
+  const url = `${tls ? "smtps" : "smtp"}://app:p%40ss@${await hostOf(smtp.server)}`;
   return { url, received, close: () => smtp.close() };
 }
 

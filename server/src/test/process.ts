@@ -1,14 +1,19 @@
 /** Runs the real `hotel-invest` command in a process of its own. */
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { once } from "node:events";
+import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import type { Storage } from "../db/connect.ts";
 
 // `npm test` and the benchmarks run the bundle that ships. A test run by itself runs the source.
-const entry = ({ SERVER_BUNDLE }: NodeJS.ProcessEnv): string[] =>
+export const commandEntry = ({ SERVER_BUNDLE }: NodeJS.ProcessEnv): string[] =>
   SERVER_BUNDLE
     ? [SERVER_BUNDLE]
-    : ["--import", "tsx", fileURLToPath(new URL("../cli/main.ts", import.meta.url))];
+    : [
+        "--import",
+        createRequire(import.meta.url).resolve("tsx"),
+        fileURLToPath(new URL("../cli/main.ts", import.meta.url)),
+      ];
 
 export interface Running {
   child: ChildProcessWithoutNullStreams;
@@ -20,7 +25,7 @@ export interface Running {
 
 export function spawnCommand(storage: Storage, args: string[], env = {}): Running {
   const settings = { ...process.env, DATABASE_URL: storage.databaseUrl ?? "", ...env };
-  const command = [...entry(settings), ...args, "--data-dir", storage.dataDir];
+  const command = [...commandEntry(settings), ...args, "--data-dir", storage.dataDir];
   const child = spawn(process.execPath, command, { env: settings });
   const output = { stdout: "", stderr: "" };
   child.stdout.setEncoding("utf8").on("data", (text: string) => (output.stdout += text));

@@ -1,7 +1,7 @@
 import { serviceInfoSchema } from "@hotel-invest/common/accounts";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
-import { isDiskFull } from "../../db/disk-space.ts";
+import { isDiskFull } from "../../db/data-folder.ts";
 import { ApiError } from "../../http/errors.ts";
 import { route } from "../../http/route.ts";
 import type { Feature } from "../../http/services.ts";

@@ -1,36 +1,30 @@
-import { exec } from "node:child_process";
-import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { promisify } from "node:util";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { apiClient } from "../../test/client.ts";
 import { startServerProcess } from "../../test/process.ts";
 import { startTestServer } from "../../test/server.ts";
 import { ACCESS_TABLE } from "./test/access-table.ts";
 import { faultsInBooks } from "./test/books.ts";
-import { canStartCluster, startCluster } from "./test/cluster.ts";
+import { hasPrograms, startCluster } from "./test/cluster.ts";
 import { callFor, send } from "./test/examples.ts";
+import { manualBlocks, MANUALS_DATA_DIR, runAsOperator } from "./test/manual.ts";
 import { stockMarket } from "./test/market.ts";
 import { countStored, prepareWriters, Traffic } from "./test/traffic.ts";
 import { createWorld, makeAll } from "./test/world.ts";
 
-const MANUAL = new URL("../../../../docs/going-live.md", import.meta.url);
-const MANUALS_DATA_DIR = "/var/lib/hotel-invest";
-
-describe.runIf(canStartCluster() || process.env.REQUIRE_ALL_SUITES)("on its own cluster", () => {
+describe.runIf(hasPrograms("initdb"))("on its own cluster", () => {
   let cluster, scratch;
   beforeAll(async () => {
     scratch = await mkdtemp(join(tmpdir(), "hotel-invest-recovery-"));
     cluster = await startCluster();
+    await shell(`sudo -u postgres psql -c "create role hotel login password 'PASSWORD'"`);
   });
   afterAll(() => cluster.remove().finally(() => rm(scratch, { recursive: true })));
 
-  const shell = (script, env) =>
-    promisify(exec)(`set -e\n${script}`, {
-      cwd: scratch,
-      env: { ...process.env, ...cluster.env, ...env },
-    });
+  const shell = (script, env) => runAsOperator(script, scratch, { ...cluster.env, ...env });
+  const createDatabase = (name) => shell(`sudo -u postgres createdb --owner=hotel ${name}`);
 
   async function serverOn(database) {
     const [databaseUrl, dataDir] = [cluster.urlOf(database), join(scratch, database)];
@@ -40,7 +34,7 @@ describe.runIf(canStartCluster() || process.env.REQUIRE_ALL_SUITES)("on its own 
   }
 
   test("the server outlives restarts and crashes of its database, and loses nothing", async () => {
-    await shell("createdb restarted");
+    await createDatabase("restarted");
     const server = await serverOn("restarted");
     await stockMarket(server.db);
     const { url, stop, child } = await startServerProcess(server.storage);
@@ -68,15 +62,14 @@ describe.runIf(canStartCluster() || process.env.REQUIRE_ALL_SUITES)("on its own 
 
   /** Runs the very commands that the manual gives. */
   async function backUpAndRestore({ databaseUrl, dataDir }) {
-    const section = (await readFile(MANUAL, "utf8")).split("## Backup and restore")[1];
-    const [backUp, restore] = [...section.matchAll(/```sh\n(.*?)```/gs)].map(([, text]) => text);
+    const [backUp, restore] = await manualBlocks("## Backup and restore");
     for (const script of [backUp, restore]) expect(script).toContain(MANUALS_DATA_DIR);
     await shell(backUp.replaceAll(MANUALS_DATA_DIR, dataDir), { DATABASE_URL: databaseUrl });
     await shell(restore.replaceAll(MANUALS_DATA_DIR, join(scratch, "hotel_restored")));
   }
 
   test("a backup restored as the manual says has the same balances, reports and photos", async () => {
-    await shell("createdb original");
+    await createDatabase("original");
     const original = await serverOn("original");
     await stockMarket(original.db);
     const world = await createWorld(original);

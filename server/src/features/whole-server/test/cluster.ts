@@ -8,8 +8,10 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 
 export interface Cluster {
-  /** Points PostgreSQL's own tools at it. */
+  port: number;
+  /** Points PostgreSQL's own tools at its socket, where `postgres` needs no password. */
   env: Record<string, string>;
+  /** As the role that the manual makes. */
   urlOf(database: string): string;
   start(): Promise<unknown>;
   /** `immediate` is a crash: the next start recovers from the log. */
@@ -17,16 +19,19 @@ export interface Cluster {
   remove(): Promise<void>;
 }
 
-export const canStartCluster = (): boolean => !spawnSync("initdb", ["--version"]).error;
+/** CI installs them all, so there a missing program fails the test that needs it. */
+export const hasPrograms = (...names: string[]): boolean =>
+  Boolean(process.env.REQUIRE_ALL_SUITES) ||
+  names.every((name) => !spawnSync(name, ["--version"]).error);
 
 /** PostgreSQL refuses to run as root. */
-function clusterOwner(): { uid: number; gid: number } | undefined {
+export function clusterOwner(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const [uid, gid] = ["-u", "-g"].map((flag) => Number(execFileSync("id", [flag, "postgres"])));
   return { uid, gid };
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
   const { port } = probe.address() as AddressInfo;
@@ -43,8 +48,9 @@ export async function startCluster(): Promise<Cluster> {
 
   await run(
     "initdb",
-    "--username=hotel",
-    "--auth=trust",
+    "--username=postgres",
+    "--auth-local=trust",
+    "--auth-host=scram-sha-256",
     "--encoding=UTF8",
     "--locale=C",
     "--no-sync",
@@ -52,8 +58,9 @@ export async function startCluster(): Promise<Cluster> {
   const port = await freePort();
   const settings = `-p ${port} -h 127.0.0.1 -k ${folder}`;
   const cluster: Cluster = {
-    env: { PGHOST: "127.0.0.1", PGPORT: String(port), PGUSER: "hotel" },
-    urlOf: (database) => `postgres://hotel@127.0.0.1:${port}/${database}`,
+    port,
+    env: { PGHOST: folder, PGPORT: String(port) },
+    urlOf: (database) => `postgres://hotel:PASSWORD@127.0.0.1:${port}/${database}`,
     start: () => run("pg_ctl", "start", "-l", join(folder, "log"), "-o", settings),
     stop: (mode) => run("pg_ctl", "stop", "-m", mode),
     async remove() {
