@@ -9,6 +9,7 @@ export * from "./notation.ts";
 export * from "./plan-terms.ts";
 export * from "./plan.strings.ts";
 export * from "./readings.ts";
+export * from "./scan-text.ts";
 export * from "./topics.ts";
 export * from "./verdict.strings.ts";
 export * from "./verdict.ts";

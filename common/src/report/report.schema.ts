@@ -4,6 +4,7 @@ import { latSchema, lngSchema } from "../coordinates.ts";
 import { fault } from "../faults.ts";
 import { forecastSchema, surveySchema } from "../forecast/index.ts";
 import { PLACE_KINDS } from "../market/index.ts";
+import { areasSchema, scanSchema } from "../scan/index.ts";
 import { tierSchema } from "../tiers.ts";
 import { AREA_INDICATOR_IDS, TIER_INDICATOR_IDS } from "./catalogue/index.ts";
 import { planSchema, termChangesSchema } from "./plan.schema.ts";
@@ -155,6 +156,8 @@ export const reportFiguresSchema = headSchema.extend({
   forecast: forecastSchema
     .nullable()
     .describe("Null in format 1, and where no price is known. A city's is for a typical place"),
+  areas: areasSchema.nullable().describe("A city report's best areas for each tier, best first"),
+  scan: scanSchema.nullable().describe("A city report's heat map, districts and brands"),
   indicators: z.record(z.enum(AREA_INDICATOR_IDS), readingSchema),
   tiers: z.record(tierSchema, z.record(z.enum(TIER_INDICATOR_IDS), readingSchema)),
 });

@@ -34,6 +34,8 @@ export type Evaluation = Omit<
   | "areaNames"
   | "sample"
   | "sources"
+  | "areas"
+  | "scan"
   | "forecast"
 >;
 

@@ -51,6 +51,12 @@ function dotAt(dots: MapDot[], point: Point, reachKm: number): MapDot | undefine
     .sort((a, b) => a.km - b.km)[0]?.dot;
 }
 
+const MARKER_SHAPES = {
+  count: "h-10 min-w-10",
+  rank: "h-7 w-7 border-2 border-foreground px-0",
+  label: "h-7",
+};
+
 function MarkerFace({ marker, selected }: { marker: MapMarker; selected: boolean }): ReactElement {
   const isFilled = selected || marker.shape === "count";
   return (
@@ -58,7 +64,7 @@ function MarkerFace({ marker, selected }: { marker: MapMarker; selected: boolean
       <View
         className={cn(
           "items-center justify-center rounded-full border border-primary px-2.5",
-          marker.shape === "count" ? "h-10 min-w-10" : "h-7",
+          MARKER_SHAPES[marker.shape],
           isFilled ? "bg-primary" : "bg-card",
         )}
       >

@@ -7,11 +7,11 @@ export interface MapDot extends Point {
   color: ColorName;
 }
 
-/** A cluster's count in a disc, or a short text such as a price in a pill. */
+/** A cluster's count in a disc, a place in a ranking in a ring, or a short text in a pill. */
 export interface MapMarker extends Point {
   id: string;
   text: string;
-  shape: "count" | "label";
+  shape: "count" | "rank" | "label";
 }
 
 /** Words that name the dot with the same id. */

@@ -36,7 +36,8 @@ export const evaluateStrings = defineStrings({
     offline: "Reports can't be run offline. Saved ones still open.",
     safeToRetry: "Running it again won't be charged twice.",
     cityReport: "City report",
-    cityIntro: "The whole city's supply, prices, occupancy, guests and people, with no pin.",
+    cityIntro:
+      "No building yet? See where to look: a heat map, the ten best areas and what your budget opens, with the whole city's figures.",
     city: "City",
     runCity: "Run city report",
   },
@@ -73,7 +74,8 @@ export const evaluateStrings = defineStrings({
     offline: "离线时无法生成报告，已保存的报告仍可查看。",
     safeToRetry: "再次生成不会重复扣费。",
     cityReport: "城市报告",
-    cityIntro: "查看全市的供给、房价、出租率、客源和人群，无需选点。",
+    cityIntro:
+      "还没有物业？先看该去哪里找：热力图、十个推荐区域、预算能开多大的店，以及全市的各项指标。",
     city: "城市",
     runCity: "生成城市报告",
   },

@@ -13,10 +13,10 @@ export interface Site extends Point {
   label?: string;
   /** Only the centre of a district or city, which the user has yet to confirm. */
   rough?: boolean;
-  /** What a listing handed over, for the report's lease plan. */
+  /** What a listing or a city report handed over, for the report's lease plan. */
   plan?: Pick<
     LeasePlan,
-    "rooms" | "areaSqm" | "rent" | "takeover" | "upfrontCents" | "leaseMonths"
+    "rooms" | "areaSqm" | "rent" | "takeover" | "upfrontCents" | "leaseMonths" | "tier" | "brand"
   >;
 }
 
@@ -46,6 +46,8 @@ const paramsSchema = z.object({
   takeover: z.stringbool().optional().catch(undefined),
   upfrontCents: ifValid(planSchema.shape.upfrontCents),
   leaseMonths: ifValid(planSchema.shape.leaseMonths),
+  tier: planSchema.shape.tier.catch(undefined),
+  brand: planSchema.shape.brand.catch(undefined),
 });
 
 function readSite(params: unknown): Site | null {
@@ -83,6 +85,8 @@ export function useSite(): [Site | null, (site: Site) => void] {
       takeover: plan?.takeover ? "1" : undefined,
       upfrontCents: plan?.upfrontCents?.toString(),
       leaseMonths: plan?.leaseMonths?.toString(),
+      tier: plan?.tier,
+      brand: plan?.brand,
     });
   return [readSite(useLocalSearchParams()), setSite];
 }

@@ -24,6 +24,12 @@ const listingsApi = api.enhanceEndpoints({ addTagTypes: ["Listings"] }).injectEn
       transformResponse: ({ items }: Page<Listing>) => items,
       providesTags: ["Listings"],
     }),
+    /** The latest hundred. The argument is the city's code. */
+    cityListings: build.query<Listing[], string>({
+      query: (city) => ({ url: "/listings", params: { city, limit: 100 } }),
+      transformResponse: ({ items }: Page<Listing>) => items,
+      providesTags: ["Listings"],
+    }),
     listingClusters: build.query<ListingCluster[], ListingFilter>({
       // No two views of a map are alike, so storing them would only push lists out.
       query: (params) => ({ url: "/listings/map", params, offline: false }),
@@ -60,6 +66,7 @@ const listingsApi = api.enhanceEndpoints({ addTagTypes: ["Listings"] }).injectEn
 export const {
   useListingsInfiniteQuery,
   useLatestListingsQuery,
+  useCityListingsQuery,
   useListingClustersQuery,
   useMyListingsInfiniteQuery,
   useListingQuery,

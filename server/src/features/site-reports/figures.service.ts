@@ -90,5 +90,7 @@ export async function makeFigures(
     sources: sourcesOf(view, area),
     forecast: null,
     ...evaluation,
+    areas: null,
+    scan: null,
   };
 }

@@ -142,6 +142,15 @@
   line-height: 34px;
 }
 
+.map-marker .map-rank-face {
+  width: 22px;
+  padding: 0;
+  border: 1.5px solid var(--ink-foreground);
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 19px;
+}
+
 .map-marker .map-count-face,
 .map-marker .map-selected {
   background: var(--ink-primary);

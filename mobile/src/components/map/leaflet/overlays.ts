@@ -66,6 +66,8 @@ export function dotLayer(dots: MapDot[], selectedId: Selection, colors: Colors):
   );
 }
 
+const RAISED_BY = { count: 0, label: 0, rank: 450 };
+
 export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Layer {
   return pressable(markers, (marker) => {
     const isSelected = marker.id === selectedId;
@@ -76,7 +78,7 @@ export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Laye
     face.textContent = marker.text;
     face.dataset.testid = `map-${marker.shape}`;
     const icon = L.divIcon({ html: face, className: "map-marker", iconSize: [44, 44] });
-    return L.marker(marker, { icon, zIndexOffset: isSelected ? 900 : 0 });
+    return L.marker(marker, { icon, zIndexOffset: isSelected ? 900 : RAISED_BY[marker.shape] });
   });
 }
 

@@ -1,5 +1,10 @@
-import { boundsAround, TIERS, type Tier } from "@hotel-invest/common";
-import { formatFigure, type ReportHotel, type SiteReport } from "@hotel-invest/common/report";
+import { boundsAround, formatYuan, TIERS, type Tier } from "@hotel-invest/common";
+import {
+  formatFigure,
+  rivalsIn,
+  type ReportHotel,
+  type SiteReport,
+} from "@hotel-invest/common/report";
 import {
   figureStrings,
   hotelRow,
@@ -16,6 +21,7 @@ import { Chips, IconButton, Screen, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { useColors } from "@/theme";
+import { CityMap } from "../city/CityMap";
 import { NamedLine } from "../figures/NamedRows";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen } from "../figures/SiteScreen";
@@ -25,6 +31,14 @@ type SiteMapProps = Partial<ComponentProps<typeof MapView>> & {
   report: SiteReport;
   only?: Tier | null;
 };
+
+/** A chain's branch name only says where it is, which the map shows. */
+function captionOf({ name, brand, adrCents }: ReportHotel): string {
+  const letters = [...(brand ?? name.replace(/(.)[(（].*/, "$1"))];
+  const room = /^[ -~]/.test(letters[0]) ? 12 : 6;
+  const shown = letters.length > room ? [...letters.slice(0, room - 1), "…"] : letters;
+  return `${shown.join("")} ${adrCents === null ? "" : formatYuan(adrCents)}`.trim();
+}
 
 /** A dot's id is its hotel's place in the report. */
 function SiteMap({
@@ -46,7 +60,14 @@ function SiteMap({
     const pin = { lat, lng };
     return { pin, radiusKm: radiusKm ?? undefined, focus: boundsAround(pin, radiusKm ?? 10) };
   }, [lat, lng, radiusKm]);
-  return <MapView label={mapTitle} dots={dots} {...circle} {...rest} />;
+  const { tier } = useShownSite().appraisal;
+  const captions = rivalsIn({ hotels }, only ?? tier).map((hotel) => ({
+    id: String(hotels.indexOf(hotel)),
+    lat: hotel.lat,
+    lng: hotel.lng,
+    text: captionOf(hotel),
+  }));
+  return <MapView label={mapTitle} dots={dots} captions={captions} {...circle} {...rest} />;
 }
 
 function Legend({ hotels }: { hotels: ReportHotel[] }): ReactElement {
@@ -138,10 +159,15 @@ function HotelMap(): ReactElement {
   );
 }
 
+function ReportMap(): ReactElement {
+  const { scan } = useShownSite().report;
+  return scan ? <CityMap scan={scan} /> : <HotelMap />;
+}
+
 export function HotelMapScreen(): ReactElement {
   return (
     <SiteScreen title={useStrings(reportStrings).mapTitle}>
-      <HotelMap />
+      <ReportMap />
     </SiteScreen>
   );
 }

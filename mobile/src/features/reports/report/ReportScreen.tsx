@@ -25,6 +25,7 @@ import {
 import { useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
+import { WhereToLook } from "../city/WhereToLook";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
@@ -124,6 +125,7 @@ function Report(): ReactElement {
             {report.sample && <SampleBadge />}
           </View>
           {stale && <Notice tone="warning" message={stale} />}
+          {report.scan && <WhereToLook scan={report.scan} />}
           <Headline />
           <AnswerCard />
           <FindingsView />
