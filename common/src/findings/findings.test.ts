@@ -4,10 +4,8 @@ import type { LeasePlan } from "../report/index.ts";
 import { reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
 import { findingsFor, type Finding } from "./index.ts";
 
-const findingsOn = (
-  given: Parameters<typeof reportWith>[0],
-  plan: LeasePlan = { occupancy: 0.625 },
-) => findingsFor(appraise(reportWith(given), "midscale", plan));
+const findingsOn = (given: Parameters<typeof reportWith>[0], plan: LeasePlan = {}) =>
+  findingsFor(appraise(reportWith({ tier_occ: 0.7, ...given }), "midscale", plan));
 const ids = (findings: Finding[]) => findings.map((finding) => finding.id);
 
 test("findings are ranked by capped steps times weight, three a side", () => {
@@ -35,7 +33,9 @@ test("a slight gap never outranks a full step, and a tiny one is no finding", ()
 });
 
 test("an occupancy that is only a rule of thumb is the first risk", () => {
-  expect(ids(findingsOn({ rivals_1km: 20 }, {}).risks)).toEqual(["tier_occ", "rivals_1km"]);
+  expect(
+    ids(findingsOn({ rivals_1km: 20, tier_occ: undefined }, { occupancy: 0.6 }).risks),
+  ).toEqual(["tier_occ", "rivals_1km"]);
 });
 
 test("a theme speaks once, so findings never repeat or contradict each other", () => {
@@ -54,16 +54,26 @@ test("blanks, short histories, district figures and another city's metro are not
 
 test("the user's rent takes the place of asking rents", () => {
   const market = { ...WORKED_MARKET, market_rent: 300 };
-  expect(findingsOn(market).risks[0].evidence.en).toBe(
-    "Landlords ask ¥3.00/m²/day, and your hotel can bear ¥0.78/m²/day.",
+  expect(findingsOn(market, { ...WORKED_PLAN, rent: undefined }).risks[0].evidence.en).toBe(
+    "Landlords ask ¥3.00/m²/day, and your hotel can bear ¥1.58/m²/day.",
   );
-  const { strengths, risks } = findingsOn(market, WORKED_PLAN);
+  const { strengths, risks } = findingsOn(market, {
+    ...WORKED_PLAN,
+    rent: { cents: 50, per: "sqmDay" },
+  });
   expect([ids(strengths), ids(risks)]).toEqual([["walk_away_rent"], []]);
 });
 
 test("any rent is too high for a plan that can't pay back rent-free", () => {
   const { risks } = findingsOn(WORKED_MARKET, { ...WORKED_PLAN, adrCents: 15000 });
   expect(risks[0].headline.en).toBe("Your rent is too high");
+});
+
+test("a deal to walk away from has no strengths, and a thin margin is not one", () => {
+  const site = { ...WORKED_MARKET, metro_km: 0.1 };
+  const strengthsAt = (cents: number) =>
+    ids(findingsOn(site, { ...WORKED_PLAN, rent: { cents, per: "sqmDay" } }).strengths);
+  expect([strengthsAt(140), strengthsAt(900)]).toEqual([["metro_km"], []]);
 });
 
 test("a slip in the plan, a site that never pays and a short lease each lead the risks", () => {

@@ -87,7 +87,8 @@ export function findingsFor(appraisal: Appraisal): Findings {
     (judgement.steps > 0 ? strengths : risks).push(finding);
   }
   return {
-    strengths: strengths.slice(0, SHOWN),
+    // A good site is no argument for a deal that fails on it.
+    strengths: appraisal.answer.verdict === "walk_away" ? [] : strengths.slice(0, SHOWN),
     risks: risks.slice(0, SHOWN),
     judged: judgements.length,
     of: SIGNALS.length,

@@ -28,13 +28,24 @@ const RISKS: [applies: (appraisal: Appraisal) => boolean, Finding][] = [
     },
   ],
   [
-    ({ occupancy }) => occupancy.from === "ruleOfThumb",
+    ({ answer }) => answer.occupancyAssumed,
     {
       id: "tier_occ",
       headline: { en: "Occupancy is a guess", zh: "出租率缺少依据" },
       evidence: {
         en: "No full year of hotel results is on file. Ask nearby hotels before you sign.",
         zh: "没有完整一年的酒店经营数据，签约前请实地了解周边酒店。",
+      },
+    },
+  ],
+  [
+    ({ answer }) => answer.aboveForecast,
+    {
+      id: "rgi",
+      headline: { en: "Your plan outruns the forecast", zh: "方案比预测乐观" },
+      evidence: {
+        en: "The ADR and occupancy that you typed are over 10% above it, alone or together.",
+        zh: "您填写的房价和出租率，单项或合计比预测高出 10% 以上。",
       },
     },
   ],

@@ -1,11 +1,19 @@
 /** Whether the deal itself holds up. */
-import { dailyRentPerSqm, type Appraisal } from "../lease/index.ts";
-import { numberIn } from "../report/index.ts";
-import { againstNorm, pair, siteFigure, type Signal } from "./signal.ts";
+import { dailyRentPerSqm, floorTo, type Appraisal } from "../lease/index.ts";
+import { pair, siteFigure, type Gap, type Signal } from "./signal.ts";
 
 /** A plan that can't pay back even rent-free can bear a rent of nothing. */
-const bearableRent = ({ terms, readings }: Appraisal): number | null =>
-  terms && (numberIn(readings.walk_away_rent) ?? 0);
+const bearableRent = ({ terms, plan, answer }: Appraisal): number | null =>
+  terms && !plan.takeover ? (answer.walkAwayRentCents ?? 0) : null;
+
+const bearablePrice = ({ plan, answer }: Appraisal): number | null =>
+  plan.takeover && answer.verdict !== "needs_terms" ? (answer.highestPriceCents ?? 0) : null;
+
+/** A margin is a strength only of a deal that the verdict would sign. */
+function againstLimit(site: Appraisal, own: number | null, limit: number | null): Gap | null {
+  const gap = pair(own, limit);
+  return gap && (gap.value > gap.benchmark || site.answer.verdict === "go") ? gap : null;
+}
 
 const ownRent = ({ yearlyRentCents, costs }: Appraisal): number | null =>
   yearlyRentCents === null ? null : dailyRentPerSqm(yearlyRentCents, costs.areaSqm);
@@ -18,13 +26,34 @@ export const PLAN_SIGNALS: Signal[] = [
   {
     ...RENT,
     id: "walk_away_rent",
-    measure: { unit: "rent", read: (site) => pair(ownRent(site), bearableRent(site)) },
+    measure: {
+      unit: "rent",
+      read: (site) => againstLimit(site, ownRent(site), bearableRent(site)),
+    },
     step: -0.05,
     strength: { en: "Your rent leaves a margin", zh: "租金留有余地" },
     risk: { en: "Your rent is too high", zh: "租金过高" },
     evidence: {
       en: "It is {value}, and your hotel can bear {benchmark}.",
       zh: "您的租金为 {value}，可承受的上限为 {benchmark}。",
+    },
+  },
+  {
+    ...RENT,
+    id: "payback_full",
+    measure: {
+      unit: "yuanPerRoom",
+      read(site) {
+        const [{ upfrontCents, rooms }, limit] = [site.costs, bearablePrice(site)];
+        return againstLimit(site, upfrontCents / rooms, limit && floorTo(limit / rooms, 10_000));
+      },
+    },
+    step: -0.05,
+    strength: { en: "The price leaves a margin", zh: "转让价留有余地" },
+    risk: { en: "The price is too high", zh: "转让价过高" },
+    evidence: {
+      en: "It is {value}, and the hotel earns back {benchmark} in time.",
+      zh: "转让价折合 {value}，按期可收回 {benchmark}。",
     },
   },
   {
@@ -57,17 +86,6 @@ export const PLAN_SIGNALS: Signal[] = [
     evidence: {
       en: "It has {value} to run, where hotels usually sign for {benchmark} or more.",
       zh: "租期只有 {value}，酒店通常签 {benchmark}以上。",
-    },
-  },
-  {
-    ...againstNorm("rgi", 1),
-    theme: "ambition",
-    weight: 3,
-    step: -0.1,
-    risk: { en: "Your plan outruns the market", zh: "方案比市场乐观" },
-    evidence: {
-      en: "Its RevPAR index is {value}, where the tier’s is 100.",
-      zh: "方案的收益指数为 {value}，同档水平为 100。",
     },
   },
 ];

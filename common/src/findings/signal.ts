@@ -10,10 +10,15 @@ export interface Finding {
   evidence: Wording;
 }
 
+export interface Gap {
+  value: number;
+  benchmark: number;
+}
+
 export interface Measure {
   unit: Unit;
   /** Null if the site can't be judged on this. */
-  read(appraisal: Appraisal): { value: number; benchmark: number } | null;
+  read(appraisal: Appraisal): Gap | null;
 }
 
 export interface Signal {
@@ -40,7 +45,7 @@ export function siteFigure({ readings }: Appraisal, id: IndicatorId): number | n
   return reading.months === undefined && reading.note !== "district" ? numberIn(reading) : null;
 }
 
-export function pair(value: number | null, benchmark: unknown): ReturnType<Measure["read"]> {
+export function pair(value: number | null, benchmark: unknown): Gap | null {
   return value !== null && typeof benchmark === "number" ? { value, benchmark } : null;
 }
 

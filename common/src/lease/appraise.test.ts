@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { INDICATOR_IDS, type IndicatorId, type LeasePlan } from "../report/index.ts";
 import { hotelWith, reportWith, WORKED_MARKET, WORKED_PLAN } from "../test/index.ts";
-import { appraise, openingTier, seedName } from "./index.ts";
+import { appraise, openingTier, originName } from "./index.ts";
 
 const market = reportWith(WORKED_MARKET);
 const readingsOf = (plan: LeasePlan, report = market) =>
@@ -68,17 +68,19 @@ describe("defaults", () => {
   test("a city report calls its own figures the city's", () => {
     const origins = (radiusKm: 3 | null) => {
       const appraisal = appraise({ ...market, radiusKm }, "midscale");
-      return [appraisal.occupancy, appraisal.adr!].map(({ from }) => seedName(from, appraisal).en);
+      return [appraisal.occupancy, appraisal.adr!].map(
+        ({ from }) => originName(from, appraisal).en,
+      );
     };
     for (const name of origins(3)) expect(name).toContain("nearby");
     for (const name of origins(null)) expect(name).toContain("citywide");
   });
 
-  test("an empty plan takes the diluted occupancy and the tier's ADR, and assumes no rent", () => {
+  test("with no forecast, an empty plan takes the tier's results, and assumes no rent", () => {
     const { occupancy, adr, readings } = appraise(market, "midscale");
-    expect([occupancy.from, adr!.from]).toEqual(["diluted", "tier"]);
+    expect([occupancy.from, adr!.from]).toEqual(["tier", "tier"]);
     expect(readings.walk_away_rent).toMatchObject({ basis: "assumed" });
-    expect(readings.walk_away_rent.value).toBe(78);
+    expect([occupancy.value, adr!.value]).toEqual([0.75, 31112]);
     expect(readings.irr).toMatchObject({ value: null, reason: "needs_input" });
     expect(Object.keys(readings).sort()).toEqual([...INDICATOR_IDS].sort());
   });
@@ -94,7 +96,10 @@ describe("defaults", () => {
       tier_occ: { ...hidden, cityValue: 0.7 },
       tier_adr: { ...hidden, cityValue: 27000 },
     });
-    const { occupancy, adr, readings } = appraise(report, "midscale");
+    const { occupancy, adr, readings } = appraise(report, "midscale", {
+      revenueShare: 0.14,
+      vatShare: 0,
+    });
     expect([occupancy, adr]).toEqual([
       { value: 0.7, from: "city" },
       { value: 27000, from: "city" },

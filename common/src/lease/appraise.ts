@@ -7,30 +7,59 @@ import {
   type SiteReport,
 } from "../report/index.ts";
 import { TIERS, type Tier } from "../tiers.ts";
-import { assume, type Assumptions } from "./assumptions.ts";
+import { answerFor } from "./answer.ts";
+import type { Answer, PublicAppraisal } from "./appraisal.schema.ts";
+import { assume, brandIn, type Assumptions, type SurveyedFigures } from "./assumptions.ts";
 import { planReadings } from "./plan-readings.ts";
 import { unusualTerms, type UnusualTerms } from "./unusual.ts";
 
 /** A report as one investor sees it: for their tier, with their plan. */
 export interface Appraisal extends Assumptions {
+  answer: Answer;
   readings: Record<IndicatorId, Reading>;
   unusual: UnusualTerms;
 }
 
-/** Every indicator of the catalogue. It needs no network, and costs nothing. */
-export function appraise(report: ReportFigures, tier: Tier, plan?: LeasePlan | null): Appraisal {
+/** The verdict, and every indicator of the catalogue. It needs no network, and costs nothing. */
+export function appraise(report: SurveyedFigures, tier: Tier, plan?: LeasePlan | null): Appraisal {
   const assumptions = assume(report, tier, plan ?? {});
+  const answer = answerFor(assumptions);
   return {
     ...assumptions,
-    readings: { ...report.indicators, ...report.tiers[tier], ...planReadings(report, assumptions) },
-    unusual: unusualTerms(assumptions, report.tiers[tier]),
+    answer,
+    readings: {
+      ...report.indicators,
+      ...report.tiers[assumptions.tier],
+      ...planReadings(report, assumptions, answer),
+    },
+    unusual: unusualTerms(assumptions),
+  };
+}
+
+/** What the API and the command give. */
+export function publicAppraisal(appraisal: Appraisal): PublicAppraisal {
+  const { answer, tier, market, adr, occupancy, readings } = appraisal;
+  return {
+    ...answer,
+    tier,
+    forecast: {
+      listPriceCents: market.outlook?.listPriceCents ?? numberIn(readings.tier_price),
+      lowCents: market.outlook?.lowCents ?? null,
+      highCents: market.outlook?.highCents ?? null,
+      adrCents: market.adr?.value ?? null,
+      occupancy: market.occupancy.value,
+    },
+    adrCents: adr?.value ?? null,
+    occupancy: occupancy.value,
   };
 }
 
 /** The plan's tier; else midscale, the commonest to lease, or a tier that has a price here. */
 export function openingTier(report: ReportFigures, plan?: LeasePlan | null): Tier {
-  const priced = (tier: Tier): boolean => numberIn(report.tiers[tier].tier_price) !== null;
-  return plan?.tier ?? (["midscale", ...TIERS] as const).find(priced) ?? "midscale";
+  const priced = (tier: Tier): boolean =>
+    Boolean(report.forecast?.tiers[tier]) || numberIn(report.tiers[tier].tier_price) !== null;
+  const planned = brandIn(report, plan?.brand)?.tier ?? plan?.tier;
+  return planned ?? (["midscale", ...TIERS] as const).find(priced) ?? "midscale";
 }
 
 /** A report, and what it means for its plan. */

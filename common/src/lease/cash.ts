@@ -1,92 +1,91 @@
-/** A lease month by month, before tax and loans. A month is a twelfth of a 365-day year. */
-import type { Rent } from "../report/index.ts";
-import type { LeaseTerms } from "./terms.ts";
+/** A lease month by month, before income tax, deposits and loans. A month is a twelfth of 365 days. */
+import { DAYS_A_YEAR } from "./rent.ts";
+import type { CostTerms, LeaseTerms } from "./terms.ts";
 
-export const DAYS_A_YEAR = 365;
+/** What the investor spends at signing, and must earn back. */
+export const outlay = (costs: CostTerms): number =>
+  costs.upfrontCents + costs.refitCents - costs.contributionCents;
+
+/** The month by which the money must be back: the target, unless the lease ends sooner. */
+export const targetMonth = (costs: CostTerms): number =>
+  Math.min(costs.leaseMonths, Math.round(12 * costs.paybackYears));
 
 const yearlyNights = (terms: LeaseTerms): number => DAYS_A_YEAR * terms.rooms * terms.occupancy;
 
 export const yearlyRevenue = (terms: LeaseTerms): number =>
   yearlyNights(terms) * terms.adrCents * (1 + terms.otherIncomeShare);
 
-/** What one more night sold leaves after fees and its own cost. */
+/** What is kept of each fen of ADR, with other income and after fees and VAT. */
+export const keptShare = (costs: CostTerms): number =>
+  (1 + costs.otherIncomeShare) * (1 - costs.revenueShare - costs.vatShare);
+
+/** What one more night sold leaves after fees, VAT and its own cost. */
 export const nightMargin = (terms: LeaseTerms): number =>
-  terms.adrCents * (1 + terms.otherIncomeShare) * (1 - terms.revenueShare) -
-  terms.costPerNightCents;
+  terms.adrCents * keptShare(terms) - terms.costPerNightCents;
 
-/** A year's earnings before rent, at a share of the settled occupancy. */
-export const yearlyEarnings = (terms: LeaseTerms, ramp = 1): number =>
-  yearlyNights(terms) * ramp * nightMargin(terms) - terms.yearlyFixedCostCents;
+/** A settled year's earnings before rent, at the first year's prices. */
+export const yearlyEarnings = (terms: LeaseTerms): number =>
+  yearlyNights(terms) * nightMargin(terms) - terms.yearlyFixedCostCents;
 
-interface LeaseMonth {
-  earnings: number;
-  /** The month's rent ÷ the first year's. */
-  rentShare: number;
+/** How one month differs from a settled month of the first year. Each is a multiple of it. */
+type MonthLevels = Record<"nights" | "adr" | "costs" | "rent", number>;
+
+/** Rent rises and growth are counted from signing, and the ramp-up from opening. */
+export function levelsAfter(elapsed: number, costs: CostTerms): MonthLevels {
+  const monthsOpen = elapsed - costs.worksMonths;
+  const years = Math.floor(elapsed / 12);
+  const rises = Math.floor(elapsed / costs.rentRiseEveryMonths);
+  return {
+    nights: monthsOpen < 0 ? 0 : Math.min(1, costs.rampStart + costs.rampStep * monthsOpen),
+    adr: (1 + costs.adrGrowth) ** years,
+    costs: monthsOpen < 0 ? 0 : (1 + costs.costGrowth) ** years,
+    rent: elapsed < costs.rentFreeMonths ? 0 : (1 + costs.rentRise) ** rises,
+  };
 }
 
-/** Months 1 to the lease's last. Rent rises are counted from signing, the ramp from opening. */
-function schedule(terms: LeaseTerms): LeaseMonth[] {
+export interface LeaseMonth {
+  revenue: number;
+  /** Franchise fees, commission and the renewal reserve. */
+  fees: number;
+  vat: number;
+  /** Fixed costs, and those of the nights sold. */
+  running: number;
+  rent: number;
+  /** Revenue less all of the above. */
+  cash: number;
+}
+
+/** Months 1 to the lease's last. */
+export function schedule(terms: LeaseTerms, yearlyRentCents: number): LeaseMonth[] {
   return Array.from({ length: terms.leaseMonths }, (_, elapsed) => {
-    const monthsOpen = elapsed - terms.rentFreeMonths;
-    if (monthsOpen < 0) return { earnings: 0, rentShare: 0 };
-    const ramp = Math.min(1, terms.rampStart + terms.rampStep * monthsOpen);
-    const rises = Math.floor(elapsed / terms.rentRiseEveryMonths);
-    return {
-      earnings: yearlyEarnings(terms, ramp) / 12,
-      rentShare: (1 + terms.rentRise) ** rises / 12,
-    };
+    const level = levelsAfter(elapsed, terms);
+    const nights = (yearlyNights(terms) * level.nights) / 12;
+    const revenue = (yearlyRevenue(terms) * level.nights * level.adr) / 12;
+    const [fees, vat] = [revenue * terms.revenueShare, revenue * terms.vatShare];
+    const running =
+      (nights * terms.costPerNightCents + terms.yearlyFixedCostCents / 12) * level.costs;
+    const rent = (yearlyRentCents * level.rent) / 12;
+    return { revenue, fees, vat, running, rent, cash: revenue - fees - vat - running - rent };
   });
 }
 
-/** Each month's cash, from month 0, when the upfront cost is paid. */
-export function cashFlows(terms: LeaseTerms, yearlyRentCents: number): number[] {
-  const months = schedule(terms).map((month) => month.earnings - month.rentShare * yearlyRentCents);
-  return [-terms.upfrontCents, ...months];
-}
-
-/** Cumulative cash at the end of each month, from month 0. */
-export function cashCurve(terms: LeaseTerms, yearlyRentCents: number): number[] {
+export function runningTotal(flows: number[]): number[] {
   let total = 0;
-  return cashFlows(terms, yearlyRentCents).map((flow) => (total += flow));
+  return flows.map((flow) => (total += flow));
 }
 
-/** The first operating month that ends with the money back, or null if none does. */
-export function paybackMonth(terms: LeaseTerms, yearlyRentCents: number): number | null {
-  const month = cashCurve(terms, yearlyRentCents).findIndex(
-    (cash, index) => index > terms.rentFreeMonths && Math.round(cash) >= 0,
-  );
-  return month < 0 ? null : month;
-}
-
-/** The month by which the money must be back: the target, unless the lease ends sooner. */
-export const targetMonth = (terms: LeaseTerms): number =>
-  Math.min(terms.leaseMonths, Math.round(12 * terms.paybackYears));
+/** Cumulative cash at the end of each month, from month 0, when the outlay is paid. */
+export const cashCurve = (terms: LeaseTerms, yearlyRentCents: number): number[] =>
+  runningTotal([-outlay(terms), ...schedule(terms, yearlyRentCents).map(({ cash }) => cash)]);
 
 /**
- * The first-year rent that pays back just by the target month, or null if no rent does. Cumulative
- * cash is linear in the rent, so no search is needed. What is shown comes from limit.ts.
+ * The first month open that ends with the money back, or null if none does. Money that is back
+ * during the rent-free time and gone again by the target was not back.
  */
-export function exactYearlyLimit(terms: LeaseTerms): number | null {
-  let [spare, rentYears] = [-terms.upfrontCents, 0];
-  for (const month of schedule(terms).slice(0, targetMonth(terms))) {
-    spare += month.earnings;
-    rentYears += month.rentShare;
-  }
-  return spare > 0 && rentYears > 0 ? spare / rentYears : null;
-}
-
-/** A yearly rent as leases are quoted in China: fen for a square metre for a day. */
-export const dailyRentPerSqm = (yearlyRentCents: number, areaSqm: number): number =>
-  yearlyRentCents / DAYS_A_YEAR / areaSqm;
-
-const quotesAYear = (per: Rent["per"], areaSqm: number): number =>
-  ({ year: 1, month: 12, sqmDay: DAYS_A_YEAR * areaSqm })[per];
-
-export const yearlyRent = ({ cents, per }: Rent, areaSqm: number): number =>
-  cents * quotesAYear(per, areaSqm);
-
-/** To the fen by the square metre, else to the yuan. */
-export function rentAsQuoted(yearlyRentCents: number, per: Rent["per"], areaSqm: number): number {
-  const step = per === "sqmDay" ? 1 : 100;
-  return Math.round(yearlyRentCents / quotesAYear(per, areaSqm) / step) * step;
+export function paybackMonth(terms: LeaseTerms, yearlyRentCents: number): number | null {
+  const isBack = cashCurve(terms, yearlyRentCents).map(
+    (cash, month) => month > terms.worksMonths && Math.round(cash) >= 0,
+  );
+  const month = isBack.indexOf(true, isBack.lastIndexOf(false, targetMonth(terms)));
+  return month < 0 ? null : month;
 }

@@ -1,81 +1,81 @@
-/** What a seller says that the hotel achieves, set against its market. */
+/** What a seller says that the hotel achieves, set against the forecast. */
 import { numberIn } from "../report/index.ts";
+import { TOLERANCE } from "./answer.ts";
 import type { Appraisal } from "./appraise.ts";
-import { yearlyRevenue } from "./cash.ts";
-import { walkAwayRent } from "./limit.ts";
-import { marketAdr, marketOccupancy, type Seed } from "./seeds.ts";
-
-/** A claim within this of the market is unremarkable. */
-const TOLERANCE = 0.1;
+import { paybackMonth, yearlyRevenue } from "./cash.ts";
+import type { Estimate } from "./market.ts";
+import { targetOf } from "./target.ts";
 
 export interface ClaimedFigure {
   claimed: number;
-  market: Seed | null;
+  /** Null if nothing but an assumption could be set against the claim, which is then unchecked. */
+  market: Estimate | null;
   /** claimed ÷ market − 1. */
   excess: number | null;
+  standing: "above" | "inLine" | "below" | "unchecked";
+}
+
+export interface ClaimOutcome {
+  revenueCents: number;
+  highestPriceCents: number | null;
+  paybackMonths: number | null;
 }
 
 export interface ClaimCheck {
   adr: ClaimedFigure | null;
   occupancy: ClaimedFigure | null;
-  /** The excess of whatever can be compared; that of RevPAR when both can. */
-  excess: number | null;
-  verdict: "above" | "inLine" | "below" | "unknown";
-  /** One figure is far above the market, though the two together are not. */
-  lopsided: boolean;
+  /** The two together are far above the market, though neither is alone. */
+  aboveTogether: boolean;
   /** The claimed ADR is more than nine in ten of the tier even ask. */
   aboveCeiling: boolean;
-  /** Too good to take on trust, for any of the three reasons above. */
+  /** Too good to take on trust. */
   doubtful: boolean;
-  /** The plan on the seller's word and on the market's figures. Null unless both are whole. */
+  unchecked: boolean;
+  /** The deal on the seller's word and on the market's figures. Null unless both are whole. */
   outcomes: Record<"claimed" | "market", ClaimOutcome> | null;
 }
 
-interface ClaimOutcome {
-  revenueCents: number;
-  walkAwayRent: number | null;
-}
-
-function compare(claimed: number | undefined, market: Seed | null): ClaimedFigure | null {
+function compare(claimed: number | undefined, market: Estimate | null): ClaimedFigure | null {
   if (claimed === undefined) return null;
-  return { claimed, market, excess: market?.value ? claimed / market.value - 1 : null };
-}
-
-function verdictOn(excess: number | null): ClaimCheck["verdict"] {
-  if (excess === null) return "unknown";
-  if (Math.abs(excess) <= TOLERANCE) return "inLine";
-  return excess > 0 ? "above" : "below";
+  if (!market?.value || market.from === "ruleOfThumb")
+    return { claimed, market: null, excess: null, standing: "unchecked" };
+  const excess = claimed / market.value - 1;
+  const side = excess > 0 ? "above" : "below";
+  return { claimed, market, excess, standing: Math.abs(excess) > TOLERANCE ? side : "inLine" };
 }
 
 /** Null until the plan holds a claim. */
-export function checkClaim({ plan, costs, readings }: Appraisal): ClaimCheck | null {
-  const adr = compare(plan.claimedAdrCents, marketAdr(readings));
-  const occupancy = compare(plan.claimedOccupancy, marketOccupancy(readings));
+export function checkClaim(appraisal: Appraisal): ClaimCheck | null {
+  const { plan, costs, market, readings, yearlyRentCents } = appraisal;
+  const adr = compare(plan.claimedAdrCents, market.adr);
+  const occupancy = compare(plan.claimedOccupancy, market.occupancy);
   if (!adr && !occupancy) return null;
 
-  const known = [adr?.excess, occupancy?.excess].filter((part) => part != null);
-  const excess = known.length ? known.reduce((ratio, part) => ratio * (1 + part), 1) - 1 : null;
-  const outcome = (adrCents: number, share: number): ClaimOutcome => {
-    const terms = { ...costs, adrCents, occupancy: share };
-    return { revenueCents: yearlyRevenue(terms), walkAwayRent: walkAwayRent(terms) };
-  };
+  function outcome(adrCents: number, share: number): ClaimOutcome {
+    const [terms, rent] = [{ ...costs, adrCents, occupancy: share }, yearlyRentCents ?? 0];
+    return {
+      revenueCents: yearlyRevenue(terms),
+      highestPriceCents: targetOf(costs).highestPrice(terms, rent),
+      paybackMonths: paybackMonth(terms, rent),
+    };
+  }
 
-  const verdict = verdictOn(excess);
-  const lopsided = verdict !== "above" && known.some((part) => part > TOLERANCE);
+  const standings = [adr?.standing, occupancy?.standing];
+  const above = standings.includes("above");
+  const together = (1 + (adr?.excess ?? 0)) * (1 + (occupancy?.excess ?? 0)) - 1;
   const aboveCeiling = (adr?.claimed ?? 0) > (numberIn(readings.price_ceiling) ?? Infinity);
   return {
     adr,
     occupancy,
-    excess,
-    verdict,
-    lopsided,
+    aboveTogether: !above && together > TOLERANCE,
     aboveCeiling,
-    doubtful: verdict === "above" || lopsided || aboveCeiling,
+    doubtful: above || together > TOLERANCE || aboveCeiling,
+    unchecked: standings.includes("unchecked"),
     outcomes:
-      adr?.market && occupancy?.market
+      adr && occupancy && market.adr
         ? {
             claimed: outcome(adr.claimed, occupancy.claimed),
-            market: outcome(adr.market.value, occupancy.market.value),
+            market: outcome(market.adr.value, market.occupancy.value),
           }
         : null,
   };

@@ -1,24 +1,11 @@
-/** The lowest ADR, and the lowest occupancy, that still pay back on time if the other holds. */
-import { cashCurve, targetMonth } from "./cash.ts";
-import type { LeaseTerms } from "./terms.ts";
-
-type Lever = "adrCents" | "occupancy";
+/** The lowest ADR, and the lowest occupancy, that still meet the target if the other holds. */
+import { lowestPassing } from "./search.ts";
+import { targetOf } from "./target.ts";
+import type { LeaseTerms, Trading } from "./terms.ts";
 
 /** An ADR is shown to the yuan, and an occupancy to a tenth of a point. */
-const SHOWN_STEP: Record<Lever, number> = { adrCents: 100, occupancy: 0.001 };
-
-/** Cash at the target month is linear in either term, so two points give its zero. */
-export function lowestOnTarget(
-  terms: LeaseTerms,
-  yearlyRentCents: number,
-  lever: Lever,
-): number | null {
-  const probe = lever === "adrCents" ? 100_000 : 1;
-  const [atZero, atProbe] = [0, probe].map(
-    (value) => cashCurve({ ...terms, [lever]: value }, yearlyRentCents)[targetMonth(terms)],
-  );
-  return atProbe > atZero ? (probe * -atZero) / (atProbe - atZero) : null;
-}
+const SHOWN_STEP: Trading = { adrCents: 100, occupancy: 0.001 };
+const HIGHEST: Trading = { adrCents: 10_000_000, occupancy: 1 };
 
 export interface Margin {
   /** Rounded up, so that the figure that is shown is itself enough. */
@@ -28,11 +15,19 @@ export interface Margin {
 }
 
 /** Null if no value would do: for an occupancy, not even a full hotel. */
-export function marginIn(terms: LeaseTerms, yearlyRentCents: number, lever: Lever): Margin | null {
-  const exact = lowestOnTarget(terms, yearlyRentCents, lever);
-  if (exact === null || (lever === "occupancy" && exact > 1)) return null;
-  const step = SHOWN_STEP[lever];
-  const [needed, shown] = [Math.ceil(exact / step), Math.round(terms[lever] / step)];
-  if (exact > terms[lever]) return { lowest: needed * step, room: "short" };
+export function marginIn(
+  terms: LeaseTerms,
+  yearlyRentCents: number,
+  figure: keyof Trading,
+): Margin | null {
+  const target = targetOf(terms);
+  const { adrCents, occupancy } = terms;
+  const isEnough = (value: number): boolean =>
+    target.isMet({ adrCents, occupancy, [figure]: value }, yearlyRentCents);
+  const exact = lowestPassing(0, HIGHEST[figure], isEnough);
+  if (exact === null) return null;
+  const step = SHOWN_STEP[figure];
+  const [needed, shown] = [Math.ceil(exact / step), Math.round(terms[figure] / step)];
+  if (!isEnough(terms[figure])) return { lowest: needed * step, room: "short" };
   return { lowest: needed * step, room: needed < shown ? "spare" : "none" };
 }

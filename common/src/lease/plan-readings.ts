@@ -7,18 +7,11 @@ import {
   type Reason,
   type ReportFigures,
 } from "../report/index.ts";
+import type { Tier } from "../tiers.ts";
+import type { Answer } from "./appraisal.schema.ts";
 import type { Assumptions } from "./assumptions.ts";
-import {
-  cashFlows,
-  DAYS_A_YEAR,
-  nightMargin,
-  paybackMonth,
-  yearlyEarnings,
-  yearlyRevenue,
-} from "./cash.ts";
-import { yearlyIrr } from "./irr.ts";
-import { walkAwayRent } from "./limit.ts";
-import { dilutedOccupancy } from "./seeds.ts";
+import { nightMargin, outlay, yearlyEarnings, yearlyRevenue } from "./cash.ts";
+import { DAYS_A_YEAR } from "./rent.ts";
 import type { LeaseTerms } from "./terms.ts";
 
 /** A figure, or why there is none. */
@@ -35,6 +28,8 @@ const stressed = (terms: LeaseTerms): LeaseTerms => ({
   occupancy: Math.max(0, terms.occupancy - STRESS.occupancyDrop),
 });
 
+type RentFormula = (terms: LeaseTerms, rent: number, answer: Answer) => Outcome;
+
 const RENT_FORMULAS = {
   profit: (terms, rent) => yearlyEarnings(terms) - rent,
   rent_ratio: (terms, rent) => over(rent, yearlyRevenue(terms)),
@@ -43,17 +38,14 @@ const RENT_FORMULAS = {
     over(terms.yearlyFixedCostCents + rent, DAYS_A_YEAR * terms.rooms * nightMargin(terms)),
   payback_simple: (terms, rent) =>
     terms.leaseMonths > 0
-      ? over(12 * terms.upfrontCents, yearlyEarnings(terms) - rent)
+      ? over(12 * Math.max(0, outlay(terms)), yearlyEarnings(terms) - rent)
       : "no_payback",
-  payback_full: (terms, rent) => paybackMonth(terms, rent) ?? "no_payback",
-  lease_margin: (terms, rent) => {
-    const month = paybackMonth(terms, rent);
-    return month === null ? "no_payback" : terms.leaseMonths - month;
-  },
-  irr: (terms, rent) =>
-    terms.upfrontCents > 0 ? (yearlyIrr(cashFlows(terms, rent)) ?? "no_payback") : "not_applicable",
+  payback_full: (_terms, _rent, { paybackMonths }) => paybackMonths ?? "no_payback",
+  lease_margin: (terms, _rent, { paybackMonths }) =>
+    paybackMonths === null ? "no_payback" : terms.leaseMonths - paybackMonths,
+  irr: (terms, _rent, { irr }) => irr ?? (outlay(terms) > 0 ? "no_payback" : "not_applicable"),
   stress_cash: (terms, rent) => yearlyEarnings(stressed(terms)) - rent,
-} satisfies Partial<Record<PlanIndicatorId, (terms: LeaseTerms, rent: number) => Outcome>>;
+} satisfies Partial<Record<PlanIndicatorId, RentFormula>>;
 
 const assumed = (outcome: Outcome): Reading =>
   typeof outcome === "number" ? { value: outcome, n: 0, basis: "assumed" } : blank(outcome);
@@ -75,14 +67,31 @@ function sameBrand(report: ReportFigures, brand: string | undefined): Reading {
   return { value: Math.min(...distances), n: distances.length, basis: "observed" };
 }
 
+/** Today's demand for the tier, spread over its rooms, those being built, and the plan's. */
+function dilutedOccupancy(market: ReportFigures["tiers"][Tier], rooms: number): Reading {
+  const { market_nights: nights, tier_rooms: supply, tier_pipeline: pipeline } = market;
+  const [nightsSold, openRooms] = [numberIn(nights), numberIn(supply)];
+  if (nightsSold === null) return blank(nights.reason ?? "no_data", nights.n);
+  if (openRooms === null) return blank(supply.reason ?? "no_data", supply.n);
+
+  // Where no pipeline is known, only the plan's own rooms dilute.
+  const allRooms = openRooms * (1 + (numberIn(pipeline) ?? 0)) + rooms;
+  const months = nights.months ?? market.tier_occ.months;
+  return { value: nightsSold / DAYS_A_YEAR / allRooms, n: nights.n, months, basis: "estimated" };
+}
+
 export function planReadings(
   report: ReportFigures,
   { tier, plan, costs, addedRooms, occupancy, terms, yearlyRentCents }: Assumptions,
+  answer: Answer,
 ): Record<PlanIndicatorId, Reading> {
   const market = report.tiers[tier];
+  const priced = terms !== null && !answer.missing.includes("upfrontCents");
   const withRent = (id: keyof typeof RENT_FORMULAS): Reading =>
     assumed(
-      terms && yearlyRentCents !== null ? RENT_FORMULAS[id](terms, yearlyRentCents) : "needs_input",
+      priced && yearlyRentCents !== null
+        ? RENT_FORMULAS[id](terms, yearlyRentCents, answer)
+        : "needs_input",
     );
   const index = (own: number | null, tierFigure: Reading): Reading =>
     against(tierFigure, (figure) => {
@@ -102,7 +111,7 @@ export function planReadings(
     area_per_room: assumed(costs.areaSqm / costs.rooms),
     diluted_occ: dilutedOccupancy(market, addedRooms),
     revenue: assumed(terms ? yearlyRevenue(terms) : "needs_input"),
-    walk_away_rent: assumed(terms ? (walkAwayRent(terms) ?? "no_payback") : "needs_input"),
+    walk_away_rent: assumed(priced ? (answer.walkAwayRentCents ?? "no_payback") : "needs_input"),
     profit: withRent("profit"),
     rent_ratio: withRent("rent_ratio"),
     rent_cover: withRent("rent_cover"),

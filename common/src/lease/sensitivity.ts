@@ -1,6 +1,6 @@
 /** How wrong a plan can afford to be. */
-import { paybackMonth, targetMonth } from "./cash.ts";
-import { walkAwayRent } from "./limit.ts";
+import { paybackMonth } from "./cash.ts";
+import { targetOf } from "./target.ts";
 import type { LeaseTerms } from "./terms.ts";
 
 const ADR_SHIFTS = [-0.2, -0.1, 0, 0.1, 0.2];
@@ -8,6 +8,8 @@ const OCCUPANCY_SHIFTS = [0.1, 0.05, 0, -0.05, -0.1, -0.15];
 
 export interface GridCell {
   walkAwayRent: number | null;
+  /** Null with no rent. Only a takeover shows it. */
+  highestPrice: number | null;
   /** Null with no rent, or if the lease ends first. */
   paybackMonth: number | null;
   /** Whether the money is back by the target: at the rent, or with none given, at any rent. */
@@ -21,11 +23,16 @@ export interface Grid {
 }
 
 function gridCell(terms: LeaseTerms, yearlyRentCents: number | null, isPlan: boolean): GridCell {
-  const ceiling = walkAwayRent(terms);
-  const month = yearlyRentCents === null ? null : paybackMonth(terms, yearlyRentCents);
-  const onTarget =
-    yearlyRentCents === null ? ceiling !== null : month !== null && month <= targetMonth(terms);
-  return { walkAwayRent: ceiling, paybackMonth: month, onTarget, isPlan };
+  const target = targetOf(terms);
+  const walkAwayRent = target.highestRent(terms);
+  const hasRent = yearlyRentCents !== null;
+  return {
+    walkAwayRent,
+    highestPrice: hasRent ? target.highestPrice(terms, yearlyRentCents) : null,
+    paybackMonth: hasRent ? paybackMonth(terms, yearlyRentCents) : null,
+    onTarget: hasRent ? target.isMet(terms, yearlyRentCents) : walkAwayRent !== null,
+    isPlan,
+  };
 }
 
 /** The plan at other ADRs (across) and occupancies (down). Impossible occupancies are left out. */

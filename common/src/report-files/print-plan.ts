@@ -17,7 +17,8 @@ import { lineFigure } from "./print-charts.ts";
 import { figures } from "./print-parts.ts";
 import { fileStrings } from "./files.strings.ts";
 
-function gridFigure({ terms, yearlyRentCents }: Appraisal, language: Language): Content {
+function gridFigure(appraisal: Appraisal, language: Language): Content {
+  const { terms, yearlyRentCents } = appraisal;
   if (!terms) return null;
   const strings = planStrings[language];
   const { adrsCents, rows } = sensitivityGrid(terms, yearlyRentCents);
@@ -25,7 +26,9 @@ function gridFigure({ terms, yearlyRentCents }: Appraisal, language: Language): 
     formatFigure(occupancy, "share", language),
     ...cells.map((cell) => {
       const marks = `${cell.onTarget ? "on-target" : ""} ${cell.isPlan ? "is-plan" : ""}`;
-      return html`<span class="${marks}">${cellText(cell, "walkAwayRent")}</span>`;
+      return html`<span class="${marks}"
+        >${cellText(cell, "walkAwayRent", appraisal, language)}</span
+      >`;
     }),
   ]);
   const heading = ["", ...adrsCents.map((cents) => formatYuan(cents))];

@@ -21,7 +21,7 @@ import {
   titleOf,
   TOPICS,
   TREND_METRICS,
-  verdictOn,
+  verdictText,
   type Topic,
 } from "../report-text/index.ts";
 import type { AppraisedReport } from "../lease/index.ts";
@@ -37,7 +37,7 @@ const LISTED = 8;
 
 function opening(site: AppraisedReport, language: Language): Content {
   const [{ report, appraisal }, strings] = [site, fileStrings[language]];
-  const { headline, meaning, ownRent, assumes } = verdictOn(appraisal, language);
+  const { title, limit, reason, assumes } = verdictText(appraisal, language);
   const warnings = [report.sample && strings.sampleWarning, staleNotice(report, language)];
   const facts = coverFacts(site, language).map(
     ([name, text]) => html`<span class="fact"><span class="note">${name}</span> ${text}</span>`,
@@ -47,8 +47,8 @@ function opening(site: AppraisedReport, language: Language): Content {
     <p>${facts}</p>
     ${warnings.map((text) => text && html`<p class="warning">${text}</p>`)}
     <section class="answer">
-      ${INDICATORS.walk_away_rent.name[language]}<strong>${headline}</strong>
-      <p>${meaning} <b>${ownRent?.text}</b></p>
+      <strong>${title}</strong>
+      <p>${reason} <b>${limit?.label} ${limit?.value ?? limit?.note}</b></p>
       ${note(assumes)}
     </section>
     <section>${figures(site, language, [...HEADLINE, ...PUBLIC_HEADLINE])}</section>`;

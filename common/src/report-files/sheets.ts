@@ -28,7 +28,7 @@ import {
   titleOf,
   TREND_FIELDS,
   TREND_METRICS,
-  verdictOn,
+  verdictText,
 } from "../report-text/index.ts";
 import { coverFacts } from "./cover.ts";
 import { fileStrings } from "./files.strings.ts";
@@ -53,7 +53,7 @@ function summary(site: AppraisedReport, language: Language): Sheet {
     fileStrings[language],
     figureStrings[language],
   ];
-  const verdict = verdictOn(appraisal, language);
+  const verdict = verdictText(appraisal, language);
   const findings = findingsFor(appraisal);
   const remarks = (...texts: (string | false | null | undefined)[]): Row[] =>
     texts.flatMap((text) => (text ? [[null, text]] : []));
@@ -68,13 +68,8 @@ function summary(site: AppraisedReport, language: Language): Sheet {
     ...remarks(report.sample && strings.sampleWarning, staleNotice(report, language)),
     ...coverFacts(site, language),
     [],
-    [INDICATORS.walk_away_rent.name[language], verdict.headline],
-    ...remarks(
-      verdict.meaning,
-      verdict.ownRent?.text,
-      marginText(appraisal, language),
-      verdict.assumes,
-    ),
+    [verdict.limit?.label ?? null, verdict.limit?.value ?? null],
+    ...remarks(verdict.title, verdict.reason, marginText(appraisal, language), verdict.assumes),
     ...remarks(claimText(appraisal, language)?.verdict),
     [],
     ...sides,

@@ -2,14 +2,7 @@
 import { formatNumber, formatYuanCompact } from "../money.ts";
 import { TIER_NAMES, tierSchema } from "../tiers.ts";
 import type { Language } from "../wording.ts";
-import {
-  cashCurve,
-  paybackMonth,
-  targetMonth,
-  walkAwayYearlyRent,
-  type Appraisal,
-  type AppraisedReport,
-} from "../lease/index.ts";
+import { cashCurve, yearlyRent, type Appraisal, type AppraisedReport } from "../lease/index.ts";
 import { INDICATORS, type IndicatorId } from "../report/index.ts";
 import { formatsFor, monthAxis, type ChartProps, type ShareItem } from "../charts/index.ts";
 import { figureStrings } from "./figures.strings.ts";
@@ -112,31 +105,30 @@ export function mixItems(
   }));
 }
 
-/** At the user's rent and at the walk-away rent; with neither, rent-free, as the best case. */
+/** As the deal stands, and at its walk-away rent or highest price. Null until it has a verdict. */
 export function cashChart(
-  { terms, yearlyRentCents }: Appraisal,
+  { terms, yearlyRentCents: rent, answer, plan }: Appraisal,
   language: Language,
 ): ChartProps | null {
-  if (!terms) return null;
+  if (!terms || rent === null || answer.verdict === "needs_terms") return null;
   const strings = figureStrings[language];
-  const ceiling = walkAwayYearlyRent(terms);
-  const rents = [
-    { name: strings.atYourRent, rent: yearlyRentCents },
-    { name: strings.atWalkAway, rent: ceiling },
-    { name: strings.rentFree, rent: yearlyRentCents === null && ceiling === null ? 0 : null },
-  ].flatMap(({ name, rent }) => (rent === null ? [] : [{ name, rent }]));
+  const { highestPriceCents: upfrontCents, walkAwayRentCents: cents } = answer;
+  const series = [{ name: strings.asOffered, values: cashCurve(terms, rent), dashed: false }];
+  if (upfrontCents !== null) {
+    const values = cashCurve({ ...terms, upfrontCents }, rent);
+    series.push({ name: strings.atHighestPrice, values, dashed: true });
+  } else if (cents !== null && !plan.takeover) {
+    const values = cashCurve(terms, yearlyRent({ cents, per: "sqmDay" }, terms.areaSqm));
+    series.push({ name: strings.atWalkAway, values, dashed: true });
+  }
   const months = Array.from({ length: terms.leaseMonths + 1 }, (_, month) => month);
   return {
     title: strings.cashChart,
     labels: months.map(strings.leaseMonth),
     axisLabels: months.map((month) => formatNumber(month)),
-    series: rents.map(({ name, rent }, index) => ({
-      name,
-      values: cashCurve(terms, rent),
-      dashed: index > 0,
-    })),
+    series,
     format: (cents) => formatYuanCompact(cents, language),
     baseline: 0,
-    initialSlot: paybackMonth(terms, rents[0].rent) ?? targetMonth(terms),
+    initialSlot: answer.paybackMonths ?? answer.targetMonth,
   };
 }

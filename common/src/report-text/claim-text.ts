@@ -1,61 +1,66 @@
+import { checkClaim, originName, type Appraisal, type ClaimOutcome } from "../lease/index.ts";
+import { formatFigure, INDICATORS } from "../report/index.ts";
 import type { Language } from "../wording.ts";
-import { checkClaim, seedName, type Appraisal, type ClaimedFigure } from "../lease/index.ts";
-import { formatFigure, INDICATORS, REASON_NAMES, type IndicatorId } from "../report/index.ts";
+import { limitSum, paybackText, wholePercent } from "./deal-figures.ts";
 import { planStrings } from "./plan.strings.ts";
+import { verdictStrings } from "./verdict.strings.ts";
 
 export interface ClaimText {
   verdict: string;
+  /** It is too good to take on trust, or could not be checked. */
   doubtful: boolean;
   /** A name, the seller's figure and the market's. */
   rows: [string, string, string][];
-  footnote: string | null;
+  footnote: string;
 }
 
 export function claimText(appraisal: Appraisal, language: Language): ClaimText | null {
   const check = checkClaim(appraisal);
   if (!check) return null;
-  const strings = planStrings[language];
-  const { adr, occupancy, outcomes, excess, verdict, lopsided, aboveCeiling } = check;
-  const show = (id: IndicatorId, value: number | undefined): string =>
-    value === undefined ? "—" : formatFigure(value, INDICATORS[id].unit, language);
-  const figureRow = (id: IndicatorId, figure: ClaimedFigure | null): ClaimText["rows"] =>
-    figure
-      ? [[INDICATORS[id].name[language], show(id, figure.claimed), show(id, figure.market?.value)]]
+  const [strings, words] = [planStrings[language], verdictStrings[language]];
+  const { answer, plan, market } = appraisal;
+  const claims = (["adr", "occupancy"] as const).flatMap((id) => {
+    const figure = check[id];
+    return figure
+      ? { ...figure, name: INDICATORS[id].name[language], unit: INDICATORS[id].unit }
       : [];
+  });
 
-  const rows = [...figureRow("adr", adr), ...figureRow("occupancy", occupancy)];
-  if (outcomes) {
-    const { claimed, market } = outcomes;
-    const rent = (cents: number | null): string =>
-      cents === null ? REASON_NAMES.no_payback[language] : show("walk_away_rent", cents);
-    const revenue = (cents: number): string => show("revenue", cents);
-    rows.push(
-      [
-        INDICATORS.revenue.name[language],
-        revenue(claimed.revenueCents),
-        revenue(market.revenueCents),
-      ],
-      [
-        INDICATORS.walk_away_rent.name[language],
-        rent(claimed.walkAwayRent),
-        rent(market.walkAwayRent),
-      ],
+  const rows: ClaimText["rows"] = claims.map(({ name, unit, claimed, market: against }) => [
+    name,
+    formatFigure(claimed, unit, language),
+    against ? formatFigure(against.value, unit, language) : strings.unchecked,
+  ]);
+  function addOutcome(name: string, show: (outcome: ClaimOutcome) => string): void {
+    if (check?.outcomes)
+      rows.push([name, show(check.outcomes.claimed), show(check.outcomes.market)]);
+  }
+  addOutcome(INDICATORS.revenue.name[language], ({ revenueCents }) =>
+    formatFigure(revenueCents, "yuanPerYear", language),
+  );
+  if (plan.takeover && plan.rent) {
+    addOutcome(words.highestPrice, ({ highestPriceCents: cents }) =>
+      cents === null ? "—" : limitSum(cents, appraisal, language),
     );
   }
-  const sources = new Set(
-    [adr, occupancy].flatMap((figure) =>
-      figure?.market ? seedName(figure.market.from, appraisal)[language] : [],
+  if (answer.verdict !== "needs_terms")
+    addOutcome(words.payback, ({ paybackMonths }) => paybackText(paybackMonths, language));
+
+  const sentences = [
+    ...claims.map(({ name, standing, excess }) =>
+      strings.claimStandings[standing](name, wholePercent(Math.abs(excess ?? 0))),
     ),
-  );
-  const judged = strings.claimVerdicts[verdict](
-    formatFigure(Math.abs(excess ?? 0), "share", language),
+    check.aboveTogether && strings.aboveTogether,
+    check.aboveCeiling && strings.aboveCeiling,
+    (check.doubtful || check.unchecked) && strings.askForRecords,
+  ];
+  const origins = [market.adr, market.occupancy].map((figure) =>
+    figure ? originName(figure.from, appraisal)[language] : "—",
   );
   return {
-    verdict: [judged, lopsided && strings.lopsided, aboveCeiling && strings.aboveCeiling]
-      .filter(Boolean)
-      .join(language === "zh" ? "" : " "),
-    doubtful: check.doubtful,
+    verdict: words.sentences(sentences.filter((sentence) => sentence !== false)),
+    doubtful: check.doubtful || check.unchecked,
     rows,
-    footnote: sources.size > 0 ? strings.marketIs([...sources]) : null,
+    footnote: strings.marketIs(origins[0], wholePercent(market.occupancy.value), origins[1]),
   };
 }

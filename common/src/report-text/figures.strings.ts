@@ -38,9 +38,9 @@ export const figureStrings = defineStrings({
     shareOfHotels: "Share of hotels",
     cashChart: "Cumulative cash",
     leaseMonth: (month: number) => `Month ${month}`,
-    atYourRent: "At your rent",
+    asOffered: "As offered",
     atWalkAway: "At the walk-away rent",
-    rentFree: "With no rent",
+    atHighestPrice: "At the highest price",
   },
   zh: {
     sample: "示例数据",
@@ -78,8 +78,8 @@ export const figureStrings = defineStrings({
     shareOfHotels: "酒店占比",
     cashChart: "累计现金流",
     leaseMonth: (month) => `第 ${month} 个月`,
-    atYourRent: "按您的租金",
+    asOffered: "按当前条件",
     atWalkAway: "按租金上限",
-    rentFree: "按零租金",
+    atHighestPrice: "按最高接手价",
   },
 });

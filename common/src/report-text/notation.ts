@@ -25,7 +25,30 @@ export const YUAN: Notation = {
   decimals: 2,
   read: parseYuan,
 };
+
+/** A sum typed with its own 万, 亿 or 元 means what it says. */
+export const LARGE_SUM: Notation = {
+  unit: { en: "万", zh: "万元" },
+  scale: 1e-6,
+  decimals: 6,
+  read: (text) => parseYuan(/[万亿元]/.test(text) ? text : `${text.trim()}万`),
+};
+
+/** English has no 万, so there large sums are in yuan. */
+export const notationIn = (notation: Notation, language: Language): Notation =>
+  notation === LARGE_SUM && language === "en" ? YUAN : notation;
+
 export const MONTHS = counted("months", "个月");
+export const YEARS = counted("years", "年");
+/** Stored as whole months. */
+export const MONTHS_AS_YEARS: Notation = {
+  ...YEARS,
+  scale: 1 / 12,
+  read(text) {
+    const years = parseNumber(text);
+    return years === null ? null : Math.round(years * 12);
+  },
+};
 export const PERCENT: Notation = {
   unit: { en: "%", zh: "%" },
   scale: 100,

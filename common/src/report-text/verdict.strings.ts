@@ -2,9 +2,10 @@ import { defineStrings } from "../wording.ts";
 
 interface Assumed {
   takeover: boolean;
+  hotel: string;
   rooms: string;
-  leaseMonths: number;
-  upfront: string;
+  lease: string;
+  outlay: string | null;
   occupancy: string;
   occupancyFrom: string;
   adr: string;
@@ -13,32 +14,56 @@ interface Assumed {
 
 export const verdictStrings = defineStrings({
   en: {
+    titles: {
+      needs_terms: "Enter the deal for a verdict",
+      walk_away: "Walk away",
+      survey_first: "Survey first",
+      negotiate: "Negotiate",
+      go: "Go",
+    },
+    onYourFigures: "On your figures",
+    sentences: (sentences: string[]) => sentences.join(" "),
+    missing: { rent: "the rent", upfrontCents: "the asking price", adrCents: "your ADR" },
+    needs: (terms: string[]) => `A verdict needs ${terms.join(" and ")}.`,
+    noPriceForTier: "This report has no price for the tier.",
+    atRent: (rent: string) => `At a rent of ${rent}`,
+    atPrice: (price: string) => `At a price of ${price}`,
+    onTime: (at: string, month: number) => `${at}, the money is back in month ${month}.`,
+    late: (at: string, month: number, target: number) =>
+      `${at}, the money is back in month ${month}, not by month ${target}.`,
+    never: (at: string) => `${at}, the money is not back within the lease.`,
+    rentUnearned: "The hotel would not earn its rent.",
+    roomToSpare: "That leaves room for trade to disappoint.",
+    thin: "That leaves little room if trade disappoints.",
+    aboveForecast: "But your figures are over 10% above the forecast, so prove them first.",
+    bargain: (limit: string) => `Don’t sign above ${limit}.`,
+    onlyAt: (limit: string) => `Talk again only at ${limit} or less.`,
+    notEvenRentFree: "Even rent-free, it would not pay back on time.",
+    notEvenAsGift: "Even with no price to pay, it would not pay back on time.",
+    evenIfBusy: (share: string) => `It is unlikely even at ${share} occupancy.`,
+    needsOccupancy: (share: string) =>
+      `Paying back on time takes ${share} occupancy, and nothing on file shows how full hotels here run. Count rooms nearby before you sign.`,
+    needsFullHouse:
+      "Even a full hotel would need a higher ADR, and nothing on file shows how full hotels here run. Count rooms nearby before you sign.",
+    chance: "Chance on time",
+    within: (months: number) => `Back by month ${months}`,
+    ifOccupancy: (share: string) => `If ${share} full`,
+    walkAwayRent: "Walk-away rent",
+    highestPrice: "Highest price",
+    offer: "Opening offer",
+    evenChance: "Even chance",
+    goodChance: "70% chance",
+    noGoodChance: "70% is out of reach",
     noRent: "No rent pays back",
-    needsAdr: "This report has no price for the tier. Enter the ADR that you expect.",
-    ceiling: (monthly: string, area: string, months: number) =>
-      `Up to ${monthly} a month for ${area} gets your money back by month ${months}.`,
-    leaseEndsThen: " The lease ends then, so that rent would leave you no profit.",
-    lateEvenFree: (target: number, month: number) =>
-      `Even rent-free, the money is back in month ${month}, not by month ${target}.`,
-    neverEvenFree: "Even rent-free, the money is not back within the lease.",
-    assumes: ({
-      takeover,
-      rooms,
-      leaseMonths,
-      upfront,
-      occupancy,
-      occupancyFrom,
-      adr,
-      adrFrom,
-    }: Assumed) =>
-      `Assumes ${takeover ? "taking over" : "opening"} ${rooms} on a ${leaseMonths}-month lease, ${upfront} upfront, ${occupancy} occupancy (${occupancyFrom}) and ${adr} ADR (${adrFrom}). Before tax and loans.`,
-    under: (rent: string, gap: string) => `Your rent, ${rent}, is ${gap} under the limit.`,
-    over: (rent: string, gap: string) => `Your rent, ${rent}, is ${gap} over the limit.`,
-    atLimit: (rent: string) => `Your rent, ${rent}, is at the limit.`,
-    justOver: (rent: string) => `Your rent, ${rent}, is just over the limit.`,
-    yourRent: (rent: string) => `Your rent is ${rent}.`,
-    backIn: (month: number) => ` The money is back in month ${month}.`,
-    neverBack: " The money is not back within the lease.",
+    noPrice: "No price pays back",
+    payback: "Payback",
+    fromSigning: "From signing",
+    perMonth: "/month",
+    perYear: "/yr",
+    typicalChain: "Typical chain",
+    independent: "Independent",
+    assumes: (deal: Assumed) =>
+      `${deal.hotel}, ${deal.rooms}, ${deal.lease} lease${deal.takeover ? " left" : ""}${deal.outlay ? `, ${deal.outlay} to spend` : ""}. Occupancy ${deal.occupancy} (${deal.occupancyFrom}), ADR ${deal.adr} (${deal.adrFrom}). After VAT, before income tax and loans.`,
     adrCanFall: (adr: string, gap: string) => `ADR can fall to ${adr} (${gap})`,
     adrMustRise: (adr: string, gap: string) => `ADR must reach ${adr} (${gap})`,
     occupancyCanFall: (share: string, gap: string) => `occupancy can fall to ${share} (${gap})`,
@@ -49,23 +74,55 @@ export const verdictStrings = defineStrings({
       `To pay back by month ${month}${rentFree ? " with no rent" : ""}, ${ways.join(", or ")}.`,
   },
   zh: {
+    titles: {
+      needs_terms: "填写条件，即出结论",
+      walk_away: "建议放弃",
+      survey_first: "先实地调研",
+      negotiate: "先谈再签",
+      go: "可以签约",
+    },
+    onYourFigures: "按您填写的数值",
+    sentences: (sentences) => sentences.join(""),
+    missing: { rent: "租金", upfrontCents: "转让价", adrCents: "预期房价" },
+    needs: (terms) => `还需填写${terms.join("和")}。`,
+    noPriceForTier: "报告中没有该档次的价格。",
+    atRent: (rent) => `按租金 ${rent}`,
+    atPrice: (price) => `按转让价 ${price}`,
+    onTime: (at, month) => `${at}，第 ${month} 个月回本。`,
+    late: (at, month, target) => `${at}，第 ${month} 个月才回本，晚于 ${target} 个月的目标。`,
+    never: (at) => `${at}，租期内无法回本。`,
+    rentUnearned: "酒店的经营所得不够付租金。",
+    roomToSpare: "经营不及预期时仍有余地。",
+    thin: "经营不及预期时余地不大。",
+    aboveForecast: "但您填写的数值比预测高出 10% 以上，请先求证。",
+    bargain: (limit) => `高于 ${limit} 不要签。`,
+    onlyAt: (limit) => `除非降到 ${limit} 以内。`,
+    notEvenRentFree: "即使免租也无法按期回本。",
+    notEvenAsGift: "即使不付转让费也无法按期回本。",
+    evenIfBusy: (share) => `出租率做到 ${share} 也希望不大。`,
+    needsOccupancy: (share) =>
+      `按期回本需要 ${share} 的出租率，而周边没有可参考的经营数据。签约前请到附近酒店数房。`,
+    needsFullHouse:
+      "即使满房也需要更高的房价，且周边没有可参考的经营数据。签约前请到附近酒店数房。",
+    chance: "按期回本概率",
+    within: (months) => `${months} 个月内回本`,
+    ifOccupancy: (share) => `假设出租率 ${share}`,
+    walkAwayRent: "租金上限",
+    highestPrice: "最高接手价",
+    offer: "建议开价",
+    evenChance: "五成把握",
+    goodChance: "七成把握",
+    noGoodChance: "达不到七成把握",
     noRent: "零租金也难回本",
-    needsAdr: "报告中没有该档次的价格，请填写您预期的平均房价。",
-    ceiling: (monthly, area, months) =>
-      `${area} 月租不超过 ${monthly}，即可在 ${months} 个月内回本。`,
-    leaseEndsThen: "届时租期已满，按此租金将没有利润。",
-    lateEvenFree: (target, month) =>
-      `即使免租也要到第 ${month} 个月才回本，晚于 ${target} 个月的目标。`,
-    neverEvenFree: "即使免租，租期内也无法回本。",
-    assumes: ({ takeover, rooms, leaseMonths, upfront, occupancy, occupancyFrom, adr, adrFrom }) =>
-      `按${takeover ? "接手" : "新开"} ${rooms}、租期 ${leaseMonths} 个月、前期投入 ${upfront}、出租率 ${occupancy}（${occupancyFrom}）、平均房价 ${adr}（${adrFrom}）测算，未计税费和贷款。`,
-    under: (rent, gap) => `您的租金 ${rent}，比上限低 ${gap}。`,
-    over: (rent, gap) => `您的租金 ${rent}，比上限高 ${gap}。`,
-    atLimit: (rent) => `您的租金 ${rent}，已到上限。`,
-    justOver: (rent) => `您的租金 ${rent}，略高于上限。`,
-    yourRent: (rent) => `您的租金为 ${rent}。`,
-    backIn: (month) => `第 ${month} 个月回本。`,
-    neverBack: "租期内无法回本。",
+    noPrice: "白送也难回本",
+    payback: "回本周期",
+    fromSigning: "自签约起算",
+    perMonth: "/月",
+    perYear: "/年",
+    typicalChain: "一般连锁品牌",
+    independent: "单体酒店",
+    assumes: (deal) =>
+      `${deal.hotel} ${deal.rooms}，${deal.takeover ? "剩余" : ""}租期 ${deal.lease}${deal.outlay ? `，总投入 ${deal.outlay}` : ""}。出租率 ${deal.occupancy}（${deal.occupancyFrom}），平均房价 ${deal.adr}（${deal.adrFrom}）。已扣增值税，未计所得税和贷款。`,
     adrCanFall: (adr, gap) => `平均房价最低可到 ${adr}（${gap}）`,
     adrMustRise: (adr, gap) => `平均房价须达到 ${adr}（${gap}）`,
     occupancyCanFall: (share, gap) => `出租率最低可到 ${share}（${gap}）`,

@@ -1,98 +1,200 @@
-/** The answer in words: the rent that a site can bear, what that assumes, and how the user's compares. */
-import { formatYuan, formatYuanCompact } from "../money.ts";
+/** The answer in words, the same on screen, in the memo and in the command. */
+import {
+  HOPEFUL_OCCUPANCY,
+  marginIn,
+  originName,
+  outlay,
+  type Appraisal,
+  type Assumptions,
+  type Verdict,
+} from "../lease/index.ts";
+import { formatYuanCompact } from "../money.ts";
+import { formatFigure, numberIn, type LeasePlan } from "../report/index.ts";
+import { TIER_NAMES } from "../tiers.ts";
 import type { Language } from "../wording.ts";
 import {
-  dailyRentPerSqm,
-  marginIn,
-  paybackMonth,
-  rentStanding,
-  seedName,
-  targetMonth,
-  walkAwayMonthlyRent,
-  walkAwayRent,
-  type Appraisal,
-  type LeaseTerms,
-} from "../lease/index.ts";
-import { formatFigure, type LeasePlan } from "../report/index.ts";
+  chanceText,
+  isRough,
+  limitRent,
+  limitSum,
+  paybackText,
+  quotedRent,
+  wholePercent,
+} from "./deal-figures.ts";
 import { verdictStrings } from "./verdict.strings.ts";
 
-const MILLION_YUAN = 100_000_000;
+/** Named as the theme names its colours. Only `go` is ever teal. */
+export const VERDICT_TONES = {
+  needs_terms: "muted",
+  walk_away: "destructive",
+  survey_first: "warning",
+  negotiate: "warning",
+  go: "primary",
+} as const satisfies Record<Verdict, string>;
 
-export interface Verdict {
-  /** The walk-away rent. Null if there is none, and `headline` then says so or is a dash. */
-  rent: string | null;
-  headline: string;
-  meaning: string;
+export interface LabelledFigure {
+  label: string;
+  /** Null if there is no such figure, and `note` then says why. */
+  value: string | null;
+  note: string;
+}
+
+export interface VerdictText {
+  title: string;
+  tone: (typeof VERDICT_TONES)[Verdict];
+  /** Why, and what to do, in two or three sentences. */
+  reason: string;
+  /** The label "On your figures", where ADR or occupancy was typed. */
+  basis: string | null;
+  /** Each is null while a term that it needs is missing. */
+  chance: LabelledFigure | null;
+  offer: LabelledFigure | null;
+  /** The walk-away rent, or a takeover's highest price. */
+  limit: LabelledFigure | null;
+  payback: LabelledFigure | null;
   assumes: string | null;
-  ownRent: { text: string; bearable: boolean } | null;
 }
 
 /** Choosing a tier alone doesn't make a plan. */
 export const hasTerms = (plan: LeasePlan | null): boolean =>
-  Object.keys(plan ?? {}).some((term) => term !== "tier");
+  Object.keys(plan ?? {}).some((term) => term !== "tier" && term !== "defaultsChanged");
 
-function meaningOf(terms: LeaseTerms, language: Language): string {
-  const [strings, target] = [verdictStrings[language], targetMonth(terms)];
-  const monthly = walkAwayMonthlyRent(terms);
-  if (monthly !== null) {
-    const area = formatFigure(terms.areaSqm, "area", language);
-    // From a million up the short form drops digits, and could round the limit up.
-    const sum = monthly < MILLION_YUAN ? formatYuanCompact(monthly, language) : formatYuan(monthly);
-    const meaning = strings.ceiling(sum, area, target);
-    return target === terms.leaseMonths ? meaning + strings.leaseEndsThen : meaning;
-  }
-  const month = paybackMonth(terms, 0);
-  return month === null ? strings.neverEvenFree : strings.lateEvenFree(target, month);
+export function hotelName({ plan, tier }: Assumptions, language: Language): string {
+  const kind = plan.brand ?? (plan.independent && verdictStrings[language].independent);
+  return [TIER_NAMES[tier][language], kind].filter(Boolean).join(" · ");
 }
 
-function ownRentOf(terms: LeaseTerms, rent: number, language: Language): Verdict["ownRent"] {
-  const strings = verdictStrings[language];
-  const quoted = formatFigure(dailyRentPerSqm(rent, terms.areaSqm), "rent", language);
-  const month = paybackMonth(terms, rent);
-  const payback = month === null ? strings.neverBack : strings.backIn(month);
-  const standing = rentStanding(terms, rent);
-  if (!standing) return { text: strings.yourRent(quoted) + payback, bearable: false };
+function limits(appraisal: Appraisal, language: Language): Pick<VerdictText, "limit" | "offer"> {
+  const [{ answer, plan }, strings] = [appraisal, verdictStrings[language]];
+  const otherHalf = plan.takeover ? "upfrontCents" : "rent";
+  if (answer.missing.some((term) => term !== otherHalf)) return { limit: null, offer: null };
 
-  const { bearable, gap } = standing;
-  const text =
-    gap === null
-      ? (bearable ? strings.atLimit : strings.justOver)(quoted)
-      : (bearable ? strings.under : strings.over)(quoted, formatFigure(gap, "share", language));
-  return { text: text + payback, bearable };
-}
-
-export function verdictOn(appraisal: Appraisal, language: Language): Verdict {
-  const { terms, occupancy, adr, yearlyRentCents } = appraisal;
-  const strings = verdictStrings[language];
-  if (!terms || !adr)
-    return { rent: null, headline: "—", meaning: strings.needsAdr, assumes: null, ownRent: null };
-
-  const limit = walkAwayRent(terms);
-  const rent = limit === null ? null : formatFigure(limit, "rent", language);
+  const [show, label, none, limit, offer] = plan.takeover
+    ? [
+        limitSum,
+        strings.highestPrice,
+        strings.noPrice,
+        answer.highestPriceCents,
+        answer.openingPriceCents,
+      ]
+    : [
+        limitRent,
+        strings.walkAwayRent,
+        strings.noRent,
+        answer.walkAwayRentCents,
+        answer.openingRentCents,
+      ];
+  const text = (cents: number | null): string | null =>
+    cents === null ? null : show(cents, appraisal, language);
   return {
-    rent,
-    headline: rent ?? strings.noRent,
-    meaning: meaningOf(terms, language),
-    assumes: strings.assumes({
-      takeover: appraisal.plan.takeover ?? false,
-      rooms: formatFigure(terms.rooms, "rooms", language),
-      leaseMonths: terms.leaseMonths,
-      upfront: formatYuanCompact(terms.upfrontCents, language),
-      occupancy: formatFigure(occupancy.value, "share", language),
-      occupancyFrom: seedName(occupancy.from, appraisal)[language],
-      adr: formatFigure(adr.value, "yuan", language),
-      adrFrom: seedName(adr.from, appraisal)[language],
-    }),
-    ownRent: yearlyRentCents === null ? null : ownRentOf(terms, yearlyRentCents, language),
+    limit: { label, value: text(limit), note: limit === null ? none : strings.evenChance },
+    offer: {
+      label: strings.offer,
+      value: text(offer),
+      note: offer === null ? strings.noGoodChance : strings.goodChance,
+    },
+  };
+}
+
+function paybackSentence({ answer, plan, costs, readings }: Appraisal, language: Language): string {
+  const [strings, month] = [verdictStrings[language], answer.paybackMonths];
+  const at =
+    plan.rent && !plan.takeover
+      ? strings.atRent(quotedRent(plan.rent, language))
+      : strings.atPrice(formatYuanCompact(costs.upfrontCents, language));
+  if (month === null) return strings.never(at);
+  if (month > answer.targetMonth) return strings.late(at, month, answer.targetMonth);
+  return (numberIn(readings.profit) ?? 0) < 0 ? strings.rentUnearned : strings.onTime(at, month);
+}
+
+function reasons(
+  appraisal: Appraisal,
+  limit: LabelledFigure | null,
+  language: Language,
+): (string | false)[] {
+  const [{ answer, plan, terms, yearlyRentCents }, strings] = [appraisal, verdictStrings[language]];
+  const hopeless = plan.takeover ? strings.notEvenAsGift : strings.notEvenRentFree;
+  const payback = paybackSentence(appraisal, language);
+  switch (answer.verdict) {
+    case "needs_terms":
+      return [
+        terms === null && strings.noPriceForTier,
+        strings.needs(answer.missing.map((term) => strings.missing[term])),
+      ];
+    case "walk_away":
+      return [
+        payback,
+        answer.occupancyAssumed && strings.evenIfBusy(wholePercent(HOPEFUL_OCCUPANCY)),
+        !answer.occupancyAssumed && (limit?.value ? strings.onlyAt(limit.value) : hopeless),
+      ];
+    case "survey_first": {
+      const needed = terms && marginIn(terms, yearlyRentCents ?? 0, "occupancy");
+      if (!needed) return [strings.needsFullHouse];
+      return [strings.needsOccupancy(`${Math.ceil(Math.round(needed.lowest * 1000) / 10)}%`)];
+    }
+    case "negotiate":
+      if (answer.asks.even)
+        return [payback, limit?.value ? strings.bargain(limit.value) : hopeless];
+      return [payback, answer.aboveForecast ? strings.aboveForecast : strings.thin];
+    case "go":
+      return [payback, strings.roomToSpare];
+  }
+}
+
+function assumesText(appraisal: Appraisal, language: Language): string | null {
+  const { plan, costs, occupancy, adr, answer } = appraisal;
+  if (!adr) return null;
+  const spent = formatYuanCompact(Number(outlay(costs).toPrecision(4)), language);
+  return verdictStrings[language].assumes({
+    takeover: plan.takeover ?? false,
+    hotel: hotelName(appraisal, language),
+    rooms: formatFigure(costs.rooms, "rooms", language),
+    lease: formatFigure(costs.leaseMonths / 12, "years", language).replace(".0", ""),
+    outlay: answer.missing.includes("upfrontCents") ? null : spent,
+    occupancy: wholePercent(occupancy.value),
+    occupancyFrom: originName(occupancy.from, appraisal)[language],
+    adr: formatFigure(adr.value, "yuan", language),
+    adrFrom: originName(adr.from, appraisal)[language],
+  });
+}
+
+export function verdictText(appraisal: Appraisal, language: Language): VerdictText {
+  const [{ answer, occupancy }, strings] = [appraisal, verdictStrings[language]];
+  const { limit, offer } = limits(appraisal, language);
+  const note = isRough(appraisal)
+    ? strings.ifOccupancy(wholePercent(occupancy.value))
+    : strings.within(answer.targetMonth);
+  const { chance, paybackMonths } = answer;
+  return {
+    title: strings.titles[answer.verdict],
+    tone: VERDICT_TONES[answer.verdict],
+    reason: strings.sentences(reasons(appraisal, limit, language).filter((text) => text !== false)),
+    basis: answer.onYourFigures ? strings.onYourFigures : null,
+    chance:
+      chance === null
+        ? null
+        : { label: strings.chance, value: chanceText(chance, appraisal), note },
+    offer,
+    limit,
+    payback:
+      chance === null
+        ? null
+        : {
+            label: strings.payback,
+            value: paybackText(paybackMonths, language),
+            note: strings.fromSigning,
+          },
+    assumes: assumesText(appraisal, language),
   };
 }
 
 /** How far ADR or occupancy may slip, or must rise. With no rent, it speaks only if none would do. */
 export function marginText(
-  { terms, yearlyRentCents }: Appraisal,
+  { terms, yearlyRentCents, answer }: Appraisal,
   language: Language,
 ): string | null {
-  if (!terms || (yearlyRentCents === null && walkAwayRent(terms) !== null)) return null;
+  if (!terms || answer.missing.includes("upfrontCents")) return null;
+  if (yearlyRentCents === null && answer.walkAwayRentCents !== null) return null;
   const strings = verdictStrings[language];
   const adr = marginIn(terms, yearlyRentCents ?? 0, "adrCents");
   const occupancy = marginIn(terms, yearlyRentCents ?? 0, "occupancy");
@@ -107,6 +209,6 @@ export function marginText(
     const gap = formatFigure(occupancy.lowest - terms.occupancy, "points", language);
     ways.push(say(formatFigure(occupancy.lowest, "share", language), gap));
   }
-  if (ways.length > 0) return strings.margin(targetMonth(terms), yearlyRentCents === null, ways);
-  return adr?.room === "none" ? strings.noMargin(targetMonth(terms)) : null;
+  if (ways.length > 0) return strings.margin(answer.targetMonth, yearlyRentCents === null, ways);
+  return adr?.room === "none" ? strings.noMargin(answer.targetMonth) : null;
 }

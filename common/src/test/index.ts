@@ -10,6 +10,7 @@ import {
 } from "../report/index.ts";
 import { TIERS } from "../tiers.ts";
 
+export * from "./deals.ts";
 export { forecastWith } from "./forecast.ts";
 
 type Given = Partial<Record<IndicatorId, number | Partial<Reading>>>;
@@ -90,4 +91,7 @@ export const WORKED_PLAN = {
   occupancy: 0.8,
   adrCents: 30000,
   paybackYears: 5,
+  vatShare: 0,
+  depositMonths: 0,
+  rentAheadMonths: 0,
 };

@@ -1,6 +1,6 @@
 /** The rows of a side-by-side comparison, and which report leads each. */
 import type { Language } from "@hotel-invest/common";
-import { seedName, type AppraisedReport } from "@hotel-invest/common/lease";
+import { originName, type AppraisedReport } from "@hotel-invest/common/lease";
 import {
   formatFigure,
   INDICATOR_GROUPS,
@@ -101,7 +101,7 @@ function assumedCell(
   const seed = appraisal[id];
   return {
     value: seed && formatFigure(seed.value, INDICATORS[id].unit, language),
-    note: seed && seedName(seed.from, appraisal)[language],
+    note: seed && originName(seed.from, appraisal)[language],
     leads: false,
   };
 }

@@ -1,18 +1,13 @@
 import { formatYuan, formatYuanCompact } from "@hotel-invest/common";
 import type { LeasePlan } from "@hotel-invest/common/report";
-import {
-  planStrings,
-  readTerm,
-  writeTerm,
-  YUAN,
-  type Notation,
-} from "@hotel-invest/common/report-text";
+import { readTerm, writeTerm, YUAN, type Notation } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import type { z } from "zod";
 import { Field, Input, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
 import { useDraft, type Box } from "./drafts";
+import { formStrings } from "./form.strings";
 
 interface NumberFieldProps<Term extends keyof LeasePlan> {
   box: Box<Term>;
@@ -27,7 +22,7 @@ export function NumberField<Term extends keyof LeasePlan>(
   props: NumberFieldProps<Term>,
 ): ReactElement {
   const { box, notation, schema, standIn, hints = [] } = props;
-  const [language, strings] = [useLanguage(), useStrings(planStrings)];
+  const [language, strings] = [useLanguage(), useStrings(formStrings)];
   const { appraisal } = useShownSite();
   const { draft, enter, type } = useDraft(box);
   const entered = box.numberIn(appraisal.plan[box.name]);

@@ -1,12 +1,11 @@
-import { INDICATORS, type IndicatorId } from "@hotel-invest/common/report";
+import { type IndicatorId } from "@hotel-invest/common/report";
 import {
   cashChart,
   figureStrings,
   marginText,
   PLAN_RESULTS,
-  planStrings,
   readingText,
-  verdictOn,
+  verdictText,
 } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -16,19 +15,23 @@ import { useLanguage, useStrings } from "@/i18n";
 import { Amount, FigureGrid } from "../figures/Figure";
 import { useShownSite } from "../figures/site-context";
 import { useSetTerm } from "../figures/useSetTerm";
+import { formStrings } from "./form.strings";
 
 /** Stays above the form, so that the answer moves in sight of whoever is typing. */
 export function AnswerBar({ faults }: { faults: string[] }): ReactElement {
-  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(planStrings)];
-  const { rent, headline, ownRent } = verdictOn(site.appraisal, language);
+  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(formStrings)];
+  const { limit, payback: ownRent, title } = verdictText(site.appraisal, language);
+  const rent = limit?.value;
   const payback = readingText(site, "payback_full", language);
   return (
     <View className="bg-accent px-4 py-2" aria-live="polite">
       <View className="flex-row items-end gap-4">
         <View className="flex-1">
-          <Text variant="caption">{INDICATORS.walk_away_rent.name[language]}</Text>
+          <Text variant="caption">
+            {title} {limit?.label}
+          </Text>
           <Amount
-            text={headline}
+            text={rent ?? "—"}
             variant={rent ? "answer" : "title"}
             tone={rent ? "primary" : "warning"}
             testID="plan-walk-away-rent"
@@ -40,7 +43,7 @@ export function AnswerBar({ faults }: { faults: string[] }): ReactElement {
             <Amount
               text={payback.value ?? payback.reason ?? ""}
               variant={payback.value ? "answer" : "title"}
-              tone={ownRent.bearable ? "default" : "warning"}
+
               testID="plan-payback"
             />
           </View>
@@ -64,20 +67,14 @@ export function PlanResults(): ReactElement {
   const [{ appraisal }, language, strings] = [
     useShownSite(),
     useLanguage(),
-    useStrings(planStrings),
+    useStrings(formStrings),
   ];
-  const { meaning, ownRent } = verdictOn(appraisal, language);
+  const { reason, payback: ownRent } = verdictText(appraisal, language);
   const [margin, chart] = [marginText(appraisal, language), cashChart(appraisal, language)];
   return (
     <Section title={strings.results} hint={strings.resultsHint}>
-      <Text>{meaning}</Text>
-      {ownRent && (
-        <Notice
-          tone={ownRent.bearable ? "primary" : "warning"}
-          title={ownRent.text}
-          message={margin ?? ""}
-        />
-      )}
+      <Text>{reason}</Text>
+      {ownRent && <Notice message={margin ?? ""} />}
       {!ownRent && appraisal.terms && <Notice message={margin ?? strings.needsRent} />}
       {ownRent && (
         <Card>
@@ -98,7 +95,7 @@ export function PlanResults(): ReactElement {
 const STANDING: IndicatorId[] = ["mpi", "ari", "rgi", "fair_share", "diluted_occ", "market_rent"];
 
 export function MarketStanding(): ReactElement {
-  const [{ report, appraisal }, strings] = [useShownSite(), useStrings(planStrings)];
+  const [{ report, appraisal }, strings] = [useShownSite(), useStrings(formStrings)];
   const [{ brand = null }, setTerm] = [appraisal.plan, useSetTerm()];
   const nearby = [...report.hotels, ...report.pipelineHotels].flatMap((hotel) => hotel.brand ?? []);
   const brands = [...new Set(nearby)].sort((a, b) => a.localeCompare(b, "zh"));

@@ -1,4 +1,5 @@
-import { planStrings, titleOf, type Term } from "@hotel-invest/common/report-text";
+import { titleOf } from "@hotel-invest/common/report-text";
+import type { NumericTerm as Term } from "@hotel-invest/common/lease";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,6 +28,7 @@ import { SellersClaim } from "./SellersClaim";
 import { SensitivityGrid } from "./SensitivityGrid";
 import { RentField, TermField } from "./TermField";
 import { TermFields } from "./TermFields";
+import { formStrings } from "./form.strings";
 
 const FINE_PRINT: Term[] = [
   "yearlyFixedCostCents",
@@ -41,7 +43,7 @@ const FINE_PRINT: Term[] = [
 ];
 
 function Deal(): ReactElement {
-  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
   const setTerm = useSetTerm();
   const kinds = [
     { value: false, label: strings.newHotel },
@@ -73,7 +75,7 @@ function Deal(): ReactElement {
 }
 
 function FinePrint(): ReactElement {
-  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(planStrings)];
+  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
   const [open, setOpen] = useState(FINE_PRINT.some((name) => plan[name] !== undefined));
   const toggle = { label: open ? strings.hide : strings.show, onPress: () => setOpen(!open) };
   return (
@@ -109,7 +111,7 @@ function Plan(): ReactElement {
   const [{ report, appraisal }, language, strings] = [
     useShownSite(),
     useLanguage(),
-    useStrings(planStrings),
+    useStrings(formStrings),
   ];
   const { share } = useStrings(shareStrings);
   const edit = useEditReport(report.id);
@@ -163,7 +165,7 @@ function Plan(): ReactElement {
 
 export function PlanScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(planStrings).title}>
+    <SiteScreen title={useStrings(formStrings).title}>
       <Plan />
     </SiteScreen>
   );

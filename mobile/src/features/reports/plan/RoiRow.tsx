@@ -1,20 +1,14 @@
 import { toRoiInputs } from "@hotel-invest/common/lease";
-import { planStrings } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { useShownSite } from "../figures/site-context";
+import { formStrings } from "./form.strings";
 
 export function RoiRow(): ReactElement {
-  const [{ terms, costs, yearlyRentCents }, strings] = [
-    useShownSite().appraisal,
-    useStrings(planStrings),
-  ];
-  const params = terms
-    ? toRoiInputs(terms, yearlyRentCents)
-    : { rooms: costs.rooms, upfrontCents: costs.upfrontCents };
+  const [params, strings] = [toRoiInputs(useShownSite().appraisal), useStrings(formStrings)];
   return (
     <ListRow
       icon="calculator-outline"

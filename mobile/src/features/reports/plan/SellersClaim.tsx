@@ -1,4 +1,4 @@
-import { claimText, planStrings } from "@hotel-invest/common/report-text";
+import { claimText } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, Notice, Section, Text } from "@/components/ui";
@@ -6,9 +6,10 @@ import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
 import { TermField } from "./TermField";
 import { TermFields } from "./TermFields";
+import { formStrings } from "./form.strings";
 
 export function SellersClaim(): ReactElement {
-  const strings = useStrings(planStrings);
+  const strings = useStrings(formStrings);
   const claim = claimText(useShownSite().appraisal, useLanguage());
   const header = ["", strings.claimColumns.claimed, strings.claimColumns.market];
   return (

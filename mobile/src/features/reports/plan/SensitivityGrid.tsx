@@ -1,16 +1,18 @@
 import { formatYuan } from "@hotel-invest/common";
 import { sensitivityGrid } from "@hotel-invest/common/lease";
 import { formatFigure, INDICATORS, REASON_NAMES } from "@hotel-invest/common/report";
-import { cellText, planStrings, type GridMeasure } from "@hotel-invest/common/report-text";
+import { cellText, type GridMeasure } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Section, Segmented, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
+import { formStrings } from "./form.strings";
 
 export function SensitivityGrid(): ReactElement | null {
-  const [{ terms, yearlyRentCents }, language] = [useShownSite().appraisal, useLanguage()];
-  const strings = useStrings(planStrings);
+  const [{ appraisal }, language] = [useShownSite(), useLanguage()];
+  const { terms, yearlyRentCents } = appraisal;
+  const strings = useStrings(formStrings);
   const [chosen, choose] = useState<GridMeasure>("paybackMonth");
   if (!terms) return null;
   const measure = yearlyRentCents === null ? "walkAwayRent" : chosen;
@@ -46,7 +48,7 @@ export function SensitivityGrid(): ReactElement | null {
                 {share}
               </Text>
               {cells.map((cell, column) => {
-                const text = cellText(cell, measure);
+                const text = cellText(cell, measure, appraisal, language);
                 const spoken = cell[measure] === null ? REASON_NAMES.no_payback[language] : text;
                 return (
                   <View

@@ -1,39 +1,39 @@
-import { rentAsQuoted } from "@hotel-invest/common/lease";
+import { rentPer, type NumericTerm as Term } from "@hotel-invest/common/lease";
 import { planSchema, rentSchema, type Rent } from "@hotel-invest/common/report";
 import {
   originOf,
-  planStrings,
   RENT_LABELS,
   termInUse,
-  TERMS,
+  termLabel,
+  termNotation,
   writeAssumed,
   writeTerm,
   YUAN,
-  type Term,
 } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
 import type { Box } from "./drafts";
 import { NumberField } from "./NumberField";
+import { formStrings } from "./form.strings";
 
 export function TermField({ name }: { name: Term }): ReactElement {
   const [{ appraisal }, language] = [useShownSite(), useLanguage()];
-  const hints: Partial<Record<Term, string>> = useStrings(planStrings).hints;
+  const hints: Partial<Record<Term, string>> = useStrings(formStrings).hints;
   const inUse = termInUse(appraisal, name);
   const isAssumed = appraisal.plan[name] === undefined && inUse !== undefined;
   const box: Box<Term> = {
     name,
-    label: TERMS[name].label[language],
+    label: termLabel(name, appraisal.plan, language),
     numberIn: (held) => held,
     termFrom: (typed) => typed,
   };
   return (
     <NumberField
       box={box}
-      notation={TERMS[name].notation}
+      notation={termNotation(name, language)}
       schema={planSchema.shape[name]}
-      standIn={isAssumed ? { value: inUse, text: writeAssumed(name, inUse) } : undefined}
+      standIn={isAssumed ? { value: inUse, text: writeAssumed(name, inUse, language) } : undefined}
       hints={[isAssumed && originOf(appraisal, name, language), hints[name]]}
     />
   );
@@ -42,7 +42,10 @@ export function TermField({ name }: { name: Term }): ReactElement {
 /** One way to quote the rent. The one last typed in holds it, and the others show what it comes to. */
 export function RentField({ per }: Pick<Rent, "per">): ReactElement {
   const [{ costs, yearlyRentCents }, language] = [useShownSite().appraisal, useLanguage()];
-  const value = yearlyRentCents === null ? null : rentAsQuoted(yearlyRentCents, per, costs.areaSqm);
+  const value =
+    yearlyRentCents === null
+      ? null
+      : rentPer(per, { cents: yearlyRentCents, per: "year" }, costs.areaSqm);
   const box: Box<"rent"> = {
     name: "rent",
     label: RENT_LABELS[per][language],

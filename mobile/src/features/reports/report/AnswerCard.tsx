@@ -1,5 +1,4 @@
-import { BASIS_NAMES, INDICATORS } from "@hotel-invest/common/report";
-import { hasTerms, verdictOn } from "@hotel-invest/common/report-text";
+import { hasTerms, verdictText } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -14,30 +13,26 @@ import { reportStrings } from "./report.strings";
 export function AnswerCard(): ReactElement {
   const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
   const strings = useStrings(reportStrings);
-  const { rent, headline, meaning, assumes, ownRent } = verdictOn(appraisal, language);
+  const { limit, reason, assumes, title } = verdictText(appraisal, language);
+  const rent = limit?.value;
 
   return (
     <View className="gap-2 rounded-lg bg-accent p-4">
       <View>
         <View className="flex-row items-baseline justify-between">
-          <Text variant="label">{INDICATORS.walk_away_rent.name[language]}</Text>
-          <Text variant="caption">{BASIS_NAMES.assumed[language]}</Text>
+          <Text variant="label">{limit?.label}</Text>
+          <Text variant="caption">{title}</Text>
         </View>
         <Amount
-          text={headline}
+          text={rent ?? "—"}
           variant={rent ? "answer" : "title"}
           tone={rent ? "primary" : "warning"}
           testID="walk-away-rent"
         />
         <Text variant="label" className="font-normal">
-          {meaning}
+          {reason}
         </Text>
       </View>
-      {ownRent && (
-        <Text variant="label" tone={ownRent.bearable ? "primary" : "destructive"}>
-          {ownRent.text}
-        </Text>
-      )}
       {assumes && <Text variant="caption">{assumes}</Text>}
       <Button
         label={hasTerms(report.plan) ? strings.editPlan : strings.startPlan}
