@@ -20,6 +20,7 @@ export interface City {
   /** The urban centre. */
   centre: Point;
   areaKm2: number;
+  bounds: Bounds;
   /** Empty for a city that has none, such as 东莞. */
   districts: District[];
 }
@@ -39,6 +40,8 @@ export interface Geography {
   cityOf(code: string): City | undefined;
   /** Snaps to a district within 1 km. Null outside the mainland. */
   locate(point: Point): Location | null;
+  /** Locates many points of one latitude quickly. It does not snap, so the sea is null. */
+  locateAlong(lat: number): (lng: number) => Location | null;
   /** Every city that may have a point in `bounds`. */
   citiesTouching(bounds: Bounds): City[];
   /** The land that a map of `bounds` shows, in pieces of `level` or smaller. */

@@ -5,10 +5,10 @@ import Flatbush from "flatbush";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
 import type { City, District, Geography, Location } from "./geography.ts";
-import { lazy } from "../memo.ts";
+import { lazy, memoised } from "../memo.ts";
 import { sumBy } from "../statistics.ts";
 import { englishName } from "./names.ts";
-import { overlap, type Shape } from "./shape.ts";
+import { boundsOfAll, overlap, type Shape } from "./shape.ts";
 
 /** Outlines are simplified, so a waterfront hotel can fall just outside every one of them. */
 const SNAP_KM = 1;
@@ -63,6 +63,9 @@ function indexCity(source: AtlasCity, nameEn: string): IndexedCity {
     },
     get areaKm2() {
       return areaKm2();
+    },
+    get bounds() {
+      return boundsOfAll(lands().map(({ shape }) => shape.bounds));
     },
   };
   return { city, source, lands };
@@ -146,6 +149,14 @@ export function indexAtlas(atlas: Atlas): Geography {
       const holders = near.filter(({ shape }) => shape.holds(point));
       const land = holders.length > 0 ? mostExact(holders) : nearestWithinSnap(near, point);
       return land?.location ?? null;
+    },
+    locateAlong(lat) {
+      const along = memoised((land: Land) => ({ ...land, holds: land.shape.holdsAlong(lat) }));
+      const allAlong = memoised((lands: Land[]) => lands.map(along));
+      return (lng) => {
+        const holders = allAlong(landsNear({ lat, lng })).filter(({ holds }) => holds(lng));
+        return holders.length > 0 ? mostExact(holders).location : null;
+      };
     },
     outlines(bounds, level) {
       const mainland = {

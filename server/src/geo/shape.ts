@@ -80,9 +80,14 @@ export class Shape {
     return lngs;
   }
 
+  /** Tests any number of points of one latitude, with one walk along the outline. */
+  holdsAlong(lat: number): (lng: number) => boolean {
+    const crossings = lat < this.bounds.south || lat > this.bounds.north ? [] : this.crossings(lat);
+    return (lng) => crossings.reduce((inside, crossing) => inside !== crossing > lng, false);
+  }
+
   holds(point: Point): boolean {
-    if (!within(this.bounds, point)) return false;
-    return this.crossings(point.lat).filter((lng) => lng > point.lng).length % 2 === 1;
+    return within(this.bounds, point) && this.holdsAlong(point.lat)(point.lng);
   }
 
   /** Flat-earth distance to the outline, which is exact enough over a few kilometres. */
