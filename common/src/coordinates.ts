@@ -31,6 +31,12 @@ export function toGcj02(point: Point, datum: Datum): Point {
   return { lat, lng };
 }
 
+/** Baidu's web map writes its view in metres. */
+export function fromBaiduMetres(east: number, north: number): Point {
+  const [lng, lat] = gcoord.transform([east, north], gcoord.BD09MC, gcoord.GCJ02);
+  return { lat, lng };
+}
+
 export function toWgs84(point: Point): Point {
   const [lng, lat] = gcoord.transform([point.lng, point.lat], gcoord.GCJ02, gcoord.WGS84);
   return { lat, lng };

@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { areaCodeSchema, textSchema } from "../api.schema.ts";
+import { areaCodeSchema, pageSchema, textSchema } from "../api.schema.ts";
 import { pointSchema } from "../coordinates.ts";
 import { PLACE_KINDS } from "../market/vocabulary.ts";
 
-export const MAX_ADDRESS_LENGTH = 200;
+/** Enough for an agent's whole message, with a link. */
+export const MAX_ADDRESS_LENGTH = 2000;
 
 export const geocodeRequestSchema = z.object({
   address: textSchema(1, MAX_ADDRESS_LENGTH),
@@ -28,12 +29,20 @@ export const placeMatchSchema = pointSchema
     /** What a `place` is. */
     kind: z.enum([...PLACE_KINDS, "hotel"]).nullable(),
     cityCode: areaCodeSchema,
-    /** True for the sample's landmarks. */
+    /** True for the sample's landmarks, development zones, and what only lies near the address. */
     approximate: z.boolean(),
   })
   .meta({ id: "PlaceMatch" });
 export type PlaceMatch = z.infer<typeof placeMatchSchema>;
 
-/** Such a match is only the middle of a large area, so its pin needs the user's eye. */
-export const isRoughMatch = ({ precision }: Pick<PlaceMatch, "precision">): boolean =>
-  precision === "district" || precision === "city";
+export const placeMatchesSchema = pageSchema(placeMatchSchema).extend({
+  /** Why nothing exact was found, where more can be said than that. */
+  notice: z
+    .object({ code: z.enum(["area_not_covered", "short_link"]), message: z.string() })
+    .optional(),
+});
+export type PlaceMatches = z.infer<typeof placeMatchesSchema>;
+
+/** The middle of a large area, or a place near the one asked for: its pin needs the user's eye. */
+export const isRoughMatch = ({ precision, kind }: PlaceMatch): boolean =>
+  precision === "town" ? kind !== null : precision !== "place";

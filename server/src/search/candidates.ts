@@ -3,6 +3,7 @@ import type { City } from "../geo/geography.ts";
 import { LISTED_TABLES, type Directory, type ListedTable } from "./directory.ts";
 import { liesIn, type Area, type Gazetteer } from "./gazetteer.ts";
 import { FIT, searchFor, type Fit } from "./name-index.ts";
+import { stationSpellings } from "./other-names.ts";
 import type { Reading } from "./read-address.ts";
 
 export const MAX_MATCHES = 10;
@@ -12,7 +13,7 @@ export interface RowCandidate {
   id: number;
   city: City;
   fit: Fit;
-  /** The address goes on after this name, so the row only marks its neighbourhood. */
+  /** The row isn't what was asked for, and only marks its neighbourhood. */
   nearby?: boolean;
 }
 
@@ -26,6 +27,8 @@ export interface Sources {
 }
 
 const LONGEST_NAME = 20;
+/** Without one of these, a hotel that has the words in its name only mentions the place. */
+const MEANS_A_HOTEL = /店|宾馆|旅馆|旅舍|客栈|民宿|公寓|hotel|inn$|\d号/;
 
 function rowsNamed(
   { cities, directory }: Sources,
@@ -37,6 +40,7 @@ function rowsNamed(
   const isLatin = /^[a-z]{3}/.test(query);
   return LISTED_TABLES.flatMap((table) => {
     const [inNames, inSpellings] = [searchFor(query, MAX_MATCHES), searchFor(query, MAX_MATCHES)];
+    const mayOnlyMention = table === "hotel" && !MEANS_A_HOTEL.test(query);
     return inScope.flatMap((city) => {
       const listing = directory.get(city.code)?.[table];
       if (!listing) return [];
@@ -44,7 +48,13 @@ function rowsNamed(
       const accept = (line: number): boolean =>
         !district || districtCodes[line] === Number(district.code);
       return [...inNames(names, accept), ...(isLatin ? inSpellings(spellings(), accept) : [])].map(
-        ({ line, fit }) => ({ table, id: ids[line], city, fit }),
+        ({ line, fit }) => ({
+          table,
+          id: ids[line],
+          city,
+          fit,
+          nearby: mayOnlyMention && fit !== FIT.exact,
+        }),
       );
     });
   });
@@ -65,8 +75,12 @@ export function wholeMatches(
   const area = path.at(-1);
   if (area && !rest) return [{ area, city: area.city, fit: FIT.exact }];
   // A last character is more likely the end of the area's name than a name of its own.
-  if (area && rest.length < 2) return [];
-  return [...areasNamed(sources, rest, area ?? home), ...rowsNamed(sources, rest, area ?? home)];
+  const names = stationSpellings(rest).filter((name) => !area || name.length > 1);
+  return names.flatMap((name) =>
+    [...areasNamed(sources, name, area ?? home), ...rowsNamed(sources, name, area ?? home)].filter(
+      ({ fit }) => name === rest || fit === FIT.exact,
+    ),
+  );
 }
 
 /** The building that ends a street address, or else the place that its street is named after. */

@@ -6,6 +6,7 @@ import { hotels, places } from "../market/market.table.ts";
 import type { Geography } from "../geo/geography.ts";
 import type { Candidate } from "./candidates.ts";
 import type { Area } from "./gazetteer.ts";
+import type { PastedPoint } from "./pasted-point.ts";
 
 type Naming = Pick<PlaceMatch, "label" | "name" | "area">;
 
@@ -14,7 +15,14 @@ function naming(name: string, outer: (string | undefined)[]): Naming {
   return { name, area, label: `${area} ${name}`.trim() };
 }
 
-function describeArea({ level, name, centre, city, district }: Area): PlaceMatch {
+function describeArea({
+  level,
+  name,
+  centre,
+  city,
+  district,
+  approximate = false,
+}: Area): PlaceMatch {
   const names = {
     province: naming(city.name, [name]),
     city: naming(name, []),
@@ -28,18 +36,19 @@ function describeArea({ level, name, centre, city, district }: Area): PlaceMatch
     precision,
     kind: null,
     cityCode: city.code,
-    approximate: false,
+    approximate,
   };
 }
 
-/** For pasted coordinates, in either order: in China the latitude is always the smaller. */
-export function pinnedMatch(geography: Geography, address: string): PlaceMatch | null {
-  const pair = /^(\d\d\d?\.\d+)[,，\s]+(\d\d\d?\.\d+)$/.exec(address);
-  if (!pair) return null;
-  const [lat, lng] = [Number(pair[1]), Number(pair[2])].sort((a, b) => a - b);
+/** Null outside the mainland. */
+export function pinnedMatch(geography: Geography, point: PastedPoint): PlaceMatch | null {
+  const [lat, lng] = [point.lat, point.lng].map((angle) => Number(angle.toFixed(6)));
   const location = geography.locate({ lat, lng });
   if (!location) return null;
-  const names = naming(`${lat}, ${lng}`, [location.city.name, location.district?.name]);
+  const names = naming(point.name ?? `${lat}, ${lng}`, [
+    location.city.name,
+    location.district?.name,
+  ]);
   const cityCode = location.city.code;
   return { ...names, lat, lng, precision: "place", kind: null, cityCode, approximate: false };
 }
@@ -69,7 +78,8 @@ export async function describe(
     if ("area" in found) return describeArea(found.area);
     const row = rows[found.table].find(({ id }) => id === found.id);
     if (!row) return null;
-    const { name, lat, lng, kind, cityCode, districtCode, approximate } = row;
+    const { name, lat, lng, kind, cityCode, districtCode } = row;
+    const approximate = found.nearby || row.approximate;
     const district = found.city.districts.find(({ code }) => code === districtCode);
     const precision = found.nearby ? "town" : "place";
     const names = naming(name, [found.city.name, district?.name]);

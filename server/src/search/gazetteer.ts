@@ -8,6 +8,7 @@ import { rememberFor } from "../memo.ts";
 import { englishName, shortName } from "../geo/names.ts";
 import { placeTown, towns, type Town } from "../geo/towns.ts";
 import { fold, type NameIndex } from "./name-index.ts";
+import { asCountyOrCity, FORMER_NAMES, ZONES, type Zone } from "./other-names.ts";
 
 /** A province has its capital's `city` and `centre`. */
 export interface Area extends Location {
@@ -16,6 +17,7 @@ export interface Area extends Location {
   centre: Point;
   /** Folded. */
   keys: string[];
+  approximate?: boolean;
 }
 
 export interface Gazetteer {
@@ -58,14 +60,30 @@ const provinceAreas = (geography: Geography): Area[] =>
     return toArea({ level: "province", name, centre, city, district: null }, englishName(name));
   });
 
-function cityAreas(city: City): Area[] {
+function cityAreas(city: City, taken: Set<string>): Area[] {
   const { name, centre } = city;
   return [
-    toArea({ level: "city", name, centre, city, district: null }, englishName(name)),
+    toArea(
+      { level: "city", name, centre, city, district: null },
+      englishName(name),
+      FORMER_NAMES[city.code],
+    ),
     ...city.districts.map((district) =>
-      toArea({ ...district, level: "district", city, district }, district.nameEn),
+      toArea({ ...district, level: "district", city, district }, district.nameEn, [
+        ...(FORMER_NAMES[district.code] ?? []),
+        ...asCountyOrCity(district.name).filter((name) => !taken.has(name)),
+      ]),
     ),
   ];
+}
+
+/** A zone may span districts, so it is taken to lie anywhere in its city. */
+function zoneAreas({ names, nameEn, ...centre }: Zone, geography: Geography): Area[] {
+  const city = geography.locate(centre)?.city;
+  const [name] = names;
+  if (!city || city.districts.some((district) => district.name === name)) return [];
+  const keys = [...names, nameEn].map(fold);
+  return [{ level: "district", name, centre, city, district: null, keys, approximate: true }];
 }
 
 function townAreas(town: Town, geography: Geography): Area[] {
@@ -78,10 +96,13 @@ function townAreas(town: Town, geography: Geography): Area[] {
 /** It reads every boundary file, so it gives way often, and a server goes on answering. */
 async function listAreas(geography: Geography): Promise<Area[]> {
   const areas = provinceAreas(geography);
+  const taken = new Set<string>();
   for (const city of geography.cities) {
-    areas.push(...cityAreas(city));
+    for (const { name } of [city, ...city.districts]) taken.add(name);
     await yieldToEventLoop();
   }
+  areas.push(...geography.cities.flatMap((city) => cityAreas(city, taken)));
+  areas.push(...ZONES.flatMap((zone) => zoneAreas(zone, geography)));
   for (const [at, town] of towns().entries()) {
     areas.push(...townAreas(town, geography));
     if (at % TOWNS_PER_TURN === 0) await yieldToEventLoop();

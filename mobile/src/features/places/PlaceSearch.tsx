@@ -40,7 +40,7 @@ export function PlaceSearch({
       ? { address, cityCode, near: near ? { lat: near.lat, lng: near.lng } : undefined }
       : skipToken,
   );
-  const matches = search.currentData;
+  const { items: matches, notice } = search.currentData ?? {};
   const isCurrent = address === typed && !search.isFetching;
 
   function pick(match: PlaceMatch): void {
@@ -54,7 +54,7 @@ export function PlaceSearch({
       const action = { label: strings.retry, onPress: () => void search.refetch() };
       return <Notice tone="destructive" message={errorMessage(search.error)} action={action} />;
     }
-    if (!matches?.length) {
+    if (!matches || (matches.length === 0 && !notice)) {
       return (
         <Text variant="label" tone="muted" role="status" className="p-4 font-normal">
           {isCurrent ? strings.noMatch : strings.searching}
@@ -88,6 +88,11 @@ export function PlaceSearch({
             keyboardShouldPersistTaps="handled"
             nestedScrollEnabled
           >
+            {notice && (
+              <Text variant="label" role="status" className="p-4 font-normal">
+                {notice.message}
+              </Text>
+            )}
             {results()}
           </ScrollView>
         </View>

@@ -1,27 +1,31 @@
-import { pageSchema } from "@hotel-invest/common";
 import {
   baseMapQuerySchema,
   baseMapSchema,
   geocodeRequestSchema,
-  placeMatchSchema,
+  placeMatchesSchema,
 } from "@hotel-invest/common/geo";
 import { drawBaseMap } from "./base-map.ts";
-import { searchPlaces } from "../../search/search-places.ts";
+import { NOTICES, searchPlaces } from "../../search/search-places.ts";
+import { languageOf } from "../../http/language.ts";
 import { route } from "../../http/route.ts";
 
 export const geocode = route(
   {
     method: "post",
     path: "/geo/geocode",
-    summary: "Places that fit a name or address, best first",
+    summary: "Places that fit a name, address, map link or message, best first",
     access: "guest",
     body: geocodeRequestSchema,
-    reply: pageSchema(placeMatchSchema),
+    reply: placeMatchesSchema,
   },
-  async ({ body }, { db, market }) => ({
-    items: await searchPlaces(db, await market.view(), body),
-    nextCursor: null,
-  }),
+  async ({ body, http }, { db, market }) => {
+    const { matches, notice: code } = await searchPlaces(db, await market.view(), body);
+    return {
+      items: matches,
+      nextCursor: null,
+      notice: code && { code, message: NOTICES[code][languageOf(http)] },
+    };
+  },
 );
 
 export const baseMap = route(
