@@ -5,6 +5,8 @@ import { defineConfig } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
+const CONFIDENTIAL = "Hotels' own rows are confidential. Read the figures in blocks.table.ts.";
+
 export default defineConfig(
   { ignores: ["**/dist/", "**/.expo/", ".data/", "**/test-results/"] },
   js.configs.recommended,
@@ -16,6 +18,33 @@ export default defineConfig(
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    // The importer and the store write hotels' own rows. Only `market/blocks` turns them into figures.
+    files: ["server/src/**/*.ts"],
+    ignores: ["server/src/{importer,market/blocks,market/store}/**", "**/*.test.ts", "**/test/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            { regex: "/market\\.table\\.ts$", importNames: ["hotelMonths", "guests", "costs"] },
+            {
+              regex: "/store/",
+              importNames: ["MARKET_DATA", "JOURNALLED_TABLES", "importJournal"],
+            },
+            { regex: "/blocks/" },
+          ].map((pattern) => ({ ...pattern, message: CONFIDENTIAL })),
+        },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...["TemplateElement[value.raw", "Literal[value"].map((text) => ({
+          selector: `${text}=/\\b(from|join)\\s+"?(hotel_months|guests|costs|import_journal)\\b/i]`,
+          message: CONFIDENTIAL,
+        })),
+      ],
     },
   },
   { files: ["{mobile,admin}/**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },

@@ -24,6 +24,8 @@ export const importOptionsSchema = z.object({
   skipBadRows: z.boolean().optional(),
   replaceSample: z.boolean().optional(),
   restate: z.boolean().optional(),
+  /** Collects hotels' results, guests or costs, to be published later. */
+  hold: z.boolean().optional(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
@@ -88,8 +90,10 @@ export const importSummarySchema = z
     repeats: z.array(z.object({ name: z.string().nullable(), rows: z.array(rowPlaceSchema) })),
     badRows: z.int(),
     faults: z.array(rowFaultSchema),
-    /** Rows that were kept, but left out of a sum that was released before. */
+    /** Rows that were kept, but left out of a figure that was published before. */
     lateRows: z.array(rowPlaceSchema),
+    /** Whether any rows wait for their period to be published. */
+    held: z.boolean(),
     notes: z.array(wordingSchema),
   })
   .meta({ id: "ImportSummary" });

@@ -1,3 +1,4 @@
 export * from "./import.schema.ts";
+export * from "./publishing.schema.ts";
 export * from "./table-names.ts";
 export * from "./vocabulary.ts";

@@ -37,14 +37,14 @@ export type PlaceKind = (typeof PLACE_KINDS)[number];
 export const AGE_BANDS = ["0-14", "15-24", "25-34", "35-44", "45-59", "60+"] as const;
 export const INCOME_BANDS = ["low", "middle", "high"] as const;
 
-export const GUEST_DIMS = ["origin", "purpose", "channel", "age", "repeat"] as const;
-export type GuestDim = (typeof GUEST_DIMS)[number];
+export const GUEST_DIMENSIONS = ["origin", "purpose", "channel", "age", "repeat"] as const;
+export type GuestDimension = (typeof GUEST_DIMENSIONS)[number];
 
 /** What any guest value becomes when it has too few nights to be shown. */
 export const OTHER = "other";
 export const OVERSEAS = "overseas";
 
-/** The stored values of each dim. An origin is a city code, `OVERSEAS` or `OTHER`. */
+/** The stored values of each dimension. An origin is a city code, `OVERSEAS` or `OTHER`. */
 export const GUEST_VALUES = {
   purpose: ["business", "leisure", OTHER],
   channel: ["ota", "corporate", "member", "direct", "group", OTHER],
@@ -65,3 +65,6 @@ export type CostCategory = (typeof COST_CATEGORIES)[number];
 
 /** A city is covered once it has this many open hotels. */
 export const COVERED_CITY_HOTELS = 20;
+
+/** Released shares are stored in thousandths. */
+export const SHARE_SCALE = 1000;

@@ -22,7 +22,7 @@ export const readingSchema = z
   .object({
     value: valueSchema,
     reason: z.enum(REASONS).optional(),
-    n: z.int().describe("How many hotels, places, cells or nights it rests on"),
+    n: z.int().describe("How many hotels, places or cells it rests on"),
     of: z.int().optional().describe("Present if only n of this many gave the figure"),
     months: z.int().optional().describe("Present if a yearly figure has under 12 months"),
     basis: z.enum(["observed", "estimated", "assumed"]),

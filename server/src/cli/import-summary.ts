@@ -72,6 +72,7 @@ function verdict(summary: ImportSummary, options: ImportOptions, skippedPath: st
     outcome === "previewed"
       ? `Dry run, so nothing changed. It would be: ${countsText(totals)}.`
       : `Import ${importId} of ${options.table}: ${countsText(totals)}.`,
+    ...(summary.held ? [`Held: reports use these rows after \`publish ${options.table}\`.`] : []),
   ];
 }
 

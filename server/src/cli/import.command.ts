@@ -96,7 +96,8 @@ export const importCommand = new Command("import")
   .option("--dry-run", "show what would happen, and change nothing")
   .option("--skip-bad-rows", "take the good rows, and write the bad ones to a file")
   .option("--replace-sample", "remove the sample market data first")
-  .option("--restate", "let block sums that were already released change")
+  .option("--hold", "collect results, guests or costs, and publish nothing of their periods yet")
+  .option("--restate", "publish a second version of the periods that these rows are in")
   .addOption(
     new Option("--language <code>", "of a template's headers").choices(LANGUAGES).default("en"),
   )

@@ -1,8 +1,9 @@
 /** Adds up released block-months: the only way that occupancy, ADR and RevPAR are reached. */
 import { monthText, type Month } from "@hotel-invest/common";
 import type { PerformanceTrend } from "@hotel-invest/common/report";
-import { HISTORY_MONTHS, resultsAt, type Block } from "../market/snapshot/snapshot.ts";
-import { groupBy } from "../statistics.ts";
+import { resultsAt, STORED_MONTHS } from "../market/snapshot/block-history.ts";
+import type { Block } from "../market/snapshot/snapshot.ts";
+import { groupBy, valueAt } from "../statistics.ts";
 import type { Window } from "./windows.ts";
 
 export interface Sums {
@@ -46,6 +47,16 @@ function addMonth(sums: Sums, results: Float64Array, starts: number[], offset: n
   sums.revenue += revenue;
 }
 
+/** The latest of `periods` that over half have reached, so that one early sender moves nothing. */
+export const reachedByMost = (periods: number[]): number | null =>
+  periods.length === 0 ? null : valueAt(periods, (periods.length - 1) >> 1);
+
+/** Where these blocks' year ends. */
+export const lastMonthOf = (blocks: Block[]): Month | null =>
+  reachedByMost(
+    blocks.map(({ recent }) => recent?.lastMonth).filter((month) => month !== undefined),
+  );
+
 /** Oldest first. A month with nothing released is left out. */
 export function sumByMonth(blocks: Block[], { first, last }: Window): MonthSums[] {
   const cities = [...groupBy(blocks, (block) => block.history)].map(([history, own]) => ({
@@ -57,7 +68,7 @@ export function sumByMonth(blocks: Block[], { first, last }: Window): MonthSums[
     const sums = { month, available: 0, sold: 0, revenue: 0 };
     for (const { history, starts } of cities) {
       // Across a border, a block's city may have other months than the pin's.
-      if (month < history.first || month >= history.first + HISTORY_MONTHS) continue;
+      if (month < history.first || month >= history.first + STORED_MONTHS) continue;
       addMonth(sums, history.results, starts, resultsAt(history, 0, month));
     }
     if (sums.available > 0) months.push(sums);

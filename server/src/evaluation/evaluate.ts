@@ -9,8 +9,9 @@ import {
 } from "@hotel-invest/common/report";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
 import { cityArea, hotelsWithin, nearestFirst, type Area, type HotelList } from "./area.ts";
-import { performanceTrend } from "./block-sums.ts";
+import { lastMonthOf, performanceTrend } from "./block-sums.ts";
 import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/against-city.ts";
+import { guestYearOf } from "./groups/guests.ts";
 import { offers, type Offer } from "./groups/offers.ts";
 import { isComing } from "./groups/pipeline.ts";
 import { measure, type Setting } from "./measure.ts";
@@ -69,7 +70,7 @@ function comingHotels({ snapshots, circle }: Area): ReportFigures["pipelineHotel
 export function evaluate(area: Area, around: Surroundings): Evaluation {
   const { circle, open } = area;
   const sorted = nearestFirst(area.found);
-  const { priceMonth, performanceMonth, guestYear } = area.city.latest;
+  const { priceMonth, performanceMonth } = area.city.latest;
   const city = cityBaseline(area.city, around.cityAreaKm2);
   const own = circle
     ? measure(area, sorted, { ...around, areaKm2: Math.PI * circle.radiusKm ** 2 })
@@ -86,8 +87,8 @@ export function evaluate(area: Area, around: Surroundings): Evaluation {
   return {
     latest: {
       priceMonth: textOf(priceMonth),
-      performanceMonth: textOf(performanceMonth),
-      guestYear,
+      performanceMonth: textOf(lastMonthOf(area.blocks) ?? performanceMonth),
+      guestYear: guestYearOf(area.blocks),
       populationYear: own.populationYear,
     },
     indicators,

@@ -1,17 +1,26 @@
 /** The part of an import that changes the database, in one transaction. */
 import { monthAt, type Month, toMonth } from "@hotel-invest/common";
-import type { ImportOptions, RowCounts } from "@hotel-invest/common/market";
+import {
+  type ConfidentialTable,
+  type ImportOptions,
+  type ImportSummary,
+  isConfidential,
+  type RowCounts,
+} from "@hotel-invest/common/market";
 import { getTableColumns, sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { type Database, queryRows } from "../db/database.ts";
-import { settleBlocks, type Settled } from "../market/blocks/settle-blocks.ts";
-import { applyChanges, citiesChanging } from "../market/store/changes.ts";
-import { claimIds } from "../market/store/ids.ts";
+import { confidentialAmong } from "../market/blocks/confidential-tables.ts";
+import { watchCorrections } from "../market/blocks/corrections.ts";
+import { followChanges } from "../market/blocks/follow-changes.ts";
+import { notesOnRelease, whoWaits } from "../market/blocks/release-notes.ts";
+import { applyChanges, changesTo, citiesChanging } from "../market/store/changes.ts";
+import { claimIds } from "../db/ids.ts";
 import { imports } from "../market/store/imports.table.ts";
 import { type Journal, journalOf } from "../market/store/journal.ts";
 import { clearMarket, publish } from "../market/store/state.ts";
 import { dropOldJournals } from "../market/store/undo.ts";
-import type { Input } from "./inputs.ts";
+import { type Input, placeOfLine } from "./inputs.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import type { ImportContext } from "./tables/table-spec.ts";
 
@@ -24,6 +33,9 @@ export interface PreparedImport {
   totals: RowCounts;
   replacesSample: boolean;
 }
+
+/** What reports credit confidential files to, since such a file is often named after its hotel. */
+const UNNAMED_SOURCE = "合作酒店 Partner hotels";
 
 async function distinctStaged<Value>(
   tx: Database,
@@ -59,34 +71,51 @@ function freshness({ options, context }: PreparedImport, periods: number[]): Mon
   return Math.min(month, monthAt(new Date()));
 }
 
-/** New room counts or tiers may let blocks form. Restating with hotels looks at every period again. */
-async function settle(
+/** Lists the staged rows that hold confidential figures, in the temporary table `received`. */
+async function listReceived(tx: Database, table: ConfidentialTable): Promise<boolean> {
+  await tx.execute(sql`create temp table received as
+    select hotel_id, period, line from (${confidentialAmong(table, sql`staged`)}) given`);
+  await tx.execute(sql`analyze received (hotel_id, period)`);
+  return (await tx.$count(sql`received`)) > 0;
+}
+
+type Outcome = Pick<ImportSummary, "notes" | "lateRows" | "held">;
+
+async function release(
   tx: Database,
-  { options: { table, restate }, context: { geography } }: PreparedImport,
-  { journal, cityCodes, periods }: { journal: Journal; cityCodes: string[]; periods: number[] },
-): Promise<Settled> {
-  const isHotels = table === "hotels";
-  if (!isHotels && !("hotelId" in TABLE_SPECS[table].fields)) return { released: 0, outdated: [] };
-  return settleBlocks(tx, {
-    journal,
+  prepared: PreparedImport,
+  cityCodes: string[],
+): Promise<Outcome> {
+  const { table, hold, restate } = prepared.options;
+  const received = isConfidential(table) ? sql`select hotel_id, period from received` : undefined;
+  const named = table === "hotels" ? sql`select id as hotel_id from staged` : received;
+  const settled = await followChanges(tx, {
+    table,
     cityCodes,
-    geography,
-    restate,
-    written: isHotels ? sql`select id from staged` : sql`select hotel_id from staged`,
-    periods: isHotels && restate ? undefined : { [table]: periods },
+    geography: prepared.context.geography,
+    received,
+    hold,
+    restating: restate ? named : undefined,
   });
+  const notes = notesOnRelease(settled);
+  if (!isConfidential(table)) return { notes, lateRows: [], held: false };
+  const waiting = await whoWaits(tx, table, cityCodes);
+  const lateRows = waiting.lateLines.map((line) => placeOfLine(prepared.inputs, line));
+  return { notes: [...notes, ...waiting.notes], lateRows, held: waiting.held };
 }
 
 export async function commitImport(
   tx: Database,
   prepared: PreparedImport,
-): Promise<{ importId: number; settled: Settled }> {
+): Promise<Outcome & { importId: number }> {
   const { options, context, inputs, tables, totals } = prepared;
   const { table: tableName, ranBy } = options;
   const spec = TABLE_SPECS[tableName];
   const periods = spec.period ? await distinctStaged<number>(tx, spec.period) : [];
   const credited = await citiesBySource(tx, inputs);
-  const touched = Object.values(credited).flat();
+  const withRows = [...new Set(Object.values(credited).flat())];
+  const confidential = isConfidential(tableName) && (await listReceived(tx, tableName));
+  const touched = [...withRows];
   for (const table of tables)
     touched.push(...(await citiesChanging({ ...context, db: tx }, table)));
   const cityCodes = [...new Set(touched)];
@@ -100,7 +129,7 @@ export async function commitImport(
       asOf: freshness(prepared, periods),
       ranBy,
       files: inputs.map(({ name, fingerprint }) => ({ name, fingerprint })),
-      citiesBySource: credited,
+      citiesBySource: confidential && !options.source ? { [UNNAMED_SOURCE]: withRows } : credited,
       cityCodes,
       added: totals.added,
       changed: totals.changed,
@@ -108,14 +137,16 @@ export async function commitImport(
     })
     .returning({ importId: imports.id });
   const journal = journalOf(tx, importId);
+  const noteChanges = await watchCorrections(tx);
   for (const table of tables) {
+    await noteChanges(table, changesTo(table));
     await applyChanges(tx, table, journal);
     if (getTableColumns(table).id?.generatedIdentity) await claimIds(tx, table);
   }
   await spec.finish?.(tx, journal);
 
-  const settled = await settle(tx, prepared, { journal, cityCodes, periods });
+  const outcome = await release(tx, prepared, cityCodes);
   await dropOldJournals(tx);
   await publish(tx, { sample: false, cityCodes, boundariesChanged: tableName === "boundaries" });
-  return { importId, settled };
+  return { importId, ...outcome };
 }

@@ -1,6 +1,11 @@
 /** One import, from files to summary. All of it is taken, or none. */
 import { monthAt, parseMonth } from "@hotel-invest/common";
-import { type ImportOptions, type ImportSummary, LISTED_ROWS } from "@hotel-invest/common/market";
+import {
+  type ImportOptions,
+  type ImportSummary,
+  isConfidential,
+  LISTED_ROWS,
+} from "@hotel-invest/common/market";
 import { and, eq, isNull, sql, TransactionRollbackError } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../db/database.ts";
@@ -18,15 +23,7 @@ import type { InputFile } from "./files/sheet.ts";
 import { type Input, openInput, placeOfLine } from "./inputs.ts";
 import { readRows } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
-import {
-  countRows,
-  describeColumns,
-  lateLines,
-  listRepeats,
-  NO_ROWS,
-  notesOnHeaders,
-  notesOnSums,
-} from "./summary.ts";
+import { countRows, describeColumns, listRepeats, NO_ROWS, notesOnHeaders } from "./summary.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import type { ImportContext } from "./tables/table-spec.ts";
 
@@ -104,21 +101,14 @@ async function prepareTables(job: ImportJob, context: ImportContext): Promise<Pg
   return [MARKET_DATA[job.table]];
 }
 
-/** A dry run saves too, and rolls back, where only that can tell what happens to released sums. */
+/** A dry run saves too, and rolls back, where only that can tell what happens to released figures. */
 async function save(prepared: PreparedImport, summary: ImportSummary): Promise<void> {
-  const { table, dryRun, restate } = prepared.options;
-  const { fields, period } = TABLE_SPECS[table];
-  const confidential = "hotelId" in fields;
-  if (dryRun && !confidential && !restate) return;
+  const { table, dryRun } = prepared.options;
+  if (dryRun && !isConfidential(table) && table !== "hotels") return;
   await prepared.context.db
     .transaction(async (tx) => {
-      const { importId, settled } = await commitImport(tx, prepared);
-      if (settled.released + settled.outdated.length > 0)
-        summary.notes.push(...notesOnSums(settled, restate));
-      if (confidential && period && !restate) {
-        const lines = await lateLines(tx, MARKET_DATA[table], period, settled);
-        summary.lateRows = lines.map((line) => placeOfLine(prepared.inputs, line));
-      }
+      const { importId, notes, ...waiting } = await commitImport(tx, prepared);
+      Object.assign(summary, waiting).notes.push(...notes);
       if (dryRun) tx.rollback();
       summary.importId = importId;
     })
@@ -143,6 +133,7 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
     badRows: 0,
     faults: [],
     lateRows: [],
+    held: false,
     notes: notesOnHeaders(inputs),
   };
   if (inputs.length === 0) return summary;

@@ -1,14 +1,11 @@
 /** The parts of an import's summary that are read from its temporary tables. */
-import { formatNumber, type Wording } from "@hotel-invest/common";
+import type { Wording } from "@hotel-invest/common";
 import { type ImportSummary, LISTED_ROWS, type RowCounts } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import { tableOf } from "../db/bulk.ts";
 import { type Database, queryRows } from "../db/database.ts";
 import { columnNames, keyNames, nameList } from "../db/sql-parts.ts";
 import type { Geography } from "../geo/geography.ts";
-import type { Settled } from "../market/blocks/settle-blocks.ts";
-import { blockMembers } from "../market/blocks.table.ts";
 import { changesTo } from "../market/store/changes.ts";
 import { columnLabel } from "./files/sheet.ts";
 import { type Input, placeOfLine } from "./inputs.ts";
@@ -75,44 +72,4 @@ export async function listRepeats(
     name,
     rows: lines.map((line) => placeOfLine(inputs, line)),
   }));
-}
-
-/** The first lines that changed a hotel's figures for a period whose sum is frozen. */
-export async function lateLines(
-  tx: Database,
-  table: PgTable,
-  period: string,
-  { outdated }: Settled,
-): Promise<number[]> {
-  if (outdated.length === 0) return [];
-  const frozen = tableOf(
-    "frozen",
-    { block_id: "int", [period]: "int" },
-    outdated.map((sum) => [sum.blockId, sum.period]),
-  );
-  const rows = await queryRows<{ line: number }>(
-    tx,
-    sql`select distinct line from staged
-      join ${changesTo(table)} using (${nameList(keyNames(table))})
-      join ${blockMembers} using (hotel_id)
-      join ${frozen} using (block_id, ${sql.raw(period)})
-      order by line limit ${LISTED_ROWS}`,
-  );
-  return rows.map(({ line }) => line);
-}
-
-export function notesOnSums({ released, outdated }: Settled, restated = false): Wording[] {
-  const [fresh, stale] = [formatNumber(released), formatNumber(outdated.length)];
-  const restatedNote = {
-    en: `Block periods restated: ${stale}.`,
-    zh: `重述了 ${stale} 个分组期间的汇总数。`,
-  };
-  const frozenNote = {
-    en: `Block periods that are now out of date: ${stale}. The rows are kept, but the released sums stay as they were. Add --restate to change them.`,
-    zh: `${stale} 个分组期间的汇总数已过时：数据已保存，但已发布的汇总数不变。如需更新，请勾选“重述汇总数”。`,
-  };
-  return [
-    { en: `Block sums released: ${fresh}.`, zh: `发布了 ${fresh} 项分组汇总数。` },
-    ...(outdated.length > 0 ? [restated ? restatedNote : frozenNote] : []),
-  ];
 }

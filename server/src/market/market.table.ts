@@ -4,7 +4,7 @@
  */
 import { TIERS } from "@hotel-invest/common";
 import {
-  GUEST_DIMS,
+  GUEST_DIMENSIONS,
   HOTEL_KINDS,
   HOTEL_STATUSES,
   PLACE_KINDS,
@@ -82,21 +82,32 @@ export const hotelMonths = pgTable(
   (table) => [primaryKey({ columns: [table.hotelId, table.month] })],
 );
 
+const { hotelId, listPrice, weekendPrice, holidayPrice, newReviews } = hotelMonths;
+/** The columns of `hotelMonths` that any code may read. */
+export const publicMonths = {
+  hotelId,
+  month: hotelMonths.month,
+  listPrice,
+  weekendPrice,
+  holidayPrice,
+  newReviews,
+};
+
 /** Confidential. A value has a row for each spelling, so that 美团 can be corrected without 携程. */
 export const guests = pgTable(
   "guests",
   {
     hotelId: integer().notNull(),
     year: smallint().notNull(),
-    dim: text({ enum: GUEST_DIMS }).notNull(),
+    dimension: text({ enum: GUEST_DIMENSIONS }).notNull(),
     value: text().notNull(),
     spelling: text().notNull().default(""),
     /** Whether the spelling names only a part of the value, as 美团 does of the OTA channel. */
     isPart: boolean().notNull().default(false),
     nights: integer().notNull(),
   },
-  ({ hotelId, year, dim, value, spelling }) => [
-    primaryKey({ name: "guests_pk", columns: [hotelId, year, dim, value, spelling] }),
+  ({ hotelId, year, dimension, value, spelling }) => [
+    primaryKey({ name: "guests_pk", columns: [hotelId, year, dimension, value, spelling] }),
   ],
 );
 

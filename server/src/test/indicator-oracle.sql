@@ -16,7 +16,11 @@ create table city_hotels as
   from hotels h where city_code = (select city_code from pin);
 create table city_blocks as select * from blocks where city_code = (select city_code from pin);
 create table city_months as
-  select m.*, tier from block_months m join city_blocks b on b.id = m.block_id;
+  select m.*, tier, available, sold, sold * adr as room_revenue, sold * hourly_ratio / 1000 as hourly_sold
+  from block_months m join city_blocks b on b.id = m.block_id,
+    lateral (select rooms * date_part('day',
+      make_date(month / 12, month % 12 + 1, 1) + interval '1 month -1 day') as available) offered,
+    lateral (select available * occupancy / 1000 as sold) taken;
 
 -- The sample's tables all end in one month. A comparison with the year before ends in `fair`.
 create table ends as
@@ -52,7 +56,7 @@ create view monthly as
   from y group by month;
 create table reported as
   select bm.block_id, bm.month, c.id, c.rooms, c.opened, m.list_price
-  from bm join block_members s on s.block_id = bm.block_id and (reporters >> seat) & 1 = 1
+  from bm join block_members s on s.block_id = bm.block_id and (reporters >> member_index) & 1 = 1
   join city_hotels c on c.id = s.hotel_id join hotel_months m on m.hotel_id = c.id and m.month = bm.month;
 create table same_store as
   select a.month, a.available as a1, a.sold as s1, a.room_revenue as v1,
@@ -67,10 +71,10 @@ create function tier_occupancy(int, int) returns float8 language sql as $$
   select sum(sold)::float8 / sum(available) from bm where tier = 'midscale' and month between $1 and $2 $$;
 
 create table g as
-  select dim, value, sum(nights)::float8 / sum(sum(nights)) over (partition by dim) as share
-  from block_guests where block_id in (select id from taken) group by dim, value;
+  select dimension, value, sum(share * rooms)::float8 / sum(sum(share * rooms)) over (partition by dimension) as share
+  from block_guests join taken on id = block_id group by dimension, value;
 create view top_cities as
-  select value, share from g where dim = 'origin' and value <> 'other' order by share desc, value limit 10;
+  select value, share from g where dimension = 'origin' and value <> 'other' order by share desc, value limit 10;
 create table city_cells as
   select *, km_to_pin(lat, lng) as km from population
   where city_code = (select city_code from pin) and lat is not null;

@@ -26,11 +26,13 @@ export interface Baseline extends Measurement {
   tierMixByHotels: Reading;
 }
 
-export function baselineOf(measurement: Measurement, { city, blocks, open }: Area): Baseline {
-  const year = windowEnding(city.latest.performanceMonth, 12);
-  const blockRevpars = blocks
-    .map((block) => ({ tier: block.tier, revpar: revparOf(total(sumByMonth([block], year))) }))
-    .filter(({ revpar }) => Number.isFinite(revpar));
+export function baselineOf(measurement: Measurement, { blocks, open }: Area): Baseline {
+  const blockRevpars = blocks.flatMap((block) => {
+    const year = windowEnding(block.recent?.lastMonth ?? null, 12);
+    return block.recent
+      ? { tier: block.tier, revpar: revparOf(total(sumByMonth([block], year))) }
+      : [];
+  });
   return { ...measurement, blockRevpars, tierMixByHotels: tierMix(open, false) };
 }
 

@@ -1,9 +1,16 @@
 import { provinceCodeOf } from "@hotel-invest/common/geo";
-import { AGE_BANDS, GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
+import {
+  AGE_BANDS,
+  GUEST_DIMENSIONS,
+  OTHER,
+  OVERSEAS,
+  type GuestDimension,
+} from "@hotel-invest/common/market";
 import { blank, type Reading, type Series } from "@hotel-invest/common/report";
 import { addByCategory } from "../../market/snapshot/categories.ts";
-import type { Block, CitySnapshot } from "../../market/snapshot/snapshot.ts";
+import type { Block, BlockGuests, CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import type { Area } from "../area.ts";
+import { reachedByMost } from "../block-sums.ts";
 import { measured, sharesOf, type Readings } from "../readings.ts";
 import { groupBy, ranked, sum, sumBy } from "../../statistics.ts";
 
@@ -20,82 +27,90 @@ type Id =
   | "repeat_share"
   | "guest_age";
 
-const MIN_NIGHTS = 500;
 const TOP_ORIGINS = 10;
 
-/** One dim's values with their nights, largest first. */
-type Nights = [value: string, nights: number][];
+/** One dimension's values, largest first, each with its blocks' shares weighted by their rooms. */
+type Breakdown = [value: string, weight: number][];
 
-const isOf = (dim: GuestDim, name: string): boolean => name.startsWith(`${dim} `);
+const guestsOf = (blocks: Block[]): BlockGuests[] =>
+  blocks.map((block) => block.guests).filter((own) => own !== null);
 
-/** A dim that is released nowhere in the city, though others are, was not in its files. */
-function isImported({ knows, blocks }: CitySnapshot, dim: GuestDim): boolean {
-  const released = blocks.items[0]?.guests.values.names ?? [];
-  return knows.guests && (released.length === 0 || released.some((name) => isOf(dim, name)));
-}
+export const guestYearOf = (blocks: Block[]): number | null =>
+  reachedByMost(guestsOf(blocks).map(({ year }) => year));
 
-function guestRowsOf(blocks: Block[]): Int32Array {
-  const rows = new Int32Array(sumBy(blocks, (block) => block.guestsTo - block.guestsFrom));
+/** All their members, so that it can't tell which of them gave this dimension. */
+const hotelsBehind = (blocks: Block[], dimension: GuestDimension): number =>
+  sumBy(blocks, (block) =>
+    block.guests?.dimensions.includes(dimension) ? block.members.length : 0,
+  );
+
+/** A dimension that is released nowhere in the city, though others are, was not in its files. */
+const isImported = ({ knows, blocks }: CitySnapshot, dimension: GuestDimension): boolean =>
+  knows.guests &&
+  (guestsOf(blocks.items).length === 0 || hotelsBehind(blocks.items, dimension) > 0);
+
+function rowsOf(blocks: BlockGuests[]): Int32Array {
+  const rows = new Int32Array(sumBy(blocks, ({ from, to }) => to - from));
   let count = 0;
-  for (const { guestsFrom, guestsTo } of blocks) {
-    for (let row = guestsFrom; row < guestsTo; row++) rows[count++] = row;
+  for (const { from, to } of blocks) {
+    for (let row = from; row < to; row++) rows[count++] = row;
   }
   return rows;
 }
 
-function nightsByDim({ blocks, city }: Area): Record<GuestDim, Nights> {
+function breakdowns(blocks: Block[]): Map<GuestDimension, Breakdown> {
   const totals = new Map<string, number>();
-  for (const [{ year, values, nights }, own] of groupBy(blocks, (block) => block.guests)) {
-    if (year === city.latest.guestYear) addByCategory(totals, values, guestRowsOf(own), nights);
+  for (const [{ values, weights }, own] of groupBy(guestsOf(blocks), ({ shares }) => shares)) {
+    addByCategory(totals, values, rowsOf(own), weights);
   }
   const largestFirst = ranked(totals);
-  const nightsOf = (dim: GuestDim): Nights =>
+  const breakdownOf = (dimension: GuestDimension): Breakdown =>
     largestFirst
-      .filter(([name]) => isOf(dim, name))
-      .map(([name, nights]) => [name.slice(dim.length + 1), nights]);
-  return Object.fromEntries(GUEST_DIMS.map((dim) => [dim, nightsOf(dim)])) as Record<
-    GuestDim,
-    Nights
-  >;
+      .filter(([name]) => name.startsWith(`${dimension} `))
+      .map(([name, weight]) => [name.slice(dimension.length + 1), weight]);
+  return new Map(GUEST_DIMENSIONS.map((dimension) => [dimension, breakdownOf(dimension)]));
 }
 
-const totalOf = (nights: Nights): number => sum(nights.map(([, count]) => count));
+const totalOf = (parts: Breakdown): number => sum(parts.map(([, weight]) => weight));
 
-function topOrigins(origins: Nights): Nights {
+function topOrigins(origins: Breakdown): Breakdown {
   const top = origins.filter(([value]) => value !== OTHER).slice(0, TOP_ORIGINS);
   const rest = totalOf(origins) - totalOf(top);
   return rest > 0 ? [...top, [OTHER, rest]] : top;
 }
 
-function inAgeOrder(ages: Nights): Nights {
-  const nights = new Map(ages);
-  const bands = nights.has(OTHER) ? [...AGE_BANDS, OTHER] : AGE_BANDS;
-  return bands.map((band) => [band, nights.get(band) ?? 0]);
+function inAgeOrder(ages: Breakdown): Breakdown {
+  const parts = new Map(ages);
+  const bands = parts.has(OTHER) ? [...AGE_BANDS, OTHER] : AGE_BANDS;
+  return bands.map((band) => [band, parts.get(band) ?? 0]);
 }
 
 export function guests(area: Area): Readings<Id> {
   const { cityCode } = area.city;
-  const byDim = nightsByDim(area);
+  const byDimension = breakdowns(area.blocks);
   function reading(
-    dim: GuestDim,
-    figure: (nights: Nights, whole: number) => number | Series,
+    dimension: GuestDimension,
+    figure: (parts: Breakdown, whole: number) => number | Series,
   ): Reading {
-    const whole = totalOf(byDim[dim]);
-    if (whole === 0) return blank(isImported(area.city, dim) ? "confidential" : "no_data");
-    return whole < MIN_NIGHTS
-      ? blank("small_sample", whole)
-      : measured(figure(byDim[dim], whole), whole);
+    const parts = byDimension.get(dimension) ?? [];
+    const whole = totalOf(parts);
+    if (whole === 0) return blank(isImported(area.city, dimension) ? "confidential" : "no_data");
+    return measured(figure(parts, whole), hotelsBehind(area.blocks, dimension));
   }
-  const share = (dim: GuestDim, test: (value: string) => boolean, most = Infinity): Reading =>
+  const share = (
+    dimension: GuestDimension,
+    test: (value: string) => boolean,
+    most = Infinity,
+  ): Reading =>
     reading(
-      dim,
-      (nights, whole) => totalOf(nights.filter(([value]) => test(value)).slice(0, most)) / whole,
+      dimension,
+      (parts, whole) => totalOf(parts.filter(([value]) => test(value)).slice(0, most)) / whole,
     );
-  const shareOf = (dim: GuestDim, wanted: string): Reading =>
-    share(dim, (value) => value === wanted);
+  const shareOf = (dimension: GuestDimension, wanted: string): Reading =>
+    share(dimension, (value) => value === wanted);
   const isOtherCity = (origin: string): boolean => ![cityCode, OVERSEAS, OTHER].includes(origin);
   return {
-    top_origins: reading("origin", (nights, whole) => sharesOf(topOrigins(nights), whole)),
+    top_origins: reading("origin", (parts, whole) => sharesOf(topOrigins(parts), whole)),
     origin_top3: share("origin", isOtherCity, 3),
     local_share: shareOf("origin", cityCode),
     province_share: share(
@@ -108,6 +123,6 @@ export function guests(area: Area): Readings<Id> {
     corporate_share: shareOf("channel", "corporate"),
     member_share: shareOf("channel", "member"),
     repeat_share: shareOf("repeat", "repeat"),
-    guest_age: reading("age", (nights, whole) => sharesOf(inAgeOrder(nights), whole)),
+    guest_age: reading("age", (parts, whole) => sharesOf(inAgeOrder(parts), whole)),
   };
 }

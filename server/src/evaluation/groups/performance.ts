@@ -6,8 +6,8 @@ import { yearOfBlock, type BlockYear } from "../block-year.ts";
 import { allOf, derived, estimatedIf, measured, ratio, sumOf, type Readings } from "../readings.ts";
 import { lastYear, type Segment } from "../segment.ts";
 
-export const blockYears = ({ area, blocks }: Segment): BlockYear[] =>
-  blocks.map((block) => yearOfBlock(block, area.city.latest.performanceMonth));
+export const blockYears = ({ blocks, lastMonth }: Segment): BlockYear[] =>
+  blocks.map((block) => yearOfBlock(block, lastMonth));
 
 function results(segment: Segment): Readings<"occupancy" | "adr" | "revpar"> {
   const months = lastYear(segment);
@@ -28,14 +28,11 @@ function results(segment: Segment): Readings<"occupancy" | "adr" | "revpar"> {
   };
 }
 
-function realisation(years: BlockYear[]): number {
-  const meanListPrice =
-    sumBy(years, (year) => year.roomsAtListPrice) / sumBy(years, (year) => year.pricedRooms);
-  return adrOf(total(years.map((year) => year.priced))) / meanListPrice;
-}
+const realisation = (years: BlockYear[]): number =>
+  sumBy(years, (year) => year.pricedRevenue) / sumBy(years, (year) => year.revenueAtListPrice);
 
 const hourlyRatio = (years: BlockYear[]): number =>
-  sumBy(years, (year) => year.hourly) / sumBy(years, (year) => year.besideHourly.sold);
+  sumBy(years, (year) => year.hourly) / sumBy(years, (year) => year.soldBesideHourly);
 
 function coverage({ area }: Segment, years: BlockYear[], rooms: Reading): Reading {
   if (!area.city.knows.results) return blank("no_data");

@@ -131,13 +131,13 @@ export function trend(
 
 /** Compares only months that are released in both years, so that a season can't pass for growth. */
 export function demandGrowth(
-  { area, months }: Segment,
+  { lastMonth, months }: Segment,
   nights: Reading,
   rooms: Reading,
   roomsBefore: Reading,
 ): Reading {
   if (nights.value === null) return nights;
-  const { first, last } = comparisonWindow(area.city.latest.performanceMonth, 12);
+  const { first, last } = comparisonWindow(lastMonth, 12);
   const byMonth = new Map(months.map((sums) => [sums.month, sums]));
   const recent = months.filter(
     ({ month }) => month >= first && month <= last && byMonth.has(month - 12),

@@ -3,11 +3,13 @@
  * loading every city's snapshot would take minutes and push out those that reports are using.
  */
 import { monthText, parseMonth } from "@hotel-invest/common";
-import { count, eq, sql } from "drizzle-orm";
+import { SHARE_SCALE } from "@hotel-invest/common/market";
+import { count, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import type { MonthSums } from "../../evaluation/block-sums.ts";
 import { windowEnding } from "../../evaluation/windows.ts";
 import { blockMonths, blocks } from "../../market/blocks.table.ts";
+import { DAYS_IN_MONTH } from "../../market/nights-available.ts";
 import { hotels } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
 import { rememberFor } from "../../memo.ts";
@@ -34,15 +36,18 @@ async function countryHotelCounts(view: MarketView, db: Database): Promise<Figur
 }
 
 async function countrySums(db: Database): Promise<(MonthSums & { cities: number })[]> {
+  const available = sql`${blocks.rooms}::float8 * ${DAYS_IN_MONTH}`;
+  const sold = sql`${available} * ${blockMonths.occupancy} / ${SHARE_SCALE}`;
   const byCity = db
     .select({
       month: blockMonths.month,
-      available: sql`sum(${blockMonths.available})`.as("available"),
-      sold: sql`sum(${blockMonths.sold})`.as("sold"),
-      revenue: sql`sum(${blockMonths.roomRevenue})`.as("revenue"),
+      available: sql`sum(${available})`.as("available"),
+      sold: sql`sum(${sold})`.as("sold"),
+      revenue: sql`sum(${sold} * ${blockMonths.adr})`.as("revenue"),
     })
     .from(blockMonths)
     .innerJoin(blocks, eq(blocks.id, blockMonths.blockId))
+    .where(isNull(blockMonths.withdrawnBy))
     .groupBy(blocks.cityCode, blockMonths.month)
     .as("by_city");
   const months = await db

@@ -32,7 +32,7 @@ export async function analyse({ db, market }: Services, entry: OpsEntry): Promis
   return {
     entry,
     ...scoreHealth(entry, costs),
-    ...scoreCompetitiveness(entry, tierBenchmark(city, rivals, { month, tier: entry.tier })),
+    ...scoreCompetitiveness(entry, tierBenchmark(rivals, { month, tier: entry.tier })),
     nearbyLocked: !isMember,
     sample: view.sample,
   };

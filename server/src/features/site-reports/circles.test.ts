@@ -45,8 +45,20 @@ beforeAll(async () => {
     await loader.add(
       "guests",
       ids.flatMap((hotelId, at) => [
-        { hotelId, year: 2025, dim: "purpose", value: "business", nights: 500 + ((at * 53) % 900) },
-        { hotelId, year: 2025, dim: "purpose", value: "leisure", nights: 400 + ((at * 97) % 800) },
+        {
+          hotelId,
+          year: 2025,
+          dimension: "purpose",
+          value: "business",
+          nights: 500 + ((at * 53) % 900),
+        },
+        {
+          hotelId,
+          year: 2025,
+          dimension: "purpose",
+          value: "leisure",
+          nights: 400 + ((at * 97) % 800),
+        },
       ]),
     );
   });

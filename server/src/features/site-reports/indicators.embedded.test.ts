@@ -29,7 +29,8 @@ const bands = (columns) =>
     "people",
     `people, lateral (values ${Object.entries(columns).map(([key, column]) => `('${key}', ${column})`)}) b(band, people)`,
   );
-const guests = (dim, value) => `select share from g where dim = '${dim}' and value = '${value}'`;
+const guests = (dimension, value) =>
+  `select share from g where dimension = '${dimension}' and value = '${value}'`;
 const nearest = (kind) => `select min(km) from open_places where kind = '${kind}'`;
 const size = (kind) => `select sum(size) from near where kind = '${kind}'`;
 const lift = (column) =>
@@ -109,9 +110,11 @@ const ORACLE = {
   revpar_vs_city: `select (${tierRevpar}) / (${quotient("room_revenue", "available", cityYear)})`,
   revpar_rank: `select avg((revpar < (${tierRevpar}))::int)::float8 from (${quotient("room_revenue", "available", `${cityYear} group by block_id`)}) b(revpar)`,
   market_nights: "select tier_occupancy(last() - 11, last()) * sum(rooms) * 365 from t",
-  realisation: `select (sum(room_revenue)::float8 / sum(sold)) / (sum(listed)::float8 / sum(rooms)) from y join (
-    select block_id, month, sum(rooms::bigint * list_price) as listed, sum(rooms) as rooms from reported
-    group by 1, 2 having every(list_price is not null)) r using (block_id, month)`,
+  realisation: quotient(
+    "room_revenue",
+    "room_revenue * 1000 / achieved_share",
+    "y where achieved_share > 0",
+  ),
   hourly_ratio: quotient("hourly_sold", "sold", "y where hourly_sold is not null"),
   coverage: share("id in (select id from reported where month > last() - 12)", "h"),
 
@@ -139,14 +142,14 @@ const ORACLE = {
     "select sum(share) from (select share from top_cities where value not in ('310000', 'overseas') order by 1 desc limit 3) top",
   local_share: guests("origin", "310000"),
   province_share:
-    "select coalesce(sum(share), 0) from g where dim = 'origin' and value like '31%' and value <> '310000'",
+    "select coalesce(sum(share), 0) from g where dimension = 'origin' and value like '31%' and value <> '310000'",
   overseas_share: guests("origin", "overseas"),
   business_share: guests("purpose", "business"),
   ota_share: guests("channel", "ota"),
   corporate_share: guests("channel", "corporate"),
   member_share: guests("channel", "member"),
   repeat_share: guests("repeat", "repeat"),
-  guest_age: "select value as key, share as value from g where dim = 'age'",
+  guest_age: "select value as key, share as value from g where dimension = 'age'",
 
   residents: "select sum(residents) from people",
   workers: "select sum(workers) from people",

@@ -138,14 +138,14 @@ test("with only four hotels reporting, results are withheld", async () => {
   }
 });
 
-test("a later price with no year before it, or a dim that no file gave, hides nothing", async () => {
+test("a later price with no year before it, or a dimension that no file gave, hides nothing", async () => {
   const reportOn = await marketOf(HOTELS, async (loader, ids) => {
     const month = parseMonth("2026-08");
     await loader.add(
       "hotel_months",
       ids.map((hotelId) => ({ hotelId, month, listPrice: 30000 })),
     );
-    const guests = { year: 2025, dim: "purpose", value: "business", nights: 1000 };
+    const guests = { year: 2025, dimension: "purpose", value: "business", nights: 1000 };
     await loader.add(
       "guests",
       ids.map((hotelId) => ({ hotelId, ...guests })),

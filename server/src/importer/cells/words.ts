@@ -1,6 +1,6 @@
 /** The closed lists, as Chinese booking sites, map services and hotel systems spell them. */
 import { type Tier, TIERS } from "@hotel-invest/common";
-import type { GUEST_VALUES, GuestDim, PlaceKind } from "@hotel-invest/common/market";
+import type { GUEST_VALUES, GuestDimension, PlaceKind } from "@hotel-invest/common/market";
 import { type CellReader, choice, Fault } from "./cell.ts";
 
 const tierWord = choice<Tier>({
@@ -68,7 +68,7 @@ export const flag: CellReader<boolean> = (cell) => {
   return answer instanceof Fault ? answer : answer === "yes";
 };
 
-export const guestDim = choice<GuestDim>({
+export const guestDimension = choice<GuestDimension>({
   origin: "客源地 客源 来源地 客源城市",
   purpose: "出行目的 目的",
   channel: "渠道 预订渠道",

@@ -1,7 +1,7 @@
 import { formatNumber } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
 import { queryRows } from "../../db/database.ts";
-import { SHARED_TIER } from "../../market/blocks/corrected-blocks.ts";
+import { SHARED_TIER } from "../../market/blocks/follow-members.ts";
 import { blockMembers, blocks } from "../../market/blocks.table.ts";
 import { hotels } from "../../market/market.table.ts";
 import { changesTo } from "../../market/store/changes.ts";
@@ -16,7 +16,7 @@ export async function noteSplitBlocks({ db, stored, notes }: ImportContext): Pro
         from (
           select block_id, block.tier as block_tier, old.tier as old_tier,
             coalesce(change.tier, old.tier) as tier
-          from ${stored(blockMembers)} seated join ${blocks} block on block.id = block_id
+          from ${stored(blockMembers)} member join ${blocks} block on block.id = block_id
           join ${hotels} old on old.id = hotel_id
           left join ${changesTo(hotels)} change on change.id = hotel_id
         ) members

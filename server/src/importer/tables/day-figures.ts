@@ -1,6 +1,6 @@
 /** One day's export would be released, and frozen, as a month with almost no guests. */
 import { sql } from "drizzle-orm";
-import { DAYS_IN_MONTH } from "../../market/blocks/block-sums.ts";
+import { DAYS_IN_MONTH } from "../../market/nights-available.ts";
 import { hotels } from "../../market/market.table.ts";
 import { Fault } from "../cells/cell.ts";
 import type { Check } from "./table-spec.ts";

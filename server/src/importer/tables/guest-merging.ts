@@ -10,7 +10,7 @@ import type { Journal } from "../../market/store/journal.ts";
 import { Fault } from "../cells/cell.ts";
 import type { Check, ImportContext } from "./table-spec.ts";
 
-const VALUE = sql`hotel_id, year, dim, value`;
+const VALUE = sql`hotel_id, year, dimension, value`;
 
 /**
  * Only OTA is surely the total of parts that never overlap. 商务 may or may not include 会议, and

@@ -2,7 +2,7 @@
 import type { Point } from "@hotel-invest/common";
 import { sql, type SQL } from "drizzle-orm";
 import { hotels, storedNameKey } from "../../market/market.table.ts";
-import { firstFreeId } from "../../market/store/ids.ts";
+import { firstFreeId } from "../../db/ids.ts";
 import { hotelIds } from "../../market/store/imports.table.ts";
 import { Fault } from "../cells/cell.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";

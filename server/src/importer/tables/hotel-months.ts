@@ -1,5 +1,5 @@
 import { sql, type SQL } from "drizzle-orm";
-import { availableNights } from "../../market/blocks/block-sums.ts";
+import { availableNights } from "../../market/nights-available.ts";
 import { hotelMonths, hotels } from "../../market/market.table.ts";
 import { onlyColumns, prepareChanges } from "../../market/store/changes.ts";
 import { Fault, wordKey } from "../cells/cell.ts";

@@ -3,7 +3,7 @@ import type { Point } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
 import { CellGrid } from "../../market/cell-grid.ts";
 import { population } from "../../market/market.table.ts";
-import { firstFreeId } from "../../market/store/ids.ts";
+import { firstFreeId } from "../../db/ids.ts";
 import { Fault } from "../cells/cell.ts";
 import { type LookUp, lookUpIn } from "./stored-rows.ts";
 import type { ImportContext } from "./table-spec.ts";

@@ -2,7 +2,7 @@
 import type { PlaceKind } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import { companies, places, storedNameKey } from "../../market/market.table.ts";
-import { firstFreeId } from "../../market/store/ids.ts";
+import { firstFreeId } from "../../db/ids.ts";
 import { Fault, text } from "../cells/cell.ts";
 import { size } from "../cells/numbers.ts";
 import { staffCount } from "../cells/staff.ts";

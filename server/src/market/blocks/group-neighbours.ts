@@ -10,7 +10,8 @@ import { sum } from "../../statistics.ts";
 export const MIN_BLOCK_HOTELS = 5;
 const REACHES_KM = [1, 2, 5, 15, Infinity];
 /** A joiner from farther off would put a tight group beyond the small circles that can use it. */
-const JOIN_KM = 3;
+export const JOIN_KM = 3;
+export const joiningReachKm = (spreadKm: number): number => Math.max(JOIN_KM, 2 * spreadKm);
 
 /** On a plane, in km. */
 interface Spot {
@@ -68,7 +69,7 @@ function joinNearest<Hotel>(free: Set<Member<Hotel>>, groups: Group<Hotel>[], re
   for (const member of free) {
     const group: Group<Hotel> | undefined =
       groups[index.neighbors(member.x, member.y, 1, reach)[0]];
-    if (!group || between(member, group) > Math.max(JOIN_KM, 2 * group.spread)) continue;
+    if (!group || between(member, group) > joiningReachKm(group.spread)) continue;
     group.members.push(member);
     free.delete(member);
   }

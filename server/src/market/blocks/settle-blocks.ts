@@ -1,57 +1,65 @@
-/** Brings blocks and their released sums up to date with the rows that were just written. */
-import { or, sql } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+/** Brings blocks and their released figures up to date with the rows that were just written. */
+import { CONFIDENTIAL_TABLES, type ConfidentialTable } from "@hotel-invest/common/market";
+import { sql, type SQL } from "drizzle-orm";
+import { type Database, queryRows } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
-import { blockMembers } from "../blocks.table.ts";
+import { reportedPeriods } from "../blocks.table.ts";
 import { hotels } from "../market.table.ts";
-import { BLOCK_SUMS, CONFIDENTIAL_TABLES, type ConfidentialTable } from "./block-sums.ts";
-import { moveRetieredBlocks, resizedBlocks } from "./corrected-blocks.ts";
+import { reportsIn } from "./confidential-tables.ts";
+import { weighBlocks } from "./follow-members.ts";
 import { formBlocks, type Forming } from "./form-blocks.ts";
-import { type Outdated, releaseSums } from "./release-sums.ts";
+import { releaseFigures } from "./release.ts";
+
+/** Counts the cities' reporting hotels again. A new period is held until someone frees it. */
+export async function countReports(
+  tx: Database,
+  cityCodes: string[],
+  tables: readonly ConfidentialTable[] = CONFIDENTIAL_TABLES,
+): Promise<void> {
+  const inCities = isAnyOf(sql`city_code`, cityCodes);
+  for (const table of tables) {
+    await tx.execute(sql`
+      with counted as (
+        select city_code, period, count(*) as hotels from ${hotels} hotel,
+          lateral (select distinct period from ${reportsIn(table)} report where hotel_id = hotel.id) own
+        where ${inCities} group by 1, 2
+      ), emptied as (
+        delete from ${reportedPeriods} where table_name = ${table} and ${inCities}
+          and (city_code, period) not in (select city_code, period from counted)
+      )
+      insert into ${reportedPeriods} (city_code, table_name, period, hotels, held)
+      select city_code, ${table}, period, hotels, true from counted
+      on conflict (city_code, table_name, period) do update set hotels = excluded.hotels
+      where ${reportedPeriods}.hotels <> excluded.hotels`);
+  }
+}
+
+/** Holds or frees the periods that meet `condition`, on `city_code` and `period`, and gives them. */
+export const setHeld = (
+  tx: Database,
+  table: ConfidentialTable,
+  condition: SQL,
+  held: boolean,
+): Promise<{ cityCode: string; period: number }[]> =>
+  queryRows(
+    tx,
+    sql`update ${reportedPeriods} set held = ${held} where table_name = ${table} and ${condition}
+      returning city_code as "cityCode", period`,
+  );
 
 interface Settling extends Forming {
-  restate?: boolean;
-  /** The months or years written to each table. Without it, all are looked at. */
-  periods?: Partial<Record<ConfidentialTable, number[]>>;
+  /** The periods that have just been written to, or freed. */
+  written?: Partial<Record<ConfidentialTable, number[]>>;
 }
 
-export interface Settled {
-  /** Sums released for the first time. */
-  released: number;
-  /** Restated if that was asked for, else still frozen. */
-  outdated: Outdated[];
-}
-
-export async function settleBlocks(tx: Database, settling: Settling): Promise<Settled> {
-  const { journal, cityCodes, periods, restate = false } = settling;
-  await moveRetieredBlocks(tx, settling);
-  const firstNewId = await formBlocks(tx, settling);
-  const wroteOnlyHotels = periods && CONFIDENTIAL_TABLES.every((table) => !periods[table]);
-  const resized = wroteOnlyHotels ? await resizedBlocks(tx) : [];
-  // Every period of a new or resized block is looked at.
-  const inFull = [
-    ...(firstNewId === null ? [] : [sql`block_id >= ${firstNewId}`]),
-    ...(resized.length === 0 ? [] : [isAnyOf(sql`block_id`, resized)]),
-  ];
-  const isInFull = or(...inFull) ?? sql`false`;
-  const inCities = sql`block_id in (
-    select block_id from ${blockMembers} join ${hotels} on id = hotel_id
-    where ${isAnyOf(sql`city_code`, cityCodes)})`;
-  const settled: Settled = { released: 0, outdated: [] };
+/** Releases all that is safe and not held. Gives how many blocks' periods gained figures. */
+export async function settleBlocks(tx: Database, settling: Settling): Promise<number> {
+  const { cityCodes, written } = settling;
+  await formBlocks(tx, settling);
+  await weighBlocks(tx, cityCodes);
+  let released = 0;
   for (const table of CONFIDENTIAL_TABLES) {
-    const sums = BLOCK_SUMS[table];
-    const written = periods?.[table];
-    if (periods && !written && inFull.length === 0) continue;
-    const { released, outdated } = await releaseSums(tx, sums, {
-      journal,
-      restate,
-      blocks: periods && !written ? isInFull : inCities,
-      periods: written
-        ? sql`(${isInFull} or ${isAnyOf(sql.raw(sums.period), written)})`
-        : sql`true`,
-    });
-    settled.released += released;
-    settled.outdated = settled.outdated.concat(outdated);
+    released += await releaseFigures(tx, table, cityCodes, [...new Set(written?.[table])]);
   }
-  return settled;
+  return released;
 }

@@ -1,7 +1,12 @@
 /** Who stays: a year's nights by origin, purpose, channel, age and repeat. */
 import { distanceKm } from "@hotel-invest/common";
 import { provinceCodeOf } from "@hotel-invest/common/geo";
-import { GUEST_DIMS, OTHER, OVERSEAS, type GuestDim } from "@hotel-invest/common/market";
+import {
+  GUEST_DIMENSIONS,
+  OTHER,
+  OVERSEAS,
+  type GuestDimension,
+} from "@hotel-invest/common/market";
 import { sumBy } from "../../statistics.ts";
 import type { NewRow } from "../store/rows.ts";
 import type { SampleCity } from "./sample-city.ts";
@@ -33,7 +38,11 @@ export function originsOf(host: SampleCity, towns: SampleCity[]): Shares {
   };
 }
 
-function mixOf(town: SampleCity, { row }: StoredHotel, origins: Shares): Record<GuestDim, Shares> {
+function mixOf(
+  town: SampleCity,
+  { row }: StoredHotel,
+  origins: Shares,
+): Record<GuestDimension, Shares> {
   const leisure = town.grade.leisure * (1 - 0.25 * town.quarter(row));
   const loyalty = row.brand ? 1 : 0;
   return {
@@ -64,15 +73,21 @@ export function* guestsOf(
 ): Generator<NewRow<"guests">> {
   const sold = hotel.row.rooms * 365 * hotel.occupancy;
   const mix = mixOf(town, hotel, origins);
-  const dims = town.isOutlying(hotel.row) ? (["origin"] as const) : GUEST_DIMS;
-  for (const dim of dims) {
-    const drawn = Object.entries(mix[dim]).map(([value, share]) => ({
+  const dimensions = town.isOutlying(hotel.row) ? (["origin"] as const) : GUEST_DIMENSIONS;
+  for (const dimension of dimensions) {
+    const drawn = Object.entries(mix[dimension]).map(([value, share]) => ({
       value,
       weight: share * town.dice.between(0.8, 1.2),
     }));
     const total = sumBy(drawn, ({ weight }) => weight);
     for (const { value, weight } of drawn) {
-      yield { hotelId: hotel.id, year, dim, value, nights: Math.round((sold * weight) / total) };
+      yield {
+        hotelId: hotel.id,
+        year,
+        dimension,
+        value,
+        nights: Math.round((sold * weight) / total),
+      };
     }
   }
 }

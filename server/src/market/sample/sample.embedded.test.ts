@@ -36,8 +36,9 @@ test.each([
   ["economy", 184, 0.6],
   ["midscale", 279, 0.7],
 ])("%s stays within 5% of the published rate and occupancy", async (tier, adr, occupancy) => {
-  const [sample] = await rows(`select sum(room_revenue)::float8 / sum(sold) / 100 as adr,
-    sum(sold)::float8 / sum(available) as occupancy
+  const [sample] =
+    await rows(`select sum(adr::float8 * occupancy * rooms) / sum(occupancy * rooms) / 100 as adr,
+    sum(occupancy * rooms)::float8 / sum(rooms) / 1000 as occupancy
     from block_months join blocks on id = block_id where tier = '${tier}'`);
   expect(sample.adr / adr).toBeCloseTo(1, 1);
   expect(sample.occupancy / occupancy).toBeCloseTo(1, 1);
@@ -53,7 +54,7 @@ test("chains hold about the published 27% of hotels and 40% of rooms", async () 
 
 test("the emptiest month of a year is the New Year's", async () => {
   const [{ month }] = await rows(`select month from block_months group by 1
-    order by sum(sold)::float8 / sum(available) limit 1`);
+    order by sum(occupancy * rooms)::float8 / sum(rooms) / 1000 limit 1`);
   expect(month % 12).toBeLessThan(2);
 });
 

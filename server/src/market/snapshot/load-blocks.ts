@@ -1,66 +1,111 @@
-import { distanceKm, type Month } from "@hotel-invest/common";
-import { and, eq, inArray, max } from "drizzle-orm";
+/** Reads a city's released figures. Those that are withdrawn never get this far. */
+import { daysIn, distanceKm, type Month } from "@hotel-invest/common";
+import { SHARE_SCALE } from "@hotel-invest/common/market";
+import { and, eq, inArray, isNull, max, not, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { blockGuests, blockMembers, blockMonths, blocks } from "../blocks.table.ts";
+import { groupBy } from "../../statistics.ts";
+import {
+  blockGuests,
+  blockMembers,
+  blockMonths,
+  blocks,
+  reportedPeriods,
+} from "../blocks.table.ts";
+import {
+  type BlockHistory,
+  MAX_LAG_MONTHS,
+  recentResults,
+  RESULTS_A_MONTH,
+  resultsAt,
+  STORED_MONTHS,
+} from "./block-history.ts";
 import { categorise } from "./categories.ts";
 import type { LoadedHotels } from "./load-hotels.ts";
-import { MonthGrid } from "./month-grid.ts";
+import { MonthGrid, UNKNOWN } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
 import { southFirst } from "./point-index.ts";
 import { shared } from "./shared-texts.ts";
-import {
-  HISTORY_MONTHS,
-  RESULTS_A_MONTH,
-  resultsAt,
-  type Block,
-  type BlockHistory,
-  type GuestNights,
-} from "./snapshot.ts";
+import type { Block, BlockGuests } from "./snapshot.ts";
 
 export interface LoadedBlocks {
   blocks: Block[];
   performanceMonth: Month | null;
-  guestYear: number | null;
+  /** Whether hotels have reported any, released or not. */
+  knows: Record<"results" | "guests", boolean>;
 }
 
 const COLUMNS = [
   blockMonths.blockId,
   blockMonths.month,
-  blockMonths.reporters,
-  blockMonths.hourlySold,
-  blockMonths.available,
-  blockMonths.sold,
-  blockMonths.roomRevenue,
+  sql`case when ${isNull(blockMonths.withdrawnBy)} then ${blockMonths.reporters} end`,
+  blockMonths.occupancy,
+  blockMonths.adr,
+  blockMonths.hourlyRatio,
+  blockMonths.achievedShare,
 ];
-const [ID, MONTH, REPORTERS, HOURLY, RESULTS] = COLUMNS.keys();
-
-/** The latest released month, unless hotels have since reported a whole year that isn't released. */
-function lastPerformanceMonth(released: Month | null, reported: Month | null): Month | null {
-  return released !== null && reported !== null && reported - released >= 12 ? reported : released;
-}
+const [ID, MONTH, REPORTERS, OCCUPANCY, ADR, HOURLY, ACHIEVED] = COLUMNS.keys();
 
 function readHistory(
   batches: Float64Array[],
-  rowOf: Map<number, number>,
+  rows: { id: number; rooms: number }[],
   last: Month | null,
 ): BlockHistory {
+  const grid = (): MonthGrid => new MonthGrid(rows.length, last, STORED_MONTHS);
   const history = {
-    reporters: new MonthGrid(rowOf.size, last, HISTORY_MONTHS),
-    hourlySold: new MonthGrid(rowOf.size, last, HISTORY_MONTHS),
-    results: new Float64Array(rowOf.size * HISTORY_MONTHS * RESULTS_A_MONTH),
-    first: (last ?? 0) - HISTORY_MONTHS + 1,
+    reporters: grid(),
+    hourlyRatio: grid(),
+    achievedShare: grid(),
+    results: new Float64Array(rows.length * STORED_MONTHS * RESULTS_A_MONTH),
+    first: (last ?? 0) - STORED_MONTHS + 1,
   };
+  const rowOf = new Map(rows.map(({ id }, row) => [id, row]));
+  const days = history.reporters.months.map(daysIn);
   for (const batch of batches) {
     for (let at = 0; at < batch.length; at += COLUMNS.length) {
       const [row, month] = [rowOf.get(batch[at + ID]) as number, batch[at + MONTH]];
-      if (month < history.first) continue;
+      if (month < history.first || batch[at + REPORTERS] === UNKNOWN) continue;
       history.reporters.set(row, month, batch[at + REPORTERS]);
-      history.hourlySold.set(row, month, batch[at + HOURLY]);
-      const results = batch.subarray(at + RESULTS, at + RESULTS + RESULTS_A_MONTH);
-      history.results.set(results, resultsAt(history, row, month));
+      history.hourlyRatio.set(row, month, batch[at + HOURLY]);
+      history.achievedShare.set(row, month, batch[at + ACHIEVED]);
+      const available = rows[row].rooms * days[month - history.first];
+      const sold = (available * batch[at + OCCUPANCY]) / SHARE_SCALE;
+      history.results.set(
+        [available, sold, sold * batch[at + ADR]],
+        resultsAt(history, row, month),
+      );
     }
   }
   return history;
+}
+
+type GuestRow = typeof blockGuests.$inferSelect;
+const latestYear = (rows: GuestRow[]): number =>
+  rows.reduce((latest, { year }) => Math.max(latest, year), 0);
+
+/** By block id. Each dimension comes from the block's own latest year of it. */
+function readGuests(rows: GuestRow[], roomsOf: Map<number, number>): Map<number, BlockGuests> {
+  const latestOf = (own: GuestRow[]): GuestRow[] =>
+    [...groupBy(own, ({ dimension }) => dimension).values()].flatMap((years) => {
+      const latest = latestYear(years);
+      return years.filter(({ year }) => year === latest);
+    });
+  const byBlock = [...groupBy(rows, ({ blockId }) => blockId).values()].map(latestOf);
+  const all = byBlock.flat();
+  const shares = {
+    values: categorise(all.map(({ dimension, value }) => `${dimension} ${value}`)),
+    weights: Float64Array.from(all, ({ blockId, share }) => share * (roomsOf.get(blockId) ?? 0)),
+  };
+  let to = 0;
+  return new Map(
+    byBlock.map((own) => {
+      to += own.length;
+      const dimensions = [...new Set(own.map(({ dimension }) => shared(dimension)))];
+      return [
+        own[0].blockId,
+        { shares, from: to - own.length, to, year: latestYear(own), dimensions },
+      ];
+    }),
+  );
 }
 
 export async function loadBlocks(
@@ -71,58 +116,67 @@ export async function loadBlocks(
   const inCity = eq(blocks.cityCode, cityCode);
   const cityBlockIds = db.select({ id: blocks.id }).from(blocks).where(inCity);
   const rows = (await db.select().from(blocks).where(inCity).orderBy(blocks.id)).sort(southFirst);
-  const rowOf = new Map(rows.map(({ id }, row) => [id, row]));
+  const roomsOf = new Map(rows.map(({ id, rooms }) => [id, rooms]));
+  const reported = await db
+    .select({ table: reportedPeriods.tableName, latest: max(reportedPeriods.period) })
+    .from(reportedPeriods)
+    .where(and(eq(reportedPeriods.cityCode, cityCode), not(reportedPeriods.held)))
+    .groupBy(reportedPeriods.tableName);
+  const [reportedMonth, reportedYear] = ["hotel_months", "guests"].map(
+    (name) => reported.find(({ table }) => table === name)?.latest ?? 0,
+  );
 
-  const batches = await readPacked(db, blockMonths.blockId, [...rowOf.keys()], COLUMNS);
+  const batches = await readPacked(db, blockMonths.blockId, [...roomsOf.keys()], COLUMNS);
   const released = latestWith(batches, COLUMNS.length, MONTH, REPORTERS);
-  const performanceMonth = lastPerformanceMonth(released, hotels.reportedMonth);
-  const history = readHistory(batches, rowOf, performanceMonth);
+  const oldestCurrent = Math.max(released ?? 0, reportedMonth) - MAX_LAG_MONTHS;
+  const performanceMonth = released !== null && released < oldestCurrent ? reportedMonth : released;
+  const history = readHistory(batches, rows, performanceMonth);
+  const currentMonths = history.reporters.months
+    .filter((month) => month >= oldestCurrent)
+    .reverse();
 
-  const ofCityBlocks = inArray(blockGuests.blockId, cityBlockIds);
-  const [{ year }] = await db
-    .select({ year: max(blockGuests.year) })
-    .from(blockGuests)
-    .where(ofCityBlocks);
   const guestRows = await db
     .select()
     .from(blockGuests)
-    .where(and(ofCityBlocks, eq(blockGuests.year, year ?? 0)))
-    .orderBy(blockGuests.blockId);
-  const guests: GuestNights = {
-    year,
-    values: categorise(guestRows.map(({ dim, value }) => `${dim} ${value}`)),
-    nights: new Float64Array(guestRows.map(({ nights }) => nights)),
-  };
-  const loaded = rows.map(({ id, lat, lng, tier, districtCode }, row): Block => ({
-    id,
-    lat,
-    lng,
-    tier: shared(tier),
-    districtCode,
-    members: [],
-    spreadKm: 0,
-    history,
-    row,
-    guests,
-    guestsFrom: 0,
-    guestsTo: 0,
-  }));
-  const blockWith = (id: number): Block => loaded[rowOf.get(id) as number];
+    .where(
+      and(
+        inArray(blockGuests.blockId, cityBlockIds),
+        isNull(blockGuests.withdrawnBy),
+        sql`${blockGuests.year} >= ${reportedYear - 1}`,
+      ),
+    );
+  const guests = readGuests(guestRows, roomsOf);
+  const memberRows = groupBy(
+    await db.select().from(blockMembers).where(inArray(blockMembers.blockId, cityBlockIds)),
+    ({ blockId }) => blockId,
+  );
 
-  const members = await db
-    .select()
-    .from(blockMembers)
-    .where(inArray(blockMembers.blockId, cityBlockIds));
-  for (const { blockId, seat, hotelId } of members) {
-    const [block, hotel] = [blockWith(blockId), hotels.byId.get(hotelId)];
-    block.members[seat] = hotel;
-    if (hotel) block.spreadKm = Math.max(block.spreadKm, distanceKm(block, hotel));
-  }
-
-  guestRows.forEach(({ blockId }, at) => {
-    const block = blockWith(blockId);
-    if (block.guestsTo === 0) block.guestsFrom = at;
-    block.guestsTo = at + 1;
+  const loaded = rows.map(({ id, lat, lng, tier, districtCode, rooms }, row): Block => {
+    const members: Block["members"] = [];
+    let spreadKm = 0;
+    for (const { memberIndex, hotelId } of memberRows.get(id) ?? []) {
+      const hotel = (members[memberIndex] = hotels.byId.get(hotelId));
+      if (hotel) spreadKm = Math.max(spreadKm, distanceKm({ lat, lng }, hotel));
+    }
+    const lastMonth = currentMonths.find((month) => history.reporters.at(row, month) > 0);
+    return {
+      id,
+      lat,
+      lng,
+      tier: shared(tier),
+      districtCode,
+      rooms,
+      members,
+      spreadKm,
+      history,
+      row,
+      recent: lastMonth === undefined ? null : recentResults(history, row, lastMonth),
+      guests: guests.get(id) ?? null,
+    };
   });
-  return { blocks: loaded, performanceMonth, guestYear: year };
+  const knows = {
+    results: released !== null || reportedMonth > 0,
+    guests: guests.size > 0 || reportedYear > 0,
+  };
+  return { blocks: loaded, performanceMonth, knows };
 }

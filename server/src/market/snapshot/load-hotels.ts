@@ -1,9 +1,9 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Month } from "@hotel-invest/common";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { median } from "../../statistics.ts";
-import { hotelMonths, hotels } from "../market.table.ts";
+import { hotels, publicMonths } from "../market.table.ts";
 import { HotelTable } from "./hotel-table.ts";
 import { MonthGrid, UNKNOWN } from "./month-grid.ts";
 import { latestWith, readPacked } from "./packed-rows.ts";
@@ -18,22 +18,18 @@ export interface LoadedHotels {
   others: HotelTable;
   knows: Record<"kind" | "status" | "closed" | "rooms", boolean>;
   priceMonth: Month | null;
-  /** The latest month for which any hotel gave results, released or not. */
-  reportedMonth: Month | null;
   reviewMonths: number;
 }
 
 const MONTH_COLUMNS = [
-  hotelMonths.hotelId,
-  hotelMonths.month,
-  hotelMonths.listPrice,
-  hotelMonths.weekendPrice,
-  hotelMonths.holidayPrice,
-  hotelMonths.newReviews,
-  // Whether it reported, and never what.
-  sql`${hotelMonths.sold} * 0`,
+  publicMonths.hotelId,
+  publicMonths.month,
+  publicMonths.listPrice,
+  publicMonths.weekendPrice,
+  publicMonths.holidayPrice,
+  publicMonths.newReviews,
 ];
-const [ID, MONTH, LIST, WEEKEND, HOLIDAY, REVIEWS, REPORTED] = MONTH_COLUMNS.keys();
+const [ID, MONTH, LIST, WEEKEND, HOLIDAY, REVIEWS] = MONTH_COLUMNS.keys();
 const WIDTH = MONTH_COLUMNS.length;
 
 const NO_PRICES = new MonthGrid(0, null, 0);
@@ -120,7 +116,7 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
     .orderBy(hotels.id);
   const batches = await readPacked(
     db,
-    hotelMonths.hotelId,
+    publicMonths.hotelId,
     rows.map(({ id }) => id),
     MONTH_COLUMNS,
   );
@@ -153,7 +149,6 @@ export async function loadHotels(db: Database, cityCode: string): Promise<Loaded
       rooms: given("rooms"),
     },
     priceMonth,
-    reportedMonth: latestWith(batches, WIDTH, MONTH, REPORTED),
     reviewMonths: fillReviews(byId, batches),
   };
 }

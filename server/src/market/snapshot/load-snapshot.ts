@@ -9,7 +9,7 @@ import type { CitySnapshot } from "./snapshot.ts";
 
 async function read(tx: Database, cityCode: string, sources: DataSource[]): Promise<CitySnapshot> {
   const hotels = await loadHotels(tx, cityCode);
-  const { blocks, performanceMonth, guestYear } = await loadBlocks(tx, cityCode, hotels);
+  const { blocks, performanceMonth, knows } = await loadBlocks(tx, cityCode, hotels);
   const { knowsPlanned, ...places } = await loadPlaces(tx, cityCode);
   const monthsOf = (table: string): number[] =>
     sources.filter((source) => source.table === table).map(({ asOf }) => parseMonth(asOf));
@@ -24,14 +24,12 @@ async function read(tx: Database, cityCode: string, sources: DataSource[]): Prom
     knows: {
       ...hotels.knows,
       planned: knowsPlanned,
-      results: hotels.reportedMonth !== null,
-      guests: monthsOf("guests").length > 0,
+      ...knows,
     },
     latest: {
       hotelMonth: Math.max(0, ...monthsOf("hotels")) || monthAt(new Date()),
       priceMonth: hotels.priceMonth,
       performanceMonth,
-      guestYear,
     },
     reviewMonths: hotels.reviewMonths,
   };
@@ -62,7 +60,7 @@ export function snapshotBytes({
   return (
     10_000 +
     (hotels.items.length + others.items.length) * 600 +
-    blocks.items.length * 2500 +
+    blocks.items.length * 3000 +
     cells.items.length * 300 +
     placeCount * 200 +
     (companies.index.size + dining.size) * 32

@@ -1,6 +1,12 @@
 /** One city's market data, in memory and never changed. It holds no hotel's own results. */
 import type { Month, Point, Tier } from "@hotel-invest/common";
-import type { HOTEL_STATUSES, PlaceKind, TIER_ORIGINS } from "@hotel-invest/common/market";
+import type {
+  GuestDimension,
+  HOTEL_STATUSES,
+  PlaceKind,
+  TIER_ORIGINS,
+} from "@hotel-invest/common/market";
+import type { BlockHistory, RecentResults } from "./block-history.ts";
 import type { Categories } from "./categories.ts";
 import type { MonthGrid } from "./month-grid.ts";
 import type { Located, PointIndex } from "./point-index.ts";
@@ -36,43 +42,38 @@ export interface Hotel extends Point {
   row: number;
 }
 
-/** In `BlockHistory.results`, a month is this many numbers: nights available, nights sold and revenue. */
-export const RESULTS_A_MONTH = 3;
-
-export interface BlockHistory {
-  reporters: MonthGrid;
-  hourlySold: MonthGrid;
-  /** Block by block, as they are added up: `HISTORY_MONTHS` from `first`, and 0 where unreleased. */
-  results: Float64Array;
-  first: Month;
-}
-
-/** Where a block's month starts in `results`. */
-export const resultsAt = ({ first }: BlockHistory, row: number, month: Month): number =>
-  (row * HISTORY_MONTHS + month - first) * RESULTS_A_MONTH;
-
-/** A city's released guest nights in its latest year of them. A block's rows are consecutive. */
-export interface GuestNights {
-  year: number | null;
+/** A city's released shares of guests. A block's rows are consecutive. */
+interface GuestShares {
   /** Each is a dimension, a space, and one of its values. */
   values: Categories;
-  nights: Float64Array;
+  /** The share × its block's rooms. */
+  weights: Float64Array;
+}
+
+/** A block's rows in `shares`, `to` not included. */
+export interface BlockGuests {
+  shares: GuestShares;
+  from: number;
+  to: number;
+  year: number;
+  dimensions: GuestDimension[];
 }
 
 export interface Block extends Point {
   id: number;
   tier: Tier;
   districtCode: string | null;
-  /** By seat. A hole is a hotel that a later import moved to another city. */
+  /** Its weight beside other blocks: all its members' rooms, whether or not they reported. */
+  rooms: number;
+  /** In order of joining. A hole is a hotel that a later import moved to another city. */
   members: (Hotel | undefined)[];
   /** From its centre to its farthest member. */
   spreadKm: number;
   history: BlockHistory;
   row: number;
-  guests: GuestNights;
-  /** Its rows in `guests`, the end not included. */
-  guestsFrom: number;
-  guestsTo: number;
+  /** Null if it has no released month, or has stopped reporting. */
+  recent: RecentResults | null;
+  guests: BlockGuests | null;
 }
 
 export const HEAD_COUNTS = ["residents", "workers", "visitors", "weekendVisitors"] as const;
@@ -133,7 +134,6 @@ export interface CitySnapshot {
     hotelMonth: Month;
     priceMonth: Month | null;
     performanceMonth: Month | null;
-    guestYear: number | null;
   };
   /** How many of the last 12 months have review counts. */
   reviewMonths: number;

@@ -7,7 +7,7 @@ import { BATCH_ROWS, insertMany } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
 import { hotels } from "../market.table.ts";
-import { claimIds, firstFreeId } from "./ids.ts";
+import { claimIds, firstFreeId } from "../../db/ids.ts";
 import { hotelIds } from "./imports.table.ts";
 import { MARKET_DATA, type MarketLoader, type NewRow } from "./rows.ts";
 

@@ -12,8 +12,6 @@ export type Journal = (table: PgTable, action: Action, rows: SQL) => Promise<voi
 
 const ENTRY_ROWS = 10_000;
 
-export const noJournal: Journal = async () => {};
-
 export function journalOf(tx: Database, importId: number): Journal {
   return async (table, action, rows) => {
     const kept = action === "added" ? keyNames(table) : columnNames(table);

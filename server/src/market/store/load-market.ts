@@ -1,14 +1,14 @@
 /** The quick way in, for rows that are known to be new: the sample, benchmarks and tests. */
 import { monthAt, type Month } from "@hotel-invest/common";
+import { CONFIDENTIAL_TABLES } from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import { type Database, queryRows } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
 import { loadGeography } from "../load-geography.ts";
-import { settleBlocks } from "../blocks/settle-blocks.ts";
+import { countReports, setHeld, settleBlocks } from "../blocks/settle-blocks.ts";
 import { hotels } from "../market.table.ts";
 import { BatchLoader, type Tally } from "./batch-loader.ts";
 import { imports } from "./imports.table.ts";
-import { noJournal } from "./journal.ts";
 import { asMarketWriter } from "./lock.ts";
 import { MARKET_DATA, type MarketLoader } from "./rows.ts";
 import { holdsSample, publish, refuseToMix } from "./state.ts";
@@ -29,7 +29,7 @@ async function citiesOf(tx: Database, tally: Tally): Promise<string[]> {
   return [...tally.cityCodes, ...rows.map(({ code }) => code)];
 }
 
-/** Runs `fill` in one transaction, then forms blocks, releases their sums and publishes it all. */
+/** Runs `fill` in one transaction, then forms blocks, releases their figures and publishes it all. */
 export function loadMarket<Result>(
   db: Database,
   { source, sample = false, asOf = monthAt(new Date()) }: LoadOptions,
@@ -58,7 +58,11 @@ export function loadMarket<Result>(
         const record = { tableName, source, asOf, citiesBySource, cityCodes, added: tally.added };
         await tx.insert(imports).values({ ...record, ranBy: "system", undoable: false });
       }
-      await settleBlocks(tx, { geography, journal: noJournal, cityCodes: [...touched] });
+      await countReports(tx, [...touched]);
+      for (const table of CONFIDENTIAL_TABLES) {
+        await setHeld(tx, table, isAnyOf(sql`city_code`, touched), false);
+      }
+      await settleBlocks(tx, { geography, cityCodes: [...touched] });
       const boundariesChanged = tallies.has("boundaries");
       await publish(tx, { sample, cityCodes: touched, boundariesChanged });
       return result;

@@ -2,22 +2,23 @@
 import { sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
-import { blockCosts, blockGuests, blockMembers, blockMonths, blocks } from "../blocks.table.ts";
+import {
+  blockCosts,
+  blockGuests,
+  blockMembers,
+  blockMonths,
+  blocks,
+  reportedPeriods,
+} from "../blocks.table.ts";
 import { cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
 import { hotelIds, hotelSightings, importJournal, imports } from "./imports.table.ts";
 import { isEmbedded } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
 import { MARKET_DATA } from "./rows.ts";
 
-export const RELEASED_TABLES = [blockMonths, blockGuests, blockCosts];
-export const JOURNALLED_TABLES = [
-  ...Object.values(MARKET_DATA),
-  ...RELEASED_TABLES,
-  blocks,
-  blockMembers,
-  hotelIds,
-  hotelSightings,
-];
+export const JOURNALLED_TABLES = [...Object.values(MARKET_DATA), blocks, hotelIds, hotelSightings];
+/** What users have seen can't be taken back, so an undo works these out again. */
+const RELEASE_TABLES = [blockMembers, blockMonths, blockGuests, blockCosts, reportedPeriods];
 
 const HOLDS_SAMPLE = {
   en: "This database holds sample data, which is never mixed with real data. Add --replace-sample to remove the sample first.",
@@ -41,7 +42,7 @@ export async function refuseToMix(db: Database, sample: boolean): Promise<void> 
 }
 
 export async function clearMarket(tx: Database): Promise<void> {
-  const tables = [...JOURNALLED_TABLES, cityMarkets, imports, importJournal];
+  const tables = [...JOURNALLED_TABLES, ...RELEASE_TABLES, cityMarkets, imports, importJournal];
   // Truncating would shut out readers until the commit. The embedded database has none meanwhile,
   // and no vacuum to clear deleted rows away.
   const empty = sql.raw(isEmbedded(tx) ? "truncate" : "delete from");

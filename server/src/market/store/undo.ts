@@ -1,11 +1,16 @@
-import { and, desc, eq, getTableName, isNull, lt, sql } from "drizzle-orm";
+import { isConfidential } from "@hotel-invest/common/market";
+import { and, desc, eq, getTableName, isNull, lt, sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import { keyNames, sameOn } from "../../db/sql-parts.ts";
+import { correctionsTo, watchCorrections } from "../blocks/corrections.ts";
+import { followChanges } from "../blocks/follow-changes.ts";
+import { dropUnusedBlocks, forgetRemovedHotels } from "../blocks/forget-hotels.ts";
+import { loadGeography } from "../load-geography.ts";
 import { importJournal, imports } from "./imports.table.ts";
 import { asMarketWriter } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
-import { JOURNALLED_TABLES, publish, RELEASED_TABLES } from "./state.ts";
+import { JOURNALLED_TABLES, publish } from "./state.ts";
 
 type Import = typeof imports.$inferSelect;
 type Entry = Pick<typeof importJournal.$inferSelect, "id" | "tableName" | "action">;
@@ -18,9 +23,9 @@ const NOT_LATEST = {
   en: "Only the latest import can be taken back, and there is a later one.",
   zh: "只能撤销最近一次导入，此后已有新的导入。",
 };
-const CHANGES_SUMS = {
-  en: "Taking this import back changes sums that reports may already have shown, and comparing them could reveal one hotel's figures. Add --restate to go ahead.",
-  zh: "撤销会改变已发布的汇总数，前后对比可能暴露单店数据。确需撤销，请选择“重述汇总数”。",
+const FORGETS_FIGURES = {
+  en: "Taking this import back removes hotels whose figures were published. If they are imported again, comparing the two versions could reveal one hotel's results. Add --restate to go ahead.",
+  zh: "撤销会删除已发布过数据的酒店。若再次导入，前后对比可能暴露单店数据。确需撤销，请选择“重述汇总数”。",
 };
 
 const inForce = (db: Database, skip: number): Promise<Import[]> =>
@@ -46,17 +51,32 @@ export async function dropOldJournals(tx: Database): Promise<void> {
     .where(and(imports.undoable.getSQL(), lt(imports.id, oldestKept.id)));
 }
 
-async function reverse(tx: Database, table: PgTable, { id, action }: Entry): Promise<void> {
-  const noted = sql`json_populate_recordset(
-    null::${table}, (select rows::json from ${importJournal} where id = ${id}))`;
+const rowsOf = (table: PgTable, { id }: Entry): SQL => sql`json_populate_recordset(
+  null::${table}, (select rows::json from ${importJournal} where id = ${id}))`;
+
+async function reverse(tx: Database, table: PgTable, entry: Entry): Promise<void> {
+  const [noted, { action }] = [rowsOf(table, entry), entry];
   await tx.execute(sql`
     delete from ${table} stored using ${noted} noted
     where ${sameOn(keyNames(table), "stored", "noted")}`);
   if (action === "replaced") await tx.execute(sql`insert into ${table} select * from ${noted}`);
 }
 
-const tableOf = (entry: Entry, tables: PgTable[]): PgTable | undefined =>
-  tables.find((table) => getTableName(table) === entry.tableName);
+/** Figures that the remaining rows no longer give are withdrawn, or if asked restated. */
+async function followUndo(tx: Database, undone: Import, restate = false): Promise<void> {
+  const { tableName: table, cityCodes } = undone;
+  if (table === "hotels" && (await forgetRemovedHotels(tx)) && !restate) {
+    throw new MarketRefusal(FORGETS_FIGURES, "needs_restate");
+  }
+  const canRestate = table === "hotels" || isConfidential(table);
+  await followChanges(tx, {
+    table,
+    cityCodes,
+    geography: await loadGeography(tx),
+    restating: restate && canRestate ? correctionsTo(table) : undefined,
+  });
+  await dropUnusedBlocks(tx, cityCodes);
+}
 
 /** Takes back the latest import. With `id`, only if that is still the latest. */
 export function undoImport(
@@ -74,13 +94,14 @@ export function undoImport(
         .from(importJournal)
         .where(eq(importId, latest.id))
         .orderBy(desc(id));
-      if (!asked.restate && entries.some((entry) => tableOf(entry, RELEASED_TABLES))) {
-        throw new MarketRefusal(CHANGES_SUMS, "needs_restate");
-      }
+      const noteChanges = await watchCorrections(tx);
       for (const entry of entries) {
-        const table = tableOf(entry, JOURNALLED_TABLES);
-        if (table) await reverse(tx, table, entry);
+        const table = JOURNALLED_TABLES.find((one) => getTableName(one) === entry.tableName);
+        if (!table) continue;
+        await noteChanges(table, rowsOf(table, entry));
+        await reverse(tx, table, entry);
       }
+      await followUndo(tx, latest, asked.restate);
       await tx.delete(importJournal).where(eq(importId, latest.id));
       await tx
         .update(imports)

@@ -1,7 +1,7 @@
 /** Only one writer runs at a time, so it numbers new rows itself and needs no round trip for each. */
 import { getTableName, sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import { type Database, queryRows } from "../../db/database.ts";
+import { type Database, queryRows } from "./database.ts";
 
 const sequenceOf = (table: PgTable): SQL =>
   sql`pg_get_serial_sequence(${getTableName(table)}, 'id')`;
