@@ -6,7 +6,7 @@ import { answerFor } from "./answer.ts";
 import type { Answer } from "./appraisal.schema.ts";
 import { assume, type Assumptions, type SurveyedFigures } from "./assumptions.ts";
 import { PER_ROOM } from "./defaults.ts";
-import { LINES_OF, wholeRooms } from "./terms.ts";
+import { LINES_OF, wholeRooms, type NumericTerm } from "./terms.ts";
 
 export interface Alternative extends Assumptions {
   answer: Answer;
@@ -15,7 +15,7 @@ export interface Alternative extends Assumptions {
   /** What would make it the plan. */
   changes: TermChanges;
   /** Typed terms that were about the present hotel, and that choosing this one would clear. */
-  cleared: (keyof LeasePlan)[];
+  cleared: NumericTerm[];
   /** The building has fewer rooms than the brand accepts. */
   tooSmall: boolean;
 }

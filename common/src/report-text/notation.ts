@@ -54,7 +54,7 @@ export const PERCENT: Notation = {
   scale: 100,
   decimals: 2,
   read(text) {
-    const percent = parseNumber(text.replace(/[%％]\s*$/, ""));
+    const percent = parseNumber(text.replace(/[%％]\s*$/, "").replace("−", "-"));
     return percent === null ? null : Math.round(percent * 1e4) / 1e6;
   },
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Segmented } from "@/components/ui";
 import { useWording } from "@/i18n";
 import { useShownSite } from "./site-context";
-import { useSetTerm } from "./useSetTerm";
+import { useChangeTerms } from "./useSetTerm";
 
 export function TierSwitch(props: { value: Tier; onChange(tier: Tier): void }): ReactElement {
   const say = useWording();
@@ -19,6 +19,9 @@ export function TierSwitch(props: { value: Tier; onChange(tier: Tier): void }): 
 
 /** The tier is part of the plan, so a report reopens on the one last chosen. */
 export function PlanTierSwitch(): ReactElement {
-  const [{ tier }, setTerm] = [useShownSite().appraisal, useSetTerm()];
-  return <TierSwitch value={tier} onChange={(chosen) => setTerm("tier", chosen)} />;
+  const [{ tier, brand }, change] = [useShownSite().appraisal, useChangeTerms()];
+  // A brand belongs to its tier.
+  const choose = (chosen: Tier): void =>
+    change({ tier: chosen, ...(brand && chosen !== tier && { brand: null }) });
+  return <TierSwitch value={tier} onChange={choose} />;
 }

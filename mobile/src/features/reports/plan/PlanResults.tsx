@@ -1,67 +1,27 @@
-import { type IndicatorId } from "@hotel-invest/common/report";
+import type { IndicatorId } from "@hotel-invest/common/report";
 import {
   cashChart,
   figureStrings,
+  fundingFigures,
   marginText,
   PLAN_RESULTS,
-  readingText,
+  planStrings,
   verdictText,
+  yearTable,
 } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { LineChart } from "@/components/charts";
-import { Card, Notice, Section, Select, Text } from "@/components/ui";
+import { Card, Divider, Notice, Section, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { Amount, FigureGrid } from "../figures/Figure";
+import { FigureGrid } from "../figures/Figure";
 import { useShownSite } from "../figures/site-context";
-import { useSetTerm } from "../figures/useSetTerm";
 import { formStrings } from "./form.strings";
+import { NotedFigure } from "./NotedFigure";
+import { WideTable } from "./WideTable";
 
-/** Stays above the form, so that the answer moves in sight of whoever is typing. */
-export function AnswerBar({ faults }: { faults: string[] }): ReactElement {
-  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(formStrings)];
-  const { limit, payback: ownRent, title } = verdictText(site.appraisal, language);
-  const rent = limit?.value;
-  const payback = readingText(site, "payback_full", language);
-  return (
-    <View className="bg-accent px-4 py-2" aria-live="polite">
-      <View className="flex-row items-end gap-4">
-        <View className="flex-1">
-          <Text variant="caption">
-            {title} {limit?.label}
-          </Text>
-          <Amount
-            text={rent ?? "—"}
-            variant={rent ? "answer" : "title"}
-            tone={rent ? "primary" : "warning"}
-            testID="plan-walk-away-rent"
-          />
-        </View>
-        {ownRent && (
-          <View className="items-end">
-            <Text variant="caption">{payback.name}</Text>
-            <Amount
-              text={payback.value ?? payback.reason ?? ""}
-              variant={payback.value ? "answer" : "title"}
-
-              testID="plan-payback"
-            />
-          </View>
-        )}
-      </View>
-      {Object.keys(site.appraisal.unusual).length > 0 && (
-        <Text variant="caption" tone="warning">
-          {strings.checkUnusual}
-        </Text>
-      )}
-      {faults.length > 0 && (
-        <Text variant="caption" tone="destructive">
-          {strings.checkFields(faults)}
-        </Text>
-      )}
-    </View>
-  );
-}
+// The IRR is among the funding figures.
+const INDICATORS_SHOWN = PLAN_RESULTS.filter((id) => id !== "irr");
 
 export function PlanResults(): ReactElement {
   const [{ appraisal }, language, strings] = [
@@ -69,52 +29,57 @@ export function PlanResults(): ReactElement {
     useLanguage(),
     useStrings(formStrings),
   ];
-  const { reason, payback: ownRent } = verdictText(appraisal, language);
+  const { results, resultsHint } = useStrings(planStrings);
   const [margin, chart] = [marginText(appraisal, language), cashChart(appraisal, language)];
+  if (!chart) return <Notice message={margin ?? strings.needsTerms} />;
   return (
-    <Section title={strings.results} hint={strings.resultsHint}>
-      <Text>{reason}</Text>
-      {ownRent && <Notice message={margin ?? ""} />}
-      {!ownRent && appraisal.terms && <Notice message={margin ?? strings.needsRent} />}
-      {ownRent && (
-        <Card>
-          <FigureGrid ids={PLAN_RESULTS} />
-          <Text variant="caption">{figureStrings[language].tapToExplain}</Text>
-        </Card>
-      )}
-      {chart && (
-        <Card className="gap-1">
-          <LineChart {...chart} />
-          <Text variant="caption">{strings.cashHint}</Text>
-        </Card>
-      )}
+    <Section title={results} hint={resultsHint}>
+      <Text>{verdictText(appraisal, language).reason}</Text>
+      {margin && <Notice message={margin} />}
+      <Card>
+        <View className="-mr-3 flex-row flex-wrap gap-y-3" testID="funding">
+          {fundingFigures(appraisal, language).map((figure) => (
+            <NotedFigure key={figure.label} figure={figure} large />
+          ))}
+        </View>
+        <Divider />
+        <FigureGrid ids={INDICATORS_SHOWN} />
+        <Text variant="caption">{figureStrings[language].tapToExplain}</Text>
+      </Card>
+      <Card className="gap-1">
+        <LineChart {...chart} />
+        <Text variant="caption">{strings.cashHint}</Text>
+      </Card>
     </Section>
   );
 }
 
-const STANDING: IndicatorId[] = ["mpi", "ari", "rgi", "fair_share", "diluted_occ", "market_rent"];
+export function Years(): ReactElement | null {
+  const table = yearTable(useShownSite().appraisal, useLanguage());
+  if (!table) return null;
+  const { title, hint, heads, rows } = table;
+  return (
+    <Section title={title} hint={hint}>
+      <WideTable
+        label={title}
+        columns={heads.map((name) => ({ name }))}
+        rows={rows}
+        testID="years"
+      />
+    </Section>
+  );
+}
 
-export function MarketStanding(): ReactElement {
-  const [{ report, appraisal }, strings] = [useShownSite(), useStrings(formStrings)];
-  const [{ brand = null }, setTerm] = [appraisal.plan, useSetTerm()];
-  const nearby = [...report.hotels, ...report.pipelineHotels].flatMap((hotel) => hotel.brand ?? []);
-  const brands = [...new Set(nearby)].sort((a, b) => a.localeCompare(b, "zh"));
-  const options = [
-    { value: null, label: strings.noBrand },
-    ...brands.map((name) => ({ value: name, label: name })),
-  ];
+const STANDING: IndicatorId[] = ["mpi", "ari", "rgi", "fair_share", "market_rent"];
+
+export function MarketStanding(): ReactElement | null {
+  const [{ plan, readings }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
+  const ids: IndicatorId[] = plan.brand ? [...STANDING, "brand_km"] : STANDING;
+  if (ids.every((id) => readings[id].value === null)) return null;
   return (
     <Section title={strings.market} hint={strings.marketHint}>
       <Card>
-        <FigureGrid ids={brand ? [...STANDING, "brand_km"] : STANDING} />
-        {report.radiusKm !== null && brands.length > 0 && (
-          <Select<string | null>
-            label={strings.brand}
-            options={options}
-            value={brand}
-            onChange={(chosen) => setTerm("brand", chosen ?? undefined)}
-          />
-        )}
+        <FigureGrid ids={ids} />
       </Card>
     </Section>
   );

@@ -1,7 +1,7 @@
 import { formatYuan } from "@hotel-invest/common";
 import { sensitivityGrid } from "@hotel-invest/common/lease";
-import { formatFigure, INDICATORS, REASON_NAMES } from "@hotel-invest/common/report";
-import { cellText, type GridMeasure } from "@hotel-invest/common/report-text";
+import { formatFigure, REASON_NAMES } from "@hotel-invest/common/report";
+import { cellText, planStrings, verdictStrings } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Section, Segmented, Text } from "@/components/ui";
@@ -11,17 +11,18 @@ import { formStrings } from "./form.strings";
 
 export function SensitivityGrid(): ReactElement | null {
   const [{ appraisal }, language] = [useShownSite(), useLanguage()];
-  const { terms, yearlyRentCents } = appraisal;
-  const strings = useStrings(formStrings);
-  const [chosen, choose] = useState<GridMeasure>("paybackMonth");
-  if (!terms) return null;
-  const measure = yearlyRentCents === null ? "walkAwayRent" : chosen;
+  const { terms, yearlyRentCents, plan, answer } = appraisal;
+  const strings = { ...useStrings(planStrings), ...useStrings(formStrings) };
+  const [wantsLimit, showLimit] = useState(false);
+  if (!terms || (plan.takeover && answer.verdict === "needs_terms")) return null;
+  const limit = plan.takeover ? "highestPrice" : "walkAwayRent";
+  const measure = wantsLimit || yearlyRentCents === null ? limit : "paybackMonth";
   const { adrsCents, rows } = sensitivityGrid(terms, yearlyRentCents);
   const adrs = adrsCents.map((cents) => formatYuan(cents));
   const options = [
-    { value: "paybackMonth", label: strings.gridPayback },
-    { value: "walkAwayRent", label: INDICATORS.walk_away_rent.name[language] },
-  ] as const;
+    { value: false, label: strings.gridPayback },
+    { value: true, label: verdictStrings[language][limit] },
+  ];
 
   return (
     <Section
@@ -29,9 +30,16 @@ export function SensitivityGrid(): ReactElement | null {
       hint={yearlyRentCents === null ? strings.ceilingsHint : strings.gridHint}
     >
       {yearlyRentCents !== null && (
-        <Segmented label={strings.gridShows} options={options} value={measure} onChange={choose} />
+        <Segmented
+          label={strings.gridShows}
+          options={options}
+          value={wantsLimit}
+          onChange={showLimit}
+        />
       )}
-      {measure === "walkAwayRent" && <Text variant="label">{strings.gridRent}</Text>}
+      {measure === limit && (
+        <Text variant="label">{plan.takeover ? strings.gridPrice : strings.gridRent}</Text>
+      )}
       <View className="gap-1" testID="sensitivity-grid">
         <View className="flex-row gap-1 pl-[52px]" aria-hidden>
           {adrs.map((adr, column) => (

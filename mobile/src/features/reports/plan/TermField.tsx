@@ -1,63 +1,54 @@
-import { rentPer, type NumericTerm as Term } from "@hotel-invest/common/lease";
-import { planSchema, rentSchema, type Rent } from "@hotel-invest/common/report";
+import { formatYuan, formatYuanCompact } from "@hotel-invest/common";
+import { termApplies, type NumericTerm } from "@hotel-invest/common/lease";
+import { planSchema } from "@hotel-invest/common/report";
 import {
   originOf,
-  RENT_LABELS,
+  readTerm,
   termInUse,
   termLabel,
   termNotation,
   writeAssumed,
   writeTerm,
-  YUAN,
 } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
-import type { Box } from "./drafts";
-import { NumberField } from "./NumberField";
+import { useDraft } from "./drafts";
 import { formStrings } from "./form.strings";
+import { NumberBox } from "./NumberBox";
 
-export function TermField({ name }: { name: Term }): ReactElement {
-  const [{ appraisal }, language] = [useShownSite(), useLanguage()];
-  const hints: Partial<Record<Term, string>> = useStrings(formStrings).hints;
-  const inUse = termInUse(appraisal, name);
-  const isAssumed = appraisal.plan[name] === undefined && inUse !== undefined;
-  const box: Box<Term> = {
-    name,
-    label: termLabel(name, appraisal.plan, language),
-    numberIn: (held) => held,
-    termFrom: (typed) => typed,
-  };
-  return (
-    <NumberField
-      box={box}
-      notation={termNotation(name, language)}
-      schema={planSchema.shape[name]}
-      standIn={isAssumed ? { value: inUse, text: writeAssumed(name, inUse, language) } : undefined}
-      hints={[isAssumed && originOf(appraisal, name, language), hints[name]]}
-    />
-  );
+interface TermFieldProps {
+  name: NumericTerm;
+  /** Without the lines that say what it is and where its default is from. */
+  brief?: boolean;
 }
 
-/** One way to quote the rent. The one last typed in holds it, and the others show what it comes to. */
-export function RentField({ per }: Pick<Rent, "per">): ReactElement {
-  const [{ costs, yearlyRentCents }, language] = [useShownSite().appraisal, useLanguage()];
-  const value =
-    yearlyRentCents === null
-      ? null
-      : rentPer(per, { cents: yearlyRentCents, per: "year" }, costs.areaSqm);
-  const box: Box<"rent"> = {
-    name: "rent",
-    label: RENT_LABELS[per][language],
-    numberIn: (rent) => (rent?.per === per ? rent.cents : undefined),
-    termFrom: (cents) => ({ cents, per }),
-  };
+/** Nothing, for a term that would have no effect on this plan. */
+export function TermField({ name, brief }: TermFieldProps): ReactElement | null {
+  const [{ appraisal }, language] = [useShownSite(), useLanguage()];
+  const hints: Partial<Record<NumericTerm, string>> = useStrings(formStrings).hints;
+  const label = termLabel(name, appraisal.plan, language);
+  const { draft, enter, type } = useDraft(name, label);
+  if (!termApplies(appraisal.plan, name) && !draft?.fault) return null;
+
+  const notation = termNotation(name, language);
+  const [entered, inUse] = [appraisal.plan[name], termInUse(appraisal, name)];
+  const isAssumed = entered === undefined && inUse !== undefined;
+  // A sum with many digits is read back in a larger unit, since a slipped zero is easy to miss.
+  const sum = name.endsWith("Cents") ? (entered ?? 0) : 0;
+  const compact = formatYuanCompact(sum, language);
+  const echo = compact !== formatYuan(sum) && !compact.endsWith("万") && compact;
   return (
-    <NumberField
-      box={box}
-      notation={YUAN}
-      schema={rentSchema.shape.cents}
-      standIn={value === null ? undefined : { value, text: writeTerm(value, YUAN) }}
+    <NumberBox
+      name={name}
+      label={label}
+      unit={notation.unit[language]}
+      entered={entered === undefined ? undefined : writeTerm(entered, notation)}
+      standIn={isAssumed ? writeAssumed(name, inUse, language) : undefined}
+      draft={draft}
+      hints={brief ? [echo] : [echo, isAssumed && originOf(appraisal, name, language), hints[name]]}
+      onEnter={enter}
+      onType={(text) => type(text, readTerm(planSchema.shape[name], text, notation, language))}
     />
   );
 }

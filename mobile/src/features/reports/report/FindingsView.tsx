@@ -39,7 +39,8 @@ function Side({ side, findings }: { side: keyof typeof SIDES; findings: Finding[
 }
 
 export function FindingsView(): ReactElement {
-  const { strengths, risks, judged, of } = findingsFor(useShownSite().appraisal);
+  const { appraisal } = useShownSite();
+  const { strengths, risks, judged, of } = findingsFor(appraisal);
   const [strings, { howPicked }, say] = [
     useStrings(figureStrings),
     useStrings(reportStrings),
@@ -48,7 +49,7 @@ export function FindingsView(): ReactElement {
   const [ruleShown, showRule] = useState(false);
   return (
     <View className="gap-3">
-      <Side side="strengths" findings={strengths} />
+      {appraisal.answer.verdict !== "walk_away" && <Side side="strengths" findings={strengths} />}
       <Side side="risks" findings={risks} />
       <Touchable
         className="-my-2 min-h-11 justify-center"

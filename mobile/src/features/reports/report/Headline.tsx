@@ -3,13 +3,14 @@ import { rivalsIn } from "@hotel-invest/common/report";
 import { figureStrings, HEADLINE, PUBLIC_HEADLINE } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Notice } from "@/components/ui";
+import { Notice, Section } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Figure, FigureGrid } from "../figures/Figure";
 import { useShownSite } from "../figures/site-context";
+import { reportStrings } from "./report.strings";
 
 /** The tier's results against the city's. Where neither is known, its list prices lead. */
-export function Headline(): ReactElement {
+function TierResults(): ReactElement {
   const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
   const { readings, tier } = appraisal;
   const known = HEADLINE.some((id) => (readings[id].value ?? readings[id].cityValue) != null);
@@ -22,5 +23,14 @@ export function Headline(): ReactElement {
         <Figure key={id} id={id} large />
       ))}
     </View>
+  );
+}
+
+export function Headline(): ReactElement {
+  const [{ tier }, language] = [useShownSite().appraisal, useLanguage()];
+  return (
+    <Section title={reportStrings[language].tierNearby(TIER_NAMES[tier][language])}>
+      <TierResults />
+    </Section>
   );
 }

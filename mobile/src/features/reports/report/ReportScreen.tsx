@@ -29,10 +29,12 @@ import { WhereToLook } from "../city/WhereToLook";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
+import { Alternatives } from "../plan/Alternatives";
+import { Asks } from "../plan/Asks";
 import { RoiRow } from "../plan/RoiRow";
+import { VerdictCard } from "../plan/VerdictCard";
 import { ManageSheet } from "../saved/ManageSheet";
 import { ShareSheet } from "../share/ShareSheet";
-import { AnswerCard } from "./AnswerCard";
 import { Chapters } from "./Chapters";
 import { FindingsView } from "./FindingsView";
 import { Headline } from "./Headline";
@@ -74,6 +76,8 @@ function Sources(): ReactElement {
 // Made once, so that it is drawn again only when the deferred report changes.
 const evidence = (
   <Unhurried>
+    <Alternatives />
+    <Headline />
     <Chapters />
     <NextSteps />
     <Sources />
@@ -116,7 +120,11 @@ function Report(): ReactElement {
       <View className="px-4 py-2">
         <PlanTierSwitch />
       </View>
-      <ScrollView testID="report-scroll" contentContainerStyle={{ paddingBottom: bottom + 24 }}>
+      <ScrollView
+        testID="report-scroll"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + 24 }}
+      >
         <View className="gap-4 px-4">
           <View className="-mb-1 flex-row items-center gap-2">
             <Text variant="caption" className="flex-1">
@@ -126,8 +134,8 @@ function Report(): ReactElement {
           </View>
           {stale && <Notice tone="warning" message={stale} />}
           {report.scan && <WhereToLook scan={report.scan} />}
-          <Headline />
-          <AnswerCard />
+          <VerdictCard onShare={() => openSheet("share")} />
+          <Asks />
           <FindingsView />
           {evidence}
         </View>

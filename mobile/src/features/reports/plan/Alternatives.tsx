@@ -1,0 +1,84 @@
+import { TIER_NAMES } from "@hotel-invest/common";
+import { brandAlternatives, tierAlternatives, type Alternative } from "@hotel-invest/common/lease";
+import {
+  alternativeRows,
+  hotelName,
+  termLabel,
+  VERDICT_TONES,
+  verdictStrings,
+} from "@hotel-invest/common/report-text";
+import { useState, type ReactElement } from "react";
+import { confirm, Section, Segmented, Text } from "@/components/ui";
+import { useLanguage, useStrings } from "@/i18n";
+import { useShownSite } from "../figures/site-context";
+import { useChangeTerms } from "../figures/useSetTerm";
+import { answerStrings } from "./answer.strings";
+import { formStrings } from "./form.strings";
+import { WideTable, type Column } from "./WideTable";
+
+/** Tiers, or the tier's brands, side by side for this building. A takeover is already one of them. */
+export function Alternatives(): ReactElement | null {
+  const [{ report, appraisal }, language, change] = [
+    useShownSite(),
+    useLanguage(),
+    useChangeTerms(),
+  ];
+  const [strings, form] = [useStrings(answerStrings), useStrings(formStrings)];
+  const words = useStrings(verdictStrings);
+  const [wantsBrands, showBrands] = useState(false);
+  if (appraisal.plan.takeover) return null;
+
+  const hasBrands = appraisal.market.outlook !== null;
+  const byBrand = hasBrands && wantsBrands;
+  const hotels = (byBrand ? brandAlternatives : tierAlternatives)(report, appraisal);
+  if (hotels.length < (hasBrands ? 1 : 2)) return null;
+
+  async function choose(hotel: Alternative): Promise<void> {
+    const question = {
+      title: form.switchTo(hotelName(hotel, language)),
+      message: form.clears(hotel.cleared.map((term) => termLabel(term, hotel.plan, language))),
+      confirmLabel: form.switch,
+    };
+    if (hotel.cleared.length === 0 || (await confirm(question))) change(hotel.changes);
+  }
+
+  function columnOf(hotel: Alternative): Column {
+    const { plan, tier, tooSmall, chosen, answer } = hotel;
+    const unnamed = plan.independent ? words.independent : words.typicalChain;
+    const judged = answer.verdict !== "needs_terms" && words.titles[answer.verdict];
+    return {
+      name: byBrand ? (plan.brand ?? unnamed) : TIER_NAMES[tier][language],
+      remark: (
+        <Text variant="caption" tone={tooSmall ? "warning" : VERDICT_TONES[answer.verdict]}>
+          {tooSmall ? strings.tooSmall : judged || (chosen ? strings.current : " ")}
+        </Text>
+      ),
+      selected: chosen,
+      onPress: () => void choose(hotel),
+    };
+  }
+
+  const views = [
+    { value: false, label: strings.tiers },
+    { value: true, label: strings.brands(TIER_NAMES[appraisal.tier][language]) },
+  ];
+  return (
+    <Section title={strings.alternatives} hint={strings.alternativesHint}>
+      {hasBrands && (
+        <Segmented
+          label={strings.alternatives}
+          options={views}
+          value={byBrand}
+          onChange={showBrands}
+        />
+      )}
+      <WideTable
+        key={String(byBrand)}
+        label={strings.alternatives}
+        columns={hotels.map(columnOf)}
+        rows={alternativeRows(hotels, language)}
+        testID="alternatives"
+      />
+    </Section>
+  );
+}
