@@ -3,10 +3,12 @@ import { z } from "zod";
 import { areaCodeSchema, idSchema, instantSchema, textSchema } from "../api.schema.ts";
 import { DATUMS } from "../coordinates.ts";
 import { monthTextSchema } from "../months.ts";
-import { MARKET_TABLES } from "./vocabulary.ts";
+import { TIERS } from "../tiers.ts";
+import { HOTEL_STATUSES, MARKET_TABLES } from "./vocabulary.ts";
 
 /** How many faults, repeats or late rows a summary lists. */
 export const LISTED_ROWS = 50;
+export const LISTED_MATCHES = 1000;
 export const MAX_CONSOLE_FILE_MB = 200;
 
 const wordingSchema = z.object({ en: z.string(), zh: z.string() });
@@ -20,6 +22,10 @@ export const importOptionsSchema = z.object({
   sheet: textSchema(1, 100).optional(),
   /** For each field a header, a position such as `#3`, or nothing to leave the field out. */
   columns: z.record(textSchema(1, 40), textSchema(0, 200)).optional(),
+  /** For a field that the file has no column for, its value in every row. */
+  values: z.record(textSchema(1, 40), textSchema(1, 200)).optional(),
+  /** For a word or a hotel's name that isn't known, one that is. A hotel may be a number: `#12`. */
+  words: z.record(textSchema(1, 200), textSchema(1, 600)).optional(),
   dryRun: z.boolean().optional(),
   skipBadRows: z.boolean().optional(),
   replaceSample: z.boolean().optional(),
@@ -62,6 +68,39 @@ const rowFaultSchema = rowPlaceSchema.extend({
 });
 export type RowFault = z.infer<typeof rowFaultSchema>;
 
+/** A word that only the operator can explain. */
+const unknownWordSchema = z.object({
+  word: z.string(),
+  /** Null until they have. */
+  meaning: z.string().nullable(),
+  /** Likely meanings. Either language's wording can be given as the meaning. */
+  choices: z.array(wordingSchema),
+  isHotel: z.boolean(),
+});
+export type UnknownWord = z.infer<typeof unknownWordSchema>;
+
+const matchedHotelSchema = z.object({
+  id: z.int(),
+  name: z.string(),
+  address: z.string().nullable(),
+  cityCode: areaCodeSchema,
+});
+
+/** Names one hotel among its namesakes, as the meaning of an unknown word. */
+export const hotelChoice = (hotel: { id: number; name: string; address: string | null }): string =>
+  `#${hotel.id} ${hotel.name}${hotel.address ? ` · ${hotel.address}` : ""}`;
+
+export const storedHotelSchema = matchedHotelSchema
+  .extend({
+    brand: z.string().nullable(),
+    tier: z.enum(TIERS).nullable(),
+    rooms: z.int().nullable(),
+    status: z.enum(HOTEL_STATUSES),
+    sourceIds: z.array(z.object({ source: z.string(), id: z.string() })),
+  })
+  .meta({ id: "StoredHotel" });
+export type StoredHotel = z.infer<typeof storedHotelSchema>;
+
 const rowCountsSchema = z.object({
   added: z.int(),
   changed: z.int(),
@@ -88,6 +127,16 @@ export const importSummarySchema = z
     cities: z.array(rowCountsSchema.extend({ code: z.string(), name: wordingSchema })),
     /** Sets of rows that were merged into one. */
     repeats: z.array(z.object({ name: z.string().nullable(), rows: z.array(rowPlaceSchema) })),
+    /** For each way that the rows name a hotel, the hotel that they were matched to. */
+    matches: z.array(
+      z.object({
+        given: z.string(),
+        hotel: matchedHotelSchema,
+        firstRow: rowPlaceSchema,
+        rows: z.int(),
+      }),
+    ),
+    unknownWords: z.array(unknownWordSchema),
     badRows: z.int(),
     faults: z.array(rowFaultSchema),
     /** Rows that were kept, but left out of a figure that was published before. */

@@ -1,8 +1,10 @@
 /** An import's summary, for a terminal. */
 import { formatNumber } from "@hotel-invest/common";
 import {
+  hotelChoice,
   type ImportOptions,
   type ImportSummary,
+  LISTED_MATCHES,
   LISTED_ROWS,
   type RowCounts,
   type RowFault,
@@ -52,6 +54,29 @@ function cityLines({ cities }: ImportSummary): string[] {
   return rows.length > 0 ? [line([...COUNTS], "city"), ...rows] : [];
 }
 
+function matchLine({ given, hotel, firstRow, rows }: ImportSummary["matches"][number]): string {
+  const more = rows > 1 ? ` and ${rows - 1} more` : "";
+  return `${placesText([firstRow])}${more}: ${given} → ${hotelChoice(hotel)}`;
+}
+
+function wordLines({ unknownWords }: ImportSummary): string[] {
+  const explained = unknownWords.filter(({ meaning }) => meaning);
+  const asked = unknownWords.filter(({ meaning }) => !meaning);
+  return [
+    ...section(
+      "Words read as you explained them:",
+      explained.map(({ word, meaning }) => `${word} = ${meaning}`),
+    ),
+    ...section(
+      'Say what each of these means, with --word "WORD=MEANING":',
+      asked.map(
+        ({ word, choices }) =>
+          `${word}: ${choices.map(({ en }) => en).join(" | ") || "a stored hotel's name or #number"}`,
+      ),
+    ),
+  ];
+}
+
 const countsText = (counts: RowCounts): string =>
   COUNTS.map((key) => `${formatNumber(counts[key])} ${key}`).join(", ");
 
@@ -62,7 +87,7 @@ function verdict(summary: ImportSummary, options: ImportOptions, skippedPath: st
     if (options.skipBadRows) return ["Nothing was imported: every row is bad."];
     const count = badRows > LISTED_ROWS ? `more than ${LISTED_ROWS}` : badRows;
     return [
-      `Nothing was imported. Bad rows: ${count}. Mend them, or add --skip-bad-rows to take the rest.`,
+      `Nothing was imported. Bad rows: ${count}. Mend them, leave a column out with --column FIELD=, or add --skip-bad-rows to take the rest.`,
     ];
   }
   return [
@@ -82,6 +107,7 @@ export function summaryText(
   skippedPath: string,
 ): string {
   const { files, repeatedFiles, repeats, faults, lateRows, notes } = summary;
+  const listed = options.dryRun ? LISTED_MATCHES : LISTED_ROWS;
   return terminalText([
     ...repeatedFiles.map(
       ({ name, importId }) =>
@@ -92,8 +118,13 @@ export function summaryText(
       `Repeated rows, merged (up to ${LISTED_ROWS} sets):`,
       repeats.map(({ name, rows }) => (name ? `${name}: ` : "") + placesText(rows)),
     ),
+    ...section(
+      `Hotels matched (up to ${listed}):`,
+      summary.matches.slice(0, listed).map(matchLine),
+    ),
     ...cityLines(summary),
     ...section(`Faults (up to ${LISTED_ROWS}):`, faults.map(faultLine)),
+    ...wordLines(summary),
     ...section(
       `Late rows (up to ${LISTED_ROWS}):`,
       lateRows.length > 0 ? [placesText(lateRows)] : [],

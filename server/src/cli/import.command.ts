@@ -14,24 +14,37 @@ import { Refusal } from "../refusal.ts";
 import { summaryText } from "./import-summary.ts";
 import { dataDirOption, type StorageOptions, storageOf, withDatabase } from "./options.ts";
 
+type Pairs = Record<string, string>;
+
 type Flags = StorageOptions &
-  Omit<ImportOptions, "table" | "columns"> & {
-    column?: Record<string, string>;
+  Omit<ImportOptions, "table" | "columns" | "values" | "words"> & {
+    column?: Pairs;
+    set?: Pairs;
+    word?: Pairs;
     language: Language;
   };
 
-function addColumn(pair: string, columns: Record<string, string> = {}): Record<string, string> {
-  const [, field, header] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
-  if (field) return { ...columns, [field.trim().toLowerCase()]: header };
-  throw new InvalidArgumentError("Write it as FIELD=HEADER, such as list_price=大床房价格.");
+const FLAG_OF: Pairs = { asOf: "as-of", columns: "column", values: "set", words: "word" };
+
+/** An option such as `--column FIELD=HEADER`, which may be repeated. */
+function pairOption(flag: string, form: string, description: string, example: string): Option {
+  const option = new Option(
+    `--${flag} <${form}>`,
+    `${description}, as in ${example}; may be repeated`,
+  );
+  return option.argParser((pair, earlier?: Pairs) => {
+    const [, key, value] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
+    if (key) return { ...earlier, [key.trim().toLowerCase()]: value };
+    throw new InvalidArgumentError(`Write it as ${form}, such as ${example}.`);
+  });
 }
 
 function checkedOptions(table: string | undefined, flags: Flags): ImportOptions {
-  const given = { ...flags, table, columns: flags.column };
+  const given = { ...flags, table, columns: flags.column, values: flags.set, words: flags.word };
   const { data, error } = importOptionsSchema.safeParse(given, { error: describeIssue });
   if (data) return data;
   const [{ path, message }] = error.issues;
-  const flag = String(path[0]).replace("asOf", "as-of").replace("columns", "column");
+  const flag = FLAG_OF[String(path[0])] ?? String(path[0]);
   throw new Refusal(`${flag === "table" ? "TABLE" : `--${flag}`}: ${faultText(message, "en")}`);
 }
 
@@ -68,7 +81,7 @@ async function undo(extra: string[], flags: Flags): Promise<void> {
 }
 
 export const importCommand = new Command("import")
-  .description("import market data from CSV, TSV, xlsx or GeoJSON files; all of it or none")
+  .description("import market data from CSV, TSV, xlsx, xls or GeoJSON files; all of it or none")
   .addArgument(
     new Argument(
       "<table>",
@@ -87,10 +100,17 @@ export const importCommand = new Command("import")
     "where the data is from, as reports credit it (default: the file's name)",
   )
   .option("--as-of <YYYY-MM>", "the month that the data describes (default: this month)")
-  .option(
-    "--column <FIELD=HEADER>",
-    "name a column that isn't recognised; may be repeated",
-    addColumn,
+  .addOption(
+    pairOption(
+      "column",
+      "FIELD=HEADER",
+      "name a column that isn't recognised",
+      "list_price=大床房价格",
+    ),
+  )
+  .addOption(pairOption("set", "FIELD=VALUE", "give one value for every row", "year=2020"))
+  .addOption(
+    pairOption("word", "WORD=MEANING", "explain an unknown word or hotel name", "小红书=ota"),
   )
   .option("--sheet <name>", "which sheet of a workbook to read")
   .option("--dry-run", "show what would happen, and change nothing")

@@ -33,6 +33,7 @@ export interface Location {
 export type OutlineLevel = "province" | "city" | "district";
 
 export interface Geography {
+  provinces: Pick<City, "code" | "name" | "nameEn">[];
   cities: City[];
   city(code: string): City | undefined;
   district(code: string): District | undefined;

@@ -1,6 +1,6 @@
 /** Answers geography's questions from an atlas, reading no more of it than they need. */
 import type { Bounds, Point } from "@hotel-invest/common";
-import { cityCodeOf, provinceCodeOf } from "@hotel-invest/common/geo";
+import { cityCodeOf, isMainland, provinceCodeOf } from "@hotel-invest/common/geo";
 import Flatbush from "flatbush";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
@@ -133,6 +133,9 @@ export function indexAtlas(atlas: Atlas): Geography {
   }
 
   return {
+    provinces: provinces()
+      .filter(({ code }) => isMainland(code))
+      .map(({ code, name }) => ({ code, name, nameEn: englishName(name) })),
     cities: [...byCode.values()],
     city: (code) => byCode.get(code),
     cityOf,

@@ -70,7 +70,7 @@ test("a range of staff is taken unless it would miscount large firms", async () 
   const ranges = ["50-99人", "500～999人", "1000人以上", "少于50人", "100-499人", "500人以上"];
   const file = ["name,lng,lat,人员规模", ...ranges.map((staff, n) => `厂${n},121.4,31.2,${staff}`)];
   expect(await faultsOf("companies", file, { skipBadRows: true })).toEqual(
-    like(/^6 .*--column staff=/, /^7 .*spans/),
+    like(/^6 .*leave the column out/, /^7 .*spans/),
   );
   const stored = await rows("select staff from companies order by id");
   expect(stored.map(({ staff }) => staff)).toEqual([50, 500, 1000, null]);

@@ -1,7 +1,8 @@
 /** Layouts in which a column's figures may not be what its header alone says. */
+import { fieldTitle } from "@hotel-invest/common/market";
 import { wordKey } from "./cells/cell.ts";
-import { largeUnitsIn, readUnit } from "./cells/units.ts";
-import { type Column, exponentOf, knowsHeader, unitFits } from "./fields.ts";
+import { largeUnitsIn, readUnit, vatNoteIn } from "./cells/units.ts";
+import { carriesRoomVat, type Column, exponentOf, knowsHeader, unitFits } from "./fields.ts";
 import { columnLabel, type InputFile, refuseFile, type Sheet } from "./files/sheet.ts";
 
 /**
@@ -12,7 +13,7 @@ const PLAIN_WORDS = [
   "本月 本期 当月 当期 月度 实际 完成 合计 总计 基本 基础 主要 其中 其他 及 与 和 数 类 项 额",
   "信息 数据 情况 概况 指标 明细 统计 资料 构成 结构 分布 分组 水平 项目 金额 数量 必填 选填",
   "酒店 门店 客房 房间 间夜 品牌 加盟 企业 人员 规模 经营 运营 营业 业绩 财务 销售 出租",
-  "收入 营收 成本 费用 支出 固定 变动 价格 房价 点评 评价 口碑 人口 常住 年龄 段 客流",
+  "收入 营收 成本 费用 支出 固定 变动 价格 房价 点评 评价 口碑 人口 常住 年龄 段 客流 不?含税 渠道 ota 线[上下]",
   "actuals? current month basic details? info data figures results performance hotels? rooms?",
   "revenue costs? expenses prices? reviews? population age income size and",
 ];
@@ -57,14 +58,9 @@ export function refuseDoubtfulHeadings(
     const heading = !(field.name in named) && doubtfulHeading(sheet, { field, index });
     if (!heading) continue;
     const label = columnLabel(sheet, index);
-    throw refuseFile(
-      file,
-      {
-        en: `column #${index + 1} is headed "${label}", and "${heading}" may make it something other than ${field.name}. Choose the column that holds ${field.name}, or leave it out.`,
-        zh: `第 ${index + 1} 列的表头是“${label}”，因有“${heading}”，无法确定它就是${field.label}。请指定${field.label}所在的列，或不导入该字段。`,
-      },
-      `--column "${field.name}=#NUMBER"`,
-    );
+    const en = `column #${index + 1} is headed "${label}", and "${heading}" may make it something other than "${fieldTitle(field.name)}". Choose the column that holds it, or leave it out.`;
+    const zh = `第 ${index + 1} 列的表头是“${label}”，因有“${heading}”，无法确定它就是${field.label}。请指定${field.label}所在的列，或不导入该字段。`;
+    throw refuseFile(file, { en, zh }, `--column "${field.name}=#NUMBER"`);
   }
 }
 
@@ -73,6 +69,12 @@ export function refuseUnitOutsideHeader(file: InputFile, text: string, columns: 
   const unit = largeUnitsIn(text).find(({ name }) =>
     columns.some(({ field, exponent }) => exponent === 0 && field.read.units?.test(name)),
   );
+  if (vatNoteIn(text) === "excluded" && columns.some((it) => carriesRoomVat(it.field) && !it.vat)) {
+    throw refuseFile(file, {
+      en: "a title or footnote says that figures exclude VAT. Say so in each header that it applies to, as in 客房收入(不含税).",
+      zh: "标题或脚注写有“不含税”。请写进相应的表头，如“客房收入(不含税)”。",
+    });
+  }
   if (!unit) return;
   throw refuseFile(file, {
     en: `a title, group heading or footnote says "${unit.said}". Remove it, and put the unit in each header that it applies to, as in 营业收入(万元).`,

@@ -3,7 +3,7 @@ import { createWriteStream } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
-import { LISTED_ROWS, type RowFault } from "@hotel-invest/common/market";
+import { LISTED_ROWS, type RowFault, type UnknownWord } from "@hotel-invest/common/market";
 import { stringify } from "csv-stringify";
 import type { Fault } from "./cells/cell.ts";
 import type { Column } from "./fields.ts";
@@ -23,11 +23,14 @@ function columnsAtFault({ columns }: Input, field?: string): Column[] {
 /** An unread column keeps the headings over it, without which it could pass for another. */
 const flatHeader = ({ sheet, columns }: Input): string[] =>
   sheet.header.map((name, at) =>
-    columns.some(({ index }) => index === at) ? name : columnLabel(sheet, at),
+    columns.some(({ index, vat }) => index === at && !vat) ? name : columnLabel(sheet, at),
   );
 
 export class FaultLog {
   badRows = 0;
+  /** The bad rows that hold an unknown word, and the first of those words. */
+  unexplainedRows = 0;
+  readonly questions = new Map<string, UnknownWord>();
   /** Sparse: for each bad line, an index into `kinds`. Millions of lines share a few of those. */
   private readonly kindAt: number[] = [];
   private readonly kinds: Fault[][] = [];
@@ -42,6 +45,12 @@ export class FaultLog {
     this.kindIndexes.set(key, kind);
     this.kindAt[line] = kind;
     this.badRows++;
+    const asked = faults.flatMap(({ question }) =>
+      question?.word ? (question as UnknownWord) : [],
+    );
+    if (asked.length > 0) this.unexplainedRows++;
+    if (this.questions.size < LISTED_ROWS)
+      for (const one of asked) this.questions.set(one.word, one);
   }
 
   private async *badLines(): AsyncIterable<{ input: Input; cells: string[]; faults: RowFault[] }> {

@@ -1,6 +1,14 @@
 /** The columns that a table's files may have, and how a file's headers are matched to them. */
+import { fieldTitle } from "@hotel-invest/common/market";
 import { type CellReader, wordKey } from "./cells/cell.ts";
-import { readUnit, type Unit, UNITS } from "./cells/units.ts";
+import {
+  readUnit,
+  type Unit,
+  UNITS,
+  type VatNote,
+  vatNoteIn,
+  withoutVatNote,
+} from "./cells/units.ts";
 import {
   columnLabel,
   type Heading,
@@ -20,6 +28,8 @@ export interface Field<Value = unknown, Required extends boolean = boolean> {
   read: CellReader<Value>;
   /** For the template, which leaves out a field that has none. */
   example?: string;
+  /** Its value in every row, in place of a column. */
+  fixed?: string;
 }
 
 /** Keyed by the stored property that each fills. */
@@ -52,6 +62,8 @@ export interface Column {
   index: number;
   /** The power of ten of a unit in its header. */
   exponent: number;
+  /** What its header says of VAT. */
+  vat?: VatNote;
 }
 
 interface Header {
@@ -62,7 +74,7 @@ interface Header {
 
 /** Sets a unit aside, as in 营收(万元). Any other note, as in 价格(美元), is part of the name. */
 function readHeader(cell: string): Header {
-  const text = cell.slice(0, 200).normalize("NFKC").trim();
+  const text = withoutVatNote(cell.slice(0, 200).normalize("NFKC")).trim();
   const [, name, bracketed, suffix = ""] =
     /^(.+?)(?:[([【](.*)[)\]】]|[/_ ]?((?:百万|[千万亿])元|万人|cents|fen))$/i.exec(text) ?? [];
   // Map services nest their fields, as in biz_ext.rating.
@@ -83,6 +95,9 @@ export function exponentOf({ read }: Field, unit?: Unit): number {
   const isFen = unit && /^(?:分|fen|cents)/.test(unit.name) && read.units?.test("元");
   return isFen ? -2 : (unit?.exponent ?? 0);
 }
+
+/** Revenue and room prices carry one rate of VAT. Each cost has its own, so it can't be added back. */
+export const carriesRoomVat = ({ name }: Field): boolean => /revenue|price/.test(name);
 
 /** A column named by its number, as in #4. */
 const NUMBERED = /^#(\d+)$/;
@@ -125,10 +140,10 @@ export function findColumns(
     return fitting ?? found[0] ?? [];
   }
   return new Map(
-    Object.entries(fields).map(([key, field]) => [
-      key,
-      field.name in named ? placesNamed(named[field.name]) : recognised(field),
-    ]),
+    Object.entries(fields).map(([key, field]) => {
+      if (field.fixed) return [key, []];
+      return [key, field.name in named ? placesNamed(named[field.name]) : recognised(field)];
+    }),
   );
 }
 
@@ -142,36 +157,28 @@ export function matchColumns(
   return [...findColumns(fields, header, named)].flatMap(([key, places]) => {
     const field = fields[key];
     const [index] = places;
+    const [{ name, label }, title] = [field, fieldTitle(field.name)];
     if (places.length > 1) {
       const positions = places.map((place) => `#${place + 1}`).join(", ");
       const labels = places.map((place) => columnLabel(heading, place));
-      throw refuseFile(
-        file,
-        {
-          en: `columns ${positions} (${labels.join("; ")}) could each be ${field.name}. Choose one.`,
-          zh: `第 ${positions} 列（${labels.join("；")}）都可能是${field.label}，请指定一列。`,
-        },
-        `--column "${field.name}=#NUMBER"`,
-      );
+      const en = `columns ${positions} (${labels.join("; ")}) could each be "${title}". Choose one.`;
+      const zh = `第 ${positions} 列（${labels.join("；")}）都可能是${label}，请指定一列。`;
+      throw refuseFile(file, { en, zh }, `--column "${name}=#NUMBER"`);
     }
-    if (places.length === 0 && named[field.name]) {
+    if (places.length === 0 && named[name] && !field.fixed) {
       throw refuseFile(file, {
-        en: `there is no column "${named[field.name]}". Its columns are: ${header.join(", ")}.`,
-        zh: `没有“${named[field.name]}”这一列。现有的列：${header.join("、")}。`,
+        en: `there is no column "${named[name]}". Its columns are: ${header.join(", ")}.`,
+        zh: `没有“${named[name]}”这一列。现有的列：${header.join("、")}。`,
       });
     }
     if (places.length === 0) return [];
     const { unit } = readHeader(header[index]);
-    if (!unitFits(field, unit)) {
-      throw refuseFile(
-        file,
-        {
-          en: `the unit of "${header[index]}" doesn't fit ${field.name}. Choose another column, or leave ${field.name} out.`,
-          zh: `“${header[index]}”的单位不适用于${field.label}。请另选一列，或不导入该字段。`,
-        },
-        `--column ${field.name}=`,
-      );
+    const vat = field.read.units?.test("元") ? vatNoteIn(columnLabel(heading, index)) : undefined;
+    if (!unitFits(field, unit) || (vat === "excluded" && !carriesRoomVat(field))) {
+      const en = `the unit of "${header[index]}" doesn't fit "${title}"${vat ? ", which includes VAT" : ""}. Choose another column, or leave it out.`;
+      const zh = `“${header[index]}”的单位不适用于${label}${vat ? "（应含税）" : ""}。请另选一列，或不导入该字段。`;
+      throw refuseFile(file, { en, zh }, `--column ${name}=`);
     }
-    return { key, field, index, exponent: exponentOf(field, unit) };
+    return { key, field, index, exponent: exponentOf(field, unit), vat };
   });
 }

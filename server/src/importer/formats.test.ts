@@ -146,12 +146,12 @@ test.each(["wgs84", "bd09"] as const)("%s is stored as GCJ-02", async (datum) =>
 
 describe("a file that can't be read is refused with its cause", () => {
   test.each([
-    ["no datum", joined(), { datum: undefined }, /--datum gcj02 for Amap.*bd09 for Baidu/],
+    ["no datum", joined(), { datum: undefined }, /GCJ-02 for Amap.*BD-09 for Baidu.*--datum gcj02/],
     [
       "no name column",
       "x1,lat,lng\nA,31,121",
       {},
-      /recognised as name.*x1, lat, lng.*--column name=/,
+      /recognised as "Name".*x1, lat, lng.*--column name=/,
     ],
     ["a header twice", "name,lat,lng,价格,价格\nA,31,121,1,2", {}, /#4, #5.*list_price=#NUMBER/],
     ["an unknown field", joined(), { columns: { cost: "rooms" } }, /no field "cost"/],

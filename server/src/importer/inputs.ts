@@ -1,8 +1,14 @@
 /** Opens an import's files, and settles which sheet and which columns of each are read. */
 import { parse as parsePath } from "node:path";
 import type { Wording } from "@hotel-invest/common";
-import type { FileOutline, ImportOptions, RowPlace } from "@hotel-invest/common/market";
+import {
+  fieldTitle,
+  type FileOutline,
+  type ImportOptions,
+  type RowPlace,
+} from "@hotel-invest/common/market";
 import { MarketRefusal } from "../market/store/refusal.ts";
+import { EMPTY_CELL, Fault } from "./cells/cell.ts";
 import { chooseSheet, noteOnSheets, refuseRivalSheets, rivalsOf } from "./choose-sheet.ts";
 import {
   doubtfulHeading,
@@ -10,11 +16,17 @@ import {
   refuseMergedTotals,
   refuseUnitsAboveData,
 } from "./doubtful-layout.ts";
-import { type Column, findColumns, knowsHeader, matchColumns, namedByHeader } from "./fields.ts";
+import {
+  type Column,
+  type Fields,
+  findColumns,
+  knowsHeader,
+  matchColumns,
+  namedByHeader,
+} from "./fields.ts";
 import { columnLabel, type InputFile, refuseFile, type Sheet } from "./files/sheet.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import { POSITION_FORMS } from "./tables/position.ts";
-import type { TableSpec } from "./tables/table-spec.ts";
 
 export interface Input extends InputFile {
   sheet: Sheet;
@@ -24,17 +36,19 @@ export interface Input extends InputFile {
   fingerprint: string;
   source: string;
   columns: Column[];
+  /** Values for every row, of fields that have no column. */
+  fixed: Record<string, unknown>;
   /** Rows of all files are numbered in one run of lines, in which this file's follow `lineOffset`. */
   lineOffset: number;
 }
 
-type Reading = Pick<ImportOptions, "table" | "sheet" | "columns">;
+type Reading = Pick<ImportOptions, "table" | "sheet" | "columns" | "values">;
 
 const COORDINATE_KEYS = [...POSITION_FORMS.flat(), "polygons"];
 const OUTLINE_ROWS = 5;
 
 const NEEDS_DATUM = {
-  en: "it has coordinates, so say which datum they are in; a wrong one moves every point by 400 to 1,400 m. Use --datum gcj02 for Amap, Tencent, Ctrip and Meituan, --datum bd09 for Baidu, and --datum wgs84 for GPS, OpenStreetMap and Tianditu.",
+  en: "it has coordinates, so say which coordinate system they are in; a wrong one moves every point by 400 to 1,400 m. It is GCJ-02 for Amap, Tencent, Ctrip and Meituan, BD-09 for Baidu, and WGS-84 for GPS, OpenStreetMap and Tianditu.",
   zh: "文件含有坐标，请选择坐标系；选错会使每个点偏移 400 至 1,400 米。高德、腾讯、携程、美团为 GCJ-02，百度为 BD-09，GPS、OpenStreetMap、天地图为 WGS-84。",
 };
 
@@ -44,9 +58,31 @@ export function placeOfLine(inputs: Input[], line: number): RowPlace {
   return { file: name, row: line - lineOffset };
 }
 
-function refuseUnknownFields({ table, columns = {} }: Reading): void {
-  const names = Object.values(TABLE_SPECS[table].fields).map(({ name }) => name);
-  const unknown = Object.keys(columns).find((name) => !names.includes(name));
+function fieldsOf({ table, columns, values = {} }: Reading, { header }: Sheet): Fields {
+  const spec = TABLE_SPECS[table];
+  const fields = Object.entries(spec.fieldsFor?.(header, columns) ?? spec.fields);
+  return Object.fromEntries(
+    fields.map(([key, field]) => [key, { ...field, fixed: values[field.name] ?? field.fixed }]),
+  );
+}
+
+function fixedValues(file: InputFile, fields: Fields): Input["fixed"] {
+  const values: Input["fixed"] = {};
+  for (const [key, { fixed, read }] of Object.entries(fields)) {
+    if (!fixed) continue;
+    const value = (values[key] = read(fixed, 0) ?? EMPTY_CELL);
+    if (!(value instanceof Fault)) continue;
+    throw refuseFile(file, {
+      en: `"${fixed}" ${value.cause.en}.`,
+      zh: `“${fixed}”${value.cause.zh}。`,
+    });
+  }
+  return values;
+}
+
+function refuseUnknownFields({ table, columns, values }: Reading, fields: Fields): void {
+  const names = Object.values(fields).map(({ name }) => name);
+  const unknown = Object.keys({ ...columns, ...values }).find((name) => !names.includes(name));
   if (unknown === undefined) return;
   throw new MarketRefusal({
     en: `${table} has no field "${unknown}". Its fields are: ${names.join(", ")}.`,
@@ -58,7 +94,6 @@ async function openSheet(
   file: InputFile,
   reading: Reading,
 ): Promise<{ sha256: string; sheets: Sheet[]; sheet: Sheet }> {
-  refuseUnknownFields(reading);
   // Loaded late: its encoding tables would slow the start of every command.
   const { openFile } = await import("./files/open-file.ts");
   const opened = await openFile(
@@ -75,63 +110,65 @@ function withOnePosition(found: string[]): string[] {
   return form ? found.filter((key) => !unused.includes(key)) : found;
 }
 
-function foundKeys({ table, columns }: Reading, { header }: Sheet): string[] {
-  const places = findColumns(TABLE_SPECS[table].fields, header, columns);
-  return withOnePosition([...places.keys()].filter((key) => places.get(key)?.length));
+function foundKeys(reading: Reading, sheet: Sheet): string[] {
+  const fields = fieldsOf(reading, sheet);
+  const places = findColumns(fields, sheet.header, reading.columns);
+  const found = Object.keys(fields).filter((key) => fields[key].fixed || places.get(key)?.length);
+  return withOnePosition(found);
 }
 
-function missingKeys({ fields, needsOneOf = [[]] }: TableSpec, found: string[]): string[] {
+function missingFields(reading: Reading, sheet: Sheet): Fields[string][] {
+  const [fields, found] = [fieldsOf(reading, sheet), foundKeys(reading, sheet)];
   const has = (key: string): boolean => found.includes(key);
-  const nearest =
-    needsOneOf.find((keys) => keys.every(has)) ?? needsOneOf.find((keys) => keys.some(has));
+  const nearest = (TABLE_SPECS[reading.table].needs ?? []).flatMap(
+    (sets) =>
+      sets.find((keys) => keys.every(has)) ?? sets.find((keys) => keys.some(has)) ?? sets[0],
+  );
   const required = Object.keys(fields).filter((key) => fields[key].required);
-  return [...required, ...(nearest ?? needsOneOf[0])].filter((key) => !has(key));
+  return [...nearest, ...required].filter((key) => !has(key)).map((key) => fields[key]);
 }
 
-const fits =
-  (reading: Reading) =>
-  (sheet: Sheet): boolean =>
-    missingKeys(TABLE_SPECS[reading.table], foundKeys(reading, sheet)).length === 0;
+const fits = (reading: Reading) => (sheet: Sheet) => missingFields(reading, sheet).length === 0;
 
 function refuseMissingColumns(file: InputFile, reading: Reading, sheet: Sheet): void {
-  const spec = TABLE_SPECS[reading.table];
-  const missing = missingKeys(spec, foundKeys(reading, sheet)).map((key) => spec.fields[key]);
+  const [{ advice }, missing] = [TABLE_SPECS[reading.table], missingFields(reading, sheet)];
   if (missing.length === 0) return;
   const present = sheet.header.filter(Boolean).join(", ").slice(0, 600);
   const [inSheet, ofSheet] = sheet.name
     ? [` of sheet "${sheet.name}"`, `工作表“${sheet.name}”中`]
     : ["", ""];
-  throw refuseFile(
-    file,
-    {
-      en: `no column${inSheet} was recognised as ${missing.map(({ name }) => name).join(" or ")}. Its columns are: ${present}. ${spec.advice ? `${spec.advice.en} ` : ""}Choose the right column.`,
-      zh: `${ofSheet}找不到“${missing.map(({ label }) => label).join("”“")}”列。现有的列：${present}。请指定对应的列。${spec.advice?.zh ?? ""}`,
-    },
-    `--column ${missing[0].name}=HEADER`,
-  );
+  const en = `no column${inSheet} was recognised as "${missing.map(({ name }) => fieldTitle(name)).join('" or "')}". Its columns are: ${present}. ${advice ? `${advice.en} ` : ""}Choose the right column, or give one value for every row.`;
+  const zh = `${ofSheet}找不到“${missing.map(({ label }) => label).join("”“")}”列。现有的列：${present}。请指定对应的列，或为所有行填写同一个值。${advice?.zh ?? ""}`;
+  const [{ name }] = missing;
+  throw refuseFile(file, { en, zh }, `--column ${name}=HEADER or --set ${name}=VALUE`);
 }
 
 export async function openInput(file: InputFile, options: ImportOptions): Promise<Input> {
   const { sha256, sheets, sheet } = await openSheet(file, options);
   if (!options.sheet) refuseRivalSheets(file, sheet, rivalsOf(sheet, sheets, fits(options)));
-  const matched = matchColumns(file, TABLE_SPECS[options.table].fields, sheet, options.columns);
+  const fields = fieldsOf(options, sheet);
+  refuseUnknownFields(options, fields);
+  const matched = matchColumns(file, fields, sheet, options.columns);
   refuseMissingColumns(file, options, sheet);
   const inUse = foundKeys(options, sheet);
   if (!options.datum && inUse.some((key) => COORDINATE_KEYS.includes(key))) {
-    throw refuseFile(file, NEEDS_DATUM);
+    throw refuseFile(file, NEEDS_DATUM, "--datum gcj02, bd09 or wgs84");
   }
   const columns = matched.filter(({ key }) => inUse.includes(key));
   refuseUnitsAboveData(file, sheet, columns);
   refuseDoubtfulHeadings(file, sheet, columns, options.columns);
   refuseMergedTotals(file, sheet, columns);
   const fitsByHeader = fits({ ...options, columns: namedByHeader(options.columns) });
+  const read = columns.map(({ key, index }) => key + index);
+  const said = Object.entries({ ...options.values, ...options.words });
   return {
     ...file,
     sheet,
     sheetNote: noteOnSheets(file, sheet, sheets, rivalsOf(sheet, sheets, fitsByHeader)),
-    fingerprint: [sha256, sheet.name, ...columns.map(({ key, index }) => key + index)].join("/"),
+    fingerprint: [sha256, sheet.name, ...read, ...said].join("/"),
     source: options.source ?? parsePath(file.name).name,
     columns,
+    fixed: fixedValues(file, fields),
     lineOffset: Infinity,
   };
 }
@@ -142,7 +179,7 @@ export async function openInput(file: InputFile, options: ImportOptions): Promis
  */
 export async function outlineFile(file: InputFile, reading: Reading): Promise<FileOutline> {
   const { sheets, sheet } = await openSheet(file, reading);
-  const { fields } = TABLE_SPECS[reading.table];
+  const fields = fieldsOf(reading, sheet);
   const places = findColumns(fields, sheet.header);
   const inUse = foundKeys(reading, sheet);
   const firstRows: string[][] = [];
@@ -156,8 +193,9 @@ export async function outlineFile(file: InputFile, reading: Reading): Promise<Fi
     sheet: needsChoice ? null : (sheet.name ?? null),
     headers: sheet.header.map((_, index) => columnLabel(sheet, index)),
     firstRows,
-    fields: Object.entries(fields).map(([key, field]) => {
-      const { name, label, required } = field;
+    fields: Object.entries(fields).flatMap(([key, field]) => {
+      const { name, label, required, fixed } = field;
+      if (fixed) return [];
       const found = inUse.includes(key) ? (places.get(key) ?? []) : [];
       const isClear = found.length === 1 && !doubtfulHeading(sheet, { field, index: found[0] });
       const column = isClear ? found[0] : null;

@@ -53,7 +53,7 @@ describe.each([
     const sound = [1, "2024-02", 1200, 360_000, 3700];
     await take("hotel_months", await save([...data, sound]), { columns, skipBadRows: true });
     const mended = (await readFile(skippedPath(), "utf8")).replace("很多", "1200");
-    await expect(take("hotel_months", mended)).rejects.toThrow("recognised as sold");
+    await expect(take("hotel_months", mended)).rejects.toThrow('recognised as "Nights sold"');
     await take("hotel_months", mended, { columns });
     expect(await results()).toEqual([...RESULTS, ...RESULTS]);
   });
@@ -68,7 +68,9 @@ describe.each([
     );
     await expect(take("hotel_months", file, { skipBadRows: true })).rejects.toMatchObject({
       message: expect.stringContaining("--column"),
-      wording: { en: expect.stringMatching(/已售间夜 \/ 本期\) could each be sold. Choose one.$/) },
+      wording: {
+        en: expect.stringMatching(/已售间夜 \/ 本期\) could each be "Nights sold". Choose one.$/),
+      },
     });
     await take("hotel_months", file, { columns: { sold: "#4", room_revenue: "#6" } });
     expect(await results()).toEqual(RESULTS);

@@ -122,7 +122,7 @@ describe("a hotel's months", () => {
     ];
     await take("hotels", "", { files });
     expect((await months(["0,2026-01,10,3000,"])).faults[0].cause.en).toContain(
-      "--source, one of: bj, sh",
+      "its sources: bj, sh",
     );
     expect((await months(["0,2026-01,10,3000,"], { source: "bj" })).cities).toMatchObject([
       { code: "110000", added: 1 },

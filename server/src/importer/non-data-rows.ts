@@ -2,6 +2,7 @@
 import { cleanCell, errorIn } from "./cells/cell.ts";
 import type { Column } from "./fields.ts";
 import type { Input } from "./inputs.ts";
+import { HOTEL_FIELDS } from "./tables/hotel-period.ts";
 import { POSITION_FORMS } from "./tables/position.ts";
 
 const TOTAL = /^(?:合计|总计|小计|汇总|(?:grand|sub-?)?totals?)[:：]?$/i;
@@ -22,14 +23,17 @@ function hasPosition(texts: string[], columns: Column[]): boolean {
   return degrees.length > 0 && degrees.every((degree) => degree <= 180);
 }
 
+const isName = (column?: Column): boolean => column?.key === "name" || column?.key === "hotelName";
+const isKey = (column: Column): boolean => column.field.required || column.key in HOTEL_FIELDS;
+
 function labelsTotal(at: number, texts: string[], columns: Column[]): boolean {
   const label = unspaced(texts[at]);
   const own = columns.find(({ index }) => index === at);
-  const lacksKey = columns.some(({ field, index }) => field.required && !texts[index]);
+  const lacksKey = columns.some((column) => isKey(column) && !texts[column.index]);
   if (TOTAL.test(label) && (own || lacksKey || at === texts.findIndex(Boolean))) return true;
-  if (!(own?.key === "name" ? AREA_TOTAL : NAMED_TOTAL).test(label)) return false;
+  if (!(isName(own) ? AREA_TOTAL : NAMED_TOTAL).test(label)) return false;
   // It stands in place of an id, a month or a kind.
-  if (own?.field.required && own.key !== "name") return true;
+  if (own && isKey(own) && !isName(own)) return true;
   const identifies = ({ key, field, index }: Column): boolean =>
     index !== at && !field.read.units && key !== "month" && key !== "year" && Boolean(texts[index]);
   return !columns.some(identifies);

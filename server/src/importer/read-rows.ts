@@ -2,9 +2,11 @@
 import { Readable } from "node:stream";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { cleanCell, EMPTY_CELL, errorIn, Fault } from "./cells/cell.ts";
+import { ROOM_VAT } from "./cells/units.ts";
 import { refuseUnitOutsideHeader } from "./doubtful-layout.ts";
 import type { FaultLog } from "./fault-log.ts";
 import type { Fields, ValuesOf } from "./fields.ts";
+import type { Meanings } from "./meanings.ts";
 import type { Input } from "./inputs.ts";
 import { holdsNoData, isFootnote } from "./non-data-rows.ts";
 import type { RowMaker, StagedRow } from "./tables/table-spec.ts";
@@ -12,7 +14,8 @@ import type { RowMaker, StagedRow } from "./tables/table-spec.ts";
 export interface RowReading {
   makeRows: RowMaker<Fields>;
   faults: FaultLog;
-  /** Reading stops at this many bad rows. */
+  meanings: Meanings;
+  /** Reading stops at this many bad rows. Unknown words don't count, so that all are asked at once. */
   maxBadRows: number;
   stage(rows: StagedRow[]): Promise<void>;
 }
@@ -31,18 +34,21 @@ const LONE_CELL = new Fault(
 
 const isLone = (cells: string[]): boolean => cells.filter(cleanCell).length === 1;
 
-function readCells({ columns, sheet }: Input, cells: string[]): ValuesOf<Fields> | Fault[] {
+function readCells(input: Input, cells: string[], meanings: Meanings): ValuesOf<Fields> | Fault[] {
+  const { columns, sheet, fixed } = input;
   if (cells.length > sheet.header.length && cells.slice(sheet.header.length).some(cleanCell)) {
     return [TOO_WIDE];
   }
-  const values: Record<string, unknown> = {};
+  const values: Record<string, unknown> = { ...fixed };
   const faults: Fault[] = [];
-  for (const { key, field, index, exponent } of columns) {
+  for (const { key, field, index, exponent, vat } of columns) {
     const cell = cleanCell(cells[index] ?? "");
+    const read = (word: string): unknown => field.read(word, exponent);
     const value =
-      (cell ? (errorIn(cell) ?? field.read(cell, exponent)) : null) ??
+      (cell ? (errorIn(cell) ?? meanings.read(field.label, cell, read)) : null) ??
       (field.required ? EMPTY_CELL : undefined);
     if (value instanceof Fault) faults.push(value.blaming(key));
+    else if (value && vat === "excluded") values[key] = Math.round(Number(value) * (1 + ROOM_VAT));
     else values[key] = value;
   }
   if (faults.length === 0) return values;
@@ -60,32 +66,33 @@ async function* inBatches<Item>(
 /** Gives the last line that it read. */
 export async function readRows(
   input: Input,
-  { makeRows, faults, maxBadRows, stage }: RowReading,
+  { makeRows, faults, meanings, maxBadRows, stage }: RowReading,
   onProgress: (share: number) => void,
 ): Promise<number> {
   const keys = new Set(input.columns.map(({ key }) => key));
-  const file = { source: input.source, has: (key: string) => keys.has(key) };
+  const file = { source: input.source, has: (key: string) => keys.has(key) || key in input.fixed };
   let line = input.lineOffset + input.sheet.headerRow;
   // A stream reads ahead, so the next batch is parsed while the database works on this one.
   const batches = Readable.from(inBatches(input.sheet.rows(onProgress)), { highWaterMark: 1 });
   for await (const batch of batches as AsyncIterable<string[][]>) {
-    const read = batch.map((cells) => readCells(input, cells));
+    const read = batch.map((cells) => readCells(input, cells, meanings));
     const readable = read.filter((values): values is ValuesOf<Fields> => !Array.isArray(values));
     const made = (await makeRows(readable, file)).values();
     const good: StagedRow[] = [];
     for (const [at, values] of read.entries()) {
-      if (faults.badRows >= maxBadRows) return line;
+      if (faults.badRows - faults.unexplainedRows >= maxBadRows) return line;
       line++;
-      const row = Array.isArray(values) ? values : (made.next().value as StagedRow | Fault);
-      if (!Array.isArray(row) && !(row instanceof Fault)) {
-        good.push(Object.assign(row, { line, file: input.lineOffset }));
+      const results = Array.isArray(values) ? values : [made.next().value ?? []].flat();
+      const causes = results.filter((result) => result instanceof Fault);
+      if (causes.length === 0) {
+        for (const row of results) good.push(Object.assign(row, { line, file: input.lineOffset }));
         continue;
       }
       const cells = batch[at];
       if (isLone(cells) || isFootnote(cells)) {
         refuseUnitOutsideHeader(input, cells.join(" "), input.columns);
       }
-      if (!holdsNoData(cells, input)) faults.add(line, [row].flat());
+      if (!holdsNoData(cells, input)) faults.add(line, causes);
     }
     if (good.length > 0) await stage(good);
     await yieldToEventLoop();

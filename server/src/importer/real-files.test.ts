@@ -27,6 +27,6 @@ describe.skipIf(!folder)("the files in REAL_DATA_DIR", () => {
         outcome,
         Object.values(totals).reduce((a, b) => a + b),
       ]),
-    ).toEqual([3521, 120, 3635, 2988].map((count) => ["taken", count]));
+    ).toEqual([3521, 5008, 3635, 2988].map((count) => ["taken", count]));
   });
 });

@@ -12,7 +12,7 @@ import type { Database } from "../db/database.ts";
 import { builtInGeography } from "../geo/choose-geography.ts";
 import { loadGeography } from "../market/load-geography.ts";
 import { prepareChanges } from "../market/store/changes.ts";
-import { imports } from "../market/store/imports.table.ts";
+import { imports, wordMeanings } from "../market/store/imports.table.ts";
 import { asMarketWriter } from "../market/store/lock.ts";
 import { MarketRefusal } from "../market/store/refusal.ts";
 import { MARKET_DATA } from "../market/store/rows.ts";
@@ -21,9 +21,17 @@ import { commitImport, type PreparedImport } from "./commit-import.ts";
 import { FaultLog } from "./fault-log.ts";
 import type { InputFile } from "./files/sheet.ts";
 import { type Input, openInput, placeOfLine } from "./inputs.ts";
+import { Meanings } from "./meanings.ts";
 import { readRows } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
-import { countRows, describeColumns, listRepeats, NO_ROWS, notesOnHeaders } from "./summary.ts";
+import {
+  countRows,
+  describeColumns,
+  listMatches,
+  listRepeats,
+  NO_ROWS,
+  notesOnHeaders,
+} from "./summary.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import type { ImportContext } from "./tables/table-spec.ts";
 
@@ -76,6 +84,7 @@ async function stageRows(
   const reading = {
     makeRows: await spec.rowMaker(context),
     faults,
+    meanings: context.meanings,
     maxBadRows: job.skipBadRows ? Infinity : LISTED_ROWS + 1,
     stage: staging.add.bind(staging),
   };
@@ -96,9 +105,10 @@ async function stageRows(
 
 async function prepareTables(job: ImportJob, context: ImportContext): Promise<PgTable[]> {
   const { prepare } = TABLE_SPECS[job.table];
-  if (prepare) return prepare(context);
+  await context.meanings.prepareToRemember(context);
+  if (prepare) return [...(await prepare(context)), wordMeanings];
   await prepareChanges(context, MARKET_DATA[job.table], sql`table staged`);
-  return [MARKET_DATA[job.table]];
+  return [MARKET_DATA[job.table], wordMeanings];
 }
 
 /** A dry run saves too, and rolls back, where only that can tell what happens to released figures. */
@@ -130,6 +140,8 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
     totals: NO_ROWS,
     cities: [],
     repeats: [],
+    matches: [],
+    unknownWords: [],
     badRows: 0,
     faults: [],
     lateRows: [],
@@ -145,11 +157,14 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
     datum: job.datum ?? "gcj02",
     asOf: job.asOf ? parseMonth(job.asOf) : monthAt(new Date()),
     source: job.source,
+    meanings: new Meanings(await db.select().from(wordMeanings), job.words),
     notes: summary.notes,
   };
   const faults = await stageRows(job, context, inputs);
   summary.badRows = faults.badRows;
   summary.faults = await faults.firstFaults();
+  summary.unknownWords = [...faults.questions.values(), ...context.meanings.used.values()];
+  if ("hotelId" in TABLE_SPECS[job.table].fields) summary.matches = await listMatches(db, inputs);
   if (faults.badRows > 0 && !job.skipBadRows) return { ...summary, outcome: "faulty" };
 
   const tables = await prepareTables(job, context);

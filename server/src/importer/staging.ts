@@ -10,7 +10,7 @@ import type { FaultLog } from "./fault-log.ts";
 import { type Collapse, firstOf, type StagedRow } from "./tables/table-spec.ts";
 
 /** `file` tells the files apart, so that sound ones can't hide a mistake that only a whole file shows. */
-const EXTRA_TYPES = { line: "integer", file: "integer", city: "text", gone: "boolean" };
+const EXTRA_TYPES = { line: "int", file: "int", city: "text", gone: "bool", named: "text" };
 
 export class Staging {
   private readonly types: Record<string, string>;

@@ -1,11 +1,17 @@
 /** The parts of an import's summary that are read from its temporary tables. */
 import type { Wording } from "@hotel-invest/common";
-import { type ImportSummary, LISTED_ROWS, type RowCounts } from "@hotel-invest/common/market";
+import {
+  type ImportSummary,
+  LISTED_MATCHES,
+  LISTED_ROWS,
+  type RowCounts,
+} from "@hotel-invest/common/market";
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { type Database, queryRows } from "../db/database.ts";
 import { columnNames, keyNames, nameList } from "../db/sql-parts.ts";
 import type { Geography } from "../geo/geography.ts";
+import { hotels } from "../market/market.table.ts";
 import { changesTo } from "../market/store/changes.ts";
 import { columnLabel } from "./files/sheet.ts";
 import { type Input, placeOfLine } from "./inputs.ts";
@@ -53,6 +59,22 @@ export async function countRows(
     return { code, name: { en: city?.nameEn ?? code, zh: city?.name ?? code }, ...counts };
   });
   return { totals, cities };
+}
+
+export async function listMatches(
+  db: Database,
+  inputs: Input[],
+): Promise<ImportSummary["matches"]> {
+  const matches = await queryRows<ImportSummary["matches"][number] & { line: number }>(
+    db,
+    sql`select named as given, line, rows,
+        json_build_object('id', id, 'name', name, 'address', address, 'cityCode', city_code) as hotel
+      from (
+        select hotel_id, named, min(line) as line, count(distinct line) as rows from staged
+        group by 1, 2 order by 3 limit ${LISTED_MATCHES}
+      ) matched join ${hotels} on id = hotel_id order by line`,
+  );
+  return matches.map(({ line, ...match }) => ({ ...match, firstRow: placeOfLine(inputs, line) }));
 }
 
 export async function listRepeats(

@@ -23,7 +23,7 @@ import {
   smallint,
   text,
 } from "drizzle-orm/pg-core";
-import { cents, month, position, randomId } from "../db/columns.ts";
+import { cents, instant, month, position, randomId } from "../db/columns.ts";
 
 const numbered = { id: integer().primaryKey().generatedByDefaultAsIdentity() };
 const located = { ...position, cityCode: text().notNull(), districtCode: text() };
@@ -194,6 +194,8 @@ export const brands = pgTable("brands", {
   minRooms: integer(),
   profile: text(),
   policyText: text(),
+  /** When the operator last saved it in the console. Undo and replacing the sample then leave it. */
+  editedAt: instant(),
 });
 
 /** Districts that the operator imported. If there are any, the built-in ones are not used. */

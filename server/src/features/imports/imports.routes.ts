@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import {
+  areaCodeSchema,
   idParamsSchema,
   LANGUAGES,
   pageQuerySchema,
@@ -16,6 +17,7 @@ import {
   importSummarySchema,
   marketTableSchema,
   MAX_CONSOLE_FILE_MB,
+  storedHotelSchema,
 } from "@hotel-invest/common/market";
 import { z } from "zod";
 import { ApiError, found } from "../../http/errors.ts";
@@ -27,6 +29,7 @@ import { importTemplate } from "../../importer/templates.ts";
 import { MarketRefusal } from "../../market/store/refusal.ts";
 import { undoImport } from "../../market/store/undo.ts";
 import { cityCoverage, listImports } from "./history.service.ts";
+import { listHotels } from "./hotels.service.ts";
 import { discardUpload, keepUpload, skippedRowsPath, uploadedFile } from "./uploads.service.ts";
 
 const refuseWith =
@@ -168,4 +171,29 @@ const coverage = route(
     ),
 );
 
-export const importRoutes = [upload, outline, skippedRows, run, history, undo, template, coverage];
+const storedHotels = route(
+  {
+    method: "get",
+    path: "/admin/hotels",
+    summary: "The stored hotels, found by words of a name or address, a source's id, or #number",
+    access: "operator",
+    query: pageQuerySchema.extend({
+      q: textSchema(0, 600).optional(),
+      cityCode: areaCodeSchema.optional(),
+    }),
+    reply: pageSchema(storedHotelSchema),
+  },
+  ({ query }, { db }) => listHotels(db, query),
+);
+
+export const importRoutes = [
+  upload,
+  outline,
+  skippedRows,
+  run,
+  history,
+  undo,
+  template,
+  coverage,
+  storedHotels,
+];

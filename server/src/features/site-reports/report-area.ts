@@ -43,9 +43,11 @@ export function areaNames(
   geography: Geography,
   codes: (string | undefined)[],
 ): Record<string, Wording> {
-  const areas = codes.flatMap(
-    (code) => (code && (geography.city(code) ?? geography.district(code))) || [],
-  );
+  const areaOf = (code: string): Geography["provinces"][number] | undefined =>
+    geography.city(code) ??
+    geography.district(code) ??
+    geography.provinces.find((province) => province.code === code);
+  const areas = codes.flatMap((code) => (code && areaOf(code)) || []);
   return Object.fromEntries(
     areas.map(({ code, name, nameEn }) => [code, { zh: name, en: nameEn }]),
   );

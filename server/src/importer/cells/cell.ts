@@ -1,22 +1,24 @@
 /** What every kind of cell has in common. */
 import { stripVTControlCharacters } from "node:util";
 import type { Wording } from "@hotel-invest/common";
+import type { UnknownWord } from "@hotel-invest/common/market";
 
 /** Why a cell or row can't be taken. Returned, not thrown: a file may hold millions. */
 export class Fault {
   readonly cause: Wording;
 
-  /** `field` is the one to blame, when the fault lies between cells. */
+  /** `field` is the one to blame. With a `question`, the operator can say what the cell means. */
   constructor(
     en: string,
     zh: string,
     readonly field?: string,
+    readonly question?: Pick<UnknownWord, "choices"> & Partial<UnknownWord>,
   ) {
     this.cause = { en, zh };
   }
 
-  blaming(field: string): Fault {
-    return new Fault(this.cause.en, this.cause.zh, field);
+  blaming(field?: string, question = this.question): Fault {
+    return new Fault(this.cause.en, this.cause.zh, field, question);
   }
 }
 
@@ -111,7 +113,8 @@ export function choice<Value extends string>(spellings: Record<Value, string>): 
       [value, ...spellings[value].split(" ")].map((word) => [wordKey(word), value] as const),
     ),
   );
-  const chinese = values.map((value) => spellings[value].split(" ")[0]).join("、");
-  const unknown = new Fault(`is not one of ${values.join(", ")}`, `应为${chinese}之一`);
+  const choices = values.map((en) => ({ en, zh: spellings[en].split(" ")[0] }));
+  const [en, zh] = [values.join(", "), choices.map(({ zh }) => zh).join("、")];
+  const unknown = new Fault(`is not one of ${en}`, `应为${zh}之一`, undefined, { choices });
   return (cell) => byKey.get(wordKey(cell)) ?? unknown;
 }

@@ -8,7 +8,7 @@ const exactly = count(5_000_000);
 
 const BANDS = SIZE_BANDS.join(", ");
 const SPANS_BANDS = new Fault(
-  `spans several size bands (${BANDS}), so large firms would be miscounted; give a head count such as 参保人数, empty the cell, or leave the column out with --column staff=`,
+  `spans several size bands (${BANDS}), so large firms would be miscounted; give a head count such as 参保人数, empty the cell, or leave the column out`,
   `跨越多个规模档（${BANDS}），会使大型企业的统计出错；请改填具体人数（如参保人数）、清空该格，或不导入此列`,
 );
 

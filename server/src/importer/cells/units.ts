@@ -61,3 +61,23 @@ export const largeUnitsIn = (text: string): { said: string; name: string }[] =>
     said: said.replace(":", "："),
     name: (stated ?? bare ?? "").replace(/^平米?$/, "平方米"),
   }));
+
+export type VatNote = "included" | "excluded";
+
+/** China's general rate on lodging. */
+export const ROOM_VAT = 0.06;
+
+const WITHOUT_VAT =
+  /[不未]含(?:增值)?税|[未除]税|\b(?:ex(?:cl(?:uding)?)?\.?|net of)[ -](?:vat|tax)/i;
+const VAT_NOTE = new RegExp(
+  `${WITHOUT_VAT.source}|含(?:增值)?税|\\bincl(?:uding)?\\.? (?:vat|tax)`,
+  "i",
+);
+
+export function vatNoteIn(text: string): VatNote | undefined {
+  if (WITHOUT_VAT.test(text)) return "excluded";
+  return VAT_NOTE.test(text) ? "included" : undefined;
+}
+
+export const withoutVatNote = (text: string): string =>
+  text.replace(VAT_NOTE, "").replace("()", "");

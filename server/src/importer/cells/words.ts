@@ -76,22 +76,35 @@ export const guestDimension = choice<GuestDimension>({
   repeat: "回头客 复购 新老客",
 });
 
+const PLATFORMS = {
+  携程: "携程网 携程旅行 携程旅行网 ctrip",
+  美团: "美团网 美团酒店 meituan",
+  飞猪: "飞猪旅行 fliggy",
+  去哪儿: "去哪儿网 去哪儿旅行 去哪 qunar",
+  同程: "同程网 同程旅行 同程旅游 同程艺龙",
+  艺龙: "艺龙网 艺龙旅行 elong",
+  抖音: "抖音团购 douyin",
+  booking: "booking.com 缤客",
+  agoda: "agoda.com 安可达",
+};
+export const platform = choice(PLATFORMS);
+
 const OTHER_WORDS = "其他 其它 others";
 
 export const GUEST_VALUE_READERS: {
   [Dim in keyof typeof GUEST_VALUES]: CellReader<(typeof GUEST_VALUES)[Dim][number]>;
 } = {
   purpose: choice({
-    business: "商务 商旅 差旅 出差 商务出差 会议 会展",
-    leisure: "休闲 旅游 度假 休闲旅游 探亲 亲子",
+    business: "商务 商旅 差旅 出差 商务出差 公务 公差 会议 会展 培训",
+    leisure: "休闲 旅游 度假 休闲旅游 观光 旅游观光 探亲访友 探亲 亲子",
     other: OTHER_WORDS,
   }),
   channel: choice({
-    ota: "OTA 携程 美团 飞猪 去哪儿 同程 艺龙 抖音 ctrip booking agoda",
-    corporate: "协议 协议客 协议单位 协议客户 企业 negotiated",
-    member: "会员 官网 小程序 members",
-    direct: "散客 上门 上门散客 前台 直销 电话 walk-in",
-    group: "团队 旅行社 会议团 groups",
+    ota: `OTA ${Object.entries(PLATFORMS).flat().join(" ")}`,
+    corporate: "协议 协议客 协议单位 协议客户 协议公司 公司协议 企业客户 企业 negotiated",
+    member: "会员 官网 小程序 微信小程序 微信 公众号 app 官方app members",
+    direct: "散客 上门 上门散客 前台散客 上门客 前台 直销 电话 walk-in",
+    group: "团队 旅行团 旅游团 旅行社 会议团 groups",
     other: OTHER_WORDS,
   }),
   age: choice({

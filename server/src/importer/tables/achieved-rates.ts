@@ -17,7 +17,7 @@ export function achievedRateCheck(field: string): Check {
     sql`abs(${price}::bigint * ${nights} - revenue) < 100::bigint * ${nights}`;
   return {
     fault: new Fault(
-      `looks like the achieved rate, which is confidential: this file's prices, or this hotel's, often equal room revenue ÷ nights sold. Prices are shown to users, so give public ones, or leave the column out with --column ${column}=`,
+      `looks like the achieved rate, which is confidential: this file's prices, or this hotel's, often equal room revenue ÷ nights sold. Prices are shown to users, so give public ones, or leave the column out`,
       "疑似平均房价（保密数据）：该文件或该酒店的价格多处等于客房收入 ÷ 已售间夜。价格会向用户公开，请填写公开的挂牌价，或不导入该列",
       field,
     ),

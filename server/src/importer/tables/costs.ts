@@ -1,8 +1,8 @@
 import { amount } from "../cells/numbers.ts";
 import { optional, required } from "../fields.ts";
 import { costFault } from "./figure-faults.ts";
-import { rowsOfHotels } from "./hotel-identity.ts";
-import { hotelId, month } from "./hotel-period.ts";
+import { rowsOfHotels } from "./hotel-matching.ts";
+import { HOTEL_FIELDS, HOTEL_FORMS, month } from "./hotel-period.ts";
 import { tableSpec } from "./table-spec.ts";
 
 const costFields = {
@@ -17,7 +17,7 @@ const costFields = {
 
 export const costsSpec = tableSpec({
   fields: {
-    hotelId,
+    ...HOTEL_FIELDS,
     month,
     revenue: required(
       "revenue 营业收入 营收 总收入 总营收 收入 营业额 total_revenue",
@@ -26,8 +26,8 @@ export const costsSpec = tableSpec({
     ),
     ...costFields,
   },
-  needsOneOf: Object.keys(costFields).map((key) => [key]),
+  needs: [HOTEL_FORMS, Object.keys(costFields).map((key) => [key])],
   period: "month",
-  rowMaker: async (context) => rowsOfHotels(context, (values) => costFault(values) ?? values),
+  rowMaker: async (context) => rowsOfHotels(context, (values) => [costFault(values) ?? values]),
   collapses: [{ by: ["hotel_id", "month"], strict: true }],
 });

@@ -3,6 +3,7 @@ import { OVERSEAS } from "@hotel-invest/common/market";
 import type { City, Geography } from "../../geo/geography.ts";
 import { shortName } from "../../geo/names.ts";
 import { wordKey } from "../cells/cell.ts";
+import { platform } from "../cells/words.ts";
 
 /** The names of each value that has parts. Any other word that is read as the value is a part. */
 const OWN_NAMES: Record<string, string[] | undefined> = {
@@ -18,7 +19,7 @@ const OWN_NAMES: Record<string, string[] | undefined> = {
 /** A county counts for its city, and is known only by a Chinese name or a code. */
 function namesCity(spelling: string, { code, name }: City): boolean {
   if (/^\d/.test(spelling)) return spelling.startsWith(code);
-  const names = [name, shortName(name), `${shortName(name)}州`];
+  const names = [name, shortName(name), `${shortName(name)}州`, "本市", "本地"];
   return /^[a-z]/.test(spelling) || names.some((own) => spelling.endsWith(own));
 }
 
@@ -28,7 +29,8 @@ export function spellingOf(
   geography: Geography,
 ): { spelling: string; isPart: boolean } {
   // Platforms add up across imports, so each must have one spelling.
-  const spelling = wordKey(cell).replace(/^ctrip$/, "携程");
+  const known = platform(cell, 0);
+  const spelling = typeof known === "string" ? known : wordKey(cell);
   const city = geography.city(value);
   if (city) return { spelling, isPart: !namesCity(spelling, city) };
   const ownNames = OWN_NAMES[value];

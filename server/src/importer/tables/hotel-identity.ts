@@ -1,4 +1,4 @@
-/** Which hotel a row is about. */
+/** Whether a row of `hotels` is a stored hotel or a new one. */
 import type { Point } from "@hotel-invest/common";
 import { sql, type SQL } from "drizzle-orm";
 import { hotels, storedNameKey } from "../../market/market.table.ts";
@@ -7,7 +7,7 @@ import { hotelIds } from "../../market/store/imports.table.ts";
 import { Fault } from "../cells/cell.ts";
 import { type Known, nameKey, NearbyIndex, SAME_SPOT_KM } from "./matching.ts";
 import { lookUpIn } from "./stored-rows.ts";
-import type { ImportContext, StagedRow } from "./table-spec.ts";
+import type { ImportContext } from "./table-spec.ts";
 
 const SAME_NAME_AND_ID_KM = 5;
 
@@ -26,8 +26,8 @@ const mostlyIn = (name: string, other: string): boolean =>
   [...name].filter((character) => other.includes(character)).length > name.length / 2;
 
 /** A row for each id that a source has for a hotel. The limit keeps the join from scanning hotels. */
-const hotelsBySourceId = ({ stored }: ImportContext): SQL => sql`
-  select given.source_id as key, given.source, id, name, lat, lng, city_code as city
+export const hotelsBySourceId = ({ stored }: ImportContext): SQL => sql`
+  select given.source_id as key, given.source, id, name, address, lat, lng, city_code as city
   from ${hotelIds} given,
     lateral (select * from ${stored(hotels)} hotel where id = hotel_id limit 1) hotel`;
 
@@ -91,64 +91,4 @@ export async function hotelMatcher(context: ImportContext): Promise<HotelMatcher
   }
 
   return { lookUp, idOf };
-}
-
-interface Found {
-  hotelId: number;
-  city: string;
-}
-
-const UNKNOWN_ID = new Fault(
-  "is not the id of any imported hotel; import the hotels first, with their id column",
-  "没有这个 ID 的酒店，请先导入带 ID 列的酒店表",
-  "hotelId",
-);
-
-function ambiguousId(sources: string[]): Fault {
-  const names = [...new Set(sources)].sort();
-  const [en, zh] =
-    names.length > 1
-      ? [
-          `choose with --source, one of: ${names.join(", ")}`,
-          `请在“数据来源”中填写：${names.join("、")}之一`,
-        ]
-      : [`the source ${names[0]} gave it to each`, `来源“${names[0]}”中此 ID 不唯一`];
-  return new Fault(`fits more than one hotel; ${en}`, `对应多家酒店，${zh}`, "hotelId");
-}
-
-type Owner = Found & { source: string };
-
-const areOne = (owners: Owner[]): boolean =>
-  owners.length > 0 && owners.every(({ hotelId }) => hotelId === owners[0].hotelId);
-
-function theOneMeant(owners: Owner[] | undefined, source?: string): Found | Fault {
-  if (!owners) return UNKNOWN_ID;
-  const fitting = areOne(owners) ? owners : owners.filter((owner) => owner.source === source);
-  if (!areOne(fitting)) return ambiguousId(owners.map((owner) => owner.source));
-  return { hotelId: fitting[0].hotelId, city: fitting[0].city };
-}
-
-/** Makes the rows of a table that names its hotels by `hotel_id`, of values that `check` has passed. */
-export function rowsOfHotels<Values extends { hotelId: string }>(
-  context: ImportContext,
-  check: (values: Values) => object | Fault = (values) => values,
-): (batch: Values[]) => Promise<(StagedRow | Fault)[]> {
-  const bySourceId = new Map<string, Owner[]>();
-  const lookUpIds = lookUpIn<{ id: number; city: string; source: string }>(
-    context.db,
-    hotelsBySourceId(context),
-    ({ key, id, city, source }) => {
-      const owner = { hotelId: id, city, source };
-      if (!bySourceId.get(key)?.push(owner)) bySourceId.set(key, [owner]);
-    },
-  );
-  return async (batch) => {
-    await lookUpIds(batch.map(({ hotelId }) => hotelId));
-    return batch.map((values) => {
-      const row = check(values);
-      if (row instanceof Fault) return row;
-      const hotel = theOneMeant(bySourceId.get(values.hotelId), context.source);
-      return hotel instanceof Fault ? hotel : Object.assign(row, hotel);
-    });
-  };
 }

@@ -9,11 +9,14 @@ import { achievedRateCheck } from "./achieved-rates.ts";
 import { noteSplitBlocks } from "./block-notes.ts";
 import { DAY_CHECKS } from "./day-figures.ts";
 import { monthFault } from "./figure-faults.ts";
-import { rowsOfHotels } from "./hotel-identity.ts";
-import { hotelId, month, nights } from "./hotel-period.ts";
+import { rowsOfHotels } from "./hotel-matching.ts";
+import { HOTEL_FIELDS, HOTEL_FORMS, month, nights } from "./hotel-period.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
+
+const PRICES = ["listPrice", "weekendPrice", "holidayPrice"];
+const STANDS_ALONE = [...PRICES, "newReviews", "available", "hourlySold"];
 
 /** In a PMS export, these head the achieved rate. */
 const RATE_HEADERS = ["房价", "rate"].map(wordKey);
@@ -47,7 +50,7 @@ async function prepareLatestPrices(context: ImportContext): Promise<void> {
 
 export const hotelMonthsSpec = tableSpec({
   fields: {
-    hotelId,
+    ...HOTEL_FIELDS,
     month,
     listPrice: {
       ...LIST_PRICE,
@@ -65,7 +68,7 @@ export const hotelMonthsSpec = tableSpec({
       "42",
     ),
     sold: optional(
-      "sold 已售间夜 售出间夜 出租间夜 间夜数 间夜量 已售间夜数 已售房晚 rooms_sold nights_sold",
+      "sold 已售间夜 售出间夜 出租间夜 间夜数 间夜量 已售间夜数 已售房晚 出租房晚 售出房晚 出租间夜数 rooms_sold nights_sold",
       nights,
       "2600",
     ),
@@ -81,21 +84,13 @@ export const hotelMonthsSpec = tableSpec({
     ),
     hourlySold: optional("hourly_sold 钟点房间数 钟点房 钟点房数 钟点房间夜", nights, "60"),
   },
-  needsOneOf: [
-    ["listPrice"],
-    ["sold", "roomRevenue"],
-    ["weekendPrice"],
-    ["holidayPrice"],
-    ["newReviews"],
-    ["available"],
-    ["hourlySold"],
-  ],
+  needs: [HOTEL_FORMS, [["sold", "roomRevenue"], ...STANDS_ALONE.map((key) => [key])]],
   advice: {
-    en: "hotel_id is the id that a hotels file gave. list_price is shown to users, so never give an achieved rate (ADR) for it: give sold with room_revenue, which stay confidential.",
-    zh: "酒店 ID 是酒店表中的 ID。挂牌价会向用户公开，请勿填入平均房价（ADR）；经营数据请用保密的“已售间夜”和“客房收入”。",
+    en: "The list price is shown to users, so never give an achieved rate (ADR) for it: give nights sold with room revenue, which stay confidential.",
+    zh: "挂牌价会向用户公开，请勿填入平均房价（ADR）；经营数据请用保密的“已售间夜”和“客房收入”。",
   },
   period: "month",
-  rowMaker: async (context) => rowsOfHotels(context, (values) => monthFault(values) ?? values),
+  rowMaker: async (context) => rowsOfHotels(context, (values) => [monthFault(values) ?? values]),
   collapses: [
     {
       by: ["hotel_id", "month"],

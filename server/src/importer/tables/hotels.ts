@@ -110,7 +110,7 @@ async function noteLackOfPrices({ db, stored, notes }: ImportContext): Promise<v
   );
   if (priced.length > 0) return;
   notes.push({
-    en: "None of these hotels has a price, and without prices a report gives no rent. If the file has one, import it again with --column list_price=HEADER.",
+    en: "None of these hotels has a price, and without prices a report gives no rent. If the file has one, import it again with that column chosen as the list price.",
     zh: "这些酒店都没有价格，报告将无法测算租金。若文件中有价格列，请指定为“挂牌价”后再次导入。",
   });
 }
@@ -146,7 +146,7 @@ async function prepareHotels(context: ImportContext): Promise<void> {
 
 export const hotelsSpec = tableSpec({
   fields,
-  needsOneOf: POSITION_FORMS,
+  needs: [POSITION_FORMS],
   async rowMaker(context) {
     const matcher = await hotelMatcher(context);
     return async (batch, file) => {

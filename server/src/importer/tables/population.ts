@@ -87,7 +87,7 @@ export const populationSpec = tableSpec({
     incomeMiddle: optional("income_middle 中等收入 中收入 中等收入人口", headCount, "11000"),
     incomeHigh: optional("income_high 高收入 高收入人口", headCount, "5000"),
   },
-  needsOneOf: [...POSITION_FORMS, ["districtCode"]],
+  needs: [[...POSITION_FORMS, ["districtCode"]]],
   period: "year",
   async rowMaker(context) {
     const { lookUpCities, idOf } = await areaMatcher(context);

@@ -32,6 +32,7 @@ export function lookUpIn<Row>(
   db: Database,
   query: SQL,
   visit: (row: Row & { key: string }) => void,
+  keyType = "text",
 ): LookUp {
   const asked = new Set<string>();
   return async (keys) => {
@@ -39,7 +40,7 @@ export function lookUpIn<Row>(
     if (fresh.length === 0) return;
     const rows = await queryRows<Row & { key: string }>(
       db,
-      sql`select * from (${query}) stored where key = any(${arrayOf(fresh, "text")})`,
+      sql`select * from (${query}) stored where key = any(${arrayOf(fresh, keyType)})`,
     );
     rows.forEach(visit);
   };

@@ -68,7 +68,7 @@ export const placesSpec = tableSpec({
     size: optional("size 规模", size, "800"),
     planned: optional("planned 规划中 是否规划 规划", flag, "否"),
   },
-  needsOneOf: POSITION_FORMS,
+  needs: [POSITION_FORMS],
   rowMaker: (context) => pointMaker(context, places, { approximate: false }),
   collapses: [{ by: ["id"] }],
 });
@@ -89,7 +89,7 @@ export const companiesSpec = tableSpec({
     ),
     gone: optional("status 登记状态 经营状态 企业状态", isDissolved),
   },
-  needsOneOf: POSITION_FORMS,
+  needs: [POSITION_FORMS],
   rowMaker: (context) => pointMaker(context, companies),
   // A firm may be registered again under its old name.
   collapses: [{ by: ["id"], combine: { gone: sql`bool_and(gone is true)` } }],

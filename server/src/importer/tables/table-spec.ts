@@ -11,6 +11,7 @@ import type { Workspace } from "../../market/store/changes.ts";
 import type { Journal } from "../../market/store/journal.ts";
 import type { Fault } from "../cells/cell.ts";
 import type { Fields, ValuesOf } from "../fields.ts";
+import type { Meanings } from "../meanings.ts";
 
 export interface ImportContext extends Workspace {
   geography: Geography;
@@ -18,6 +19,7 @@ export interface ImportContext extends Workspace {
   asOf: Month;
   /** As the operator gave it. */
   source?: string;
+  meanings: Meanings;
   /** For the summary. */
   notes: Wording[];
 }
@@ -49,8 +51,10 @@ export interface Check {
 
 export interface TableSpec<Declared extends Fields = Fields> {
   fields: Declared;
-  /** Besides the required fields: the file must have every field of one of these sets. */
-  needsOneOf?: string[][];
+  /** The fields of a file that is laid out another way, if this one is. */
+  fieldsFor?(header: string[], named?: Record<string, string>): Fields | undefined;
+  /** Besides the required fields. Each entry lists sets of fields, and the file needs one whole. */
+  needs?: string[][][];
   /** For someone whose file lacks a column, where a guess would do harm. */
   advice?: Wording;
   /** The column that says what time a row is about. */
@@ -67,11 +71,11 @@ export interface TableSpec<Declared extends Fields = Fields> {
   finish?(tx: Database, journal: Journal): Promise<void>;
 }
 
-/** Gives a row or a fault for each of a batch, having looked up the stored rows that it may repeat. */
+/** Gives rows or a fault for each of a batch, having looked up the stored rows that it may repeat. */
 export type RowMaker<Declared extends Fields> = (
   batch: ValuesOf<Declared>[],
   file: FileContext,
-) => Promise<(StagedRow | Fault)[]>;
+) => Promise<(StagedRow | StagedRow[] | Fault)[]>;
 
 /** Checks a spec against its own fields, then forgets them, so that all specs have one type. */
 export const tableSpec = <Declared extends Fields>(spec: TableSpec<Declared>): TableSpec =>

@@ -54,3 +54,17 @@ export const hotelSightings = pgTable("hotel_sightings", {
   hotelId: integer().primaryKey(),
   month: month().notNull(),
 });
+
+/** The latest month for which a registry gave each firm's status, so that older ones can't undo it. */
+export const companyStatuses = pgTable("company_statuses", {
+  name: text().primaryKey(),
+  month: month().notNull(),
+  dissolved: boolean().notNull(),
+});
+
+/** What the operator said that an unknown word means. `list` is what it is one of, such as `channel`. */
+export const wordMeanings = pgTable(
+  "word_meanings",
+  { list: text().notNull(), word: text().notNull(), meaning: text().notNull() },
+  (table) => [primaryKey({ columns: [table.list, table.word] })],
+);

@@ -11,12 +11,26 @@ import {
   reportedPeriods,
 } from "../blocks.table.ts";
 import { cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
-import { hotelIds, hotelSightings, importJournal, imports } from "./imports.table.ts";
+import {
+  companyStatuses,
+  hotelIds,
+  hotelSightings,
+  importJournal,
+  imports,
+  wordMeanings,
+} from "./imports.table.ts";
 import { isEmbedded } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
 import { MARKET_DATA } from "./rows.ts";
 
-export const JOURNALLED_TABLES = [...Object.values(MARKET_DATA), blocks, hotelIds, hotelSightings];
+export const JOURNALLED_TABLES = [
+  ...Object.values(MARKET_DATA),
+  blocks,
+  hotelIds,
+  hotelSightings,
+  companyStatuses,
+  wordMeanings,
+];
 /** What users have seen can't be taken back, so an undo works these out again. */
 const RELEASE_TABLES = [blockMembers, blockMonths, blockGuests, blockCosts, reportedPeriods];
 
