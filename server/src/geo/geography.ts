@@ -45,6 +45,8 @@ export interface Geography {
   locateAlong(lat: number): (lng: number) => Location | null;
   /** Every city that may have a point in `bounds`. */
   citiesTouching(bounds: Bounds): City[];
+  /** As if there were no other city. */
+  only(city: City): Geography;
   /** The land that a map of `bounds` shows, in pieces of `level` or smaller. */
   outlines(bounds: Bounds, level: OutlineLevel): Shape[];
 }

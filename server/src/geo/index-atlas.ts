@@ -161,6 +161,8 @@ export function indexAtlas(atlas: Atlas): Geography {
         return holders.length > 0 ? mostExact(holders).location : null;
       };
     },
+    only: (city) =>
+      indexAtlas({ ...atlas, cities: atlas.cities.filter(({ code }) => code === city.code) }),
     outlines(bounds, level) {
       const mainland = {
         province: () => atlas.roughShapes(),

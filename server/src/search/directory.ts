@@ -94,7 +94,7 @@ async function fill(directory: Directory, db: Database, cityCodes: string[]): Pr
 const latest = new WeakMap<Database, Directory>();
 
 /** After an import, only the cities that it changed are read again. */
-export const directoryOf = rememberFor(async (view: MarketView, db: Database) => {
+export const directoryOf = rememberFor(async (view: Pick<MarketView, "cities">, db: Database) => {
   const directory: Directory = new Map();
   const changed: string[] = [];
   for (const { cityCode, version } of view.cities.values()) {

@@ -30,6 +30,8 @@ export const NOTICES = {
   },
 } satisfies Record<string, Wording>;
 
+type Searched = Pick<MarketView, "geography" | "cities">;
+
 export interface Found {
   /** Best first; none if nothing fits. */
   matches: RankedMatch[];
@@ -37,6 +39,8 @@ export interface Found {
 }
 
 const ORDER = { province: 0, city: 0, district: 1, place: 2, town: 3, hotel: 4 };
+
+export const isExact = ({ rank }: RankedMatch): boolean => rank <= ORDER.hotel;
 
 const AFTER_EVERY_FIT = 30;
 
@@ -62,7 +66,7 @@ function fallbacks(sources: Sources, readings: Reading[], likelyCity: Area | nul
 
 /** Of equal names, the one in the bigger market is the likelier. */
 const pullOf =
-  (view: MarketView, likelyCity: Area | null) =>
+  (view: Searched, likelyCity: Area | null) =>
   (city: City): number =>
     city === likelyCity?.city
       ? Number.MAX_SAFE_INTEGER
@@ -81,7 +85,7 @@ function best(candidates: Candidate[], pull: (city: City) => number): Candidate[
 
 async function matchesInWords(
   db: Database,
-  view: MarketView,
+  view: Searched,
   { address, cityCode, near }: GeocodeRequest,
 ): Promise<RankedMatch[]> {
   const { geography } = view;
@@ -112,7 +116,7 @@ async function matchesInWords(
 
 export async function searchPlaces(
   db: Database,
-  view: MarketView,
+  view: Searched,
   request: GeocodeRequest,
 ): Promise<Found> {
   const notCovered: Found = { matches: [], notice: "area_not_covered" };
@@ -125,7 +129,7 @@ export async function searchPlaces(
   const [first] = matches;
   const isPrecise = first !== undefined && !isRoughMatch(first);
   // 香港广场 is a building in Shanghai, but 香港 doesn't mean 香港路.
-  const isNamesake = isPrecise && (first.rank <= ORDER.hotel || first.kind === "hotel");
+  const isNamesake = isPrecise && (isExact(first) || first.kind === "hotel");
   if (!isNamesake && namesUncoveredArea(request.address)) return notCovered;
   return !isPrecise && request.address.match(LINK)
     ? { matches, notice: "short_link" }

@@ -1,7 +1,8 @@
 import { distanceKm, type Point } from "@hotel-invest/common";
 import { geocodeRequestSchema, MAX_ADDRESS_LENGTH } from "@hotel-invest/common/geo";
 import type { Database } from "../../db/database.ts";
-import { NOTICES, searchPlaces } from "../../search/search-places.ts";
+import { searchOnce } from "../../search/search-once.ts";
+import { NOTICES } from "../../search/search-places.ts";
 import type { MarketView } from "../../market/market.ts";
 import { Refusal } from "../../refusal.ts";
 import { sumBy } from "../../statistics.ts";
@@ -16,7 +17,7 @@ function mostCentral<Match extends Point>(matches: Match[]): Match {
 export async function findAddress(db: Database, view: MarketView, address: string): Promise<Point> {
   const request = geocodeRequestSchema.safeParse({ address });
   if (!request.success) throw new Refusal(`An address has 1 to ${MAX_ADDRESS_LENGTH} characters.`);
-  const { matches, notice } = await searchPlaces(db, view, request.data);
+  const { matches, notice } = await searchOnce(db, view, request.data.address);
   if (notice) throw new Refusal(NOTICES[notice].en);
   const [first] = matches;
   if (!first)
