@@ -90,6 +90,7 @@ export type AppEndpoint =
   | "DELETE /site-reports/:id"
   | "GET /site-reports/:id"
   | "PATCH /site-reports/:id"
+  | "POST /site-reports/:id/copies"
   | "POST /uploads";
 
 /** Any plain string could hold a slash, and would let `/a/ID/typo` pass for `/a/:id`. */

@@ -59,6 +59,9 @@ export const reportRequestSchema = z
   });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 
+export const reportCopySchema = z.object({ name: reportNameSchema.optional(), plan: planSchema });
+export type ReportCopy = z.infer<typeof reportCopySchema>;
+
 /** All of a report that can change. Its figures never do. */
 const notesSchema = z.object({
   name: reportNameSchema.nullable(),

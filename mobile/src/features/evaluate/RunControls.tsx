@@ -1,14 +1,13 @@
 import { isSameScope, type ReportRequest } from "@hotel-invest/common/report";
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Button, Notice, Text } from "@/components/ui";
 import { useEntitlements } from "@/features/membership/entitlements.api";
 import { useSavedReports } from "@/features/reports/library/useReports";
-import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { useStrings } from "@/i18n";
 import { useOnline, useSignedIn } from "@/redux/hooks";
-import { ROUTES } from "@/services/routes";
 import { evaluateStrings } from "./evaluate.strings";
+import { OwnedReportButton } from "./OwnedReportButton";
 import { useRunReport } from "./useRunReport";
 
 interface RunControlsProps {
@@ -44,11 +43,10 @@ export function RunControls({
   onLeave,
 }: RunControlsProps): ReactElement {
   const strings = useStrings(evaluateStrings);
-  const language = useLanguage();
   const online = useOnline();
   const { run, running, failure } = useRunReport(request, onLeave);
   const { reports } = useSavedReports();
-  const owned = request && reports.find((report) => isSameScope(report, request));
+  const owned = reports.filter((report) => request && isSameScope(report, request));
   return (
     <View className="gap-2">
       {failure && (
@@ -59,22 +57,12 @@ export function RunControls({
           }
         />
       )}
-      {owned && (
-        <Button
-          size="small"
-          icon="document-text-outline"
-          label={strings.owned(formatDate(owned.createdAt, language, "date"))}
-          onPress={() => {
-            onLeave?.();
-            router.push(ROUTES.report(owned.id));
-          }}
-        />
-      )}
+      {request && owned.length > 0 && <OwnedReportButton {...{ owned, request, onLeave }} />}
       <View className="flex-row gap-2">
         {beside}
         <Button
           label={label}
-          variant={owned ? "secondary" : "primary"}
+          variant={owned.length > 0 ? "secondary" : "primary"}
           className="flex-1"
           loading={running}
           disabled={!request || disabled || !online}

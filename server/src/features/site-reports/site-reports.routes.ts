@@ -3,6 +3,7 @@ import {
   coverageQuerySchema,
   coverageSchema,
   reportChangesSchema,
+  reportCopySchema,
   reportRequestSchema,
   reportSummarySchema,
   siteReportSchema,
@@ -10,6 +11,7 @@ import {
 import { newerDataSchema } from "@hotel-invest/common/rerun";
 import { route } from "../../http/route.ts";
 import { idempotencyHeadersSchema } from "../credits/idempotency.service.ts";
+import { copyReport } from "./copies.service.ts";
 import { checkCoverage } from "./coverage.service.ts";
 import { newerDataFor } from "./newer-data.service.ts";
 import { buyReport } from "./purchase.service.ts";
@@ -80,6 +82,20 @@ export const siteReportRoutes = [
       reply: reportSummarySchema,
     },
     ({ user, params, body }, { db }) => changeReport(db, user.id, params.id, body),
+  ),
+  route(
+    {
+      ...oneReport,
+      method: "post",
+      path: "/site-reports/:id/copies",
+      summary: "Copy a report's figures and survey under another plan. Free",
+      body: reportCopySchema,
+      reply: idParamsSchema,
+      status: 201,
+    },
+    async ({ user, params, body }, { db }) => ({
+      id: await copyReport(db, user.id, params.id, body),
+    }),
   ),
   route(
     { ...oneReport, method: "delete", summary: "Delete a report" },

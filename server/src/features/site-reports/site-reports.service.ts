@@ -20,7 +20,7 @@ type SummaryRow = Pick<typeof siteReports.$inferSelect, keyof typeof summaryColu
 
 const toSummary = ({ head, ...row }: SummaryRow): ReportSummary => ({ ...row, ...head });
 
-const ownReport = (userId: string, id: string): SQL | undefined =>
+export const ownReport = (userId: string, id: string): SQL | undefined =>
   and(eq(siteReports.id, id), eq(siteReports.userId, userId));
 
 /** The frozen figures, with all that its owner has changed since. */

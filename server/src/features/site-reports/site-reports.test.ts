@@ -187,3 +187,18 @@ describe("kept reports", () => {
     expect((await user.get(`/site-reports/${earlier.id}`)).body).toEqual(earlier);
   });
 });
+
+test("a copy has the same figures under its own plan, is free, and is made once", async () => {
+  const [user, stranger] = [await server.signUp({ credits: 2 }), await server.signUp()];
+  const { body: first } = await user.post("/site-reports", { ...circle, plan: { rooms: 80 } });
+  const wanted = { name: "Next door", plan: { takeover: true, rooms: 60 } };
+  const copyAs = (client) => client.post(`/site-reports/${first.id}/copies`, wanted);
+  const { id } = (await copyAs(user)).body;
+
+  expect((await copyAs(user)).body).toEqual({ id });
+  expect((await copyAs(stranger)).status).toBe(404);
+  expect((await user.get(`/site-reports/${first.id}`)).body).toEqual(first);
+  expect(await creditsOf(user)).toBe(1);
+  await user.delete(`/site-reports/${first.id}`);
+  expect((await user.get(`/site-reports/${id}`)).body).toEqual({ ...first, ...wanted, id });
+});
