@@ -1,5 +1,6 @@
 import { appraise, type AppraisedReport } from "@hotel-invest/common/lease";
-import { hasTerms, reachOf, tierName, titleOf } from "@hotel-invest/common/report-text";
+import { withTerms } from "@hotel-invest/common/report";
+import { hasTerms, hotelName, reachAndDate, titleOf } from "@hotel-invest/common/report-text";
 import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -15,6 +16,7 @@ import {
   SignedInOnly,
   Text,
   Touchable,
+  type Option,
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
@@ -44,7 +46,7 @@ function ComparisonRow({ row: { title, cells, key } }: { row: Row }): ReactEleme
               <Amount
                 text={cell.value ?? "—"}
                 variant="heading"
-                tone={cell.leads ? "primary" : cell.value ? "default" : "muted"}
+                tone={cell.tone ?? (cell.leads ? "primary" : cell.value ? "default" : "muted")}
               />
               {cell.leads && (
                 <View accessible role="img" aria-label={leads}>
@@ -79,13 +81,24 @@ function ColumnHeads({
           <Text variant="label" numberOfLines={2} className="font-semibold">
             {titleOf(report, language)}
           </Text>
-          <Text variant="caption">{reachOf(report, language)}</Text>
-          {withTiers && <Text variant="caption">{tierName(appraisal.tier, language)}</Text>}
+          <Text variant="caption">{reachAndDate(report, language)}</Text>
+          {withTiers && <Text variant="caption">{hotelName(appraisal, language)}</Text>}
         </Touchable>
       ))}
     </View>
   );
 }
+
+/** Each site's own plan, the default one, or the plan of the site in that column. */
+type PlanChoice = "own" | "default" | number;
+
+/** What a hotel achieves belongs to its site, so it isn't carried to the others. */
+const OWN_TRADING = {
+  adrCents: null,
+  occupancy: null,
+  claimedAdrCents: null,
+  claimedOccupancy: null,
+};
 
 function Comparison({ sites }: { sites: AppraisedReport[] }): ReactElement {
   const [strings, language, { bottom }] = [
@@ -95,23 +108,33 @@ function Comparison({ sites }: { sites: AppraisedReport[] }): ReactElement {
   ];
   const [tier, setTier] = useState(sites[0].appraisal.tier);
   const planned = sites.map(({ report }) => hasTerms(report.plan));
-  const [ownPlans, setOwnPlans] = useState(planned.every(Boolean));
-  const compared = sites.map(({ report }) => ({
-    report,
-    appraisal: ownPlans
-      ? appraise(report, report.plan?.tier ?? tier, report.plan)
-      : appraise(report, tier),
-  }));
-  const plans = [
-    { value: false, label: strings.samePlan },
-    { value: true, label: strings.ownPlans },
+  const [choice, choose] = useState<PlanChoice>(planned.some(Boolean) ? "own" : "default");
+  const compared = sites.map((site) => {
+    if (choice === "own") return site;
+    if (choice === "default") return { ...site, appraisal: appraise(site.report, tier) };
+    const shared = sites[choice].appraisal;
+    return {
+      ...site,
+      appraisal: appraise(site.report, shared.tier, withTerms(shared.plan, OWN_TRADING)),
+    };
+  });
+  const plans: Option<PlanChoice>[] = [
+    { value: "own", label: strings.ownPlans },
+    { value: "default", label: strings.defaultPlan },
+    ...sites
+      .map(({ report }, value) => ({
+        value,
+        label: strings.planOf(value + 1, titleOf(report, language)),
+      }))
+      .filter(({ value }) => planned[value]),
   ];
   const header = (
     <View className="gap-2 px-4 pt-3">
       {planned.some(Boolean) && (
-        <Chips label={strings.plans} options={plans} value={ownPlans} onChange={setOwnPlans} />
+        <Chips label={strings.plans} options={plans} value={choice} onChange={choose} />
       )}
-      {!ownPlans && <TierSwitch value={tier} onChange={setTier} />}
+      {choice === "default" && <TierSwitch value={tier} onChange={setTier} />}
+      {typeof choice === "number" && <Text variant="caption">{strings.ownForecasts}</Text>}
       {new Set(sites.map(({ report }) => report.radiusKm)).size > 1 && (
         <Notice message={strings.unevenRadii} />
       )}
@@ -121,7 +144,7 @@ function Comparison({ sites }: { sites: AppraisedReport[] }): ReactElement {
   return (
     <Screen title={strings.title} sample={sites.some(({ report }) => report.sample)} scroll={false}>
       <View className="border-b border-border bg-muted px-4 py-2">
-        <ColumnHeads sites={compared} withTiers={ownPlans} />
+        <ColumnHeads sites={compared} withTiers={choice !== "default"} />
       </View>
       <FlashList
         data={comparisonRows(compared, language)}

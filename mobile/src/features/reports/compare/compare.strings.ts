@@ -4,7 +4,9 @@ export const compareStrings = defineStrings({
   en: {
     title: "Compare sites",
     plans: "Lease plan",
-    samePlan: "One plan for all",
+    defaultPlan: "The default plan for all",
+    planOf: (column: number, name: string) => `Plan ${column} (${name}) for all`,
+    ownForecasts: "Each site keeps its own forecast of ADR and occupancy.",
     ownPlans: "Each site’s own plan",
     legend: "A tick marks the site that leads.",
     unevenRadii: "The radii differ, so counts and totals can’t be compared.",
@@ -15,7 +17,9 @@ export const compareStrings = defineStrings({
   zh: {
     title: "选址对比",
     plans: "租赁方案",
-    samePlan: "统一按默认方案",
+    defaultPlan: "统一按默认方案",
+    planOf: (column, name) => `统一按方案 ${column}（${name}）`,
+    ownForecasts: "房价和出租率仍按各选址自己的预测。",
     ownPlans: "按各自的方案",
     legend: "打勾的为该项领先的选址。",
     unevenRadii: "范围不同，数量和总量不可直接比较。",

@@ -9,7 +9,13 @@ import {
   type IndicatorGroup,
   type IndicatorId,
 } from "@hotel-invest/common/report";
-import { readingText } from "@hotel-invest/common/report-text";
+import {
+  fundingFigures,
+  readingText,
+  verdictText,
+  type LabelledFigure,
+  type VerdictText,
+} from "@hotel-invest/common/report-text";
 
 export const MAX_COMPARED = 3;
 
@@ -17,6 +23,7 @@ interface Cell {
   value: string | null;
   note: string | null;
   leads: boolean;
+  tone?: VerdictText["tone"];
 }
 
 export type Row = { key: string; title: string; cells?: Cell[] };
@@ -106,7 +113,41 @@ function assumedCell(
   };
 }
 
-/** The key figures, then every group. A row that is blank for all is left out. */
+const VERDICT = { en: "Verdict", zh: "结论" };
+
+/** None until a site has a verdict. A lease and a takeover have different limits, and so rows. */
+function verdictRows(sites: AppraisedReport[], language: Language): Row[] {
+  if (sites.every(({ appraisal }) => appraisal.answer.verdict === "needs_terms")) return [];
+  const texts = sites.map(({ appraisal }) => verdictText(appraisal, language));
+  const verdicts = texts.map(({ title, tone, chance, basis, reason }) => ({
+    value: chance && title,
+    note: chance ? basis : reason,
+    leads: false,
+    tone,
+  }));
+  const figureRow = (key: string, figures: (LabelledFigure | null | undefined)[]): Row[] => {
+    const title = figures.find(Boolean)?.label;
+    const cells = figures.map((figure) => ({ value: null, note: null, ...figure, leads: false }));
+    return title ? [{ key, title, cells }] : [];
+  };
+  return [
+    { key: "verdict", title: VERDICT[language], cells: verdicts },
+    ...figureRow(
+      "chance",
+      texts.map(({ chance }) => chance),
+    ),
+    ...figureRow(
+      "price",
+      sites.map(({ appraisal }, at) => (appraisal.plan.takeover ? texts[at].limit : null)),
+    ),
+    ...figureRow(
+      "peak cash",
+      sites.map(({ appraisal }) => fundingFigures(appraisal, language).at(0)),
+    ),
+  ];
+}
+
+/** The verdicts, the key figures, then every group. A row that is blank for all is left out. */
 export function comparisonRows(sites: AppraisedReport[], language: Language): Row[] {
   const groups = [AT_A_GLANCE, ...INDICATOR_GROUPS].map(({ name, ids }) => {
     const told = ids.filter((id) =>
@@ -130,5 +171,5 @@ export function comparisonRows(sites: AppraisedReport[], language: Language): Ro
     cells: sites.map((site) => assumedCell(site, key, language)),
   }));
   if (afterRent > 0) rows.splice(afterRent, 0, ...assumed);
-  return rows;
+  return [...verdictRows(sites, language), ...rows];
 }

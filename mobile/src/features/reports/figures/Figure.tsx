@@ -2,7 +2,7 @@ import type { IndicatorId } from "@hotel-invest/common/report";
 import { blanksText, figureStrings, isBlank, readingText } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { cn, Text, Touchable } from "@/components/ui";
+import { cn, Text, Touchable, type Tone } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useExplain, useShownSite } from "./site-context";
 
@@ -13,7 +13,7 @@ const MONEY_PER_UNIT = /¥.*\//;
 interface AmountProps {
   text: string;
   variant: "answer" | "title" | "heading";
-  tone?: "default" | "primary" | "muted" | "warning";
+  tone?: "default" | Tone;
   testID?: string;
 }
 
