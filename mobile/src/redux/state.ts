@@ -1,6 +1,7 @@
 /** The app's own state, apart from the server data that RTK Query holds. */
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import { connectionSlice } from "./connection.slice";
+import { librarySlice } from "./library.slice";
 import { outboxSlice } from "./outbox.slice";
 import { receiptsSlice } from "./receipts.slice";
 import { sessionSlice } from "./session.slice";
@@ -14,7 +15,10 @@ export const storedReducers = {
   settings: settingsSlice.reducer,
   values: valuesSlice.reducer,
 };
-export const passingReducers = { connection: connectionSlice.reducer };
+export const passingReducers = {
+  connection: connectionSlice.reducer,
+  library: librarySlice.reducer,
+};
 
 type Reducers = typeof storedReducers & typeof passingReducers;
 export type AppState = { [Name in keyof Reducers]: ReturnType<Reducers[Name]> };

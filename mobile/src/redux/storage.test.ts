@@ -2,13 +2,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { selectOwnJobs } from "@/features/outbox/outbox.saga";
 import { sendJob } from "@/features/outbox/useOutbox";
 import * as files from "@/services/files";
-import { openDocuments } from "@/services/documents";
 import { offlineCache } from "@/services/offline-cache";
 import { launchApp, rememberSession } from "@/test/app";
 import { LISTING, signUp } from "@/test/backend";
 import { bytesOnDisk, disk } from "@/test/disk";
 import { network } from "@/test/network";
 import { api } from "./api";
+import { openDocuments } from "./documents";
 import { receiptHeld } from "./receipts.slice";
 import { signedIn, signedOut, tokenRefused } from "./session.slice";
 

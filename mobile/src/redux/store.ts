@@ -2,13 +2,14 @@ import { configureStore, type Store } from "@reduxjs/toolkit";
 import { persistStore } from "redux-persist";
 import createSagaMiddleware, { type Saga } from "redux-saga";
 import { watchConnection } from "@/services/connection";
-import { connectHttp } from "@/services/http";
 import { api, refetchAll } from "./api";
 import { connectionChanged, selectOnline } from "./connection.slice";
 import { followForeground } from "./foreground";
+import { connectHttp } from "./http-session";
 import { persistSlices } from "./persistence";
 import { sessionSaga } from "./session.saga";
 import { passingReducers, type AppState, type Persistence } from "./state";
+import { upgradeStorage } from "./upgrade-storage";
 
 export interface RunningStore {
   store: Store<AppState>;
@@ -42,6 +43,7 @@ export async function startStore(featureSagas: Saga[]): Promise<RunningStore> {
   await new Promise<void>((rehydrated) => {
     persistence.flush = persistStore(store, null, rehydrated).flush;
   });
+  await upgradeStorage(store, persistence);
   const stoppers = [
     connectHttp(store),
     followConnection(store),

@@ -1,4 +1,5 @@
 /** Writes that must not be lost. One that finds no room is owed: the user is told, and it is tried again. */
+import { Mutex } from "async-mutex";
 import { useSyncExternalStore } from "react";
 import { offlineCache } from "./offline-cache";
 
@@ -6,7 +7,7 @@ type Write = () => Promise<void>;
 
 /** By the name of what is written, so that a later write takes the place of an earlier one. */
 const owed = new Map<string, Write>();
-const turns = new Map<string, Promise<boolean>>();
+const disk = new Mutex();
 const listeners = new Set<() => void>();
 
 async function attempt(name: string, write: Write): Promise<boolean> {
@@ -20,21 +21,15 @@ async function attempt(name: string, write: Write): Promise<boolean> {
   return !owed.has(name);
 }
 
-function inTurn(name: string, task: () => Promise<boolean>): Promise<boolean> {
-  const turn = (turns.get(name) ?? Promise.resolve(true)).then(task);
-  turns.set(name, turn);
-  return turn;
-}
-
 /** Resolves to whether it is on disk. When the disk is full, cached lists make way for it. */
 export const writeDurably = (name: string, write: Write): Promise<boolean> =>
-  inTurn(name, () => attempt(name, write));
+  disk.runExclusive(() => attempt(name, write));
 
 export function retryOwedWrites(): void {
   for (const name of owed.keys()) {
-    void inTurn(name, async () => {
+    void disk.runExclusive(async () => {
       const write = owed.get(name);
-      return write ? attempt(name, write) : true;
+      if (write) await attempt(name, write);
     });
   }
 }

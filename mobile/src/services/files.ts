@@ -2,48 +2,52 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 
-export interface Shelf {
+export interface Folder {
   ownerId: string;
   collection: string;
 }
 
 const DRAFT = ".draft";
 
-const folderOf = ({ ownerId, collection }: Shelf): Directory =>
+const directoryOf = ({ ownerId, collection }: Folder): Directory =>
   new Directory(Paths.document, "users", ownerId, collection);
-const fileOf = (shelf: Shelf, name: string): File => new File(folderOf(shelf), name);
+const fileOf = (folder: Folder, name: string): File => new File(directoryOf(folder), name);
 
-export async function readDocument(shelf: Shelf, id: string): Promise<unknown> {
-  const file = fileOf(shelf, id);
+export async function readDocument(folder: Folder, id: string): Promise<unknown> {
+  const file = fileOf(folder, id);
   return file.exists ? JSON.parse(await file.text()) : undefined;
 }
 
-export async function writeDocument(shelf: Shelf, id: string, value: unknown): Promise<void> {
-  folderOf(shelf).create({ intermediates: true, idempotent: true });
+export async function writeDocument(folder: Folder, id: string, value: unknown): Promise<void> {
+  directoryOf(folder).create({ intermediates: true, idempotent: true });
   // Renamed into place, so that closing the app midway leaves no half of a file.
-  const draft = fileOf(shelf, id + DRAFT);
+  const draft = fileOf(folder, id + DRAFT);
   draft.write(JSON.stringify(value));
-  await draft.move(fileOf(shelf, id), { overwrite: true });
+  await draft.move(fileOf(folder, id), { overwrite: true });
 }
 
 export const readLocalFile = (uri: string): Promise<ArrayBuffer> => new File(uri).arrayBuffer();
 
-export async function keepCopy(shelf: Shelf, id: string, uri: string): Promise<void> {
-  folderOf(shelf).create({ intermediates: true, idempotent: true });
-  await new File(uri).copy(fileOf(shelf, id));
+export async function keepCopy(folder: Folder, id: string, uri: string): Promise<void> {
+  directoryOf(folder).create({ intermediates: true, idempotent: true });
+  await new File(uri).copy(fileOf(folder, id));
 }
 
-export const readCopy = (shelf: Shelf, id: string): Promise<ArrayBuffer> =>
-  fileOf(shelf, id).arrayBuffer();
+export const readCopy = (folder: Folder, id: string): Promise<ArrayBuffer> =>
+  fileOf(folder, id).arrayBuffer();
 
-export async function removeDocument(shelf: Shelf, id: string): Promise<void> {
-  const file = fileOf(shelf, id);
+/** A URI by which an image can show the copy. */
+export const uriOfCopy = async (folder: Folder, id: string): Promise<string> =>
+  fileOf(folder, id).uri;
+
+export async function removeDocument(folder: Folder, id: string): Promise<void> {
+  const file = fileOf(folder, id);
   if (file.exists) file.delete();
 }
 
-export async function documentIds(shelf: Shelf): Promise<string[]> {
-  const folder = folderOf(shelf);
-  const names = folder.exists ? folder.list().map(({ name }) => name) : [];
+export async function documentIds(folder: Folder): Promise<string[]> {
+  const directory = directoryOf(folder);
+  const names = directory.exists ? directory.list().map(({ name }) => name) : [];
   return names.filter((name) => !name.endsWith(DRAFT));
 }
 

@@ -1,29 +1,34 @@
 import { del, delMany, get, keys, set } from "idb-keyval";
-import type { Shelf } from "./files";
+import type { Folder } from "./files";
 
-const keyOf = ({ ownerId, collection }: Shelf, id = ""): string => `${ownerId}/${collection}/${id}`;
+const keyOf = ({ ownerId, collection }: Folder, id = ""): string =>
+  `${ownerId}/${collection}/${id}`;
 const keysUnder = async (prefix: string): Promise<string[]> =>
   (await keys<string>()).filter((key) => key.startsWith(prefix));
 
-export const readDocument = (shelf: Shelf, id: string): Promise<unknown> => get(keyOf(shelf, id));
+export const readDocument = (folder: Folder, id: string): Promise<unknown> =>
+  get(keyOf(folder, id));
 
-export const writeDocument = (shelf: Shelf, id: string, value: unknown): Promise<void> =>
-  set(keyOf(shelf, id), value);
+export const writeDocument = (folder: Folder, id: string, value: unknown): Promise<void> =>
+  set(keyOf(folder, id), value);
 
 export const readLocalFile = async (uri: string): Promise<ArrayBuffer> =>
   (await fetch(uri)).arrayBuffer();
 
-export async function keepCopy(shelf: Shelf, id: string, uri: string): Promise<void> {
-  await set(keyOf(shelf, id), await readLocalFile(uri));
+export async function keepCopy(folder: Folder, id: string, uri: string): Promise<void> {
+  await set(keyOf(folder, id), await readLocalFile(uri));
 }
 
-export const readCopy = (shelf: Shelf, id: string): Promise<ArrayBuffer | undefined> =>
-  get(keyOf(shelf, id));
+export const readCopy = (folder: Folder, id: string): Promise<ArrayBuffer | undefined> =>
+  get(keyOf(folder, id));
 
-export const removeDocument = (shelf: Shelf, id: string): Promise<void> => del(keyOf(shelf, id));
+export const uriOfCopy = async (folder: Folder, id: string): Promise<string> =>
+  URL.createObjectURL(new Blob([(await readCopy(folder, id)) ?? ""]));
 
-export async function documentIds(shelf: Shelf): Promise<string[]> {
-  const prefix = keyOf(shelf);
+export const removeDocument = (folder: Folder, id: string): Promise<void> => del(keyOf(folder, id));
+
+export async function documentIds(folder: Folder): Promise<string[]> {
+  const prefix = keyOf(folder);
   return (await keysUnder(prefix)).map((key) => key.slice(prefix.length));
 }
 

@@ -1,12 +1,8 @@
 /** Sign-in and Membership open over whichever screen asked, once, and return to it. */
 import { router, type Href } from "expo-router";
-import { useCallback, useEffect } from "react";
-import { useStore } from "react-redux";
-import { selectSignedIn } from "@/redux/session.slice";
-import type { AppState } from "@/redux/state";
 import { ROUTES } from "./routes";
 
-type Gate = "/sign-in" | "/membership";
+export type Gate = "/sign-in" | "/membership";
 
 const openGates = new Set<Gate>();
 let afterSignIn: (() => void) | undefined;
@@ -35,26 +31,13 @@ export function goBackFrom(path: string): void {
 
 export const goBack = (): void => goBackFrom("/");
 
-/** For the two gate screens. Closing Sign-in with a session resumes what was asked for. */
-export function useGate(gate: Gate): void {
-  const store = useStore<AppState>();
-  useEffect(() => {
-    openGates.add(gate);
-    return () => {
-      openGates.delete(gate);
-      if (gate !== "/sign-in") return;
-      const resume = afterSignIn;
-      afterSignIn = undefined;
-      if (selectSignedIn(store.getState())) resume?.();
-    };
-  }, [gate, store]);
-}
+export const gateOpened = (gate: Gate): void => void openGates.add(gate);
 
-/** `requireSignIn(then)` runs `then` now, or once the user has signed in and is back. */
-export function useRequireSignIn(): (then: () => void) => void {
-  const store = useStore<AppState>();
-  return useCallback(
-    (then) => (selectSignedIn(store.getState()) ? then() : openSignIn(then)),
-    [store],
-  );
+/** Closing Sign-in with a session resumes what was asked for. */
+export function gateClosed(gate: Gate, isSignedIn: boolean): void {
+  openGates.delete(gate);
+  if (gate !== "/sign-in") return;
+  const resume = afterSignIn;
+  afterSignIn = undefined;
+  if (isSignedIn) resume?.();
 }

@@ -1,5 +1,6 @@
 /** The last reply to each GET, for when the backend can't be reached. Bounded, and always expendable. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Mutex } from "async-mutex";
 
 const PREFIX = "cache:";
 // Android's AsyncStorage holds 6 MB in all, and the outbox must always find room.
@@ -15,7 +16,7 @@ interface Entry {
 type Sizes = Map<string, number>;
 
 let sizes: Sizes | undefined;
-let lastTask: Promise<unknown> = Promise.resolve();
+const cache = new Mutex();
 
 const bytesOf = (key: string, text: string): number => new TextEncoder().encode(key + text).length;
 const keyOf = (ownerId: string, url: string): string => `${PREFIX}${ownerId}:${url}`;
@@ -23,11 +24,8 @@ const storedKeys = async (): Promise<string[]> =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
 /** One at a time, so that a write can't land after the wipe that followed it. A failure is a miss. */
-function inTurn<Result>(task: () => Promise<Result>): Promise<Result | undefined> {
-  const result = lastTask.then(task).catch(() => undefined);
-  lastTask = result;
-  return result;
-}
+const inTurn = <Result>(task: () => Promise<Result>): Promise<Result | undefined> =>
+  cache.runExclusive(task).catch(() => undefined);
 
 async function measure(): Promise<Sizes> {
   const entries = (await AsyncStorage.multiGet(await storedKeys())).map(([key, text]) => ({

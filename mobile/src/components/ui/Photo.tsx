@@ -1,6 +1,7 @@
 import { Image, type ImageContentFit } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { useKeptImage } from "@/redux/useKeptImage";
 import { absoluteUrl } from "@/services/config";
 import { cn } from "./cn";
 import { Icon, type IconName } from "./Icon";
@@ -22,6 +23,7 @@ export function Photo({
   className,
   ...rest
 }: PhotoProps): ReactElement {
+  const keptUri = useKeptImage(url);
   return (
     <View
       className={cn("items-center justify-center overflow-hidden bg-muted", className)}
@@ -30,7 +32,7 @@ export function Photo({
       <Icon name={icon} size={28} color="muted-foreground" />
       {url ? (
         <Image
-          source={absoluteUrl(url)}
+          source={keptUri ?? absoluteUrl(url)}
           recyclingKey={url}
           accessibilityLabel={label}
           contentFit={fit}

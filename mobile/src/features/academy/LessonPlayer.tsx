@@ -10,7 +10,7 @@ import { selectOwnerId } from "@/redux/session.slice";
 import { absoluteUrl } from "@/services/config";
 import { academyStrings } from "./academy.strings";
 import { followPlayback } from "./playback";
-import { keepProgress } from "./progress.saga";
+import { keepProgress } from "./useProgress";
 
 interface LessonPlayerProps {
   courseId: string;

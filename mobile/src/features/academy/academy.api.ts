@@ -1,8 +1,8 @@
 import { pathPart, type Page } from "@hotel-invest/common";
-import type { Course, CourseStage, Progress, ProgressInput } from "@hotel-invest/common/academy";
+import type { Course, CourseStage, Progress } from "@hotel-invest/common/academy";
 import { api, cursorPaging } from "@/redux/api";
 
-export const academyApi = api.enhanceEndpoints({ addTagTypes: ["Progress"] }).injectEndpoints({
+const academyApi = api.enhanceEndpoints({ addTagTypes: ["Progress"] }).injectEndpoints({
   endpoints: (build) => ({
     courses: build.infiniteQuery<Page<Course>, CourseStage | null, string | null>({
       infiniteQueryOptions: cursorPaging,
@@ -19,10 +19,6 @@ export const academyApi = api.enhanceEndpoints({ addTagTypes: ["Progress"] }).in
     courseProgress: build.query<Page<Progress>, string>({
       query: (courseId) => ({ url: "/progress", params: { courseId } }),
       providesTags: ["Progress"],
-    }),
-    saveProgress: build.mutation<Progress, ProgressInput>({
-      query: (data) => ({ url: "/progress", method: "PUT", data, paywall: false }),
-      invalidatesTags: ["Progress"],
     }),
   }),
 });

@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button, confirm, Section, toast, useErrorMessage } from "@/components/ui";
 import { selectOwnJobs } from "@/features/outbox/outbox.saga";
-import { selectUnsentReportCount } from "@/features/reports/library/edits";
 import { useStrings } from "@/i18n";
 import { useAppDispatch, useAppSelector } from "@/redux/hooks";
 import { signedOut } from "@/redux/session.slice";
@@ -17,9 +16,7 @@ export function LeaveAccount({ user }: { user: User }): ReactElement {
   const strings = useStrings(accountStrings);
   const describe = useErrorMessage();
   const dispatch = useAppDispatch();
-  const unsent = useAppSelector(
-    (state) => selectOwnJobs(state).length + selectUnsentReportCount(state),
-  );
+  const unsent = useAppSelector((state) => selectOwnJobs(state).length);
   const [deleteAccount, deletion] = useDeleteAccountMutation();
 
   function leave(): void {

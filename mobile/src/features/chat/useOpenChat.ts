@@ -1,7 +1,7 @@
 import type { Subject } from "@hotel-invest/common/conversations";
 import { router } from "expo-router";
 import { toast, useErrorMessage } from "@/components/ui";
-import { useRequireSignIn } from "@/services/navigation";
+import { useRequireSignIn } from "@/redux/gates";
 import { ROUTES } from "@/services/routes";
 import { useOpenConversationMutation } from "./conversations.api";
 

@@ -2,8 +2,8 @@ import { EVENT_STATUS_LABELS, type SalonEvent } from "@hotel-invest/common/event
 import type { ReactElement } from "react";
 import { Button, confirm, toast, useErrorMessage } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
+import { useRequireSignIn } from "@/redux/gates";
 import { useOnline } from "@/redux/hooks";
-import { useRequireSignIn } from "@/services/navigation";
 import { isToBeHeld } from "./EventCard";
 import { useGiveUpSeatMutation, useTakeSeatMutation } from "./events.api";
 import { eventStrings } from "./events.strings";

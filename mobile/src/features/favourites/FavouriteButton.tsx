@@ -2,8 +2,8 @@ import type { FavouriteTarget } from "@hotel-invest/common/favourites";
 import type { ReactElement } from "react";
 import { IconButton, toast, useErrorMessage } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { useRequireSignIn } from "@/redux/gates";
 import { useSignedIn } from "@/redux/hooks";
-import { useRequireSignIn } from "@/services/navigation";
 import { keyOf, useFavouriteKeysQuery, useSetFavouriteMutation } from "./favourites.api";
 import { favouriteStrings } from "./favourites.strings";
 

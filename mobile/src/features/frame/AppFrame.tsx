@@ -4,11 +4,10 @@ import { useEffect, useState, type ReactElement } from "react";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/confirm";
-import { progressSaga } from "@/features/academy/progress.saga";
 import { useEventReminders } from "@/features/events/useEventReminders";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
-import { reportsSaga } from "@/features/reports/library/reports.saga";
+import { LibrarySync } from "@/features/reports/library/LibrarySync";
 import { startStore, type RunningStore } from "@/redux/store";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
 import { PlatformRoot } from "./PlatformRoot";
@@ -34,7 +33,7 @@ function Navigator(): ReactElement {
 export function AppFrame(): ReactElement | null {
   const [running, setRunning] = useState<RunningStore>();
   useEffect(() => {
-    const starting = startStore([outboxSaga, progressSaga, receiptsSaga, reportsSaga]);
+    const starting = startStore([outboxSaga, receiptsSaga]);
     void starting.then(setRunning).then(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);
@@ -45,6 +44,7 @@ export function AppFrame(): ReactElement | null {
         <ThemeRoot>
           <RootSiblingParent>
             <Navigator />
+            <LibrarySync />
             <StorageFullBanner />
             <ConfirmHost />
           </RootSiblingParent>

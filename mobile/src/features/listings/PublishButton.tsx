@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button, type Action } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { useRequireSignIn } from "@/services/navigation";
+import { useRequireSignIn } from "@/redux/gates";
 import { ROUTES } from "@/services/routes";
 import { listingStrings } from "./listings.strings";
 

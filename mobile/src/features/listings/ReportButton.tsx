@@ -10,7 +10,7 @@ import {
   useZodForm,
 } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { useRequireSignIn } from "@/services/navigation";
+import { useRequireSignIn } from "@/redux/gates";
 import { useReportListingMutation } from "./listings.api";
 import { listingStrings } from "./listings.strings";
 

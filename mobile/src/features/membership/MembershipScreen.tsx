@@ -12,9 +12,9 @@ import {
   useErrorMessage,
 } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { useGate, useRequireSignIn } from "@/redux/gates";
 import { useAppDispatch, useUser } from "@/redux/hooks";
 import { useServiceInfoQuery } from "@/redux/service.api";
-import { useGate, useRequireSignIn } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
 import type { Billing } from "./billing";
 import { HeldReceipts } from "./HeldReceipts";

@@ -1,24 +1,25 @@
 import { createSelector, type Action } from "@reduxjs/toolkit";
 import type { SagaIterator } from "redux-saga";
-import { call, put, putResolve, select, takeEvery } from "redux-saga/effects";
+import { call, delay, fork, put, putResolve, select, take, takeEvery } from "redux-saga/effects";
 import { api } from "@/redux/api";
 import { connectionChanged } from "@/redux/connection.slice";
 import {
+  imageFolder,
   imageUploaded,
+  jobFinished,
   jobQueued,
   jobRefused,
-  jobRemoved,
   jobRetried,
   type KeptImage,
   type QueuedJob,
 } from "@/redux/outbox.slice";
 import { sliceAdopted } from "@/redux/persistence";
 import { createWaiters, drain } from "@/redux/queue.saga";
-import { selectOwnerId } from "@/redux/session.slice";
+import { selectOwnerId, signedIn } from "@/redux/session.slice";
 import { selectLanguage } from "@/redux/settings.slice";
 import type { AppState, AppThunk } from "@/redux/state";
-import { failureOf, isUnanswered, type ApiFailure } from "@/services/failure";
-import { readCopy, removeDocument, type Shelf } from "@/services/files";
+import { failureOf, isUnanswered, isWithdrawn, type ApiFailure } from "@/services/failure";
+import { readCopy, removeDocument } from "@/services/files";
 import { http } from "@/services/http";
 import { uploadBytes } from "@/services/upload";
 
@@ -28,7 +29,10 @@ export type Outcome<Reply = unknown> =
   | { status: "failed"; failure: ApiFailure };
 
 export const outcomes = createWaiters<Outcome>();
-export const imageShelf = (ownerId: string): Shelf => ({ ownerId, collection: "outbox-images" });
+export const outcomeKey = ({ id, version }: QueuedJob): string => version ?? id;
+
+/** Long enough that a number being typed is sent once. */
+const TYPING_PAUSE_MS = 800;
 
 export const selectOwnJobs = createSelector(
   [(state: AppState) => state.outbox.jobs, selectOwnerId],
@@ -38,21 +42,30 @@ export const selectOwnJobs = createSelector(
 const flushed: AppThunk<Promise<unknown>> = (_dispatch, _getState, { flush }) => flush();
 
 function* upload({ id, ownerId }: QueuedJob, { uri, copy }: KeptImage): SagaIterator {
-  const bytes: ArrayBuffer = yield call(readCopy, imageShelf(ownerId), copy);
+  const bytes: ArrayBuffer = yield call(readCopy, imageFolder(ownerId), copy);
   if ((yield select(selectOwnerId)) !== ownerId) return;
   const url: string = yield call(uploadBytes, bytes);
   yield put(imageUploaded({ id, uri, url }));
   // The stored job must stop needing the copy before the copy goes.
   yield putResolve(flushed as unknown as Action);
-  yield call(removeDocument, imageShelf(ownerId), copy);
+  yield call(removeDocument, imageFolder(ownerId), copy);
 }
 
-function* deliver({ id, request, invalidates = [] }: QueuedJob): SagaIterator {
-  const { data: reply } = yield call(() => http.request(request));
+function* deliver(job: QueuedJob): SagaIterator {
+  const { id, request, autosave, invalidates = [] } = job;
+  if (autosave) {
+    yield delay(Math.min(TYPING_PAUSE_MS, Date.parse(job.queuedAt) + TYPING_PAUSE_MS - Date.now()));
+    const jobs: QueuedJob[] = yield select(selectOwnJobs);
+    if (!jobs.includes(job)) return;
+  }
+  const headers = request.method === "POST" ? { "Idempotency-Key": id } : {};
+  const { data: reply } = yield call(() =>
+    http.request({ ...request, headers, paywall: !autosave }),
+  );
   // Features add their tags to the api, whose own type knows nothing of them.
   yield put(api.util.invalidateTags(invalidates as never));
-  yield put(jobRemoved(id));
-  outcomes.settle(id, { status: "sent", reply });
+  yield put(jobFinished({ job, reply }));
+  outcomes.settle(outcomeKey(job), { status: "sent", reply });
 }
 
 /** One step at a time, so that the stored job never repeats an upload that is done. */
@@ -69,13 +82,25 @@ function* advance(job: QueuedJob): SagaIterator<boolean> {
     const jobs: QueuedJob[] = yield select(selectOwnJobs);
     if (jobs.some(({ id, images }) => id === job.id && images.length < job.images.length))
       return true;
-    yield put(jobRefused({ id: job.id, failure }));
-    outcomes.settle(job.id, { status: "failed", failure });
+    // A 404 that is not the API's own, such as a proxy's, says nothing of the subject.
+    const isPointless = job.autosave && isWithdrawn(failure) && failure.code !== "unexpected";
+    yield put(isPointless ? jobFinished({ job }) : jobRefused({ job, failure }));
+    outcomes.settle(outcomeKey(job), { status: "failed", failure });
   }
   return true;
 }
 
+function* retryAutosaves(): SagaIterator {
+  for (;;) {
+    const jobs: QueuedJob[] = yield select(selectOwnJobs);
+    for (const { id, autosave, failure } of jobs)
+      if (autosave && failure) yield put(jobRetried(id));
+    yield take([connectionChanged.type, signedIn.type, api.internalActions.onFocus.type]);
+  }
+}
+
 export function* outboxSaga(): SagaIterator {
+  yield fork(retryAutosaves);
   yield takeEvery(connectionChanged.match, ({ payload: online }) => {
     if (!online) outcomes.settleAll({ status: "queued" });
   });

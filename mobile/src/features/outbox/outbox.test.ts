@@ -88,3 +88,24 @@ test("a job that would take the stored queue past its limit is turned away, and 
   });
   expect(jobsOf(store)).toMatchObject([{ id: "a" }]);
 });
+
+test("a job that replaces one on its way is sent too, and has its own outcome", async () => {
+  const { store, published } = await launch();
+  const { reply } = await act(() => store.dispatch(publish("a")));
+  const url = `/listings/${reply.id}`;
+  const rename = (title) =>
+    store.dispatch(
+      sendJob({
+        id: reply.id,
+        kind: "listing",
+        request: { method: "PATCH", url, data: { title } },
+      }),
+    );
+  const slow = network.stall(url);
+  void rename("The first title");
+  await slow.reached;
+  const second = rename("The second title");
+  slow.release();
+  expect(await second).toMatchObject({ status: "sent", reply: { title: "The second title" } });
+  expect(await published()).toMatchObject([{ title: "The second title" }]);
+});

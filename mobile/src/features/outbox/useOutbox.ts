@@ -1,14 +1,22 @@
 import { useMemo } from "react";
 import { selectOnline } from "@/redux/connection.slice";
 import { useAppDispatch, useAppSelector } from "@/redux/hooks";
-import { jobQueued, jobRemoved, jobRetried, type Job, type QueuedJob } from "@/redux/outbox.slice";
+import {
+  imageFolder,
+  jobQueued,
+  jobRemoved,
+  jobRetried,
+  type Job,
+  type KeptImage,
+  type QueuedJob,
+} from "@/redux/outbox.slice";
 import { selectOwnerId, selectSignedIn } from "@/redux/session.slice";
 import { selectLanguage } from "@/redux/settings.slice";
 import type { AppThunk } from "@/redux/state";
 import { localFailure } from "@/services/failure";
 import { keepCopy, removeDocument } from "@/services/files";
 import { newId } from "@/services/ids";
-import { imageShelf, outcomes, selectOwnJobs, type Outcome } from "./outbox.saga";
+import { outcomeKey, outcomes, selectOwnJobs, type Outcome } from "./outbox.saga";
 
 // At three bytes a character at worst, the stored queue stays under 1 MB.
 const MOST_CHARACTERS = 300_000;
@@ -22,38 +30,50 @@ const PHOTO_NOT_KEPT = {
   zh: "照片保存失败，请清理设备存储空间或重新选择。",
 };
 
+/** For a job that was discarded or replaced: nobody waits for it, and its copies go unless still needed. */
+async function release(job: QueuedJob, needed: KeptImage[] = []): Promise<void> {
+  outcomes.settle(outcomeKey(job), { status: "queued" });
+  const spare = job.images.filter((image) => !needed.includes(image));
+  await Promise.all(spare.map(({ copy }) => removeDocument(imageFolder(job.ownerId), copy)));
+}
+
 const discardJob =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const job = selectOwnJobs(getState()).find((queued) => queued.id === id);
     if (!job) return;
     dispatch(jobRemoved(id));
-    outcomes.settle(id, { status: "queued" });
-    await Promise.all(job.images.map(({ copy }) => removeDocument(imageShelf(job.ownerId), copy)));
+    await release(job);
   };
 
 export const sendJob =
   ({ images: uris = [], ...job }: Job): AppThunk<Promise<Outcome>> =>
   async (dispatch, getState, { flush }) => {
     const ownerId = selectOwnerId(getState());
-    if (JSON.stringify([getState().outbox.jobs, job]).length > MOST_CHARACTERS) {
+    const others = getState().outbox.jobs.filter(({ id }) => id !== job.id);
+    if (!job.autosave && JSON.stringify([others, job]).length > MOST_CHARACTERS) {
       throw localFailure("outbox_full", FULL[selectLanguage(getState())]);
     }
-    const kept = selectOwnJobs(getState()).find(({ id }) => id === job.id)?.images ?? [];
+    const earlier = selectOwnJobs(getState()).find(({ id }) => id === job.id);
+    const kept = earlier?.images ?? [];
     const images = [];
     for (const uri of new Set(uris)) {
       const image = kept.find((known) => known.uri === uri) ?? { uri, copy: newId() };
       if (!kept.includes(image)) {
-        await keepCopy(imageShelf(ownerId), image.copy, uri).catch(() => {
+        await keepCopy(imageFolder(ownerId), image.copy, uri).catch(() => {
           throw localFailure("photo_not_kept", PHOTO_NOT_KEPT[selectLanguage(getState())]);
         });
       }
       images.push(image);
     }
     const canSend = selectOnline(getState()) && selectSignedIn(getState());
-    const outcome = canSend ? outcomes.wait(job.id) : ({ status: "queued" } as const);
-    dispatch(jobQueued({ ...job, ownerId, images, queuedAt: new Date().toISOString() }));
+    const queued = jobQueued({ ...job, ownerId, images });
+    const outcome = canSend
+      ? outcomes.wait(outcomeKey(queued.payload))
+      : ({ status: "queued" } as const);
+    dispatch(queued);
     await flush();
+    if (earlier) await release(earlier, images);
     return outcome;
   };
 

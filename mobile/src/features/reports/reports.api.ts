@@ -9,18 +9,22 @@ import {
   type SiteReport,
 } from "@hotel-invest/common/report";
 import { api } from "@/redux/api";
+import { libraryChanged, reportDeleted, reportListed } from "@/redux/library.slice";
+import { selectOwnerId } from "@/redux/session.slice";
+import type { AppState } from "@/redux/state";
 import type { ApiFailure } from "@/services/failure";
 import type { ApiRequest } from "@/services/http";
-import { inTurn, openLibrary, withReport, type LibraryWriter } from "./library/library.api";
+import { loadLibrary, selectIsKept, selectLibrary, type StoreAccess } from "./library/library";
+import { storedReports } from "./library/stored-reports";
 
 type Reply<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiFailure };
 type Send = (request: ApiRequest) => unknown;
 
-/** So many of the newest saved reports are fetched ahead; an older one is kept once it is opened. */
+/** So many of the newest reports are fetched ahead; an older one is kept once it is opened. */
 const FETCHED_AHEAD = 100;
 
 const pathOf = (id: string): `/site-reports/${PathPart}` => `/site-reports/${pathPart(id)}`;
-// The shelf holds these replies, so the offline cache needn't.
+// These replies are stored as documents, so the offline cache needn't hold them.
 const ask = async <Data>(send: Send, request: ApiRequest): Promise<Reply<Data>> =>
   (await send({ ...request, offline: false })) as Reply<Data>;
 
@@ -30,13 +34,24 @@ const summaryOf = (report: SiteReport): ReportSummary =>
     hotelCount: numberIn(report.indicators.hotel_count) ?? 0,
   });
 
-async function keep({ shelf, revise }: LibraryWriter, report: SiteReport): Promise<void> {
-  if (report.saved) await shelf.putReport(report);
-  const list = withReport(summaryOf(report));
-  const isListed = (reports: ReportSummary[]): boolean =>
-    reports.some(({ id }) => id === report.id);
-  // Not awaited: a slow list request that is ahead in the queue mustn't hold up the report.
-  void inTurn(() => revise((reports) => (isListed(reports) ? reports : list(reports))));
+const listIn = ({ getState }: StoreAccess): ReportSummary[] | undefined =>
+  selectLibrary(getState() as AppState)?.reports;
+
+async function noteCopies({ dispatch, getState }: StoreAccess): Promise<void> {
+  dispatch(libraryChanged({ storedIds: await storedReports(getState).ids() }));
+}
+
+async function keep(store: StoreAccess, report: SiteReport): Promise<void> {
+  const state = store.getState() as AppState;
+  if (report.userId !== selectOwnerId(state)) return;
+  if (!listIn(store)?.some(({ id }) => id === report.id))
+    store.dispatch(reportListed(summaryOf(report)));
+  if (!selectIsKept(state, report) || state.library.storedIds.includes(report.id)) return;
+  // On a full disk the report still opens, and is stored once there is room.
+  await storedReports(store.getState)
+    .put(report)
+    .catch(() => undefined);
+  await noteCopies(store);
 }
 
 async function fetchIndex(send: Send): Promise<Reply<ReportSummary[]>> {
@@ -51,13 +66,20 @@ async function fetchIndex(send: Send): Promise<Reply<ReportSummary[]>> {
   return { data: reports };
 }
 
-async function fetchMissing(send: Send, { shelf, revise }: LibraryWriter): Promise<void> {
-  const { reports, storedIds } = await shelf.library();
-  const saved = reports.filter((report) => report.saved).slice(0, FETCHED_AHEAD);
-  for (const { id } of saved.filter((report) => !storedIds.includes(report.id))) {
+async function matchCopies(send: Send, store: StoreAccess, keptIds: string[]): Promise<void> {
+  const stored = storedReports(store.getState);
+  const storedIds = await stored.ids();
+  // Asked afresh, since a report may have been bought while the disk was read.
+  const isWanted = (id: string): boolean | undefined =>
+    listIn(store)?.some(
+      (report) => report.id === id && selectIsKept(store.getState() as AppState, report),
+    );
+  await Promise.all(storedIds.filter((id) => isWanted(id) === false).map(stored.remove));
+  for (const id of keptIds.slice(0, FETCHED_AHEAD)) {
+    if ((await stored.ids()).includes(id)) continue;
     const { data } = await ask<SiteReport>(send, { url: pathOf(id) });
-    if (!data || !(await shelf.putReport(data))) return;
-    await inTurn(revise);
+    if (!data) return;
+    if (isWanted(id)) await stored.put(data);
   }
 }
 
@@ -65,70 +87,58 @@ export const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     siteReport: build.query<SiteReport, string>({
       async queryFn(id, call, _options, send) {
-        const library = openLibrary(call);
-        const stored = await library.shelf.report(id);
-        if (stored) return { data: stored };
-        const reply = await ask<SiteReport>(send, { url: pathOf(id) });
-        if (reply.data) await keep(library, reply.data);
+        await loadLibrary(call);
+        const stored = await storedReports(call.getState).get(id);
+        const reply = stored ? { data: stored } : await ask<SiteReport>(send, { url: pathOf(id) });
+        if (reply.data) await keep(call, reply.data);
         return reply;
       },
     }),
 
-    reportIndexSync: build.query<null, undefined>({
-      queryFn(_none, call, _options, send) {
-        const { revise } = openLibrary(call);
-        return inTurn(async () => {
-          const { data, error } = await fetchIndex(send);
+    reportIndexSync: build.query<true, string>({
+      async queryFn(_userId, call, _options, send) {
+        await loadLibrary(call);
+        for (;;) {
+          const before = listIn(call);
+          const { data: reports, error } = await fetchIndex(send);
           if (error) return { error };
-          await revise(() => data);
-          return { data: null };
-        });
+          // A list that was fetched before a purchase, an edit or a deletion would undo it.
+          if (listIn(call) !== before) continue;
+          call.dispatch(libraryChanged({ reports }));
+          return { data: true };
+        }
       },
     }),
 
-    fetchMissingReports: build.mutation<null, undefined>({
-      async queryFn(_none, call, _options, send) {
-        await fetchMissing(send, openLibrary(call));
+    /** Fetches the reports that should be on this phone, and removes the others. */
+    reportCopies: build.query<null, string[]>({
+      async queryFn(keptIds, call, _options, send) {
+        await matchCopies(send, call, keptIds).catch(() => undefined);
+        await noteCopies(call);
         return { data: null };
       },
     }),
 
     createReport: build.mutation<SiteReport, { request: ReportRequest; idempotencyKey: string }>({
       async queryFn({ request, idempotencyKey }, call, _options, send) {
-        const library = openLibrary(call);
         const reply = await ask<SiteReport>(send, {
           url: "/site-reports",
           method: "POST",
           data: request,
           headers: { "Idempotency-Key": idempotencyKey },
         });
-        if (reply.data) await keep(library, reply.data);
+        if (reply.data) await keep(call, reply.data);
         return reply;
       },
       invalidatesTags: ["Entitlements"],
     }),
 
-    sendReportChanges: build.mutation<ReportSummary, { id: string; changes: ReportChanges }>({
-      queryFn({ id, changes }, call, _options, send) {
-        const { revise } = openLibrary(call);
-        return inTurn(async () => {
-          const request = { url: pathOf(id), method: "PATCH", data: changes } as const;
-          const reply = await ask<ReportSummary>(send, request);
-          if (reply.data) await revise(withReport(reply.data));
-          return reply;
-        });
-      },
-    }),
-
     deleteReport: build.mutation<null, string>({
-      queryFn(id, call, _options, send) {
-        const { revise } = openLibrary(call);
-        return inTurn(async () => {
-          const { error } = await ask(send, { url: pathOf(id), method: "DELETE" });
-          if (error && error.status !== 404) return { error };
-          await revise((reports) => reports.filter((report) => report.id !== id));
-          return { data: null };
-        });
+      async queryFn(id, { dispatch }, _options, send) {
+        const { error } = await ask(send, { url: pathOf(id), method: "DELETE" });
+        if (error && error.status !== 404) return { error };
+        dispatch(reportDeleted(id));
+        return { data: null };
       },
     }),
   }),
@@ -137,6 +147,7 @@ export const reportsApi = api.injectEndpoints({
 export const {
   useCreateReportMutation,
   useDeleteReportMutation,
+  useReportCopiesQuery,
   useReportIndexSyncQuery,
   useSiteReportQuery,
 } = reportsApi;

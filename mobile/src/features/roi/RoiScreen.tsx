@@ -18,8 +18,8 @@ import {
   YuanField,
 } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { useRequireSignIn } from "@/redux/gates";
 import { useOnline } from "@/redux/hooks";
-import { useRequireSignIn } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
 import { MONTHLY_AMOUNTS, startingInputs } from "./prefill";
 import { useSaveRoiScenarioMutation } from "./roi.api";

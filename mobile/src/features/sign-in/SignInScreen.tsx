@@ -2,10 +2,11 @@ import type { Channel, CodeRequest, Session } from "@hotel-invest/common/account
 import { useEffect, useState, type ReactElement } from "react";
 import { Button, Notice, Screen, useErrorMessage } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { useGate } from "@/redux/gates";
 import { useAppDispatch, useSignedIn } from "@/redux/hooks";
 import { useServiceInfoQuery } from "@/redux/service.api";
 import { signedIn } from "@/redux/session.slice";
-import { goBack, useGate } from "@/services/navigation";
+import { goBack } from "@/services/navigation";
 import { AddressStep } from "./AddressStep";
 import { CodeStep, type SentCode } from "./CodeStep";
 import { signInWithPasskey, usePasskeysOffered } from "./passkeys";

@@ -1,27 +1,19 @@
-/** A change to a report's name or plan is kept on the phone until the server has taken it. */
+/** A change to a report's name or plan waits in the outbox, as one job for each report. */
 import { withTerms, type ReportChanges, type ReportSummary } from "@hotel-invest/common/report";
-import type { Action } from "@reduxjs/toolkit";
-import { selectOwnerId } from "@/redux/session.slice";
-import type { AppState, AppThunk } from "@/redux/state";
-import { selectValue, valueStored } from "@/redux/values.slice";
+import { createSelector } from "@reduxjs/toolkit";
+import { selectOwnJobs } from "@/features/outbox/outbox.saga";
+import { sendJob } from "@/features/outbox/useOutbox";
+import { REPORT_EDIT, reportEditJob } from "@/redux/autosave-jobs";
+import type { AppThunk } from "@/redux/state";
 
 /** By report id. */
-export type Edits = Record<string, ReportChanges | undefined>;
-
-const KEY = "report-edits";
-const NONE: Edits = {};
-
-export const selectEdits = (state: AppState): Edits =>
-  (selectValue(state, selectOwnerId(state), KEY) as Edits | undefined) ?? NONE;
-
-export const selectUnsentReportCount = (state: AppState): number =>
-  Object.keys(selectEdits(state)).length;
-
-export const isEditAction = (action: Action): boolean =>
-  valueStored.match(action) && action.payload.key === KEY;
-
-const editsStored = (state: AppState, value: Edits): Action =>
-  valueStored({ ownerId: selectOwnerId(state), key: KEY, value });
+export const selectEdits = createSelector(
+  [selectOwnJobs],
+  (jobs): Partial<Record<string, ReportChanges>> => {
+    const edits = jobs.filter(({ kind }) => kind === REPORT_EDIT);
+    return Object.fromEntries(edits.map(({ id, request }) => [id, request.data as ReportChanges]));
+  },
+);
 
 export function withEdit<Notes extends Pick<ReportSummary, "plan">>(
   notes: Notes,
@@ -34,19 +26,9 @@ export function withEdit<Notes extends Pick<ReportSummary, "plan">>(
 /** A whole `plan` replaces the terms that were changed before it. */
 export const editReport =
   (id: string, changes: ReportChanges): AppThunk<Promise<unknown>> =>
-  (dispatch, getState, { flush }) => {
-    const edits = selectEdits(getState());
-    const { terms: earlier, ...unsent } = edits[id] ?? {};
+  (dispatch, getState) => {
+    const { terms: earlier, ...unsent } = selectEdits(getState())[id] ?? {};
     const terms = { ...(changes.plan === undefined && earlier), ...changes.terms };
     const edit = { ...unsent, ...changes, ...(Object.keys(terms).length > 0 && { terms }) };
-    dispatch(editsStored(getState(), { ...edits, [id]: edit }));
-    return flush();
-  };
-
-/** An edit that was changed again while it was being sent stays, and is sent again. */
-export const forgetEdit =
-  (id: string, sent: ReportChanges): AppThunk<void> =>
-  (dispatch, getState) => {
-    const { [id]: current, ...others } = selectEdits(getState());
-    if (current === sent) dispatch(editsStored(getState(), others));
+    return dispatch(sendJob(reportEditJob(id, edit)));
   };

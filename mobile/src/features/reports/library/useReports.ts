@@ -4,10 +4,11 @@ import type { LeasePlan, ReportChanges, ReportSummary } from "@hotel-invest/comm
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useCallback, useMemo } from "react";
 import type { Query } from "@/components/ui";
+import { useWording } from "@/i18n";
 import { useAppDispatch, useAppSelector, useUser } from "@/redux/hooks";
-import { useSiteReportQuery } from "../reports.api";
+import { useReportIndexSyncQuery, useSiteReportQuery } from "../reports.api";
 import { editReport, selectEdits, withEdit } from "./edits";
-import { useReportLibraryQuery } from "./library.api";
+import { selectLibrary } from "./library";
 
 export interface SavedReport extends ReportSummary {
   /** Whether it opens with no network. */
@@ -16,9 +17,7 @@ export interface SavedReport extends ReportSummary {
 
 /** Newest first. Empty for a guest, and `loaded` once the phone's index has been read. */
 export function useSavedReports(): { reports: SavedReport[]; loaded: boolean } {
-  const { currentData: library } = useReportLibraryQuery(useUser()?.id ?? skipToken, {
-    refetchOnMountOrArgChange: false,
-  });
+  const library = useAppSelector(selectLibrary);
   const edits = useAppSelector(selectEdits);
   return useMemo(() => {
     const stored = new Set(library?.storedIds);
@@ -35,15 +34,20 @@ export function useEditReport(id: string): (changes: ReportChanges) => void {
   return useCallback((changes) => void dispatch(editReport(id, changes)), [dispatch, id]);
 }
 
+const DELETED = { en: "This report was deleted", zh: "这份报告已被删除" };
 const NO_NOTES = { name: null, plan: null, saved: true };
 
 export function useSite(id: string | undefined): Query<AppraisedReport> {
   const query = useSiteReportQuery(id ?? skipToken, { refetchOnMountOrArgChange: false });
   const { reports, loaded } = useSavedReports();
-  const edit = useAppSelector((state) => selectEdits(state)[id ?? ""]);
-  const figures = loaded ? query.currentData : undefined;
-  const stored = reports.find((report) => report.id === id) ?? figures;
-  const { name, plan, saved } = withEdit(stored ?? NO_NOTES, edit);
+  // Another phone may have changed its plan, or deleted it.
+  useReportIndexSyncQuery(useUser()?.id ?? skipToken, { refetchOnMountOrArgChange: true });
+  const stored = reports.find((report) => report.id === id);
+  const figures = stored && query.currentData;
+  // A report is listed as it is read, so one that has left the list has been deleted since.
+  const isDeleted = loaded && query.currentData !== undefined && !stored;
+  const deletion = { status: 404, code: "not_found", message: useWording()(DELETED) };
+  const { name, plan, saved } = stored ?? NO_NOTES;
   // By value, so that the server's echo of an edit doesn't draw the whole report again.
   const planJson = JSON.stringify(plan ? Object.fromEntries(Object.entries(plan).sort()) : null);
 
@@ -56,5 +60,5 @@ export function useSite(id: string | undefined): Query<AppraisedReport> {
     };
     return appraiseReport({ ...figures, ...notes });
   }, [figures, name, saved, planJson]);
-  return { ...query, data: site, currentData: site };
+  return { ...query, error: isDeleted ? deletion : query.error, data: site, currentData: site };
 }

@@ -14,7 +14,8 @@ import {
   useErrorMessage,
 } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useOnline } from "@/redux/hooks";
+import { useAppDispatch, useAppSelector, useOnline } from "@/redux/hooks";
+import { chooseToKeep, selectIsKept } from "../library/library";
 import { useEditReport } from "../library/useReports";
 import { useDeleteReportMutation } from "../reports.api";
 import { savedStrings } from "./saved.strings";
@@ -29,6 +30,8 @@ export function ManageSheet({ report, onClose, onDeleted }: ManageSheetProps): R
   const [strings, language, online] = [useStrings(savedStrings), useLanguage(), useOnline()];
   const [edit, messageOf] = [useEditReport(report.id), useErrorMessage()];
   const [deleteReport] = useDeleteReportMutation();
+  const dispatch = useAppDispatch();
+  const isKept = useAppSelector((state) => selectIsKept(state, report));
   const [text, setText] = useState(report.name ?? "");
   const { data, error } = reportChangesSchema.safeParse(
     { name: text.trim() || null },
@@ -71,8 +74,8 @@ export function ManageSheet({ report, onClose, onDeleted }: ManageSheetProps): R
         className="px-0"
         label={strings.keep}
         hint={strings.keepHint}
-        value={report.saved}
-        onChange={(saved) => edit({ saved })}
+        value={isKept}
+        onChange={(keep) => void dispatch(chooseToKeep(report.id, keep))}
       />
       <Button label={strings.save} disabled={Boolean(error)} onPress={close} />
       <Button

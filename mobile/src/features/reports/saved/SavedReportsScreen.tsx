@@ -33,10 +33,10 @@ const searchable = (report: SavedReport): string[] => [
   ...LANGUAGES.map((language) => placeOf(report, language)),
 ];
 
-function SavedReports(): ReactElement {
+function SavedReports({ userId }: { userId: string }): ReactElement {
   const strings = useStrings(savedStrings);
   const { reports, loaded } = useSavedReports();
-  const sync = useReportIndexSyncQuery(undefined);
+  const sync = useReportIndexSyncQuery(userId);
   const refreshControl = useRefresh(sync.refetch);
   const { bottom } = useSafeAreaInsets();
   const { compare } = useLocalSearchParams<{ compare?: string }>();
@@ -122,7 +122,7 @@ function SavedReports(): ReactElement {
 
 export function SavedReportsScreen(): ReactElement {
   const [strings, user] = [useStrings(savedStrings), useUser()];
-  if (user) return <SavedReports key={user.id} />;
+  if (user) return <SavedReports key={user.id} userId={user.id} />;
   return (
     <Screen title={strings.title}>
       <SignedInOnly message={strings.signIn} />

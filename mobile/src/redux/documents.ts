@@ -1,7 +1,7 @@
-import { selectOwnerId } from "@/redux/session.slice";
-import type { AppState } from "@/redux/state";
-import { writeDurably } from "./durable-writes";
-import { documentIds, readDocument, removeDocument, writeDocument } from "./files";
+import { writeDurably } from "@/services/durable-writes";
+import { documentIds, readDocument, removeDocument, writeDocument } from "@/services/files";
+import { selectOwnerId } from "./session.slice";
+import type { AppState } from "./state";
 
 export interface Documents<Value> {
   get(id: string): Promise<Value | undefined>;
@@ -17,19 +17,19 @@ export function openDocuments<Value>(
   getState: () => unknown,
 ): Documents<Value> {
   const currentOwner = (): string => selectOwnerId(getState() as AppState);
-  const shelf = { ownerId: currentOwner(), collection };
+  const folder = { ownerId: currentOwner(), collection };
   // Ids come from links too, and must not name a path.
   const nameOf = encodeURIComponent;
   async function change(id: string, write: () => Promise<void>): Promise<void> {
-    const isStored = await writeDurably(`${shelf.ownerId}/${collection}/${id}`, async () => {
-      if (currentOwner() === shelf.ownerId) await write();
+    const isStored = await writeDurably(`${folder.ownerId}/${collection}/${id}`, async () => {
+      if (currentOwner() === folder.ownerId) await write();
     });
     if (!isStored) throw new Error(`No room for ${collection}`);
   }
   return {
-    get: (id) => readDocument(shelf, nameOf(id)) as Promise<Value | undefined>,
-    put: (id, value) => change(id, () => writeDocument(shelf, nameOf(id), value)),
-    remove: (id) => change(id, () => removeDocument(shelf, nameOf(id))),
-    ids: async () => (await documentIds(shelf)).map(decodeURIComponent),
+    get: (id) => readDocument(folder, nameOf(id)) as Promise<Value | undefined>,
+    put: (id, value) => change(id, () => writeDocument(folder, nameOf(id), value)),
+    remove: (id) => change(id, () => removeDocument(folder, nameOf(id))),
+    ids: async () => (await documentIds(folder)).map(decodeURIComponent),
   };
 }
