@@ -9,6 +9,8 @@ import { network } from "@/test/network";
 import phone from "../../../fixtures/release-1/phone.json";
 import { reportIds } from "../../../fixtures/release-1/replies.json";
 
+jest.mock("@/features/events/useEventReminders");
+
 function restorePhone() {
   for (const [key, value] of Object.entries(phone.asyncStorage)) disk.set(key, value);
   for (const [path, { json, base64 }] of Object.entries(phone.files)) {
@@ -47,8 +49,10 @@ test("release 1's phone opens offline with its reports and unsent work, and late
   });
 
   await act(() => network.setOnline(true));
+  // The fixture's receipt is made up, so a refusal shows that it was presented.
+  const held = [{ refusal: "The receipt is not valid" }];
   await waitFor(() =>
-    expect(store.getState()).toMatchObject({ outbox: { jobs: [] }, receipts: { held: [] } }),
+    expect(store.getState()).toMatchObject({ outbox: { jobs: [] }, receipts: { held } }),
   );
   const { name, plan } = await get(`/site-reports/${listed.id}`);
   expect({ name, plan }).toEqual({ name: "离线改名", plan: shown.plan });

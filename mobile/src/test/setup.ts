@@ -10,6 +10,7 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [],
 }));
+jest.mock("react-native-maps", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
 jest.mock("@/services/config", () => ({
   ...jest.requireActual("@/services/config"),

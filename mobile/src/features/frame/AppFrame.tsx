@@ -10,6 +10,7 @@ import { outboxSaga } from "@/features/outbox/outbox.saga";
 import { LibrarySync } from "@/features/reports/library/LibrarySync";
 import { startStore, type RunningStore } from "@/redux/store";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
+import { CrashScreen } from "./CrashScreen";
 import { PlatformRoot } from "./PlatformRoot";
 import { StorageFullBanner } from "./StorageFullBanner";
 
@@ -24,7 +25,7 @@ function Navigator(): ReactElement {
   return (
     <ThemeProvider value={{ ...base, colors }}>
       <StatusBar style={dark ? "light" : "dark"} />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
     </ThemeProvider>
   );
 }

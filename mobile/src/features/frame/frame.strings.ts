@@ -11,6 +11,9 @@ export const frameStrings = defineStrings({
     },
     notFound: "Page not found",
     notFoundHint: "The link may be old or mistyped.",
+    crashed: "Something went wrong",
+    crashedHint: "This screen couldn't be shown.",
+    tryAgain: "Try again",
     goHome: "Go to Home",
     storageFull: "This device's storage is full",
     storageFullHint:
@@ -20,6 +23,9 @@ export const frameStrings = defineStrings({
     tabs: { index: "首页", listings: "项目", evaluate: "选址", messages: "消息", me: "我的" },
     notFound: "页面不存在",
     notFoundHint: "链接可能已失效或输入有误。",
+    crashed: "出错了",
+    crashedHint: "此页面无法显示。",
+    tryAgain: "重试",
     goHome: "回到首页",
     storageFull: "设备存储空间已满",
     storageFullHint:
