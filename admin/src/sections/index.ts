@@ -9,6 +9,7 @@ import { importsSection } from "./imports/imports.section.tsx";
 import { listingsSection } from "./listings/listings.section.tsx";
 import { mallSection } from "./mall/mall.section.tsx";
 import { productsSection } from "./products/products.section.tsx";
+import { publishingSection } from "./publishing/publishing.section.tsx";
 import { usersSection } from "./users/users.section.tsx";
 
 export const sections: ConsoleSection[] = [
@@ -22,5 +23,6 @@ export const sections: ConsoleSection[] = [
   listingsSection,
   mallSection,
   productsSection,
+  publishingSection,
   usersSection,
 ];

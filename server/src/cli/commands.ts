@@ -2,6 +2,7 @@ import type { Command } from "commander";
 import { demoCommand } from "./demo.command.ts";
 import { importCommand } from "./import.command.ts";
 import { operatorCommand } from "./operator.command.ts";
+import { publishCommand } from "./publish.command.ts";
 import { reportCommand } from "./report.command.ts";
 import { serveCommand } from "./serve.command.ts";
 
@@ -9,6 +10,7 @@ export const commands: Command[] = [
   demoCommand,
   importCommand,
   operatorCommand,
+  publishCommand,
   reportCommand,
   serveCommand,
 ];

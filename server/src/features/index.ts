@@ -18,6 +18,7 @@ import { listingsFeature } from "./listings/listings.feature.ts";
 import { mallFeature } from "./mall/mall.feature.ts";
 import { newsFeature } from "./news/news.feature.ts";
 import { operationsFeature } from "./operations/operations.feature.ts";
+import { publishingFeature } from "./publishing/publishing.feature.ts";
 import { roiFeature } from "./roi/roi.feature.ts";
 import { siteReportsFeature } from "./site-reports/site-reports.feature.ts";
 import { uploadsFeature } from "./uploads/uploads.feature.ts";
@@ -42,6 +43,7 @@ const all = [
   operationsFeature,
   // After listings and the mall, since its sample is about theirs.
   conversationsFeature,
+  publishingFeature,
   roiFeature,
   siteReportsFeature,
   uploadsFeature,

@@ -1,26 +1,18 @@
 /** The part of an import that changes the database, in one transaction. */
 import { monthAt, type Month, toMonth } from "@hotel-invest/common";
-import {
-  type ConfidentialTable,
-  type ImportOptions,
-  type ImportSummary,
-  isConfidential,
-  type RowCounts,
-} from "@hotel-invest/common/market";
+import { type ImportOptions, type RowCounts } from "@hotel-invest/common/market";
 import { getTableColumns, sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { type Database, queryRows } from "../db/database.ts";
-import { confidentialAmong } from "../market/blocks/confidential-tables.ts";
 import { watchCorrections } from "../market/blocks/corrections.ts";
-import { followChanges } from "../market/blocks/follow-changes.ts";
-import { notesOnRelease, whoWaits } from "../market/blocks/release-notes.ts";
+import { listReceived, releaseImport, type Released } from "../market/blocks/release-import.ts";
 import { applyChanges, changesTo, citiesChanging } from "../market/store/changes.ts";
 import { claimIds } from "../db/ids.ts";
 import { imports } from "../market/store/imports.table.ts";
 import { type Journal, journalOf } from "../market/store/journal.ts";
 import { clearMarket, publish } from "../market/store/state.ts";
 import { dropOldJournals } from "../market/store/undo.ts";
-import { type Input, placeOfLine } from "./inputs.ts";
+import type { Input } from "./inputs.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import type { ImportContext } from "./tables/table-spec.ts";
 
@@ -71,50 +63,17 @@ function freshness({ options, context }: PreparedImport, periods: number[]): Mon
   return Math.min(month, monthAt(new Date()));
 }
 
-/** Lists the staged rows that hold confidential figures, in the temporary table `received`. */
-async function listReceived(tx: Database, table: ConfidentialTable): Promise<boolean> {
-  await tx.execute(sql`create temp table received as
-    select hotel_id, period, line from (${confidentialAmong(table, sql`staged`)}) given`);
-  await tx.execute(sql`analyze received (hotel_id, period)`);
-  return (await tx.$count(sql`received`)) > 0;
-}
-
-type Outcome = Pick<ImportSummary, "notes" | "lateRows" | "held">;
-
-async function release(
-  tx: Database,
-  prepared: PreparedImport,
-  cityCodes: string[],
-): Promise<Outcome> {
-  const { table, hold, restate } = prepared.options;
-  const received = isConfidential(table) ? sql`select hotel_id, period from received` : undefined;
-  const named = table === "hotels" ? sql`select id as hotel_id from staged` : received;
-  const settled = await followChanges(tx, {
-    table,
-    cityCodes,
-    geography: prepared.context.geography,
-    received,
-    hold,
-    restating: restate ? named : undefined,
-  });
-  const notes = notesOnRelease(settled);
-  if (!isConfidential(table)) return { notes, lateRows: [], held: false };
-  const waiting = await whoWaits(tx, table, cityCodes);
-  const lateRows = waiting.lateLines.map((line) => placeOfLine(prepared.inputs, line));
-  return { notes: [...notes, ...waiting.notes], lateRows, held: waiting.held };
-}
-
 export async function commitImport(
   tx: Database,
   prepared: PreparedImport,
-): Promise<Outcome & { importId: number }> {
+): Promise<Released & { importId: number }> {
   const { options, context, inputs, tables, totals } = prepared;
   const { table: tableName, ranBy } = options;
   const spec = TABLE_SPECS[tableName];
   const periods = spec.period ? await distinctStaged<number>(tx, spec.period) : [];
   const credited = await citiesBySource(tx, inputs);
   const withRows = [...new Set(Object.values(credited).flat())];
-  const confidential = isConfidential(tableName) && (await listReceived(tx, tableName));
+  const confidential = await listReceived(tx, tableName);
   const touched = [...withRows];
   for (const table of tables)
     touched.push(...(await citiesChanging({ ...context, db: tx }, table)));
@@ -145,7 +104,11 @@ export async function commitImport(
   }
   await spec.finish?.(tx, journal);
 
-  const outcome = await release(tx, prepared, cityCodes);
+  const outcome = await releaseImport(
+    tx,
+    { ...options, cityCodes, geography: context.geography },
+    (table, before) => journal(table, "replaced", before),
+  );
   await dropOldJournals(tx);
   await publish(tx, { sample: false, cityCodes, boundariesChanged: tableName === "boundaries" });
   return { importId, ...outcome };

@@ -6,9 +6,10 @@ import {
   isConfidential,
   LISTED_ROWS,
 } from "@hotel-invest/common/market";
-import { and, eq, isNull, sql, TransactionRollbackError } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../db/database.ts";
+import { rehearse } from "../db/rehearse.ts";
 import { builtInGeography } from "../geo/choose-geography.ts";
 import { loadGeography } from "../market/load-geography.ts";
 import { prepareChanges } from "../market/store/changes.ts";
@@ -115,16 +116,14 @@ async function prepareTables(job: ImportJob, context: ImportContext): Promise<Pg
 async function save(prepared: PreparedImport, summary: ImportSummary): Promise<void> {
   const { table, dryRun } = prepared.options;
   if (dryRun && !isConfidential(table) && table !== "hotels") return;
-  await prepared.context.db
-    .transaction(async (tx) => {
-      const { importId, notes, ...waiting } = await commitImport(tx, prepared);
-      Object.assign(summary, waiting).notes.push(...notes);
-      if (dryRun) tx.rollback();
-      summary.importId = importId;
-    })
-    .catch((error: unknown) => {
-      if (!(error instanceof TransactionRollbackError)) throw error;
-    });
+  const { db } = prepared.context;
+  const commit = (tx: Database): ReturnType<typeof commitImport> => commitImport(tx, prepared);
+  const { importId, notes, lateLines, held } = await (dryRun
+    ? rehearse(db, commit)
+    : db.transaction(commit));
+  const lateRows = lateLines.map((line) => placeOfLine(prepared.inputs, line));
+  Object.assign(summary, { lateRows, held, importId: dryRun ? null : importId });
+  summary.notes.push(...notes);
 }
 
 async function importInputs(db: Database, job: ImportJob, opened: Input[]): Promise<ImportSummary> {

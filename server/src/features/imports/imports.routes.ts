@@ -32,7 +32,7 @@ import { cityCoverage, listImports } from "./history.service.ts";
 import { listHotels } from "./hotels.service.ts";
 import { discardUpload, keepUpload, skippedRowsPath, uploadedFile } from "./uploads.service.ts";
 
-const refuseWith =
+export const refuseWith =
   (status: 409 | 422) =>
   (error: unknown): never => {
     throw error instanceof MarketRefusal ? new ApiError(status, error.code, error.wording) : error;

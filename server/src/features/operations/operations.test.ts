@@ -20,10 +20,10 @@ const BLOCKS = [
 await loadMarket(server.db, { source: "test" }, async (loader) => {
   for (const { north, rent, energy = null, revparYuan } of BLOCKS) {
     const ids = await loader.addHotels(
-      [0, 1, 2, 3, 4].map((seat) => ({
-        name: `${north} ${seat}`,
+      [0, 1, 2, 3, 4].map((member) => ({
+        name: `${north} ${member}`,
         lat: pin.lat + north,
-        lng: pin.lng + seat / 10_000,
+        lng: pin.lng + member / 10_000,
         rooms: 100,
         tier: "midscale" as const,
       })),
@@ -31,7 +31,10 @@ await loadMarket(server.db, { source: "test" }, async (loader) => {
     const results = { month: JUNE, sold: 2400, roomRevenue: revparYuan * 100 * 3000 };
     await loader.add(
       "hotel_months",
-      ids.map((hotelId) => ({ hotelId, ...results })),
+      ids.flatMap((hotelId) => [
+        { hotelId, ...results },
+        { hotelId, ...results, month: MAY, roomRevenue: 3 * results.roomRevenue },
+      ]),
     );
     await loader.add(
       "costs",
@@ -71,7 +74,7 @@ test("each cost meets the nearby median, else the city's, else none", async () =
   });
 });
 
-test("a month without benchmarks meets the latest year's sums, not an average of ratios", async () => {
+test("a month without benchmarks meets the latest year's shares, weighted by RevPAR", async () => {
   const { costs, tierBenchmark } = await analysis(await server.signUp(), { month: "2026-07" });
   expect(costs[0].benchmark).toMatchObject({
     ratio: 0.15,

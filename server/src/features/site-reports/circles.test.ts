@@ -64,7 +64,7 @@ beforeAll(async () => {
   });
   const view = await server.services.market.view();
   figuresOf = (circle) => makeFigures(server.db, view, circle);
-  // Summed here from the hotels' own rows, not read from the stored block sums.
+  // Worked out here from the hotels' own rows, not read from the released figures.
   blocks = await queryRows(
     server.db,
     sql`
@@ -76,6 +76,13 @@ beforeAll(async () => {
     from block_members b join hotels h on h.id = b.hotel_id join hotel_months m on m.hotel_id = h.id
     group by b.block_id`,
   );
+  for (const block of blocks) {
+    const halfPoints = (share) => Math.round(share * 200) / 200;
+    const adr = Math.round(block.revenue / block.sold / 100) * 100;
+    block.business = block.available * halfPoints(block.business / block.nights);
+    block.sold = block.available * halfPoints(block.sold / block.available);
+    block.revenue = block.sold * adr;
+  }
 });
 afterAll(() => server.stop());
 
@@ -142,7 +149,7 @@ test("any two reports' confidential figures differ by whole blocks of five or mo
         ).toEqual([
           quotient(taken, "sold", "available", 1e6),
           quotient(taken, "revenue", "sold", 1),
-          quotient(taken, "business", "nights", 1e6),
+          quotient(taken, "business", "available", 1e6),
           quotient(economy, "revenue", "available", 1),
         ]);
       }

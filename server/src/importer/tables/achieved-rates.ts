@@ -2,19 +2,15 @@
 import { sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { nameList } from "../../db/sql-parts.ts";
+import { isAchievedRate, MATCHES_BEYOND_CHANCE } from "../../market/blocks/achieved-prices.ts";
 import { hotelMonths } from "../../market/market.table.ts";
 import { Fault } from "../cells/cell.ts";
 import type { Check } from "./table-spec.ts";
-
-/** A true list price is within ¥1 of the achieved rate in a few rows of a hundred. */
-const MATCHES_BEYOND_CHANCE = 6;
 
 /** Every such price of a doubtful file or hotel is refused, since the rest are likely rates too. */
 export function achievedRateCheck(field: string): Check {
   const column = toSnakeCase(field);
   const price = nameList([column], "given");
-  const isRateOf = (nights: SQL): SQL =>
-    sql`abs(${price}::bigint * ${nights} - revenue) < 100::bigint * ${nights}`;
   return {
     fault: new Fault(
       `looks like the achieved rate, which is confidential: this file's prices, or this hotel's, often equal room revenue ÷ nights sold. Prices are shown to users, so give public ones, or leave the column out`,
@@ -25,7 +21,7 @@ export function achievedRateCheck(field: string): Check {
     lines: ({ stored }) => sql`
       with compared as (
         select file, hotel_id, count(*) as rows, count(*) filter (
-          where ${isRateOf(sql`nights`)} or ${isRateOf(sql`(nights + hourly)`)}) as matches
+          where ${isAchievedRate(price)}) as matches
         from staged given left join ${stored(hotelMonths)} old using (hotel_id, month),
           lateral (values (
             coalesce(given.sold, old.sold), coalesce(given.hourly_sold, old.hourly_sold),

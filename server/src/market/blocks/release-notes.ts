@@ -11,7 +11,13 @@ import { type Database, queryRows } from "../../db/database.ts";
 import type { Settled } from "./follow-changes.ts";
 import { uncounted, withStatus } from "./report-status.ts";
 
-const NOTES: Record<keyof Settled, (count: string) => Wording> = {
+type Counts = Settled & { unpriced: number };
+
+const NOTES: Record<keyof Counts, (count: string) => Wording> = {
+  unpriced: (count) => ({
+    en: `Hotels whose prices were withdrawn: ${count}. They matched room revenue ÷ nights sold, which is confidential, and prices are shown to users. Import public list prices in their place.`,
+    zh: `已撤下 ${count} 家酒店的价格：这些价格等于客房收入 ÷ 已售间夜（保密数据），而价格会向用户公开。请改为导入公开的挂牌价。`,
+  }),
   released: (count) => ({
     en: `Block periods published: ${count}.`,
     zh: `发布了 ${count} 个分组期间。`,
@@ -30,9 +36,9 @@ const NOTES: Record<keyof Settled, (count: string) => Wording> = {
   }),
 };
 
-export const notesOnRelease = (settled: Settled): Wording[] =>
-  (Object.keys(NOTES) as (keyof Settled)[]).flatMap((kind) =>
-    settled[kind] > 0 ? NOTES[kind](formatNumber(settled[kind])) : [],
+export const notesOnRelease = (counts: Counts): Wording[] =>
+  (Object.keys(NOTES) as (keyof Counts)[]).flatMap((kind) =>
+    counts[kind] > 0 ? NOTES[kind](formatNumber(counts[kind])) : [],
   );
 
 interface Waiting {

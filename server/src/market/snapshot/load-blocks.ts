@@ -1,7 +1,7 @@
 /** Reads a city's released figures. Those that are withdrawn never get this far. */
 import { daysIn, distanceKm, type Month } from "@hotel-invest/common";
 import { SHARE_SCALE } from "@hotel-invest/common/market";
-import { and, eq, inArray, isNull, max, not, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, not, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { groupBy } from "../../statistics.ts";
 import {
@@ -89,7 +89,9 @@ function readGuests(rows: GuestRow[], roomsOf: Map<number, number>): Map<number,
       const latest = latestYear(years);
       return years.filter(({ year }) => year === latest);
     });
-  const byBlock = [...groupBy(rows, ({ blockId }) => blockId).values()].map(latestOf);
+  const oldestCurrent = latestYear(rows) - 1;
+  const current = rows.filter(({ year }) => year >= oldestCurrent);
+  const byBlock = [...groupBy(current, ({ blockId }) => blockId).values()].map(latestOf);
   const all = byBlock.flat();
   const shares = {
     values: categorise(all.map(({ dimension, value }) => `${dimension} ${value}`)),
@@ -108,6 +110,12 @@ function readGuests(rows: GuestRow[], roomsOf: Map<number, number>): Map<number,
   );
 }
 
+/** The latest period with over half as many hotels as the fullest, or 0. */
+function reportedByMost(periods: { period: number; hotels: number }[]): number {
+  const most = Math.max(...periods.map(({ hotels }) => hotels));
+  return Math.max(0, ...periods.map(({ period, hotels }) => (2 * hotels > most ? period : 0)));
+}
+
 export async function loadBlocks(
   db: Database,
   cityCode: string,
@@ -118,17 +126,17 @@ export async function loadBlocks(
   const rows = (await db.select().from(blocks).where(inCity).orderBy(blocks.id)).sort(southFirst);
   const roomsOf = new Map(rows.map(({ id, rooms }) => [id, rooms]));
   const reported = await db
-    .select({ table: reportedPeriods.tableName, latest: max(reportedPeriods.period) })
+    .select()
     .from(reportedPeriods)
-    .where(and(eq(reportedPeriods.cityCode, cityCode), not(reportedPeriods.held)))
-    .groupBy(reportedPeriods.tableName);
-  const [reportedMonth, reportedYear] = ["hotel_months", "guests"].map(
-    (name) => reported.find(({ table }) => table === name)?.latest ?? 0,
+    .where(and(eq(reportedPeriods.cityCode, cityCode), not(reportedPeriods.held)));
+  const [reportedMonth, reportedYear] = ["hotel_months", "guests"].map((table) =>
+    reportedByMost(reported.filter(({ tableName }) => tableName === table)),
   );
 
   const batches = await readPacked(db, blockMonths.blockId, [...roomsOf.keys()], COLUMNS);
   const released = latestWith(batches, COLUMNS.length, MONTH, REPORTERS);
-  const oldestCurrent = Math.max(released ?? 0, reportedMonth) - MAX_LAG_MONTHS;
+  // Once most hotels have reported a whole year since a block's last month, that is out of date.
+  const oldestCurrent = Math.max((released ?? 0) - MAX_LAG_MONTHS, reportedMonth - 11);
   const performanceMonth = released !== null && released < oldestCurrent ? reportedMonth : released;
   const history = readHistory(batches, rows, performanceMonth);
   const currentMonths = history.reporters.months

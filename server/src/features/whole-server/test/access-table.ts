@@ -5,7 +5,7 @@ import { TOWELS } from "../../../test/content.ts";
 import { TRANSFER } from "../../../test/listings.ts";
 import { of, type Example } from "./examples.ts";
 import * as input from "./inputs.ts";
-import { CIRCLE, HUANGPU, SHANGHAI } from "./market.ts";
+import { CIRCLE, HUANGPU, PUBLISHED, SHANGHAI } from "./market.ts";
 import type { World } from "./world.ts";
 
 /** They call in this order, so the owner's success also shows that no refusal did harm. */
@@ -104,6 +104,11 @@ export const ACCESS_TABLE: Row[] = [
   ["POST /admin/imports/:id/undo", operatorOnly(204), { at: "import", body: {} }],
   ["GET /admin/import-templates/:table", operatorOnly(), { params: { table: "hotels" } }],
   ["GET /admin/coverage", operatorOnly()],
+  ["GET /admin/publishing", operatorOnly()],
+  ["GET /admin/publishing/:cityCode/:table", operatorOnly(), { params: { cityCode: SHANGHAI, table: "costs" } }],
+  ["POST /admin/publishing/publish", operatorOnly(), { body: { table: "costs", cityCode: SHANGHAI, periods: ["2026-06"] } }],
+  ["POST /admin/publishing/withdraw", operatorOnly(204), { body: PUBLISHED }],
+  ["POST /admin/publishing/restate", operatorOnly(204), { body: PUBLISHED }],
 
   ["POST /uploads", signedIn(201), { body: input.PHOTO }],
   ["GET /uploads/:id", anyone(), { at: "publicPhoto" }],

@@ -1,0 +1,4 @@
+import type { Feature } from "../../http/services.ts";
+import { publishingRoutes } from "./publishing.routes.ts";
+
+export const publishingFeature = { routes: publishingRoutes } satisfies Feature;
