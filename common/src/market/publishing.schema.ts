@@ -56,15 +56,13 @@ export const REPORT_STATUS_TEXTS: Record<ReportStatus, Wording> = {
 const tableSchema = z.enum(CONFIDENTIAL_TABLES);
 
 /** A month, or for guests a year. */
-const periodSchema = z
-  .string()
-  .regex(
-    /^(19|20)\d\d(-(0[1-9]|1[0-2]))?$/,
-    fault({
-      en: "Enter a month such as 2026-03, or a year for guests",
-      zh: "请输入月份（如 2026-03），客源数据请输入年份",
-    }),
-  );
+const periodSchema = z.string().regex(
+  /^(19|20)\d\d(-(0[1-9]|1[0-2]))?$/,
+  fault({
+    en: "Enter a month such as 2026-03, or a year for guests",
+    zh: "请输入月份（如 2026-03），客源数据请输入年份",
+  }),
+);
 export const periodText = (table: ConfidentialTable, period: number): string =>
   table === "guests" ? String(period) : monthText(period);
 export const parsePeriod = (text: string): number =>

@@ -9,7 +9,7 @@ import type { Fields, ValuesOf } from "./fields.ts";
 import type { Meanings } from "./meanings.ts";
 import type { Input } from "./inputs.ts";
 import { holdsNoData, isFootnote } from "./non-data-rows.ts";
-import type { RowMaker, StagedRow } from "./tables/table-spec.ts";
+import type { FileContext, RowMaker, StagedRow } from "./tables/table-spec.ts";
 
 export interface RowReading {
   makeRows: RowMaker<Fields>;
@@ -18,6 +18,8 @@ export interface RowReading {
   /** Reading stops at this many bad rows. Unknown words don't count, so that all are asked at once. */
   maxBadRows: number;
   stage(rows: StagedRow[]): Promise<void>;
+  /** Is given what could be read of them. */
+  noteBadRows(rows: ValuesOf<Fields>[], file: FileContext): Promise<void>;
 }
 
 /** Few enough that a server which is importing goes on answering. */
@@ -34,11 +36,12 @@ const LONE_CELL = new Fault(
 
 const isLone = (cells: string[]): boolean => cells.filter(cleanCell).length === 1;
 
-function readCells(input: Input, cells: string[], meanings: Meanings): ValuesOf<Fields> | Fault[] {
+function readCells(
+  input: Input,
+  cells: string[],
+  meanings: Meanings,
+): { values: ValuesOf<Fields>; faults: Fault[] } {
   const { columns, sheet, fixed } = input;
-  if (cells.length > sheet.header.length && cells.slice(sheet.header.length).some(cleanCell)) {
-    return [TOO_WIDE];
-  }
   const values: Record<string, unknown> = { ...fixed };
   const faults: Fault[] = [];
   for (const { key, field, index, exponent, vat } of columns) {
@@ -51,8 +54,9 @@ function readCells(input: Input, cells: string[], meanings: Meanings): ValuesOf<
     else if (value && vat === "excluded") values[key] = Math.round(Number(value) * (1 + ROOM_VAT));
     else values[key] = value;
   }
-  if (faults.length === 0) return values;
-  return isLone(cells) && !cells.some(errorIn) ? [LONE_CELL] : faults;
+  if (cells.slice(sheet.header.length).some(cleanCell)) return { values, faults: [TOO_WIDE] };
+  const isNote = faults.length > 0 && isLone(cells) && !cells.some(errorIn);
+  return { values, faults: isNote ? [LONE_CELL] : faults };
 }
 
 async function* inBatches<Item>(
@@ -66,7 +70,7 @@ async function* inBatches<Item>(
 /** Gives the last line that it read. */
 export async function readRows(
   input: Input,
-  { makeRows, faults, meanings, maxBadRows, stage }: RowReading,
+  { makeRows, faults, meanings, maxBadRows, stage, noteBadRows }: RowReading,
   onProgress: (share: number) => void,
 ): Promise<number> {
   const keys = new Set(input.columns.map(({ key }) => key));
@@ -76,13 +80,14 @@ export async function readRows(
   const batches = Readable.from(inBatches(input.sheet.rows(onProgress)), { highWaterMark: 1 });
   for await (const batch of batches as AsyncIterable<string[][]>) {
     const read = batch.map((cells) => readCells(input, cells, meanings));
-    const readable = read.filter((values): values is ValuesOf<Fields> => !Array.isArray(values));
+    const readable = read.filter((row) => row.faults.length === 0).map(({ values }) => values);
     const made = (await makeRows(readable, file)).values();
     const good: StagedRow[] = [];
-    for (const [at, values] of read.entries()) {
+    const bad: ValuesOf<Fields>[] = [];
+    for (const [at, own] of read.entries()) {
       if (faults.badRows - faults.unexplainedRows >= maxBadRows) return line;
       line++;
-      const results = Array.isArray(values) ? values : [made.next().value ?? []].flat();
+      const results = own.faults.length > 0 ? own.faults : [made.next().value ?? []].flat();
       const causes = results.filter((result) => result instanceof Fault);
       if (causes.length === 0) {
         for (const row of results) good.push(Object.assign(row, { line, file: input.lineOffset }));
@@ -92,9 +97,12 @@ export async function readRows(
       if (isLone(cells) || isFootnote(cells)) {
         refuseUnitOutsideHeader(input, cells.join(" "), input.columns);
       }
-      if (!holdsNoData(cells, input)) faults.add(line, causes);
+      if (holdsNoData(cells, input)) continue;
+      faults.add(line, causes);
+      if (!isLone(cells)) bad.push(own.values);
     }
     if (good.length > 0) await stage(good);
+    if (bad.length > 0) await noteBadRows(bad, file);
     await yieldToEventLoop();
   }
   return line;

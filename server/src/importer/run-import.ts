@@ -23,7 +23,7 @@ import { FaultLog } from "./fault-log.ts";
 import type { InputFile } from "./files/sheet.ts";
 import { type Input, openInput, placeOfLine } from "./inputs.ts";
 import { Meanings } from "./meanings.ts";
-import { readRows } from "./read-rows.ts";
+import { readRows, type RowReading } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
 import {
   countRows,
@@ -82,12 +82,17 @@ async function stageRows(
   const faults = new FaultLog(inputs);
   const staging = new Staging(context.db, MARKET_DATA[job.table], faults);
   await staging.create();
-  const reading = {
+  const makeBadRows = spec.badRowMaker?.(context);
+  const reading: RowReading = {
     makeRows: await spec.rowMaker(context),
     faults,
     meanings: context.meanings,
     maxBadRows: job.skipBadRows ? Infinity : LISTED_ROWS + 1,
     stage: staging.add.bind(staging),
+    async noteBadRows(bad, file) {
+      const rows = (await makeBadRows?.(bad, file))?.filter(Array.isArray).flat();
+      if (rows?.length) await staging.add(rows, "rejected");
+    },
   };
   let lastLine = 0;
   for (const [at, input] of inputs.entries()) {
@@ -99,8 +104,9 @@ async function stageRows(
   job.onProgress?.("comparing", BEGINS_AT.comparing);
   for (const { fault, lines } of spec.checks ?? []) await staging.reject(lines(context), fault);
   for (const collapse of spec.collapses) await staging.collapse(collapse);
-  for (const { fault, lines } of spec.finalChecks ?? [])
-    await staging.reject(lines(context), fault);
+  for (const { fault, lines, onlyIfSkipping } of spec.finalChecks ?? []) {
+    if (job.skipBadRows || !onlyIfSkipping) await staging.reject(lines(context), fault);
+  }
   return faults;
 }
 

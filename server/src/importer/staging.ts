@@ -36,11 +36,12 @@ export class Staging {
       sql`create temp table staged (${sql.raw(columns.join(", "))}, merged integer default 0)`,
     );
     await this.db.execute(sql`create temp table repeated (like staged)`);
+    await this.db.execute(sql`create temp table rejected (like staged)`);
   }
 
-  add(rows: StagedRow[]): Promise<void> {
+  add(rows: StagedRow[], to = "staged"): Promise<void> {
     const empty = Object.fromEntries(Object.keys(this.types).map((key) => [key, null]));
-    return copyRows(this.db, "staged", empty, rows as Row[]);
+    return copyRows(this.db, to, empty, rows as Row[]);
   }
 
   /** Notes the lines that `query` selects as bad, and takes them out of the table `from`. */
@@ -51,7 +52,9 @@ export class Staging {
     );
     if (!lines) return;
     for (const line of lines) this.faults.add(line, [fault]);
-    await this.db.execute(sql`delete from ${sql.raw(from)} where ${isAnyOf(sql`line`, lines)}`);
+    await this.db.execute(sql`
+      with bad as (delete from ${sql.raw(from)} where ${isAnyOf(sql`line`, lines)} returning *)
+      insert into rejected table bad`);
   }
 
   private async rejectConflicts({ by, combine = {} }: Collapse): Promise<void> {

@@ -10,7 +10,22 @@ import { dropReplacedSpellings, findReplacedSpellings, SPELLING_CHECKS } from ".
 import { spellingOf } from "./guest-spellings.ts";
 import { rowsOfHotels } from "./hotel-matching.ts";
 import { HOTEL_FORMS } from "./hotel-period.ts";
-import { tableSpec } from "./table-spec.ts";
+import { type Check, tableSpec } from "./table-spec.ts";
+
+/** Without a bad row's nights, the others' shares would be wrong. What it doesn't say fits any. */
+const WHOLE_BREAKDOWNS: Check = {
+  fault: new Fault(
+    "is left out with a bad row of the same hotel, year and dimension, since they count whole or not at all",
+    "同一酒店、年份和维度的另一行有误；这组数据须完整才能计入，因此一并跳过",
+  ),
+  lines: () => sql`
+    select line from (select distinct hotel_id, year, dimension from rejected) bad,
+      unnest(case when bad.hotel_id is null then array(select distinct hotel_id from staged)
+        else array[bad.hotel_id] end) hotel (id), staged given
+    where given.hotel_id = hotel.id
+      and (bad.year = given.year and bad.dimension = given.dimension) is not false`,
+  onlyIfSkipping: true,
+};
 
 export const guestsSpec = tableSpec({
   fields: GUEST_FIELDS,
@@ -38,8 +53,17 @@ export const guestsSpec = tableSpec({
       });
     });
   },
+  badRowMaker(context) {
+    const findHotels = rowsOfHotels(context, () => [{}]);
+    return async (batch, file) =>
+      (await findHotels(batch, file)).map((found, at) => {
+        const { hotelName, hotelId, year, dimension } = batch[at];
+        if (found instanceof Fault) return hotelName || hotelId ? found : [{ year, dimension }];
+        return [{ ...found[0], year, dimension }];
+      });
+  },
   collapses: [{ by: ["hotel_id", "year", "dimension", "value", "spelling"], strict: true }],
-  finalChecks: SPELLING_CHECKS,
+  finalChecks: [...SPELLING_CHECKS, WHOLE_BREAKDOWNS],
   finish: dropReplacedSpellings,
   async prepare(context) {
     await findReplacedSpellings(context);

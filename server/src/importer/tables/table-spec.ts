@@ -47,6 +47,8 @@ export const firstOf = (column: string): SQL =>
 export interface Check {
   fault: Fault;
   lines(context: ImportContext): SQL;
+  /** For rows that are sound, and bad only once others are skipped. */
+  onlyIfSkipping?: boolean;
 }
 
 export interface TableSpec<Declared extends Fields = Fields> {
@@ -60,6 +62,8 @@ export interface TableSpec<Declared extends Fields = Fields> {
   /** The column that says what time a row is about. */
   period?: "month" | "year";
   rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
+  /** What rows that can't be read were about. Checks find them in the temporary table `rejected`. */
+  badRowMaker?(context: ImportContext): RowMaker<Declared>;
   collapses: Collapse[];
   /** Faults that show only beside stored rows. `lines` selects `line` from `staged`. */
   checks?: Check[];
