@@ -10,7 +10,8 @@ export const outlay = (costs: CostTerms): number =>
 export const targetMonth = (costs: CostTerms): number =>
   Math.min(costs.leaseMonths, Math.round(12 * costs.paybackYears));
 
-const yearlyNights = (terms: LeaseTerms): number => DAYS_A_YEAR * terms.rooms * terms.occupancy;
+export const yearlyNights = (terms: LeaseTerms): number =>
+  DAYS_A_YEAR * terms.rooms * terms.occupancy;
 
 export const yearlyRevenue = (terms: LeaseTerms): number =>
   yearlyNights(terms) * terms.adrCents * (1 + terms.otherIncomeShare);

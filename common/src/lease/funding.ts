@@ -23,7 +23,7 @@ export interface Funding {
  * The months of first-year rent that the landlord holds at the end of a month: the deposit, and
  * what is paid ahead. The first advance is paid at signing, and each later one as the last runs out.
  */
-function monthsHeld(costs: CostTerms, month: number): number {
+export function monthsHeld(costs: CostTerms, month: number): number {
   const { leaseMonths, rentFreeMonths, rentAheadMonths, depositMonths } = costs;
   if (month < 0 || month >= leaseMonths) return 0;
   const used = Math.max(0, month - rentFreeMonths);
@@ -33,7 +33,7 @@ function monthsHeld(costs: CostTerms, month: number): number {
 }
 
 /** Equal monthly payments from month 1. A loan can't outlast the lease. */
-function loanPayments(costs: CostTerms): { count: number; each: number } {
+export function loanPayments(costs: CostTerms): { count: number; each: number } {
   const count = Math.max(1, Math.min(costs.loanMonths, costs.leaseMonths));
   let presentValue = 0;
   for (let month = 1; month <= count; month++) presentValue += (1 + costs.loanRate / 12) ** -month;
@@ -44,8 +44,8 @@ type FundedMonth = LeaseMonth & Record<"outlay" | "deposit" | "loan" | "loanPaym
 
 const SIGNING: LeaseMonth = { revenue: 0, fees: 0, vat: 0, running: 0, rent: 0, cash: 0 };
 
-const beforeLoan = (month: FundedMonth): number => month.cash - month.outlay - month.deposit;
-const afterLoan = (month: FundedMonth): number =>
+export const beforeLoan = (month: FundedMonth): number => month.cash - month.outlay - month.deposit;
+export const afterLoan = (month: FundedMonth): number =>
   beforeLoan(month) + month.loan - month.loanPayment;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
@@ -80,15 +80,21 @@ function yearRows(months: FundedMonth[]): LeaseYear[] {
   });
 }
 
-export function fundingOf(terms: LeaseTerms, yearlyRentCents: number): Funding {
+/** From month 0, the signing. */
+export function fundedMonths(terms: LeaseTerms, yearlyRentCents: number): FundedMonth[] {
   const payments = loanPayments(terms);
-  const months = [SIGNING, ...schedule(terms, yearlyRentCents)].map((trading, month) => ({
+  return [SIGNING, ...schedule(terms, yearlyRentCents)].map((trading, month) => ({
     ...trading,
     outlay: month === 0 ? outlay(terms) : 0,
     deposit: ((monthsHeld(terms, month) - monthsHeld(terms, month - 1)) * yearlyRentCents) / 12,
     loan: month === 0 ? terms.loanCents : 0,
     loanPayment: month >= 1 && month <= payments.count ? payments.each : 0,
   }));
+}
+
+export function fundingOf(terms: LeaseTerms, yearlyRentCents: number): Funding {
+  const payments = loanPayments(terms);
+  const months = fundedMonths(terms, yearlyRentCents);
   const [whole, own] = [months.map(beforeLoan), months.map(afterLoan)];
   const losesAtEnd = months[months.length - 1].cash <= 0;
   const rate = (flows: number[]): number | null =>

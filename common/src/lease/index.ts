@@ -3,10 +3,19 @@ export { HOPEFUL_OCCUPANCY } from "./answer.ts";
 export * from "./appraisal.schema.ts";
 export * from "./appraise.ts";
 export type { Assumptions } from "./assumptions.ts";
-export { cashCurve, outlay } from "./cash.ts";
+export {
+  cashCurve,
+  outlay,
+  levelsAfter,
+  paybackMonth,
+  runningTotal,
+  yearlyEarnings,
+  yearlyNights,
+} from "./cash.ts";
 export { CHANCES } from "./chance.ts";
 export * from "./claim.ts";
 export * from "./default-deal.ts";
+export { afterLoan, beforeLoan, fundedMonths, loanPayments, monthsHeld } from "./funding.ts";
 export * from "./margin.ts";
 export { originName } from "./market.ts";
 export { dailyRentPerSqm, floorTo, rentPer, yearlyRent } from "./rent.ts";

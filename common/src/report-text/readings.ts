@@ -96,6 +96,23 @@ export function readingText(
   };
 }
 
+const MONTHS_LISTED = 12;
+
+/** Every part of a mix, or a curve's last year. Empty for a single figure. */
+export function seriesText(
+  { report, appraisal }: AppraisedReport,
+  id: IndicatorId,
+  language: Language,
+): string {
+  const [series, { keys, unit }] = [seriesIn(appraisal.readings[id].value), INDICATORS[id]];
+  return (keys === "month" ? series.slice(-MONTHS_LISTED) : series)
+    .map(
+      ({ key, value }) =>
+        `${keyLabel(report, id, key, language)} ${formatFigure(value, unit, language)}`,
+    )
+    .join(", ");
+}
+
 /** A mix's name, and what it counts if that isn't the usual. */
 export function mixTitle(
   { appraisal }: AppraisedReport,

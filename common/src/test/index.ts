@@ -7,6 +7,7 @@ import {
   type Reading,
   type ReportFigures,
   type ReportHotel,
+  type SiteReport,
 } from "../report/index.ts";
 import { TIERS } from "../tiers.ts";
 
@@ -95,3 +96,17 @@ export const WORKED_PLAN = {
   depositMonths: 0,
   rentAheadMonths: 0,
 };
+
+/** Figures as their owner holds them. */
+export const ownedReport = (figures: ReportFigures, own: Partial<SiteReport> = {}): SiteReport => ({
+  ...figures,
+  id: "00000000-0000-4000-8000-000000000000",
+  userId: null,
+  previousId: null,
+  createdAt: "2027-01-05T00:00:00.000Z",
+  name: null,
+  saved: true,
+  plan: null,
+  survey: null,
+  ...own,
+});

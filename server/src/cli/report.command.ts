@@ -8,9 +8,10 @@ import {
   type Point,
   type Tier,
 } from "@hotel-invest/common";
-import { openingTier } from "@hotel-invest/common/lease";
+import { appraiseReport, publicAppraisal } from "@hotel-invest/common/lease";
 import {
   radiusSchema,
+  type LeasePlan,
   type RadiusKm,
   type ReportScope,
   type SiteReport,
@@ -22,6 +23,7 @@ import { Market, type MarketView } from "../market/market.ts";
 import { Refusal } from "../refusal.ts";
 import { dataDirOption, withDatabase, type StorageOptions } from "./options.ts";
 import { findAddress } from "./report/find-address.ts";
+import { readPlanFile } from "./report/plan-file.ts";
 import { summarise } from "./report/summary.ts";
 
 interface ReportOptions extends StorageOptions {
@@ -30,6 +32,7 @@ interface ReportOptions extends StorageOptions {
   city?: string;
   radius: RadiusKm;
   tier?: Tier;
+  plan?: LeasePlan;
   json?: boolean;
 }
 
@@ -82,9 +85,10 @@ async function printReport(db: Database, options: ReportOptions): Promise<void> 
     previousId: null,
     ...figures,
   };
-  console.log(
-    options.json ? JSON.stringify(report) : summarise(report, options.tier ?? openingTier(report)),
-  );
+  const { plan, tier = plan?.tier, json } = options;
+  const appraised = appraiseReport({ ...report, plan: { ...plan, ...(tier && { tier }) } });
+  const data = plan ? publicAppraisal(appraised.appraisal) : report;
+  console.log(json ? JSON.stringify(data) : summarise(appraised));
 }
 
 export const reportCommand = new Command("report")
@@ -97,8 +101,9 @@ export const reportCommand = new Command("report")
   .addOption(new Option("--address <text>", "a place to search for").conflicts("city"))
   .addOption(new Option("--city <code>", "a whole city").argParser(parseCity).conflicts("radius"))
   .option("--radius <km>", "2, 3, 4 or 5", parseRadius, 3)
-  .addOption(new Option("--tier <tier>", "the summary's target tier").choices(TIERS))
-  .option("--json", "print the SiteReport alone")
+  .addOption(new Option("--tier <tier>", "the target tier, in place of the plan's").choices(TIERS))
+  .option("--plan <file>", "a lease plan as JSON, to give a verdict on", readPlanFile)
+  .option("--json", "print the SiteReport alone, or with --plan the Appraisal")
   .addOption(dataDirOption())
   .action((options: ReportOptions) => {
     if (!options.at && !options.address && !options.city) {

@@ -16,6 +16,7 @@ import { importsFeature } from "./imports/imports.feature.ts";
 import { industryFeature } from "./industry/industry.feature.ts";
 import { listingsFeature } from "./listings/listings.feature.ts";
 import { mallFeature } from "./mall/mall.feature.ts";
+import { memoLinksFeature } from "./memo-links/memo-links.feature.ts";
 import { newsFeature } from "./news/news.feature.ts";
 import { operationsFeature } from "./operations/operations.feature.ts";
 import { publishingFeature } from "./publishing/publishing.feature.ts";
@@ -39,6 +40,7 @@ const all = [
   industryFeature,
   listingsFeature,
   mallFeature,
+  memoLinksFeature,
   newsFeature,
   operationsFeature,
   // After listings and the mall, since its sample is about theirs.

@@ -1,83 +1,105 @@
-/** A report as text for a terminal. */
-import { TIER_NAMES, type Tier } from "@hotel-invest/common";
+/** A report as text for a terminal. Its words are those of the app. */
 import { findingsFor, type Finding } from "@hotel-invest/common/findings";
-import { appraise } from "@hotel-invest/common/lease";
+import type { Appraisal, AppraisedReport } from "@hotel-invest/common/lease";
+import { INDICATOR_GROUPS, rivalsIn, type IndicatorId } from "@hotel-invest/common/report";
 import {
-  formatFigure,
-  INDICATOR_GROUPS,
-  INDICATORS,
-  NOTE_NAMES,
-  REASON_NAMES,
-  rivalsIn,
-  seriesLabel,
-  type IndicatorId,
-  type Reading,
-  type ReportHotel,
-  type SiteReport,
-} from "@hotel-invest/common/report";
+  asksTable,
+  claimText,
+  figureStrings,
+  fundingFigures,
+  hotelRow,
+  marginText,
+  placeOf,
+  reachOf,
+  readingText,
+  seriesText,
+  sourceList,
+  verdictText,
+  yearTable,
+  type NamedRow,
+  type TextTable,
+} from "@hotel-invest/common/report-text";
 import { terminalText } from "../terminal-text.ts";
 
-const CURVE_POINTS_SHOWN = 12;
+const words = figureStrings.en;
+const LABEL_WIDTH = 20;
 
-function valueText(report: SiteReport, id: IndicatorId, { value, reason }: Reading): string {
-  const { unit } = INDICATORS[id];
-  if (value === null) return `– ${REASON_NAMES[reason ?? "no_data"].en.toLowerCase()}`;
-  if (typeof value === "number") return formatFigure(value, unit, "en");
-  const parts = INDICATORS[id].keys === "month" ? value.slice(-CURVE_POINTS_SHOWN) : value;
-  return parts
-    .map(
-      (part) =>
-        `${seriesLabel(id, part.key, report.areaNames, "en")} ${formatFigure(part.value, unit, "en")}`,
-    )
-    .join(", ");
-}
-
-function indicatorLine(report: SiteReport, id: IndicatorId, reading: Reading): string {
-  const { name, unit } = INDICATORS[id];
-  const { value, cityValue, basis, note, n, of, months } = reading;
-  const remarks = [
-    typeof cityValue === "number" && `city ${formatFigure(cityValue, unit, "en")}`,
-    value !== null && basis !== "observed" && basis,
-    note && NOTE_NAMES[note].en.toLowerCase(),
-    of && `known for ${n} of ${of}`,
-    months && `${months} of 12 months`,
-  ].filter(Boolean);
-  return `  ${name.en.padEnd(18)}${valueText(report, id, reading)}${remarks.length > 0 ? `  (${remarks.join("; ")})` : ""}`;
-}
-
-const findingLine = ({ headline, evidence }: Finding): string => `  ${headline.en}: ${evidence.en}`;
-
-const rivalLine = ({ km, adrCents, name }: ReportHotel): string =>
-  `  ${formatFigure(km, "km", "en")}  ${(adrCents === null ? "–" : formatFigure(adrCents, "yuan", "en")).padStart(7)}  ${name}`;
+const present = (parts: (string | false | null | undefined)[]): string[] =>
+  parts.flatMap((part) => part || []);
 
 const section = (title: string, lines: string[]): string[] =>
-  lines.length > 0 ? ["", title, ...lines] : [];
+  lines.length > 0 ? ["", title, ...lines.map((line) => `  ${line}`)] : [];
 
-export function summarise(report: SiteReport, tier: Tier): string {
-  const appraisal = appraise(report, tier);
-  const { strengths, risks } = findingsFor(appraisal);
-  const place = [report.districtCode, report.cityCode].flatMap((code) =>
-    code ? report.areaNames[code].en : [],
+const labelled = (label: string, value: string | null, remarks: string[]): string =>
+  `${label.padEnd(LABEL_WIDTH)}${value ?? "–"}${remarks.length > 0 ? `  (${remarks.join("; ")})` : ""}`;
+
+function tableSection(table: TextTable | null): string[] {
+  if (!table) return [];
+  const heads = { label: "", cells: table.heads.map((head) => head.replace("\n", ": ")) };
+  const rows = table.rows.length > 0 ? [heads, ...table.rows] : [];
+  const width = 2 + Math.max(...rows.flatMap(({ cells }) => cells.map(({ length }) => length)));
+  const lines = rows.map(({ label, cells }) =>
+    labelled(label, cells.map((cell) => cell.padStart(width)).join(""), []),
   );
-  const scope = report.radiusKm
-    ? `${report.radiusKm} km around ${report.lat},${report.lng}`
-    : "whole city";
-  const lines = [
-    `${place.join(", ")}: ${scope}${report.sample ? " (Sample data)" : ""}`,
-    `Target tier: ${TIER_NAMES[tier].en}. Plan figures use the default plan, before tax and loans.`,
-    ...section("Strongest points", strengths.map(findingLine)),
-    ...section("Biggest risks", risks.map(findingLine)),
-    ...section("Nearest rivals, with list prices", rivalsIn(report, tier).map(rivalLine)),
+  return section(table.title, [table.hint, ...lines]);
+}
+
+function answerSection(appraisal: Appraisal): string[] {
+  const { title, basis, reason, chance, offer, limit, payback, assumes } = verdictText(
+    appraisal,
+    "en",
+  );
+  const figures = [chance, offer, limit, payback, ...fundingFigures(appraisal, "en")].map(
+    (figure) => figure && labelled(figure.label, figure.value, [figure.note]),
+  );
+  const remarks = [marginText(appraisal, "en"), claimText(appraisal, "en")?.verdict, assumes];
+  return section(present([title, basis]).join(" · "), present([reason, ...figures, ...remarks]));
+}
+
+function indicatorLine(appraised: AppraisedReport, id: IndicatorId): string {
+  const { name, value, reason, part, city, caveats, basis } = readingText(appraised, id, "en");
+  const isObserved = appraised.appraisal.readings[id].basis === "observed";
+  const remarks = [
+    reason,
+    !part && city && `${words.city} ${city}`,
+    !isObserved && basis,
+    ...caveats,
+  ];
+  return labelled(name, seriesText(appraised, id, "en") || value, present(remarks));
+}
+
+const findingLine = ({ headline, evidence }: Finding): string => `${headline.en}: ${evidence.en}`;
+
+const rivalLine = ({ figure, name, details }: NamedRow): string =>
+  `${(figure ?? "–").padStart(7)}  ${name} · ${details}`;
+
+export function summarise(appraised: AppraisedReport): string {
+  const { report, appraisal } = appraised;
+  const { strengths, risks } = findingsFor(appraisal);
+  const pin = report.radiusKm !== null && `${report.lat},${report.lng}`;
+  const rivals = rivalsIn(report, appraisal.tier).map((hotel) => hotelRow(hotel, "en"));
+  return terminalText([
+    present([
+      placeOf(report, "en"),
+      reachOf(report, "en"),
+      pin,
+      report.sample && words.sample,
+    ]).join(" · "),
+    ...answerSection(appraisal),
+    ...tableSection(asksTable(appraisal, "en")),
+    ...tableSection(yearTable(appraisal, "en")),
+    ...section(words.strengths, strengths.map(findingLine)),
+    ...section(words.risks, risks.map(findingLine)),
+    ...section(`${words.rivals} · ${words.listPrice}`, rivals.map(rivalLine)),
     ...INDICATOR_GROUPS.flatMap(({ name, ids }) =>
       section(
         name.en,
-        ids.map((id) => indicatorLine(report, id, appraisal.readings[id])),
+        ids.map((id) => indicatorLine(appraised, id)),
       ),
     ),
     ...section(
-      "Sources",
-      report.sources.map(({ table, source, asOf }) => `  ${table}: ${source}, ${asOf}`),
+      words.sources,
+      sourceList(report, "en").map(({ kind, suppliers }) => `${kind}: ${suppliers}`),
     ),
-  ];
-  return terminalText(lines);
+  ]);
 }

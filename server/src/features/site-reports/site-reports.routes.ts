@@ -1,4 +1,5 @@
 import { idParamsSchema, pageQuerySchema, pageSchema, textSchema } from "@hotel-invest/common";
+import { appraisalSchema, appraiseReport, publicAppraisal } from "@hotel-invest/common/lease";
 import {
   coverageQuerySchema,
   coverageSchema,
@@ -61,6 +62,17 @@ export const siteReportRoutes = [
     { ...oneReport, method: "get", summary: "Read a report again. Free", reply: siteReportSchema },
     async ({ user, params, http }, { db }) =>
       sendPacked(http, await packReport(await readReport(db, user.id, params.id)), 200),
+  ),
+  route(
+    {
+      ...oneReport,
+      method: "get",
+      path: "/site-reports/:id/appraisal",
+      summary: "The verdict and its figures, for a report's stored plan and survey. Free",
+      reply: appraisalSchema,
+    },
+    async ({ user, params }, { db }) =>
+      publicAppraisal(appraiseReport(await readReport(db, user.id, params.id)).appraisal),
   ),
   route(
     {

@@ -10,7 +10,7 @@ import {
 import { and, eq, getTableColumns, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
-import { found } from "../../http/errors.ts";
+import { found, foundRow } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import { unpackReport } from "./report-body.ts";
 import { siteReports } from "./site-reports.table.ts";
@@ -28,6 +28,10 @@ export async function readReport(db: Database, userId: string, id: string): Prom
   const [row] = await db.select().from(siteReports).where(ownReport(userId, id));
   const { body, format, head, ...current } = found(row);
   return { ...openReport({ ...(await unpackReport(body)), format }), ...current };
+}
+
+export async function requireOwnReport(db: Database, userId: string, id: string): Promise<void> {
+  await foundRow(db.select({ id: siteReports.id }).from(siteReports).where(ownReport(userId, id)));
 }
 
 export async function listReports(

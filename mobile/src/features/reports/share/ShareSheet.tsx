@@ -1,4 +1,5 @@
 import type { Language } from "@hotel-invest/common";
+import { surveyToShare } from "@hotel-invest/common/memo-links";
 import { tierName } from "@hotel-invest/common/report-text";
 import type { AppraisedReport } from "@hotel-invest/common/lease";
 
@@ -13,8 +14,8 @@ import { shareStrings } from "./share.strings";
 
 const EXPORTS = {
   async printable(site: AppraisedReport, language: Language) {
-    const { fileNameOf, printableReport } = await loadReportFiles();
-    await deliverPrintable(fileNameOf(site, language), printableReport(site, language));
+    const { fileNameOf, memoPage } = await loadReportFiles();
+    await deliverPrintable(fileNameOf(site, language), memoPage(site, language));
   },
   async workbook(site: AppraisedReport, language: Language) {
     const { fileNameOf, WORKBOOK_TYPE, workbookBytes } = await loadReportFiles();
@@ -34,7 +35,18 @@ export function ShareSheet({ onClose }: { onClose(): void }): ReactElement {
     setState(kind);
     // Left for a later turn, so that the spinner is drawn before the work starts.
     new Promise((later) => setTimeout(later))
-      .then(() => EXPORTS[kind](site, language))
+      .then(() =>
+        EXPORTS[kind](
+          {
+            ...site,
+            report: {
+              ...site.report,
+              survey: surveyToShare(site.report.survey, { notes: false, photos: false }),
+            },
+          },
+          language,
+        ),
+      )
       .then(onClose, () => setState("failed"));
   }
 

@@ -136,6 +136,11 @@ const OWNERS_THINGS = {
   },
   siteReport: (w) =>
     made(w.owner.post("/site-reports", { ...CIRCLE, name: w.secret }, { "idempotency-key": "k" })),
+  memoLink: async (w) => {
+    const { id } = await made(w.owner.post("/site-reports", CIRCLE));
+    return made(w.owner.post(`/site-reports/${id}/links`, {}));
+  },
+  memoToken: async (w) => signedParts((await w.get("memoLink")).url),
   clientSearch: (w) => made(w.owner.post("/client-searches", { ...CIRCLE, label: w.secret })),
   company: async (w) =>
     firstOf(w.owner.get(`/client-searches/${await w.id("clientSearch")}/companies`)),

@@ -1,15 +1,24 @@
 /** What both exports say about themselves. */
-import type { Language } from "../wording.ts";
-import { formatDate } from "../dates.ts";
-import { figureStrings, placeOf, reachOf, tierName, titleOf } from "../report-text/index.ts";
-import type { AppraisedReport } from "../lease/index.ts";
-import { fileStrings } from "./files.strings.ts";
+import type { Language } from "../../wording.ts";
+import { formatDate } from "../../dates.ts";
+import {
+  figureStrings,
+  hotelName,
+  placeOf,
+  reachOf,
+  staleNotice,
+  titleOf,
+} from "../../report-text/index.ts";
+import type { SurveyedRival } from "../../forecast/index.ts";
+import type { AppraisedReport } from "../../lease/index.ts";
+import type { ReportFigures } from "../../report/index.ts";
+import { coverStrings } from "./cover.strings.ts";
 
 export function coverFacts(
   { report, appraisal }: AppraisedReport,
   language: Language,
 ): [string, string][] {
-  const strings = fileStrings[language];
+  const strings = coverStrings[language];
   const position: [string, string] = [
     strings.position,
     `${report.lat.toFixed(5)}, ${report.lng.toFixed(5)}`,
@@ -18,10 +27,20 @@ export function coverFacts(
     [strings.place, placeOf(report, language)],
     [strings.reach, reachOf(report, language)],
     ...(report.radiusKm === null ? [] : [position]),
-    [strings.tier, tierName(appraisal.tier, language)],
+    [strings.hotel, hotelName(appraisal, language)],
     [strings.made, formatDate(report.createdAt, language)],
-    [strings.exported, formatDate(Date.now(), language)],
   ];
+}
+
+export const warningsOn = (report: ReportFigures, language: Language): string[] =>
+  [
+    report.sample ? coverStrings[language].sampleWarning : null,
+    staleNotice(report, language),
+  ].filter((text) => text !== null);
+
+export function rivalStatus({ added, excluded }: SurveyedRival, language: Language): string | null {
+  if (excluded) return coverStrings[language].excluded;
+  return added ? coverStrings[language].added : null;
 }
 
 // At three bytes a character, this stays within every file system's 255.
@@ -29,7 +48,7 @@ const NAME_LENGTH = 50;
 
 /** With no extension. Only letters and digits of the report's name are kept, so it can't name a path. */
 export function fileNameOf({ report }: AppraisedReport, language: Language): string {
-  const strings = fileStrings[language];
+  const strings = coverStrings[language];
   const title = [
     ...titleOf(report, language)
       .replace(/[^\p{L}\p{N}]+/gu, " ")

@@ -17,14 +17,13 @@ export function html(literals: TemplateStringsArray, ...values: Content[]): Mark
   return new Markup(literals.map((literal, index) => literal + render(values[index])).join(""));
 }
 
-/** Columns from `firstNumeric` to `lastNumeric` are set flush right. */
+/** The first column names a row. The next `figureColumns` are set flush right. */
 export function table(
   heading: Content[] | null,
   rows: Content[][],
-  [firstNumeric, lastNumeric] = [1, 1],
+  figureColumns = Infinity,
 ): Markup {
-  const kind = (column: number): string =>
-    column >= firstNumeric && column <= lastNumeric ? "number" : "";
+  const kind = (column: number): string => (column > 0 && column <= figureColumns ? "number" : "");
   const head = heading?.map((text, column) => html`<th class="${kind(column)}">${text}</th>`);
   const body = rows.map(
     (row) =>
@@ -32,23 +31,25 @@ export function table(
         ${row.map((cell, column) => html`<td class="${kind(column)}">${cell}</td>`)}
       </tr>`,
   );
-  return html`<table>
-    ${
-      head &&
-      html`<thead>
-        <tr>
-          ${head}
-        </tr>
-      </thead>`
-    }
-    <tbody>
-      ${body}
-    </tbody>
-  </table>`;
+  return html`<div class="scroll">
+    <table>
+      ${
+        head &&
+        html`<thead>
+          <tr>
+            ${head}
+          </tr>
+        </thead>`
+      }
+      <tbody>
+        ${body}
+      </tbody>
+    </table>
+  </div>`;
 }
 
 /** A titled part that is kept on one page. Nothing, if it has no content. */
-export const block = (title: string, ...content: Content[]): Content =>
+export const block = (title: Content, ...content: Content[]): Content =>
   render(content) !== "" &&
   html`<section>
     <h2>${title}</h2>

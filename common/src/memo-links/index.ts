@@ -1,0 +1,2 @@
+export * from "./memo-link.schema.ts";
+export * from "./survey-to-share.ts";

@@ -1,0 +1,2 @@
+export * from "./cover.strings.ts";
+export * from "./cover.ts";
