@@ -18,7 +18,7 @@ module.exports = {
     },
     forbid(
       "layers-know-no-feature",
-      "^server/src/(evaluation|importer|market|search|geo|http|db)/",
+      "^server/src/(evaluation|forecast|importer|market|search|geo|http|db)/",
       "^server/src/(features|cli)/",
     ),
     forbid(

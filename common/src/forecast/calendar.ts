@@ -18,6 +18,6 @@ export const priceFactor = ({ weekendLift }: Calendar, date: string): number =>
 /** That night's occupancy ÷ the year's. Weekends are taken to be as much fuller as they are dearer. */
 export function occupancyFactor(calendar: Calendar, date: string): number {
   const weekMean = 1 + ((calendar.weekendLift ?? 0) * 2) / 7;
-  const season = calendar.seasons?.[new Date(date).getUTCMonth()] ?? 1;
+  const season = calendar.seasons?.[new Date(date).getUTCMonth()] || 1;
   return (season * priceFactor(calendar, date)) / weekMean;
 }

@@ -6,7 +6,10 @@ import { priceFactor } from "./calendar.ts";
 import type { EvidenceHotel, Forecast, TierForecast } from "./forecast.schema.ts";
 import { surveyOf } from "./rivals.ts";
 import type { SurveyedRival } from "./survey.schema.ts";
-import { nearness, plausibility, relevance } from "./weights.ts";
+import { meanResidual, nearness, relevance } from "./weights.ts";
+
+/** Independents' prices scatter more than a chain's, and so say less about a place. */
+const INDEPENDENT_WEIGHT = 0.5;
 
 export const EVIDENCE_CHANGES = ["excluded", "corrected", "added"] as const;
 
@@ -33,15 +36,6 @@ export const storedEvidence = ({ forecast, tier }: TierView): WeighedHotel[] =>
 export const totalWeight = ({ rest }: TierView, hotels: WeighedHotel[]): number =>
   rest.weight + sum(hotels, ({ weight }) => weight);
 
-/** The weighted mean of what the hotels charge over their levels. */
-export function locationEffect(view: TierView, hotels: WeighedHotel[]): number {
-  const named = sum(
-    hotels,
-    (hotel) => hotel.weight * Math.log(hotel.priceCents / hotel.levelCents),
-  );
-  return (named + view.rest.weight * view.rest.mean) / totalWeight(view, hotels);
-}
-
 function seenPrice(forecast: Forecast, { visits }: SurveyedRival): number | undefined {
   const seen = median(visits, ({ date, priceCents }) =>
     priceCents === null ? null : priceCents / priceFactor(forecast, date),
@@ -49,39 +43,51 @@ function seenPrice(forecast: Forecast, { visits }: SurveyedRival): number | unde
   return seen && Math.round(seen);
 }
 
-/** Weighs a rival as the server would have. Null if nothing says what such a hotel should charge. */
-function weighAfresh(
-  view: TierView,
-  rival: SurveyedRival,
-  priceCents: number,
-  knownLevelCents?: number,
-): Omit<WeighedHotel, "change"> | null {
-  const { forecast, scales } = view;
-  const { name, lat, lng, rooms, brand } = rival;
-  const chain = forecast.brands.find((known) => known.name === brand);
+/** What such a hotel lists at, at a typical place. Undefined with neither a known brand nor a tier. */
+function levelOf({ brands, tiers }: Forecast, rival: SurveyedRival): number | undefined {
+  const chain = brands.find(({ name }) => name === rival.brand);
   const tier = chain?.tier ?? rival.tier;
-  const own = tier && forecast.tiers[tier];
-  const premium = own && (chain ?? (brand === null ? own.independent : own.anyChain));
-  const levelCents =
-    knownLevelCents ?? (premium && Math.round(own.levelCents * Math.exp(premium.effect)));
-  if (!levelCents) return null;
-
-  const km = distanceKm(forecast, rival);
-  const deviation = Math.log(priceCents / levelCents) - locationEffect(view, storedEvidence(view));
-  const weight =
-    sum(scales, (scale) => scale.weight * nearness((km / scale.reachKm) ** 2)) *
-    relevance(view.tier, tier, brand !== null) *
-    plausibility(deviation);
-  return { name, lat, lng, rooms, brand, tier, km, priceCents, levelCents, weight };
+  const own = tier && tiers[tier];
+  if (!own) return undefined;
+  const { effect } = chain ?? (rival.brand === null ? own.independent : own.anyChain);
+  return Math.round(own.levelCents * Math.exp(effect));
 }
+
+/** A seen price counts in full up to twice or half what was expected. At four times it is a slip. */
+function belief(view: TierView, priceCents: number, levelCents: number): number {
+  const expected = levelCents * Math.exp(meanResidual(view.rest, storedEvidence(view)));
+  return Math.min(1, Math.max(0, 2 - Math.abs(Math.log2(priceCents / expected))));
+}
+
+/** What the server would have given such a hotel, at a usual price. */
+const usualWeight = (view: TierView, { tier, brand }: SurveyedRival, km: number): number =>
+  sum(view.scales, ({ weight, reachKm }) => weight * nearness((km / reachKm) ** 2)) *
+  relevance(view.tier, tier) *
+  (brand === null ? INDEPENDENT_WEIGHT : 1);
 
 function correct(view: TierView, hotel: WeighedHotel, rival: SurveyedRival): WeighedHotel {
   if (rival.excluded) return { ...hotel, weight: 0, change: "excluded" };
+  const { brand, tier } = rival;
   const priceCents = seenPrice(view.forecast, rival) ?? hotel.priceCents;
-  const sameKind = rival.brand === hotel.brand && rival.tier === hotel.tier;
-  if (sameKind && priceCents === hotel.priceCents) return hotel;
-  const weighed = weighAfresh(view, rival, priceCents, sameKind ? hotel.levelCents : undefined);
-  return { ...(weighed ?? { ...hotel, priceCents, weight: 0 }), change: "corrected" };
+  const sameKind = brand === hotel.brand && tier === hotel.tier;
+  const newLevel = sameKind ? undefined : levelOf(view.forecast, rival);
+  if (!newLevel && priceCents === hotel.priceCents) return hotel;
+  const levelCents = newLevel ?? hotel.levelCents;
+  const usual = newLevel ? usualWeight(view, rival, hotel.km) : hotel.weight;
+  const weight = usual * belief(view, priceCents, levelCents);
+  return { ...hotel, brand, tier, priceCents, levelCents, weight, change: "corrected" };
+}
+
+/** With no price, or no level to hold it against, a hotel says nothing of this place's prices. */
+function add(view: TierView, rival: SurveyedRival): WeighedHotel[] {
+  const [priceCents, levelCents] = [seenPrice(view.forecast, rival), levelOf(view.forecast, rival)];
+  if (!priceCents || !levelCents || rival.excluded) return [];
+  const { name, brand, tier, rooms, lat, lng } = rival;
+  const km = distanceKm(view.forecast, rival);
+  const weight = usualWeight(view, rival, km) * belief(view, priceCents, levelCents);
+  return [
+    { name, brand, tier, rooms, lat, lng, km, priceCents, levelCents, weight, change: "added" },
+  ];
 }
 
 /** The stored hotels in their order, then those that the survey adds. */
@@ -93,10 +99,5 @@ export function surveyedEvidence(view: TierView, rivals: SurveyedRival[]): Weigh
     unlisted.delete(rival);
     return correct(view, hotel, rival);
   });
-  const added = [...unlisted].flatMap((rival): WeighedHotel[] => {
-    const priceCents = seenPrice(view.forecast, rival);
-    const weighed = priceCents && !rival.excluded && weighAfresh(view, rival, priceCents);
-    return weighed ? [{ ...weighed, change: "added" }] : [];
-  });
-  return [...listed, ...added];
+  return [...listed, ...[...unlisted].flatMap((rival) => add(view, rival))];
 }

@@ -23,7 +23,7 @@ export type EvidenceHotel = z.infer<typeof evidenceHotelSchema>;
 
 const premiumSchema = z.object({
   effect: z.number().describe("Its list price against a typical chain's of the tier"),
-  spread: z.number().describe("The standard error of `effect`"),
+  spread: z.number().describe("How far one such hotel may lie from that"),
 });
 export type Premium = z.infer<typeof premiumSchema>;
 
@@ -37,14 +37,14 @@ export type MarketRate = z.infer<typeof marketRateSchema>;
 const tierForecastSchema = z
   .object({
     levelCents: z.int().describe("A typical chain's list price at a typical place in this city"),
-    sensitivity: z.number().describe("How much of the location's effect this tier's prices show"),
+    centrality: z.number().describe("The effect of lying among more hotels than its evidence does"),
     rest: z
       .object({ weight: z.number(), mean: z.number() })
       .describe("All evidence but `hotels`: its share, and its mean of log(price ÷ level)"),
     scales: z
       .array(z.object({ reachKm: z.number(), weight: z.number() }))
       .describe("What one more chain hotel of the tier, at the pin, would weigh at each scale"),
-    priceSpread: z.number().describe("Of a well-known brand's list price here"),
+    priceSpread: z.number().describe("The standard error of the location's effect"),
     anyChain: premiumSchema,
     independent: premiumSchema,
     achievedShare: marketRateSchema.describe("ADR ÷ list price"),
@@ -70,6 +70,9 @@ const forecastBrandSchema = premiumSchema
   .meta({ id: "ForecastBrand" });
 export type ForecastBrand = z.infer<typeof forecastBrandSchema>;
 
+/** Fewer errors than this measure nothing. */
+export const FEWEST_TRIALS = 10;
+
 export const accuracySchema = z
   .object({
     hotels: z.int().describe("Chain hotels that were held out and forecast"),
@@ -91,15 +94,13 @@ export const forecastSchema = z
     supply: z
       .object({ openRooms: z.number(), comingRooms: z.number() })
       .describe("Rooms of every tier, each counted by its distance"),
+    yearPriceRatio: z.number().describe("The city's list prices over a year ÷ its latest; else 1"),
     seasons: z
       .array(z.number())
       .nullable()
       .describe("Each month's occupancy ÷ the year's, January first"),
     weekendLift: z.number().nullable().describe("Weekend price ÷ list price, − 1"),
-    accuracy: accuracySchema
-      .extend({ scope: z.enum(["city", "country"]) })
-      .nullable()
-      .describe("The country's if the city has too few chain hotels; null if that has too"),
+    accuracy: accuracySchema.nullable().describe("In this city. Null with too few chain hotels"),
   })
   .meta({ id: "Forecast" });
 export type Forecast = z.infer<typeof forecastSchema>;

@@ -9,7 +9,6 @@ import {
 import { countNights, type CountedNights } from "./counted-nights.ts";
 import {
   EVIDENCE_CHANGES,
-  locationEffect,
   storedEvidence,
   surveyedEvidence,
   totalWeight,
@@ -17,6 +16,7 @@ import {
 } from "./evidence.ts";
 import type { Forecast, ForecastBrand, MarketRate } from "./forecast.schema.ts";
 import type { Survey } from "./survey.schema.ts";
+import { meanResidual } from "./weights.ts";
 
 export interface HotelChoice {
   tier: Tier;
@@ -53,6 +53,7 @@ export interface Outlook {
     levelCents: number;
     brandCents: number;
     locationCents: number;
+    yearPriceRatio: number;
     achievedShare: number;
     marketOccupancy: number;
     newSupply: number;
@@ -115,7 +116,7 @@ export function outlookFor(
   const premium = brand ?? (choice.independent && !choice.brand ? own.independent : own.anyChain);
   const brandedCents = own.levelCents * Math.exp(premium.effect);
   const priceOf = (hotels: WeighedHotel[]): number =>
-    Math.round(brandedCents * Math.exp(own.sensitivity * locationEffect(view, hotels)));
+    Math.round(brandedCents * Math.exp(own.centrality + meanResidual(own.rest, hotels)));
   const evidence = surveyedEvidence(view, rivals);
   const listPriceCents = priceOf(evidence);
   const priceSpread = Math.hypot(own.priceSpread, premium.spread);
@@ -139,7 +140,7 @@ export function outlookFor(
     listPriceCents,
     lowCents: Math.round(listPriceCents * Math.exp(-RANGE_DEVIATIONS * priceSpread)),
     highCents: Math.round(listPriceCents * Math.exp(RANGE_DEVIATIONS * priceSpread)),
-    adrCents: Math.round(listPriceCents * own.achievedShare.value),
+    adrCents: Math.round(listPriceCents * forecast.yearPriceRatio * own.achievedShare.value),
     occupancy: market.value * kept,
     sources: {
       adr: own.achievedShare.source,
@@ -150,6 +151,7 @@ export function outlookFor(
       levelCents: own.levelCents,
       brandCents: Math.round(brandedCents) - own.levelCents,
       locationCents: listPriceCents - Math.round(brandedCents),
+      yearPriceRatio: forecast.yearPriceRatio,
       achievedShare: own.achievedShare.value,
       marketOccupancy: market.value,
       newSupply: market.value * (kept - 1),

@@ -15,7 +15,7 @@ export const forecastWith = (
   lng: 121.48,
   tiers: byTier(() => ({
     levelCents: 30_000,
-    sensitivity: 1,
+    centrality: 0,
     rest: { weight: 1, mean: 0 },
     scales: [{ reachKm: 2, weight: 0.1 }],
     priceSpread: 0.2,
@@ -28,6 +28,7 @@ export const forecastWith = (
   hotels: [],
   brands: [],
   supply: { openRooms: 1e18, comingRooms: 0 },
+  yearPriceRatio: 1,
   seasons: null,
   weekendLift: null,
   accuracy: null,

@@ -191,12 +191,17 @@ export const brands = pgTable("brands", {
   storeCount: integer(),
   franchiseFeeCents: cents(),
   feePerRoomCents: cents(),
+  /** Running fees ÷ revenue. */
+  franchiseShare: doublePrecision(),
   minRooms: integer(),
   profile: text(),
   policyText: text(),
   /** When the operator last saved it in the console. Undo and replacing the sample then leave it. */
   editedAt: instant(),
 });
+
+/** The cities of which, the operator says, every hotel has been imported. */
+export const completeCities = pgTable("complete_cities", { cityCode: text().primaryKey() });
 
 /** Districts that the operator imported. If there are any, the built-in ones are not used. */
 export const boundaries = pgTable("boundaries", {

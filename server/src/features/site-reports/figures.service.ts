@@ -17,6 +17,7 @@ import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import { liveOffers } from "../listings/listing-offers.ts";
+import { makeForecast } from "./forecast.service.ts";
 import { areaNames, citiesIn, findReportArea, type ReportArea } from "./report-area.ts";
 
 // A city's medians barely move with one listing, and reading all of them would slow every report.
@@ -88,7 +89,7 @@ export async function makeFigures(
     areaNames: areaNames(view.geography, [city.code, district?.code, ...origins]),
     sample: view.sample,
     sources: sourcesOf(view, area),
-    forecast: null,
+    forecast: await makeForecast(db, view, { area, city, district, centre }),
     ...evaluation,
     areas: null,
     scan: null,

@@ -65,6 +65,24 @@ export class PointIndex {
     }
     return rows;
   }
+
+  /** Works outwards from the centre's latitude, until latitude alone rules the rest out. */
+  nearest(centre: Point): { row: number; km: number } {
+    const { vectors, size } = this;
+    const [x, y, z] = unitVector(centre);
+    const start = this.firstNorthOf(centre.lat);
+    let [best, least] = [-1, Infinity];
+    for (const step of [1, -1]) {
+      for (let row = step > 0 ? start : start - 1; row >= 0 && row < size; row += step) {
+        const dz = vectors[row * 3 + 2] - z;
+        if (dz * dz > least) break;
+        const chordSquared =
+          (vectors[row * 3] - x) ** 2 + (vectors[row * 3 + 1] - y) ** 2 + dz * dz;
+        if (chordSquared < least) [best, least] = [row, chordSquared];
+      }
+    }
+    return { row: best, km: arcKm(least) };
+  }
 }
 
 /** What a circle holds: positions `among` all the items and, side by side, their distances. */
@@ -87,6 +105,11 @@ export class Located<Item extends Point> {
   around(centre: Point, radiusKm: number): Found<Item> {
     const km: number[] = [];
     return { among: this.items, rows: this.index.search(centre, radiusKm, km), km };
+  }
+
+  nearest(centre: Point): { item: Item; km: number } | undefined {
+    const { row, km } = this.index.nearest(centre);
+    return row < 0 ? undefined : { item: this.items[row], km };
   }
 
   within(centre: Point, radiusKm: number): Item[] {

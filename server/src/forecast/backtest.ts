@@ -1,0 +1,137 @@
+/** Forecasts hotels and blocks that the fit was not shown, a tenth of them at a time. */
+import { TIERS } from "@hotel-invest/common";
+import { RANGE_DEVIATIONS, type Accuracy } from "@hotel-invest/common/forecast";
+import { mean, median, range } from "d3-array";
+import { randomLcg } from "d3-random";
+import { pacer } from "../pacer.ts";
+import { gather } from "./layers.ts";
+import { hasLevel } from "./prices/city-prices.ts";
+import {
+  anyChainPremium,
+  chainPremium,
+  hasPrices,
+  locationAt,
+  locationSpread,
+} from "./prices/price-at.ts";
+import type { Fitter, PriceFit } from "./prices/price-fit.ts";
+import { priceLayers } from "./prices/price-layers.ts";
+import type { CityRows, PriceTable, TableHotel } from "./prices/price-table.ts";
+import { blockRates, hasYear, rateAt, type ReleasedBlock } from "./trading/block-rates.ts";
+
+const FOLDS = 10;
+const BASELINE_KM = 3;
+const BASELINE_HOTELS = 3;
+
+export interface Folds {
+  /** By hotel. */
+  foldOf: Uint8Array;
+  /** Each is of the whole country, less one fold. */
+  fits: PriceFit[];
+}
+
+/** The same data is always dealt the same way, so every process quotes the same errors. */
+function dealFolds(count: number): Uint8Array {
+  const random = randomLcg(0.5);
+  return new Uint8Array(count).map(() => random() * FOLDS);
+}
+
+export async function fitFolds({ hotels }: PriceTable, fitter: Fitter): Promise<Folds> {
+  const foldOf = dealFolds(hotels.length);
+  const fits: PriceFit[] = [];
+  for (const fold of range(FOLDS)) fits.push(await fitter((row) => foldOf[row] === fold));
+  return { foldOf, fits };
+}
+
+export interface PriceTrial {
+  hotel: TableHotel;
+  /** |forecast − price| ÷ price. */
+  error: number;
+  inRange: boolean;
+}
+
+const errorOf = (forecast: number, { price }: TableHotel): number =>
+  Math.abs(forecast / (price ?? NaN) - 1);
+
+/** One for each of a city's priced chain hotels for which a report would have had a forecast. */
+export async function priceTrials({ foldOf, fits }: Folds, city: CityRows): Promise<PriceTrial[]> {
+  const pace = pacer();
+  const trials: PriceTrial[] = [];
+  const scored = city.hotels.items.filter(({ brand, price }) => brand !== null && price);
+  for (const [fold, fit] of fits.entries()) {
+    const heldOut = scored.filter(({ row }) => foldOf[row] === fold);
+    if (heldOut.length === 0) continue;
+    const layers = await priceLayers(fit, city.bounds);
+    const levelled = TIERS.filter((_, rank) => hasLevel(fit, rank));
+    for (const hotel of heldOut) {
+      await pace();
+      const chain = fit.table.chains.get(hotel.brand ?? "");
+      const sums = gather(layers, hotel);
+      if (!chain?.tier || !levelled.includes(chain.tier) || !hasPrices(sums)) continue;
+      const rank = TIERS.indexOf(chain.tier);
+      const isKnown = fit.counted[chain.family] > 0;
+      // Its own price would be all that told the forecast its tier.
+      if (!isKnown && hotel.tierFromPrice) continue;
+      const premium = isKnown ? chainPremium(fit, chain, rank, hotel) : anyChainPremium(fit, rank);
+      const forecast = fit.levels.tierLevel[rank] + premium.effect + locationAt(fit, sums, rank);
+      const spread = Math.hypot(premium.spread, locationSpread(fit, sums, rank));
+      const miss = Math.abs(forecast - fit.table.logPrice[hotel.row]);
+      const error = errorOf(Math.exp(forecast), hotel);
+      trials.push({ hotel, error, inRange: miss <= RANGE_DEVIATIONS * spread });
+    }
+  }
+  return trials;
+}
+
+export const accuracyOf = (trials: PriceTrial[]): Accuracy => ({
+  hotels: trials.length,
+  medianError: median(trials, ({ error }) => error) ?? 0,
+  rangeCoverage: mean(trials, ({ inRange }) => Number(inRange)) ?? 0,
+});
+
+/** The errors of the plain way: the tier's median within 3 km, or the city's where that has too few. */
+export async function baselineErrors(
+  { foldOf }: Folds,
+  { hotels }: CityRows,
+  trials: PriceTrial[],
+): Promise<number[]> {
+  const pace = pacer();
+  const errors: number[] = [];
+  for (const { hotel } of trials) {
+    const isPeer = ({ tier, price, row }: TableHotel): boolean =>
+      tier === hotel.tier && price !== null && foldOf[row] !== foldOf[hotel.row];
+    const near = hotels.within(hotel, BASELINE_KM).filter(isPeer);
+    const peers = near.length >= BASELINE_HOTELS ? near : hotels.items.filter(isPeer);
+    const guess = median(peers, ({ price }) => price);
+    if (guess !== undefined) errors.push(errorOf(guess, hotel));
+    await pace();
+  }
+  return errors;
+}
+
+/** In shares of occupancy: the forecast's error, and that of the tier's mean for the city. */
+export interface BlockTrial {
+  error: number;
+  baselineError: number;
+}
+
+/** Whole blocks are held out, since no hotel's own occupancy is known here. */
+export async function blockTrials(blocks: ReleasedBlock[]): Promise<BlockTrial[]> {
+  const pace = pacer();
+  const scored = blocks.filter(hasYear);
+  const foldOf = dealFolds(scored.length);
+  const trials: BlockTrial[] = [];
+  for (const fold of new Set(foldOf)) {
+    const { city, layers } = blockRates(scored.filter((_, at) => foldOf[at] !== fold));
+    for (const block of scored.filter((_, at) => foldOf[at] === fold)) {
+      if (!city.occupancy || !block.recent) continue;
+      const rank = TIERS.indexOf(block.tier);
+      const forecast = rateAt(city, gather(layers, block), "occupancy", rank);
+      trials.push({
+        error: Math.abs(forecast - block.recent.occupancy),
+        baselineError: Math.abs(city.occupancy[rank] - block.recent.occupancy),
+      });
+    }
+    await pace();
+  }
+  return trials;
+}

@@ -1,0 +1,98 @@
+/** The one part of the forecast that reads the database. Each market version is fitted once. */
+import type { Bounds } from "@hotel-invest/common";
+import { and, eq, sql } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
+import type { Database } from "../db/database.ts";
+import { hotelIsOpen, hotels } from "../market/market.table.ts";
+import type { MarketView } from "../market/market.ts";
+import { lazy, rememberFor } from "../memo.ts";
+import { fitFolds, priceTrials, type Folds, type PriceTrial } from "./backtest.ts";
+import { widened } from "./bounds.ts";
+import { forecasterFrom, type Forecaster } from "./forecaster.ts";
+import { BLOCK_SCALES, ROOMS_SLOT } from "./layers.ts";
+import { cityPrices, type CityPrices } from "./prices/city-prices.ts";
+import { fitterOf, type PriceFit } from "./prices/price-fit.ts";
+import { tabulate, type CityHotels, type ListedHotel } from "./prices/price-table.ts";
+
+/** A pin or a hotel this far outside a city's outline is snapped into it. */
+const SNAP_KM = 1;
+const TRADING_REACH_KM = Math.max(BLOCK_SCALES[0].reachKm, ROOMS_SLOT.reachKm);
+const CITIES_KEPT = 60;
+
+export interface PriceModel {
+  fit: PriceFit;
+  pricesIn(cityCode: string): Promise<CityPrices>;
+  folds(): Promise<Folds>;
+  trialsIn(cityCode: string): Promise<PriceTrial[]>;
+}
+
+/** As one JSON value, which both databases hand over several times as fast as rows. */
+async function listedHotels(db: Database, cityCode: string): Promise<ListedHotel[]> {
+  const { name, lat, lng, brand, tier, tierOrigin, rooms, listPrice, kind } = hotels;
+  const [{ listed }] = await db
+    .select({
+      listed: sql<ListedHotel[] | null>`json_agg(json_build_object(
+        'name', ${name}, 'lat', ${lat}, 'lng', ${lng}, 'brand', ${brand}, 'tier', ${tier},
+        'tierFromPrice', ${tierOrigin} is not distinct from 'price',
+        'rooms', ${rooms}, 'price', nullif(${listPrice}, 0)
+      ) order by ${lat}, ${lng}, ${listPrice})`,
+    })
+    .from(hotels)
+    .where(
+      and(eq(hotels.cityCode, cityCode), hotelIsOpen, sql`${kind} is distinct from 'homestay'`),
+    );
+  return listed ?? [];
+}
+
+function byCity<Value extends object>(
+  max: number,
+  make: (cityCode: string) => Promise<Value>,
+): (cityCode: string) => Promise<Value> {
+  const cache = new LRUCache<string, Value>({ max, ignoreFetchAbort: true, fetchMethod: make });
+  return (cityCode) => cache.forceFetch(cityCode);
+}
+
+async function* citiesHotels(view: MarketView, db: Database): AsyncIterable<CityHotels> {
+  for (const cityCode of [...view.cities.keys()].sort()) {
+    if (view.cities.get(cityCode)?.openHotels) yield [cityCode, await listedHotels(db, cityCode)];
+  }
+}
+
+export const priceModelOf = rememberFor(
+  async (view: MarketView, db: Database): Promise<PriceModel> => {
+    const table = await tabulate(citiesHotels(view, db));
+    const fit = await (await fitterOf(table))();
+    const folds = lazy(async () => fitFolds(table, await fitterOf(table)));
+    return {
+      fit,
+      folds,
+      pricesIn: byCity(CITIES_KEPT, (cityCode) => {
+        const city = view.geography.city(cityCode);
+        if (!city) throw new Error(`No city has the code ${cityCode}`);
+        return cityPrices(fit, cityCode, widened(city.bounds, SNAP_KM));
+      }),
+      trialsIn: byCity(view.geography.cities.length, async (cityCode) => {
+        const city = table.cities.get(cityCode);
+        return city ? priceTrials(await folds(), city) : [];
+      }),
+    };
+  },
+);
+
+/** For points of one city that lie within `bounds`. */
+export async function forecasterOf(
+  db: Database,
+  view: MarketView,
+  cityCode: string,
+  bounds: Bounds,
+): Promise<Forecaster> {
+  const near = view.geography
+    .citiesTouching(widened(bounds, TRADING_REACH_KM + SNAP_KM))
+    .filter(({ code }) => view.cities.has(code));
+  const [model, city, ...snapshots] = await Promise.all([
+    priceModelOf(view, db),
+    view.snapshot(cityCode),
+    ...near.map(({ code }) => view.snapshot(code)),
+  ]);
+  return forecasterFrom(await model.pricesIn(cityCode), city, snapshots);
+}

@@ -1,0 +1,97 @@
+/** What each brand charges at an average place. With few hotels, a brand leans on its tier. */
+import { NO_TIER, type Family } from "./price-table.ts";
+
+/** Weighted means, one for each of several things. */
+export class Means {
+  readonly weights: Float64Array;
+  readonly sums: Float64Array;
+
+  constructor(count: number) {
+    this.weights = new Float64Array(count);
+    this.sums = new Float64Array(count);
+  }
+
+  add(at: number, weight: number, value: number): void {
+    this.weights[at] += weight;
+    this.sums[at] += weight * value;
+  }
+
+  /** The mean, with `prior` counted in at the weight `lean`. */
+  leaning(at: number, lean: number, prior: number): number {
+    const weight = this.weights[at] + lean;
+    return weight > 0 ? (this.sums[at] + lean * prior) / weight : prior;
+  }
+}
+
+/** All in logs of the price. */
+export interface Levels {
+  /** By family. */
+  level: Float64Array;
+  /** 1 ÷ the variance of `level`. */
+  precision: Float64Array;
+  /** By rank: the level of a typical family, and the variance among families. */
+  tierLevel: number[];
+  tierVariance: number[];
+}
+
+const byRank = (make: (rank: number) => number): number[] =>
+  Array.from({ length: NO_TIER + 1 }, (_, rank) => make(rank));
+
+// Where a fit starts, and what it leans on while it has little data. A hotel of unknown tier may
+// be a hostel or a palace.
+export const USUAL_TIER_VARIANCE = byRank((rank) => (rank === NO_TIER ? 0.7 : 0.25) ** 2);
+export const USUAL_SCATTER = byRank((rank) => (rank === NO_TIER ? 0.63 : 0.18) ** 2);
+const LEAN_FAMILIES = 5;
+const LEAN_HOTELS = 15;
+
+/** `prices` holds each family's prices less their location effects, weighted by 1 ÷ variance. */
+export function fitLevels(families: Family[], prices: Means, tierVariance: number[]): Levels {
+  const tiers = new Means(NO_TIER + 1);
+  families.forEach(({ rank }, at) => {
+    tiers.add(rank, 1 / (1 / prices.weights[at] + tierVariance[rank]), prices.leaning(at, 0, 0));
+  });
+  const tierLevel = byRank((rank) => tiers.leaning(rank, 0, 0));
+
+  const level = new Float64Array(families.length);
+  const precision = new Float64Array(families.length);
+  const gaps = new Means(NO_TIER + 1);
+  families.forEach(({ rank }, at) => {
+    level[at] = prices.leaning(at, 1 / tierVariance[rank], tierLevel[rank]);
+    precision[at] = prices.weights[at] + 1 / tierVariance[rank];
+    const gap = (level[at] - tierLevel[rank]) ** 2 + 1 / precision[at];
+    if (prices.weights[at] > 0) gaps.add(rank, 1, gap);
+  });
+  return {
+    level,
+    precision,
+    tierLevel,
+    tierVariance: byRank((rank) => gaps.leaning(rank, LEAN_FAMILIES, USUAL_TIER_VARIANCE[rank])),
+  };
+}
+
+/** The variance of hotels' prices around what their family and location explain. */
+export interface Scatter {
+  byFamily: Float64Array;
+  byRank: number[];
+  /** Of all hotels with a tier. */
+  typical: number;
+}
+
+/** Some brands price all their hotels alike, and so say more about a location than others do. */
+export function fitScatter(families: Family[], squaredErrors: Means): Scatter {
+  const [all, tiers] = [new Means(1), new Means(NO_TIER + 1)];
+  families.forEach(({ rank }, at) => {
+    if (rank === NO_TIER) return;
+    all.add(0, squaredErrors.weights[at], squaredErrors.leaning(at, 0, 0));
+    tiers.add(rank, squaredErrors.weights[at], squaredErrors.leaning(at, 0, 0));
+  });
+  const typical = all.leaning(0, LEAN_HOTELS, USUAL_SCATTER[0]);
+  const ofRank = byRank((rank) =>
+    rank === NO_TIER ? USUAL_SCATTER[rank] : tiers.leaning(rank, LEAN_HOTELS, typical),
+  );
+  const byFamily = Float64Array.from(families, ({ rank }, at) =>
+    // Setting wild prices aside would make the hotels of no known kind look more alike than they are.
+    at === NO_TIER ? ofRank[rank] : squaredErrors.leaning(at, LEAN_HOTELS, ofRank[rank]),
+  );
+  return { byFamily, byRank: ofRank, typical };
+}

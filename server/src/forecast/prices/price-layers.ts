@@ -1,0 +1,77 @@
+/**
+ * A fit's hotels as layers. Those that lie close together, for a scale's reach, are pooled at their
+ * centre, so a point has at most some 200 pools in reach however dense its city is.
+ */
+import { TIERS, type Bounds, type Point } from "@hotel-invest/common";
+import { relevance } from "@hotel-invest/common/forecast";
+import { Located } from "../../market/snapshot/point-index.ts";
+import { pacer } from "../../pacer.ts";
+import { holds, overlap, widened } from "../bounds.ts";
+import { HOTEL_COUNT, layerOf, PRICE_SCALES, type Layer, type Scale } from "../layers.ts";
+import { gridKey } from "./lattice.ts";
+import type { PriceFit } from "./price-fit.ts";
+import type { CityRows, PriceTable } from "./price-table.ts";
+
+const POOLS_PER_REACH = 8;
+
+/** By a hotel's rank, what it says about each tier. */
+export const RELEVANCE = [...TIERS, null].map((own) => TIERS.map((tier) => relevance(tier, own)));
+
+interface Pool extends Point {
+  values: number[];
+}
+
+export interface PriceLayer extends Layer {
+  pools: Map<number, Point>;
+}
+
+export const poolKey = (table: PriceTable, row: number, reachKm: number): number =>
+  gridKey(
+    Math.floor((table.eastKm[row] * POOLS_PER_REACH) / reachKm),
+    Math.floor((table.northKm[row] * POOLS_PER_REACH) / reachKm),
+  );
+
+export const citiesIn = ({ cities }: PriceTable, bounds: Bounds): CityRows[] =>
+  [...cities.values()].filter((city) => overlap(city.bounds, bounds));
+
+function addToPool(pool: Pool, { table, weight, residual }: PriceFit, row: number): void {
+  const { values } = pool;
+  const count = ++values[HOTEL_COUNT];
+  pool.lat += (table.hotels[row].lat - pool.lat) / count;
+  pool.lng += (table.hotels[row].lng - pool.lng) / count;
+  const says = RELEVANCE[table.families[table.family[row]].rank];
+  for (let rank = 0; rank < TIERS.length; rank++) {
+    values[rank * 2] += weight[row] * says[rank];
+    values[rank * 2 + 1] += weight[row] * says[rank] * residual[row];
+  }
+}
+
+async function priceLayer(fit: PriceFit, scale: Scale, bounds: Bounds): Promise<PriceLayer> {
+  const { table, weight } = fit;
+  const pace = pacer();
+  // Wide enough that a pool in reach is whole, and so the same from either side of a border.
+  const region = widened(bounds, scale.reachKm * (1 + 2 / POOLS_PER_REACH));
+  const pools = new Map<number, Pool>();
+  for (const { from, to } of citiesIn(table, region)) {
+    for (let row = from; row < to; row++) {
+      if (weight[row] === 0 || !holds(region, table.hotels[row])) continue;
+      const key = poolKey(table, row, scale.reachKm);
+      let pool = pools.get(key);
+      if (!pool) pools.set(key, (pool = { lat: 0, lng: 0, values: Array(scale.width).fill(0) }));
+      addToPool(pool, fit, row);
+    }
+    await pace();
+  }
+  return { ...layerOf(scale, new Located([...pools.values()]), ({ values }) => values), pools };
+}
+
+/** One for each scale. They serve any point within `bounds`. */
+export async function priceLayers(fit: PriceFit, bounds: Bounds): Promise<PriceLayer[]> {
+  const pace = pacer();
+  const layers: PriceLayer[] = [];
+  for (const scale of PRICE_SCALES) {
+    layers.push(await priceLayer(fit, scale, bounds));
+    await pace();
+  }
+  return layers;
+}

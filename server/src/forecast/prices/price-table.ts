@@ -1,0 +1,153 @@
+/** Every open hotel in the country with its public price, laid out for the fit. */
+import {
+  KM_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  TIERS,
+  type Bounds,
+  type Point,
+  type Tier,
+} from "@hotel-invest/common";
+import { extent, mode } from "d3-array";
+import { Located } from "../../market/snapshot/point-index.ts";
+import { pacer } from "../../pacer.ts";
+
+export interface ListedHotel extends Point {
+  name: string;
+  brand: string | null;
+  tier: Tier | null;
+  /** Such a tier says nothing about what the tier charges, since it follows from the price. */
+  tierFromPrice: boolean;
+  rooms: number | null;
+  price: number | null;
+}
+
+export type CityHotels = [cityCode: string, hotels: ListedHotel[]];
+
+export interface TableHotel extends ListedHotel {
+  row: number;
+}
+
+/** The rank after the tiers', for hotels whose tier no one has given. */
+export const NO_TIER = TIERS.length;
+
+/** Hotels that share a price level: a brand's, or the independents of a tier. */
+export interface Family {
+  brand: string | null;
+  /** Of its tier. */
+  rank: number;
+}
+
+export interface Chain {
+  family: number;
+  /** The tier of most of its hotels, even if guessed. */
+  tier: Tier | null;
+  hotels: Located<TableHotel>;
+}
+
+/** A city's hotels have consecutive rows. */
+export interface CityRows {
+  from: number;
+  to: number;
+  bounds: Bounds;
+  hotels: Located<TableHotel>;
+}
+
+export interface PriceTable {
+  hotels: TableHotel[];
+  cities: Map<string, CityRows>;
+  /** The independents of each rank come first, so a rank is also their family. */
+  families: Family[];
+  chains: Map<string, Chain>;
+  /** By hotel: its family, and its city's place among `cities`. */
+  family: Int32Array;
+  city: Uint16Array;
+  /** NaN where the price is unknown. */
+  logPrice: Float64Array;
+  /** On a flat map, which is only used to sort hotels into squares. */
+  eastKm: Float32Array;
+  northKm: Float32Array;
+}
+
+const CENTRAL_MERIDIAN = 110;
+
+const rankOf = ({ tier, tierFromPrice }: ListedHotel): number =>
+  tier === null || tierFromPrice ? NO_TIER : TIERS.indexOf(tier);
+
+function boundsOf(points: Point[]): Bounds {
+  const [south = 0, north = 0] = extent(points, ({ lat }) => lat);
+  const [west = 0, east = 0] = extent(points, ({ lng }) => lng);
+  return { south, west, north, east };
+}
+
+function addChain(table: PriceTable, brand: string, hotels: TableHotel[]): void {
+  const ranks = hotels.map(rankOf).filter((rank) => rank !== NO_TIER);
+  const rank = ranks.length > 0 ? mode(ranks) : NO_TIER;
+  const guessed = hotels.flatMap(({ tier }) => (tier ? TIERS.indexOf(tier) : []));
+  const tier = TIERS[rank] ?? TIERS[mode(guessed)] ?? null;
+  const family = table.families.push({ brand, rank }) - 1;
+  for (const { row } of hotels) table.family[row] = family;
+  table.chains.set(brand, { family, tier, hotels: new Located(hotels) });
+}
+
+export async function tabulate(
+  cities: AsyncIterable<CityHotels> | CityHotels[],
+): Promise<PriceTable> {
+  const pace = pacer();
+  const byCity = new Map<string, ListedHotel[]>();
+  for await (const [cityCode, listed] of cities) {
+    byCity.set(cityCode, listed);
+    await pace();
+  }
+  const size = [...byCity.values()].reduce((count, { length }) => count + length, 0);
+  const table: PriceTable = {
+    hotels: [],
+    cities: new Map(),
+    families: [...TIERS.keys(), NO_TIER].map((rank) => ({ brand: null, rank })),
+    chains: new Map(),
+    family: new Int32Array(size),
+    city: new Uint16Array(size),
+    logPrice: new Float64Array(size),
+    eastKm: new Float32Array(size),
+    northKm: new Float32Array(size),
+  };
+  const byBrand = new Map<string, TableHotel[]>();
+  for (const [cityCode, listed] of byCity) {
+    const from = table.hotels.length;
+    const hotels = new Located(listed.map((hotel) => ({ row: 0, ...hotel })));
+    for (const hotel of hotels.items) {
+      const { lat, lng, price, brand } = hotel;
+      const row = (hotel.row = table.hotels.push(hotel) - 1);
+      table.family[row] = rankOf(hotel);
+      table.city[row] = table.cities.size;
+      table.logPrice[row] = price ? Math.log(price) : NaN;
+      table.eastKm[row] =
+        (lng - CENTRAL_MERIDIAN) * KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+      table.northKm[row] = lat * KM_PER_DEGREE;
+      if (brand === null) continue;
+      if (!byBrand.has(brand)) byBrand.set(brand, []);
+      byBrand.get(brand)?.push(hotel);
+    }
+    table.cities.set(cityCode, { from, to: table.hotels.length, bounds: boundsOf(listed), hotels });
+    await pace();
+  }
+  for (const [brand, hotels] of byBrand) {
+    addChain(table, brand, hotels);
+    await pace();
+  }
+  return table;
+}
+
+const ROWS_A_TURN = 8192;
+
+/** Does `work` for every row, a stretch at a time, and lets other requests through in between. */
+export function rowWalker({ hotels }: PriceTable): Walk {
+  const pace = pacer();
+  return async (work) => {
+    for (let from = 0; from < hotels.length; from += ROWS_A_TURN) {
+      work(from, Math.min(from + ROWS_A_TURN, hotels.length));
+      await pace();
+    }
+  };
+}
+
+export type Walk = (work: (from: number, to: number) => void) => Promise<void>;
