@@ -41,6 +41,7 @@ export type AppEndpoint =
   | "POST /geo/geocode"
   | "GET /geo/map"
   | "GET /indicators"
+  | "GET /indicators/cities"
   | "GET /listings"
   | "POST /listings"
   | "DELETE /listings/:id"

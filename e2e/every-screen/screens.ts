@@ -41,6 +41,7 @@ export const APP_SCREENS: Screen[] = [
   { path: "/my-shop" },
   { path: "/my-shop/item" },
   { path: "/industry" },
+  { path: "/city-table" },
   { path: "/brands" },
   { path: "/brands/:brand" },
   { path: "/brand-match" },

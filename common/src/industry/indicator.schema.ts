@@ -36,3 +36,21 @@ export type CityIndicator = z.infer<typeof cityIndicatorSchema>;
 /** Oldest first. A month with no released figure has no item. */
 export const industryDataSchema = pageSchema(cityIndicatorSchema).extend({ sample: z.boolean() });
 export type IndustryData = z.infer<typeof industryDataSchema>;
+
+const citySummarySchema = z
+  .object({
+    cityCode: z.string(),
+    name: z.string(),
+    nameEn: z.string(),
+    hotels: z.int(),
+    months: z.int().describe("How many of the city's latest 12 months the next three cover"),
+    occupancy: z.number().nullable(),
+    adrCents: z.int().nullable(),
+    revparCents: z.int().nullable(),
+  })
+  .meta({ id: "CitySummary" });
+export type CitySummary = z.infer<typeof citySummarySchema>;
+
+/** Every covered city, those with most hotels first. */
+export const cityTableSchema = pageSchema(citySummarySchema).extend({ sample: z.boolean() });
+export type CityTable = z.infer<typeof cityTableSchema>;

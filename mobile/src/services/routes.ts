@@ -21,6 +21,7 @@ export const ROUTES = {
   brands: "/brands",
   brand: withId("/brands/[id]"),
   chat: withId("/chat/[id]"),
+  cityTable: "/city-table",
   clients: "/clients",
   clientSearch: withId("/clients/[id]"),
   creditHistory: "/credit-history",

@@ -4,11 +4,20 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { CityPicker, EmptyState, QueryView, Screen, Select } from "@/components/ui";
+import {
+  CityPicker,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  Select,
+} from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useDistrictsQuery } from "@/redux/cities.api";
 import { useSignedIn } from "@/redux/hooks";
 import { openMembership, openSignIn } from "@/services/navigation";
+import { ROUTES } from "@/services/routes";
 import { lockedCoverage } from "./coverage";
 import { useIndustryDataQuery } from "./industry.api";
 import { industryStrings } from "./industry.strings";
@@ -57,6 +66,15 @@ export function IndustryScreen(): ReactElement {
           />
         )}
       </View>
+      {!cityCode && (
+        <ListGroup>
+          <ListRow
+            icon="podium-outline"
+            title={strings.compare}
+            onPress={() => router.push(ROUTES.cityTable)}
+          />
+        </ListGroup>
+      )}
       {coverage ? (
         <EmptyState
           icon="lock-closed-outline"

@@ -24,5 +24,14 @@ test.each(["310000", "441900", "429004"])(
     expect(seriesOf("adr")).toEqual(trend.map((row) => [row.month, row.achievedAdrCents]));
     expect(seriesOf("revpar")).toEqual(trend.map((row) => [row.month, row.revparCents]));
     expect(seriesOf("hotel_count").at(-1)?.[1]).toBe(report.indicators.hotel_count?.value);
+
+    const cities = (await server.guest.get("/indicators/cities")).body.items;
+    expect(cities.find((city) => city.cityCode === cityCode)).toMatchObject({
+      hotels: report.indicators.hotel_count.value,
+      months: 12,
+      occupancy: report.indicators.occupancy.value,
+      adrCents: report.indicators.adr.value,
+      revparCents: report.indicators.revpar.value,
+    });
   },
 );

@@ -4,9 +4,9 @@
  */
 import { monthText, parseMonth } from "@hotel-invest/common";
 import { SHARE_SCALE } from "@hotel-invest/common/market";
-import { count, eq, isNull, sql } from "drizzle-orm";
+import { and, count, eq, gt, isNull, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import type { MonthSums } from "../../evaluation/block-sums.ts";
+import { total, type MonthSums } from "../../evaluation/block-sums.ts";
 import { windowEnding } from "../../evaluation/windows.ts";
 import { blockMonths, blocks } from "../../market/blocks.table.ts";
 import { DAYS_IN_MONTH } from "../../market/nights-available.ts";
@@ -15,6 +15,7 @@ import type { MarketView } from "../../market/market.ts";
 import { rememberFor } from "../../memo.ts";
 import { HISTORY_MONTHS, statusOf } from "../../market/snapshot/snapshot.ts";
 import { hotelCounts, performanceFigures, type Figure } from "../../evaluation/industry-series.ts";
+import { groupBy } from "../../statistics.ts";
 
 async function countryHotelCounts(view: MarketView, db: Database): Promise<Figure[]> {
   const { kind, status, opened, closed } = hotels;
@@ -35,39 +36,44 @@ async function countryHotelCounts(view: MarketView, db: Database): Promise<Figur
   );
 }
 
-async function countrySums(db: Database): Promise<(MonthSums & { cities: number })[]> {
-  const available = sql`${blocks.rooms}::float8 * ${DAYS_IN_MONTH}`;
-  const sold = sql`${available} * ${blockMonths.occupancy} / ${SHARE_SCALE}`;
-  const byCity = db
-    .select({
-      month: blockMonths.month,
-      available: sql`sum(${available})`.as("available"),
-      sold: sql`sum(${sold})`.as("sold"),
-      revenue: sql`sum(${sold} * ${blockMonths.adr})`.as("revenue"),
-    })
-    .from(blockMonths)
-    .innerJoin(blocks, eq(blocks.id, blockMonths.blockId))
-    .where(isNull(blockMonths.withdrawnBy))
-    .groupBy(blocks.cityCode, blockMonths.month)
-    .as("by_city");
-  const months = await db
-    .select({
-      month: byCity.month,
-      available: sql`sum(${byCity.available})`.mapWith(Number),
-      sold: sql`sum(${byCity.sold})`.mapWith(Number),
-      revenue: sql`sum(${byCity.revenue})`.mapWith(Number),
-      cities: count(),
-    })
-    .from(byCity)
-    .groupBy(byCity.month)
-    .orderBy(byCity.month);
-  const { first } = windowEnding(months.at(-1)?.month ?? null, HISTORY_MONTHS);
-  return months.filter(({ month, available }) => month >= first && available > 0);
+/** Every city's released results, month by month, oldest first. */
+export const cityMonths = rememberFor(
+  async (_view: MarketView, db: Database): Promise<(MonthSums & { cityCode: string })[]> => {
+    const available = sql`${blocks.rooms}::float8 * ${DAYS_IN_MONTH}`;
+    const sold = sql`${available} * ${blockMonths.occupancy} / ${SHARE_SCALE}`;
+    return db
+      .select({
+        cityCode: blocks.cityCode,
+        month: blockMonths.month,
+        available: sql`sum(${available})`.mapWith(Number),
+        sold: sql`sum(${sold})`.mapWith(Number),
+        revenue: sql`sum(${sold} * ${blockMonths.adr})`.mapWith(Number),
+      })
+      .from(blockMonths)
+      .innerJoin(blocks, eq(blocks.id, blockMonths.blockId))
+      .where(and(isNull(blockMonths.withdrawnBy), gt(blocks.rooms, 0)))
+      .groupBy(blocks.cityCode, blockMonths.month)
+      .orderBy(blockMonths.month);
+  },
+);
+
+async function countrySums(
+  view: MarketView,
+  db: Database,
+): Promise<(MonthSums & { cities: number })[]> {
+  const all = await cityMonths(view, db);
+  const { first } = windowEnding(all.at(-1)?.month ?? null, HISTORY_MONTHS);
+  return [...groupBy(all, ({ month }) => month)]
+    .filter(([month]) => month >= first)
+    .map(([month, cities]) => ({ month, ...total(cities), cities: cities.length }));
 }
 
 export const countryFigures = rememberFor(
   async (view: MarketView, db: Database): Promise<Figure[]> => {
-    const [counts, months] = await Promise.all([countryHotelCounts(view, db), countrySums(db)]);
+    const [counts, months] = await Promise.all([
+      countryHotelCounts(view, db),
+      countrySums(view, db),
+    ]);
     const reporting = months.map(({ month, cities }): Figure => ({
       month: monthText(month),
       indicator: "reporting_cities",

@@ -1,5 +1,10 @@
-import { industryAreaSchema, industryDataSchema } from "@hotel-invest/common/industry";
+import {
+  cityTableSchema,
+  industryAreaSchema,
+  industryDataSchema,
+} from "@hotel-invest/common/industry";
 import { route } from "../../http/route.ts";
+import { cityTable } from "./city-table.ts";
 import { readIndustryData } from "./industry.service.ts";
 
 export const industryRoutes = [
@@ -13,5 +18,15 @@ export const industryRoutes = [
       reply: industryDataSchema,
     },
     ({ user, query }, services) => readIndustryData(services, user, query),
+  ),
+  route(
+    {
+      method: "get",
+      path: "/indicators/cities",
+      summary: "Every covered city's hotels, and its results over its latest 12 months",
+      access: "guest",
+      reply: cityTableSchema,
+    },
+    async (_, { db, market }) => cityTable(await market.view(), db),
   ),
 ];

@@ -84,6 +84,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /cities/:code/districts", anyone(), { params: { code: SHANGHAI } }],
   ["POST /geo/geocode", anyone(), { body: { address: "上海市黄浦区" } }],
   ["GET /geo/map", anyone(), { query: bounds }],
+  ["GET /indicators/cities", anyone()],
   ["GET /indicators", anyone(), { query: { cityCode: SHANGHAI } }],
   ["GET /indicators", [402, 402, 402, 200], { query: { districtCode: HUANGPU } }],
 

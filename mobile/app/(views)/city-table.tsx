@@ -1,0 +1,1 @@
+export { CityTableScreen as default } from "@/features/industry/CityTableScreen";
