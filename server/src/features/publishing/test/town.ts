@@ -30,10 +30,11 @@ export async function useTown() {
     const path = `/admin/import-files?name=${encodeURIComponent(name)}`;
     const file = await operator.post<{ id: string }>(path, Buffer.from(lines.join("\n")));
     const asked = { table, fileId: file.body.id, datum: "gcj02", ...options };
-    const { body } = await operator.post<{ outcome: string; notes: { en: string }[] }>(
-      "/admin/imports",
-      asked,
-    );
+    const { body } = await operator.post<{
+      outcome: string;
+      importId: number;
+      notes: { en: string }[];
+    }>("/admin/imports", asked);
     expect(body.outcome, JSON.stringify(body)).toMatch(/taken|repeated/);
     return { ...body, fileId: file.body.id, said: body.notes.map(({ en }) => en).join("\n") };
   }
