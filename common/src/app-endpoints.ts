@@ -91,6 +91,8 @@ export type AppEndpoint =
   | "DELETE /site-reports/:id"
   | "GET /site-reports/:id"
   | "PATCH /site-reports/:id"
+  | "PATCH /site-reports/:id/survey"
+  | "GET /site-reports/:id/survey-photos"
   | "POST /site-reports/:id/copies"
   | "POST /uploads";
 

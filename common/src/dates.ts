@@ -11,6 +11,7 @@ const PATTERNS = {
   date: { en: "d MMM yyyy", zh: "yyyy年M月d日" },
   dateTime: { en: "d MMM yyyy, HH:mm", zh: "yyyy年M月d日 HH:mm" },
   weekdayTime: { en: "EEE d MMM, HH:mm", zh: "M月d日 EEE HH:mm" },
+  weekday: { en: "EEE d MMM", zh: "M月d日 EEE" },
   day: { en: "d MMM", zh: "M月d日" },
   time: { en: "HH:mm", zh: "HH:mm" },
   month: { en: "MMM yyyy", zh: "yyyy年M月" },

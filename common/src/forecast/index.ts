@@ -6,3 +6,4 @@ export * from "./outlook.ts";
 export * from "./rivals.ts";
 export * from "./survey.schema.ts";
 export * from "./weights.ts";
+export * from "./survey-edits.ts";

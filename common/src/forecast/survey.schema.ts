@@ -4,8 +4,9 @@ import { idSchema, textSchema } from "../api.schema.ts";
 import { latSchema, lngSchema } from "../coordinates.ts";
 import { fault } from "../faults.ts";
 import { tierSchema } from "../tiers.ts";
+import { MAX_PHOTOS } from "../uploads/index.ts";
 
-export const SURVEY_LIMITS = { rivals: 60, visits: 60, photos: 6, rooms: 5000 };
+export const SURVEY_LIMITS = { rivals: 60, visits: 60, photos: MAX_PHOTOS, rooms: 5000 };
 
 const allDiffer = (keys: string[]): boolean => new Set(keys).size === keys.length;
 

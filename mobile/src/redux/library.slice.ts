@@ -1,7 +1,7 @@
 /** The list of the user's reports, as the server last gave it. It is stored as a document, since it can be long. */
 import type { ReportSummary } from "@hotel-invest/common/report";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { REPORT_EDIT } from "./autosave-jobs";
+import { REPORT_EDIT, SURVEY_EDIT } from "./autosave-jobs";
 import { jobFinished } from "./outbox.slice";
 import { signedOut } from "./session.slice";
 
@@ -39,8 +39,10 @@ export const librarySlice = createSlice({
     builder
       .addCase(signedOut, () => initialState)
       .addCase(jobFinished, (state, { payload: { job, reply } }) => {
-        if (job.kind === REPORT_EDIT && job.ownerId === state.ownerId)
-          replace(state, job.id, reply as ReportSummary | undefined);
+        const report = reply as ReportSummary | undefined;
+        if (job.ownerId !== state.ownerId) return;
+        if (job.kind === REPORT_EDIT) replace(state, job.id, report);
+        if (job.kind === SURVEY_EDIT && report) replace(state, report.id, report);
       }),
 });
 

@@ -53,6 +53,8 @@ export const ROUTES = {
   reportIndicators: withId("/reports/[id]/indicators"),
   reportMap: withId("/reports/[id]/map"),
   reportPlan: withId("/reports/[id]/plan"),
+  survey: withId("/reports/[id]/survey"),
+  surveyRival: withId("/reports/[id]/rival"),
   reportsCompare: "/reports/compare",
   roi: "/roi",
   scenarios: "/scenarios",

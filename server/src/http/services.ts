@@ -54,6 +54,8 @@ export interface Feature {
   routes: Route[];
   /** Adds this feature's fictional content, after the market sample. */
   loadSample?(services: Services): Promise<void>;
+  /** The ids of this user's uploads that the feature still shows. */
+  photosInUse?(db: Database, userId: string): Promise<string[]>;
   /** Whatever foreign keys don't do when an account is deleted. Runs first, in its transaction. */
   eraseUser?(tx: Database, userId: string, services: Services): Promise<void>;
 }

@@ -46,8 +46,12 @@ const discardJob =
     await release(job);
   };
 
-export const sendJob =
-  ({ images: uris = [], ...job }: Job): AppThunk<Promise<Outcome>> =>
+/** Resolves once the job is on disk. */
+export const queueJob =
+  ({
+    images: uris = [],
+    ...job
+  }: Job): AppThunk<Promise<{ outcome: Outcome | Promise<Outcome> }>> =>
   async (dispatch, getState, { flush }) => {
     const ownerId = selectOwnerId(getState());
     const others = getState().outbox.jobs.filter(({ id }) => id !== job.id);
@@ -74,8 +78,13 @@ export const sendJob =
     dispatch(queued);
     await flush();
     if (earlier) await release(earlier, images);
-    return outcome;
+    return { outcome };
   };
+
+export const sendJob =
+  (job: Job): AppThunk<Promise<Outcome>> =>
+  async (dispatch) =>
+    (await dispatch(queueJob(job))).outcome;
 
 interface Outbox<Data> {
   /** The user's unsent jobs of this kind, oldest first. A refused one has a `failure`. */

@@ -18,6 +18,7 @@ import { newerDataFor } from "./newer-data.service.ts";
 import { buyReport } from "./purchase.service.ts";
 import { packReport, sendPacked } from "./report-body.ts";
 import { changeReport, deleteReport, listReports, readReport } from "./site-reports.service.ts";
+import { withSurveyLocked } from "./survey.service.ts";
 
 const oneReport = { path: "/site-reports/:id", access: "user", params: idParamsSchema } as const;
 
@@ -93,7 +94,10 @@ export const siteReportRoutes = [
       body: reportChangesSchema,
       reply: reportSummarySchema,
     },
-    ({ user, params, body }, { db }) => changeReport(db, user.id, params.id, body),
+    ({ user, params, body }, services) =>
+      withSurveyLocked(services, user.id, params.id, (tx) =>
+        changeReport(tx, user.id, params.id, body),
+      ),
   ),
   route(
     {
@@ -111,6 +115,7 @@ export const siteReportRoutes = [
   ),
   route(
     { ...oneReport, method: "delete", summary: "Delete a report" },
-    ({ user, params }, { db }) => deleteReport(db, user.id, params.id),
+    ({ user, params }, services) =>
+      withSurveyLocked(services, user.id, params.id, (tx) => deleteReport(tx, user.id, params.id)),
   ),
 ];

@@ -4,12 +4,13 @@ import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { uploadIdOf, type Upload } from "@hotel-invest/common/uploads";
 import { and, eq, exists, inArray, sum } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import { discardOnCommit } from "../../db/discarded-files.ts";
 import { isDatabaseDown } from "../../http/error-reply.ts";
 import { found, invalidFields, notFound, refusalAt } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
-import type { Services } from "../../http/services.ts";
+import type { Feature, Services } from "../../http/services.ts";
 import { encodePhoto, PHOTO_SIZES, type PhotoSize } from "./photo-encoding.ts";
 import { signedPhotoUrl } from "./photo-urls.ts";
 import { publicUploads, uploads } from "./uploads.table.ts";
@@ -147,6 +148,35 @@ export async function setPublicPhotos(
   await tx.delete(publicUploads).where(eq(publicUploads.itemId, itemId));
   if (uploadIds.length === 0) return;
   await tx.insert(publicUploads).values(uploadIds.map((uploadId) => ({ uploadId, itemId })));
+}
+
+/** A feature's `photosInUse`, from the column that holds one id or a list of them. */
+export const photosIn =
+  (column: PgColumn, owner: PgColumn): Feature["photosInUse"] =>
+  async (db, userId) => {
+    const rows = await db
+      .selectDistinct({ ids: column })
+      .from(column.table)
+      .where(eq(owner, userId));
+    return rows.flatMap(({ ids }) => ids ?? []) as string[];
+  };
+
+/** The same bytes are one upload wherever they are used, so every feature is asked first. */
+export async function discardUnusedPhotos(
+  { db, features }: Services,
+  userId: string,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  const unused = new Set(ids);
+  for (const feature of features) {
+    for (const id of (await feature.photosInUse?.(db, userId)) ?? []) unused.delete(id);
+  }
+  for (const id of unused) {
+    await db.delete(uploads).where(and(eq(uploads.id, id), eq(uploads.userId, userId)));
+    for (const size of PHOTO_SIZES)
+      await discardOnCommit(db, join(folderOf(userId), fileName(id, size)));
+  }
 }
 
 export const erasePhotos = (tx: Database, userId: string): Promise<void> =>

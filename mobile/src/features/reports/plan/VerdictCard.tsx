@@ -156,7 +156,10 @@ export function VerdictCard({ onShare }: { onShare(): void }): ReactElement {
     router.push(ROUTES.reportPlan(report.id));
   }
 
-  const next = { label: strings.share, onPress: onShare };
+  const next =
+    appraisal.answer.verdict === "survey_first" && report.radiusKm !== null
+      ? { label: strings.survey, onPress: () => router.push(ROUTES.survey(report.id)) }
+      : { label: strings.share, onPress: onShare };
   return (
     <DraftsContext value={form}>
       {appraisal.plan.defaultsChanged && (

@@ -35,6 +35,7 @@ import { RoiRow } from "../plan/RoiRow";
 import { VerdictCard } from "../plan/VerdictCard";
 import { ManageSheet } from "../saved/ManageSheet";
 import { ShareSheet } from "../share/ShareSheet";
+import { SurveyRow } from "../survey/SurveyRow";
 import { Chapters } from "./Chapters";
 import { FindingsView } from "./FindingsView";
 import { Headline } from "./Headline";
@@ -136,6 +137,7 @@ function Report(): ReactElement {
           {report.scan && <WhereToLook scan={report.scan} />}
           <VerdictCard onShare={() => openSheet("share")} />
           <Asks />
+          <SurveyRow />
           <FindingsView />
           {evidence}
         </View>

@@ -1,4 +1,5 @@
 /** Every route, a valid request to it about the owner's things, and what each caller must get. */
+import { editOf, rivalFrom } from "@hotel-invest/common/forecast";
 import { randomUUID } from "node:crypto";
 import { Authenticator } from "../../../test/authenticator.ts";
 import { TOWELS } from "../../../test/content.ts";
@@ -94,6 +95,8 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /site-reports", signedIn()],
   ["GET /site-reports/:id", ownerOnly(), { at: "siteReport" }],
   ["PATCH /site-reports/:id", ownerOnly(), { at: "siteReport", body: { saved: false } }],
+  ["PATCH /site-reports/:id/survey", ownerOnly(), { at: "siteReport", body: editOf(rivalFrom({ ...CIRCLE, name: "Rival", brand: null, tier: null, rooms: 80 })) }],
+  ["GET /site-reports/:id/survey-photos", ownerOnly(), { at: "siteReport" }],
   ["DELETE /site-reports/:id", ownerOnly(204), { at: "siteReport" }],
   ["GET /site-reports/:id/appraisal", ownerOnly(), { at: "siteReport" }],
   ["POST /site-reports/:id/links", ownerOnly(201), { at: "siteReport", body: { days: 7 } }],

@@ -1,0 +1,1 @@
+export { RivalScreen as default } from "@/features/reports/survey/RivalScreen";
