@@ -9,9 +9,9 @@ const bearableRent = ({ terms, plan, answer }: Appraisal): number | null =>
 const bearablePrice = ({ plan, answer }: Appraisal): number | null =>
   plan.takeover && answer.verdict !== "needs_terms" ? (answer.highestPriceCents ?? 0) : null;
 
-/** A margin is a strength only of a deal that the verdict would sign. */
+/** A margin is a strength only of a deal to sign, and one that awaits a survey isn't judged. */
 function againstLimit(site: Appraisal, own: number | null, limit: number | null): Gap | null {
-  const gap = pair(own, limit);
+  const gap = site.answer.verdict === "survey_first" ? null : pair(own, limit);
   return gap && (gap.value > gap.benchmark || site.answer.verdict === "go") ? gap : null;
 }
 

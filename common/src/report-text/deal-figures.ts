@@ -23,6 +23,10 @@ export const limitSum = (cents: number, deal: Deal, language: Language): string 
 export const neededSum = (cents: number, deal: Deal, language: Language): string =>
   formatYuanCompact(-floorTo(-cents, stepFor(cents, deal)), language);
 
+/** A cost, to four digits. */
+export const roundSum = (cents: number, language: Language): string =>
+  formatYuanCompact(Number(cents.toPrecision(4)), language);
+
 const perText = (per: Rent["per"], language: Language): string =>
   verdictStrings[language][per === "year" ? "perYear" : "perMonth"];
 

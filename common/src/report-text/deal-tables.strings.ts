@@ -4,7 +4,8 @@ export const tableStrings = defineStrings({
   en: {
     askLandlord: "What to ask the landlord for",
     askSeller: "What to ask for",
-    asksHint: (months: number) => `Any one of these is enough to pay back by month ${months}.`,
+    asksHint: (months: number, hasDash: boolean) =>
+      `Any one of these pays back by month ${months}.${hasDash ? " A dash can’t do it alone." : ""}`,
     nothingToAsk: "No one concession would make this deal pay back on time.",
     openWith: "Open with\n70% chance",
     settleFor: "Settle for\nEven chance",
@@ -39,12 +40,21 @@ export const tableStrings = defineStrings({
       netCashCents: "Net cash",
       cumulativeCashCents: "Cumulative",
     },
-    hotelLines: ["Rooms", "Fit-out", "Joining fee", "Fees, reserve", "ADR", "Top rent/m²/day"],
+    hotelLines: [
+      "Rooms",
+      "Fit-out",
+      "Joining fee",
+      "Total outlay",
+      "Fees, reserve",
+      "ADR",
+      "Top rent/m²/day",
+    ],
   },
   zh: {
     askLandlord: "向业主争取什么",
     askSeller: "谈判时争取什么",
-    asksHint: (months) => `任一项谈成，即可在 ${months} 个月内回本。`,
+    asksHint: (months, hasDash) =>
+      `任一项谈成，即可在 ${months} 个月内回本。${hasDash ? "“—”表示单靠该项不够。" : ""}`,
     nothingToAsk: "任何单项让步都不足以让这个项目按期回本。",
     openWith: "开价\n七成把握",
     settleFor: "底线\n五成把握",
@@ -79,6 +89,14 @@ export const tableStrings = defineStrings({
       netCashCents: "净现金流",
       cumulativeCashCents: "累计现金流",
     },
-    hotelLines: ["客房数", "装修投入", "加盟费", "费用及准备金", "平均房价", "日租上限/m²"],
+    hotelLines: [
+      "客房数",
+      "装修投入",
+      "加盟费",
+      "前期投入合计",
+      "费用及准备金",
+      "平均房价",
+      "日租上限/m²",
+    ],
   },
 });

@@ -10,6 +10,7 @@ import {
   neededSum,
   paybackText,
   quotedRent,
+  roundSum,
 } from "./deal-figures.ts";
 import { tableStrings } from "./deal-tables.strings.ts";
 import { verdictStrings } from "./verdict.strings.ts";
@@ -27,7 +28,10 @@ export interface TextTable {
 export function asksTable(appraisal: Appraisal, language: Language): TextTable | null {
   const [{ answer, plan, costs }, strings] = [appraisal, tableStrings[language]];
   if (!answer.asks.opening || !plan.rent) return null;
-  const columns = [answer.asks.opening, answer.asks.even].filter((asks) => asks !== null);
+  const columns = [
+    { head: strings.openWith, asks: answer.asks.opening },
+    ...(answer.asks.even ? [{ head: strings.settleFor, asks: answer.asks.even }] : []),
+  ].filter(({ asks }) => Object.values(asks).some((value) => value !== null));
   const months = (count: number): string => formatFigure(count, "months", language);
   const sum = (cents: number): string => formatYuanCompact(cents, language);
   const lines: [keyof Asks, string, (value: number) => string][] = [
@@ -44,15 +48,19 @@ export function asksTable(appraisal: Appraisal, language: Language): TextTable |
       (cents) => neededSum(cents, appraisal, language),
     ],
   ];
-  const possible = lines.filter(([term]) => columns.some((asks) => asks[term] !== null));
+  // A lease keeps its three rows, so that it shows which concessions are not worth chasing.
+  const shown = lines.filter(([term]) =>
+    columns.some(({ asks }) => asks[term] !== null || (!plan.takeover && term !== "priceCents")),
+  );
+  const hasDash = shown.some(([term]) => columns.some(({ asks }) => asks[term] === null));
   return {
     title: plan.takeover ? strings.askSeller : strings.askLandlord,
-    hint: possible.length > 0 ? strings.asksHint(answer.targetMonth) : strings.nothingToAsk,
-    heads: [strings.openWith, strings.settleFor].slice(0, columns.length),
-    rows: possible.map(([term, now, show]) => ({
+    hint: shown.length > 0 ? strings.asksHint(answer.targetMonth, hasDash) : strings.nothingToAsk,
+    heads: columns.map(({ head }) => head),
+    rows: shown.map(([term, now, show]) => ({
       label: strings.asks[term],
       note: strings.now(now),
-      cells: columns.map((asks) => (asks[term] === null ? "—" : show(asks[term]))),
+      cells: columns.map(({ asks }) => (asks[term] === null ? "—" : show(asks[term]))),
     })),
   };
 }
@@ -126,13 +134,14 @@ export function yearTable({ answer: { years } }: Appraisal, language: Language):
 /** One column of tiers or brands side by side, in the order of `tableStrings.hotelLines`. */
 function hotelCells(hotel: Alternative, language: Language): (string | null)[] {
   const { answer, costs, plan, adr } = hotel;
-  const sum = (cents: number): string => formatYuanCompact(Number(cents.toPrecision(3)), language);
+  const sum = (cents: number): string => roundSum(cents, language);
   const byLine = plan.upfrontCents === undefined;
   const { walkAwayRentCents: limit, chance } = answer;
   return [
     formatNumber(costs.rooms),
-    sum(byLine ? costs.fitOutCents : costs.upfrontCents),
+    byLine ? sum(costs.fitOutCents) : null,
     byLine ? sum(costs.joiningFeeCents) : null,
+    sum(costs.upfrontCents),
     formatFigure(costs.revenueShare, "share", language),
     adr && formatYuan(adr.value),
     limit === null ? "—" : limitRent(limit, hotel, language, "sqmDay").split("/")[0],

@@ -6,6 +6,8 @@ interface Assumed {
   rooms: string;
   lease: string;
   outlay: string | null;
+  /** Null if none is counted. */
+  refit: string | null;
   occupancy: string;
   occupancyFrom: string;
   adr: string;
@@ -46,11 +48,13 @@ export const verdictStrings = defineStrings({
     needsFullHouse:
       "Even a full hotel would need a higher ADR, and nothing on file shows how full hotels here run. Count rooms nearby before you sign.",
     chance: "Chance on time",
-    within: (months: number) => `Back by month ${months}`,
+    within: (months: number) => `Target: ${months} months`,
     ifOccupancy: (share: string) => `If ${share} full`,
     walkAwayRent: "Walk-away rent",
     highestPrice: "Highest price",
     offer: "Opening offer",
+    safeLimit: "70% chance up to",
+    askedIsUnder: "They ask less already",
     evenChance: "Even chance",
     goodChance: "70% chance",
     noGoodChance: "70% is out of reach",
@@ -63,7 +67,7 @@ export const verdictStrings = defineStrings({
     typicalChain: "Typical chain",
     independent: "Independent",
     assumes: (deal: Assumed) =>
-      `${deal.hotel}, ${deal.rooms}, ${deal.lease} lease${deal.takeover ? " left" : ""}${deal.outlay ? `, ${deal.outlay} to spend` : ""}. Occupancy ${deal.occupancy} (${deal.occupancyFrom}), ADR ${deal.adr} (${deal.adrFrom}). After VAT, before income tax and loans.`,
+      `${deal.hotel}, ${deal.rooms}, ${deal.lease} lease${deal.takeover ? " left" : ""}${deal.outlay ? `, ${deal.outlay} to spend` : ""}${deal.takeover ? `, counting ${deal.refit ?? "nothing"} for a refit` : ""}. Occupancy ${deal.occupancy} (${deal.occupancyFrom}), ADR ${deal.adr} (${deal.adrFrom}). After VAT, before income tax and loans.`,
     adrCanFall: (adr: string, gap: string) => `ADR can fall to ${adr} (${gap})`,
     adrMustRise: (adr: string, gap: string) => `ADR must reach ${adr} (${gap})`,
     occupancyCanFall: (share: string, gap: string) => `occupancy can fall to ${share} (${gap})`,
@@ -105,11 +109,13 @@ export const verdictStrings = defineStrings({
     needsFullHouse:
       "即使满房也需要更高的房价，且周边没有可参考的经营数据。签约前请到附近酒店数房。",
     chance: "按期回本概率",
-    within: (months) => `${months} 个月内回本`,
+    within: (months) => `目标 ${months} 个月`,
     ifOccupancy: (share) => `假设出租率 ${share}`,
     walkAwayRent: "租金上限",
     highestPrice: "最高接手价",
     offer: "建议开价",
+    safeLimit: "七成把握的上限",
+    askedIsUnder: "对方报价已低于此数",
     evenChance: "五成把握",
     goodChance: "七成把握",
     noGoodChance: "达不到七成把握",
@@ -122,7 +128,7 @@ export const verdictStrings = defineStrings({
     typicalChain: "一般连锁品牌",
     independent: "单体酒店",
     assumes: (deal) =>
-      `${deal.hotel} ${deal.rooms}，${deal.takeover ? "剩余" : ""}租期 ${deal.lease}${deal.outlay ? `，总投入 ${deal.outlay}` : ""}。出租率 ${deal.occupancy}（${deal.occupancyFrom}），平均房价 ${deal.adr}（${deal.adrFrom}）。已扣增值税，未计所得税和贷款。`,
+      `${deal.hotel} ${deal.rooms}，${deal.takeover ? "剩余" : ""}租期 ${deal.lease}${deal.outlay ? `，总投入 ${deal.outlay}` : ""}${deal.takeover ? (deal.refit ? `，已计翻新 ${deal.refit}` : "，未计翻新") : ""}。出租率 ${deal.occupancy}（${deal.occupancyFrom}），平均房价 ${deal.adr}（${deal.adrFrom}）。已扣增值税，未计所得税和贷款。`,
     adrCanFall: (adr, gap) => `平均房价最低可到 ${adr}（${gap}）`,
     adrMustRise: (adr, gap) => `平均房价须达到 ${adr}（${gap}）`,
     occupancyCanFall: (share, gap) => `出租率最低可到 ${share}（${gap}）`,

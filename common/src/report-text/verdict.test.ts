@@ -44,6 +44,14 @@ test("limits follow the unit of the rent, and are rounded down; what to ask for 
   ]);
 });
 
+test("a deal to sign is not told to open above what is asked", () => {
+  expect(verdictText(leaseAt(50), "en")).toMatchObject({
+    title: "Go",
+    offer: { label: "70% chance up to" },
+  });
+  expect(verdictText(leaseAt(150), "en").offer!.label).toBe("Opening offer");
+});
+
 test("a takeover's limit is a price", () => {
   const plan = { ...WORKED_TAKEOVER, adrCents: 26_000, occupancy: 0.75, upfrontCents: 650_000_000 };
   expect(verdictText(appraise(measured, "midscale", plan), "zh")).toMatchObject({

@@ -19,6 +19,7 @@ import {
   limitSum,
   paybackText,
   quotedRent,
+  roundSum,
   wholePercent,
 } from "./deal-figures.ts";
 import { verdictStrings } from "./verdict.strings.ts";
@@ -86,13 +87,14 @@ function limits(appraisal: Appraisal, language: Language): Pick<VerdictText, "li
       ];
   const text = (cents: number | null): string | null =>
     cents === null ? null : show(cents, appraisal, language);
+  // Nobody should be told to open above what is asked.
+  const offerWords =
+    answer.verdict !== "needs_terms" && answer.asks.opening === null
+      ? { label: strings.safeLimit, note: strings.askedIsUnder }
+      : { label: strings.offer, note: offer === null ? strings.noGoodChance : strings.goodChance };
   return {
     limit: { label, value: text(limit), note: limit === null ? none : strings.evenChance },
-    offer: {
-      label: strings.offer,
-      value: text(offer),
-      note: offer === null ? strings.noGoodChance : strings.goodChance,
-    },
+    offer: { ...offerWords, value: text(offer) },
   };
 }
 
@@ -144,13 +146,13 @@ function reasons(
 function assumesText(appraisal: Appraisal, language: Language): string | null {
   const { plan, costs, occupancy, adr, answer } = appraisal;
   if (!adr) return null;
-  const spent = formatYuanCompact(Number(outlay(costs).toPrecision(4)), language);
   return verdictStrings[language].assumes({
     takeover: plan.takeover ?? false,
     hotel: hotelName(appraisal, language),
     rooms: formatFigure(costs.rooms, "rooms", language),
     lease: formatFigure(costs.leaseMonths / 12, "years", language).replace(".0", ""),
-    outlay: answer.missing.includes("upfrontCents") ? null : spent,
+    outlay: answer.missing.includes("upfrontCents") ? null : roundSum(outlay(costs), language),
+    refit: costs.refitCents > 0 ? roundSum(costs.refitCents, language) : null,
     occupancy: wholePercent(occupancy.value),
     occupancyFrom: originName(occupancy.from, appraisal)[language],
     adr: formatFigure(adr.value, "yuan", language),

@@ -63,8 +63,8 @@ export const investment = {
     "yuanPerYear",
     ["Profit", "年利润"],
     [
-      "What such a year leaves after costs and the first year's rent, before tax and loans.",
-      "稳定期一整年扣除成本和首年租金后的利润，未计税费和贷款。",
+      "What such a year leaves after costs and the first year's rent, before income tax and loans.",
+      "稳定期一整年扣除成本和首年租金后的利润，未计所得税和贷款。",
     ],
     ["earnings before rent − yearly rent", "付租前利润 − 年租金"],
   ),
@@ -134,8 +134,8 @@ export const investment = {
     "share",
     ["IRR", "内部收益率"],
     [
-      "The yearly return over the whole lease, before tax and loans.",
-      "整个租期的年化回报率，未计税费和贷款。",
+      "The yearly return over the whole lease, before income tax and loans.",
+      "整个租期的年化回报率，未计所得税和贷款。",
     ],
     ["(1 + monthly IRR)¹² − 1", "（1 + 月内部收益率）¹² − 1"],
   ),

@@ -1,7 +1,7 @@
-import { formatYuan, formatYuanCompact, type Language } from "@hotel-invest/common";
+import { formatYuan, type Language } from "@hotel-invest/common";
 import type { Appraisal, NumericTerm } from "@hotel-invest/common/lease";
 import { formatFigure } from "@hotel-invest/common/report";
-import { wholePercent } from "@hotel-invest/common/report-text";
+import { roundSum, wholePercent } from "@hotel-invest/common/report-text";
 import { use, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, ListGroup, Section, Text, Touchable } from "@/components/ui";
@@ -22,7 +22,7 @@ interface Group {
 /** Every term that `DealFacts` and the plan screen don't keep in view. */
 function groupsOf({ plan, costs, adr, occupancy, market }: Appraisal, language: Language): Group[] {
   const strings = formStrings[language];
-  const sum = (cents: number): string => formatYuanCompact(Number(cents.toPrecision(4)), language);
+  const sum = (cents: number): string => roundSum(cents, language);
   const only = (shown: boolean | undefined, ...terms: NumericTerm[]): NumericTerm[] =>
     shown ? terms : [];
   return [

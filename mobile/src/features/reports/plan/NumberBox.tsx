@@ -39,7 +39,7 @@ export function NumberBox(props: NumberBoxProps): ReactElement {
         inputMode={name.endsWith("Growth") ? "text" : "decimal"}
         invalid={Boolean(error)}
         value={draft?.text ?? entered?.replaceAll(",", "") ?? ""}
-        placeholder={standIn}
+        placeholder={standIn && `≈${standIn}`}
         onFocus={onEnter}
         onChangeText={onType}
       />

@@ -56,10 +56,11 @@ export function PlanResults(): ReactElement {
 
 export function Years(): ReactElement | null {
   const table = yearTable(useShownSite().appraisal, useLanguage());
+  const { swipe } = useStrings(formStrings);
   if (!table) return null;
   const { title, hint, heads, rows } = table;
   return (
-    <Section title={title} hint={hint}>
+    <Section title={title} hint={`${hint} · ${swipe}`}>
       <WideTable
         label={title}
         columns={heads.map((name) => ({ name }))}

@@ -2,7 +2,7 @@ import { defineStrings } from "@/i18n";
 
 export const answerStrings = defineStrings({
   en: {
-    entryHint: "Grey figures are assumed. You can change them later.",
+    entryHint: "Figures marked ≈ are assumed. You can change them later.",
     seeVerdict: "See the verdict",
     allTerms: "All terms",
     editPlan: "Open the plan",
@@ -20,7 +20,7 @@ export const answerStrings = defineStrings({
     tooSmall: "Too few rooms",
   },
   zh: {
-    entryHint: "灰色为假设值，可以稍后再改。",
+    entryHint: "带 ≈ 的是假设值，可以稍后再改。",
     seeVerdict: "查看结论",
     allTerms: "全部条件",
     editPlan: "调整方案",

@@ -99,6 +99,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /site-reports/:id/survey-photos", ownerOnly(), { at: "siteReport" }],
   ["DELETE /site-reports/:id", ownerOnly(204), { at: "siteReport" }],
   ["GET /site-reports/:id/appraisal", ownerOnly(), { at: "siteReport" }],
+  ["POST /site-reports/:id/copies", ownerOnly(201), { at: "siteReport", body: { plan: {} } }],
   ["POST /site-reports/:id/links", ownerOnly(201), { at: "siteReport", body: { days: 7 } }],
   ["GET /site-reports/:id/links", ownerOnly(), { at: "siteReport" }],
   ["DELETE /memo-links/:id", ownerOnly(204), { at: "memoLink" }],
