@@ -176,8 +176,8 @@ describe("a file that can't be read is refused with its cause", () => {
       {},
       /save it as xlsx or CSV/,
     ],
-    ["a web page named .xls", "<html><table></table>", {}, /save it as xlsx or CSV/],
-    ["a broken xlsx", Buffer.from("PK\x03\x04broken"), {}, /not an xlsx file/],
+    ["a web page with no table", "<html><p>请先登录</p>", {}, /save it as xlsx or CSV/],
+    ["a broken xlsx", Buffer.from("PK\x03\x04broken"), {}, /save it as xlsx or CSV/],
   ])("%s", (_, content, options, message) =>
     expect(take("hotels", content, options)).rejects.toThrow(message),
   );

@@ -56,9 +56,6 @@ export function cleanCell(raw: string): string {
 
 export const EMPTY_CELL = new Fault("is empty", "不能为空");
 
-/** Stands for a formula whose result the file doesn't hold. */
-export const UNCALCULATED = "#UNCALCULATED!";
-
 const NO_RESULT = new Fault(
   "is a formula with no saved result; open the file in Excel or WPS and save it again",
   "是未保存计算结果的公式，请用 Excel 或 WPS 打开后重新保存",
@@ -71,7 +68,7 @@ const ERROR_VALUE = /^(?:#(?:DIV\/0!|[A-Z]{3,}[!?]|GETTING_DATA)|Err:5\d\d)$/;
 
 /** The fault in a cell whose formula gave no value, whatever its column holds. */
 export function errorIn(cell: string): Fault | undefined {
-  if (cell === UNCALCULATED) return NO_RESULT;
+  if (cell === "#UNCALCULATED!") return NO_RESULT;
   return ERROR_VALUE.test(cell) ? FORMULA_ERROR : undefined;
 }
 

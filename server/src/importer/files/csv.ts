@@ -4,23 +4,18 @@ import { CsvError, type Info, type Options, parse } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import iconv from "iconv-lite";
 import { findHeading, HEADER_WINDOW } from "./heading.ts";
-import { type InputFile, type KnowsHeader, likeliest, refuseFile, type Sheet } from "./sheet.ts";
-
-export interface TextFile extends InputFile {
-  bytes: number;
-  encoding: string;
-  /** Its first lines. */
-  head: string;
-}
+import { type KnowsHeader, likeliest, refuseFile, type ScannedFile, type Sheet } from "./sheet.ts";
 
 const SEPARATORS = [",", "\t", ";", "|", "，"];
+const MAX_ROW_BYTES = 2 ** 20;
+const MAX_CELLS = 16_384;
 
 const DIALECT: Options = {
   record_delimiter: ["\r\n", "\n", "\r"],
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
-  max_record_size: 1 << 20,
+  max_record_size: MAX_ROW_BYTES,
 };
 
 function firstRecords(head: string, delimiter: string): { record: string[]; info: Info }[] {
@@ -28,10 +23,16 @@ function firstRecords(head: string, delimiter: string): { record: string[]; info
   return parseText(head, { ...DIALECT, ...options }) as unknown as ReturnType<typeof firstRecords>;
 }
 
-const unclosedQuote = (file: InputFile, row: number): Error =>
+const unclosedQuote = (file: ScannedFile, row: number): Error =>
   refuseFile(file, {
     en: `row ${row} opens a quotation mark (") and doesn't close it.`,
     zh: `第 ${row} 行的引号（"）没有闭合。`,
+  });
+
+const tooLong = (file: ScannedFile, row: number): Error =>
+  refuseFile(file, {
+    en: `row ${row} is longer than 1 MB or 16,384 cells. If it doesn't look it, check its quotation marks.`,
+    zh: `第 ${row} 行超过 1 MB 或 16,384 格。若看起来没有这么长，请检查该行的引号。`,
   });
 
 /** A stray quotation mark draws the following rows into its cell, up to the next one. */
@@ -44,7 +45,8 @@ function holdsWholeRow(cell: string, delimiter: string, width: number): boolean 
     .some((parts) => parts.length >= width && parts.filter((part) => Number(part)).length > 1);
 }
 
-export function openCsv(file: TextFile, knows: KnowsHeader): Sheet[] {
+export function openCsv(file: ScannedFile, knows: KnowsHeader): Sheet[] {
+  if (file.head.length > MAX_CELLS && !/[\r\n]/.test(file.head)) throw tooLong(file, 1);
   const best = likeliest(
     SEPARATORS.flatMap((delimiter) => {
       const records = firstRecords(file.head, delimiter);
@@ -65,20 +67,25 @@ export function openCsv(file: TextFile, knows: KnowsHeader): Sheet[] {
     // The parser is slow on rows that differ in width from its first, so it starts at the header.
     const parser = parse({ ...DIALECT, delimiter, from_line: linesAbove + 1, from: 2 });
     pipeline(bytes, iconv.decodeStream(file.encoding), parser, () => {});
-    bytes.on("data", () => onProgress?.(bytes.bytesRead / file.bytes));
-    let row = heading.headerRow + 1;
+    let [row, bytesAtRow] = [heading.headerRow + 1, 0];
+    bytes.on("data", () => {
+      onProgress?.(bytes.bytesRead / file.bytes);
+      // The parser's own limit doesn't count separators.
+      if (bytes.bytesRead - bytesAtRow > 2 * MAX_ROW_BYTES) parser.destroy(tooLong(file, row));
+    });
     try {
       for await (const cells of parser as AsyncIterable<string[]>) {
         if (cells.some((cell) => holdsWholeRow(cell, delimiter, heading.header.length))) {
           throw unclosedQuote(file, row);
         }
+        if (cells.length > MAX_CELLS) throw tooLong(file, row);
+        [row, bytesAtRow] = [row + 1, bytes.bytesRead];
         yield cells;
-        row++;
       }
     } catch (error) {
-      throw error instanceof CsvError
-        ? unclosedQuote(file, heading.headerRow + parser.info.records)
-        : error;
+      if (!(error instanceof CsvError)) throw error;
+      const refusal = error.code === "CSV_MAX_RECORD_SIZE" ? tooLong : unclosedQuote;
+      throw refusal(file, heading.headerRow + parser.info.records);
     }
   }
   return [{ ...heading, rows }];

@@ -1,19 +1,14 @@
-/** Number formats that show a figure in 万 or the like, which the cell's value alone doesn't tell. */
 import { MULTIPLIERS } from "../cells/units.ts";
 
-/** A value is shown divided by ten to the power `scale`, and followed by `unit`. */
-export interface LargeUnitFormat {
-  scale: number;
-  unit: string;
-  /** Smaller values are shown plainly, as with `[>=10000]`. */
-  from: number;
-}
-
-/** `0.0"万"` only adds the unit. `0\.0,"万"` also divides: by 1,000 with its comma, and by 10 with its point. */
-export function largeUnitFormat(code: string): LargeUnitFormat | undefined {
-  const [positive] = code.replace(/\[.*?\]|[_*]./g, "").split(";");
+/**
+ * A number with the 万 or the like that its format shows, not rounded. `0.0"万"` only adds the unit.
+ * `0\.0,"万"` also divides: by 1,000 with its comma, and by 10 with its point.
+ */
+export function asShown(value: number, format: string): string {
+  const [positive] = format.replace(/\[.*?\]|[_*]./g, "").split(";");
   const [, digits, commas, suffix] = /^(.*(?:[0#?]|General))(,*)(.*)$/i.exec(positive) ?? [];
-  if (!digits) return undefined;
+  const from = Number(/^[^;]*\[>=?(\d+)\]/.exec(format)?.[1]);
+  if (!digits || value < from) return String(value);
   const afterWrittenPoint = /(?:[\\!]\.|"\.")([0#?]+)$/.exec(digits)?.[1] ?? "";
   const scale = 3 * commas.length + afterWrittenPoint.length;
   const written = suffix.replace(/["\\!\s]/g, "");
@@ -22,13 +17,6 @@ export function largeUnitFormat(code: string): LargeUnitFormat | undefined {
   const unit = names.some((name) => written.startsWith(name))
     ? written
     : names.find((name) => MULTIPLIERS[name] === scale);
-  const from = Number(/^[^;]*\[>=?(\d+)\]/.exec(code)?.[1] ?? -Infinity);
-  return unit ? { scale, unit, from } : undefined;
-}
-
-/** As the sheet shows it, but not rounded. */
-export function inLargeUnit(value: number, { scale, unit, from }: LargeUnitFormat): string {
-  if (value < from) return String(value);
-  const [digits, power] = value.toExponential().split("e");
-  return `${Number(`${digits}e${Number(power) - scale}`)}${unit}`;
+  const [mantissa, power] = value.toExponential().split("e");
+  return unit ? `${Number(`${mantissa}e${Number(power) - scale}`)}${unit}` : String(value);
 }

@@ -8,7 +8,7 @@ import { chardet } from "jschardet";
 import { openCsv } from "./csv.ts";
 import { openGeoJson } from "./geojson.ts";
 import { type InputFile, type KnowsHeader, refuseFile, type Sheet } from "./sheet.ts";
-import { openXlsx } from "./xlsx.ts";
+import { openWorkbook } from "./workbook.ts";
 
 const MAX_BYTES = 2 ** 30;
 const ENCODINGS = ["utf-8", "utf-8-sig", "gb18030", "utf-16", "utf-16-le", "utf-16-be"];
@@ -49,19 +49,11 @@ export async function openFile(
 ): Promise<{ sha256: string; sheets: Sheet[] }> {
   const bytes = await sizeOf(file);
   const { sha256, head, telling } = await scan(file);
-  if (head.toString("hex", 0, 4) === "504b0304") {
-    return { sha256, sheets: await openXlsx(file, knows) };
-  }
   const detected = chardet.detect(telling, { includeEncodings: ENCODINGS }).encoding;
   const encoding = detected?.replace(/-sig$/i, "") ?? "";
-  const start = iconv.encodingExists(encoding) ? iconv.decode(head, encoding) : null;
-  if (start === null || /^\s*</.test(start)) {
-    throw refuseFile(file, {
-      en: "this is not CSV, TSV, xlsx or GeoJSON. If it is an old .xls file or has a password, save it as xlsx or CSV.",
-      zh: "不是 CSV、TSV、xlsx 或 GeoJSON。如果是旧版 .xls 或带密码的文件，请另存为 xlsx 或 CSV。",
-    });
-  }
-  const text = { ...file, bytes, encoding, head: start };
-  const sheets = /^\s*\{/.test(start) ? await openGeoJson(text, knows) : openCsv(text, knows);
-  return { sha256, sheets };
+  const isText = iconv.encodingExists(encoding) && head.toString("hex", 0, 4) !== "504b0304";
+  const start = isText ? iconv.decode(head, encoding) : "";
+  const openText = /^\s*\{/.test(start) ? openGeoJson : openCsv;
+  const open = !isText || /^\s*</.test(start) ? openWorkbook : openText;
+  return { sha256, sheets: await open({ ...file, bytes, encoding, head: start }, knows) };
 }

@@ -8,6 +8,13 @@ export interface InputFile {
   name: string;
 }
 
+export interface ScannedFile extends InputFile {
+  bytes: number;
+  encoding: string;
+  /** Its first lines, if it is text. */
+  head: string;
+}
+
 export interface Heading {
   header: string[];
   /** From 1, as a spreadsheet numbers it. Of several rows, the last. */

@@ -3,8 +3,9 @@ import { formatNumber } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { type Database, queryRows } from "../../db/database.ts";
-import { companies } from "../../market/market.table.ts";
+import { companies, storedNameKey } from "../../market/market.table.ts";
 import { changesTo, prepareChanges, removeRows } from "../../market/store/changes.ts";
+import { companyStatuses } from "../../market/store/imports.table.ts";
 import type { Journal } from "../../market/store/journal.ts";
 import type { CellReader } from "../cells/cell.ts";
 import type { ImportContext } from "./table-spec.ts";
@@ -16,8 +17,26 @@ export const isDissolved: CellReader<boolean> = (cell) =>
 
 const GONE = sql`id in (select id from staged where gone)`;
 
+/** A row yields to a later month's status. Within one month, a dissolved firm stays dissolved. */
+async function keepLaterStatuses(context: ImportContext): Promise<void> {
+  const { db, stored, asOf } = context;
+  const isStored = sql`exists (select from ${stored(companies)} firm where id = staged.id)`;
+  await db.execute(sql`
+    update staged set gone = dissolved or not ${isStored}
+    from ${stored(companyStatuses)} known
+    where known.name = ${storedNameKey(sql`staged.name`)} and dissolved <> (gone is true)
+      and (month > ${asOf} or month = ${asOf} and dissolved)
+      and not (dissolved and ${isStored})`);
+  const statuses = sql`select ${storedNameKey(sql`name`)} collate "default" as name,
+    ${asOf}::smallint as month, bool_and(gone) as dissolved from staged where gone is not null group by 1`;
+  const dissolved = sql`case when old.month > given.month then old.dissolved else given.dissolved end`;
+  const columns = { dissolved, month: sql`greatest(given.month, old.month)` };
+  await prepareChanges(context, companyStatuses, statuses, { columns });
+}
+
 export async function prepareCompanies(context: ImportContext): Promise<PgTable[]> {
   const { db, stored, notes } = context;
+  await keepLaterStatuses(context);
   await prepareChanges(context, companies, sql`select * from staged where gone is not true`);
   // Listed with the changes, so that the summary counts them and their cities are loaded again.
   const [counts] = await queryRows<Record<"given" | "removed", number>>(
@@ -36,7 +55,7 @@ export async function prepareCompanies(context: ImportContext): Promise<PgTable[
       zh: `已不再经营的企业：移除 ${removed} 家，另有 ${leftOut} 家未添加。`,
     });
   }
-  return [companies];
+  return [companies, companyStatuses];
 }
 
 export const removeDissolved = (tx: Database, journal: Journal): Promise<void> =>

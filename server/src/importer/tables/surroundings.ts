@@ -49,7 +49,7 @@ async function pointMaker(
       const placed = place(values, context);
       if (placed instanceof Fault) {
         // A dissolved firm needs a position only to be told from a stored one.
-        return values.gone && !storedNames.has(names[at]) ? { id: nextId++, gone: true } : placed;
+        return values.gone && !storedNames.has(names[at]) ? { ...values, id: nextId++ } : placed;
       }
       const key = `${values.kind ?? ""} ${names[at]}`;
       const [same] = index.within(key, placed, SAME_SPOT_KM);
