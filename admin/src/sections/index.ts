@@ -5,6 +5,7 @@ import { brandsSection } from "./brands/brands.section.tsx";
 import { coursesSection } from "./courses/courses.section.tsx";
 import { coverageSection } from "./coverage/coverage.section.tsx";
 import { eventsSection } from "./events/events.section.tsx";
+import { hotelsSection } from "./hotels/hotels.section.tsx";
 import { importsSection } from "./imports/imports.section.tsx";
 import { listingsSection } from "./listings/listings.section.tsx";
 import { mallSection } from "./mall/mall.section.tsx";
@@ -19,6 +20,7 @@ export const sections: ConsoleSection[] = [
   coursesSection,
   coverageSection,
   eventsSection,
+  hotelsSection,
   importsSection,
   listingsSection,
   mallSection,

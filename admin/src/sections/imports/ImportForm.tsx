@@ -1,8 +1,10 @@
-import type {
-  FileOutline,
-  ImportOptions,
-  ImportSummary,
-  MarketTable,
+import {
+  type FileOutline,
+  type ImportOptions,
+  type ImportSummary,
+  isConfidential,
+  type MarketTable,
+  type UnknownWord,
 } from "@hotel-invest/common/market";
 import { Alert, Button, LinearProgress, Stack, Typography } from "@mui/material";
 import { useMutation } from "@tanstack/react-query";
@@ -10,11 +12,12 @@ import { type ReactElement, useState } from "react";
 import { type HttpError, useRedirect } from "react-admin";
 import { api } from "../../api.ts";
 import { useWording } from "../../language.ts";
-import { ColumnMatcher, type Columns, recognisedColumns } from "./ColumnMatcher.tsx";
+import { ColumnMatcher, type Matching, recognisedColumns } from "./ColumnMatcher.tsx";
 import { words } from "./imports.strings.ts";
 import { OptionFields } from "./OptionFields.tsx";
 import { Step } from "./Step.tsx";
 import { Summary } from "./Summary.tsx";
+import { UnknownWords } from "./UnknownWords.tsx";
 
 interface Props {
   fileId: string;
@@ -22,16 +25,30 @@ interface Props {
   outline: FileOutline;
 }
 
+const filledIn = (texts: Record<string, string> = {}): Record<string, string> =>
+  Object.fromEntries(Object.entries(texts).filter(([, text]) => text.trim()));
+
 export function ImportForm({ fileId, table, outline }: Props): ReactElement {
   const say = useWording();
   const redirect = useRedirect();
-  const [options, setOptions] = useState<ImportOptions & { columns: Columns }>({
+  const [options, setOptions] = useState<ImportOptions & Matching>({
     table,
     sheet: outline.sheet ?? undefined,
     columns: recognisedColumns(outline),
+    values: {},
+    hold: isConfidential(table),
   });
+  // Kept apart from the summary, which each answer makes out of date.
+  const [asked, setAsked] = useState<UnknownWord[]>([]);
+  const body = {
+    ...options,
+    values: filledIn(options.values),
+    words: filledIn(options.words),
+    fileId,
+  };
   const run = useMutation<ImportSummary, HttpError, { dryRun: boolean }>({
-    mutationFn: (mode) => api("/admin/imports", { body: { ...options, ...mode, fileId } }),
+    mutationFn: (mode) => api("/admin/imports", { body: { ...body, ...mode } }),
+    onSuccess: ({ unknownWords }) => setAsked(unknownWords),
   });
   const outcome = run.data?.outcome;
   const locked = run.isPending || outcome === "taken";
@@ -53,7 +70,8 @@ export function ImportForm({ fileId, table, outline }: Props): ReactElement {
           outline={outline}
           columns={options.columns}
           disabled={locked}
-          onChange={(columns) => change({ columns })}
+          values={options.values}
+          onChange={change}
         />
       </Step>
       <Step title={words.steps.options}>
@@ -63,6 +81,12 @@ export function ImportForm({ fileId, table, outline }: Props): ReactElement {
           disabled={locked}
           faults={run.error?.body?.fields}
           onChange={change}
+        />
+        <UnknownWords
+          asked={asked}
+          meanings={options.words}
+          disabled={locked}
+          onChange={(meanings) => change({ words: meanings })}
         />
         <Stack direction="row" spacing={2} sx={{ alignItems: "center" }}>
           <Button

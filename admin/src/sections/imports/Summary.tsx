@@ -1,8 +1,9 @@
 import { formatNumber, type Wording } from "@hotel-invest/common";
 import type { ImportSummary, RowCounts, RowPlace } from "@hotel-invest/common/market";
-import { Alert, Box, Typography } from "@mui/material";
+import { Alert, Box, Link, Typography } from "@mui/material";
 import type { ReactElement } from "react";
 import { useWording } from "../../language.ts";
+import { useCityChoices } from "../../parts/use-cities.ts";
 import { DownloadButton } from "./DownloadButton.tsx";
 import { words } from "./imports.strings.ts";
 import { PlainTable } from "./PlainTable.tsx";
@@ -17,6 +18,13 @@ const COUNTS = ["added", "changed", "unchanged", "merged"] as const;
 
 const countCells = (counts: RowCounts): string[] => COUNTS.map((key) => formatNumber(counts[key]));
 const rowNumbers = (places: RowPlace[]): string => places.map(({ row }) => row).join(", ");
+
+function verdictOn({ outcome, held, lateRows, unknownWords }: ImportSummary): Wording {
+  if (outcome === "taken" && held) return words.collected;
+  if (outcome === "taken" && lateRows.length > 0) return words.partlyLate;
+  const asks = outcome === "faulty" && unknownWords.some(({ meaning }) => !meaning);
+  return asks ? words.needsMeanings : words.outcomes[outcome];
+}
 
 interface ListingProps {
   title: Wording;
@@ -46,6 +54,7 @@ export function Summary({
 }): ReactElement {
   const say = useWording();
   const { outcome, totals, cities, faults, repeats, lateRows, badRows } = summary;
+  const cityChoices = useCityChoices();
   const counted = outcome === "previewed" || outcome === "taken";
   const ignored = summary.files.flatMap((file) => file.ignored);
   const remarks = [
@@ -55,7 +64,14 @@ export function Summary({
   ];
   return (
     <>
-      <Alert severity={SEVERITIES[outcome]}>{say(words.outcomes[outcome])}</Alert>
+      <Alert severity={SEVERITIES[outcome]}>
+        {say(verdictOn(summary))}{" "}
+        {outcome === "taken" && summary.held && (
+          <Link href="#/publishing" color="inherit">
+            {say(words.toPublishing)}
+          </Link>
+        )}
+      </Alert>
       {counted && (
         <PlainTable
           label={say(words.total)}
@@ -83,6 +99,18 @@ export function Summary({
           </DownloadButton>
         </Box>
       )}
+      <Listing
+        title={words.matches}
+        header={words.matchColumns}
+        rows={summary.matches.map(({ firstRow, rows, given, hotel }) => [
+          firstRow.row,
+          rows,
+          given,
+          hotel.name,
+          cityChoices.find(({ id }) => id === hotel.cityCode)?.name ?? "",
+          hotel.address ?? "",
+        ])}
+      />
       <Listing
         title={words.repeats}
         header={words.repeatColumns}

@@ -9,8 +9,8 @@ export const words = {
   chooseFile: { en: "Choose a file", zh: "选择文件" },
   template: { en: "Download a template", zh: "下载模板" },
   formats: {
-    en: "CSV, TSV or xlsx; GeoJSON for boundaries. Up to 200 MB here, and 1 GB with the import command.",
-    zh: "支持 CSV、TSV、xlsx，行政边界用 GeoJSON。此处最大 200 MB，命令行导入最大 1 GB。",
+    en: "CSV, TSV, xlsx or xls; GeoJSON for boundaries. Up to 200 MB here, and 1 GB with the import command.",
+    zh: "支持 CSV、TSV、xlsx、xls，行政边界用 GeoJSON。此处最大 200 MB，命令行导入最大 1 GB。",
   },
   tooLarge: {
     en: "This file is over 200 MB. Split it, or use the import command.",
@@ -22,6 +22,36 @@ export const words = {
     zh: "有多个工作表符合，请选择一个；导入后再次选择该文件，即可导入其余工作表。",
   },
   notUsed: { en: "Leave out", zh: "不导入" },
+  oneValue: { en: "Same for every row", zh: "所有行相同" },
+  unknownWords: { en: "What do these mean?", zh: "这些词指什么？" },
+  unknownWordsHelp: {
+    en: "Your answers are remembered once you import. A hotel's name is remembered only for the source that you give.",
+    zh: "导入后会记住这些对应关系。酒店名称仅对所填的数据来源生效。",
+  },
+  findHotel: { en: "Search by name or address", zh: "按名称或地址搜索酒店" },
+  chooseMeaning: { en: "Choose or type a known word", zh: "选择或输入已知的词" },
+  needsMeanings: {
+    en: "Nothing was imported. Say what the words above mean, and preview again.",
+    zh: "未导入任何数据。请在上方说明各词的含义，再次预览。",
+  },
+  collected: {
+    en: "Collected. Reports use it once its period is published.",
+    zh: "已收集，该期发布后报告才会使用。",
+  },
+  partlyLate: {
+    en: "Imported. Late rows don't change a published period.",
+    zh: "导入完成。迟到的行不会改变已发布的期间。",
+  },
+  toPublishing: { en: "See who has reported, and publish", zh: "查看报送情况并发布" },
+  matches: { en: "Hotels matched (up to 1,000)", zh: "对应到的酒店（最多列出 1,000 家）" },
+  matchColumns: [
+    { en: "First row", zh: "首行" },
+    { en: "Rows", zh: "行数" },
+    { en: "In the file", zh: "文件中的写法" },
+    { en: "Hotel", zh: "对应酒店" },
+    { en: "City", zh: "城市" },
+    { en: "Address", zh: "地址" },
+  ],
   firstRows: { en: "The file's first rows", zh: "文件的前几行" },
   datum: { en: "Coordinate system", zh: "坐标系" },
   datumHelp: {
@@ -35,8 +65,8 @@ export const words = {
   },
   source: { en: "Source", zh: "数据来源" },
   sourceHelp: {
-    en: "Reports credit it. If empty, the file's name.",
-    zh: "会显示在报告中，默认为文件名。",
+    en: "Reports credit it. If empty: the file's name, or “Partner hotels” for results.",
+    zh: "会显示在报告中，默认为文件名；保密数据默认为“合作酒店”。",
   },
   asOf: { en: "Month of the data", zh: "数据月份" },
   asOfHelp: { en: "Such as 2026-03. If empty, this month.", zh: "如 2026-03，默认为本月。" },
