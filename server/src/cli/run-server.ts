@@ -27,8 +27,14 @@ const warnOf =
   (error: unknown): void =>
     log.warn({ failure: failureCode(error) }, `${chore} failed`);
 
-const keepSweeping = (services: Services): NodeJS.Timeout =>
-  setInterval(() => sweepExpired(services).catch(warnOf(services, "sweep")), SWEEP_EVERY_MS);
+function keepSweeping(services: Services): NodeJS.Timeout {
+  const warn = warnOf(services, "sweep");
+  function sweepFeatures(): void {
+    for (const feature of services.features) void feature.sweep?.(services).catch(warn);
+  }
+  sweepFeatures();
+  return setInterval(() => sweepExpired(services).catch(warn).then(sweepFeatures), SWEEP_EVERY_MS);
+}
 
 export async function runServer(plan: ServerPlan): Promise<void> {
   // Loaded here, so that the commands that serve nothing don't wait for every route.

@@ -56,6 +56,8 @@ export interface Feature {
   loadSample?(services: Services): Promise<void>;
   /** The ids of this user's uploads that the feature still shows. */
   photosInUse?(db: Database, userId: string): Promise<string[]>;
+  /** Removes what has expired. Runs as a server starts, and every few minutes. */
+  sweep?(services: Services): Promise<void>;
   /** Whatever foreign keys don't do when an account is deleted. Runs first, in its transaction. */
   eraseUser?(tx: Database, userId: string, services: Services): Promise<void>;
 }

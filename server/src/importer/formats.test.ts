@@ -168,6 +168,11 @@ describe("a file that can't be read is refused with its cause", () => {
       {},
       /row 2 opens a quotation/,
     ],
+    ["a row of commas", `name,lat,lng\n${",".repeat(48e6)}`, {}, /row 2 is longer than 1 MB/],
+    ["a first row of commas", ",".repeat(2e6), {}, /row 1 is longer than 1 MB/],
+    ["a huge cell", `name,lat,lng\n${"a".repeat(1.1e6)},31,121`, {}, /row 2 is longer than 1 MB/],
+    ["deep GeoJSON", `{"features":${"[".repeat(1e5)}${"]".repeat(1e5)}}`, {}, /nested too deeply/],
+    ["a dense outline", `{"coordinates":[[${"[121,31],".repeat(6e5)}`, {}, /one outline 500,000/],
     ["no rows", "name,lat,lng\n\n", {}, /no rows below the header/],
     ["nothing", "", {}, /empty/],
     [

@@ -17,11 +17,11 @@ import { imports, wordMeanings } from "../market/store/imports.table.ts";
 import { asMarketWriter } from "../market/store/lock.ts";
 import { MarketRefusal } from "../market/store/refusal.ts";
 import { MARKET_DATA } from "../market/store/rows.ts";
-import { holdsSample, refuseToMix } from "../market/store/state.ts";
+import { holdsSample, refuseToMix, rowsKeptOf } from "../market/store/state.ts";
 import { commitImport, type PreparedImport } from "./commit-import.ts";
 import { FaultLog } from "./fault-log.ts";
 import type { InputFile } from "./files/sheet.ts";
-import { type Input, openInput, placeOfLine } from "./inputs.ts";
+import { type Input, openInput } from "./inputs.ts";
 import { Meanings } from "./meanings.ts";
 import { readRows, type RowReading } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
@@ -157,7 +157,7 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
 
   const context: ImportContext = {
     db,
-    stored: (table) => (replacesSample ? sql`(select * from ${table} where false)` : sql`${table}`),
+    stored: (table) => (replacesSample ? rowsKeptOf(table) : sql`${table}`),
     geography: replacesSample ? builtInGeography() : await loadGeography(db),
     datum: job.datum ?? "gcj02",
     asOf: job.asOf ? parseMonth(job.asOf) : monthAt(new Date()),
@@ -169,7 +169,7 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
   summary.badRows = faults.badRows;
   summary.faults = await faults.firstFaults();
   summary.unknownWords = [...faults.questions.values(), ...context.meanings.used.values()];
-  if ("hotelId" in TABLE_SPECS[job.table].fields) summary.matches = await listMatches(db, inputs);
+  if (isConfidential(job.table)) summary.matches = await listMatches(db, inputs);
   if (faults.badRows > 0 && !job.skipBadRows) return { ...summary, outcome: "faulty" };
 
   const tables = await prepareTables(job, context);

@@ -1,3 +1,5 @@
+import { utils, write as save } from "@e965/xlsx";
+import { toMonth } from "@hotel-invest/common";
 import { describe, expect, test } from "vitest";
 import { useImports } from "../test/imports.ts";
 import { across, down, formula, workbook } from "../test/workbook.ts";
@@ -184,4 +186,35 @@ describe("sheets", () => {
     expect(await chosen(sheet("1月"), sheet("2月"))).toBeNull();
     expect(await chosen(notes, sheet("旧", true), sheet("2月"))).toBe("2月");
   });
+});
+
+test("an .xls file keeps its merges, dates, units and hidden sheets", async () => {
+  const sheet = utils.aoa_to_sheet([
+    [...HEADER, "品牌", "开业时间", "价格"],
+    hotel(
+      "甲",
+      80,
+      "全季",
+      { t: "n", v: 43_586, z: 'yyyy"年"m"月"' },
+      { t: "n", v: 0.12, z: '0.00"万"' },
+    ),
+    ["乙", 121.48, 31.23, 90],
+  ]);
+  sheet["!merges"] = [utils.decode_range("E2:E3")];
+  const book = utils.book_new(utils.aoa_to_sheet([HEADER, hotel("旧", 1)]), "旧");
+  utils.book_append_sheet(book, sheet, "新");
+  utils.book_set_sheet_visibility(book, 0, 1);
+  await take("hotels", save(book, { type: "buffer", bookType: "xls" }));
+  expect(await stored("name, brand, opened, list_price")).toEqual([
+    { name: "甲", brand: "全季", opened: toMonth(2019, 5), list_price: 120_000 },
+    { name: "乙", brand: "全季", opened: null, list_price: null },
+  ]);
+});
+
+test("a web page's table, which hotel systems save as .xls, is read", async () => {
+  const lines = [HEADER, hotel("云杉酒店", 80)].map(
+    (row) => `<tr><td>${row.join("</td><td>")}</td></tr>`,
+  );
+  await take("hotels", `<html><body><table>${lines.join("")}</table></body></html>`);
+  expect(await stored("name, rooms")).toEqual([{ name: "云杉酒店", rooms: 80 }]);
 });

@@ -20,6 +20,7 @@ export function useImports() {
   async function reset() {
     await server.db.transaction(async (tx) => {
       await clearMarket(tx);
+      await tx.execute(sql`delete from brands`);
       await publish(tx, { sample: false, cityCodes: [], boundariesChanged: true });
     });
   }

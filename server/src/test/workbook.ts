@@ -29,7 +29,7 @@ export function workbook(
     sheets
       .filter(({ hidden }) => hidden)
       .reduce((all, { sheet }) => all.replace(`name="${sheet}"`, '$& state="hidden"'), xml)
-      .replace("</sheets>", awaitsCalculation ? '$&<calcPr fullCalcOnLoad="1"/>' : "$&");
+      .replace("<calcPr/>", awaitsCalculation ? '<calcPr fullCalcOnLoad="1"/>' : "$&");
   const results = (xml: string): string =>
     xml.replace(SAVED, '<c $1 t="$2"><f>Z99</f><v>$3</v></c>');
   const transform = {

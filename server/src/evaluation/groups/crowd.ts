@@ -24,6 +24,11 @@ type Count = PeopleCount | "residentsYearBefore";
 
 const totalOf = (rows: People[], count: Count): number => sumBy(rows, (row) => row[count] ?? 0);
 
+function headCount(rows: People[], count: PeopleCount): Reading {
+  const own = rows.filter((row) => !row.countedElsewhere?.includes(count));
+  return sumOf(own, (row) => row[count], false);
+}
+
 function ratioOf(rows: People[], above: Count, below: Count): Reading {
   const complete = rows.filter((row) => row[above] !== null && row[below] !== null);
   return measured(
@@ -63,13 +68,17 @@ export function crowd(
       ? { ...coarse, basis: "estimated", note: "district" }
       : coarse;
   };
-  const count = (of: Count): Reading => fromEither((rows) => sumOf(rows, (row) => row[of], false));
+  const count = (of: PeopleCount): Reading => fromEither((rows) => headCount(rows, of));
+  const jobRatio = fromEither((rows) => ratioOf(rows, "workers", "residents"));
   const [residents, workers] = [count("residents"), count("workers")];
   const readings = {
     residents,
     workers,
     visitors: count("visitors"),
-    job_ratio: fromEither((rows) => ratioOf(rows, "workers", "residents")),
+    // On two grids no cell has both, so the totals are compared.
+    job_ratio: cells.some((cell) => cell.countedElsewhere?.includes("workers"))
+      ? derived([workers, residents], (jobs, homes) => jobs / homes)
+      : jobRatio,
     weekend_ratio: fromEither((rows) => ratioOf(rows, "weekendVisitors", "visitors")),
     pop_growth: derived(
       [fromEither((rows) => ratioOf(rows, "residents", "residentsYearBefore"))],

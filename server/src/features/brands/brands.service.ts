@@ -9,7 +9,7 @@ import {
   type BrandMatches,
   type BrandMatchQuery,
 } from "@hotel-invest/common/brands";
-import { and, count, desc, eq, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, sql, type SQL } from "drizzle-orm";
 import { sqlState, type Database } from "../../db/database.ts";
 import { contains } from "../../db/text-search.ts";
 import { requireCity } from "../../http/area-errors.ts";
@@ -27,7 +27,7 @@ const UNIQUE_VIOLATION = "23505";
 async function withStores({ db, market }: Services, rows: BrandRow[]): Promise<Brand[]> {
   const view = await market.view();
   const stores = await storeCounts(view, db);
-  return rows.map((row) => ({
+  return rows.map(({ editedAt: _private, ...row }) => ({
     ...row,
     citiesOpened: stores.get(row.name) ?? {},
     sample: view.sample,
@@ -89,10 +89,13 @@ export async function saveBrand(
   id?: string,
 ): Promise<Brand> {
   const { db } = services;
+  // A sample brand stays fictional however it is edited, and goes with the sample.
+  const isSample = id && (await services.market.view()).sample;
+  const saved = { ...fields, editedAt: isSample ? undefined : sql`now()` };
   try {
     const rows = await (id
-      ? db.update(brands).set(fields).where(eq(brands.id, id)).returning()
-      : db.insert(brands).values(fields).returning());
+      ? db.update(brands).set(saved).where(eq(brands.id, id)).returning()
+      : db.insert(brands).values(saved).returning());
     return found((await withStores(services, rows))[0]);
   } catch (error) {
     if (sqlState(error) !== UNIQUE_VIOLATION) throw error;

@@ -1,5 +1,8 @@
+import { readdir, utimes } from "node:fs/promises";
+import { join } from "node:path";
 import { beforeAll, expect, test } from "vitest";
 import { useImports } from "../../test/imports.ts";
+import { importsFeature } from "./imports.feature.ts";
 
 const { server } = useImports();
 let operator;
@@ -79,4 +82,41 @@ test("imports that start together take turns, and the server answers from its da
   expect(answers).toBeGreaterThan(5);
   expect((await both).reduce((sum, { body }) => sum + body.totals.added, 0)).toBe(4001);
   expect(await shanghai()).toMatchObject([{ openHotels: 4001 }]);
+});
+
+test("hotels are found by words of their name, a source's id or their number", async () => {
+  await run(
+    await upload("id,name,lng,lat\nA7,汉庭酒店(外滩店),121.47,31.23\nA8,100%酒店,121.48,31.23"),
+  );
+  const find = async (q: string) =>
+    (await operator.get(`/admin/hotels?q=${encodeURIComponent(q)}`)).body.items;
+  const found = await find("汉庭 外滩");
+  expect(found).toMatchObject([{ status: "open", sourceIds: [{ source: "清单", id: "A7" }] }]);
+  for (const search of ["A7", `#${found[0].id}`]) expect(await find(search)).toEqual(found);
+  expect(await find("%")).toMatchObject([{ name: "100%酒店" }]);
+});
+
+test("an upload goes after its day, with no further upload", async () => {
+  const [old, fresh] = [await upload(hotels(1)), await upload(hotels(2))];
+  const folder = join(server().storage.dataDir, "import-files");
+  await utimes(join(folder, old), 0, new Date(Date.now() - 25 * 3_600_000));
+  await importsFeature.sweep(server().services);
+  expect((await readdir(folder)).filter((id) => [old, fresh].includes(id))).toEqual([fresh]);
+});
+
+test("the console is never told of a flag, or of a field by its name on the command line", async () => {
+  const replies = [
+    await run(await upload("名称,地址\n甲,乙")),
+    await run(await upload(hotels(1)), { datum: undefined }),
+    await run(await upload("name,lng,lat,价格,价格\n甲,121.47,31.23,1,2")),
+    await run(await upload("月份,备注\n2024-01,无"), { table: "hotel_months" }),
+    await run(await upload("name,lng,lat,人数\n甲,121.47,31.23,100-499"), { table: "companies" }),
+    await run(await upload(hotels(1))),
+  ];
+  for (const { body } of replies) {
+    const said =
+      body.message ??
+      [...body.notes, ...body.faults.map(({ cause }) => cause)].map(({ en }) => en).join();
+    expect(said).toMatch(/^(?!.*(--|[a-z]_[a-z])).+$/);
+  }
 });

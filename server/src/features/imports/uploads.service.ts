@@ -14,8 +14,8 @@ const folderOf = (dataDir: string, id = ""): string => join(dataDir, "import-fil
 export const skippedRowsPath = (dataDir: string, id: string): string =>
   join(folderOf(dataDir, id), "skipped.csv");
 
-async function removeStaleUploads(dataDir: string): Promise<void> {
-  for (const id of await readdir(folderOf(dataDir))) {
+export async function removeStaleUploads(dataDir: string): Promise<void> {
+  for (const id of await readdir(folderOf(dataDir)).catch(() => [])) {
     const folder = await stat(folderOf(dataDir, id)).catch(() => null);
     if (folder && folder.mtimeMs < Date.now() - KEPT_MS) {
       await rm(folderOf(dataDir, id), { recursive: true, force: true });
@@ -31,7 +31,6 @@ export async function keepUpload(
   const id = randomUUID();
   const folder = folderOf(dataDir, id);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  await removeStaleUploads(dataDir);
   await pipeline(content, createWriteStream(join(folder, "content")));
   // Written last, so that an upload which broke off is never found.
   await writeFile(join(folder, "name"), name);

@@ -8,9 +8,10 @@ import { chardet } from "jschardet";
 import { openCsv } from "./csv.ts";
 import { openGeoJson } from "./geojson.ts";
 import { type InputFile, type KnowsHeader, refuseFile, type Sheet } from "./sheet.ts";
-import { openWorkbook } from "./workbook.ts";
+import { openWorkbook, UNREADABLE } from "./workbook.ts";
 
 const MAX_BYTES = 2 ** 30;
+const WORKBOOK_MARKS = ["504b0304", "d0cf11e0"];
 const ENCODINGS = ["utf-8", "utf-8-sig", "gb18030", "utf-16", "utf-16-le", "utf-16-be"];
 
 async function sizeOf(file: InputFile): Promise<number> {
@@ -49,11 +50,14 @@ export async function openFile(
 ): Promise<{ sha256: string; sheets: Sheet[] }> {
   const bytes = await sizeOf(file);
   const { sha256, head, telling } = await scan(file);
+  const scanned = { ...file, bytes, encoding: "", head: "" };
+  if (WORKBOOK_MARKS.includes(head.toString("hex", 0, 4))) {
+    return { sha256, sheets: await openWorkbook(scanned, knows) };
+  }
   const detected = chardet.detect(telling, { includeEncodings: ENCODINGS }).encoding;
-  const encoding = detected?.replace(/-sig$/i, "") ?? "";
-  const isText = iconv.encodingExists(encoding) && head.toString("hex", 0, 4) !== "504b0304";
-  const start = isText ? iconv.decode(head, encoding) : "";
-  const openText = /^\s*\{/.test(start) ? openGeoJson : openCsv;
-  const open = !isText || /^\s*</.test(start) ? openWorkbook : openText;
-  return { sha256, sheets: await open({ ...file, bytes, encoding, head: start }, knows) };
+  scanned.encoding = detected?.replace(/-sig$/i, "") ?? (isAscii(telling) ? "utf-8" : "");
+  if (!iconv.encodingExists(scanned.encoding)) throw refuseFile(file, UNREADABLE);
+  scanned.head = iconv.decode(head, scanned.encoding);
+  const open = { "{": openGeoJson, "<": openWorkbook }[scanned.head.trimStart()[0]] ?? openCsv;
+  return { sha256, sheets: await open(scanned, knows) };
 }

@@ -22,7 +22,7 @@ const TOO_LARGE = {
   en: "a workbook may have 200,000 rows and 200 MB unpacked. Save it as CSV, which may be 1 GB.",
   zh: "工作簿最多 20 万行、解压后 200 MB。请另存为 CSV 后导入。",
 };
-const UNREADABLE = {
+export const UNREADABLE = {
   en: "this is not CSV, GeoJSON or a workbook that can be read. Open it in Excel or WPS, remove any password, and save it as xlsx or CSV.",
   zh: "不是可读取的 CSV、GeoJSON 或工作簿。请用 Excel 或 WPS 打开，去掉密码后另存为 xlsx 或 CSV。",
 };

@@ -43,6 +43,16 @@ const linesOf = (values: SQL): SQL => sql`select line from staged where (${VALUE
 export const SPELLING_CHECKS: Check[] = [
   {
     fault: new Fault(
+      "is the total of its cities' rows; remove it",
+      "是其下各城市的合计，请删去",
+      "value",
+    ),
+    lines: () => sql`select line from staged where (${VALUE}, nights) in (
+      select hotel_id, year, dimension, left(value, 2) || '0000', sum(nights) from staged
+      where dimension = 'origin' and value not like '__0000' group by 1, 2, 3, 4 having count(*) > 1)`,
+  },
+  {
+    fault: new Fault(
       "would count nights twice, since the file gives both OTA and its platforms for this hotel and year; keep the total or the platforms",
       "同一酒店同一年份既有 OTA 合计又有各平台，会重复计数；请只保留合计或各平台",
       "value",

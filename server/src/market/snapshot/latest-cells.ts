@@ -2,10 +2,19 @@
 import type { Point } from "@hotel-invest/common";
 import { groupBy, sumBy } from "../../statistics.ts";
 import { CellGrid, type CellSize } from "../cell-grid.ts";
-import type { People } from "./snapshot.ts";
+import { AGE_COUNTS, INCOME_COUNTS, type People, type PeopleCount } from "./snapshot.ts";
 
 type Cell = People & Point;
 type Grid = CellGrid<Cell>;
+
+/** Each may come from its own supplier, on its own grid. */
+const FIGURES: (readonly PeopleCount[])[] = [
+  ["residents"],
+  ["workers"],
+  ["visitors", "weekendVisitors"],
+  AGE_COUNTS,
+  INCOME_COUNTS,
+];
 
 const UNKNOWN_SIDE_KM = 1;
 /** A grid of another size that shares centres with this one has at least four times the area, or a quarter. */
@@ -28,8 +37,8 @@ const largerOf = (one: CellSize, other: CellSize): Required<CellSize> => ({
   north: Math.max(one.north ?? 0, other.north ?? 0) || UNKNOWN_SIDE_KM,
 });
 
-/** `cells` are newest first. An older one is kept only where no newer cell lies. */
-export function latestCells(cells: Cell[]): Cell[] {
+/** An older cell is kept only where no newer cell lies. */
+function uppermost(cells: Cell[]): Cell[] {
   const years = [...groupBy(cells, ({ year }) => year).values()].map((own) => new CellGrid(own));
   return years.flatMap((older, at) => {
     let kept = older.cells;
@@ -46,4 +55,24 @@ export function latestCells(cells: Cell[]): Cell[] {
     }
     return kept;
   });
+}
+
+/** `cells` are newest first. Each figure is left only in the newest cells that have it. */
+export function latestCells(cells: Cell[]): Cell[] {
+  const layers = FIGURES.map((counts) => {
+    const having = cells.filter((cell) => counts.some((count) => cell[count] !== null));
+    return { counts, holders: new Set(uppermost(having)) };
+  });
+  const kept = cells.filter((cell) => layers.some(({ holders }) => holders.has(cell)));
+  for (const { counts, holders } of layers) {
+    const others = kept.filter((cell) => !holders.has(cell));
+    if (holders.size === 0 || others.length === 0) continue;
+    const grid = new CellGrid([...holders]);
+    const size = largerOf(grid.size, new CellGrid(others).size);
+    for (const cell of others) {
+      for (const count of counts) cell[count] = null;
+      if (grid.over(cell, size).length > 0) (cell.countedElsewhere ??= []).push(...counts);
+    }
+  }
+  return kept;
 }

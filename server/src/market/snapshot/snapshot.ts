@@ -93,6 +93,8 @@ export interface People extends Record<PeopleCount, number | null> {
   districtCode: string | null;
   year: number;
   residentsYearBefore: number | null;
+  /** Counts that it lacks, but that a cell of another grid or year gives for the same ground. */
+  countedElsewhere?: PeopleCount[];
 }
 
 export interface Place extends Point {

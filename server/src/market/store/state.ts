@@ -1,5 +1,6 @@
 /** What running servers watch: the market's version, and each city's. */
-import { sql } from "drizzle-orm";
+import { isNull, sql, type SQL } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/database.ts";
 import { isAnyOf } from "../../db/sql-parts.ts";
 import {
@@ -10,7 +11,7 @@ import {
   blocks,
   reportedPeriods,
 } from "../blocks.table.ts";
-import { cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
+import { brands, cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
 import {
   companyStatuses,
   hotelIds,
@@ -55,12 +56,17 @@ export async function refuseToMix(db: Database, sample: boolean): Promise<void> 
   }
 }
 
+/** The rows that `clearMarket` leaves: brands that the operator entered. */
+export const rowsKeptOf = (table: PgTable): SQL =>
+  sql`(select * from ${table} where ${table === brands ? sql`edited_at is not null` : sql`false`})`;
+
 export async function clearMarket(tx: Database): Promise<void> {
   const tables = [...JOURNALLED_TABLES, ...RELEASE_TABLES, cityMarkets, imports, importJournal];
   // Truncating would shut out readers until the commit. The embedded database has none meanwhile,
   // and no vacuum to clear deleted rows away.
   const empty = sql.raw(isEmbedded(tx) ? "truncate" : "delete from");
-  for (const table of tables) await tx.execute(sql`${empty} ${table}`);
+  for (const table of tables) if (table !== brands) await tx.execute(sql`${empty} ${table}`);
+  await tx.delete(brands).where(isNull(brands.editedAt));
 }
 
 interface Publication {

@@ -7,6 +7,7 @@ import { correctionsTo, watchCorrections } from "../blocks/corrections.ts";
 import { followChanges } from "../blocks/follow-changes.ts";
 import { dropUnusedBlocks, forgetRemovedHotels } from "../blocks/forget-hotels.ts";
 import { loadGeography } from "../load-geography.ts";
+import { brands } from "../market.table.ts";
 import { importJournal, imports } from "./imports.table.ts";
 import { asMarketWriter } from "./lock.ts";
 import { MarketRefusal } from "./refusal.ts";
@@ -54,12 +55,20 @@ export async function dropOldJournals(tx: Database): Promise<void> {
 const rowsOf = (table: PgTable, { id }: Entry): SQL => sql`json_populate_recordset(
   null::${table}, (select rows::json from ${importJournal} where id = ${id}))`;
 
-async function reverse(tx: Database, table: PgTable, entry: Entry): Promise<void> {
-  const [noted, { action }] = [rowsOf(table, entry), entry];
+/** A brand that the operator has saved since the import is theirs now. */
+function rowsToReverse(table: PgTable, entry: Entry, { createdAt }: Import): SQL {
+  if (table !== brands) return rowsOf(table, entry);
+  return sql`(select * from ${rowsOf(table, entry)}
+    where id not in (select id from ${brands} where edited_at > ${createdAt}))`;
+}
+
+async function reverse(tx: Database, table: PgTable, entry: Entry, undone: Import): Promise<void> {
+  const [noted, { action }] = [rowsToReverse(table, entry, undone), entry];
   await tx.execute(sql`
     delete from ${table} stored using ${noted} noted
     where ${sameOn(keyNames(table), "stored", "noted")}`);
-  if (action === "replaced") await tx.execute(sql`insert into ${table} select * from ${noted}`);
+  if (action === "replaced")
+    await tx.execute(sql`insert into ${table} select * from ${noted} noted`);
 }
 
 /** Figures that the remaining rows no longer give are withdrawn, or if asked restated. */
@@ -99,7 +108,7 @@ export function undoImport(
         const table = JOURNALLED_TABLES.find((one) => getTableName(one) === entry.tableName);
         if (!table) continue;
         await noteChanges(table, rowsOf(table, entry));
-        await reverse(tx, table, entry);
+        await reverse(tx, table, entry, latest);
       }
       await followUndo(tx, latest, asked.restate);
       await tx.delete(importJournal).where(eq(importId, latest.id));

@@ -117,6 +117,7 @@ export const ACCESS_TABLE: Row[] = [
   ["POST /admin/imports/:id/undo", operatorOnly(204), { at: "import", body: {} }],
   ["GET /admin/import-templates/:table", operatorOnly(), { params: { table: "hotels" } }],
   ["GET /admin/coverage", operatorOnly()],
+  ["GET /admin/hotels", operatorOnly()],
   ["GET /admin/publishing", operatorOnly()],
   ["GET /admin/publishing/:cityCode/:table", operatorOnly(), { params: { cityCode: SHANGHAI, table: "costs" } }],
   ["POST /admin/publishing/publish", operatorOnly(), { body: { table: "costs", cityCode: SHANGHAI, periods: ["2026-06"] } }],
