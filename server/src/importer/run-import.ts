@@ -21,7 +21,7 @@ import { holdsSample, refuseToMix, rowsKeptOf } from "../market/store/state.ts";
 import { commitImport, type PreparedImport } from "./commit-import.ts";
 import { FaultLog } from "./fault-log.ts";
 import type { InputFile } from "./files/sheet.ts";
-import { type Input, openInput } from "./inputs.ts";
+import { type Input, openInput, placeOfLine } from "./inputs.ts";
 import { Meanings } from "./meanings.ts";
 import { readRows, type RowReading } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
