@@ -64,6 +64,7 @@ export type AppEndpoint =
   | "DELETE /me/passkeys/:id"
   | "POST /me/passkeys/challenge"
   | "GET /me/unread"
+  | "DELETE /memo-links/:id"
   | "GET /notices"
   | "DELETE /notices/:id"
   | "GET /ops-entries"
@@ -94,6 +95,9 @@ export type AppEndpoint =
   | "PATCH /site-reports/:id/survey"
   | "GET /site-reports/:id/survey-photos"
   | "POST /site-reports/:id/copies"
+  | "GET /site-reports/:id/links"
+  | "POST /site-reports/:id/links"
+  | "GET /site-reports/:id/newer-data"
   | "POST /uploads";
 
 /** Any plain string could hold a slash, and would let `/a/ID/typo` pass for `/a/:id`. */

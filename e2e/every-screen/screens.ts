@@ -26,6 +26,8 @@ export const APP_SCREENS: Screen[] = [
   { path: "/reports/:report/plan" },
   { path: "/reports/:report/indicators" },
   { path: "/reports/:report/map" },
+  { path: "/reports/:report/again" },
+  { path: "/reports/:report/changes" },
   { path: "/reports/:report/survey" },
   { path: "/reports/:report/rival" },
   { path: "/reports/compare?ids=:report,:otherReport", markup },

@@ -2,6 +2,7 @@
 import { group } from "d3-array";
 import { isSameHotel } from "../forecast/index.ts";
 import type { ReportHotel } from "../report/index.ts";
+import type { HotelCounts } from "./newer-data.schema.ts";
 
 /** List prices wobble from day to day, so a smaller move is no news. */
 const LEAST_PRICE_MOVE = 0.05;
@@ -55,4 +56,9 @@ export function hotelChanges(before: ReportHotel[], after: ReportHotel[]): Hotel
       .sort((a, b) => a.after.km - b.after.km),
     renamed,
   };
+}
+
+export function countChanges(before: ReportHotel[], after: ReportHotel[]): HotelCounts {
+  const { opened, closed, repriced } = hotelChanges(before, after);
+  return { opened: opened.length, closed: closed.length, repriced: repriced.length };
 }

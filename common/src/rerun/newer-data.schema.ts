@@ -11,3 +11,4 @@ export const newerDataSchema = z
   })
   .meta({ id: "NewerData" });
 export type NewerData = z.infer<typeof newerDataSchema>;
+export type HotelCounts = NonNullable<NewerData["hotels"]>;

@@ -50,6 +50,8 @@ export const ROUTES = {
   publish: "/publish",
   reports: "/reports",
   report: withId("/reports/[id]"),
+  reportAgain: withId("/reports/[id]/again"),
+  reportChanges: withId("/reports/[id]/changes"),
   reportIndicators: withId("/reports/[id]/indicators"),
   reportMap: withId("/reports/[id]/map"),
   reportPlan: withId("/reports/[id]/plan"),

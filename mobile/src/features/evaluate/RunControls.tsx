@@ -46,7 +46,11 @@ export function RunControls({
   const online = useOnline();
   const { run, running, failure } = useRunReport(request, onLeave);
   const { reports } = useSavedReports();
-  const owned = reports.filter((report) => request && isSameScope(report, request));
+  const owned = reports.filter((report) =>
+    request?.previousId
+      ? report.previousId === request.previousId
+      : request && isSameScope(report, request),
+  );
   return (
     <View className="gap-2">
       {failure && (

@@ -40,7 +40,8 @@ export function useRunReport(request: ReportRequest | null, onDone?: () => void)
       createReport({ request: asked, idempotencyKey }).unwrap(),
     );
     onDone?.();
-    if (navigation.isFocused()) router.push(ROUTES.report(id));
+    // Going back from a report that was run again must not offer to run it once more.
+    if (navigation.isFocused()) router[asked.previousId ? "replace" : "push"](ROUTES.report(id));
   }
 
   async function run(): Promise<void> {

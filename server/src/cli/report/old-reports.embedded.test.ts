@@ -1,18 +1,22 @@
-import { appraiseReport } from "@hotel-invest/common/lease";
-import { INDICATORS, openReport, siteReportSchema } from "@hotel-invest/common/report";
-import { memoPage, workbookBytes } from "@hotel-invest/common/report-files";
 import { readXlsx } from "hucre/xlsx";
 import { expect, test, vi } from "vitest";
 import { RELEASE_1 } from "../../test/release-1.ts";
-import { summarise } from "./summary.ts";
 
-// A later release, which has added one indicator and retired another.
-vi.mock("../../../../common/src/report/catalogue/supply.ts", async (original) => {
+// A later release, which has added one indicator and retired another. Only this file loads it.
+const SUPPLY = "../../../../common/src/report/catalogue/supply.ts";
+vi.resetModules();
+vi.doMock(SUPPLY, async (original) => {
   const { homestays, ...kept } = (await original()).supply;
   return {
     supply: { ...kept, capsules: { ...homestays, name: { en: "Capsules", zh: "胶囊旅馆" } } },
   };
 });
+const { INDICATORS, openReport, siteReportSchema } = await import("@hotel-invest/common/report");
+const { appraiseReport } = await import("@hotel-invest/common/lease");
+const { memoPage, workbookBytes } = await import("@hotel-invest/common/report-files");
+const { summarise } = await import("./summary.ts");
+vi.doUnmock(SUPPLY);
+vi.resetModules();
 
 const stored = (name) => RELEASE_1.replies[`/site-reports/${RELEASE_1.reportIds[name]}`];
 

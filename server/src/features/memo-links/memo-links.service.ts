@@ -1,12 +1,13 @@
 /** Links that open a report's memo with no sign-in, since reports travel by WeChat. */
 import { randomBytes } from "node:crypto";
 import type { Page, PageQuery } from "@hotel-invest/common";
-import { appraiseReport, type AppraisedReport } from "@hotel-invest/common/lease";
+import type { Survey } from "@hotel-invest/common/forecast";
 import {
   surveyToShare,
   type MemoLink,
   type MemoLinkRequest,
 } from "@hotel-invest/common/memo-links";
+import type { SiteReport } from "@hotel-invest/common/report";
 import { and, eq, gt, not, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { foundRow } from "../../http/errors.ts";
@@ -79,32 +80,27 @@ export async function revokeLink(db: Database, userId: string, id: string): Prom
   await foundRow(db.delete(memoLinks).where(own).returning({ id: memoLinks.id }));
 }
 
-async function liveLink(db: Database, token: string): Promise<LinkRow | undefined> {
+/** A photo that its owner has since taken out of the survey leaves the link too. */
+function withoutDroppedPhotos(shared: Survey | null, current: Survey | null): Survey | null {
+  const kept = new Set(current?.rivals.flatMap(({ photoIds }) => photoIds));
+  const rivals = shared?.rivals.map((rival) => ({
+    ...rival,
+    photoIds: rival.photoIds.filter((id) => kept.has(id)),
+  }));
+  return rivals ? { rivals } : null;
+}
+
+/** The report as it was shared. Null alike for a link that expired, was revoked or never was. */
+export async function openLink(
+  db: Database,
+  token: string,
+): Promise<{ link: MemoLink; report: SiteReport } | null> {
   const [row] = await db
     .select()
     .from(memoLinks)
     .where(and(eq(memoLinks.token, token), isLive));
-  return row;
-}
-
-/** Null alike for a link that expired, was revoked or never was. */
-export async function openLink(
-  db: Database,
-  token: string,
-): Promise<{ link: MemoLink; appraised: AppraisedReport } | null> {
-  const row = await liveLink(db, token);
   if (!row) return null;
-  const report = await readReport(db, row.userId, row.reportId);
-  return { link: toLink(row), appraised: appraiseReport({ ...report, ...row.shared }) };
-}
-
-/** The link's owner, if the link shows this photo. */
-export async function sharerOfPhoto(
-  db: Database,
-  token: string,
-  photoId: string,
-): Promise<string | null> {
-  const row = await liveLink(db, token);
-  const shown = row?.shared.survey?.rivals.some(({ photoIds }) => photoIds.includes(photoId));
-  return row && shown ? row.userId : null;
+  const current = await readReport(db, row.userId, row.reportId);
+  const survey = withoutDroppedPhotos(row.shared.survey, current.survey);
+  return { link: toLink(row), report: { ...current, ...row.shared, survey } };
 }

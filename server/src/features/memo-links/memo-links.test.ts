@@ -103,13 +103,21 @@ test("a survey's counts go with the memo, and its notes and photos only if chose
   }
 });
 
-test("a link shows nobody else's photo, even one that its survey names", async () => {
-  const { report, share } = await ownerWithReport();
-  const { body: photo } = await (await server.signUp()).post("/uploads", PHOTO);
+test("a link shows nobody else's photo, nor one that has left the survey", async () => {
+  const { owner, report, path, share } = await ownerWithReport();
+  const surveyWith = (...photoIds) =>
+    owner.patch(path, { survey: { rivals: [{ ...rivalFrom(report.hotels[0]), photoIds }] } });
+  const { body: foreign } = await (await server.signUp()).post("/uploads", PHOTO);
+  expect((await surveyWith(foreign.id)).status).toBe(400);
+
+  const { body: own } = await owner.post("/uploads", PHOTO);
+  await surveyWith(own.id);
   const link = await share({ photos: true });
-  const survey = { rivals: [{ ...rivalFrom(report.hotels[0]), photoIds: [photo.id] }] };
-  await server.db.update(memoLinks).set({ shared: { survey } }).where(eq(memoLinks.id, link.id));
-  expect(await statusesOf(`${link.url}/photos/${photo.id}`)).toEqual([404]);
+  const photoUrls = [own, foreign].map(({ id }) => `${link.url}/photos/${id}`);
+  expect(await statusesOf(...photoUrls)).toEqual([200, 404]);
+  await surveyWith();
+  expect(await statusesOf(...photoUrls)).toEqual([404, 404]);
+  expect(await textAt(link.url)).not.toContain("<img");
 });
 
 const expire = ({ link }) =>

@@ -1,5 +1,6 @@
 /** What the holder of a link can open. Logs name a route by its pattern, and so never hold a token. */
 import { idSchema } from "@hotel-invest/common";
+import { appraiseReport } from "@hotel-invest/common/lease";
 import {
   fileNameOf,
   lapsedLinkPage,
@@ -12,7 +13,7 @@ import { found } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { route } from "../../http/route.ts";
 import { readPhoto } from "../uploads/uploads.service.ts";
-import { openLink, sharerOfPhoto } from "./memo-links.service.ts";
+import { openLink } from "./memo-links.service.ts";
 
 const UNLISTED = { "X-Robots-Tag": "noindex, nofollow, noarchive" };
 
@@ -36,7 +37,7 @@ const page = route(
   async ({ params, http }, { db }) => {
     const opened = await openLink(db, params.token);
     if (!opened) return http.html(lapsedLinkPage(), 404, UNLISTED);
-    const { link, appraised } = opened;
+    const [{ link }, appraised] = [opened, appraiseReport(opened.report)];
     const photoUrl = (id: string): string => `${link.url}/photos/${id}`;
     return http.html(memoPage(appraised, link.language, { link, photoUrl }), 200, UNLISTED);
   },
@@ -45,8 +46,9 @@ const page = route(
 const workbook = route(
   { ...anyHolder, path: "/memos/:token/workbook.xlsx", summary: "A shared memo's workbook" },
   async ({ params, http }, { db }) => {
-    const { link, appraised } = found(await openLink(db, params.token));
+    const { link, report } = found(await openLink(db, params.token));
     await countUse(db, DOWNLOADS, link.id);
+    const appraised = appraiseReport(report);
     const name = encodeURIComponent(`${fileNameOf(appraised, link.language)}.xlsx`);
     return http.body(new Uint8Array(await workbookBytes(appraised, link.language)), 200, {
       ...UNLISTED,
@@ -64,9 +66,9 @@ const photo = route(
     params: tokenSchema.extend({ id: idSchema }),
   },
   async ({ params: { token, id }, http }, services) => {
-    // A survey may name any id, so only the sharer's own photos are served.
-    const ownerId = found(await sharerOfPhoto(services.db, token, id));
-    const bytes = await readPhoto(services, { id, size: "full", publicOnly: false, ownerId });
+    const { report } = found(await openLink(services.db, token));
+    found(report.survey?.rivals.find(({ photoIds }) => photoIds.includes(id)));
+    const bytes = await readPhoto(services, { id, size: "full", publicOnly: false });
     return http.body(new Uint8Array(bytes), 200, { ...UNLISTED, "Content-Type": "image/jpeg" });
   },
 );

@@ -1,6 +1,6 @@
 /** Whether running a report again would tell its owner anything. It is free, so it names no hotel. */
 import { scopeOf, type SiteReport } from "@hotel-invest/common/report";
-import { hotelChanges, type NewerData } from "@hotel-invest/common/rerun";
+import { countChanges, type NewerData } from "@hotel-invest/common/rerun";
 import { and, gt, isNull, max, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { nearestFirst } from "../../evaluation/area.ts";
@@ -36,12 +36,8 @@ export async function newerDataFor(
   const updatedAt = area && (await lastImport(db, report.createdAt, citiesIn(area)));
   if (!area || !updatedAt) return { updatedAt: null, hotels: null };
   if (report.radiusKm === null) return { updatedAt, hotels: null };
-  const { opened, closed, repriced } = hotelChanges(
-    report.hotels,
-    presentHotels(nearestFirst(area.found)),
-  );
   return {
     updatedAt,
-    hotels: { opened: opened.length, closed: closed.length, repriced: repriced.length },
+    hotels: countChanges(report.hotels, presentHotels(nearestFirst(area.found))),
   };
 }

@@ -101,20 +101,14 @@ export async function storePhoto(
 
 export async function readPhoto(
   services: Services,
-  {
-    id,
-    size,
-    publicOnly,
-    ownerId,
-  }: { id: string; size: PhotoSize; publicOnly: boolean; ownerId?: string },
+  { id, size, publicOnly }: { id: string; size: PhotoSize; publicOnly: boolean },
 ): Promise<Buffer> {
   const { db } = services;
   const isPublic = exists(db.select().from(publicUploads).where(eq(publicUploads.uploadId, id)));
-  const isOwned = ownerId ? eq(uploads.userId, ownerId) : undefined;
   const [row] = await db
     .select()
     .from(uploads)
-    .where(and(eq(uploads.id, id), publicOnly ? isPublic : undefined, isOwned));
+    .where(and(eq(uploads.id, id), publicOnly ? isPublic : undefined));
   const upload = found(row);
   const path = join(services.config.dataDir, folderOf(upload.userId), fileName(upload.id, size));
   return readFile(path).catch((error: NodeJS.ErrnoException) => {

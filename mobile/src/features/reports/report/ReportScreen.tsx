@@ -25,6 +25,7 @@ import {
 import { useLanguage, useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
+import { ReportNews } from "../changes/ReportNews";
 import { WhereToLook } from "../city/WhereToLook";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
@@ -134,6 +135,7 @@ function Report(): ReactElement {
             {report.sample && <SampleBadge />}
           </View>
           {stale && <Notice tone="warning" message={stale} />}
+          <ReportNews report={report} />
           {report.scan && <WhereToLook scan={report.scan} />}
           <VerdictCard onShare={() => openSheet("share")} />
           <Asks />

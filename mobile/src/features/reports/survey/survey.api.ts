@@ -1,7 +1,7 @@
 import { pathPart } from "@hotel-invest/common";
 import { api } from "@/redux/api";
 
-export const { useSurveyPhotosQuery } = api.injectEndpoints({
+export const { useLazySurveyPhotosQuery, useSurveyPhotosQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     surveyPhotos: build.query<Partial<Record<string, string>>, string>({
       query: (id) => `/site-reports/${pathPart(id)}/survey-photos` as const,

@@ -1,0 +1,1 @@
+export { RunAgainScreen as default } from "@/features/evaluate/RunAgainScreen";
