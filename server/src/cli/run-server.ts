@@ -39,6 +39,7 @@ function keepSweeping(services: Services): NodeJS.Timeout {
 export async function runServer(plan: ServerPlan): Promise<void> {
   // Loaded here, so that the commands that serve nothing don't wait for every route.
   const { createApp, createServices } = await import("../app.ts");
+  const { keepScanned } = await import("./keep-scanned.ts");
   const { db, close } = await connect(plan.config);
   try {
     const services = await createServices(db, plan.config, plan.log);
@@ -51,10 +52,13 @@ export async function runServer(plan: ServerPlan): Promise<void> {
     plan.announce?.(listener);
     const sweeper = keepSweeping(services);
     const warming = plan.warmUp?.(services).catch(warnOf(services, "warm-up"));
+    const stopping = new AbortController();
+    const scanning = keepScanned(services, stopping.signal);
     await stopAsked;
+    stopping.abort();
     clearInterval(sweeper);
     plan.log.info("stopping");
-    await Promise.all([listener.close(), warming]);
+    await Promise.all([listener.close(), warming, scanning]);
   } finally {
     await close();
   }

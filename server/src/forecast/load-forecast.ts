@@ -4,7 +4,8 @@ import { and, eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../db/database.ts";
 import { hotelIsOpen, hotels } from "../market/market.table.ts";
-import type { MarketView } from "../market/market.ts";
+import { snapshotsTouching, type MarketView } from "../market/market.ts";
+import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
 import { lazy, rememberFor } from "../memo.ts";
 import { fitFolds, priceTrials, type Folds, type PriceTrial } from "./backtest.ts";
 import { widened } from "./bounds.ts";
@@ -79,6 +80,9 @@ export const priceModelOf = rememberFor(
   },
 );
 
+export const snapshotsInReach = (view: MarketView, bounds: Bounds): Promise<CitySnapshot[]> =>
+  snapshotsTouching(view, widened(bounds, TRADING_REACH_KM + SNAP_KM));
+
 /** For points of one city that lie within `bounds`. */
 export async function forecasterOf(
   db: Database,
@@ -86,13 +90,10 @@ export async function forecasterOf(
   cityCode: string,
   bounds: Bounds,
 ): Promise<Forecaster> {
-  const near = view.geography
-    .citiesTouching(widened(bounds, TRADING_REACH_KM + SNAP_KM))
-    .filter(({ code }) => view.cities.has(code));
-  const [model, city, ...snapshots] = await Promise.all([
+  const [model, city, snapshots] = await Promise.all([
     priceModelOf(view, db),
     view.snapshot(cityCode),
-    ...near.map(({ code }) => view.snapshot(code)),
+    snapshotsInReach(view, bounds),
   ]);
   return forecasterFrom(await model.pricesIn(cityCode), city, snapshots);
 }

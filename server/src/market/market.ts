@@ -1,5 +1,5 @@
 /** A process's view of the market data, refreshed when an import moves its version. */
-import { boundsAround, type Point } from "@hotel-invest/common";
+import { boundsAround, type Bounds, type Point } from "@hotel-invest/common";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { Database } from "../db/database.ts";
@@ -26,18 +26,19 @@ export interface MarketView {
   snapshot(cityCode: string): Promise<CitySnapshot>;
 }
 
-/** The snapshots of every city with data that a circle may touch. */
-export function snapshotsAround(
+/** The snapshots of every city with data that may have a point in `bounds`. */
+export function snapshotsTouching(view: MarketView, bounds: Bounds): Promise<CitySnapshot[]> {
+  const touched = view.geography.citiesTouching(bounds).filter(({ code }) => view.cities.has(code));
+  return Promise.all(touched.map(({ code }) => view.snapshot(code)));
+}
+
+export const snapshotsAround = (
   view: MarketView,
   centre: Point,
   radiusKm: number,
-): Promise<CitySnapshot[]> {
+): Promise<CitySnapshot[]> =>
   // A hotel up to 1 km outside a city's outline was snapped into it.
-  const touched = view.geography.citiesTouching(boundsAround(centre, radiusKm + 1));
-  return Promise.all(
-    touched.filter(({ code }) => view.cities.has(code)).map(({ code }) => view.snapshot(code)),
-  );
-}
+  snapshotsTouching(view, boundsAround(centre, radiusKm + 1));
 
 const SNAPSHOT_BUDGET_BYTES = 400 * 2 ** 20;
 

@@ -10,13 +10,14 @@ import { LRUCache } from "lru-cache";
 import type { Database } from "../../db/database.ts";
 import type { Area } from "../../evaluation/area.ts";
 import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
-import { offers, type Offer } from "../../evaluation/groups/offers.ts";
+import { offers } from "../../evaluation/groups/offers.ts";
 import { presentHotels } from "../../evaluation/present.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";
 import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
-import { liveOffers } from "../listings/listing-offers.ts";
+import { reportedScan } from "../../scan/city-scan.ts";
+import { liveOffers, type LiveOffer } from "../listings/listing-offers.ts";
 import { makeForecast } from "./forecast.service.ts";
 import { areaNames, citiesIn, findReportArea, type ReportArea } from "./report-area.ts";
 
@@ -30,7 +31,7 @@ const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Databa
     offers(await liveOffers(db, city), city.hotels.items.length),
 });
 
-export async function offersIn(db: Database, scope: ReportScope): Promise<Offer[]> {
+export async function offersIn(db: Database, scope: ReportScope): Promise<LiveOffer[]> {
   if ("cityCode" in scope) return liveOffers(db, scope);
   const near = await liveOffers(db, boundsAround(scope, scope.radiusKm));
   return near.filter((offer) => distanceKm(scope, offer) <= scope.radiusKm);
@@ -65,14 +66,15 @@ export async function makeFigures(
   db: Database,
   view: MarketView,
   scope: ReportScope,
-  ownOffers?: Offer[],
+  ownOffers?: LiveOffer[],
 ): Promise<ReportFigures> {
   const { area, city, district, centre } = await areaToReportOn(view, scope);
+  const listed = ownOffers ?? (await offersIn(db, scope));
   const evaluation = evaluate(area, {
     cityAreaKm2: city.areaKm2,
     districtCode: district?.code ?? null,
     hubs: view.hubs,
-    offers: ownOffers ?? (await offersIn(db, scope)),
+    offers: listed,
     cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
   });
   const { value, cityValue } = evaluation.indicators.top_origins;
@@ -91,7 +93,6 @@ export async function makeFigures(
     sources: sourcesOf(view, area),
     forecast: await makeForecast(db, view, { area, city, district, centre }),
     ...evaluation,
-    areas: null,
-    scan: null,
+    ...(area.circle ? { areas: null, scan: null } : await reportedScan(db, view, city, listed)),
   };
 }

@@ -1,0 +1,72 @@
+/** Ranks a city's built-up cells. Listings come and go, so this is done for each report. */
+import { distanceKm, KM_PER_DEGREE, type Point } from "@hotel-invest/common";
+import { numberIn } from "@hotel-invest/common/report";
+import { ASKING_EVIDENCE, BEST_AREAS, type ScanArea } from "@hotel-invest/common/scan";
+import { bisectLeft } from "d3-array";
+import { offers, type Offer } from "../evaluation/groups/offers.ts";
+import { Located } from "../market/snapshot/point-index.ts";
+import { pacer } from "../pacer.ts";
+import type { Candidates } from "./summarise.ts";
+
+export type Asking = Pick<ScanArea, "askingRentCents" | "leases">;
+
+const NOT_ASKED: Asking = { askingRentCents: null, leases: 0 };
+/** More than any rent in fen, so that it outweighs every difference of rent. */
+const AHEAD = 1e6;
+
+export const pointOf = ({ lat, lng }: Candidates, at: number): Point => ({
+  lat: lat[at],
+  lng: lng[at],
+});
+
+/** For each candidate, the asking rent that a 3 km report there would give. */
+export async function askingRents(
+  candidates: Candidates,
+  live: (Offer & Point)[],
+): Promise<Asking[]> {
+  const pace = pacer();
+  const leases = new Located(live.filter(({ type }) => type === "lease"));
+  const asked = Array<Asking>(candidates.lat.length).fill(NOT_ASKED);
+  if (leases.items.length < ASKING_EVIDENCE.leases) return asked;
+  for (let at = 0; at < asked.length; at++) {
+    const near = leases.within(pointOf(candidates, at), ASKING_EVIDENCE.km);
+    if (near.length < ASKING_EVIDENCE.leases) continue;
+    const rent = numberIn(offers(near, near.length).market_rent);
+    asked[at] = { askingRentCents: rent && Math.round(rent), leases: near.length };
+    await pace();
+  }
+  return asked;
+}
+
+/** First a known margin, then a rent with no asking rent to meet, then a shortfall, then no rent at all. */
+function scoreOf(rentCents: number, { askingRentCents }: Asking): number {
+  if (askingRentCents === null) return rentCents > 0 ? rentCents : rentCents - 2 * AHEAD;
+  const margin = rentCents - askingRentCents;
+  return margin + (margin >= 0 ? AHEAD : -AHEAD);
+}
+
+/** The best candidate, then the best that is far enough from it, and so on. */
+export function bestCandidates(
+  candidates: Candidates,
+  rentCents: Float32Array,
+  asked: Asking[],
+  count: number,
+): number[] {
+  const scores = new Float64Array(rentCents.length);
+  for (let at = 0; at < scores.length; at++) scores[at] = scoreOf(rentCents[at], asked[at]);
+  const best: number[] = [];
+  while (best.length < count) {
+    let top = 0;
+    for (let at = 1; at < scores.length; at++) if (scores[at] > scores[top]) top = at;
+    if (!Number.isFinite(scores[top])) break;
+    best.push(top);
+    const centre = pointOf(candidates, top);
+    const [from, to] = [-1, 1].map((side) =>
+      bisectLeft(candidates.lat, centre.lat + (side * BEST_AREAS.apartKm) / KM_PER_DEGREE),
+    );
+    for (let at = from; at < to; at++) {
+      if (distanceKm(centre, pointOf(candidates, at)) < BEST_AREAS.apartKm) scores[at] = -Infinity;
+    }
+  }
+  return best;
+}

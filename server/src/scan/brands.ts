@@ -1,0 +1,24 @@
+import { TIERS } from "@hotel-invest/common";
+import type { ScanBrand } from "@hotel-invest/common/scan";
+import { mode } from "d3-array";
+import { isComing } from "../evaluation/groups/pipeline.ts";
+import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
+import { groupBy } from "../statistics.ts";
+
+// Ten metres is near enough, and keeps a large city's report small.
+const rough = (degrees: number): number => Math.round(degrees * 1e4) / 1e4;
+
+/** Where each chain already is, so that the phone can hide those areas offline. */
+export function brandsOf({ hotels, others }: CitySnapshot): ScanBrand[] {
+  const byBrand = groupBy(
+    [...hotels.items, ...others.items.filter(isComing)],
+    ({ brand }) => brand,
+  );
+  return [...byBrand]
+    .flatMap(([name, own]): ScanBrand[] => {
+      if (name === null) return [];
+      const tier = TIERS[mode(own, (hotel) => hotel.tier && TIERS.indexOf(hotel.tier))] ?? null;
+      return [{ name, tier, hotels: own.map(({ lat, lng }) => [rough(lat), rough(lng)]) }];
+    })
+    .sort((a, b) => b.hotels.length - a.hotels.length);
+}

@@ -1,0 +1,87 @@
+/** The forecast and the default deal in each of a city's cells, by the functions that a pin uses. */
+import { TIERS } from "@hotel-invest/common";
+import { defaultDeal, type DefaultDeal } from "@hotel-invest/common/lease";
+import { numberIn } from "@hotel-invest/common/report";
+import { cityArea } from "../evaluation/area.ts";
+import { guests } from "../evaluation/groups/guests.ts";
+import { estimate, type Estimate, type Forecaster } from "../forecast/forecaster.ts";
+import { marketRate } from "../forecast/trading/block-rates.ts";
+import type { City, District, Geography } from "../geo/geography.ts";
+import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
+import { memoised } from "../memo.ts";
+import { pacer } from "../pacer.ts";
+import { cellsOf, type Cell } from "./cells.ts";
+import { gridAround, Stretch, type Grid } from "./grid.ts";
+import { Sweep } from "./sweep.ts";
+
+export interface ScanInputs {
+  city: City;
+  geography: Geography;
+  snapshot: CitySnapshot;
+  /** The city's own, and its neighbours'. */
+  snapshots: CitySnapshot[];
+  forecaster: Forecaster;
+}
+
+/** One tier's figures, cell by cell. They are empty for a tier that has no forecast. */
+export type Figures<List = number[]> = Record<
+  "listPriceCents" | "occupancy" | "occupancyAssumed" | "rentCents",
+  List
+>;
+
+/** Lists of tiers are in the order of `TIERS`. */
+export interface ScannedCells {
+  grid: Grid;
+  cells: Cell[];
+  tiers: Figures[];
+  /** A county's costs are lower than its city's. */
+  dealsIn(place: City | District): DefaultDeal[];
+}
+
+export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
+  const { city, geography, snapshot, snapshots, forecaster } = inputs;
+  const { rates } = forecaster.trading;
+  const pace = pacer();
+  const grid = gridAround(city.centre);
+  const otaShare = numberIn(guests(cityArea(snapshot)).ota_share);
+  const dealsIn = memoised((place: City | District) => {
+    const districtCode = place === city ? null : place.code;
+    return TIERS.map((tier) => defaultDeal(tier, { cityCode: city.code, districtCode, otaShare }));
+  });
+  const cells: Cell[] = [];
+  const tiers = TIERS.map((): Figures => ({
+    listPriceCents: [],
+    occupancy: [],
+    occupancyAssumed: [],
+    rentCents: [],
+  }));
+  const hotel: Estimate = { listPriceCents: 0, adrCents: 0, occupancy: 0 };
+
+  function appraise(cell: Cell, sums: Float64Array): void {
+    const deals = dealsIn(cell.district ?? city);
+    let hasForecast = false;
+    for (let rank = 0; rank < TIERS.length; rank++) {
+      if (!estimate(forecaster, sums, rank, deals[rank].rooms, hotel)) continue;
+      hasForecast = true;
+      const assumed =
+        !rates.occupancy && marketRate(rates, sums, "occupancy", rank).source === "assumed";
+      tiers[rank].listPriceCents.push(hotel.listPriceCents);
+      tiers[rank].occupancy.push(hotel.occupancy);
+      tiers[rank].occupancyAssumed.push(Number(assumed));
+      tiers[rank].rentCents.push(deals[rank].rentLimit(hotel.adrCents, hotel.occupancy));
+    }
+    if (hasForecast) cells.push(cell);
+  }
+
+  await pace();
+  const sweep = new Sweep(grid, forecaster.layers);
+  await pace();
+  for (const chosen of cellsOf(city, grid, snapshots, geography)) {
+    const columns = chosen.map(({ column }) => column);
+    sweep.along(new Stretch(grid, chosen[0].row, columns), (at, sums) =>
+      appraise(chosen[at], sums),
+    );
+    await pace();
+  }
+  return { grid, cells, tiers, dealsIn };
+}

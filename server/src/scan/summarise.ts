@@ -1,0 +1,113 @@
+/** Boils a city's cells down to what its reports store, and what choosing areas needs. */
+import { byTier, type Point } from "@hotel-invest/common";
+import type { DefaultDeal } from "@hotel-invest/common/lease";
+import type { CityScan, ScanDistrict, ScanGrid, TierScan } from "@hotel-invest/common/scan";
+import { bisectRight, max, rollup } from "d3-array";
+import { pacer } from "../pacer.ts";
+import { groupBy, median, quantile } from "../statistics.ts";
+import type { Cell } from "./cells.ts";
+import { centreOf } from "./grid.ts";
+import type { Figures, ScanInputs, ScannedCells } from "./scan-cells.ts";
+
+/** The share of cells below each of bands 2 to 5. The top bands are narrow: people choose among those. */
+const BAND_STARTS = [0.35, 0.6, 0.8, 0.93];
+
+// Exact figures for a place are what a site report sells.
+export const roughRent = (cents: number): number => 5 * Math.floor(cents / 5);
+export const roughPrice = (cents: number): number => 1000 * Math.round(cents / 1000);
+
+/** The built-up cells, from the south. Only they can be a best area. */
+export interface Candidates extends Record<keyof Point, Float64Array> {
+  tiers: (Figures<Float32Array> | null)[];
+}
+
+export interface ScanSummary {
+  stored: Pick<CityScan, "grid" | "tiers" | "districts">;
+  candidates: Candidates;
+}
+
+function runsOf(cells: Cell[]): ScanGrid["runs"] {
+  const runs: ScanGrid["runs"] = [];
+  for (const { row, column } of cells) {
+    const last = runs.at(-1);
+    if (last?.[0] === row && last[1] + last[2] === column) last[2]++;
+    else runs.push([row, column, 1]);
+  }
+  return runs;
+}
+
+function tierScan({ rentCents, listPriceCents }: Figures, deal: DefaultDeal): TierScan | null {
+  if (rentCents.length === 0) return null;
+  const rents = [...rentCents];
+  const breaksCents = BAND_STARTS.map((share) => Math.round(quantile(rents, share)));
+  return {
+    bands: rentCents.map((rent) => 1 + bisectRight(breaksCents, rent)).join(""),
+    breaksCents,
+    typicalPriceCents: roughPrice(median([...listPriceCents])),
+    outlayPerRoomCents: Math.round(deal.outlayCents / deal.rooms),
+    sqmPerRoom: deal.areaSqm / deal.rooms,
+  };
+}
+
+function districtsOf(
+  { city, snapshot }: ScanInputs,
+  { cells, tiers }: ScannedCells,
+): ScanDistrict[] {
+  const cellsIn = groupBy([...cells.keys()], (at) => cells[at].district?.code);
+  const hotelsIn = rollup(
+    snapshot.hotels.items,
+    ({ length }) => length,
+    ({ districtCode }) => districtCode,
+  );
+  return city.districts.map(({ code, name, nameEn }) => ({
+    code,
+    name,
+    nameEn,
+    hotels: hotelsIn.get(code) ?? 0,
+    tiers: byTier((_, rank) => {
+      const [own, { rentCents }] = [cellsIn.get(code), tiers[rank]];
+      if (!own || rentCents.length === 0) return null;
+      const rents = own.map((at) => rentCents[at]);
+      return {
+        medianRentCents: roughRent(median(rents)),
+        bestRentCents: roughRent(max(rents) ?? 0),
+      };
+    }),
+  }));
+}
+
+function candidatesOf({ grid, cells, tiers }: ScannedCells): Candidates {
+  const builtUp = [...cells.keys()].filter((at) => cells[at].builtUp);
+  const centres = builtUp.map((at) => centreOf(grid, cells[at].row, cells[at].column));
+  const kept = (list: number[]): Float32Array => new Float32Array(builtUp.map((at) => list[at]));
+  return {
+    lat: new Float64Array(centres.map(({ lat }) => lat)),
+    lng: new Float64Array(centres.map(({ lng }) => lng)),
+    tiers: tiers.map((figures) =>
+      figures.rentCents.length === 0
+        ? null
+        : {
+            listPriceCents: kept(figures.listPriceCents),
+            occupancy: kept(figures.occupancy),
+            occupancyAssumed: kept(figures.occupancyAssumed),
+            rentCents: kept(figures.rentCents),
+          },
+    ),
+  };
+}
+
+export async function summarise(inputs: ScanInputs, scanned: ScannedCells): Promise<ScanSummary> {
+  const pace = pacer();
+  const tiers: (TierScan | null)[] = [];
+  for (const [rank, deal] of scanned.dealsIn(inputs.city).entries()) {
+    tiers.push(tierScan(scanned.tiers[rank], deal));
+    await pace();
+  }
+  const stored = {
+    grid: { ...scanned.grid, runs: runsOf(scanned.cells) },
+    tiers: byTier((_, rank) => tiers[rank]),
+    districts: districtsOf(inputs, scanned),
+  };
+  await pace();
+  return { stored, candidates: candidatesOf(scanned) };
+}
