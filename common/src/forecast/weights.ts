@@ -9,8 +9,8 @@ export function nearness(squaredShare: number): number {
   return left > 0 ? left * left * left : 0;
 }
 
-const BY_TIERS_APART = [1, 0.6, 0.35, 0.2];
-const UNKNOWN_TIER = 0.4;
+const BY_TIERS_APART = [1, 0.7, 0.4, 0.2];
+const UNKNOWN_TIER = 0.5;
 
 /** What a hotel says about a tier, where one of that tier says 1. */
 export const relevance = (tier: Tier, hotelTier: Tier | null): number =>

@@ -32,10 +32,10 @@ function slot(reachKm: number, width: number): Slot {
 
 /** For each tier a weight and a weighted sum; then a count of hotels. Widest first. */
 export const PRICE_SCALES: Scale[] = [
-  { ...slot(50, 9), lean: 1 },
-  { ...slot(16, 9), lean: 2 },
-  { ...slot(6, 9), lean: 2.5 },
-  { ...slot(2, 9), lean: 2 },
+  { ...slot(50, 9), lean: 0.5 },
+  { ...slot(20, 9), lean: 3 },
+  { ...slot(6, 9), lean: 4 },
+  { ...slot(1.8, 9), lean: 2.5 },
 ];
 export const HOTEL_COUNT = 8;
 

@@ -40,7 +40,8 @@ const byRank = (make: (rank: number) => number): number[] =>
 // Where a fit starts, and what it leans on while it has little data. A hotel of unknown tier may
 // be a hostel or a palace.
 export const USUAL_TIER_VARIANCE = byRank((rank) => (rank === NO_TIER ? 0.7 : 0.25) ** 2);
-export const USUAL_SCATTER = byRank((rank) => (rank === NO_TIER ? 0.63 : 0.18) ** 2);
+const USUAL_SCATTER = 0.18 ** 2;
+const UNKNOWN_KIND_SCATTER = 1;
 const LEAN_FAMILIES = 5;
 const LEAN_HOTELS = 15;
 
@@ -73,7 +74,7 @@ export function fitLevels(families: Family[], prices: Means, tierVariance: numbe
 export interface Scatter {
   byFamily: Float64Array;
   byRank: number[];
-  /** Of all hotels with a tier. */
+  /** Of all hotels with a brand or a tier. */
   typical: number;
 }
 
@@ -81,17 +82,15 @@ export interface Scatter {
 export function fitScatter(families: Family[], squaredErrors: Means): Scatter {
   const [all, tiers] = [new Means(1), new Means(NO_TIER + 1)];
   families.forEach(({ rank }, at) => {
-    if (rank === NO_TIER) return;
+    // With wild prices set aside, hotels of no brand or tier look more alike than they are.
+    if (at === NO_TIER) return;
     all.add(0, squaredErrors.weights[at], squaredErrors.leaning(at, 0, 0));
     tiers.add(rank, squaredErrors.weights[at], squaredErrors.leaning(at, 0, 0));
   });
-  const typical = all.leaning(0, LEAN_HOTELS, USUAL_SCATTER[0]);
-  const ofRank = byRank((rank) =>
-    rank === NO_TIER ? USUAL_SCATTER[rank] : tiers.leaning(rank, LEAN_HOTELS, typical),
-  );
+  const typical = all.leaning(0, LEAN_HOTELS, USUAL_SCATTER);
+  const ofRank = byRank((rank) => tiers.leaning(rank, LEAN_HOTELS, typical));
   const byFamily = Float64Array.from(families, ({ rank }, at) =>
-    // Setting wild prices aside would make the hotels of no known kind look more alike than they are.
-    at === NO_TIER ? ofRank[rank] : squaredErrors.leaning(at, LEAN_HOTELS, ofRank[rank]),
+    at === NO_TIER ? UNKNOWN_KIND_SCATTER : squaredErrors.leaning(at, LEAN_HOTELS, ofRank[rank]),
   );
   return { byFamily, byRank: ofRank, typical };
 }

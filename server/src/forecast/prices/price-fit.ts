@@ -37,11 +37,15 @@ export interface PriceFit {
 }
 
 /** How strictly each round judges. The first ones know too little of locations to call a price wild. */
-const LENIENCE = [3, 1.5, 1, 1, 1, 1, 1];
+const LENIENCE = [3, 1.5, 1, 1, 1, 1, 1, 1];
+/** Three times or a third of what was expected; more for a brand whose level is in doubt. */
 const WILD_ERROR = Math.log(3);
+const WILD_DEVIATIONS = 3;
 /** Errors have the long tails of Student's t, with this many degrees of freedom. */
 const TAILS = 5;
 const SLOPE_LEAN = 5;
+/** A little over 80%, since a hotel left out of the means has still shaped its brand's scatter. */
+const RANGE_SHARE = 0.815;
 const USUAL_RANGE_SCALE = 1.2;
 const RANGE_LEAN = 30;
 const RANGE_SAMPLE = 20_000;
@@ -147,7 +151,7 @@ class Fitting {
     const variance = scatter + levelVariance;
 
     const squared = (surprise * surprise) / (lenience * lenience);
-    const tame = Math.max(0, 1 - squared / (WILD_ERROR * WILD_ERROR));
+    const tame = Math.max(0, 1 - squared / (WILD_ERROR ** 2 + WILD_DEVIATIONS ** 2 * levelVariance));
     const usual = TAILS / (TAILS + squared / variance);
     const belief = usual * tame * tame;
     trust[row] = ((1 + 1 / TAILS) * belief) / scatter;
@@ -223,7 +227,7 @@ class Fitting {
       if (isChain && this.used[row] > 0) misses.push(Math.abs(this.miss[row]));
     }
     const scale = new Means(1);
-    scale.add(0, misses.length, (quantile(misses, 0.8) ?? 0) / RANGE_DEVIATIONS);
+    scale.add(0, misses.length, (quantile(misses, RANGE_SHARE) ?? 0) / RANGE_DEVIATIONS);
     this.fit.rangeScale = scale.leaning(0, RANGE_LEAN, USUAL_RANGE_SCALE);
   }
 }
