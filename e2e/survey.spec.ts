@@ -45,7 +45,7 @@ test("a survey made offline gives a verdict, and reaches a second phone once", a
     SCREENSHOT_DIR && page.screenshot({ path: join(SCREENSHOT_DIR, `${name}.png`) });
   const field = (name: string) => page.getByRole("textbox", { name });
   const user = await signIn({ credits: 1 });
-  const plan = { tier: "midscale", rooms: 100, areaSqm: 4000, rentPerSqmDayCents: 110 };
+  const plan = { tier: "midscale", rooms: 100, areaSqm: 4000, rent: { cents: 110, per: "sqmDay" } };
   const { id } = (
     await user.post<SiteReport>("/site-reports", { ...EAST_STATION, radiusKm: 3, plan })
   ).body;

@@ -14,8 +14,9 @@ const TILE = "h-[104px] w-[104px] rounded-lg";
 /** Holds a list of uploaded photos' URLs and of local files, which the form uploads on saving. */
 export function PhotoPickerField<Values extends FieldValues, Output>({
   label,
+  hint,
   ...bound
-}: Bound<Values, Output> & { label: string }): ReactElement {
+}: Bound<Values, Output> & { label: string; hint?: string }): ReactElement {
   const strings = useStrings(uploadStrings);
   const pickPhotos = usePickPhotos();
   const { value, onChange, error } = useField(bound);
@@ -33,7 +34,11 @@ export function PhotoPickerField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field label={label} hint={strings.hint(urls.length, MAX_PHOTOS)} error={problem ?? error}>
+    <Field
+      label={label}
+      hint={hint ?? strings.hint(urls.length, MAX_PHOTOS)}
+      error={problem ?? error}
+    >
       <View className="flex-row flex-wrap gap-2">
         {urls.map((url, index) => (
           <View key={url}>

@@ -112,7 +112,12 @@ function Rival({
         className="px-0"
       />
       <TextField control={control} name="note" label={strings.note} multiline />
-      <PhotoPickerField control={control} name="photos" label={strings.photos} />
+      <PhotoPickerField
+        control={control}
+        name="photos"
+        label={strings.photos}
+        hint={strings.photosHint}
+      />
       {rival.name !== "" && <Section title={strings.about}>{hotelFields}</Section>}
       {report.survey?.rivals.includes(rival) && (
         <Button label={strings.remove} variant="destructive" onPress={askToRemove} />
