@@ -61,3 +61,19 @@ test("an import that is killed with its rows written leaves nothing behind", asy
   expect([await everything(), await rows("select from imports")]).toEqual([before, []]);
   expect((await take("hotels", HOTELS)).totals.added).toBe(1);
 });
+
+test("--hold collects results until `publish`", async () => {
+  const ids = [1, 2, 3, 4, 5];
+  await take("hotels", [
+    "id,name,lat,lng,rooms,tier",
+    ...ids.map((id) => `${id},店${id},31.23${id},121.47,100,midscale`),
+  ]);
+  const { path } = await write([
+    "hotel_id,month,sold,room_revenue",
+    ...ids.map((id) => `${id},2026-06,2100,630000`),
+  ]);
+  expect((await run(["hotel_months", path, "--hold"])).stdout).toContain("`publish hotel_months`");
+  expect(await rows("select from block_months")).toEqual([]);
+  await runCommand(server().storage, ["publish", "hotel_months", "2026-06", "--city", "310000"]);
+  expect(await rows("select occupancy from block_months")).toEqual([{ occupancy: 700 }]);
+});

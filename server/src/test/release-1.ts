@@ -23,9 +23,9 @@ export const RELEASE_1: {
   replies: Record<string, unknown>;
 } = JSON.parse(read("replies.json"));
 
-/** Not yet migrated. Only its sessions are renewed, so that its tokens still sign in. */
-export async function release1Storage(): Promise<TestStorage> {
-  const dump = `${read("database.sql")} update public.sessions set created_at = now();`;
+/** Not yet migrated. Only its sessions are renewed, so that its tokens still sign in. `edits` is SQL. */
+export async function release1Storage(edits = ""): Promise<TestStorage> {
+  const dump = `${read("database.sql")} update public.sessions set created_at = now(); ${edits}`;
   let storage: TestStorage;
   if (process.env.TEST_DATABASE_URL) {
     storage = await createStorage();

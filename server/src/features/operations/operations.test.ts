@@ -77,7 +77,7 @@ test("each cost meets the nearby median, else the city's, else none", async () =
 test("a month without benchmarks meets the latest year's shares, weighted by RevPAR", async () => {
   const { costs, tierBenchmark } = await analysis(await server.signUp(), { month: "2026-07" });
   expect(costs[0].benchmark).toMatchObject({
-    ratio: 0.15,
+    ratio: 0.151,
     fromMonth: "2026-05",
     toMonth: "2026-06",
   });

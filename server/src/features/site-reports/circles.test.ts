@@ -77,10 +77,10 @@ beforeAll(async () => {
     group by b.block_id`,
   );
   for (const block of blocks) {
-    const halfPoints = (share) => Math.round(share * 200) / 200;
+    const halfPoints = (part, whole) => Math.round((200 * part) / whole) / 200;
     const adr = Math.round(block.revenue / block.sold / 100) * 100;
-    block.business = block.available * halfPoints(block.business / block.nights);
-    block.sold = block.available * halfPoints(block.sold / block.available);
+    block.business = block.available * halfPoints(block.business, block.nights);
+    block.sold = block.available * halfPoints(block.sold, block.available);
     block.revenue = block.sold * adr;
   }
 });
