@@ -17,6 +17,8 @@ export interface VerifiedReceipt {
   /** The store's id for the payment: the same for every receipt that proves it. */
   transactionId: string;
   productId: string;
+  /** `paid` if absent. A pending payment is asked about again, and a refunded one is taken back. */
+  state?: "paid" | "pending" | "refunded";
 }
 
 /** Gives null for a receipt that the store rejects, and throws if the store can't be asked. */

@@ -82,6 +82,8 @@ export const progressInputSchema = z.object({
   courseId: idSchema,
   lessonId: idSchema,
   positionSec: z.int().min(0).max(MAX_LESSON_SECONDS),
+  /** Whether the end has ever been reached. Once true, it stays so. */
+  finished: z.boolean().optional(),
 });
 export type ProgressInput = z.infer<typeof progressInputSchema>;
 
@@ -89,3 +91,7 @@ export const progressSchema = progressInputSchema
   .extend({ userId: idSchema, updatedAt: instantSchema })
   .meta({ id: "Progress" });
 export type Progress = z.infer<typeof progressSchema>;
+
+/** People stop at the closing titles, so the last 2% doesn't count. */
+export const finishingSecond = ({ seconds }: { seconds: number }): number =>
+  Math.ceil(seconds * 0.98);

@@ -2,7 +2,13 @@ import { z } from "zod";
 import { instantSchema } from "../api.schema.ts";
 import type { Wording } from "../wording.ts";
 
-export const LEDGER_REASONS = ["purchase", "grant", "siteReport", "clientSearch"] as const;
+export const LEDGER_REASONS = [
+  "purchase",
+  "grant",
+  "siteReport",
+  "clientSearch",
+  "refund",
+] as const;
 export type LedgerReason = (typeof LEDGER_REASONS)[number];
 
 export const LEDGER_REASON_NAMES: Record<LedgerReason, Wording> = {
@@ -10,6 +16,7 @@ export const LEDGER_REASON_NAMES: Record<LedgerReason, Wording> = {
   grant: { en: "Added by the operator", zh: "平台发放" },
   siteReport: { en: "Site report", zh: "选址报告" },
   clientSearch: { en: "Client search", zh: "企业客户查询" },
+  refund: { en: "Refunded", zh: "退款收回" },
 };
 
 export const ledgerEntrySchema = z

@@ -6,11 +6,17 @@ import { entitlementsSchema } from "./entitlement.schema.ts";
 import { productIdSchema } from "./product.schema.ts";
 import { userSchema } from "./user.schema.ts";
 
-export const accountSchema = userSchema.extend({ creditsLeft: z.int(), isOperator: z.boolean() });
+export const accountSchema = userSchema.extend({
+  creditsLeft: z.int(),
+  isOperator: z.boolean(),
+  isSuspended: z.boolean(),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 export const accountDetailSchema = accountSchema.extend({ entitlements: entitlementsSchema });
 export type AccountDetail = z.infer<typeof accountDetailSchema>;
+
+export const suspensionSchema = z.object({ suspended: z.boolean() });
 
 export const grantSchema = z.object({
   productId: productIdSchema,
@@ -29,6 +35,8 @@ export const purchaseSchema = z
     scope: z.string().nullable(),
     /** Null for a store purchase. */
     reference: z.string().nullable(),
+    /** When it was refunded, and what it gave taken back. */
+    revokedAt: instantSchema.nullable(),
     createdAt: instantSchema,
   })
   .meta({ id: "Purchase" });

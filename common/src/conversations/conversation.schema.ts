@@ -55,6 +55,8 @@ export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const readMarkSchema = z.object({ seq: seqSchema });
 
+export const blockSchema = z.object({ blocked: z.boolean() });
+
 export const conversationSchema = subjectSchema
   .extend({
     id: idSchema,
@@ -65,6 +67,8 @@ export const conversationSchema = subjectSchema
     /** Never a title that awaits review. Null once its owner's account is deleted. */
     subjectTitle: z.string().nullable(),
     subjectState: z.enum(["live", "inReview", "gone"]),
+    /** Whether the caller has blocked the other party. */
+    blocked: z.boolean(),
     lastSeq: z.int(),
     lastMessageAt: instantSchema,
     /** The start of the last message; its text is null for an image. */

@@ -2,3 +2,4 @@ export * from "./abuse-report.schema.ts";
 export * from "./listing-search.schema.ts";
 export * from "./listing-status.ts";
 export * from "./listing.schema.ts";
+export * from "./address-pin.ts";

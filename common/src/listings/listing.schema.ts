@@ -78,17 +78,23 @@ export function requireComplete(listing: Facts, context: z.RefinementCtx): void 
   });
 }
 
+const checkAddress = z
+  .boolean()
+  .optional()
+  .describe("Places a missing pin at `address`, and refuses a pin that is far from it");
+
 export const newListingSchema = listingFieldsSchema.partial().extend({
   type: z.enum(LISTING_TYPES),
   status: z.enum(["draft", "pending"]).default("pending"),
   /** Sending the same one again gives the listing that it made the first time. */
   clientId: textSchema(1, 64).optional(),
+  checkAddress,
 });
 export type NewListing = z.infer<typeof newListingSchema>;
 
 /** A listing may be sent back as it was read, so `status` may also be the one that it has. */
 export const listingChangeSchema = listingFieldsSchema
-  .extend({ status: z.enum(LISTING_STATUSES) })
+  .extend({ status: z.enum(LISTING_STATUSES), checkAddress })
   .partial();
 export type ListingChange = z.infer<typeof listingChangeSchema>;
 

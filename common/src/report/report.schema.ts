@@ -40,6 +40,9 @@ export const reportRequestSchema = z
     ...scopeFields,
     cityCode: areaCodeSchema,
     name: reportNameSchema,
+    payWith: z
+      .enum(["membership", "credit"])
+      .describe("Pays this way or not at all. By default a membership is used before a credit"),
     plan: planSchema,
     previousId: idSchema.describe(
       "One's own report on the same scope, whose name, plan and survey carry over",
@@ -185,7 +188,15 @@ export type SiteReport = z.infer<typeof siteReportSchema>;
 
 /** A row of the list of one's reports. */
 export const reportSummarySchema = headSchema
-  .extend({ ...ownership, ...notesSchema.shape, hotelCount: z.int() })
+  .extend({
+    ...ownership,
+    ...notesSchema.shape,
+    hotelCount: z.int(),
+    originalName: z
+      .string()
+      .nullish()
+      .describe("What a renamed report was first called, usually its place"),
+  })
   .meta({ id: "SiteReportSummary" });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 

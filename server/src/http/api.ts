@@ -6,10 +6,11 @@ import { bodyLimit } from "hono/body-limit";
 import type { z } from "zod";
 import { isDatabaseDown } from "./error-reply.ts";
 import { ApiError, notFound } from "./errors.ts";
-import type { Access, Caller, RouteSpec, Services } from "./services.ts";
+import { idempotencyHeadersSchema } from "./repeats.ts";
+import type { Caller, RouteSpec, Services } from "./services.ts";
 import { inUploadTurn } from "./upload-turns.ts";
 
-export type Authenticate = (token: string) => Promise<Caller | null>;
+export type Authenticate = (token: string) => Promise<Caller | "deleted" | null>;
 
 interface Admitted {
   Variables: { caller: Caller | null };
@@ -33,7 +34,7 @@ function describe(spec: RouteSpec): RouteConfig {
     request: {
       params: spec.params,
       query: spec.query,
-      headers: spec.headers,
+      headers: spec.headers ?? (spec.status && idempotencyHeadersSchema),
       body: content && { required: true, content },
     },
     responses: {
@@ -62,11 +63,18 @@ function limitBody(maxSize: number): MiddlewareHandler {
 
 async function admit(
   http: Context,
-  access: Access,
+  { access, status }: RouteSpec,
   authenticate: Authenticate,
 ): Promise<Caller | null> {
   const token = /^Bearer (.+)$/i.exec(http.req.header("authorization") ?? "")?.[1];
   const caller = token ? await authenticate(token) : null;
+  if (caller === "deleted") {
+    if (access === "guest") return null;
+    throw new ApiError(401, "account_deleted", {
+      en: "This account has been deleted",
+      zh: "该账号已注销",
+    });
+  }
   if (access !== "guest" && !caller) {
     throw new ApiError(401, "unauthenticated", { en: "Sign in to continue", zh: "请先登录" });
   }
@@ -74,6 +82,12 @@ async function admit(
     throw new ApiError(403, "forbidden", {
       en: "This needs an operator who signed in within the last 12 hours",
       zh: "需要 12 小时内登录的运营账号",
+    });
+  }
+  if (status === 201 && caller?.isSuspended) {
+    throw new ApiError(403, "account_suspended", {
+      en: "This account is suspended. Contact the operator.",
+      zh: "该账号已被停用，请联系平台。",
     });
   }
   return caller;
@@ -88,7 +102,7 @@ export function createApi(services: Services, authenticate: Authenticate): OpenA
       spec.path,
       // Before the body is read, so that only those who may upload can make the server hold one.
       async (http, next) => {
-        const caller = await admit(http, spec.access, authenticate);
+        const caller = await admit(http, spec, authenticate);
         http.set("caller", caller);
         await (caller && spec.upload ? inUploadTurn(caller.id, next) : next());
       },
@@ -97,7 +111,7 @@ export function createApi(services: Services, authenticate: Authenticate): OpenA
         run(http, http.get("caller"), services).catch(async (error: Error) => {
           // A request fails in odd ways if its account is deleted while it runs. That is a 401.
           const unexplained = !(error instanceof ApiError) && !isDatabaseDown(error);
-          if (unexplained) await admit(http, spec.access, authenticate);
+          if (unexplained) await admit(http, spec, authenticate);
           throw error;
         }),
     );

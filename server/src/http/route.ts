@@ -4,6 +4,7 @@ import type { Context } from "hono";
 import type { z } from "zod";
 import { audited } from "./audit.ts";
 import { ApiError, invalidFields, notFound } from "./errors.ts";
+import { createOnce, idempotencyHeadersSchema } from "./repeats.ts";
 import type { Caller, Route, RouteSpec, Services } from "./services.ts";
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -15,6 +16,8 @@ interface RouteRequest<Spec extends RouteSpec> {
   body: Parsed<Spec["body"]>;
   user: Spec["access"] extends "guest" ? Caller | null : Caller;
   http: Context;
+  /** For a route that `amends`: what an earlier request with the same Idempotency-Key made. */
+  earlierId?: string;
 }
 
 type Reply<Spec extends RouteSpec> = Spec["reply"] extends z.ZodType
@@ -54,6 +57,12 @@ async function readJson(http: Context): Promise<unknown> {
   }
 }
 
+/** A route that sells something names the header itself, and commits its key with the payment. */
+const keyOfCreate = ({ status, headers }: RouteSpec, http: Context): string | undefined =>
+  status === 201 && headers !== idempotencyHeadersSchema
+    ? validate(idempotencyHeadersSchema, http.req.header())["idempotency-key"]
+    : undefined;
+
 /** `changedAnything` keeps an operator's request out of the audit log if it succeeds but does nothing. */
 export function route<const Spec extends RouteSpec>(
   spec: Spec,
@@ -71,15 +80,28 @@ export function route<const Spec extends RouteSpec>(
       user,
       http,
     };
-    const act = () => handle(request as RouteRequest<Spec>, services) as Promise<Reply<Spec>>;
-    const action = `${http.req.method} ${http.req.path}`;
-    const input = request.body ?? request.query;
-    const result = await (user && spec.access === "operator" && spec.method !== "get"
-      ? audited(services.db, { operatorId: user.id, action, input }, act, changedAnything)
-      : act());
-    if (result instanceof Response) return result;
-    // Parsing drops every field that the schema doesn't name, so a row can't leak one.
-    return spec.reply ? http.json(spec.reply.parse(result), spec.status) : http.body(null, 204);
+    async function answer(earlierId?: string): Promise<object> {
+      const act = () =>
+        handle({ ...request, earlierId } as RouteRequest<Spec>, services) as Promise<Reply<Spec>>;
+      const action = `${http.req.method} ${http.req.path}`;
+      const input = request.body ?? request.query;
+      const result = await (user && spec.access === "operator" && spec.method !== "get"
+        ? audited(services.db, { operatorId: user.id, action, input }, act, changedAnything)
+        : act());
+      if (result instanceof Response) return result;
+      // Parsing drops every field that the schema doesn't name, so a row can't leak one.
+      return spec.reply ? (spec.reply.parse(result) as object) : http.body(null, 204);
+    }
+    const key = keyOfCreate(spec, http);
+    const asked = [request.query, request.body ?? http.req.header("content-length")];
+    const reply = await (user && key
+      ? createOnce(
+          services.db,
+          { userId: user.id, path: http.req.path, key, request: asked, amends: spec.amends },
+          answer,
+        )
+      : answer());
+    return reply instanceof Response ? reply : http.json(reply, spec.status);
   }
   return { spec, run };
 }

@@ -21,6 +21,7 @@ export interface Caller {
   id: string;
   /** Whether this session still has console rights. */
   isOperator: boolean;
+  isSuspended: boolean;
 }
 
 export type Access = "guest" | "user" | "operator";
@@ -41,7 +42,10 @@ export interface RouteSpec {
   upload?: { maxBytes: number };
   /** Without one the reply is 204, or a `Response` of the handler's own. */
   reply?: z.ZodType;
+  /** Marks a create, which an Idempotency-Key makes safe to repeat. */
   status?: 201;
+  /** A changed request under a used key replaces what the key made: the handler gets `earlierId`. */
+  amends?: true;
 }
 
 export interface Route<Method = RouteSpec["method"], Path = string> {

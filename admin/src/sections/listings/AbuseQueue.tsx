@@ -18,6 +18,7 @@ import { CardQueue } from "../review/CardQueue.tsx";
 import { ItemSummary } from "../review/ItemSummary.tsx";
 import { RejectButton } from "../review/RejectButton.tsx";
 import { listingFacts } from "./listing-facts.ts";
+import { ReportedChat } from "./ReportedChat.tsx";
 
 const STATUSES: Record<AbuseCase["status"], Wording> = {
   open: { en: "Open", zh: "待处理" },
@@ -56,7 +57,9 @@ function CaseCard(report: AbuseCase): ReactElement {
         <TimeField source="createdAt" />
       </Alert>
       <CardContent>
-        {listing ? (
+        {report.targetType === "conversation" ? (
+          <ReportedChat conversation={report.conversation} />
+        ) : listing ? (
           <ItemSummary item={listing} facts={listingFacts(listing, say)} />
         ) : (
           <Typography color="text.secondary">

@@ -23,6 +23,7 @@ import { ProductName } from "../../parts/ProductName.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { GrantButton } from "./GrantButton.tsx";
 import { RolesField } from "./RolesField.tsx";
+import { SuspendButton } from "./SuspendButton.tsx";
 
 function Summary(): ReactElement {
   const translate = useTranslate();
@@ -86,6 +87,7 @@ export function UserPage(): ReactElement {
       component="div"
       actions={
         <TopToolbar>
+          <SuspendButton />
           <GrantButton />
         </TopToolbar>
       }

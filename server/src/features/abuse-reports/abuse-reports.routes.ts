@@ -14,7 +14,7 @@ const file = route(
   {
     method: "post",
     path: "/reports",
-    summary: "Report a listing to the operators; a second report of it replaces your first",
+    summary: "Report a listing or chat to the operators; a second report of it replaces your first",
     access: "user",
     body: newAbuseReportSchema,
     reply: abuseReportSchema,
@@ -27,7 +27,8 @@ const list = route(
   {
     method: "get",
     path: "/admin/reports",
-    summary: "Abuse reports in one status, each with its listing; open ones come oldest first",
+    summary:
+      "Abuse reports in one status, each with its listing or chat; open ones come oldest first",
     access: "operator",
     query: pageQuerySchema.extend({ status: z.enum(ABUSE_STATUSES).default("open") }),
     reply: pageSchema(abuseCaseSchema),

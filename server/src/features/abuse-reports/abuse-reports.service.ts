@@ -1,4 +1,4 @@
-/** Users' complaints about listings, and operators' verdicts on them. */
+/** Users' complaints about listings and chats, and operators' verdicts on them. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { AbuseCase, AbuseReport, NewAbuseReport } from "@hotel-invest/common/listings";
 import { and, eq, getTableColumns, inArray, ne, sql } from "drizzle-orm";
@@ -7,6 +7,8 @@ import { foundRow } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
+import { reportedChat } from "../conversations/blocking.service.ts";
+import { readConversation } from "../conversations/inbox.service.ts";
 import { presentListings } from "../listings/listing-view.ts";
 import { readListing } from "../listings/listings.service.ts";
 import { listings } from "../listings/listings.table.ts";
@@ -27,7 +29,8 @@ export async function fileReport(
   userId: string,
   report: NewAbuseReport,
 ): Promise<AbuseReport> {
-  await readListing(db, report.targetId, null);
+  if (report.targetType === "listing") await readListing(db, report.targetId, null);
+  else await readConversation(db, userId, report.targetId);
   await countUse(db, DAILY_REPORTS, userId);
   const [filed] = await db
     .insert(abuseReports)
@@ -63,11 +66,15 @@ export async function listCases(
       .from(listings)
       .where(and(inArray(listings.id, targetIds), ne(listings.status, "draft"))),
   );
-  const items = page.items.map((report) => ({
+  const items = page.items.map(async (report) => ({
     ...report,
     listing: targets.find(({ id }) => id === report.targetId) ?? null,
+    conversation:
+      report.targetType === "conversation"
+        ? await reportedChat(services, report.targetId, report.reporterId)
+        : null,
   }));
-  return { ...page, items };
+  return { ...page, items: await Promise.all(items) };
 }
 
 export function settleReport(

@@ -1,6 +1,6 @@
 /** Where each learner stopped in each lesson. */
-import type { Progress, ProgressInput } from "@hotel-invest/common/academy";
-import { and, eq, getTableColumns } from "drizzle-orm";
+import { finishingSecond, type Progress, type ProgressInput } from "@hotel-invest/common/academy";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { found, paymentRequired } from "../../http/errors.ts";
 import { courses, lessonProgress, lessons } from "./academy.table.ts";
@@ -18,7 +18,7 @@ export function listProgress(db: Database, userId: string, courseId: string): Pr
 export async function saveProgress(
   db: Database,
   userId: string,
-  { courseId, lessonId, positionSec }: ProgressInput,
+  { courseId, lessonId, positionSec, finished = false }: ProgressInput,
 ): Promise<Progress> {
   const [lesson] = await db
     .select({ seconds: lessons.seconds, locked: courses.locked })
@@ -30,12 +30,16 @@ export async function saveProgress(
   }
   const reached = {
     positionSec: Math.min(positionSec, lesson.seconds),
+    finished: finished || positionSec >= finishingSecond(lesson),
     updatedAt: new Date().toISOString(),
   };
   const [saved] = await db
     .insert(lessonProgress)
     .values({ userId, lessonId, ...reached })
-    .onConflictDoUpdate({ target: [lessonProgress.userId, lessonProgress.lessonId], set: reached })
+    .onConflictDoUpdate({
+      target: [lessonProgress.userId, lessonProgress.lessonId],
+      set: { ...reached, finished: sql`${lessonProgress.finished} or excluded.finished` },
+    })
     .returning();
   return { ...saved, courseId };
 }

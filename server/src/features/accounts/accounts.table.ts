@@ -1,6 +1,6 @@
 import type { Role } from "@hotel-invest/common/accounts";
 import { sql } from "drizzle-orm";
-import { bigint, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { bytes, created, instant, randomId } from "../../db/columns.ts";
 
 export const users = pgTable(
@@ -33,6 +33,17 @@ export const operators = pgTable("operators", {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: "cascade" }),
+});
+
+/** Accounts that an operator has barred from creating anything. */
+export const suspensions = pgTable("suspensions", { ...owned, ...created }, (table) => [
+  primaryKey({ columns: [table.userId] }),
+]);
+
+/** The tokens of deleted accounts, so that their other phones can be told. They name nobody. */
+export const deletedSessions = pgTable("deleted_sessions", {
+  tokenHash: text().primaryKey(),
+  ...created,
 });
 
 export const sessions = pgTable(

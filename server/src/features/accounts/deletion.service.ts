@@ -4,9 +4,11 @@ import { DEADLOCK, sqlState } from "../../db/database.ts";
 import { removeDiscardedFiles } from "../../db/discarded-files.ts";
 import { eraseAuditDetail } from "../../http/audit.ts";
 import { usageCounters } from "../../http/limits.table.ts";
+import { keyedCreates } from "../../http/repeats.table.ts";
 import { failureCode } from "../../http/request-log.ts";
 import type { Services } from "../../http/services.ts";
 import { passkeyChallenges, users } from "./accounts.table.ts";
+import { markSessionsDeleted } from "./sessions.service.ts";
 
 async function eraseRows(services: Services, userId: string, retries = 3): Promise<void> {
   try {
@@ -18,6 +20,8 @@ async function eraseRows(services: Services, userId: string, retries = 3): Promi
       await eraseAuditDetail(tx, userId);
       await tx.delete(passkeyChallenges).where(eq(passkeyChallenges.purpose, userId));
       await tx.delete(usageCounters).where(eq(usageCounters.subject, userId));
+      await tx.delete(keyedCreates).where(eq(keyedCreates.userId, userId));
+      await markSessionsDeleted(tx, userId);
       await tx.delete(users).where(eq(users.id, userId));
     });
   } catch (error) {

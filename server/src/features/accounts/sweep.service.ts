@@ -1,6 +1,7 @@
 import { lt, sql } from "drizzle-orm";
 import { removeDiscardedFiles } from "../../db/discarded-files.ts";
 import { sweepCounters } from "../../http/limits.ts";
+import { sweepKeyedCreates } from "../../http/repeats.ts";
 import type { Services } from "../../http/services.ts";
 import { passkeyChallenges, signInCodes } from "./accounts.table.ts";
 import { sweepSessions } from "./sessions.service.ts";
@@ -12,5 +13,6 @@ export async function sweepExpired({ db, config }: Services): Promise<void> {
   }
   await sweepSessions(db);
   await sweepCounters(db);
+  await sweepKeyedCreates(db);
   await removeDiscardedFiles(db, config.dataDir);
 }

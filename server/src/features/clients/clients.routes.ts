@@ -4,8 +4,8 @@ import {
   companySchema,
   newClientSearchSchema,
 } from "@hotel-invest/common/clients";
+import { idempotencyHeadersSchema } from "../../http/repeats.ts";
 import { route } from "../../http/route.ts";
-import { idempotencyHeadersSchema } from "../credits/idempotency.service.ts";
 import { listCompanies, listSearches, readSearch, runSearch } from "./clients.service.ts";
 
 export const clientsRoutes = [

@@ -1,5 +1,6 @@
 import { idParamsSchema, pageQuerySchema, pageSchema } from "@hotel-invest/common";
 import {
+  blockSchema,
   conversationSchema,
   messageInputSchema,
   messageQuerySchema,
@@ -9,9 +10,11 @@ import {
   unreadTotalSchema,
 } from "@hotel-invest/common/conversations";
 import { route } from "../../http/route.ts";
+import { setBlocked } from "./blocking.service.ts";
 import { openConversation } from "./conversations.service.ts";
 import { countUnread, listConversations, readConversation } from "./inbox.service.ts";
-import { appendMessage, listMessages, markRead, withImageUrl } from "./messages.service.ts";
+import { withImageUrl } from "./message-view.ts";
+import { appendMessage, listMessages, markRead } from "./messages.service.ts";
 
 const asParty = { access: "user", params: idParamsSchema } as const;
 
@@ -101,5 +104,16 @@ export const conversationRoutes = [
     },
     ({ params, body, user }, { db }) =>
       markRead(db, { conversationId: params.id, userId: user.id }, body.seq),
+  ),
+  route(
+    {
+      ...asParty,
+      method: "put",
+      path: "/conversations/:id/block",
+      summary: "Block or unblock the other party, in every conversation with them",
+      body: blockSchema,
+      reply: conversationSchema,
+    },
+    ({ params, body, user }, { db }) => setBlocked(db, user.id, params.id, body.blocked),
   ),
 ];

@@ -76,3 +76,18 @@ export const messages = pgTable(
     uniqueIndex().on(table.senderId, table.conversationId, table.clientId),
   ],
 );
+
+/** A block holds in every conversation between the two, and both ways. */
+export const chatBlocks = pgTable(
+  "chat_blocks",
+  {
+    ...owned,
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
+);

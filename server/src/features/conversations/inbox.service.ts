@@ -17,10 +17,21 @@ const lastMessage = sql<Conversation["lastMessage"]>`(
   select json_build_object('text', left(messages.text, 80)) from messages
   where messages.conversation_id = ${conversations.id} order by seq desc limit 1)`;
 
+const blocked = sql<boolean>`exists (
+  select from chat_blocks join participants other on other.user_id = chat_blocks.blocked_id
+  where other.conversation_id = ${conversations.id} and chat_blocks.user_id = ${participants.userId})`;
+
 function selectSides(db: Database) {
   const { lastMessageAt, unread } = participants;
   return db
-    .select({ ...getTableColumns(conversations), lastMessageAt, unread, peer, lastMessage })
+    .select({
+      ...getTableColumns(conversations),
+      lastMessageAt,
+      unread,
+      peer,
+      lastMessage,
+      blocked,
+    })
     .from(participants)
     .innerJoin(conversations, eq(conversations.id, participants.conversationId));
 }

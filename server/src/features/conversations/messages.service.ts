@@ -7,14 +7,21 @@ import type { Message, MessageInput, MessageQuery } from "@hotel-invest/common/c
 import { and, eq, gt, lt, ne, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { ApiError, found, notFound } from "../../http/errors.ts";
+import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
+import { refuseIfBlocked } from "./blocking.service.ts";
+import { withImageUrl, type MessageRow } from "./message-view.ts";
 import { markQuotesAnswered } from "./quote-status.ts";
-import { signedPhotoUrl } from "../uploads/photo-urls.ts";
 import { ownUploadIds } from "../uploads/uploads.service.ts";
 import { conversations, messages, participants } from "./conversations.table.ts";
 
-type MessageRow = typeof messages.$inferSelect;
+const MESSAGES_A_MINUTE: Limit = {
+  name: "messages",
+  max: 60,
+  per: 60,
+  wording: { en: "You can send 60 messages a minute", zh: "每分钟最多发送 60 条消息" },
+};
 
 export interface Side {
   conversationId: string;
@@ -23,11 +30,6 @@ export interface Side {
 
 const isSide = ({ conversationId, userId }: Side): SQL | undefined =>
   and(eq(participants.conversationId, conversationId), eq(participants.userId, userId));
-
-export const withImageUrl = (secret: string, row: MessageRow): Message => ({
-  ...row,
-  imageUrl: row.imageId && signedPhotoUrl(secret, row.imageId),
-});
 
 /** Waits for other writers, or throws a 404 for someone who isn't a party. */
 async function lockConversation(
@@ -56,7 +58,8 @@ async function notifyParties(
     })
     .where(eq(participants.conversationId, conversationId))
     .returning({ userId: participants.userId });
-  if (parties.length === 2) return;
+  const partyIds = parties.map(({ userId }) => userId);
+  if (partyIds.length === 2) return refuseIfBlocked(tx, partyIds);
   throw new ApiError(409, "peer_deleted", {
     en: "This user has deleted their account",
     zh: "对方已注销账号",
@@ -92,10 +95,37 @@ export async function appendMessage(
     })
     .returning();
   if (message.seq !== seq) return message;
+  await countUse(tx, MESSAGES_A_MINUTE, senderId);
   await tx.update(conversations).set({ lastSeq: seq }).where(eq(conversations.id, conversationId));
   await notifyParties(tx, message);
   if (subjectType === "mallItem") await markQuotesAnswered(tx, conversationId, senderId);
   return message;
+}
+
+/** Takes one of the user's own messages out of the chat. Call it in a transaction. */
+export async function retractMessage(tx: Database, side: Side, clientId: string): Promise<void> {
+  const { conversationId, userId } = side;
+  await lockConversation(tx, side);
+  const [{ seq }] = await tx
+    .delete(messages)
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        eq(messages.senderId, userId),
+        eq(messages.clientId, clientId),
+      ),
+    )
+    .returning();
+  await tx
+    .update(participants)
+    .set({ unread: sql`${participants.unread} - 1` })
+    .where(
+      and(
+        eq(participants.conversationId, conversationId),
+        ne(participants.userId, userId),
+        lt(participants.readSeq, seq),
+      ),
+    );
 }
 
 export async function listMessages(

@@ -15,8 +15,10 @@ export const quoteRoutes = [
       body: quoteInputSchema,
       reply: quoteSchema,
       status: 201,
+      amends: true,
     },
-    ({ body, user, http }, { db }) => requestQuote(db, user.id, body, languageOf(http)),
+    ({ body, user, http, earlierId }, { db }) =>
+      requestQuote(db, user.id, body, languageOf(http), earlierId),
   ),
   route(
     {

@@ -7,7 +7,7 @@ import type { Database } from "../../db/database.ts";
 import { paginate } from "../../http/paging.ts";
 import { users } from "../accounts/accounts.table.ts";
 import { openConversation, requireOpenSubject } from "./conversations.service.ts";
-import { appendMessage } from "./messages.service.ts";
+import { appendMessage, retractMessage } from "./messages.service.ts";
 import { quotes } from "./quotes.table.ts";
 
 const selectQuotes = (db: Database) =>
@@ -36,12 +36,17 @@ export function requestQuote(
   userId: string,
   input: QuoteInput,
   language: Language,
+  replacedId?: string,
 ): Promise<Quote> {
   const { clientId = randomUUID(), ...request } = input;
   const subject = { subjectType: "mallItem", subjectId: input.itemId } as const;
   return db.transaction(async (tx) => {
     const { ownerId: supplierId, title: itemTitle } = await requireOpenSubject(tx, userId, subject);
     const side = { conversationId: await openConversation(tx, userId, subject), userId };
+    if (replacedId) {
+      const [replaced] = await tx.delete(quotes).where(eq(quotes.id, replacedId)).returning();
+      if (replaced) await retractMessage(tx, replaced, `quote:${replaced.clientId}`);
+    }
     await appendMessage(tx, side, {
       clientId: `quote:${clientId}`,
       text: asMessage(input, language),

@@ -3,6 +3,7 @@ import {
   entitlementsSchema,
   ledgerEntrySchema,
   productSchema,
+  purchaseSchema,
   receiptClaimSchema,
   restoreRequestSchema,
   restoreResultSchema,
@@ -12,6 +13,7 @@ import { route } from "../../http/route.ts";
 import { readEntitlements } from "./entitlements.service.ts";
 import { listLedger } from "./ledger.service.ts";
 import { listProducts } from "./products.service.ts";
+import { IS_PASS, listPurchases } from "./purchases.service.ts";
 import { confirmReceipt, restoreReceipts } from "./receipts.service.ts";
 
 const products = route(
@@ -75,4 +77,16 @@ const history = route(
   ({ user, query }, { db }) => listLedger(db, user.id, query),
 );
 
-export const creditRoutes = [products, entitlements, confirm, restore, history];
+const passPurchases = route(
+  {
+    method: "get",
+    path: "/entitlements/passes",
+    summary: "Own purchases of memberships and other passes, newest first",
+    access: "user",
+    query: pageQuerySchema,
+    reply: pageSchema(purchaseSchema),
+  },
+  ({ user, query }, { db }) => listPurchases(db, user.id, query, IS_PASS),
+);
+
+export const creditRoutes = [products, entitlements, confirm, restore, history, passPurchases];

@@ -77,6 +77,7 @@ export const purchases = pgTable(
     quantity: integer().notNull(),
     scope: text(),
     reference: text(),
+    revokedAt: instant(),
     ...created,
   },
   (table) => [index().on(table.userId, table.createdAt)],

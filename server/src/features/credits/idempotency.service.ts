@@ -1,14 +1,9 @@
 /** Makes a paid request safe to send twice: the key commits with the result and its debit. */
 import { and, eq, sql } from "drizzle-orm";
-import { z } from "zod";
 import type { Database } from "../../db/database.ts";
 import { placeholdersFor, preparedOnce } from "../../db/prepared.ts";
-import { ApiError } from "../../http/errors.ts";
+import { keyReused } from "../../http/repeats.ts";
 import { idempotencyKeys } from "./credits.table.ts";
-
-export const idempotencyHeadersSchema = z.object({
-  "idempotency-key": z.string().min(1).max(200).optional(),
-});
 
 export interface PaidRequest {
   userId: string;
@@ -44,12 +39,7 @@ export async function earlierResult(
 ): Promise<string | undefined> {
   if (key === undefined) return undefined;
   const [earlier] = await keyQuery(db).execute({ userId, key });
-  if (earlier && earlier.request !== request) {
-    throw new ApiError(422, "idempotency_key_reused", {
-      en: "This Idempotency-Key was used for a different request",
-      zh: "该 Idempotency-Key 已用于其他请求",
-    });
-  }
+  if (earlier && earlier.request !== request) throw keyReused();
   return earlier?.resultId;
 }
 

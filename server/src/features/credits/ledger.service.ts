@@ -1,4 +1,4 @@
-/** The only code that moves credits. Each move is one statement, so balance and ledger agree. */
+/** The only code that moves credits. Each move is atomic, so balance and ledger agree. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { LedgerEntry, LedgerReason } from "@hotel-invest/common/accounts";
 import { eq, sql } from "drizzle-orm";
@@ -42,6 +42,22 @@ export async function spendCredit(tx: Database, booking: Booking): Promise<void>
       returning id`,
   );
   if (booked.length === 0) throw paymentRequired({ en: "No credits left", zh: "查询次数已用完" });
+}
+
+/** Takes back as many of `credits` as are unspent. Call it in a transaction. */
+export async function reclaimCredits(
+  tx: Database,
+  booking: Booking,
+  credits: number,
+): Promise<void> {
+  const own = eq(creditBalances.userId, booking.userId);
+  const [balance] = await tx.select().from(creditBalances).where(own).for("update");
+  const taken = Math.min(credits, balance?.credits ?? 0);
+  await tx
+    .update(creditBalances)
+    .set({ credits: sql`credits - ${taken}` })
+    .where(own);
+  await tx.insert(creditLedger).values({ ...booking, change: -taken, cause: causeOf(booking) });
 }
 
 export async function creditsLeft(db: Database, userId: string): Promise<number> {

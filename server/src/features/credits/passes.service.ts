@@ -5,6 +5,8 @@ import type { Database } from "../../db/database.ts";
 import { preparedOnce } from "../../db/prepared.ts";
 import { passes } from "./credits.table.ts";
 
+type Pass = Omit<typeof passes.$inferSelect, "expiresAt">;
+
 export const passIsCurrent = sql`coalesce(${passes.expiresAt} > now(), true)`;
 
 const passQuery = preparedOnce((db) =>
@@ -41,7 +43,7 @@ const monthsAfter = (start: SQL, months: number): SQL => sql`
  */
 export async function extendPass(
   tx: Database,
-  pass: { userId: string; kind: PassKind; scope: string },
+  pass: Pass,
   months: number | null,
 ): Promise<boolean> {
   const endFrom = (start: SQL): SQL | null => (months === null ? null : monthsAfter(start, months));
@@ -55,4 +57,19 @@ export async function extendPass(
     })
     .returning();
   return extended.length > 0;
+}
+
+/** Undoes `extendPass`. */
+export async function shortenPass(
+  tx: Database,
+  { userId, kind, scope }: Pass,
+  months: number | null,
+): Promise<void> {
+  const isPass = and(eq(passes.userId, userId), eq(passes.kind, kind), eq(passes.scope, scope));
+  if (months === null) await tx.delete(passes).where(isPass);
+  else
+    await tx
+      .update(passes)
+      .set({ expiresAt: monthsAfter(sql`${passes.expiresAt}`, -months) })
+      .where(isPass);
 }

@@ -1,16 +1,22 @@
 /** Turns a payment into entitlements, once ever. */
 import { createHash } from "node:crypto";
 import type { Page, PageQuery } from "@hotel-invest/common";
-import { PRODUCTS, type Grant, type ProductId, type Purchase } from "@hotel-invest/common/accounts";
-import { eq } from "drizzle-orm";
+import {
+  PRODUCT_IDS,
+  PRODUCTS,
+  type Grant,
+  type ProductId,
+  type Purchase,
+} from "@hotel-invest/common/accounts";
+import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { ApiError, invalidFields, refusalAt } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { cityFigures } from "../../evaluation/industry-series.ts";
 import { purchases } from "./credits.table.ts";
-import { addCredits } from "./ledger.service.ts";
-import { extendPass } from "./passes.service.ts";
+import { addCredits, reclaimCredits } from "./ledger.service.ts";
+import { extendPass, shortenPass } from "./passes.service.ts";
 
 interface Payment {
   userId: string;
@@ -25,6 +31,11 @@ interface Payment {
 }
 
 type PurchaseRow = typeof purchases.$inferSelect;
+
+type PaymentKey = Pick<Payment, "reason" | "paymentId">;
+
+const hashOf = ({ reason, paymentId }: PaymentKey): string =>
+  createHash("sha256").update(`${reason}:${paymentId}`).digest("hex");
 
 async function checkedScope({ market }: Services, payment: Payment): Promise<string | null> {
   if (PRODUCTS[payment.productId].benefit.kind !== "districtUnlock") return null;
@@ -70,9 +81,7 @@ export async function grantOnce(
   payment: Payment,
 ): Promise<{ purchase: PurchaseRow; isNew: boolean }> {
   const { db } = services;
-  const paymentHash = createHash("sha256")
-    .update(`${payment.reason}:${payment.paymentId}`)
-    .digest("hex");
+  const paymentHash = hashOf(payment);
   const recorded = async (from: Database): Promise<PurchaseRow> =>
     (await from.select().from(purchases).where(eq(purchases.paymentHash, paymentHash)))[0];
 
@@ -94,6 +103,32 @@ export async function grantOnce(
   });
 }
 
+/** Takes back what the matching purchase gave, once. Credits that are spent stay spent. */
+function revokePurchase(db: Database, which: SQL): Promise<void> {
+  return db.transaction(async (tx) => {
+    const [revoked] = await tx
+      .update(purchases)
+      .set({ revokedAt: sql`now()` })
+      .where(and(which, isNull(purchases.revokedAt)))
+      .returning();
+    if (!revoked) return;
+    const { id, userId, productId, quantity, scope } = revoked;
+    const { benefit } = PRODUCTS[productId];
+    if (benefit.kind === "queryCredit") {
+      return reclaimCredits(
+        tx,
+        { userId, reason: "refund", causeId: id },
+        benefit.credits * quantity,
+      );
+    }
+    const pass = { userId, kind: benefit.kind, scope: scope ?? "" };
+    await shortenPass(tx, pass, benefit.months && benefit.months * quantity);
+  });
+}
+
+export const revokePayment = (db: Database, payment: PaymentKey): Promise<void> =>
+  revokePurchase(db, eq(purchases.paymentHash, hashOf(payment)));
+
 export async function grantOffline(
   services: Services,
   userId: string,
@@ -110,10 +145,17 @@ export async function grantOffline(
   });
 }
 
+/** Purchases of credits are in the ledger, and these are the rest. */
+export const IS_PASS = inArray(
+  purchases.productId,
+  PRODUCT_IDS.filter((id) => PRODUCTS[id].benefit.kind !== "queryCredit"),
+);
+
 export function listPurchases(
   db: Database,
   userId: string,
   query: PageQuery,
+  filter?: SQL,
 ): Promise<Page<Purchase>> {
   const sortKey = { createdAt: purchases.createdAt, id: purchases.id };
   return paginate(
@@ -121,7 +163,7 @@ export function listPurchases(
     sortKey,
     "desc",
     db.select().from(purchases),
-    eq(purchases.userId, userId),
+    and(eq(purchases.userId, userId), filter),
   );
 }
 

@@ -12,12 +12,16 @@ import { ApiError } from "../../http/errors.ts";
 import { failureCode } from "../../http/request-log.ts";
 import type { Services } from "../../http/services.ts";
 import { readEntitlements } from "./entitlements.service.ts";
-import { grantOnce } from "./purchases.service.ts";
+import { grantOnce, revokePayment } from "./purchases.service.ts";
 
 const VERIFIER_TIMEOUT_MS = 10_000;
 
 const verdictSchema = z
-  .object({ transactionId: z.string().min(1), productId: productIdSchema })
+  .object({
+    transactionId: z.string().min(1),
+    productId: productIdSchema,
+    state: z.enum(["paid", "pending", "refunded"]).optional(),
+  })
   .nullable();
 
 const verifyTestReceipt: ReceiptVerifier = async (receipt) => {
@@ -72,10 +76,20 @@ export async function confirmReceipt(
   if (!verdict) {
     throw new ApiError(400, "bad_receipt", { en: "The receipt is not valid", zh: "购买凭证无效" });
   }
+  if (verdict.state === "pending") {
+    throw new ApiError(503, "payment_pending", {
+      en: "The store has not received the payment yet",
+      zh: "商店尚未收到付款",
+    });
+  }
+  const payment = { reason: "purchase", paymentId: verdict.transactionId } as const;
+  if (verdict.state === "refunded") {
+    await revokePayment(services.db, payment);
+    throw new ApiError(409, "refunded", { en: "This purchase was refunded", zh: "该购买已退款" });
+  }
   const { purchase, isNew } = await grantOnce(services, {
     userId,
-    reason: "purchase",
-    paymentId: verdict.transactionId,
+    ...payment,
     productId: verdict.productId,
     quantity: 1,
     scope,

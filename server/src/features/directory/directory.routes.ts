@@ -3,10 +3,11 @@ import {
   accountDetailSchema,
   accountSchema,
   auditEntrySchema,
+  suspensionSchema,
   userSchema,
 } from "@hotel-invest/common/accounts";
 import { route } from "../../http/route.ts";
-import { listAccounts, listAudit, readAccount } from "./directory.service.ts";
+import { listAccounts, listAudit, readAccount, setSuspended } from "./directory.service.ts";
 import { readUser } from "../accounts/users.service.ts";
 
 const searchSchema = pageQuerySchema.extend({ q: textSchema(0, 254).optional() });
@@ -46,6 +47,19 @@ const account = route(
   ({ params }, { db }) => readAccount(db, params.id),
 );
 
+const suspension = route(
+  {
+    method: "put",
+    path: "/admin/users/:id/suspension",
+    summary: "Suspend an account, so that it can create nothing, or lift the suspension",
+    access: "operator",
+    params: idParamsSchema,
+    body: suspensionSchema,
+    reply: accountDetailSchema,
+  },
+  ({ params, body }, { db }) => setSuspended(db, params.id, body.suspended),
+);
+
 const audit = route(
   {
     method: "get",
@@ -58,4 +72,4 @@ const audit = route(
   ({ query }, { db }) => listAudit(db, query),
 );
 
-export const directoryRoutes = [whoAmI, accounts, account, audit];
+export const directoryRoutes = [whoAmI, accounts, account, suspension, audit];

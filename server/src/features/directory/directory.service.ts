@@ -13,7 +13,7 @@ import { found } from "../../http/errors.ts";
 import { idsOnPage, paginate } from "../../http/paging.ts";
 import { creditBalances } from "../credits/credits.table.ts";
 import { readEntitlements } from "../credits/entitlements.service.ts";
-import { operators, users } from "../accounts/accounts.table.ts";
+import { operators, suspensions, users } from "../accounts/accounts.table.ts";
 
 type Search = PageQuery & { q?: string };
 
@@ -34,9 +34,11 @@ export function listAccounts(db: Database, query: Search): Promise<Page<Account>
       ...getTableColumns(users),
       creditsLeft: sql<number>`coalesce(${creditBalances.credits}, 0)`,
       isOperator: sql<boolean>`${operators.userId} is not null`,
+      isSuspended: sql<boolean>`${suspensions.userId} is not null`,
     })
     .from(users)
     .leftJoin(creditBalances, eq(creditBalances.userId, users.id))
+    .leftJoin(suspensions, eq(suspensions.userId, users.id))
     .leftJoin(operators, eq(operators.userId, users.id));
   const onPage = idsOnPage(db, query, sortKey, "desc", query.q ? matching(query.q) : undefined);
   return paginate(query, sortKey, "desc", accounts, onPage);
@@ -45,6 +47,17 @@ export function listAccounts(db: Database, query: Search): Promise<Page<Account>
 export async function readAccount(db: Database, userId: string): Promise<AccountDetail> {
   const { items } = await listAccounts(db, { q: userId, limit: 1 });
   return { ...found(items[0]), entitlements: await readEntitlements(db, userId) };
+}
+
+export async function setSuspended(
+  db: Database,
+  userId: string,
+  suspended: boolean,
+): Promise<AccountDetail> {
+  const account = await readAccount(db, userId);
+  if (suspended) await db.insert(suspensions).values({ userId }).onConflictDoNothing();
+  else await db.delete(suspensions).where(eq(suspensions.userId, userId));
+  return { ...account, isSuspended: suspended };
 }
 
 /** Everyone in the log, former operators too, found by skipping from one to the next in its index. */

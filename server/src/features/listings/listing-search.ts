@@ -16,6 +16,16 @@ const FINEST_CELL_DEGREES = 2 ** -17;
 /** Case and full-width forms are folded once on saving, since ILIKE is several times slower. */
 export const foldForSearch = (text: string): string => text.normalize("NFKC").toLowerCase();
 
+const segmenter = new Intl.Segmenter("zh", { granularity: "word" });
+
+/** Chinese is typed without spaces, so 上海酒店 is two words. */
+function wordsOf(text: string): string[] {
+  const spaced = text.replace(/\p{Script=Han}+/gu, (run) =>
+    Array.from(segmenter.segment(run), ({ segment }) => segment).join(" "),
+  );
+  return spaced.match(/\S+/g) ?? [];
+}
+
 const within = (column: Column, min?: number, max?: number): SQL | undefined =>
   and(
     min === undefined ? undefined : gte(column, min),
@@ -32,7 +42,7 @@ function askingWithin(min?: number, max?: number): SQL | undefined {
 
 function matching(filter: ListingFilter): SQL | undefined {
   // The longest word is likely the rarest, and a row that lacks it is tested no further.
-  const words = [...new Set(foldForSearch(filter.q ?? "").match(/\S+/g))].sort(
+  const words = [...new Set(wordsOf(foldForSearch(filter.q ?? "")))].sort(
     (a, b) => b.length - a.length,
   );
   return and(

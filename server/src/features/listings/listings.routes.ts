@@ -12,9 +12,16 @@ import { z } from "zod";
 import { wholeList } from "../../http/paging.ts";
 import { route } from "../../http/route.ts";
 import { reviewRoutes } from "../review/review.routes.ts";
+import { withAddressChecked } from "./address-check.ts";
 import { clusterListings, searchResults } from "./listing-search.ts";
 import { pageOfListings, presentListing } from "./listing-view.ts";
-import { changeListing, createListing, deleteListing, readListing } from "./listings.service.ts";
+import {
+  cancelListing,
+  changeListing,
+  createListing,
+  deleteListing,
+  readListing,
+} from "./listings.service.ts";
 import { listings } from "./listings.table.ts";
 
 const search = route(
@@ -75,9 +82,15 @@ const create = route(
     body: newListingSchema,
     reply: listingSchema,
     status: 201,
+    amends: true,
   },
-  async ({ body, user }, services) =>
-    presentListing(services, await createListing(services, user.id, body)),
+  async ({ body, user, earlierId }, services) => {
+    const { clientId, ...sent } = await withAddressChecked(services, body);
+    const listing = earlierId
+      ? await changeListing(services, user.id, earlierId, sent)
+      : await createListing(services, user.id, { ...sent, clientId });
+    return presentListing(services, listing);
+  },
 );
 
 const change = route(
@@ -91,8 +104,10 @@ const change = route(
     body: listingChangeSchema,
     reply: listingSchema,
   },
-  async ({ params, body, user }, services) =>
-    presentListing(services, await changeListing(services, user.id, params.id, body)),
+  async ({ params, body, user }, services) => {
+    const change = await withAddressChecked(services, body);
+    return presentListing(services, await changeListing(services, user.id, params.id, change));
+  },
 );
 
 const remove = route(
@@ -104,6 +119,17 @@ const remove = route(
     params: idParamsSchema,
   },
   ({ params, user }, { db }) => deleteListing(db, user.id, params.id),
+);
+
+const cancel = route(
+  {
+    method: "delete",
+    path: "/listings/by-client-id/:clientId",
+    summary: "Delete the listing that you sent with this clientId, if it arrived",
+    access: "user",
+    params: newListingSchema.pick({ clientId: true }).required(),
+  },
+  ({ params, user }, { db }) => cancelListing(db, user.id, params.clientId),
 );
 
 const queue = route(
@@ -127,6 +153,6 @@ const queue = route(
 );
 
 export const listingRoutes = [
-  ...[search, map, mine, read, create, change, remove, queue],
+  ...[search, map, mine, read, create, change, remove, cancel, queue],
   ...reviewRoutes("/admin/listings", listings, "rejected"),
 ];

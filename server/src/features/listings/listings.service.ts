@@ -28,6 +28,9 @@ const DAILY_LISTINGS: Limit = {
 const ownListing = (ownerId: string, id: string): SQL | undefined =>
   and(eq(listings.id, id), eq(listings.ownerId, ownerId));
 
+const sentAs = (ownerId: string, clientId: string): SQL | undefined =>
+  and(eq(listings.ownerId, ownerId), eq(listings.clientId, clientId));
+
 const cannotMove = (from: ListingStatus): ApiError =>
   new ApiError(
     409,
@@ -57,6 +60,9 @@ export async function readListing(
   const listing = await foundRow(db.select().from(listings).where(eq(listings.id, id)));
   const reviewable = reader?.isOperator && listing.status !== "draft";
   if (listing.status === "live" || listing.ownerId === reader?.id || reviewable) return listing;
+  // People hold links to a listing that was live before its owner's change.
+  if (listing.status === "pending" && listing.version > 1)
+    throw new ApiError(404, "in_review", { en: "Being reviewed", zh: "正在审核" });
   throw notFound();
 }
 
@@ -78,8 +84,12 @@ export async function createListing(
       await countUse(tx, DAILY_LISTINGS, ownerId);
       return created;
     }
-    const twin = and(eq(listings.ownerId, ownerId), eq(listings.clientId, clientId ?? ""));
-    return foundRow(tx.select().from(listings).where(twin));
+    return foundRow(
+      tx
+        .select()
+        .from(listings)
+        .where(sentAs(ownerId, clientId ?? "")),
+    );
   });
 }
 
@@ -128,4 +138,16 @@ export function deleteListing(db: Database, ownerId: string, id: string): Promis
     await foundRow(tx.delete(listings).where(ownListing(ownerId, id)).returning());
     await setPublicPhotos(tx, id, []);
   });
+}
+
+export async function cancelListing(
+  db: Database,
+  ownerId: string,
+  clientId: string,
+): Promise<void> {
+  const [sent] = await db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(sentAs(ownerId, clientId));
+  if (sent) await deleteListing(db, ownerId, sent.id);
 }

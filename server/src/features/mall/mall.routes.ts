@@ -72,8 +72,12 @@ export const mallRoutes = [
       body: mallItemInputSchema,
       reply: mallItemSchema,
       status: 201,
+      amends: true,
     },
-    ({ body, user }, services) => publishItem(services, user.id, body),
+    ({ body, user, earlierId }, services) =>
+      earlierId
+        ? editItem(services, earlierId, user.id, body)
+        : publishItem(services, user.id, body),
   ),
   route(
     {

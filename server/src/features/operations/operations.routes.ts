@@ -18,8 +18,9 @@ export const operationsRoutes = [
       body: opsEntryFieldsSchema,
       reply: opsEntrySchema,
       status: 201,
+      amends: true,
     },
-    ({ user, body }, services) => saveEntry(services, user.id, body),
+    ({ user, body, earlierId }, services) => saveEntry(services, user.id, body, earlierId),
   ),
   route(
     {

@@ -12,7 +12,7 @@ import {
 } from "@hotel-invest/common/report";
 import type { Database } from "../../db/database.ts";
 import { placeholdersFor, preparedOnce } from "../../db/prepared.ts";
-import { invalidFields } from "../../http/errors.ts";
+import { ApiError, invalidFields } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import type { Services } from "../../http/services.ts";
 import { commitOnce, earlierResult } from "../credits/idempotency.service.ts";
@@ -55,8 +55,14 @@ const storeQuery = preparedOnce((db) =>
   db.insert(siteReports).values(placeholdersFor(siteReports)),
 );
 
-const pay = (tx: Database, userId: string, isMember: boolean, reportId: string): Promise<void> =>
-  isMember
+const membershipEnded = (): ApiError =>
+  new ApiError(409, "membership_ended", {
+    en: "Your membership has ended.",
+    zh: "您的会员已到期。",
+  });
+
+const pay = (tx: Database, userId: string, asMember: boolean, reportId: string): Promise<void> =>
+  asMember
     ? countUse(tx, MEMBER_REPORTS, userId)
     : spendCredit(tx, { userId, reason: "siteReport", causeId: reportId });
 
@@ -81,7 +87,7 @@ async function reportToRunAgain(
 export async function buyReport(
   { db, market }: Services,
   userId: string,
-  { name, plan, previousId, cityCode, ...circle }: ReportRequest,
+  { name, plan, previousId, payWith, cityCode, ...circle }: ReportRequest,
   key: string | undefined,
 ): Promise<Buffer> {
   // The request's schema lets through either a city or a whole circle.
@@ -94,6 +100,7 @@ export async function buyReport(
     offersIn(db, scope),
   ]);
   if (earlierId) return packReport(await readReport(db, userId, earlierId));
+  if (payWith === "membership" && !isMember) throw membershipEnded();
 
   const previous = previousId ? await reportToRunAgain(db, userId, previousId, scope) : null;
   const figures = await makeFigures(db, view, scope, offers);
@@ -110,7 +117,7 @@ export async function buyReport(
   // Compressed on another thread while the payment is made.
   const packing = packReport({ ...row, ...figures });
   const boughtId = await commitOnce(db, paid, row.id, async (tx) => {
-    await pay(tx, userId, isMember, row.id);
+    await pay(tx, userId, isMember && payWith !== "credit", row.id);
     const stored = { ...row, head: headOf(figures), format: figures.format, body: await packing };
     await storeQuery(tx).execute(stored);
   });

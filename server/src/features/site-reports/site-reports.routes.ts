@@ -10,8 +10,8 @@ import {
   siteReportSchema,
 } from "@hotel-invest/common/report";
 import { newerDataSchema } from "@hotel-invest/common/rerun";
+import { idempotencyHeadersSchema } from "../../http/repeats.ts";
 import { route } from "../../http/route.ts";
-import { idempotencyHeadersSchema } from "../credits/idempotency.service.ts";
 import { copyReport } from "./copies.service.ts";
 import { checkCoverage } from "./coverage.service.ts";
 import { newerDataFor } from "./newer-data.service.ts";

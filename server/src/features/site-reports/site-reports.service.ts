@@ -41,7 +41,11 @@ export async function listReports(
 ): Promise<Page<ReportSummary>> {
   const placeNames = sql`jsonb_path_query_array(${siteReports.head}, '$.areaNames.*.*')::text`;
   const matching = query.q
-    ? or(contains(siteReports.name, query.q), contains(placeNames, query.q))
+    ? or(
+        contains(siteReports.name, query.q),
+        contains(placeNames, query.q),
+        contains(sql`${siteReports.head} ->> 'originalName'`, query.q),
+      )
     : undefined;
   const { items, nextCursor } = await paginate(
     query,
@@ -59,6 +63,9 @@ const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json
 const withTerms = (plan: SQLWrapper, terms: TermChanges): SQL =>
   sql`jsonb_strip_nulls(coalesce(nullif(${plan}, 'null'), '{}') || ${asJson(terms)})`;
 
+/** A report is first named for its place, which must still find it after a rename. */
+const withOriginalName = sql`jsonb_build_object('originalName', ${siteReports.name}) || ${siteReports.head}`;
+
 export async function changeReport(
   db: Database,
   userId: string,
@@ -70,7 +77,12 @@ export async function changeReport(
   const [row] = await db
     .update(siteReports)
     // Setting the owner too makes an empty change a valid statement.
-    .set({ ...changes, ...merged, userId })
+    .set({
+      ...changes,
+      ...merged,
+      ...(changes.name !== undefined && { head: withOriginalName }),
+      userId,
+    })
     .where(ownReport(userId, id))
     .returning(summaryColumns);
   return toSummary(found(row));

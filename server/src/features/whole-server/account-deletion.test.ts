@@ -20,6 +20,8 @@ const NOT_ABOUT_USERS = [
   ...["installation", "sample_content", "discarded_files"],
   // Keyed hashes that lapse in five minutes.
   "sign_in_codes",
+  // Hashes of tokens that no longer sign in.
+  "deleted_sessions",
 ];
 
 const server = await startTestServer();
@@ -50,6 +52,13 @@ test("deleting an account leaves no file, and no row but the nameless books", as
   const { owner, peer, secret } = world;
   await makeAll(world);
   await owner.post("/me/passkeys/challenge");
+  await owner.put(`/conversations/${await world.id("enquiry")}/block`, { blocked: true });
+  await owner.post(
+    "/listings",
+    { type: "lease", status: "draft", title: secret },
+    { "idempotency-key": "a" },
+  );
+  await world.operator.put(`/admin/users/${owner.id}/suspension`, { suspended: true });
   await server.db.insert(operators).values({ userId: owner.id });
   const photos = [await world.id("photo"), await world.id("publicPhoto")];
   expect(await tablesHolding(owner.id, ...photos)).toEqual(
@@ -58,6 +67,7 @@ test("deleting an account leaves no file, and no row but the nameless books", as
   expect(await filesHolding(...photos)).toHaveLength(4);
 
   expect((await owner.delete("/me")).status).toBe(204);
+  expect(await owner.get("/me")).toMatchObject({ status: 401, body: { code: "account_deleted" } });
   expect(await tablesHolding(secret, owner.email, ...photos)).toEqual([]);
   expect(await tablesHolding(owner.id)).toEqual(["audit_log", "credit_ledger", "purchases"]);
   expect(await filesHolding(owner.id, ...photos)).toEqual([]);

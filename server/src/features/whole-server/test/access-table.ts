@@ -67,6 +67,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /admin/me", operatorOnly()],
   ["GET /admin/users", operatorOnly()],
   ["GET /admin/users/:id", operatorOnly(), { at: "account" }],
+  ["PUT /admin/users/:id/suspension", operatorOnly(), { at: "account", body: { suspended: false } }],
   ["GET /admin/audit", operatorOnly()],
 
   ["GET /products", anyone()],
@@ -74,6 +75,7 @@ export const ACCESS_TABLE: Row[] = [
   ["POST /entitlements/confirm", signedIn(), { body: claim }],
   ["POST /entitlements/restore", signedIn(), { body: { receipts: [claim] } }],
   ["GET /entitlements/history", signedIn()],
+  ["GET /entitlements/passes", signedIn()],
   ["GET /admin/products", operatorOnly()],
   ["GET /admin/products/:id", operatorOnly(), { params: { id: "credit-1" } }],
   ["PUT /admin/products/:id", operatorOnly(), { params: { id: "credit-1" }, body: { priceCents: 100, onSale: true } }],
@@ -139,6 +141,7 @@ export const ACCESS_TABLE: Row[] = [
   ["POST /listings", [401, 400, 400, 201], { body: { ...TRANSFER, photoUrls: [of("photo", "url")] } }],
   ["PATCH /listings/:id", ownerOnly(), { at: "liveListing", body: { rooms: 81 } }],
   ["DELETE /listings/:id", ownerOnly(204), { at: "liveListing" }],
+  ["DELETE /listings/by-client-id/:clientId", signedIn(204), { params: { clientId: "unsent" } }],
   ["GET /admin/listings", operatorOnly()],
   ["POST /admin/listings/:id/approve", operatorOnly(), { at: "pendingListing", body: approval }],
   ["POST /admin/listings/:id/reject", operatorOnly(), { at: "pendingListing", body: rejection }],
@@ -159,6 +162,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /conversations/:id", ownerOnly(), { at: "conversation" }],
   ["GET /conversations/:id/messages", ownerOnly(), { at: "conversation" }],
   ["POST /conversations/:id/messages", ownerOnly(201), { at: "conversation", body: { clientId: unique, text: "Hello" } }],
+  ["PUT /conversations/:id/block", ownerOnly(), { at: "conversation", body: { blocked: false } }],
   ["POST /conversations/:id/read", ownerOnly(204), { at: "enquiry", body: { seq: 1 } }],
 
   ["GET /mall-items", anyone()],

@@ -45,11 +45,12 @@ export async function callFor(world: World, route: string, example: Example = {}
 export function send(
   client: Client,
   { route, params, query, body }: Call,
+  headers?: object,
 ): Promise<Reply<unknown>> {
   const [method, pattern] = route.split(" ");
   const path = pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(String(params[name])));
   const search = new URLSearchParams(query as Record<string, string>);
-  return client[method.toLowerCase() as keyof Client](`${path}?${search}`, body);
+  return client[method.toLowerCase() as keyof Client](`${path}?${search}`, body, headers);
 }
 
 export const routeName = ({ method, path }: RouteSpec): string => `${method.toUpperCase()} ${path}`;
