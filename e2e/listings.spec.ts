@@ -100,7 +100,7 @@ test("Evaluate this site makes a report at the pin, with the listing's terms as 
       },
       indicators: { market_rent: known, transfer_price: known, transfer_rate: known },
     });
-  await expect(page.getByText("No rent pays back").first()).toBeVisible();
+  await expect(page.getByText("No price pays back").first()).toBeVisible();
 
   // An edit of one term leaves the rent that another device has set meanwhile.
   const report = `/site-reports/${page.url().slice(-36)}`;

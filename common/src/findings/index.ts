@@ -19,7 +19,7 @@ export interface Findings {
   of: number;
 }
 
-const SIGNALS = [...PLAN_SIGNALS, ...MARKET_SIGNALS, ...LOCATION_SIGNALS];
+export const SIGNALS = [...PLAN_SIGNALS, ...MARKET_SIGNALS, ...LOCATION_SIGNALS];
 const SHOWN = 3;
 /** So that one extreme of a minor signal can't outrank what decides the return. */
 const MAX_STEPS = 3;

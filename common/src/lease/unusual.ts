@@ -19,7 +19,7 @@ const SMALLEST_SUM = 500_000;
 const around = (value: number, factor: number): Range => [value / factor, value * factor];
 
 /** Null where no entry can be told from a slip, or where the term has no effect. */
-function usualRanges(assumptions: Assumptions): Record<CheckedTerm, Range | null> {
+export function usualRanges(assumptions: Assumptions): Record<CheckedTerm, Range | null> {
   const { tier, plan, costs, market } = assumptions;
   const usual = costTerms(assumptions, { rooms: costs.rooms });
   const adr = market.adr ? around(market.adr.value, 3) : ADR_WITHOUT_MARKET;
