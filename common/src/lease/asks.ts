@@ -1,4 +1,5 @@
 /** What to ask the other side for. */
+import { bisector, range } from "d3-array";
 import { MAX_RENT_FREE_MONTHS } from "../report/index.ts";
 import type { Asks } from "./appraisal.schema.ts";
 import { targetOf } from "./target.ts";
@@ -7,10 +8,8 @@ import type { LeaseTerms } from "./terms.ts";
 function fewestFreeMonths(terms: LeaseTerms, yearlyRentCents: number): number | null {
   const isEnough = (rentFreeMonths: number): boolean =>
     targetOf({ ...terms, rentFreeMonths }).isMet(terms, yearlyRentCents);
-  if (!isEnough(MAX_RENT_FREE_MONTHS)) return null;
-  let months = terms.rentFreeMonths;
-  while (!isEnough(months)) months++;
-  return months;
+  const choices = range(MAX_RENT_FREE_MONTHS + 1);
+  return choices[bisector(isEnough).left(choices, true)] ?? null;
 }
 
 /** The changes that would each meet the target. Null if it is met already. */

@@ -1,4 +1,5 @@
 /** The cash that a deal ties up, and what it returns, with the deposit and any loan counted. */
+import { sum } from "d3-array";
 import type { LeaseYear } from "./appraisal.schema.ts";
 import { outlay, runningTotal, schedule, yearlyEarnings, type LeaseMonth } from "./cash.ts";
 import { yearlyIrr } from "./irr.ts";
@@ -48,7 +49,6 @@ export const beforeLoan = (month: FundedMonth): number => month.cash - month.out
 export const afterLoan = (month: FundedMonth): number =>
   beforeLoan(month) + month.loan - month.loanPayment;
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 const deepest = (flows: number[]): number => floorTo(0 - Math.min(0, ...runningTotal(flows)));
 
 /** Signing counts in the first year. */
@@ -58,7 +58,7 @@ function yearRows(months: FundedMonth[]): LeaseYear[] {
   return Array.from({ length: Math.ceil(lastMonth / 12) }, (_, index) => {
     const end = Math.min(lastMonth, 12 * index + 12);
     const own = months.slice(index === 0 ? 0 : 12 * index + 1, end + 1);
-    const total = (line: keyof FundedMonth): number => floorTo(sum(own.map((each) => each[line])));
+    const total = (line: keyof FundedMonth): number => floorTo(sum(own, (each) => each[line]));
     const [operatingCashCents, loanPaymentCents] = [total("cash"), total("loanPayment")];
     return {
       year: index + 1,
@@ -73,7 +73,7 @@ function yearRows(months: FundedMonth[]): LeaseYear[] {
       depositCents: total("deposit"),
       loanCents: total("loan"),
       loanPaymentCents,
-      netCashCents: floorTo(sum(own.map(afterLoan))),
+      netCashCents: floorTo(sum(own, afterLoan)),
       cumulativeCashCents: floorTo(cumulative[end]),
       debtCover: loanPaymentCents > 0 ? operatingCashCents / loanPaymentCents : null,
     };
@@ -83,8 +83,15 @@ function yearRows(months: FundedMonth[]): LeaseYear[] {
 /** From month 0, the signing. */
 export function fundedMonths(terms: LeaseTerms, yearlyRentCents: number): FundedMonth[] {
   const payments = loanPayments(terms);
-  return [SIGNING, ...schedule(terms, yearlyRentCents)].map((trading, month) => ({
-    ...trading,
+  const months = [SIGNING, ...schedule(terms, yearlyRentCents)];
+  // The lines are named because spreading each month took half the time of an appraisal.
+  return months.map(({ revenue, fees, vat, running, rent, cash }, month) => ({
+    revenue,
+    fees,
+    vat,
+    running,
+    rent,
+    cash,
     outlay: month === 0 ? outlay(terms) : 0,
     deposit: ((monthsHeld(terms, month) - monthsHeld(terms, month - 1)) * yearlyRentCents) / 12,
     loan: month === 0 ? terms.loanCents : 0,
