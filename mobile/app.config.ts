@@ -24,7 +24,6 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/icon.png", backgroundColor: ICON_GROUND },
   },
-  web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-video",

@@ -7,10 +7,7 @@ import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import { ROOT, run } from "./run.ts";
 
-const BUILDS = {
-  app: { folder: "mobile", command: "expo export --platform web" },
-  console: { folder: "admin", command: "vite build" },
-};
+const FOLDERS = { app: "mobile", console: "admin" };
 
 const NOT_SOURCE = /^(node_modules|dist|\..*)$|\.test\.tsx?$|\.tsbuildinfo$|-env\.d\.ts$/;
 
@@ -40,14 +37,14 @@ async function precompress(folder: string): Promise<void> {
     await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path)));
 }
 
-export async function buildIfStale(name: keyof typeof BUILDS): Promise<void> {
-  const { folder, command } = BUILDS[name];
+export async function buildIfStale(name: keyof typeof FOLDERS): Promise<void> {
+  const folder = FOLDERS[name];
   const output = join(ROOT, folder, "dist");
   const stamp = join(output, ".sources");
   const sources = await fingerprint(folder);
   if (existsSync(stamp) && (await readFile(stamp, "utf8")) === sources) return;
   console.error(`Building the ${name}…`);
-  await run(command, { folder, quiet: true });
+  await run("vite build", { folder, quiet: true });
   await precompress(output);
   await writeFile(stamp, sources);
 }

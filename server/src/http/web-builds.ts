@@ -3,8 +3,8 @@ import { existsSync } from "node:fs";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 
-// Both bundlers put a content hash in the name of everything in these folders.
-const HASHED = /\/(_expo\/static|assets)\//;
+// Vite puts a content hash in the name of everything in this folder.
+const HASHED = /\/assets\//;
 
 export function webBuild(root: string, mountedAt = ""): Hono {
   const site = new Hono();

@@ -1,8 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useLanguage } from "@/i18n";
-import { useOnline } from "@/redux/hooks";
 import { recheckConnection } from "@/services/connection";
-import { fetchLateCodeSoon } from "@/services/late-code";
 import { useScheme } from "@/theme";
 
 export function PlatformRoot({ children }: PropsWithChildren): ReactNode {
@@ -16,7 +14,5 @@ export function PlatformRoot({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     window.ononline = window.onoffline = recheckConnection;
   }, []);
-  const online = useOnline();
-  useEffect(() => (online ? fetchLateCodeSoon() : undefined), [online]);
   return children;
 }

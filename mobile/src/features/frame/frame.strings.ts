@@ -15,6 +15,9 @@ export const frameStrings = defineStrings({
     crashedHint: "This screen couldn't be shown.",
     tryAgain: "Try again",
     goHome: "Go to Home",
+    notLoaded: "Not loaded yet",
+    notLoadedHint: "This screen couldn't be downloaded. Check your connection, then reload.",
+    reload: "Reload",
     storageFull: "This device's storage is full",
     storageFullHint:
       "Free some space before closing the app. Until then, what is unsent or unconfirmed can be lost, and new reports won't open offline.",
@@ -27,6 +30,9 @@ export const frameStrings = defineStrings({
     crashedHint: "此页面无法显示。",
     tryAgain: "重试",
     goHome: "回到首页",
+    notLoaded: "尚未加载",
+    notLoadedHint: "此页面未能下载。请检查网络后重新加载。",
+    reload: "重新加载",
     storageFull: "设备存储空间已满",
     storageFullHint:
       "请先清理空间再关闭应用，否则未发送的内容和未确认的购买可能丢失，新报告也无法离线查看。",
