@@ -52,6 +52,8 @@ export default defineConfig(({ mode }) => ({
   define: {
     __DEV__: mode === "development",
     global: "globalThis",
+    // Expo mentions `eval` in code that never runs here, which would stop names being shortened.
+    eval: "globalThis.eval",
     "process.env.EXPO_OS": '"web"',
     "process.env.EXPO_ROUTER_IMPORT_MODE": '"lazy"',
     "process.env.APP_MANIFEST": { extra: { ...app.extra, router: { sitemap: false } } },

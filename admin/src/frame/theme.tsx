@@ -1,31 +1,8 @@
 /** The app's teal on neutral greys: flat, with hairline borders and the system's own typeface. */
+import { COLORS, type Scheme } from "@hotel-invest/common/theme";
 import { defaultTheme, type RaThemeOptions } from "react-admin";
 import { PageControls } from "../parts/PageControls.tsx";
 import { OperatorMenu } from "./OperatorMenu.tsx";
-
-const LIGHT = {
-  background: "hsl(0, 0%, 100%)",
-  card: "hsl(0, 0%, 100%)",
-  foreground: "hsl(0, 0%, 4%)",
-  mutedForeground: "hsl(0, 0%, 38%)",
-  border: "hsl(0, 0%, 89%)",
-  primary: "hsl(169, 85%, 25%)",
-  accent: "hsl(166, 52%, 94%)",
-  destructive: "hsl(0, 72%, 44%)",
-  warning: "hsl(28, 90%, 30%)",
-};
-
-const DARK: typeof LIGHT = {
-  background: "hsl(0, 0%, 4%)",
-  card: "hsl(0, 0%, 8%)",
-  foreground: "hsl(0, 0%, 98%)",
-  mutedForeground: "hsl(0, 0%, 66%)",
-  border: "hsl(0, 0%, 19%)",
-  primary: "hsl(167, 66%, 48%)",
-  accent: "hsl(170, 34%, 13%)",
-  destructive: "hsl(0, 90%, 72%)",
-  warning: "hsl(40, 92%, 64%)",
-};
 
 /** The server sorts lists, changes one record at a time, and has the last word on a form. */
 const BEHAVIOUR = {
@@ -36,7 +13,8 @@ const BEHAVIOUR = {
   RaDeleteButton: { defaultProps: { mutationMode: "pessimistic" } },
 } as const;
 
-function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions {
+function themeOf(mode: Scheme): RaThemeOptions {
+  const colours = COLORS[mode];
   const hairline = `1px solid ${colours.border}`;
   return {
     sidebar: { width: 230, closedWidth: 56 },
@@ -54,7 +32,7 @@ function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions 
       warning: { main: colours.warning },
       divider: colours.border,
       background: { default: colours.background, paper: colours.card },
-      text: { primary: colours.foreground, secondary: colours.mutedForeground },
+      text: { primary: colours.foreground, secondary: colours["muted-foreground"] },
     },
     components: {
       ...defaultTheme.components,
@@ -80,7 +58,7 @@ function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions 
       MuiTableCell: {
         styleOverrides: {
           root: { fontVariantNumeric: "tabular-nums", paddingBlock: 10 },
-          head: { color: colours.mutedForeground, whiteSpace: "nowrap" },
+          head: { color: colours["muted-foreground"], whiteSpace: "nowrap" },
         },
       },
       RaLayout: {
@@ -101,5 +79,5 @@ function themeOf(mode: "light" | "dark", colours: typeof LIGHT): RaThemeOptions 
   };
 }
 
-export const lightTheme = themeOf("light", LIGHT);
-export const darkTheme = themeOf("dark", DARK);
+export const lightTheme = themeOf("light");
+export const darkTheme = themeOf("dark");

@@ -1,14 +1,13 @@
+import { BottomSheet } from "@expo/ui/community/bottom-sheet";
 import { useIsFocused } from "expo-router";
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStrings } from "@/i18n";
-import { ThemeRoot } from "@/theme";
+import { ThemeRoot, useColors } from "@/theme";
 import { IconButton } from "./Button";
-import { cn, COLUMN } from "./cn";
-import { AboveKeyboard } from "./keyboard";
 import { kitStrings } from "./kit.strings";
-import { SheetPanel, SheetRoot } from "./SheetPanel";
+import { SHEET_FRAME, AboveScreens, SheetTitle } from "./sheet-parts";
 import { Text } from "./Text";
 
 interface SheetProps extends PropsWithChildren {
@@ -21,69 +20,61 @@ interface SheetProps extends PropsWithChildren {
   tall?: boolean;
 }
 
-export function Sheet({
-  open,
-  title,
-  onClose,
-  footer,
-  tall,
-  children,
-}: SheetProps): ReactElement | null {
-  const { top, bottom } = useSafeAreaInsets();
-  const { close } = useStrings(kitStrings);
-  // A modal would cover Sign-in or Membership, should one open over this screen.
+/** Room for the drag handle, and for a strip of the screen behind. */
+const HEADROOM = 72;
+
+/** The system's own sheet on a phone, and a drawer in a browser. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  // It would cover Sign-in or Membership, should one open over this screen.
   const focused = useIsFocused();
-  if (!open || !focused) return null;
-  const header = (
-    <View className="flex-row items-center py-2 pl-4 pr-2">
-      <Text variant="heading" role="heading" className="flex-1">
-        {title}
-      </Text>
-      <IconButton icon="close" label={close} onPress={onClose} />
-    </View>
-  );
+  return props.open && focused ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, tall, children }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const room = useWindowDimensions().height - top - bottom - HEADROOM;
+  const { close } = useStrings(kitStrings);
+  const { card } = useColors();
+  // A drag hides the sheet before its owner is asked. If the owner keeps it open, it comes back.
+  const [dismissals, setDismissals] = useState(0);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === "web" ? "none" : "fade"}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <SheetRoot>
-        <ThemeRoot>
-          <AboveKeyboard>
-            <View className="flex-1 justify-end" style={{ paddingTop: top + 48 }}>
-              <Pressable
-                accessible={false}
-                tabIndex={-1}
-                className="absolute inset-0 bg-scrim/50"
-                onPress={onClose}
-              />
-              <SheetPanel
-                header={header}
-                onClose={onClose}
-                className={cn(
-                  COLUMN,
-                  "shrink rounded-t-2xl border-t border-border bg-card",
-                  tall && "flex-1",
-                )}
-                style={{ paddingBottom: bottom }}
-              >
-                {tall ? (
-                  <View className="flex-1">{children}</View>
-                ) : (
-                  <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
-                    <View className="gap-4 px-4 pb-4">{children}</View>
-                  </ScrollView>
-                )}
-                {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}
-              </SheetPanel>
+    <AboveScreens>
+      <BottomSheet
+        key={dismissals}
+        enablePanDownToClose
+        backgroundStyle={[SHEET_FRAME, { backgroundColor: card }]}
+        onClose={() => {
+          onClose();
+          setDismissals(dismissals + 1);
+        }}
+      >
+        <ThemeRoot className="">
+          <View style={tall ? { height: room } : { maxHeight: room }}>
+            <View className="flex-row items-center pb-2 pl-4 pr-2">
+              <View className="flex-1">
+                <SheetTitle>
+                  <Text variant="heading" role="heading">
+                    {title}
+                  </Text>
+                </SheetTitle>
+              </View>
+              <IconButton icon="close" label={close} onPress={onClose} />
             </View>
-          </AboveKeyboard>
+            {tall ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView
+                nestedScrollEnabled
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+              >
+                <View className="gap-4 px-4 pb-4">{children}</View>
+              </ScrollView>
+            )}
+            {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}
+          </View>
         </ThemeRoot>
-      </SheetRoot>
-    </Modal>
+      </BottomSheet>
+    </AboveScreens>
   );
 }

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
-import { ConfirmHost } from "@/components/ui/confirm";
+import { ConfirmHost } from "@/components/ui/ConfirmHost";
 import { useEventReminders } from "@/features/events/useEventReminders";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
