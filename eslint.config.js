@@ -7,6 +7,24 @@ import typescript from "typescript-eslint";
 
 const CONFIDENTIAL = "Hotels' own rows are confidential. Read the figures in blocks.table.ts.";
 
+// Browsers, Node and the type check all accept these, so nothing else would catch them.
+const message = "Hermes, which runs the app on phones, lacks it.";
+const NOT_IN_HERMES = {
+  properties: [
+    { property: "toSorted" },
+    ...[
+      "DisplayNames",
+      "ListFormat",
+      "Locale",
+      "PluralRules",
+      "RelativeTimeFormat",
+      "Segmenter",
+      "supportedValuesOf",
+    ].map((property) => ({ object: "Intl", property })),
+  ],
+  globals: ["Atomics", "crypto", "FinalizationRegistry", "SharedArrayBuffer", "WebAssembly"],
+};
+
 export default defineConfig(
   { ignores: ["**/dist/", "**/.expo/", ".data/", "**/test-results/"] },
   js.configs.recommended,
@@ -48,6 +66,20 @@ export default defineConfig(
     },
   },
   { files: ["{mobile,admin}/**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ["{mobile,common}/src/**"],
+    ignores: ["**/*.{test,web}.{ts,tsx}", "**/test/**"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...NOT_IN_HERMES.properties.map((use) => ({ ...use, message })),
+      ],
+      "no-restricted-globals": [
+        "error",
+        ...NOT_IN_HERMES.globals.map((name) => ({ name, message })),
+      ],
+    },
+  },
   {
     files: ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**", "**/*.{js,cjs,mjs}"],
     rules: {

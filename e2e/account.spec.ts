@@ -35,7 +35,7 @@ test("sign-in offers a retry while the backend is unreachable, and hides what is
   await expect(page.getByRole("alert")).toContainText("Can't reach the server");
 
   const signIn = { phone: false, email: true, passkey: false };
-  await page.route("**/api/service", (route) => route.fulfill({ json: { mode: "live", signIn } }));
+  await page.route("**/api/service", (route) => route.fulfill({ json: { mode: "demo", signIn } }));
   await button(page, "Retry").click();
   await expect(page.getByLabel("E-mail address")).toBeVisible();
   await expect(page.getByRole("radio", { name: "Phone" })).toHaveCount(0);

@@ -86,7 +86,7 @@ test("a backend without a store shows prices and how to reach the operator", asy
   backend,
 }) => {
   const { body } = await backend.guest.get("/service");
-  const json = { ...body, mode: "live", billing: "offline", contact: "Call 400-000-0000" };
+  const json = { ...body, billing: "offline", contact: "Call 400-000-0000" };
   await page.route("**/api/service", (route) => route.fulfill({ json }));
   await page.goto("/membership");
   await expect(page.getByText("Call 400-000-0000")).toBeVisible();

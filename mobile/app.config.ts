@@ -22,10 +22,17 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The session token is stored unencrypted, so it must stay out of cloud backups.
     allowBackup: false,
+    // Expo's template declares these. Photos come through the system's picker, which needs none.
+    blockedPermissions: [
+      "SYSTEM_ALERT_WINDOW",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: "./assets/icon.png", backgroundColor: ICON_GROUND },
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-video",
     "expo-notifications",
     ["expo-localization", { supportedLocales: ["en", "zh-Hans"] }],
@@ -43,7 +50,7 @@ const config: ExpoConfig = {
       "expo-image-picker",
       {
         photosPermission: "Choose photos for your listings and chats.",
-        cameraPermission: "Take photos for your listings and chats.",
+        cameraPermission: false,
         microphonePermission: false,
       },
     ],

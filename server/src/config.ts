@@ -41,6 +41,9 @@ export interface Config extends Storage {
   publicUrl?: string;
   /** How to reach the operator. */
   contact?: string;
+  privacyUrl?: string;
+  termsUrl?: string;
+  icpNumber?: string;
   tileUrl?: string;
   labelTileUrl?: string;
   tileDatum?: TileDatum;

@@ -10,6 +10,10 @@ export const serviceInfoSchema = z
     billing: z.enum(["test", "store", "offline"]),
     /** How to reach the operator, in their own words. */
     contact: z.string().nullable(),
+    privacyUrl: z.string().nullable(),
+    termsUrl: z.string().nullable(),
+    /** The filing number that sites and apps in China must show. */
+    icpNumber: z.string().nullable(),
     ...tileSettingsSchema.shape,
   })
   .meta({ id: "ServiceInfo" });

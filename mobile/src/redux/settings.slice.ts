@@ -6,6 +6,8 @@ import { getLocales } from "expo-localization";
 export interface Settings {
   language: Language | "system";
   appearance: "light" | "dark" | "system";
+  /** The address of the privacy policy that was agreed to; empty if the operator had set none. */
+  agreedPolicy?: string;
 }
 
 const initialState: Settings = { language: "system", appearance: "system" };

@@ -34,6 +34,9 @@ const proxyList = z.string().transform((text, context) => {
 
 const sharedSchema = z.object({
   OPERATOR_CONTACT: z.string().max(200, "must be at most 200 characters").optional(),
+  PRIVACY_URL: secureUrl.optional(),
+  TERMS_URL: secureUrl.optional(),
+  ICP_NUMBER: z.string().max(40, "must be at most 40 characters").optional(),
   MAP_TILE_URL: tileTemplate.optional(),
   MAP_LABEL_TILE_URL: tileTemplate.optional(),
   MAP_TILE_DATUM: z
@@ -113,6 +116,9 @@ export function demoSettings(source = process.env): Partial<Config> {
   const env = read(sharedSchema, source);
   return {
     contact: env.OPERATOR_CONTACT,
+    privacyUrl: env.PRIVACY_URL,
+    termsUrl: env.TERMS_URL,
+    icpNumber: env.ICP_NUMBER,
     tileUrl: env.MAP_TILE_URL,
     labelTileUrl: env.MAP_LABEL_TILE_URL,
     tileDatum: env.MAP_TILE_DATUM,

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ListGroup, ListRow, Screen, Section, Segmented, SwitchRow } from "@/components/ui";
 import { useRemindersOn } from "@/features/events/useEventReminders";
 import { usePasskeysOffered } from "@/features/sign-in/passkeys";
+import { LegalLinks } from "@/features/privacy/LegalLinks";
 import { useStrings } from "@/i18n";
 import { useAppDispatch, useAppSelector, useSignedIn, useUser } from "@/redux/hooks";
 import { settingsChanged, type Settings } from "@/redux/settings.slice";
@@ -90,6 +91,7 @@ export function SettingsScreen(): ReactElement {
       {user && <NotificationSettings />}
       {signedIn && passkeysOffered && <PasskeySettings />}
       {user && <LeaveAccount user={user} />}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CHINA, MapView } from "@/components/map";
 import { cn, IconButton, Notice, OfflineBanner, toast } from "@/components/ui";
 import { LocateButton, PlaceSearch, placeStrings, useLocate, usePinFocus } from "@/features/places";
+import { useConsent } from "@/features/privacy/useConsent";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { evaluateStrings } from "./evaluate.strings";
@@ -40,7 +41,8 @@ export function EvaluateScreen(): ReactElement {
   // People often stand in the building, so start there, unless they have chosen a site meanwhile.
   const startAt = useEffectEvent((point: Site | null) => point && !site && jump(point));
   const start = useEffectEvent(() => !site && void locate().then(startAt));
-  useEffect(() => void start(), []);
+  const { mayCollect } = useConsent();
+  useEffect(() => void (mayCollect && start()), [mayCollect]);
   // Another screen may have handed over a site, which Run must then be in view for.
   useFocusEffect(useCallback(() => setFolded(false), []));
 

@@ -23,8 +23,7 @@ export const evaluateStrings = defineStrings({
     tooFew: "Too few hotels for a report",
     tooFewHint: (needed: number) =>
       `A report needs ${needed}. Widen the radius, or move the pin towards a town.`,
-    rough:
-      "The search found only the centre of this area. Tap the map where the site is, or confirm the pin.",
+    rough: "This position is only approximate. Tap the map where the site is, or confirm the pin.",
     confirmPin: "Confirm pin",
     run: "Run report",
     retry: "Retry",
@@ -63,7 +62,7 @@ export const evaluateStrings = defineStrings({
     notCoveredHint: "请把位置移到中国内地已覆盖的城市。",
     tooFew: "酒店太少，无法生成报告",
     tooFewHint: (needed) => `报告至少需要 ${needed} 家酒店。请扩大半径，或把位置移近城镇。`,
-    rough: "只定位到了该区域的中心。请在地图上点选具体位置，或确认使用此位置。",
+    rough: "目前只是大致位置。请在地图上点选具体位置，或确认使用此位置。",
     confirmPin: "确认位置",
     run: "生成报告",
     retry: "重试",

@@ -11,7 +11,7 @@ import { z } from "zod";
 
 export interface Site extends Point {
   label?: string;
-  /** Only the centre of a district or city, which the user has yet to confirm. */
+  /** An area's centre or a phone's coarse position, which the user has yet to confirm. */
   rough?: boolean;
   /** What a listing or a city report handed over, for the report's lease plan. */
   plan?: Pick<

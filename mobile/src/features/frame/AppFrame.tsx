@@ -8,6 +8,7 @@ import { useEventReminders } from "@/features/events/useEventReminders";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
 import { LibrarySync } from "@/features/reports/library/LibrarySync";
+import { ConsentNotice } from "@/features/privacy/ConsentNotice";
 import { startStore, type RunningStore } from "@/redux/store";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
 import { CrashScreen } from "./CrashScreen";
@@ -26,6 +27,7 @@ function Navigator(): ReactElement {
     <ThemeProvider value={{ ...base, colors }}>
       <StatusBar style={dark ? "light" : "dark"} />
       <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
+      <ConsentNotice />
     </ThemeProvider>
   );
 }

@@ -16,6 +16,7 @@ import { ListingCard } from "@/features/listings/ListingCard";
 import { useLatestListingsQuery } from "@/features/listings/listings.api";
 import { ArticleRow } from "@/features/news/ArticleRow";
 import { useArticlesInfiniteQuery } from "@/features/news/news.api";
+import { LegalLinks } from "@/features/privacy/LegalLinks";
 import { useStrings } from "@/i18n";
 import { useSignedIn } from "@/redux/hooks";
 import { ROUTES } from "@/services/routes";
@@ -97,6 +98,7 @@ export function HomeScreen(): ReactElement {
           )
         }
       </Preview>
+      <LegalLinks />
     </Screen>
   );
 }

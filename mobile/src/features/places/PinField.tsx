@@ -8,6 +8,7 @@ import { useStrings } from "@/i18n";
 import { LocateButton } from "./LocateButton";
 import { PlaceSearch } from "./PlaceSearch";
 import { placeStrings } from "./places.strings";
+import type { Position } from "./position";
 import { useLocate } from "./useLocate";
 import { usePinFocus } from "./usePinFocus";
 
@@ -34,8 +35,8 @@ export function PinField({
   const view = usePinFocus(value, radiusKm ?? STREET_VIEW_KM);
   const [isRough, setRough] = useState(false);
 
-  function place({ lat, lng }: Point, match?: PlaceMatch): void {
-    setRough(match !== undefined && isRoughMatch(match));
+  function place({ lat, lng, rough = false }: Point & Partial<Position>, match?: PlaceMatch): void {
+    setRough(match ? isRoughMatch(match) : rough);
     onChange({ lat, lng }, match);
   }
 

@@ -14,7 +14,7 @@ export const placeStrings = defineStrings({
     map: "Map. Tap to place the pin.",
     tapToPlace: "Tap the map to place the pin.",
     tapToMove: "Tap the map to move the pin.",
-    rough: "This is only the centre of the area. Tap the map where the site is.",
+    rough: "This position is only approximate. Tap the map where the site is.",
   },
   zh: {
     search: "搜索地址或地标",
@@ -29,6 +29,6 @@ export const placeStrings = defineStrings({
     map: "地图，点击选点",
     tapToPlace: "点击地图选点。",
     tapToMove: "点击地图可调整位置。",
-    rough: "目前只定位到区域中心，请在地图上点选具体位置。",
+    rough: "目前只是大致位置，请在地图上点选具体位置。",
   },
 });

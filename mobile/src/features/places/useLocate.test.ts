@@ -1,12 +1,19 @@
 import { distanceKm } from "@hotel-invest/common";
+import geolocation from "@react-native-community/geolocation";
 import { act, renderHook } from "@testing-library/react-native";
 import * as Location from "expo-location";
+import { TurboModuleRegistry } from "react-native";
 import { useLocate } from "./useLocate";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+}));
+jest.mock("./own-providers", () => jest.requireActual("./own-providers.android"));
+jest.mock("@react-native-community/geolocation", () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
 }));
 
 function device(granted: boolean, position: () => Promise<unknown>) {
@@ -15,7 +22,18 @@ function device(granted: boolean, position: () => Promise<unknown>) {
   return renderHook(useLocate).result;
 }
 
-const inShanghai = async () => ({ coords: { latitude: 31.2304, longitude: 121.4737 } });
+const within = (accuracy) => ({ coords: { latitude: 31.2304, longitude: 121.4737, accuracy } });
+const inShanghai = async () => within(10);
+const withoutGoogle = () => Promise.reject(new Error("LocationServices.API is not available"));
+
+/** An Android build. A provider that is given no reading never answers. */
+function androidProviders({ satellites, network }) {
+  jest.spyOn(TurboModuleRegistry, "get").mockReturnValueOnce({});
+  jest.mocked(geolocation.getCurrentPosition).mockImplementation((found, _, options) => {
+    const reading = options.enableHighAccuracy ? satellites : network;
+    if (reading) found(reading);
+  });
+}
 
 afterEach(() => jest.useRealTimers());
 
@@ -55,5 +73,31 @@ test("a user who takes 20 s to allow it still gets a position", async () => {
   await act(async () => void (locating = locator.current.locate()));
   await act(() => jest.advanceTimersByTimeAsync(20_000));
   expect(await locating).not.toBeNull();
+  expect(locator.current.failed).toBe(false);
+});
+
+test.each([
+  [30, false],
+  [2000, true],
+  [null, true],
+])("a position good to %s m is rough: %s", async (metres, rough) => {
+  const locator = device(true, async () => within(metres));
+  expect(await act(() => locator.current.locate())).toMatchObject({ rough });
+});
+
+test("an Android phone without Google's services takes its most exact provider", async () => {
+  const locator = device(true, withoutGoogle);
+  androidProviders({ satellites: within(8), network: within(900) });
+  expect(await act(() => locator.current.locate())).toMatchObject({ rough: false });
+});
+
+test("indoors, with no satellites, it settles for the network's coarse position", async () => {
+  jest.useFakeTimers();
+  const locator = device(true, withoutGoogle);
+  androidProviders({ network: within(900) });
+  let locating;
+  await act(async () => void (locating = locator.current.locate()));
+  await act(() => jest.advanceTimersByTimeAsync(8000));
+  expect(await locating).toMatchObject({ rough: true });
   expect(locator.current.failed).toBe(false);
 });

@@ -1,11 +1,15 @@
 /** The two passkey ceremonies. Each resolves to null if the user or the platform backs out. */
 import type { Passkey, Session } from "@hotel-invest/common/accounts";
+import { requireOptionalNativeModule } from "expo";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 import type * as Library from "react-native-passkeys";
 import { useServiceInfoQuery } from "@/redux/service.api";
 import { http } from "@/services/http";
 
-// The library throws on import where its native half is missing, as in Expo Go.
+// Where its native half is missing, as in Expo Go, importing the library ends the app.
+const isLinked = (): boolean =>
+  Platform.OS === "web" || requireOptionalNativeModule("ReactNativePasskeys") !== null;
 const library = (): Promise<typeof Library> => import("react-native-passkeys");
 
 /** Whether both this device and the backend can use passkeys. */
@@ -13,6 +17,7 @@ export function usePasskeysOffered(): boolean {
   const { data: service } = useServiceInfoQuery(undefined);
   const [supported, setSupported] = useState(false);
   useEffect(() => {
+    if (!isLinked()) return;
     library()
       .then(({ isSupported }) => isSupported())
       .then(setSupported, () => setSupported(false));
