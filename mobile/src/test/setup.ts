@@ -13,7 +13,9 @@ jest.mock("expo-notifications", () => ({
 jest.mock("react-native-maps", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
 // A sheet's anchor takes no touches. On a phone the sheet has its own window, which does.
-jest.mock("../../../node_modules/@expo/ui/src/swift-ui/Host", () => ({ Host: ({ children }) => children }));
+jest.mock("../../../node_modules/@expo/ui/src/swift-ui/Host", () => ({
+  Host: ({ children }) => children,
+}));
 jest.mock("@/services/config", () => ({
   ...jest.requireActual("@/services/config"),
   API_URL: `${process.env.TEST_BACKEND_URL}/api`,
