@@ -31,7 +31,7 @@ test("a sheet is named, holds the focus, and closes by Escape or a drag", async 
   await button(page, "City report").press("Enter");
   await expect(sheet).toBeFocused();
   await button(sheet, /^City:/).click();
-  await field(page, "Search cities").fill("Wuxi");
+  await field(page, "Search by name or pinyin").fill("Wuxi");
   await button(page, "Wuxi").click();
   await expect(button(sheet, "City: Wuxi")).toBeVisible();
   await page.keyboard.press("Escape");

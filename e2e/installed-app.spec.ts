@@ -3,12 +3,12 @@ import { startHttpsProxy } from "./support/https-proxy.ts";
 import { test as base, expect } from "./support/test.ts";
 
 const test = base.extend({
-  async proxy({ backend }, use) {
-    const proxy = await startHttpsProxy(backend.url);
-    await use(proxy);
-    proxy.stop();
+  async https({ backend }, use) {
+    const https = await startHttpsProxy(backend.url);
+    await use(https);
+    https.stop();
   },
-  baseURL: ({ proxy }, use) => use(proxy.url),
+  baseURL: ({ https }, use) => use(https.url),
   // A private window can't install an app, and a service worker needs a certificate that passes.
   async context({ playwright, launchOptions, baseURL }, use) {
     const args = [...launchOptions.args, "--ignore-certificate-errors"];
@@ -34,7 +34,7 @@ const setHidden = (page, hidden) =>
 test("on HTTPS the app can be installed, and opens a report with the server gone", async ({
   page,
   context,
-  proxy,
+  https,
   signIn,
 }) => {
   const user = await signIn({ credits: 1 });
@@ -52,7 +52,7 @@ test("on HTTPS the app can be installed, and opens a report with the server gone
   for (const path of ["/admin/", "/api/health"])
     expect((await page.goto(path)).fromServiceWorker()).toBe(false);
 
-  proxy.stop();
+  https.stop();
   await devtools.send("Network.clearBrowserCache");
   const reopened = await context.newPage();
   await page.close();
@@ -64,7 +64,7 @@ test("on HTTPS the app can be installed, and opens a report with the server gone
 
 test("an open app takes up a new release, but never over a form", async ({
   page,
-  proxy,
+  https,
   backend,
 }) => {
   await page.goto("/sign-in");
@@ -73,7 +73,7 @@ test("an open app takes up a new release, but never over a form", async ({
 
   async function release(path, type, from, to) {
     const body = (await (await fetch(backend.url + path)).text()).replace(from, to);
-    proxy.replaced.set(path, { type, body });
+    https.replaced.set(path, { type, body });
   }
   await release("/index.html", "text/html", "<body>", '<body id="next">');
   await release("/sw.js", "text/javascript", /(?<=index\.html",revision:")/, "next");

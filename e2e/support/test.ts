@@ -66,9 +66,9 @@ export const test = base.extend<Fixtures, { backend: Backend; operator: TestUser
   ],
   baseURL: ({ backend }, use) => use(backend.url),
   faults: [
-    async ({ context, backend }, use) => {
+    async ({ context, baseURL }, use) => {
       const faults: string[] = [];
-      watch(context, backend.url, faults);
+      watch(context, baseURL!, faults);
       await use(faults);
       expect(faults).toEqual([]);
     },
