@@ -1,13 +1,15 @@
 /** The memo's parts that follow from the plan. */
 import { sensitivityGrid, type Appraisal } from "../../lease/index.ts";
-import { formatYuan } from "../../money.ts";
+import { formatYuan, formatYuanCompact } from "../../money.ts";
 import {
   asksTable,
+  cashChart,
   cellText,
   claimText,
   fundingFigures,
   marginText,
   planStrings,
+  quotedRent,
   termRows,
   verdictText,
   wholePercent,
@@ -17,6 +19,7 @@ import {
 } from "../../report-text/index.ts";
 import { BASIS_NAMES } from "../../report/index.ts";
 import type { Language } from "../../wording.ts";
+import { lineFigure } from "./charts.ts";
 import { block, html, note, table, type Content } from "./markup.ts";
 import { memoStrings } from "./memo.strings.ts";
 
@@ -54,11 +57,16 @@ const mainTerms = ({ plan }: Appraisal): TermRow["name"][] => [
 
 export function deal(appraisal: Appraisal, language: Language): Content {
   const [{ plan }, strings] = [appraisal, memoStrings[language]];
+  function shown(row: TermRow): string {
+    if (row.name === "rent" && plan.rent) return quotedRent(plan.rent, language);
+    if (row.name !== "upfrontCents" && row.name !== "refitCents") return withUnit(row);
+    return formatYuanCompact(appraisal.costs[row.name], language);
+  }
   const terms = termRows(appraisal, language)
     .filter(({ name }) => mainTerms(appraisal).includes(name))
     .map((row) => ({
       label: row.label,
-      value: withUnit(row),
+      value: shown(row),
       note: plan[row.name] === undefined ? BASIS_NAMES.assumed[language] : "",
     }));
   return block(
@@ -81,13 +89,17 @@ export function sellersClaim(appraisal: Appraisal, language: Language): Content 
   return block(strings.claim, table(["", claimed, market], claim.rows), note(claim.verdict));
 }
 
+const dashForNil = (sum: string): string => (Number(sum) === 0 ? "–" : sum);
+
 /** A row for each year, since a page is taller than it is wide. A long lease skips to its last. */
 export function years(appraisal: Appraisal, language: Language): Content {
   const yearly = yearTable(appraisal, language);
   if (!yearly) return null;
   const rows = yearly.heads.map((year, at) => [
     year,
-    ...yearly.rows.map(({ cells, strong }) => (strong ? html`<b>${cells[at]}</b>` : cells[at])),
+    ...yearly.rows.map(({ cells, strong }) =>
+      strong ? html`<b>${cells[at]}</b>` : dashForNil(cells[at]),
+    ),
   ]);
   const isLong = rows.length > YEARS_SHOWN;
   const shown = isLong ? [...rows.slice(0, YEARS_SHOWN - 2), ["…"], ...rows.slice(-1)] : rows;
@@ -96,6 +108,11 @@ export function years(appraisal: Appraisal, language: Language): Content {
     <h2>${yearly.title}<span class="note">${hints.join(" · ")}</span></h2>
     ${table(["", ...yearly.rows.map(({ label }) => label)], shown)}
   </section>`;
+}
+
+export function cashCurve(appraisal: Appraisal, language: Language): Content {
+  const chart = cashChart(appraisal, language);
+  return chart && block(chart.title, lineFigure({ ...chart, title: "" }));
 }
 
 export function sensitivity(appraisal: Appraisal, language: Language): Content {

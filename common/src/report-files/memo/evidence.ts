@@ -1,7 +1,7 @@
 /** The memo's parts that say what the answer rests on. */
 import { groups } from "d3-array";
 import { findingsFor } from "../../findings/index.ts";
-import type { WeighedHotel } from "../../forecast/index.ts";
+import { surveyOf, type WeighedHotel } from "../../forecast/index.ts";
 import { originName, type Appraisal, type AppraisedReport } from "../../lease/index.ts";
 import { formatNumber, formatYuan } from "../../money.ts";
 import {
@@ -55,7 +55,11 @@ function comparablesIn({ report, appraisal: { market, tier } }: AppraisedReport)
   return market.outlook.evidence
     .filter(({ weight }) => weight > 0)
     .slice(0, RIVAL_COUNT)
-    .map((hotel) => ({ ...hotel, adrCents: hotel.priceCents }))
+    .map((hotel) => ({
+      ...hotel,
+      adrCents: hotel.priceCents,
+      rooms: surveyOf(report.survey, hotel)?.rooms ?? hotel.rooms,
+    }))
     .sort((a, b) => a.km - b.km);
 }
 
@@ -63,17 +67,18 @@ export function comparables(appraised: AppraisedReport, language: Language): Con
   const [{ report, appraisal }, strings] = [appraised, memoStrings[language]];
   if (report.radiusKm === null) return null;
   const hotels = comparablesIn(appraised);
+  const hasRooms = hotels.some((hotel) => hotel.rooms !== null);
   const isWeighed = appraisal.market.outlook !== null;
   const { name, km, rooms, price, weight } = strings.hotelColumns;
   const rows = hotels.map((hotel, at) => [
     html`<b>${at + 1}</b> ${hotel.name}`,
     formatNumber(hotel.km, 2),
-    hotel.rooms ?? "—",
+    hasRooms && (hotel.rooms ?? "—"),
     [hotel.change && "† ", hotel.adrCents === null ? "—" : formatYuan(hotel.adrCents)],
     hotel.weight !== undefined && formatFigure(hotel.weight, "share", language),
   ]);
   const list = [
-    table([name, km, rooms, price, isWeighed && weight], rows),
+    table([name, km, hasRooms && rooms, price, isWeighed && weight], rows),
     note([
       isWeighed && strings.weighted,
       hotels.some(({ change }) => change) && ` ${strings.seen}`,

@@ -6,7 +6,16 @@ import { titleOf } from "../../report-text/index.ts";
 import { LANGUAGES, type Language } from "../../wording.ts";
 import { coverFacts, fileNameOf, warningsOn } from "../cover/index.ts";
 import { indicators, surroundings, trends } from "./appendix.ts";
-import { asks, assumptions, deal, sellersClaim, sensitivity, verdict, years } from "./deal.ts";
+import {
+  asks,
+  assumptions,
+  cashCurve,
+  deal,
+  sellersClaim,
+  sensitivity,
+  verdict,
+  years,
+} from "./deal.ts";
 import { bestAreas, comparables, findings, forecast, sources } from "./evidence.ts";
 import { html, note, sideBySide, type Content } from "./markup.ts";
 import { memoStrings } from "./memo.strings.ts";
@@ -19,6 +28,7 @@ interface MemoOptions {
   photoUrl?: PhotoUrl;
 }
 
+const LONG_TITLE = 30;
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data:";
 
 const documentOf = (title: string, language: Language, body: Content): string =>
@@ -42,12 +52,13 @@ const documentOf = (title: string, language: Language, body: Content): string =>
     </html>`.source;
 
 function heading(appraised: AppraisedReport, language: Language): Content {
+  const title = titleOf(appraised.report, language);
   const facts = coverFacts(appraised, language).map(
     ([name, text]) => html`<span class="fact"><small>${name}</small> ${text}</span>`,
   );
   return html`<header>
     <div class="kicker">${memoStrings[language].memo}</div>
-    <h1>${titleOf(appraised.report, language)}</h1>
+    <h1 class="${title.length > LONG_TITLE && "long-title"}">${title}</h1>
     ${facts}
     ${warningsOn(appraised.report, language).map((text) => html`<p class="notice">${text}</p>`)}
   </header>`;
@@ -69,26 +80,29 @@ export function memoPage(
   { link, photoUrl }: MemoOptions = {},
 ): string {
   const { report, appraisal } = appraised;
+  // The second page has room for one of these.
+  const claim = sellersClaim(appraisal, language);
+  const strengths = findings(appraisal, "strengths", language);
   const first = [
     heading(appraised, language),
     verdict(appraisal, language),
     link && download(link, language),
     deal(appraisal, language),
-    sideBySide(asks(appraisal, language), sellersClaim(appraisal, language)),
-    forecast(appraised, language),
+    sideBySide(forecast(appraised, language), asks(appraisal, language)),
     comparables(appraised, language),
     bestAreas(appraised, language),
   ];
   const second = [
     years(appraisal, language),
     sideBySide(findings(appraisal, "risks", language), sensitivity(appraisal, language)),
+    sideBySide(claim ?? strengths, cashCurve(appraisal, language)),
     assumptions(appraisal, language),
     sources(report, language),
   ];
   const appendix = [
     html`<h1>${memoStrings[language].appendix}</h1>`,
     survey(report, language, photoUrl),
-    findings(appraisal, "strengths", language),
+    claim && strengths,
     trends(appraised, language),
     surroundings(appraised, language),
     indicators(appraised, language),

@@ -2,7 +2,7 @@
 import { range } from "d3-array";
 import { distanceKm, type Point } from "../../coordinates.ts";
 import { tierColor, tierCounts, tierName } from "../../report-text/index.ts";
-import type { ReportFigures, ReportHotel } from "../../report/index.ts";
+import { PLACE_KIND_NAMES, type ReportFigures, type ReportHotel } from "../../report/index.ts";
 import { COLORS } from "../../theme/index.ts";
 import type { Language } from "../../wording.ts";
 import { legendKey } from "./charts.ts";
@@ -15,37 +15,40 @@ type Numbered = Pick<ReportHotel, "lat" | "lng" | "km" | "tier">;
 const colors = COLORS.light;
 const [HALF_SIDE, OUTER_RING, BADGE_RADIUS] = [120, 100, 7];
 const REACHES_KM = [0.2, 0.4, 0.6, 1, 1.5, 2, 3, 4, 6, 10, 20, 50];
-const STATIONS_SHOWN = 3;
+const STATION_LETTERS = "ABC";
 
-/** The first spot, on a spiral out from `wanted`, where a badge covers none that is `taken`. */
-function freeSpot([x, y]: Spot, taken: Spot[]): Spot {
-  const spiral = range(60).map((step): Spot => [
-    x + step * Math.cos(step),
-    y + step * Math.sin(step),
-  ]);
-  const isFree = ([left, top]: Spot): boolean =>
-    taken.every((other) => Math.hypot(other[0] - left, other[1] - top) > 2 * BADGE_RADIUS);
-  return spiral.find(isFree) ?? [x, y];
-}
-
-function badges(hotels: Numbered[], spotOf: (point: Point) => Spot): Markup[] {
+/** Gives each badge the first spot, on a spiral out from its own, where it covers no other nor the pin. */
+function badgePlacer(): (wanted: Spot) => Spot {
   const taken: Spot[] = [[0, 0]];
-  return hotels.map((hotel, at) => {
-    const [spot, color] = [spotOf(hotel), colors[tierColor(hotel.tier)]];
-    const [x, y] = freeSpot(spot, taken);
-    taken.push([x, y]);
-    return html`<path d="M${spot.join()}L${x},${y}" stroke="${color}" />
-      <circle
-        cx="${x}"
-        cy="${y}"
-        r="${BADGE_RADIUS - 1}"
-        fill="${colors.background}"
-        stroke="${color}"
-        stroke-width="2"
-      />
-      <text x="${x}" y="${y + 3}" fill="${colors.foreground}" font-weight="700">${at + 1}</text>`;
-  });
+  const isFree = ([x, y]: Spot): boolean =>
+    taken.every((other) => Math.hypot(other[0] - x, other[1] - y) > 2 * BADGE_RADIUS);
+  return ([x, y]) => {
+    const spiral = range(60).map((step): Spot => [
+      x + step * Math.cos(step),
+      y + step * Math.sin(step),
+    ]);
+    const free = spiral.find(isFree) ?? [x, y];
+    taken.push(free);
+    return free;
+  };
 }
+
+function hotelBadge(number: number, color: string, spot: Spot, [x, y]: Spot): Markup {
+  return html`<path d="M${spot.join()}L${x},${y}" stroke="${color}" />
+    <circle
+      cx="${x}"
+      cy="${y}"
+      r="${BADGE_RADIUS - 1}"
+      fill="${colors.background}"
+      stroke="${color}"
+      stroke-width="2"
+    />
+    <text x="${x}" y="${y + 3}" fill="${colors.foreground}" font-weight="700">${number}</text>`;
+}
+
+const stationBadge = (letter: string, [x, y]: Spot): Markup =>
+  html`<rect x="${x - 5}" y="${y - 5}" width="10" height="10" rx="2" />
+    <text x="${x}" y="${y + 3}" fill="${colors.background}">${letter}</text>`;
 
 export function siteMap(report: ReportFigures, numbered: Numbered[], language: Language): Markup {
   const strings = memoStrings[language];
@@ -69,8 +72,19 @@ export function siteMap(report: ReportFigures, numbered: Numbered[], language: L
     .filter(
       ({ kind, km, planned }) => (kind === "metro" || kind === "rail") && !planned && km < reachKm,
     )
-    .slice(0, STATIONS_SHOWN)
-    .map((place, at) => ({ name: place.name, spot: spotOf(place), letter: "ABC"[at] }));
+    .slice(0, STATION_LETTERS.length)
+    .map((station, at) => ({
+      name: `${PLACE_KIND_NAMES[station.kind][language]} · ${station.name}`,
+      spot: spotOf(station),
+      letter: STATION_LETTERS[at],
+    }));
+  const place = badgePlacer();
+  const badges = [
+    ...numbered.map((hotel, at) =>
+      hotelBadge(at + 1, colors[tierColor(hotel.tier)], spotOf(hotel), place(spotOf(hotel))),
+    ),
+    ...stations.map(({ letter, spot }) => stationBadge(letter, place(spot))),
+  ];
   const rings = [0.5, 1].map(
     (share) =>
       html`<circle
@@ -92,9 +106,7 @@ export function siteMap(report: ReportFigures, numbered: Numbered[], language: L
       fill="${colors["muted-foreground"]}"
     >
       <g opacity="0.6">${dots}</g>
-      ${rings}
-      ${stations.map(({ spot: [x, y], letter }) => html`<rect x="${x - 5}" y="${y - 5}" width="10" height="10" rx="2" /><text x="${x}" y="${y + 3}" fill="${colors.background}">${letter}</text>`)}
-      ${badges(numbered, spotOf)}
+      ${rings} ${badges}
       <path
         d="M0,-7L7,0L0,7L-7,0Z"
         fill="${colors.destructive}"

@@ -10,12 +10,12 @@ export const STYLE = new Markup(`
 html { font: 10.5px/1.42 system-ui, "PingFang SC", "Noto Sans CJK SC", sans-serif; -webkit-text-size-adjust: 100%; }
 body { margin: 0; color: ${colors.foreground}; background: ${colors.background}; font-variant-numeric: tabular-nums; overflow-wrap: break-word; }
 h1 { margin: 0 0 .3rem; font-size: 2rem; line-height: 1.25; }
+.long-title { font-size: 1.4rem; }
 h2 { margin: 0 0 .4rem; font-size: 1.2rem; break-after: avoid; }
 h2 .note { margin-left: .6rem; }
 p { margin: .3rem 0; }
 section { margin-top: 1.2rem; break-inside: avoid; }
 .page + .page { break-before: page; }
-.page > section:first-child { margin-top: 0; }
 .kicker { color: ${colors.primary}; font-weight: 600; }
 .note, th, small { color: ${colors["muted-foreground"]}; font-size: .88rem; font-weight: 400; }
 .fact { display: inline-block; margin-right: 1.2rem; }
@@ -64,6 +64,7 @@ td.number, .years td { white-space: nowrap; }
 .indicators td:last-child { padding-left: 1.5rem; }
 .button { display: block; padding: .9rem; border-radius: 10px; color: ${colors["primary-foreground"]}; background: ${colors.primary}; font-weight: 600; text-align: center; text-decoration: none; }
 @media print {
+  .page > section:first-child { margin-top: 0; }
   .screen-only { display: none; }
   .scroll { overflow: visible; }
   .with-map td:first-child { width: 60%; max-width: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
@@ -82,6 +83,7 @@ td.number, .years td { white-space: nowrap; }
   .verdict { padding: 1rem; }
   .verdict .figure b { font-size: min(1.4rem, 4.8vw); }
   .terms { columns: 1; }
+  .survey td:first-child { min-width: 8rem; }
   .years th { white-space: nowrap; }
   .indicators tr { display: grid; grid-template-columns: 4fr 4fr 4fr 3fr; border-bottom: 1px solid ${colors.border}; }
   .indicators tr > :nth-child(n) { width: auto; min-width: 0; border: 0; white-space: normal; }
