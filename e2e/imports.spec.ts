@@ -49,7 +49,7 @@ test("an operator uploads, matches, previews, imports and takes back a file", as
     buffer: Buffer.from(FILE),
   });
   await expect(page.getByRole("combobox", { name: "name" })).toHaveText("酒店名称");
-  await choose(page, "list_price", "大床价");
+  await choose(page, "List price", "大床价");
   await expect(page.getByRole("button", { name: "Preview" })).toBeDisabled();
   await choose(page, "Coordinate system", "GCJ-02");
 
@@ -113,7 +113,40 @@ test("an operator is asked which sheet, and which of a group's columns", async (
 
   await preview.click();
   await expect(page.getByRole("alert")).toHaveText(/"去年同期" may make it .* leave it out\.$/);
-  await choose(page, "rooms", "本期 / 房量");
+  await choose(page, "Rooms", "本期 / 房量");
   await preview.click();
   await expect(page.getByText(/sheet "2月" is read.* their own import: 1月/)).toBeVisible();
+});
+
+test("an operator gives the year, finds a hotel and explains a channel, with no file edited", async ({
+  page,
+  operator,
+}) => {
+  const { body } = await operator.post("/admin/import-files?name=清单.csv", Buffer.from(FILE));
+  const options = { table: "hotels", datum: "gcj02", skipBadRows: true, replaceSample: true };
+  await operator.post("/admin/imports", { ...options, fileId: body.id });
+  const preview = () => page.getByRole("button", { name: "Preview" }).click();
+  const buffer = Buffer.from(
+    "门店,携程网,美团酒店,小红书,合计\n云杉3号店,900,500,40,1440\n外滩店,800,300,0,1100",
+  );
+
+  await openConsole(page, operator, "imports/create");
+  await choose(page, "What the file holds", "Guests");
+  await page.locator("input[type=file]").setInputFiles({ name: "渠道.csv", mimeType: "", buffer });
+  await choose(page, "Year", "Same for every row");
+  await page.getByLabel("Year of every row").fill("2025");
+  await preview();
+  await page.getByPlaceholder("Choose or type a known word").click();
+  await page.getByRole("option", { name: "ota" }).click();
+  await page.getByRole("combobox", { name: "外滩店" }).fill("云杉 17号");
+  await page.getByRole("option", { name: "云杉酒店17号店" }).click();
+  await preview();
+  await expect(page.getByRole("row", { name: "云杉3号店 云杉酒店3号店 Shanghai" })).toBeVisible();
+  await expect(page.getByRole("row", { name: "外滩店 云杉酒店17号店 Shanghai" })).toBeVisible();
+  await page.getByRole("button", { name: "Import", exact: true }).click();
+  await expect(page.getByText(/^Collected/)).toBeVisible();
+
+  await page.getByRole("menuitem", { name: "Hotels" }).click();
+  await page.getByPlaceholder("Name, address or ID").fill("7号店");
+  await expect(page.getByRole("row", { name: "云杉酒店" })).toHaveCount(2);
 });

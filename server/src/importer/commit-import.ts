@@ -29,37 +29,22 @@ export interface PreparedImport {
 /** What reports credit confidential files to, since such a file is often named after its hotel. */
 const UNNAMED_SOURCE = "合作酒店 Partner hotels";
 
-async function distinctStaged<Value>(
-  tx: Database,
-  column: string,
-  lines = [0, Infinity],
-): Promise<Value[]> {
-  const [after, upTo] = lines.map((line) => Math.min(line, 2 ** 31 - 1));
-  const rows = await queryRows<{ value: Value }>(
-    tx,
-    sql`select distinct ${sql.raw(column)} as value from staged
-      where ${sql.raw(column)} is not null and line > ${after} and line <= ${upTo} order by 1`,
-  );
-  return rows.map(({ value }) => value);
-}
-
 async function citiesBySource(tx: Database, inputs: Input[]): Promise<Record<string, string[]>> {
-  const cities = new Map<string, string[]>();
-  for (const [at, { source, lineOffset }] of inputs.entries()) {
-    const codes = await distinctStaged<string>(tx, "city", [
-      lineOffset,
-      inputs[at + 1]?.lineOffset ?? Infinity,
-    ]);
-    cities.set(source, [...new Set([...(cities.get(source) ?? []), ...codes])]);
-  }
-  return Object.fromEntries(cities);
+  const query = sql`select distinct file, city from staged where city is not null order by city`;
+  const rows = await queryRows<{ file: number; city: string }>(tx, query);
+  const sources = new Map(inputs.map(({ lineOffset, source }) => [lineOffset, source]));
+  const citiesOf = (source: string): Set<string> =>
+    new Set(rows.filter(({ file }) => sources.get(file) === source).map(({ city }) => city));
+  return Object.fromEntries(inputs.map(({ source }) => [source, [...citiesOf(source)]]));
 }
 
 /** Unless the operator says, a table with periods is as fresh as its latest: a census, as its year. */
-function freshness({ options, context }: PreparedImport, periods: number[]): Month {
-  const latest = periods.at(-1);
-  if (options.asOf || latest === undefined) return context.asOf;
-  const month = TABLE_SPECS[options.table].period === "year" ? toMonth(latest, 12) : latest;
+async function freshness(tx: Database, { options, context }: PreparedImport): Promise<Month> {
+  const { period } = TABLE_SPECS[options.table];
+  if (options.asOf || !period) return context.asOf;
+  const query = sql`select max(${sql.raw(period)}) as latest from staged`;
+  const [{ latest }] = await queryRows<{ latest: number }>(tx, query);
+  const month = period === "year" ? toMonth(latest, 12) : latest;
   return Math.min(month, monthAt(new Date()));
 }
 
@@ -70,7 +55,6 @@ export async function commitImport(
   const { options, context, inputs, tables, totals } = prepared;
   const { table: tableName, ranBy } = options;
   const spec = TABLE_SPECS[tableName];
-  const periods = spec.period ? await distinctStaged<number>(tx, spec.period) : [];
   const credited = await citiesBySource(tx, inputs);
   const withRows = [...new Set(Object.values(credited).flat())];
   const confidential = await listReceived(tx, tableName);
@@ -85,7 +69,7 @@ export async function commitImport(
     .values({
       tableName,
       source: Object.keys(credited).join(", "),
-      asOf: freshness(prepared, periods),
+      asOf: await freshness(tx, prepared),
       ranBy,
       files: inputs.map(({ name, fingerprint }) => ({ name, fingerprint })),
       citiesBySource: confidential && !options.source ? { [UNNAMED_SOURCE]: withRows } : credited,

@@ -24,14 +24,14 @@ import {
   matchColumns,
   namedByHeader,
 } from "./fields.ts";
-import { columnLabel, type InputFile, refuseFile, type Sheet } from "./files/sheet.ts";
+import { aboutFile, columnLabel, type InputFile, refuseFile, type Sheet } from "./files/sheet.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
 import { POSITION_FORMS } from "./tables/position.ts";
 
 export interface Input extends InputFile {
   sheet: Sheet;
-  /** For a workbook: which sheets are read and which are not. */
-  sheetNote?: Wording;
+  /** Other sheets and the rows above a header are passed over, and that must never go unseen. */
+  notes: Wording[];
   /** Of the file, and of the sheet and columns that are read. */
   fingerprint: string;
   source: string;
@@ -96,10 +96,8 @@ async function openSheet(
 ): Promise<{ sha256: string; sheets: Sheet[]; sheet: Sheet }> {
   // Loaded late: its encoding tables would slow the start of every command.
   const { openFile } = await import("./files/open-file.ts");
-  const opened = await openFile(
-    file,
-    knowsHeader(TABLE_SPECS[reading.table].fields, reading.columns),
-  );
+  const knows = knowsHeader(TABLE_SPECS[reading.table].fields, reading.columns);
+  const opened = await openFile(file, knows);
   return { ...opened, sheet: chooseSheet(file, opened.sheets, fits(reading), reading.sheet) };
 }
 
@@ -159,12 +157,16 @@ export async function openInput(file: InputFile, options: ImportOptions): Promis
   refuseDoubtfulHeadings(file, sheet, columns, options.columns);
   refuseMergedTotals(file, sheet, columns);
   const fitsByHeader = fits({ ...options, columns: namedByHeader(options.columns) });
+  const notes = noteOnSheets(sheet, sheets, rivalsOf(sheet, sheets, fitsByHeader));
+  const row = sheet.firstHeaderRow ?? sheet.headerRow;
+  const en = `the header is row ${row}, so the rows above it are not read.`;
+  if (row > 1) notes.push({ en, zh: `表头在第 ${row} 行，其上各行不会读取。` });
   const read = columns.map(({ key, index }) => key + index);
   const said = Object.entries({ ...options.values, ...options.words });
   return {
     ...file,
     sheet,
-    sheetNote: noteOnSheets(file, sheet, sheets, rivalsOf(sheet, sheets, fitsByHeader)),
+    notes: notes.map((note) => aboutFile(file, note)),
     fingerprint: [sha256, sheet.name, ...read, ...said].join("/"),
     source: options.source ?? parsePath(file.name).name,
     columns,

@@ -25,16 +25,9 @@ import { type Input, openInput, placeOfLine } from "./inputs.ts";
 import { Meanings } from "./meanings.ts";
 import { readRows, type RowReading } from "./read-rows.ts";
 import { Staging } from "./staging.ts";
-import {
-  countRows,
-  describeColumns,
-  listMatches,
-  listRepeats,
-  NO_ROWS,
-  notesOnHeaders,
-} from "./summary.ts";
+import { countRows, describeColumns, listMatches, listRepeats, NO_ROWS } from "./summary.ts";
 import { TABLE_SPECS } from "./tables/index.ts";
-import type { ImportContext } from "./tables/table-spec.ts";
+import { addNote, type ImportContext } from "./tables/table-spec.ts";
 
 export type ImportStep = "reading" | "comparing" | "saving";
 
@@ -52,25 +45,14 @@ const BEGINS_AT = { comparing: 0.6, saving: 0.8 };
 
 const NO_DATA = { en: "There are no rows below the header.", zh: "表头之下没有数据行。" };
 
-async function findRepeatedFiles(
-  db: Database,
-  job: ImportJob,
-  inputs: Input[],
-): Promise<Map<Input, number>> {
+/** For each fingerprint, the import that took that file. */
+async function filesTaken(db: Database, job: ImportJob): Promise<Map<string, number>> {
   if (job.asOf || job.restate) return new Map();
   const earlier = await db
     .select({ id: imports.id, files: imports.files })
     .from(imports)
     .where(and(eq(imports.tableName, job.table), isNull(imports.undoneAt)));
-  const importIds = new Map(
-    earlier.flatMap(({ id, files }) => files.map((file) => [file.fingerprint, id])),
-  );
-  return new Map(
-    inputs.flatMap((input) => {
-      const importId = importIds.get(input.fingerprint);
-      return importId ? [[input, importId]] : [];
-    }),
-  );
+  return new Map(earlier.flatMap(({ id, files }) => files.map((file) => [file.fingerprint, id])));
 }
 
 async function stageRows(
@@ -103,7 +85,7 @@ async function stageRows(
   }
   job.onProgress?.("comparing", BEGINS_AT.comparing);
   for (const { fault, lines } of spec.checks ?? []) await staging.reject(lines(context), fault);
-  for (const collapse of spec.collapses) await staging.collapse(collapse);
+  await staging.mergeRepeats(spec.repeats);
   for (const { fault, lines, onlyIfSkipping } of spec.finalChecks ?? []) {
     if (job.skipBadRows || !onlyIfSkipping) await staging.reject(lines(context), fault);
   }
@@ -111,11 +93,12 @@ async function stageRows(
 }
 
 async function prepareTables(job: ImportJob, context: ImportContext): Promise<PgTable[]> {
-  const { prepare } = TABLE_SPECS[job.table];
+  const [{ prepare, notes = [] }, table] = [TABLE_SPECS[job.table], MARKET_DATA[job.table]];
+  if (!prepare) await prepareChanges(context, table, sql`table staged`);
+  const tables = (await prepare?.(context)) ?? [table];
   await context.meanings.prepareToRemember(context);
-  if (prepare) return [...(await prepare(context)), wordMeanings];
-  await prepareChanges(context, MARKET_DATA[job.table], sql`table staged`);
-  return [MARKET_DATA[job.table], wordMeanings];
+  for (const note of notes) await addNote(context, note);
+  return [...tables, wordMeanings];
 }
 
 /** A dry run saves too, and rolls back, where only that can tell what happens to released figures. */
@@ -135,13 +118,17 @@ async function save(prepared: PreparedImport, summary: ImportSummary): Promise<v
 async function importInputs(db: Database, job: ImportJob, opened: Input[]): Promise<ImportSummary> {
   const replacesSample = Boolean(job.replaceSample && (await holdsSample(db)));
   if (!replacesSample) await refuseToMix(db, false);
-  const repeated = await findRepeatedFiles(db, job, opened);
-  const inputs = opened.filter((input) => !repeated.has(input));
+  const taken = await filesTaken(db, job);
+  const repeatedFiles = opened.flatMap(({ name, fingerprint }) => {
+    const importId = taken.get(fingerprint);
+    return importId ? { name, importId } : [];
+  });
+  const inputs = opened.filter(({ fingerprint }) => !taken.has(fingerprint));
   const summary: ImportSummary = {
     outcome: "repeated",
     importId: null,
     files: inputs.map(describeColumns),
-    repeatedFiles: [...repeated].map(([{ name }, importId]) => ({ name, importId })),
+    repeatedFiles,
     totals: NO_ROWS,
     cities: [],
     repeats: [],
@@ -151,7 +138,7 @@ async function importInputs(db: Database, job: ImportJob, opened: Input[]): Prom
     faults: [],
     lateRows: [],
     held: false,
-    notes: notesOnHeaders(inputs),
+    notes: inputs.flatMap(({ notes }) => notes),
   };
   if (inputs.length === 0) return summary;
 

@@ -4,13 +4,15 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { copyRows, type Row } from "../db/copy.ts";
 import { type Database, queryRows } from "../db/database.ts";
-import { columnNames, isAnyOf, nameList } from "../db/sql-parts.ts";
+import { columnNames, isAnyOf, keyNames, nameList } from "../db/sql-parts.ts";
 import { Fault } from "./cells/cell.ts";
 import type { FaultLog } from "./fault-log.ts";
-import { type Collapse, firstOf, type StagedRow } from "./tables/table-spec.ts";
+import { firstOf, type Repeats, type StagedRow } from "./tables/table-spec.ts";
 
 /** `file` tells the files apart, so that sound ones can't hide a mistake that only a whole file shows. */
 const EXTRA_TYPES = { line: "int", file: "int", city: "text", gone: "bool", named: "text" };
+
+const DIFFERS = new Fault("differs between rows about the same thing", "与同一对象的其他行不一致");
 
 export class Staging {
   private readonly types: Record<string, string>;
@@ -20,10 +22,8 @@ export class Staging {
     private readonly table: PgTable,
     private readonly faults: FaultLog,
   ) {
-    const own = Object.entries(getTableColumns(table)).map(([key, column]) => [
-      key,
-      column.getSQLType(),
-    ]);
+    const columns = Object.entries(getTableColumns(table));
+    const own = columns.map(([key, column]) => [key, column.getSQLType()]);
     this.types = { ...Object.fromEntries(own), ...EXTRA_TYPES };
   }
 
@@ -57,7 +57,7 @@ export class Staging {
       insert into rejected table bad`);
   }
 
-  private async rejectConflicts({ by, combine = {} }: Collapse): Promise<void> {
+  private async rejectConflicts(by: string[], combine: object): Promise<void> {
     const key = nameList(by);
     for (const property of Object.keys(getTableColumns(this.table))) {
       const name = toSnakeCase(property);
@@ -65,18 +65,14 @@ export class Staging {
       await this.reject(
         sql`select line from repeated where (${key}) in (
           select ${key} from repeated group by ${key} having count(distinct ${nameList([name])}) > 1)`,
-        new Fault(
-          "differs between rows that are about the same thing",
-          "与同一对象的其他行不一致",
-          property,
-        ),
+        DIFFERS.blaming(property),
         "repeated",
       );
     }
   }
 
-  async collapse(collapse: Collapse): Promise<void> {
-    const { by, combine = {}, strict } = collapse;
+  async mergeRepeats({ combine = {}, strict }: Repeats): Promise<void> {
+    const by = keyNames(this.table);
     const key = nameList(by);
     await this.db.execute(sql`analyze staged (${key})`);
     await this.db.execute(sql`delete from repeated`);
@@ -87,7 +83,7 @@ export class Staging {
         returning *
       ) insert into repeated table taken`);
     await this.db.execute(sql`analyze repeated (${key})`);
-    if (strict) await this.rejectConflicts(collapse);
+    if (strict) await this.rejectConflicts(by, combine);
     const names = [...columnNames(this.table), ...Object.keys(EXTRA_TYPES)];
     const values = names.map((name) => combine[name] ?? firstOf(name));
     await this.db.execute(sql`

@@ -1,5 +1,4 @@
 /** The parts of an import's summary that are read from its temporary tables. */
-import type { Wording } from "@hotel-invest/common";
 import {
   type ImportSummary,
   LISTED_MATCHES,
@@ -26,17 +25,6 @@ export function describeColumns({ name, sheet, columns }: Input): ImportSummary[
     ignored: header.filter((cell, at) => cell && !columns.some(({ index }) => index === at)),
   };
 }
-
-/** Other sheets and the rows above a header are passed over, and that must never go unseen. */
-export const notesOnHeaders = (inputs: Input[]): Wording[] =>
-  inputs.flatMap(({ name, sheet, sheetNote }) => {
-    const row = sheet.firstHeaderRow ?? sheet.headerRow;
-    const rowsAbove = {
-      en: `${name}: the header is row ${row}, so the rows above it are not read.`,
-      zh: `${name}：表头在第 ${row} 行，其上各行不会读取。`,
-    };
-    return [...(sheetNote ? [sheetNote] : []), ...(row > 1 ? [rowsAbove] : [])];
-  });
 
 export async function countRows(
   db: Database,

@@ -34,12 +34,6 @@ export interface CellReader<Value> {
   units?: RegExp;
 }
 
-export const addingUp = <Value>(read: CellReader<Value>): CellReader<Value> =>
-  Object.assign(read, { addsUp: true });
-
-export const measuredIn = <Value>(units: RegExp, read: CellReader<Value>): CellReader<Value> =>
-  Object.assign(read, { units });
-
 const PLAIN_NUMBER = /^[\d.]+$/;
 const EMPTY = /^(?:[-–—－/]*|\[\]|暂无.{0,4}|无|未知|不详|#?n\/a|na|nan|null|none|\\N)$/i;
 

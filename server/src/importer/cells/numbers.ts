@@ -1,5 +1,5 @@
 import { formatNumber, type Point } from "@hotel-invest/common";
-import { addingUp, type CellReader, measuredIn, Fault } from "./cell.ts";
+import { type CellReader, Fault } from "./cell.ts";
 import { MULTIPLIERS, UNITS } from "./units.ts";
 
 const NUMERAL = String.raw`([-+]?(?:[1-9]\d{0,2}(?:[, ]\d{3})+|\d+)?(?:\.\d*)?)(?:e([-+]?\d{1,3}))?`;
@@ -15,100 +15,60 @@ const THOUSANDS_POINT = new Fault(
   "无法判断句点是小数点还是千位分隔符，请去掉分隔符",
 );
 
-interface Quantity {
+interface Quantity extends Pick<CellReader<number>, "addsUp" | "units"> {
   /** Patterns for what may stand before and after the numeral. */
   before?: string;
   after: string;
-  /** The power of ten that turns the file's unit into the stored one. */
-  shift?: number;
+  /** With this, it may not be negative either. */
+  max?: number;
+  /** Yuan in the file, and fen when read. */
+  isMoney?: boolean;
+  fractions?: "refused" | "rounded";
+  /** Booking and map sites write 0 where they have no price, rating or room count. */
+  zeroIsUnknown?: boolean;
 }
 
-function quantity({ before = "", after, shift = 0 }: Quantity): CellReader<number> {
+function quantity(kind: Quantity): CellReader<number> {
+  const { before = "", after, max, isMoney, fractions, zeroIsUnknown, addsUp, units } = kind;
   const pattern = new RegExp(`^(?:${before})? ?${NUMERAL} ?(百万|[千万亿])? ?(?:${after})?$`, "i");
-  return (cell, headerExponent) => {
+  const limit = formatNumber(max ?? 0);
+  const tooLarge = new Fault(`is more than ${limit}`, `不能大于 ${limit}`);
+  // For whole things and sums of money, 1.280 is more likely 1280 than 1.28.
+  const doubtsPoint = isMoney || fractions === "refused";
+  const read: CellReader<number> = (cell, headerExponent) => {
+    if (doubtsPoint && !headerExponent && /^[1-9]\d?\.\d{3}$/.test(cell)) return THOUSANDS_POINT;
     const typed = cell.normalize("NFKC").replaceAll("。", ".").replace("−", "-");
     const match = pattern.exec(typed);
     if (!match) return /^[\d. ]+,\d+$/.test(typed) ? DECIMAL_COMMA : NOT_A_NUMBER;
     const [, numeral, power = 0, multiplier] = match;
-    const exponent = Number(power) + (MULTIPLIERS[multiplier] ?? headerExponent) + shift;
+    const exponent = Number(power) + (MULTIPLIERS[multiplier] ?? headerExponent);
     // Moving the decimal point in the text keeps 19.99 from becoming 1998.9999999999998.
-    const value = Number(`${numeral.replace(/[, ]/g, "")}e${exponent}`);
-    return Number.isFinite(value) ? value + 0 : NOT_A_NUMBER;
+    const exact = Number(`${numeral.replace(/[, ]/g, "")}e${exponent + (isMoney ? 2 : 0)}`) + 0;
+    if (!Number.isFinite(exact)) return NOT_A_NUMBER;
+    if (max && exact < 0) return NEGATIVE;
+    if (max && exact > max * (isMoney ? 100 : 1)) return tooLarge;
+    if (fractions === "refused" && !Number.isInteger(exact)) return NOT_WHOLE;
+    const value = isMoney || fractions ? Math.round(exact) : exact;
+    return zeroIsUnknown ? value || null : value;
   };
+  return Object.assign(read, { addsUp, units });
 }
-
-/** Refuses values outside 0 to `max`, which the message gives divided by `per`. */
-function upTo(max: number, read: CellReader<number>, per = 1): CellReader<number> {
-  const limit = formatNumber(max / per);
-  const tooLarge = new Fault(`is more than ${limit}`, `不能大于 ${limit}`);
-  return (cell, exponent) => {
-    const value = read(cell, exponent);
-    if (typeof value !== "number") return value;
-    if (value < 0) return NEGATIVE;
-    return value > max ? tooLarge : value;
-  };
-}
-
-function refined(
-  read: CellReader<number>,
-  refine: (value: number) => number | null | Fault,
-): CellReader<number> {
-  return (cell, exponent) => {
-    const value = read(cell, exponent);
-    return typeof value === "number" ? refine(value) : value;
-  };
-}
-
-/** For whole things and sums of money, where 1.280 is more likely 1280 than 1.28. */
-const unambiguous =
-  (read: CellReader<number>): CellReader<number> =>
-  (cell, exponent) =>
-    exponent === 0 && /^[1-9]\d?\.\d{3}$/.test(cell) ? THOUSANDS_POINT : read(cell, exponent);
-
-/** Booking and map sites write 0 where they have no price, rating or room count. */
-export const zeroIsUnknown = (read: CellReader<number>): CellReader<number> =>
-  Object.assign(
-    refined(read, (value) => value || null),
-    { addsUp: read.addsUp, units: read.units },
-  );
 
 const COUNTED = "间夜?|间客?房|人次?|[晚个条张床家名位]|rooms?|nights?|people|beds?";
+const TOTAL = { after: COUNTED, addsUp: true };
+const AREA = { after: `${COUNTED}|m2|sqm|平方米|平米?`, addsUp: true };
+const PER_NIGHT = "(?:元|yuan|rmb|cny)? ?(?:/ ?(?:晚|间夜|间|天|night))?起?";
+const YUAN = { before: "¥|rmb|cny", after: PER_NIGHT, isMoney: true };
+const POINTS = { after: "分|/ ?5(?:\\.0)?分?", max: 5 };
 
-function wholeNumber(max: number): CellReader<number> {
-  const read = unambiguous(upTo(max, quantity({ after: COUNTED })));
-  return refined(read, (value) => (Number.isInteger(value) ? value : NOT_WHOLE));
-}
-
-export const count = (max: number): CellReader<number> =>
-  measuredIn(UNITS.things, addingUp(wholeNumber(max)));
-
+export const count = (max: number, { zeroIsUnknown = false } = {}): CellReader<number> =>
+  quantity({ ...TOTAL, max, zeroIsUnknown, fractions: "refused", units: UNITS.things });
 /** Head counts are often modelled, and so come with fractions. */
-export const headCount = measuredIn(
-  UNITS.people,
-  addingUp(refined(upTo(1e8, quantity({ after: COUNTED })), Math.round)),
-);
-
-export const size = measuredIn(
-  UNITS.size,
-  addingUp(upTo(1e10, quantity({ after: `${COUNTED}|m2|sqm|平方米|平米?` }))),
-);
-
-const yuan = quantity({
-  before: "¥|rmb|cny",
-  after: "(?:元|yuan|rmb|cny)? ?(?:/ ?(?:晚|间夜|间|天|night))?起?",
-  shift: 2,
-});
-
-/** Yuan in the file, fen when read. */
-const money = (maxCents: number): CellReader<number> =>
-  refined(unambiguous(upTo(maxCents, yuan, 100)), Math.round);
-
-export const amount = measuredIn(UNITS.amount, addingUp(money(1e13)));
-export const price = measuredIn(UNITS.price, zeroIsUnknown(money(1e8)));
-export const rating = measuredIn(
-  UNITS.rating,
-  zeroIsUnknown(upTo(5, quantity({ after: "分|/ ?5(?:\\.0)?分?" }))),
-);
+export const people = quantity({ ...TOTAL, max: 1e8, fractions: "rounded", units: UNITS.people });
+export const size = quantity({ ...AREA, max: 1e10, units: UNITS.size });
+export const amount = quantity({ ...YUAN, max: 1e11, addsUp: true, units: UNITS.amount });
+export const price = quantity({ ...YUAN, max: 1e6, zeroIsUnknown: true, units: UNITS.price });
+export const rating = quantity({ ...POINTS, zeroIsUnknown: true, units: UNITS.rating });
 
 const decimalDegrees = quantity({ before: "[NE]|北纬|东经", after: "[°度]? ?[NE]?" });
 const SEXAGESIMAL =

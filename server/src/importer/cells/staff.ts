@@ -1,6 +1,6 @@
 /** A company's staff, as a head count or as the range that a registry gives. */
 import { LARGE_COMPANY_STAFF, SIZE_BANDS, sizeBandOf } from "@hotel-invest/common/clients";
-import { addingUp, type CellReader, measuredIn, Fault } from "./cell.ts";
+import { type CellReader, Fault } from "./cell.ts";
 import { count } from "./numbers.ts";
 import { UNITS } from "./units.ts";
 
@@ -35,4 +35,4 @@ const countOrRange: CellReader<number> = (cell, exponent) => {
   return exact;
 };
 
-export const staffCount = measuredIn(UNITS.people, addingUp(countOrRange));
+export const staffCount = Object.assign(countOrRange, { addsUp: true, units: UNITS.people });

@@ -7,7 +7,7 @@ import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import { openCsv } from "./csv.ts";
 import { openGeoJson } from "./geojson.ts";
-import { type InputFile, type KnowsHeader, refuseFile, type Sheet } from "./sheet.ts";
+import { EMPTY_FILE, type InputFile, type KnowsHeader, refuseFile, type Sheet } from "./sheet.ts";
 import { openWorkbook, UNREADABLE } from "./workbook.ts";
 
 const MAX_BYTES = 2 ** 30;
@@ -39,7 +39,7 @@ async function scan(file: InputFile): Promise<{ sha256: string; head: Buffer; te
     const { code } = error as NodeJS.ErrnoException;
     throw refuseFile(file, { en: `it can't be read (${code}).`, zh: `无法读取（${code}）。` });
   }
-  if (!head) throw refuseFile(file, { en: "the file is empty.", zh: "文件是空的。" });
+  if (!head) throw refuseFile(file, EMPTY_FILE);
   return { sha256: hash.digest("hex"), head, telling: telling ?? head };
 }
 

@@ -29,12 +29,7 @@ export interface Heading {
 }
 
 /** A merged cell's first and last rows and columns, which count from 0. */
-export interface Merge {
-  top: number;
-  bottom: number;
-  left: number;
-  right: number;
-}
+export type Merge = Record<"top" | "bottom" | "left" | "right", number>;
 
 export interface Sheet extends Heading {
   /** Only a workbook's sheets have one. */
@@ -48,9 +43,15 @@ export interface Sheet extends Heading {
 
 export type KnowsHeader = (cell: string) => boolean;
 
+export const EMPTY_FILE = { en: "the file is empty.", zh: "文件是空的。" };
+
+export function aboutFile({ name }: InputFile, { en, zh }: Wording): Wording {
+  return { en: `${name}: ${en}`, zh: `${name}：${zh}` };
+}
+
 /** `flag` is the way out on the command line. The console has its own, and shows only the wording. */
-export function refuseFile({ name }: InputFile, { en, zh }: Wording, flag?: string): MarketRefusal {
-  const refusal = new MarketRefusal({ en: `${name}: ${en}`, zh: `${name}：${zh}` });
+export function refuseFile(file: InputFile, cause: Wording, flag?: string): MarketRefusal {
+  const refusal = new MarketRefusal(aboutFile(file, cause));
   if (flag) refusal.message += ` Use ${flag}.`;
   return refusal;
 }

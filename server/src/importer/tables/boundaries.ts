@@ -19,18 +19,8 @@ import { eachStored } from "./stored-rows.ts";
 import { type ImportContext, tableSpec } from "./table-spec.ts";
 
 const LOCATED_TABLES = [hotels, places, companies, population, blocks];
-const PROVINCE = new Fault(
-  "is a province; give its districts",
-  "是省级代码，请提供区县边界",
-  "code",
-);
-const EXAMPLE = [
-  [121.46, 31.2],
-  [121.5, 31.2],
-  [121.5, 31.25],
-  [121.46, 31.25],
-  [121.46, 31.2],
-];
+const PROVINCE = new Fault("is a province; give its districts", "是省级代码，请提供区县", "code");
+const EXAMPLE = "[[121.46,31.2],[121.5,31.2],[121.5,31.25],[121.46,31.25],[121.46,31.2]]";
 
 /** Prepares the rows' new cities and districts. Gives how many are in none, and so stay as they are. */
 async function relocate(
@@ -71,11 +61,7 @@ export const boundariesSpec = tableSpec({
       "310101",
     ),
     name: required("name 名称 区县名称 区县 district_name", text(60), "黄浦区"),
-    polygons: required(
-      "geometry 边界",
-      polygons,
-      JSON.stringify({ type: "Polygon", coordinates: [EXAMPLE] }),
-    ),
+    polygons: required("geometry 边界", polygons, `{"type":"Polygon","coordinates":[${EXAMPLE}]}`),
   },
   async rowMaker({ datum }) {
     function convert([lng, lat]: number[]): number[] {
@@ -90,7 +76,7 @@ export const boundariesSpec = tableSpec({
         return { code, name, polygons: converted, city };
       });
   },
-  collapses: [{ by: ["code"], strict: true }],
+  repeats: { strict: true },
   async prepare(context) {
     await prepareChanges(context, boundaries, sql`table staged`);
     const geography = geographyOf(

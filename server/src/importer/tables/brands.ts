@@ -47,5 +47,5 @@ export const brandsSpec = tableSpec({
         return { ...values, ...brand };
       });
   },
-  collapses: [{ by: ["id"], strict: true }],
+  repeats: { strict: true },
 });

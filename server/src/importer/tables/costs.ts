@@ -29,5 +29,5 @@ export const costsSpec = tableSpec({
   needs: [HOTEL_FORMS, Object.keys(costFields).map((key) => [key])],
   period: "month",
   rowMaker: async (context) => rowsOfHotels(context, (values) => [costFault(values) ?? values]),
-  collapses: [{ by: ["hotel_id", "month"], strict: true }],
+  repeats: { strict: true },
 });

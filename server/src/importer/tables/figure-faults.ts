@@ -23,23 +23,25 @@ export const guestYearFault = (year: number): Fault | undefined =>
 const NIGHT_CENTS = { min: 5_00, max: 20_000_00 };
 const MONTH_CENTS = { min: 500_00, max: 200_000_000_00 };
 
+/** The figure may be in 万, with the unit left out. */
+export const lostUnit = (en: string, zh: string, field?: string, unit = "万元"): Fault =>
+  new Fault(
+    `${en}; if it is in 万, end the header with (${unit})`,
+    `${zh}；若单位是万，请在表头注明“(${unit})”`,
+    field,
+  );
+const strayUnit = (en: string, zh: string, field: string): Fault =>
+  new Fault(
+    `${en}; if it is in yuan, take the unit, such as (万元), out of the header`,
+    `${zh}；若单位是元，请删去表头中的“(万元)”等单位`,
+    field,
+  );
+
 const REVENUE_FAULTS = {
-  noRevenue: new Fault(
-    "is needed beside nights sold",
-    "填了已售间夜就必须填客房收入",
-    "roomRevenue",
-  ),
-  noNights: new Fault("is needed beside room revenue", "填了客房收入就必须填已售间夜", "sold"),
-  tooLittle: new Fault(
-    "comes to under ¥5 a night; if it is in 万, end the header with (万元)",
-    "折合每间夜不足 5 元；若单位是万元，请在表头注明“(万元)”",
-    "roomRevenue",
-  ),
-  tooMuch: new Fault(
-    "comes to over ¥20,000 a night; if it is in yuan, take the unit, such as (万元), out of the header",
-    "折合每间夜超过 2 万元；若单位是元，请删去表头中的“(万元)”等单位",
-    "roomRevenue",
-  ),
+  noRevenue: new Fault("is needed beside nights sold", "须与已售间夜一并填写", "roomRevenue"),
+  noNights: new Fault("is needed beside room revenue", "须与客房收入一并填写", "sold"),
+  tooLittle: lostUnit("comes to under ¥5 a night", "折合每间夜不足 5 元", "roomRevenue"),
+  tooMuch: strayUnit("comes to over ¥20,000 a night", "折合每间夜超过 2 万元", "roomRevenue"),
 };
 
 /** What adds up over a month, unlike a price. */
@@ -59,23 +61,12 @@ export function monthFault(values: MonthFigures): Fault | undefined {
 }
 
 const COST_FAULTS = {
-  tooLittle: new Fault(
-    "is under ¥500; if it is in 万, end the header with (万元)",
-    "不足 500 元；若单位是万元，请在表头注明“(万元)”",
-    "revenue",
-  ),
-  tooMuch: new Fault(
-    "is too much for this hotel's month; if it is in yuan, take the unit, such as (万元), out of the header",
-    "远超该酒店一个月的合理金额；若单位是元，请删去表头中的“(万元)”等单位",
-    "revenue",
-  ),
-  aShare: new Fault(
-    "is under ¥1; give the amount, not its share of revenue",
-    "不足 1 元；请填写金额，而不是占收入的比例",
-  ),
-  tooSmall: new Fault(
-    "is under a thousandth of revenue; give the amount, not a percentage, and if it is in 万, end the header with (万元)",
-    "不足收入的千分之一；请填写金额而不是百分比，若单位是万元，请在表头注明“(万元)”",
+  tooLittle: lostUnit("is under ¥500", "不足 500 元", "revenue"),
+  tooMuch: strayUnit("is too much for this hotel's month", "远超该酒店一个月的合理金额", "revenue"),
+  aShare: new Fault("is under ¥1; give the amount, not its share", "不足 1 元；请填金额而非占比"),
+  tooSmall: lostUnit(
+    "is under a thousandth of revenue; give the amount, not a percentage",
+    "不足收入的千分之一；请填写金额而不是百分比",
   ),
 };
 

@@ -62,7 +62,7 @@ export const guestsSpec = tableSpec({
         return [{ ...found[0], year, dimension }];
       });
   },
-  collapses: [{ by: ["hotel_id", "year", "dimension", "value", "spelling"], strict: true }],
+  repeats: { strict: true },
   finalChecks: [...SPELLING_CHECKS, WHOLE_BREAKDOWNS],
   finish: dropReplacedSpellings,
   async prepare(context) {

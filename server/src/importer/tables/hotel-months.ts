@@ -6,16 +6,17 @@ import { Fault, wordKey } from "../cells/cell.ts";
 import { amount, count, price } from "../cells/numbers.ts";
 import { optional } from "../fields.ts";
 import { achievedRateCheck } from "./achieved-rates.ts";
-import { noteSplitBlocks } from "./block-notes.ts";
+import { SPLIT_BLOCKS } from "./block-notes.ts";
 import { DAY_CHECKS } from "./day-figures.ts";
 import { monthFault } from "./figure-faults.ts";
 import { rowsOfHotels } from "./hotel-matching.ts";
 import { HOTEL_FIELDS, HOTEL_FORMS, month, nights } from "./hotel-period.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { LIST_PRICE, medianPrice } from "./hotels.ts";
-import { type ImportContext, tableSpec } from "./table-spec.ts";
+import { combining, type ImportContext, tableSpec } from "./table-spec.ts";
 
 const PRICES = ["listPrice", "weekendPrice", "holidayPrice"];
+const MEDIAN_PRICES = combining(["list_price", "weekend_price", "holiday_price"], medianPrice);
 const STANDS_ALONE = [...PRICES, "newReviews", "available", "hourlySold"];
 
 /** In a PMS export, these head the achieved rate. */
@@ -91,17 +92,9 @@ export const hotelMonthsSpec = tableSpec({
   },
   period: "month",
   rowMaker: async (context) => rowsOfHotels(context, (values) => [monthFault(values) ?? values]),
-  collapses: [
-    {
-      by: ["hotel_id", "month"],
-      strict: true,
-      combine: Object.fromEntries(
-        ["list_price", "weekend_price", "holiday_price"].map((name) => [name, medianPrice(name)]),
-      ),
-    },
-  ],
+  repeats: { strict: true, combine: MEDIAN_PRICES },
   checks: [
-    ...["listPrice", "weekendPrice", "holidayPrice"].map(achievedRateCheck),
+    ...PRICES.map(achievedRateCheck),
     ...DAY_CHECKS,
     {
       fault: new Fault(
@@ -120,10 +113,10 @@ export const hotelMonthsSpec = tableSpec({
       lines: monthsWhere(sql`sold is not null and nights is null`),
     },
   ],
+  notes: [SPLIT_BLOCKS],
   async prepare(context) {
     await prepareChanges(context, hotelMonths, sql`table staged`);
     await prepareLatestPrices(context);
-    await noteSplitBlocks(context);
     return [hotelMonths, hotels];
   },
 });

@@ -1,22 +1,20 @@
-import { formatNumber } from "@hotel-invest/common";
 import { sql, type SQL } from "drizzle-orm";
-import { queryRows } from "../../db/database.ts";
 import { hotelMonths, hotels } from "../../market/market.table.ts";
 import { changesTo, onlyColumns, prepareChanges, removeRows } from "../../market/store/changes.ts";
 import { hotelIds, hotelSightings } from "../../market/store/imports.table.ts";
 import { recogniseChain } from "../brands/recognise-chain.ts";
 import { identifier, Fault, text } from "../cells/cell.ts";
 import { eventMonth } from "../cells/dates.ts";
-import { count, price, rating, zeroIsUnknown } from "../cells/numbers.ts";
+import { count, price, rating } from "../cells/numbers.ts";
 import { hotelKind, hotelStatus, tier } from "../cells/words.ts";
 import { optional, required } from "../fields.ts";
-import { noteSplitBlocks } from "./block-notes.ts";
-import { prepareSightings, trimOlderRows } from "./hotel-backfill.ts";
+import { SPLIT_BLOCKS } from "./block-notes.ts";
+import { ONLY_IN_OLDER, prepareSightings, trimOlderRows } from "./hotel-backfill.ts";
 import { hotelMatcher } from "./hotel-identity.ts";
 import { hotelRules } from "./hotel-rules.ts";
 import { brandOrGroup } from "./no-brand.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
-import { type ImportContext, tableSpec } from "./table-spec.ts";
+import { type ImportContext, type Note, tableSpec } from "./table-spec.ts";
 
 export const LIST_PRICE = optional(
   "list_price 挂牌价 价格 房价 起价 最低价 最低价格 参考价 门市价 酒店价格 price rate biz_ext.lowest_price",
@@ -45,7 +43,7 @@ const fields = {
   listPrice: LIST_PRICE,
   rooms: optional(
     "rooms 房间数 客房数 房量 房间数量 客房数量 客房总数 房间总数 总房量 room_count number_of_rooms",
-    zeroIsUnknown(count(10_000)),
+    count(10_000, { zeroIsUnknown: true }),
     "120",
   ),
   tier: optional(
@@ -88,46 +86,29 @@ const GIVEN_IDS = sql`
   select id as hotel_id, source, source_id from staged where source_id is not null
   union select id, source, source_id from repeated where source_id is not null`;
 
-async function noteEstimates({ db, notes }: ImportContext): Promise<void> {
-  const [counts] = await queryRows<Record<"brands" | "tiers", number>>(
-    db,
-    sql`select count(*) filter (where brand_estimated) as brands,
-      count(*) filter (where tier_origin = 'price') as tiers from ${changesTo(hotels)}`,
-  );
-  const [brands, tiers] = [formatNumber(counts.brands), formatNumber(counts.tiers)];
-  if (counts.brands + counts.tiers === 0) return;
-  notes.push({
-    en: `Estimated: the brand of ${brands} from the name, and the tier of ${tiers} from the price.`,
-    zh: `估算：${brands} 家按名称识别品牌，${tiers} 家按价格推定档次。`,
-  });
-}
-
-async function noteLackOfPrices({ db, stored, notes }: ImportContext): Promise<void> {
-  const priced = await queryRows(
-    db,
-    sql`select id from staged given left join ${stored(hotels)} old using (id)
-      where coalesce(given.list_price, old.list_price) is not null limit 1`,
-  );
-  if (priced.length > 0) return;
-  notes.push({
+const NOTES: Note[] = [
+  {
+    query: () => sql`select brands + tiers as count, * from (
+      select count(*) filter (where brand_estimated) as brands,
+        count(*) filter (where tier_origin = 'price') as tiers from ${changesTo(hotels)}) counted`,
+    en: "Estimated: the brand of {brands} from the name, and the tier of {tiers} from the price.",
+    zh: "估算：{brands} 家按名称识别品牌，{tiers} 家按价格推定档次。",
+  },
+  {
+    query: ({ stored }) => sql`
+      select (count(coalesce(given.list_price, old.list_price)) = 0)::int as count
+      from staged given left join ${stored(hotels)} old using (id)`,
     en: "None of these hotels has a price, and without prices a report gives no rent. If the file has one, import it again with that column chosen as the list price.",
     zh: "这些酒店都没有价格，报告将无法测算租金。若文件中有价格列，请指定为“挂牌价”后再次导入。",
-  });
-}
-
-async function noteReusedIds({ db, stored, notes }: ImportContext): Promise<void> {
-  const [{ reused, example }] = await queryRows<{ reused: number; example: string }>(
-    db,
-    sql`select count(distinct added.id) as reused, min(source_id) as example
+  },
+  {
+    query: ({ stored }) => sql`select count(distinct added.id), min(source_id) as example
       from ${changesTo(hotels)} added join ${stored(hotelIds)} known using (source, source_id)
       where is_new`,
-  );
-  if (reused === 0) return;
-  notes.push({
-    en: `Added as new hotels, though this source already gave their ids (such as ${example}) to others: ${formatNumber(reused)}. To correct a hotel, change its name and its position in separate imports.`,
-    zh: `${formatNumber(reused)} 家酒店作为新酒店添加，但该来源已把其 ID（如 ${example}）用于其他酒店。如需更正，请分两次导入，分别修改名称和位置。`,
-  });
-}
+    en: "Added as new hotels, though this source already gave their ids (such as {example}) to others: {count}. To correct a hotel, change its name and its position in separate imports.",
+    zh: "{count} 家酒店作为新酒店添加，但该来源已把其 ID（如 {example}）用于其他酒店。如需更正，请分两次导入，分别修改名称和位置。",
+  },
+];
 
 async function prepareHotels(context: ImportContext): Promise<void> {
   const { stored, asOf } = context;
@@ -160,42 +141,25 @@ export const hotelsSpec = tableSpec({
         const id = matcher.idOf(placed, values);
         if (id instanceof Fault) return id;
         const brand = brandEstimated ? recogniseChain(name)?.name : values.brand;
-        return Object.assign(values, placed, {
-          id,
-          source: file.source,
-          brandEstimated,
-          brand,
-        });
+        return Object.assign(values, placed, { id, source: file.source, brandEstimated, brand });
       });
     };
   },
-  collapses: [
-    {
-      by: ["id"],
-      combine: {
-        list_price: medianPrice("list_price"),
-        brand: sql`(array_agg(brand order by brand is null, brand_estimated, line))[1]`,
-        brand_estimated: sql`(array_agg(brand_estimated order by brand is null, brand_estimated))[1]`,
-      },
+  repeats: {
+    combine: {
+      list_price: medianPrice("list_price"),
+      brand: sql`(array_agg(brand order by brand is null, brand_estimated, line))[1]`,
+      brand_estimated: sql`(array_agg(brand_estimated order by brand is null, brand_estimated))[1]`,
     },
-  ],
+  },
+  notes: [SPLIT_BLOCKS, ...NOTES, ONLY_IN_OLDER],
   async prepare(context) {
     await trimOlderRows(context);
     await prepareHotels(context);
-    await noteSplitBlocks(context);
-    await noteEstimates(context);
-    await noteLackOfPrices(context);
-    await noteReusedIds(context);
-    const price = {
-      hotel_id: sql`id`,
-      month: sql`${context.asOf}::smallint`,
-      list_price: sql`list_price`,
-    };
-    await prepareChanges(
-      context,
-      hotelMonths,
-      sql`select ${onlyColumns(hotelMonths, price)} from staged where list_price is not null`,
-    );
+    const month = sql`${context.asOf}::smallint`;
+    const price = { hotel_id: sql`id`, month, list_price: sql`list_price` };
+    const prices = sql`select ${onlyColumns(hotelMonths, price)} from staged where list_price > 0`;
+    await prepareChanges(context, hotelMonths, prices);
     await prepareChanges(context, hotelIds, GIVEN_IDS);
     await prepareSightings(context);
     return [hotels, hotelMonths, hotelIds, hotelSightings];
@@ -206,11 +170,7 @@ export const hotelsSpec = tableSpec({
       with given as (${GIVEN_IDS})
       select * from ${hotelIds} where (hotel_id, source) in (select hotel_id, source from given)
       except table given`);
-    await removeRows(
-      tx,
-      hotelIds,
-      sql`(hotel_id, source, source_id) in (table dropped_ids)`,
-      journal,
-    );
+    const isDropped = sql`(hotel_id, source, source_id) in (table dropped_ids)`;
+    await removeRows(tx, hotelIds, isDropped, journal);
   },
 });

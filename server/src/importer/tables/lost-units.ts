@@ -1,6 +1,7 @@
 /** Figures so small that they can only be in 万, with the unit left out of the header. */
 import type { PlaceKind } from "@hotel-invest/common/market";
-import { Fault } from "../cells/cell.ts";
+import type { Fault } from "../cells/cell.ts";
+import { lostUnit } from "./figure-faults.ts";
 
 /** In 万 no district passes 1,100, and in 2020 the smallest ordinary one had 8,454 people. */
 const MIN_RESIDENTS = 2000;
@@ -12,16 +13,8 @@ const MIN_SPARSE_RESIDENTS = 100;
 const MIN_FLOOR_AREA = 200;
 const SIZED_BY_AREA: PlaceKind[] = ["mall", "office", "convention"];
 
-const TOO_FEW = new Fault(
-  "is too few for a whole district; if the column is in 万, say so in its header, as in 常住人口(万人)",
-  "对整个区县来说太少；若单位是万，请写在表头，如“常住人口(万人)”",
-  "residents",
-);
-const TOO_SMALL = new Fault(
-  "is too few m² for such a building; if it is in 万, say so in the header, as in 规模(万平方米), or in the cell, as in 12万",
-  "面积太小；若单位是万，请写在表头，如“规模(万平方米)”，或写在单元格中，如“12万”",
-  "size",
-);
+const TOO_FEW = lostUnit("is too few for a whole district", "人数太少", "residents", "万人");
+const TOO_SMALL = lostUnit("is too few m² for such a building", "面积太小", "size", "万平方米");
 
 export function districtFault(code: string, residents?: number): Fault | undefined {
   const floor = SPARSE_DISTRICT.test(code) ? MIN_SPARSE_RESIDENTS : MIN_RESIDENTS;

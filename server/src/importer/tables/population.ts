@@ -1,21 +1,21 @@
-import { formatNumber } from "@hotel-invest/common";
 import { sql } from "drizzle-orm";
-import { queryRows } from "../../db/database.ts";
+import { isAnyOf } from "../../db/sql-parts.ts";
 import type { Geography } from "../../geo/geography.ts";
-import { population } from "../../market/market.table.ts";
-import { prepareChanges } from "../../market/store/changes.ts";
 import { areaCode } from "../cells/area-code.ts";
 import { Fault } from "../cells/cell.ts";
 import { year } from "../cells/dates.ts";
-import { headCount } from "../cells/numbers.ts";
+import { people } from "../cells/numbers.ts";
 import { type Field, optional, required, type ValuesOf } from "../fields.ts";
 import { districtFault } from "./lost-units.ts";
 import { type Area, areaMatcher } from "./population-identity.ts";
 import { place, POSITION_FIELDS, POSITION_FORMS } from "./position.ts";
-import { firstOf, type ImportContext, tableSpec } from "./table-spec.ts";
+import { combining, firstOf, type ImportContext, type Note, tableSpec } from "./table-spec.ts";
 
 const ageBand = (band: string, example: string): Field<number, false> =>
-  optional(`age_${band.replace("-", "_")} ${band}岁 ${band}岁人口 ${band}`, headCount, example);
+  optional(`age_${band.replace("-", "_")} ${band}岁 ${band}岁人口 ${band}`, people, example);
+
+/** Repeats of a cell may differ a little in their centres, but not in their figures. */
+const FIRST_CENTRE = combining(["lat", "lng", "district_code"], firstOf);
 
 const NO_CITY = new Fault("is in no mainland city", "不属于任何内地城市", "districtCode");
 const WHOLE_CITY = new Fault(
@@ -42,19 +42,17 @@ function areaOf(
     : place(values, context);
 }
 
-async function noteUnknownDistricts({ db, geography, notes }: ImportContext): Promise<void> {
-  const given = await queryRows<{ code: string }>(
-    db,
-    sql`select distinct district_code as code from staged where lat is null`,
-  );
-  const unknown = given.filter(({ code }) => !geography.district(code) && !geography.city(code));
-  if (unknown.length === 0) return;
-  const count = formatNumber(unknown.length);
-  notes.push({
-    en: `District codes with no boundary, such as ${unknown[0].code}: ${count}. They count for their city alone.`,
-    zh: `${count} 个区划代码没有边界（如 ${unknown[0].code}），只计入所在城市。`,
-  });
-}
+const UNKNOWN_DISTRICTS: Note = {
+  query({ geography }) {
+    const codes = geography.cities
+      .flatMap((city) => [city, ...city.districts])
+      .map((it) => it.code);
+    return sql`select count(distinct district_code), min(district_code) as example from staged
+      where lat is null and not ${isAnyOf(sql`district_code`, codes)}`;
+  },
+  en: "District codes with no boundary, such as {example}: {count}. They count for their city alone.",
+  zh: "{count} 个区划代码没有边界（如 {example}），只计入所在城市。",
+};
 
 export const populationSpec = tableSpec({
   fields: {
@@ -67,12 +65,12 @@ export const populationSpec = tableSpec({
     ),
     residents: optional(
       "residents 常住人口 居住人口 人口 总人口 人口数 population",
-      headCount,
+      people,
       "21000",
     ),
-    workers: optional("workers 工作人口 就业人口 办公人口", headCount, "34000"),
-    visitors: optional("visitors 日均访客 访客 到访人口 日均客流", headCount, "52000"),
-    weekendVisitors: optional("weekend_visitors 周末访客 周末客流", headCount, "61000"),
+    workers: optional("workers 工作人口 就业人口 办公人口", people, "34000"),
+    visitors: optional("visitors 日均访客 访客 到访人口 日均客流", people, "52000"),
+    weekendVisitors: optional("weekend_visitors 周末访客 周末客流", people, "61000"),
     age0To14: ageBand("0-14", "2100"),
     age15To24: ageBand("15-24", "2300"),
     age25To34: ageBand("25-34", "4400"),
@@ -80,12 +78,12 @@ export const populationSpec = tableSpec({
     age45To59: ageBand("45-59", "4200"),
     age60Plus: optional(
       "age_60_plus 60岁及以上 60岁以上 60岁及以上人口 age_60+ 60+",
-      headCount,
+      people,
       "4300",
     ),
-    incomeLow: optional("income_low 低收入 低收入人口", headCount, "5000"),
-    incomeMiddle: optional("income_middle 中等收入 中收入 中等收入人口", headCount, "11000"),
-    incomeHigh: optional("income_high 高收入 高收入人口", headCount, "5000"),
+    incomeLow: optional("income_low 低收入 低收入人口", people, "5000"),
+    incomeMiddle: optional("income_middle 中等收入 中收入 中等收入人口", people, "11000"),
+    incomeHigh: optional("income_high 高收入 高收入人口", people, "5000"),
   },
   needs: [[...POSITION_FORMS, ["districtCode"]]],
   period: "year",
@@ -102,19 +100,6 @@ export const populationSpec = tableSpec({
       });
     };
   },
-  // Repeats of a cell may differ a little in their centres, but not in their figures.
-  collapses: [
-    {
-      by: ["id"],
-      strict: true,
-      combine: Object.fromEntries(
-        ["lat", "lng", "district_code"].map((name) => [name, firstOf(name)]),
-      ),
-    },
-  ],
-  async prepare(context) {
-    await noteUnknownDistricts(context);
-    await prepareChanges(context, population, sql`table staged`);
-    return [population];
-  },
+  repeats: { strict: true, combine: FIRST_CENTRE },
+  notes: [UNKNOWN_DISTRICTS],
 });

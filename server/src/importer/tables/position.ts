@@ -53,14 +53,8 @@ export function place(
   const point = { lat: rounded(converted.lat), lng: rounded(converted.lng) };
   const location = onEarth && geography.locate(point);
   if (location) {
-    const city = location.city.code;
-    return {
-      lat: point.lat,
-      lng: point.lng,
-      city,
-      cityCode: city,
-      districtCode: location.district?.code ?? null,
-    };
+    const [city, districtCode] = [location.city.code, location.district?.code ?? null];
+    return { lat: point.lat, lng: point.lng, city, cityCode: city, districtCode };
   }
   const swapped = Math.abs(given.lng) <= 90 && geography.locate({ lat: given.lng, lng: given.lat });
   return swapped ? SWAPPED : OUTSIDE;

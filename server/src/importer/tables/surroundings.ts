@@ -70,7 +70,7 @@ export const placesSpec = tableSpec({
   },
   needs: [POSITION_FORMS],
   rowMaker: (context) => pointMaker(context, places, { approximate: false }),
-  collapses: [{ by: ["id"] }],
+  repeats: {},
 });
 
 export const companiesSpec = tableSpec({
@@ -92,7 +92,7 @@ export const companiesSpec = tableSpec({
   needs: [POSITION_FORMS],
   rowMaker: (context) => pointMaker(context, companies),
   // A firm may be registered again under its old name.
-  collapses: [{ by: ["id"], combine: { gone: sql`bool_and(gone is true)` } }],
+  repeats: { combine: { gone: sql`bool_and(gone is true)` } },
   prepare: prepareCompanies,
   finish: removeDissolved,
 });

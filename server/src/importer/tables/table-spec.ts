@@ -2,10 +2,10 @@
  * What is particular to importing one table. The rest is the same for all: rows are read, given
  * their key, put in the temporary table `staged`, merged where they repeat, and then applied.
  */
-import type { Datum, Month, Wording } from "@hotel-invest/common";
+import { type Datum, formatNumber, type Month, type Wording } from "@hotel-invest/common";
 import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
-import type { Database } from "../../db/database.ts";
+import { type Database, queryRows } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
 import type { Workspace } from "../../market/store/changes.ts";
 import type { Journal } from "../../market/store/journal.ts";
@@ -32,9 +32,8 @@ export interface FileContext {
 /** A stored row's properties, its key among them, the `city` that it counts for, and if it is `gone`. */
 export type StagedRow = object & { city?: string; gone?: boolean };
 
-/** How staged rows that agree on `by` become one. */
-export interface Collapse {
-  by: string[];
+/** How staged rows that have the same key become one. */
+export interface Repeats {
   /** An aggregate for a column. Any other takes its first value. */
   combine?: Record<string, SQL>;
   /** Whether differing values in any other column are a fault. */
@@ -44,11 +43,31 @@ export interface Collapse {
 export const firstOf = (column: string): SQL =>
   sql.raw(`(array_agg("${column}" order by line) filter (where "${column}" is not null))[1]`);
 
+export const combining = (columns: string[], how: (column: string) => SQL): Repeats["combine"] =>
+  Object.fromEntries(columns.map((column) => [column, how(column)]));
+
 export interface Check {
   fault: Fault;
   lines(context: ImportContext): SQL;
   /** For rows that are sound, and bad only once others are skipped. */
   onlyIfSkipping?: boolean;
+}
+
+/** A line of the summary, which is left out if its query's `count` is 0. */
+export interface Note {
+  query(context: ImportContext): SQL;
+  /** Each `{column}` stands for that column of the query. */
+  en: string;
+  zh: string;
+}
+
+export async function addNote(context: ImportContext, { query, en, zh }: Note): Promise<boolean> {
+  const [row] = await queryRows<Record<string, number | string>>(context.db, query(context));
+  const shown = (_: string, key: string): string =>
+    typeof row[key] === "number" ? formatNumber(row[key]) : row[key];
+  const filled = (text: string): string => text.replace(/\{(\w+)\}/g, shown);
+  if (row.count) context.notes.push({ en: filled(en), zh: filled(zh) });
+  return Boolean(row.count);
 }
 
 export interface TableSpec<Declared extends Fields = Fields> {
@@ -64,13 +83,15 @@ export interface TableSpec<Declared extends Fields = Fields> {
   rowMaker(context: ImportContext): Promise<RowMaker<Declared>>;
   /** What rows that can't be read were about. Checks find them in the temporary table `rejected`. */
   badRowMaker?(context: ImportContext): RowMaker<Declared>;
-  collapses: Collapse[];
+  repeats: Repeats;
   /** Faults that show only beside stored rows. `lines` selects `line` from `staged`. */
   checks?: Check[];
   /** The same, for those that need the repeats merged first. */
   finalChecks?: Check[];
   /** Prepares the changes, if more than `staged` is merged in. Gives the tables that change. */
   prepare?(context: ImportContext): Promise<PgTable[]>;
+  /** Made once the changes are prepared. */
+  notes?: Note[];
   /** Runs in the import's transaction, once the changes are applied. */
   finish?(tx: Database, journal: Journal): Promise<void>;
 }
