@@ -144,7 +144,7 @@ test("an operator gives the year, finds a hotel and explains a channel, with no 
   await expect(page.getByRole("row", { name: "云杉3号店 云杉酒店3号店 Shanghai" })).toBeVisible();
   await expect(page.getByRole("row", { name: "外滩店 云杉酒店17号店 Shanghai" })).toBeVisible();
   await page.getByRole("button", { name: "Import", exact: true }).click();
-  await expect(page.getByText(/^Collected/)).toBeVisible();
+  await expect(page.getByText("Imported. Any hotel")).toBeVisible();
 
   await page.getByRole("menuitem", { name: "Hotels" }).click();
   await page.getByPlaceholder("Name, address or ID").fill("7号店");

@@ -184,20 +184,17 @@ test("guest values are put in one spelling and added up, but a repeated row coun
     "origin,香港,8",
     "origin,Suzhou,1",
   ];
-  const { faults } = await take(
-    "guests",
-    ["hotel_id,year,dim,value,nights", ...lines.map((line) => `1,2025,${line}`)],
-    { skipBadRows: true },
-  );
-  expect(faults).toMatchObject([
-    { value: "Suzhou", cause: { en: expect.stringContaining("more than one city") } },
+  const file = ["hotel_id,year,dim,value,nights", ...lines.map((line) => `1,2025,${line}`)];
+  expect((await take("guests", file)).unknownWords).toMatchObject([
+    { word: "Suzhou", choices: [{ zh: "苏州市" }, { zh: "宿州市" }] },
   ]);
+  await take("guests", file, { words: { Suzhou: "苏州市" } });
   expect(
     (await rows("select value, sum(nights)::int from guests group by 1 order by 1")).map(
       Object.values,
     ),
   ).toEqual([
-    ["320500", 4],
+    ["320500", 5],
     ["330100", 3],
     ["ota", 15],
     ["overseas", 8],

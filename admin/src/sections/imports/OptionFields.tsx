@@ -1,6 +1,14 @@
 import { type Datum, DATUMS } from "@hotel-invest/common";
 import type { ImportOptions } from "@hotel-invest/common/market";
-import { Box, Checkbox, FormControlLabel, FormGroup, MenuItem, TextField } from "@mui/material";
+import {
+  Alert,
+  Box,
+  Checkbox,
+  FormControlLabel,
+  FormGroup,
+  MenuItem,
+  TextField,
+} from "@mui/material";
 import type { ReactElement } from "react";
 import { useWording } from "../../language.ts";
 import { words } from "./imports.strings.ts";
@@ -76,6 +84,7 @@ export function OptionFields({
           />
         ))}
       </FormGroup>
+      {options.restate && <Alert severity="warning">{say(words.restateWarning)}</Alert>}
     </Box>
   );
 }

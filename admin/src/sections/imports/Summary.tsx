@@ -19,9 +19,9 @@ const COUNTS = ["added", "changed", "unchanged", "merged"] as const;
 const countCells = (counts: RowCounts): string[] => COUNTS.map((key) => formatNumber(counts[key]));
 const rowNumbers = (places: RowPlace[]): string => places.map(({ row }) => row).join(", ");
 
-function verdictOn({ outcome, held, lateRows, unknownWords }: ImportSummary): Wording {
+function verdictOn({ outcome, held, matches, unknownWords }: ImportSummary): Wording {
   if (outcome === "taken" && held) return words.collected;
-  if (outcome === "taken" && lateRows.length > 0) return words.partlyLate;
+  if (outcome === "taken" && matches.length > 0) return words.someMayWait;
   const asks = outcome === "faulty" && unknownWords.some(({ meaning }) => !meaning);
   return asks ? words.needsMeanings : words.outcomes[outcome];
 }

@@ -34,6 +34,8 @@ function MeaningField({ unknown, meaning, disabled, onChange }: FieldProps): Rea
     <Autocomplete
       freeSolo
       openOnFocus
+      forcePopupIcon
+      slotProps={{ paper: { elevation: 8 } }}
       disabled={disabled}
       options={isSearching ? (found?.items.map(hotelChoice) ?? []) : unknown.choices.map(say)}
       filterOptions={(options) => options}

@@ -38,9 +38,13 @@ export const words = {
     en: "Collected. Reports use it once its period is published.",
     zh: "已收集，该期发布后报告才会使用。",
   },
-  partlyLate: {
-    en: "Imported. Late rows don't change a published period.",
-    zh: "导入完成。迟到的行不会改变已发布的期间。",
+  someMayWait: {
+    en: "Imported. Any hotel whose figures don't count yet is named below.",
+    zh: "导入完成。暂不计入的酒店会在下方列出。",
+  },
+  restateWarning: {
+    en: "This gives a second version of figures that were published. Anyone who compares the two can work out the hotel that changed.",
+    zh: "已发布的数据将出现第二个版本，对比两个版本即可推算出被修改的那家酒店。",
   },
   toPublishing: { en: "See who has reported, and publish", zh: "查看报送情况并发布" },
   matches: { en: "Hotels matched (up to 1,000)", zh: "对应到的酒店（最多列出 1,000 家）" },

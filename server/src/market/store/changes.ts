@@ -42,7 +42,7 @@ export async function prepareChanges(
   const latest = (name: string): SQL => sql.raw(`coalesce(given."${name}", old."${name}")`);
   await db.execute(sql`create temp table ${changesTo(table)} (like ${table}, is_new boolean)`);
   await db.execute(sql`
-    insert into ${changesTo(table)}
+    insert into ${changesTo(table)} (${nameList(names)}, is_new)
     select ${nameList(names, "final")}, old.${nameList([key[0]])} is null
     from (
       select ${selectList(names, (name) => derive?.columns[name] ?? nameList([name], "merged"))}
