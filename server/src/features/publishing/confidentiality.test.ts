@@ -42,6 +42,7 @@ async function readEverything(see) {
   await buy("the city", CITY);
   for (const [street, [near]] of STREETS.entries()) {
     const report = await buy(`street ${street}`, { ...placeOf(near), radiusKm: 3 });
+    expect(report.forecast).not.toBeNull();
     see(street, "business", YEAR, report.indicators.business_share.value);
     for (const { month, occupancy, achievedAdrCents } of report.performanceTrend) {
       see(street, "occupancy", month, occupancy);

@@ -23,8 +23,8 @@ const NOTES: Record<keyof Counts, (count: string) => Wording> = {
     zh: `发布了 ${count} 个分组期间。`,
   }),
   restated: (count) => ({
-    en: `Block periods restated: ${count}.`,
-    zh: `重述了 ${count} 个分组期间。`,
+    en: `Block periods restated: ${count}. Comparing the two versions could reveal the hotel that changed.`,
+    zh: `重述了 ${count} 个分组期间。前后对比可能暴露被更正酒店的数据。`,
   }),
   withdrawn: (count) => ({
     en: `Published block periods that these rows show to be wrong, and that are withdrawn: ${count}. A second version could reveal the hotel that changed. They stay withdrawn unless you restate them.`,
