@@ -25,6 +25,7 @@ export const APP_SCREENS: Screen[] = [
   { path: "/reports/:cityReport" },
   { path: "/reports/:report/plan" },
   { path: "/reports/:report/indicators" },
+  { path: "/reports/:report/forecast" },
   { path: "/reports/:report/map" },
   { path: "/reports/:report/again" },
   { path: "/reports/:report/changes" },

@@ -21,6 +21,7 @@ export const brandFieldsSchema = z.object({
   storeCount: z.int().min(0).max(1_000_000).nullable().default(null),
   franchiseFeeCents: centsSchema.nullable().default(null),
   feePerRoomCents: centsSchema.max(1e9).nullable().default(null),
+  franchiseShare: z.number().min(0).max(0.5).nullable().default(null),
   minRooms: z.int().min(1).max(2000).nullable().default(null),
   profile: textSchema(0, 4000).nullable().default(null),
   policyText: textSchema(0, 8000).nullable().default(null),
@@ -37,9 +38,16 @@ export const brandSchema = z
     storeCount: z.int().nullable(),
     franchiseFeeCents: z.int().nullable(),
     feePerRoomCents: z.int().nullable(),
+    franchiseShare: z.number().nullable().describe("Running fees ÷ revenue"),
     minRooms: z.int().nullable(),
     profile: z.string().nullable(),
     policyText: z.string().nullable(),
+    listed: z
+      .boolean()
+      .describe(
+        "False for a chain only found in the hotels: it has no segment or policy, and ranks by its stores",
+      ),
+    medianPriceCents: z.int().nullable().describe("Of its open hotels' list prices"),
     /** Open hotels in the market data, by city code. */
     citiesOpened: z.record(z.string(), z.int()),
     sample: z.boolean(),

@@ -63,6 +63,7 @@ function toFinding(
 ): Finding | null {
   const side = steps > 0 ? signal.strength : signal.risk;
   if (!side || Math.abs(steps) < SLIGHT_STEPS) return null;
+  if (steps > 0 && signal.needsEveryHotel && !site.hotelsComplete) return null;
   const headline = isSlight({ steps })
     ? { en: `${side.en} (slight)`, zh: `${side.zh}（轻微）` }
     : side;

@@ -7,6 +7,7 @@ export const LOCATION_SIGNALS: Signal[] = [
     theme: "rivals",
     weight: 2,
     step: -4,
+    needsEveryHotel: true,
     strength: { en: "Few rivals are close", zh: "近身竞品少" },
     risk: { en: "Rivals crowd the site", zh: "近身竞品密集" },
     evidence: {
@@ -19,6 +20,7 @@ export const LOCATION_SIGNALS: Signal[] = [
     theme: "gap",
     weight: 1,
     step: 0.06,
+    needsEveryHotel: true,
     strength: { en: "The tier is scarce here", zh: "该档次供给偏少" },
     risk: { en: "The tier is crowded here", zh: "该档次供给偏多" },
     evidence: {

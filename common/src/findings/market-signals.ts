@@ -69,6 +69,7 @@ export const MARKET_SIGNALS: Signal[] = [
     theme: "pipeline",
     weight: 3,
     step: -0.04,
+    needsEveryHotel: true,
     strength: { en: "Little new supply is coming", zh: "同档筹建酒店很少" },
     risk: { en: "New supply is coming", zh: "同档筹建酒店较多" },
     evidence: {

@@ -35,6 +35,8 @@ export interface Signal {
   /** A side with no headline is never reported. */
   strength?: Wording;
   risk?: Wording;
+  /** Its strength is that something is absent, which a partial list of hotels can't show. */
+  needsEveryHotel?: true;
   /** With `{tier}`, `{value}` and `{benchmark}` to fill in. */
   evidence: Wording;
 }

@@ -92,7 +92,8 @@ function add(view: TierView, rival: SurveyedRival): WeighedHotel[] {
 
 /** The stored hotels in their order, then those that the survey adds. */
 export function surveyedEvidence(view: TierView, rivals: SurveyedRival[]): WeighedHotel[] {
-  const unlisted = new Set(rivals);
+  // One that an earlier report listed, and this one doesn't, has closed or is among the rest.
+  const unlisted = new Set(rivals.filter(({ added }) => added));
   const listed = storedEvidence(view).map((hotel) => {
     const rival = surveyOf({ rivals }, hotel);
     if (!rival) return hotel;

@@ -1,4 +1,5 @@
 export * from "./assumptions.ts";
+export * from "./backtest.schema.ts";
 export { ENOUGH_COUNTS, type CountedNights } from "./counted-nights.ts";
 export type { WeighedHotel } from "./evidence.ts";
 export * from "./forecast.schema.ts";

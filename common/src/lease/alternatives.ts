@@ -40,7 +40,7 @@ function resized({ plan, costs, tier }: Assumptions, to: Tier): TermChanges {
   return { rooms, areaSqm: costs.areaSqm };
 }
 
-function alternative(report: SurveyedFigures, now: Assumptions, hotel: Hotel): Alternative {
+export function alternative(report: SurveyedFigures, now: Assumptions, hotel: Hotel): Alternative {
   const { tier, brand, independent } = hotel;
   const chosen =
     tier === now.tier &&

@@ -18,6 +18,8 @@ export interface Appraisal extends Assumptions {
   answer: Answer;
   readings: Record<IndicatorId, Reading>;
   unusual: UnusualTerms;
+  /** Whether every hotel around is known to be on file. */
+  hotelsComplete: boolean;
 }
 
 /** The verdict, and every indicator of the catalogue. It needs no network, and costs nothing. */
@@ -33,6 +35,7 @@ export function appraise(report: SurveyedFigures, tier: Tier, plan?: LeasePlan |
       ...planReadings(report, assumptions, answer),
     },
     unusual: unusualTerms(assumptions),
+    hotelsComplete: report.hotelsComplete ?? false,
   };
 }
 

@@ -13,6 +13,7 @@ export {
   yearlyNights,
 } from "./cash.ts";
 export { CHANCES } from "./chance.ts";
+export { cityClassOf } from "./city-class.ts";
 export * from "./claim.ts";
 export * from "./default-deal.ts";
 export { afterLoan, beforeLoan, fundedMonths, loanPayments, monthsHeld } from "./funding.ts";
@@ -20,5 +21,6 @@ export * from "./margin.ts";
 export { originName } from "./market.ts";
 export { dailyRentPerSqm, floorTo, rentPer, yearlyRent } from "./rent.ts";
 export * from "./sensitivity.ts";
-export { LINES_OF, termApplies, type LeaseTerms, type NumericTerm } from "./terms.ts";
+export { targetOf, type Target } from "./target.ts";
+export { costTerms, LINES_OF, termApplies, type LeaseTerms, type NumericTerm } from "./terms.ts";
 export * from "./to-roi.ts";

@@ -174,6 +174,7 @@ export const cityCoverageSchema = z
     nameEn: z.string(),
     openHotels: z.int(),
     covered: z.boolean(),
+    hotelsComplete: z.boolean(),
     /** For each table with data here, its latest month. */
     latest: z.partialRecord(marketTableSchema, monthTextSchema),
   })

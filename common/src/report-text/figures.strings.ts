@@ -11,6 +11,9 @@ export const figureStrings = defineStrings({
     here: "Nearby",
     allTiers: "All tiers",
     knownFor: (n: string, of: string) => `Known for ${n} of ${of}`,
+    atLeast: "At least: the hotel list may be partial",
+    partialList:
+      "The hotel list here is not known to be complete. Counts marked ≥ mean “at least”.",
     months: (count: number) => `Only ${count} of 12 months`,
     blankFor: (reason: string, names: string[]) => `${reason}: ${names.join(", ")}`,
     asOf: (source: string, month: string) => `${source} (${month})`,
@@ -51,6 +54,8 @@ export const figureStrings = defineStrings({
     here: "周边",
     allTiers: "全部档次",
     knownFor: (n, of) => `${of} 个样本中 ${n} 个有数据`,
+    atLeast: "至少此数：酒店名录可能不全",
+    partialList: "当地酒店名录未确认完整，标有 ≥ 的数量表示“至少”。",
     months: (count) => `仅有 ${count} 个月数据`,
     blankFor: (reason, names) => `${reason}：${names.join("、")}`,
     asOf: (source, month) => `${source}（${month}）`,

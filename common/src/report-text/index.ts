@@ -5,6 +5,8 @@ export * from "./deal-figures.ts";
 export * from "./deal-tables.strings.ts";
 export * from "./deal-tables.ts";
 export * from "./figures.strings.ts";
+export * from "./forecast-text.ts";
+export * from "./forecast.strings.ts";
 export * from "./grid-text.ts";
 export * from "./headings.ts";
 export * from "./named-rows.ts";

@@ -70,6 +70,21 @@ function reasonText(id: IndicatorId, { reason = "no_data" }: Reading, language: 
   return REASON_NAMES[reason][language];
 }
 
+/** Figures that hotels missing from the list could only raise. */
+const HOTEL_COUNTS: IndicatorId[] = [
+  "hotel_count",
+  "room_count",
+  "room_density",
+  "brand_count",
+  "homestays",
+  "opened_rooms",
+  "pipeline_rooms",
+  "tier_rooms",
+  "rivals_1km",
+  "rival_pressure",
+  "rooms_per_1k",
+];
+
 export function readingText(
   { report, appraisal }: AppraisedReport,
   id: IndicatorId,
@@ -77,11 +92,12 @@ export function readingText(
 ): ReadingText {
   const [reading, { name, unit }] = [appraisal.readings[id], INDICATORS[id]];
   const leading = leadingEntry(id, seriesIn(reading.value));
+  const isLeast = !report.hotelsComplete && HOTEL_COUNTS.includes(id);
   const show = (value: Reading["cityValue"]): string | null => {
     const figure = Array.isArray(value)
       ? value.find(({ key }) => key === leading?.key)?.value
       : value;
-    return figure == null ? null : formatFigure(figure, unit, language);
+    return figure == null ? null : `${isLeast ? "≥" : ""}${formatFigure(figure, unit, language)}`;
   };
   const value = show(reading.value);
   return {
@@ -91,7 +107,10 @@ export function readingText(
     part: leading ? keyLabel(report, id, leading.key, language) : null,
     // A city report would only repeat itself.
     city: report.radiusKm === null ? null : show(reading.cityValue),
-    caveats: caveatsOf(reading, language),
+    caveats: [
+      ...(isLeast && value !== null ? [figureStrings[language].atLeast] : []),
+      ...caveatsOf(reading, language),
+    ],
     basis: value === null ? null : BASIS_NAMES[reading.basis][language],
   };
 }

@@ -143,6 +143,12 @@ export const reportFiguresSchema = headSchema.extend({
     })
     .describe("Where each window ends"),
   hotels: z.array(hotelSchema).describe("Open hotels, nearest first. Empty in a city report"),
+  hotelsComplete: z
+    .boolean()
+    .nullable()
+    .describe(
+      "Unless true, hotels may be missing, and counts of them are the least that there are",
+    ),
   pipelineHotels: z.array(hotelSchema),
   places: z
     .array(placeSchema)
@@ -224,6 +230,7 @@ export const coverageSchema = z
     districtCode: z.string().nullable(),
     areaNames: headSchema.shape.areaNames,
     hotelCount: z.int(),
+    hotelsComplete: z.boolean(),
     asOf: z.string().nullable(),
     sample: z.boolean(),
     sections: z.record(z.enum(SECTIONS), z.boolean()),

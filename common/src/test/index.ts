@@ -41,6 +41,7 @@ export function reportWith(given: Given, rest: Partial<ReportFigures> = {}): Rep
     sources: [],
     latest: { priceMonth: null, performanceMonth: null, guestYear: null, populationYear: null },
     hotels: [],
+    hotelsComplete: true,
     pipelineHotels: [],
     places: [],
     priceTrend: [],

@@ -52,6 +52,7 @@ export const ROUTES = {
   report: withId("/reports/[id]"),
   reportAgain: withId("/reports/[id]/again"),
   reportChanges: withId("/reports/[id]/changes"),
+  reportForecast: withId("/reports/[id]/forecast"),
   reportIndicators: withId("/reports/[id]/indicators"),
   reportMap: withId("/reports/[id]/map"),
   reportPlan: withId("/reports/[id]/plan"),

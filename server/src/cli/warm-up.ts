@@ -1,5 +1,6 @@
-import { storeCounts } from "../features/brands/store-counts.ts";
+import { foundChains } from "../features/brands/found-chains.ts";
 import { countryFigures } from "../features/industry/country.ts";
+import { priceModelOf } from "../forecast/load-forecast.ts";
 import { searchPlaces } from "../search/search-places.ts";
 import type { Services } from "../http/services.ts";
 
@@ -9,7 +10,8 @@ export async function warmUp({ db, market }: Services): Promise<void> {
   if (view.cities.size === 0) return;
   await Promise.all([
     countryFigures(view, db),
-    storeCounts(view, db),
+    foundChains(view, db),
+    priceModelOf(view, db).then((model) => model.folds()),
     // In pinyin, which also spells out the names of stations and sights.
     searchPlaces(db, view, { address: "huochezhan" }),
   ]);

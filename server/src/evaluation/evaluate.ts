@@ -38,6 +38,7 @@ export type Evaluation = Omit<
   | "areas"
   | "scan"
   | "forecast"
+  | "hotelsComplete"
 >;
 
 const baselines = new WeakMap<CitySnapshot, Baseline>();

@@ -3,6 +3,7 @@ import type { Feature, Route } from "../http/services.ts";
 import { abuseReportsFeature } from "./abuse-reports/abuse-reports.feature.ts";
 import { academyFeature } from "./academy/academy.feature.ts";
 import { accountsFeature } from "./accounts/accounts.feature.ts";
+import { backtestFeature } from "./backtest/backtest.feature.ts";
 import { brandsFeature } from "./brands/brands.feature.ts";
 import { clientsFeature } from "./clients/clients.feature.ts";
 import { conversationsFeature } from "./conversations/conversations.feature.ts";
@@ -28,6 +29,7 @@ const all = [
   abuseReportsFeature,
   academyFeature,
   accountsFeature,
+  backtestFeature,
   brandsFeature,
   clientsFeature,
   creditsFeature,

@@ -97,8 +97,8 @@ export async function baselineErrors(
   const pace = pacer();
   const errors: number[] = [];
   for (const { hotel } of trials) {
-    const isPeer = ({ tier, price, row }: TableHotel): boolean =>
-      tier === hotel.tier && price !== null && foldOf[row] !== foldOf[hotel.row];
+    const isPeer = ({ tier, tierFromPrice, price, row }: TableHotel): boolean =>
+      tier === hotel.tier && !tierFromPrice && price !== null && foldOf[row] !== foldOf[hotel.row];
     const near = hotels.within(hotel, BASELINE_KM).filter(isPeer);
     const peers = near.length >= BASELINE_HOTELS ? near : hotels.items.filter(isPeer);
     const guess = median(peers, ({ price }) => price);

@@ -59,9 +59,13 @@ async function* citiesHotels(view: MarketView, db: Database): AsyncIterable<City
   }
 }
 
+export const priceTableOf = rememberFor((view: MarketView, db: Database) =>
+  tabulate(citiesHotels(view, db)),
+);
+
 export const priceModelOf = rememberFor(
   async (view: MarketView, db: Database): Promise<PriceModel> => {
-    const table = await tabulate(citiesHotels(view, db));
+    const table = await priceTableOf(view, db);
     const fit = await (await fitterOf(table))();
     const folds = lazy(async () => fitFolds(table, await fitterOf(table)));
     return {

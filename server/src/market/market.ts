@@ -6,7 +6,7 @@ import type { Database } from "../db/database.ts";
 import { UNNAMED } from "../db/prepared.ts";
 import type { Geography } from "../geo/geography.ts";
 import { loadGeography } from "./load-geography.ts";
-import { cityMarkets, marketState } from "./market.table.ts";
+import { cityMarkets, completeCities, marketState } from "./market.table.ts";
 import { loadSnapshot, snapshotBytes } from "./snapshot/load-snapshot.ts";
 import { loadHubs } from "./snapshot/load-surroundings.ts";
 import type { CitySnapshot, PlacesByKind } from "./snapshot/snapshot.ts";
@@ -20,6 +20,8 @@ export interface MarketView {
   geography: Geography;
   /** The cities that have any data. */
   cities: Map<string, CityMarket>;
+  /** The codes of those whose every hotel is on file. */
+  completeCities: Set<string>;
   /** Transport and convention centres, countrywide. */
   hubs: PlacesByKind;
   /** Loaded on first use. Don't call it inside a transaction. */
@@ -75,6 +77,7 @@ export class Market {
   private async loadView(version: number, sample: boolean): Promise<MarketView> {
     const { db, snapshots } = this;
     const rows = await db.select().from(cityMarkets);
+    const complete = await db.select().from(completeCities);
     const cities = new Map(rows.map((row) => [row.cityCode, row]));
     const keyOf = (cityCode: string): string => `${cityCode}@${cities.get(cityCode)?.version}`;
     for (const key of [...snapshots.keys()]) {
@@ -84,6 +87,7 @@ export class Market {
       version,
       sample,
       cities,
+      completeCities: new Set(complete.map(({ cityCode }) => cityCode)),
       geography: await loadGeography(db),
       hubs: await loadHubs(db),
       snapshot: (cityCode) =>

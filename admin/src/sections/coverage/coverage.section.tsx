@@ -11,6 +11,8 @@ import type { ReactElement, ReactNode } from "react";
 import { DataTable, List, SearchInput, useListContext } from "react-admin";
 import { useWording } from "../../language.ts";
 import type { ConsoleSection } from "../../section.ts";
+import { BacktestSummary, OccupancyError, PriceError, useBacktest } from "./backtest.tsx";
+import { CompleteSwitch } from "./CompleteSwitch.tsx";
 
 /** For how many months each table's data counts as fresh. Yearly figures come out late. */
 const FRESH_MONTHS = {
@@ -38,8 +40,8 @@ function Headline(): ReactElement {
   return (
     <Typography variant="body2" sx={{ p: 2 }}>
       {say({
-        en: `Covered: ${covered} of ${data.length} cities, which takes ${COVERED_CITY_HOTELS} open hotels each. Open hotels: ${hotels}. Each column shows the latest month of its data.`,
-        zh: `${data.length} 个城市中已覆盖 ${covered} 个（需 ${COVERED_CITY_HOTELS} 家在营酒店），在营酒店共 ${hotels} 家。各列为该类数据的最新月份。`,
+        en: `Covered: ${covered} of ${data.length} cities, which takes ${COVERED_CITY_HOTELS} open hotels each. Open hotels: ${hotels}. Each table’s column shows its latest month. Mark a list complete only if you have imported every hotel of the city: until then, reports never count few rivals as a strength.`,
+        zh: `${data.length} 个城市中已覆盖 ${covered} 个（需 ${COVERED_CITY_HOTELS} 家在营酒店），在营酒店共 ${hotels} 家。各数据列为该类数据的最新月份。导入了某城市的全部酒店后再标记“名录完整”；在此之前，报告不会把竞品少算作优势。`,
       })}
     </Typography>
   );
@@ -47,6 +49,8 @@ function Headline(): ReactElement {
 
 function CoverageList(): ReactElement {
   const say = useWording();
+  const backtest = useBacktest();
+  const scores = new Map(backtest.data?.cities.map((city) => [city.cityCode, city]));
   function freshness(month: string | undefined, freshMonths: number): ReactNode {
     if (!month || monthAt(new Date()) - parseMonth(month) <= freshMonths) return month ?? "–";
     return (
@@ -56,6 +60,7 @@ function CoverageList(): ReactElement {
   return (
     <List filters={[<SearchInput key="q" source="q" alwaysOn />]} pagination={false}>
       <Headline />
+      <BacktestSummary backtest={backtest} />
       <DataTable
         rowClick={false}
         sx={{ "& td": { whiteSpace: "nowrap" }, "& td, & th": { px: 1 } }}
@@ -75,6 +80,20 @@ function CoverageList(): ReactElement {
           )}
         />
         <DataTable.NumberCol source="openHotels" />
+        <DataTable.Col<CityCoverage>
+          source="hotelsComplete"
+          render={(city) => <CompleteSwitch city={city} />}
+        />
+        <DataTable.Col<CityCoverage>
+          source="priceError"
+          render={({ id }) => <PriceError scores={scores.get(id)} />}
+        />
+        {backtest.data?.overall.occupancy && (
+          <DataTable.Col<CityCoverage>
+            source="occupancyError"
+            render={({ id }) => <OccupancyError scores={scores.get(id)} />}
+          />
+        )}
         {TABLES.map((table) => (
           <DataTable.Col<CityCoverage>
             key={table}
@@ -98,6 +117,9 @@ export const coverageSection: ConsoleSection = {
           name: { en: "City", zh: "城市" },
           covered: { en: "Reports", zh: "选址报告" },
           openHotels: { en: "Open hotels", zh: "在营酒店" },
+          hotelsComplete: { en: "List complete", zh: "名录完整" },
+          priceError: { en: "Price forecast error", zh: "价格预测误差" },
+          occupancyError: { en: "Occupancy error", zh: "出租率误差" },
           ...MARKET_TABLE_NAMES,
         },
       },

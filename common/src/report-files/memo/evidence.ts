@@ -5,8 +5,10 @@ import { surveyOf, type WeighedHotel } from "../../forecast/index.ts";
 import { originName, type Appraisal, type AppraisedReport } from "../../lease/index.ts";
 import { formatNumber, formatYuan } from "../../money.ts";
 import {
+  accuracyText,
   areaText,
   figureStrings,
+  forecastFigures,
   rankingNote,
   scanStrings,
   sourceList,
@@ -28,11 +30,13 @@ import { block, html, note, table, type Content } from "./markup.ts";
 import { memoStrings } from "./memo.strings.ts";
 import { siteMap } from "./site-map.ts";
 
-export function forecast({ appraisal }: AppraisedReport, language: Language): Content {
-  const { adr, occupancy } = appraisal.market;
+export function forecast({ report, appraisal }: AppraisedReport, language: Language): Content {
+  const { outlook, adr, occupancy } = appraisal.market;
+  const figures = outlook && forecastFigures(outlook, language);
   return block(
     memoStrings[language].forecast,
     tiles([
+      figures && figures.listPrice,
       adr && {
         label: INDICATORS.adr.name[language],
         value: formatYuan(adr.value),
@@ -43,7 +47,9 @@ export function forecast({ appraisal }: AppraisedReport, language: Language): Co
         value: wholePercent(occupancy.value),
         note: originName(occupancy.from, appraisal)[language],
       },
+      figures && figures.revpar,
     ]),
+    outlook && note(accuracyText(report, language)),
   );
 }
 

@@ -20,7 +20,7 @@ import { useLanguage, useStrings } from "@/i18n";
 import { useCityName } from "@/redux/cities.api";
 import { useBrandQuery } from "./brands.api";
 import { brandStrings } from "./brands.strings";
-import { estimateReturn, positioning } from "./brands.utils";
+import { estimateReturn, positioning, storesOf } from "./brands.utils";
 
 const CITIES_AT_FIRST = 8;
 
@@ -62,6 +62,11 @@ function Policy(brand: Brand): ReactElement {
   const terms = [
     [strings.franchiseFee, brand.franchiseFeeCents, formatYuan],
     [strings.feePerRoom, brand.feePerRoomCents, formatYuan],
+    [
+      strings.runningFees,
+      brand.franchiseShare,
+      (share: number) => `${formatNumber(share * 100, 1)}%`,
+    ],
     [strings.minRooms, brand.minRooms, formatNumber],
   ] as const;
   return (
@@ -83,7 +88,8 @@ function Policy(brand: Brand): ReactElement {
 
 function BrandDetail(brand: Brand): ReactElement {
   const strings = useStrings(brandStrings);
-  const { name, rank, storeCount, citiesOpened, profile, sample } = brand;
+  const { name, rank, listed, medianPriceCents, citiesOpened, profile, sample } = brand;
+  const storeCount = storesOf(brand);
   return (
     <>
       <View className="gap-1">
@@ -98,10 +104,10 @@ function BrandDetail(brand: Brand): ReactElement {
         </View>
       </View>
       <Card className="flex-row">
-        <Stat className="flex-1" label={strings.rank} value={String(rank)} />
+        {listed && <Stat className="flex-1" label={strings.rank} value={String(rank)} />}
         <Stat
           className="flex-1"
-          label={strings.storeCount}
+          label={listed ? strings.storeCount : strings.onFile}
           value={storeCount === null ? null : formatNumber(storeCount)}
           note={storeCount === null ? strings.notGiven : undefined}
         />
@@ -111,6 +117,15 @@ function BrandDetail(brand: Brand): ReactElement {
           value={String(Object.keys(citiesOpened).length)}
         />
       </Card>
+      {medianPriceCents ? (
+        <ListGroup>
+          <ListRow
+            title={strings.priceLevel}
+            subtitle={strings.priceLevelHint}
+            value={formatYuan(medianPriceCents)}
+          />
+        </ListGroup>
+      ) : null}
       {profile ? (
         <Section title={strings.profile}>
           <Text selectable>{profile}</Text>

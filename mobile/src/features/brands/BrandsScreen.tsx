@@ -1,4 +1,4 @@
-import { formatNumber, type Tier } from "@hotel-invest/common";
+import { formatNumber, formatYuan, type Tier } from "@hotel-invest/common";
 import type { Brand } from "@hotel-invest/common/brands";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -20,15 +20,17 @@ import { useTierOptions } from "@/i18n/useTierOptions";
 import { ROUTES } from "@/services/routes";
 import { useBrandsInfiniteQuery } from "./brands.api";
 import { brandStrings } from "./brands.strings";
-import { positioning, useSegmentOptions } from "./brands.utils";
+import { positioning, storesOf, useSegmentOptions } from "./brands.utils";
 
 function BrandRow(brand: Brand): ReactElement {
-  const { stores } = useStrings(brandStrings);
+  const strings = useStrings(brandStrings);
+  const [count, stores] = [storesOf(brand), brand.listed ? strings.stores : strings.storesOnFile];
+  const price = brand.medianPriceCents && strings.about(formatYuan(brand.medianPriceCents));
   return (
     <ListRow
       testID="brand-row"
       title={brand.name}
-      subtitle={positioning(brand, useLanguage())}
+      subtitle={[positioning(brand, useLanguage()), price].filter(Boolean).join(" · ")}
       leading={
         <Text
           variant="heading"
@@ -38,7 +40,7 @@ function BrandRow(brand: Brand): ReactElement {
           {brand.rank}
         </Text>
       }
-      value={brand.storeCount === null ? undefined : stores(formatNumber(brand.storeCount))}
+      value={count === null ? undefined : stores(formatNumber(count))}
       onPress={() => router.push(ROUTES.brand(brand.id))}
     />
   );

@@ -6,7 +6,11 @@ import { useLanguage } from "@/i18n";
 import { useBrandSegmentsQuery } from "./brands.api";
 
 export const positioning = ({ tier, segment }: Brand, language: Language): string =>
-  `${TIER_NAMES[tier][language]} · ${segmentName(segment, language)}`;
+  [TIER_NAMES[tier][language], segmentName(segment, language)].filter(Boolean).join(" · ");
+
+/** What the brand says it has; for a chain that the operator hasn't listed, what is on file. */
+export const storesOf = ({ listed, storeCount, citiesOpened }: Brand): number | null =>
+  listed ? storeCount : Object.values(citiesOpened).reduce((sum, count) => sum + count, 0);
 
 export function useSegmentOptions(): Option<string>[] {
   const language = useLanguage();

@@ -58,7 +58,9 @@ export function CoverageSummary({ coverage }: { coverage: SiteCoverage }): React
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="label" className="font-semibold">
-          {strings.hotels(hotelCount)}
+          {coverage.hotelsComplete
+            ? strings.hotels(hotelCount)
+            : strings.atLeast(strings.hotels(hotelCount))}
         </Text>
         <Text variant="caption" className="grow">
           {asOf && strings.asOf(formatDate(asOf, language, "month"))}

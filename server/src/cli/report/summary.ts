@@ -1,11 +1,20 @@
 /** A report as text for a terminal. Its words are those of the app. */
 import { findingsFor, type Finding } from "@hotel-invest/common/findings";
 import type { Appraisal, AppraisedReport } from "@hotel-invest/common/lease";
-import { INDICATOR_GROUPS, rivalsIn, type IndicatorId } from "@hotel-invest/common/report";
 import {
+  formatFigure,
+  INDICATOR_GROUPS,
+  RIVAL_COUNT,
+  rivalsIn,
+  type IndicatorId,
+} from "@hotel-invest/common/report";
+import {
+  accuracyText,
   asksTable,
   claimText,
   figureStrings,
+  forecastFigures,
+  forecastStrings,
   fundingFigures,
   hotelRow,
   marginText,
@@ -56,6 +65,24 @@ function answerSection(appraisal: Appraisal): string[] {
   return section(present([title, basis]).join(" · "), present([reason, ...figures, ...remarks]));
 }
 
+function forecastSection(appraised: AppraisedReport): string[] {
+  const { outlook } = appraised.appraisal.market;
+  if (!outlook) return [];
+  const figures = Object.values(forecastFigures(outlook, "en"));
+  const evidence = outlook.evidence.slice(0, RIVAL_COUNT).map(({ name, priceCents, km, weight }) =>
+    rivalLine({
+      figure: formatFigure(priceCents, "yuan", "en"),
+      name,
+      details: `${formatFigure(km, "km", "en")} · weight ${formatFigure(weight, "share", "en")}`,
+    }),
+  );
+  return section(forecastStrings.en.title, [
+    ...figures.map(({ label, value, note }) => labelled(label, value, [note])),
+    accuracyText(appraised.report, "en"),
+    ...evidence,
+  ]);
+}
+
 function indicatorLine(appraised: AppraisedReport, id: IndicatorId): string {
   const { name, value, reason, part, city, caveats, basis } = readingText(appraised, id, "en");
   const isObserved = appraised.appraisal.readings[id].basis === "observed";
@@ -70,7 +97,11 @@ function indicatorLine(appraised: AppraisedReport, id: IndicatorId): string {
 
 const findingLine = ({ headline, evidence }: Finding): string => `${headline.en}: ${evidence.en}`;
 
-const rivalLine = ({ figure, name, details }: NamedRow): string =>
+const rivalLine = ({
+  figure,
+  name,
+  details,
+}: Pick<NamedRow, "figure" | "name" | "details">): string =>
   `${(figure ?? "–").padStart(7)}  ${name} · ${details}`;
 
 export function summarise(appraised: AppraisedReport): string {
@@ -88,6 +119,7 @@ export function summarise(appraised: AppraisedReport): string {
     ...answerSection(appraisal),
     ...tableSection(asksTable(appraisal, "en")),
     ...tableSection(yearTable(appraisal, "en")),
+    ...forecastSection(appraised),
     ...section(words.strengths, strengths.map(findingLine)),
     ...section(words.risks, risks.map(findingLine)),
     ...section(`${words.rivals} · ${words.listPrice}`, rivals.map(rivalLine)),

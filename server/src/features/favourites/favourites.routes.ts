@@ -23,7 +23,7 @@ const list = route(
     query: pageQuerySchema.extend({ targetType: z.enum(FAVOURITE_TYPES).optional() }),
     reply: pageSchema(favouriteSchema),
   },
-  ({ query, user }, { db }) => listFavourites(db, user.id, query),
+  ({ query, user }, services) => listFavourites(services, user.id, query),
 );
 
 const keys = route(
@@ -45,7 +45,7 @@ const add = route(
     access: "user",
     body: favouriteTargetSchema,
   },
-  ({ body, user }, { db }) => addFavourite(db, user.id, body),
+  ({ body, user }, services) => addFavourite(services, user.id, body),
 );
 
 const remove = route(

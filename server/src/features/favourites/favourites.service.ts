@@ -5,6 +5,7 @@ import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { ApiError, foundRow } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
+import type { Services } from "../../http/services.ts";
 import { FIND_TARGETS } from "./favourite-targets.ts";
 import { favourites } from "./favourites.table.ts";
 
@@ -12,11 +13,12 @@ import { favourites } from "./favourites.table.ts";
 const MAX_FAVOURITES = 2000;
 
 export async function addFavourite(
-  db: Database,
+  services: Services,
   userId: string,
   target: FavouriteTarget,
 ): Promise<void> {
-  await foundRow(FIND_TARGETS[target.targetType](db, [target.targetId], userId));
+  const { db } = services;
+  await foundRow(FIND_TARGETS[target.targetType](services, [target.targetId], userId));
   if ((await db.$count(favourites, eq(favourites.userId, userId))) >= MAX_FAVOURITES) {
     throw new ApiError(409, "too_many_favourites", {
       en: `You can keep ${MAX_FAVOURITES} favourites. Remove some first.`,
@@ -49,7 +51,7 @@ export const favouriteKeys = (db: Database, userId: string): Promise<FavouriteTa
   db.select().from(favourites).where(eq(favourites.userId, userId));
 
 export async function listFavourites(
-  db: Database,
+  services: Services,
   userId: string,
   { targetType, ...query }: PageQuery & { targetType?: FavouriteType },
 ): Promise<Page<Favourite>> {
@@ -59,13 +61,13 @@ export async function listFavourites(
     query,
     sortKey,
     "desc",
-    db.select().from(favourites),
+    services.db.select().from(favourites),
     and(eq(favourites.userId, userId), ofType),
   );
   const types = [...new Set(page.items.map((row) => row.targetType))];
   const ids = page.items.map((row) => row.targetId);
   const targets = (
-    await Promise.all(types.map((type) => FIND_TARGETS[type](db, ids, userId)))
+    await Promise.all(types.map((type) => FIND_TARGETS[type](services, ids, userId)))
   ).flat();
   const items = page.items.map((row) => {
     const target = targets.find(({ id }) => String(id) === row.targetId);

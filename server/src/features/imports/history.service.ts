@@ -32,7 +32,7 @@ export async function listImports(db: Database, query: PageQuery): Promise<Page<
 }
 
 /** Every city, those with the most hotels first. */
-export function cityCoverage({ geography, cities }: MarketView): CityCoverage[] {
+export function cityCoverage({ geography, cities, completeCities }: MarketView): CityCoverage[] {
   return geography.cities
     .map(({ code, name, nameEn }) => {
       const { openHotels = 0, sources = [] } = cities.get(code) ?? {};
@@ -44,6 +44,7 @@ export function cityCoverage({ geography, cities }: MarketView): CityCoverage[] 
         nameEn,
         openHotels,
         covered: openHotels >= COVERED_CITY_HOTELS,
+        hotelsComplete: completeCities.has(code),
         latest,
       };
     })

@@ -27,6 +27,7 @@ import { outlineFile } from "../../importer/inputs.ts";
 import { runImport } from "../../importer/run-import.ts";
 import { importTemplate } from "../../importer/templates.ts";
 import { MarketRefusal } from "../../market/store/refusal.ts";
+import { setHotelsComplete } from "../../market/store/complete-cities.ts";
 import { undoImport } from "../../market/store/undo.ts";
 import { cityCoverage, listImports } from "./history.service.ts";
 import { listHotels } from "./hotels.service.ts";
@@ -171,6 +172,21 @@ const coverage = route(
     ),
 );
 
+const markComplete = route(
+  {
+    method: "put",
+    path: "/admin/coverage/:id",
+    summary: "Say whether every hotel of a city has been imported",
+    access: "operator",
+    params: cityCoverageSchema.pick({ id: true }),
+    body: cityCoverageSchema.pick({ hotelsComplete: true }),
+  },
+  async ({ params, body }, { db, market }) => {
+    const { cityCode } = found((await market.view()).cities.get(params.id));
+    await setHotelsComplete(db, [cityCode], body.hotelsComplete);
+  },
+);
+
 const storedHotels = route(
   {
     method: "get",
@@ -195,5 +211,6 @@ export const importRoutes = [
   undo,
   template,
   coverage,
+  markComplete,
   storedHotels,
 ];

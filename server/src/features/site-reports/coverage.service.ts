@@ -15,7 +15,13 @@ import { guests } from "../../evaluation/groups/guests.ts";
 import { medianPriceByMonth } from "../../evaluation/price-trend.ts";
 import { lastYear, wholeSegment } from "../../evaluation/segment.ts";
 import type { MarketView } from "../../market/market.ts";
-import { areaNames, findReportArea, locateScope, type ReportArea } from "./report-area.ts";
+import {
+  areaNames,
+  findReportArea,
+  hasEveryHotel,
+  locateScope,
+  type ReportArea,
+} from "./report-area.ts";
 
 const anyKnown = (readings: Reading[]): boolean => readings.some(({ value }) => value !== null);
 
@@ -47,6 +53,7 @@ export async function checkCoverage(view: MarketView, circle: Circle): Promise<S
     districtCode: district?.code ?? null,
     areaNames: areaNames(view.geography, [city?.code, district?.code]),
     hotelCount: covered?.area.open.size ?? 0,
+    hotelsComplete: covered !== null && hasEveryHotel(view, covered.area),
     asOf: latest ? monthText(latest.priceMonth ?? latest.hotelMonth) : null,
     sample: view.sample,
     sections: covered ? sectionsOf(covered, view) : NO_SECTIONS,

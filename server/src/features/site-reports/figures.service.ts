@@ -19,7 +19,13 @@ import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
 import { reportedScan } from "../../scan/city-scan.ts";
 import { liveOffers, type LiveOffer } from "../listings/listing-offers.ts";
 import { makeForecast } from "./forecast.service.ts";
-import { areaNames, citiesIn, findReportArea, type ReportArea } from "./report-area.ts";
+import {
+  areaNames,
+  citiesIn,
+  findReportArea,
+  hasEveryHotel,
+  type ReportArea,
+} from "./report-area.ts";
 
 // A city's medians barely move with one listing, and reading all of them would slow every report.
 const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Database>({
@@ -91,6 +97,7 @@ export async function makeFigures(
     areaNames: areaNames(view.geography, [city.code, district?.code, ...origins]),
     sample: view.sample,
     sources: sourcesOf(view, area),
+    hotelsComplete: hasEveryHotel(view, area),
     forecast: await makeForecast(db, view, { area, city, district, centre }),
     ...evaluation,
     ...(area.circle ? { areas: null, scan: null } : await reportedScan(db, view, city, listed)),

@@ -2,24 +2,13 @@
 import { boundsAround } from "@hotel-invest/common";
 import { FEWEST_TRIALS, type Forecast } from "@hotel-invest/common/forecast";
 import type { Database } from "../../db/database.ts";
-import { preparedOnce } from "../../db/prepared.ts";
 import { accuracyOf } from "../../forecast/backtest.ts";
 import { forecasterOf, priceModelOf } from "../../forecast/load-forecast.ts";
 import { cityForecast, pinForecast } from "../../forecast/stored-forecast.ts";
-import { brands } from "../../market/market.table.ts";
 import type { MarketView } from "../../market/market.ts";
 import { memoised } from "../../memo.ts";
+import { brandPolicies } from "../brands/brand-policies.ts";
 import type { ReportArea } from "./report-area.ts";
-
-const { name, tier, franchiseFeeCents, feePerRoomCents, franchiseShare, minRooms } = brands;
-
-// Read for each report, since editing a brand doesn't move the market's version.
-const policiesQuery = preparedOnce((db) =>
-  db
-    .select({ name, tier, franchiseFeeCents, feePerRoomCents, franchiseShare, minRooms })
-    .from(brands)
-    .orderBy(brands.rank, name),
-);
 
 const rememberedAccuracy = memoised(accuracyOf);
 
@@ -31,7 +20,7 @@ export async function makeForecast(
   const [forecaster, trials, policies] = await Promise.all([
     forecasterOf(db, view, city.code, boundsAround(centre, 0)),
     priceModelOf(view, db).then((model) => model.trialsIn(city.code)),
-    policiesQuery(db).execute(),
+    brandPolicies.forceFetch(view, { context: db }),
   ]);
   const accuracy = trials.length < FEWEST_TRIALS ? null : rememberedAccuracy(trials);
   return (area.circle ? pinForecast : cityForecast)(forecaster, centre, { accuracy, policies });

@@ -52,3 +52,6 @@ export function areaNames(
     areas.map(({ code, name, nameEn }) => [code, { zh: name, en: nameEn }]),
   );
 }
+
+export const hasEveryHotel = ({ completeCities }: MarketView, area: Area): boolean =>
+  citiesIn(area).every((cityCode) => completeCities.has(cityCode));

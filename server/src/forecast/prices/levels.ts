@@ -29,6 +29,8 @@ export interface Levels {
   level: Float64Array;
   /** 1 ÷ the variance of `level`. */
   precision: Float64Array;
+  /** From 1, down to 0 for a family that is clearly not of its tier, such as ¥50 "midscale" hostels. */
+  belonging: Float64Array;
   /** By rank: the level of a typical family, and the variance among families. */
   tierLevel: number[];
   tierVariance: number[];
@@ -45,13 +47,26 @@ const UNKNOWN_KIND_SCATTER = 1;
 const LEAN_FAMILIES = 5;
 const LEAN_HOTELS = 15;
 
+const [SURELY_IN_TIER, SURELY_NOT] = [Math.log(2.5), Math.log(4)];
+
+const belongingAt = (gap: number): number =>
+  Math.min(1, Math.max(0, (SURELY_NOT - Math.abs(gap)) / (SURELY_NOT - SURELY_IN_TIER)));
+
 /** `prices` holds each family's prices less their location effects, weighted by 1 ÷ variance. */
 export function fitLevels(families: Family[], prices: Means, tierVariance: number[]): Levels {
-  const tiers = new Means(NO_TIER + 1);
-  families.forEach(({ rank }, at) => {
-    tiers.add(rank, 1 / (1 / prices.weights[at] + tierVariance[rank]), prices.leaning(at, 0, 0));
-  });
-  const tierLevel = byRank((rank) => tiers.leaning(rank, 0, 0));
+  const own = families.map((_, at) => prices.leaning(at, 0, 0));
+  function tierMeans(shareOf: (family: number) => number, otherwise: number[]): number[] {
+    const tiers = new Means(NO_TIER + 1);
+    families.forEach(({ rank }, at) => {
+      tiers.add(rank, shareOf(at) / (1 / prices.weights[at] + tierVariance[rank]), own[at]);
+    });
+    return byRank((rank) => tiers.leaning(rank, 0, otherwise[rank] ?? 0));
+  }
+  const rough = tierMeans(() => 1, []);
+  const belonging = Float64Array.from(families, ({ rank }, at) =>
+    rank === NO_TIER || prices.weights[at] === 0 ? 1 : belongingAt(own[at] - rough[rank]),
+  );
+  const tierLevel = tierMeans((at) => belonging[at], rough);
 
   const level = new Float64Array(families.length);
   const precision = new Float64Array(families.length);
@@ -60,11 +75,12 @@ export function fitLevels(families: Family[], prices: Means, tierVariance: numbe
     level[at] = prices.leaning(at, 1 / tierVariance[rank], tierLevel[rank]);
     precision[at] = prices.weights[at] + 1 / tierVariance[rank];
     const gap = (level[at] - tierLevel[rank]) ** 2 + 1 / precision[at];
-    if (prices.weights[at] > 0) gaps.add(rank, 1, gap);
+    if (prices.weights[at] > 0) gaps.add(rank, belonging[at], gap);
   });
   return {
     level,
     precision,
+    belonging,
     tierLevel,
     tierVariance: byRank((rank) => gaps.leaning(rank, LEAN_FAMILIES, USUAL_TIER_VARIANCE[rank])),
   };

@@ -151,11 +151,14 @@ class Fitting {
     const variance = scatter + levelVariance;
 
     const squared = (surprise * surprise) / (lenience * lenience);
-    const tame = Math.max(0, 1 - squared / (WILD_ERROR ** 2 + WILD_DEVIATIONS ** 2 * levelVariance));
+    const tame = Math.max(
+      0,
+      1 - squared / (WILD_ERROR ** 2 + WILD_DEVIATIONS ** 2 * levelVariance),
+    );
     const usual = TAILS / (TAILS + squared / variance);
     const belief = usual * tame * tame;
     trust[row] = ((1 + 1 / TAILS) * belief) / scatter;
-    fit.weight[row] = (belief * fit.scatter.typical) / variance;
+    fit.weight[row] = (belief * fit.levels.belonging[family] * fit.scatter.typical) / variance;
     fit.error[row] = error;
     fit.residual[row] = surprise + this.location[row] - this.densityEffect(row);
     this.miss[row] = surprise / Math.sqrt(variance + fit.scatter.typical * this.doubt[row]);

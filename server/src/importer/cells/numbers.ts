@@ -70,6 +70,14 @@ export const amount = quantity({ ...YUAN, max: 1e11, addsUp: true, units: UNITS.
 export const price = quantity({ ...YUAN, max: 1e6, zeroIsUnknown: true, units: UNITS.price });
 export const rating = quantity({ ...POINTS, zeroIsUnknown: true, units: UNITS.rating });
 
+const percentOrShare = upTo(50, quantity({ after: "%" }));
+
+/** 7%, 7 and 0.07 are all the same share: no fee is half of revenue, or under half a percent. */
+export const feeShare: CellReader<number> = (cell) => {
+  const value = percentOrShare(cell, 0);
+  return typeof value === "number" && (value >= 0.5 || /[%％]/.test(cell)) ? value / 100 : value;
+};
+
 const decimalDegrees = quantity({ before: "[NE]|北纬|东经", after: "[°度]? ?[NE]?" });
 const SEXAGESIMAL =
   /^(\d{1,3})[°度] ?([0-5]?\d)['′分] ?([0-5]?\d(?:\.\d+)?)(?:["″秒]|′′|'')? ?[NE]?$/;

@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { queryRows } from "../../db/database.ts";
 import { brands } from "../../market/market.table.ts";
 import { text } from "../cells/cell.ts";
-import { amount, count } from "../cells/numbers.ts";
+import { amount, count, feeShare } from "../cells/numbers.ts";
 import { tier } from "../cells/words.ts";
 import { optional, required } from "../fields.ts";
 import { nameKey } from "./matching.ts";
@@ -22,6 +22,7 @@ export const brandsSpec = tableSpec({
       amount,
       "4000",
     ),
+    franchiseShare: optional("franchise_share 持续费率 管理费率 持续管理费率", feeShare, "7%"),
     minRooms: optional("min_rooms 最少房间数 最低房量 最低房间数 房量要求", count(10_000), "70"),
     profile: optional(
       "profile 品牌简介 简介 品牌介绍 description",
@@ -31,7 +32,7 @@ export const brandsSpec = tableSpec({
     policyText: optional(
       "policy_text 加盟政策 政策 policy",
       text(4000),
-      "合同期十年，管理费为营收的 5%。",
+      "合同期十年，管理费为营收的 7%。",
     ),
   },
   async rowMaker({ db, stored }) {

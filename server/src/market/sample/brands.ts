@@ -11,6 +11,8 @@ export interface SampleBrand {
   group: string;
   tier: Tier;
   segment: keyof typeof SEGMENTS;
+  /** Its prices against a typical chain's of its tier. */
+  premium: number;
   /** Counted as hotels are made. */
   stores: number;
 }
@@ -49,7 +51,7 @@ const GROUP_NAMES = Array.from({ length: 24 }, (_, at) =>
 );
 
 export function inventBrands(): Record<Tier, SampleBrand[]> {
-  const dice = new Dice(1);
+  const [dice, market] = [new Dice(1), new Dice(3)];
   const shares = Object.fromEntries(
     Object.entries(SEGMENTS).map(([segment, { share }]) => [segment, share]),
   ) as Record<SampleBrand["segment"], number>;
@@ -61,7 +63,15 @@ export function inventBrands(): Record<Tier, SampleBrand[]> {
       const segment = drawn === "电竞" && TIERS.indexOf(tier) > 1 ? "度假" : drawn;
       const sign = wordAt(made++) + SEGMENTS[segment].sign;
       const group = dice.favourite(GROUP_NAMES);
-      return { sign, name: markedAsSample(sign), group, tier, segment, stores: 0 };
+      return {
+        sign,
+        name: markedAsSample(sign),
+        group,
+        tier,
+        segment,
+        premium: market.wobble(0.12),
+        stores: 0,
+      };
     });
   return {
     economy: brandsOf("economy"),
@@ -77,10 +87,12 @@ export function brandRows(brands: SampleBrand[]): NewRow<"brands">[] {
   const roughly = (value: number, step: number): number =>
     Math.round((value * dice.wobble(0.25)) / step) * step;
   const ranked = [...brands].sort((a, b) => b.stores - a.stores);
-  return ranked.map(({ name, group, tier, segment, stores }, index) => {
+  return ranked.map(({ name, group, tier, segment, premium, stores }, index) => {
     const terms = TERMS[tier];
     const { guests, sites } = SEGMENTS[segment];
     const minRooms = roughly(terms.minRooms, 5);
+    // A brand that lifts prices charges for it.
+    const feePercent = Math.round(15 * premium) / 2;
     return {
       name,
       tier,
@@ -89,11 +101,12 @@ export function brandRows(brands: SampleBrand[]): NewRow<"brands">[] {
       storeCount: stores,
       franchiseFeeCents: roughly(terms.fee, 10_000) * 100,
       feePerRoomCents: roughly(terms.perRoom, 100) * 100,
+      franchiseShare: feePercent / 100,
       minRooms,
       profile: `${group}旗下的${TIER_NAMES[tier].zh}品牌，创立于 ${dice.whole(2002, 2019)} 年，主要面向${guests}，门店多在${sites}。本品牌为虚构示例。`,
       policyText: [
         `合作期限 ${terms.years} 年，物业不少于 ${minRooms} 间客房。`,
-        `持续管理费为营业额的 ${dice.whole(8, 14) / 2}%，保证金 ${roughly(terms.fee / 20_000, 1)} 万元，期满退还。`,
+        `管理费和系统使用费合计为营业额的 ${feePercent}%，保证金 ${roughly(terms.fee / 20_000, 1)} 万元，期满退还。`,
         `${dice.pick(SUPPORT)}。`,
         `门店周边 ${dice.whole(1, 3)} 公里内不再开设同品牌门店。`,
       ].join("\n"),

@@ -93,7 +93,9 @@ function inventHotel(
   );
   const appeal =
     (brand ? 1.07 : 0.97) * (1.08 - years * 0.014) * (1 + (rating - norm.rating) * 0.2);
-  const listYuan = Math.round(norm.listYuan * town.rateAt(spot) * appeal * dice.wobble(0.09));
+  const listYuan = Math.round(
+    norm.listYuan * town.rateAt(spot) * appeal * (brand?.premium ?? 1) * dice.wobble(0.09),
+  );
   const demand =
     town.fortune.occupancy * town.rateAt(spot) ** 0.22 * (1 + 0.08 * town.quarter(spot));
   const district = (spot.districtCode && geography.district(spot.districtCode)) || null;

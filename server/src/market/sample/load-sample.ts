@@ -3,6 +3,7 @@ import { monthAt, yearOf } from "@hotel-invest/common";
 import type { Database } from "../../db/database.ts";
 import { loadGeography } from "../load-geography.ts";
 import { sum, sumBy } from "../../statistics.ts";
+import { setHotelsComplete } from "../store/complete-cities.ts";
 import { loadMarket } from "../store/load-market.ts";
 import type { MarketLoader } from "../store/rows.ts";
 import { brandRows, inventBrands } from "./brands.ts";
@@ -99,4 +100,9 @@ export async function loadMarketSample(db: Database, options: SampleOptions = {}
     }
     await loader.add("brands", brandRows(Object.values(setting.brands).flat()));
   });
+  await setHotelsComplete(
+    db,
+    towns.map(({ city }) => city.code),
+    true,
+  );
 }

@@ -11,7 +11,14 @@ import {
   blocks,
   reportedPeriods,
 } from "../blocks.table.ts";
-import { brands, cityMarkets, hotelIsOpen, hotels, marketState } from "../market.table.ts";
+import {
+  brands,
+  cityMarkets,
+  completeCities,
+  hotelIsOpen,
+  hotels,
+  marketState,
+} from "../market.table.ts";
 import {
   companyStatuses,
   hotelIds,
@@ -61,7 +68,14 @@ export const rowsKeptOf = (table: PgTable): SQL =>
   sql`(select * from ${table} where ${table === brands ? sql`edited_at is not null` : sql`false`})`;
 
 export async function clearMarket(tx: Database): Promise<void> {
-  const tables = [...JOURNALLED_TABLES, ...RELEASE_TABLES, cityMarkets, imports, importJournal];
+  const tables = [
+    ...JOURNALLED_TABLES,
+    ...RELEASE_TABLES,
+    cityMarkets,
+    completeCities,
+    imports,
+    importJournal,
+  ];
   // Truncating would shut out readers until the commit. The embedded database has none meanwhile,
   // and no vacuum to clear deleted rows away.
   const empty = sql.raw(isEmbedded(tx) ? "truncate" : "delete from");

@@ -6,7 +6,7 @@ import { cn, Text, Touchable, type Tone } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useExplain, useShownSite } from "./site-context";
 
-const NUMBER_THEN_UNIT = /^([+−]?¥?[\d,.]+[万亿MB%×]?)(.*)$/;
+const NUMBER_THEN_UNIT = /^([+−≥]?¥?[\d,.]+[万亿MB%×]?)(.*)$/;
 /** Such as ¥3.31/m²/day, which is too long for a third of a small phone. */
 const MONEY_PER_UNIT = /¥.*\//;
 

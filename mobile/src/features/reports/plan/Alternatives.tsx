@@ -1,29 +1,22 @@
 import { TIER_NAMES } from "@hotel-invest/common";
 import { brandAlternatives, tierAlternatives, type Alternative } from "@hotel-invest/common/lease";
-import {
-  alternativeRows,
-  hotelName,
-  termLabel,
-  VERDICT_TONES,
-  verdictStrings,
-} from "@hotel-invest/common/report-text";
+import { alternativeRows, VERDICT_TONES, verdictStrings } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
-import { confirm, Section, Segmented, Text } from "@/components/ui";
+import { Section, Segmented, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
-import { useChangeTerms } from "../figures/useSetTerm";
 import { answerStrings } from "./answer.strings";
-import { formStrings } from "./form.strings";
+import { useChooseHotel } from "./useChooseHotel";
 import { WideTable, type Column } from "./WideTable";
 
 /** Tiers, or the tier's brands, side by side for this building. A takeover is already one of them. */
 export function Alternatives(): ReactElement | null {
-  const [{ report, appraisal }, language, change] = [
+  const [{ report, appraisal }, language, choose] = [
     useShownSite(),
     useLanguage(),
-    useChangeTerms(),
+    useChooseHotel(),
   ];
-  const [strings, form] = [useStrings(answerStrings), useStrings(formStrings)];
+  const strings = useStrings(answerStrings);
   const words = useStrings(verdictStrings);
   const [wantsBrands, showBrands] = useState(false);
   if (appraisal.plan.takeover) return null;
@@ -32,15 +25,6 @@ export function Alternatives(): ReactElement | null {
   const byBrand = hasBrands && wantsBrands;
   const hotels = (byBrand ? brandAlternatives : tierAlternatives)(report, appraisal);
   if (hotels.length < (hasBrands ? 1 : 2)) return null;
-
-  async function choose(hotel: Alternative): Promise<void> {
-    const question = {
-      title: form.switchTo(hotelName(hotel, language)),
-      message: form.clears(hotel.cleared.map((term) => termLabel(term, hotel.plan, language))),
-      confirmLabel: form.switch,
-    };
-    if (hotel.cleared.length === 0 || (await confirm(question))) change(hotel.changes);
-  }
 
   function columnOf(hotel: Alternative): Column {
     const { plan, tier, tooSmall, chosen, answer } = hotel;

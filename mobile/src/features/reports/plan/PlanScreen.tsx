@@ -11,6 +11,7 @@ import { useEditReport } from "../library/useReports";
 import { shareStrings } from "../share/share.strings";
 import { ShareSheet } from "../share/ShareSheet";
 import { AnswerBar } from "./AnswerBar";
+import { BrandPicker } from "./BrandPicker";
 import { DealFacts } from "./DealFacts";
 import { DraftsContext, useDraftForm } from "./drafts";
 import { FoldedTerms } from "./FoldedTerms";
@@ -26,6 +27,7 @@ function Deal(): ReactElement {
   return (
     <Section title={strings.deal} hint={strings.dealHint}>
       <PlanTierSwitch />
+      <BrandPicker />
       <DealFacts>
         {!plan.takeover && <TermField name="worksMonths" brief />}
         <TermField name="paybackYears" brief />

@@ -99,7 +99,7 @@ function Performance(): ReactElement {
 export function Chapters(): ReactElement {
   const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
   const strings = useStrings(reportStrings);
-  const { tapToExplain } = useStrings(figureStrings);
+  const { tapToExplain, partialList } = useStrings(figureStrings);
   const hasPin = report.radiusKm !== null;
   const { guestYear, populationYear } = report.latest;
   const crowdHint = [strings.crowdHint, populationYear && strings.year(populationYear)];
@@ -107,6 +107,7 @@ export function Chapters(): ReactElement {
     <>
       <Chapter
         topic={TOPICS.hotels}
+        hint={report.hotelsComplete ? undefined : partialList}
         before={hasPin && <HotelMapPreview />}
         after={<Text variant="caption">{tapToExplain}</Text>}
       />

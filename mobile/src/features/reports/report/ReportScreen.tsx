@@ -30,6 +30,7 @@ import { WhereToLook } from "../city/WhereToLook";
 import { useShownSite } from "../figures/site-context";
 import { SiteScreen, Unhurried } from "../figures/SiteScreen";
 import { PlanTierSwitch } from "../figures/TierSwitch";
+import { ForecastCard } from "../forecast/ForecastCard";
 import { Alternatives } from "../plan/Alternatives";
 import { Asks } from "../plan/Asks";
 import { RoiRow } from "../plan/RoiRow";
@@ -139,6 +140,7 @@ function Report(): ReactElement {
           {report.scan && <WhereToLook scan={report.scan} />}
           <VerdictCard onShare={() => openSheet("share")} />
           <Asks />
+          <ForecastCard />
           <SurveyRow />
           <FindingsView />
           {evidence}

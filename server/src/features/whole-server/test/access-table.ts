@@ -119,6 +119,8 @@ export const ACCESS_TABLE: Row[] = [
   ["POST /admin/imports/:id/undo", operatorOnly(204), { at: "import", body: {} }],
   ["GET /admin/import-templates/:table", operatorOnly(), { params: { table: "hotels" } }],
   ["GET /admin/coverage", operatorOnly()],
+  ["PUT /admin/coverage/:id", operatorOnly(204), { params: { id: SHANGHAI }, body: { hotelsComplete: true } }],
+  ["GET /admin/backtest", operatorOnly()],
   ["GET /admin/hotels", operatorOnly()],
   ["GET /admin/publishing", operatorOnly()],
   ["GET /admin/publishing/:cityCode/:table", operatorOnly(), { params: { cityCode: SHANGHAI, table: "costs" } }],
