@@ -70,7 +70,7 @@ export const amount = quantity({ ...YUAN, max: 1e11, addsUp: true, units: UNITS.
 export const price = quantity({ ...YUAN, max: 1e6, zeroIsUnknown: true, units: UNITS.price });
 export const rating = quantity({ ...POINTS, zeroIsUnknown: true, units: UNITS.rating });
 
-const percentOrShare = upTo(50, quantity({ after: "%" }));
+const percentOrShare = quantity({ after: "%", max: 50 });
 
 /** 7%, 7 and 0.07 are all the same share: no fee is half of revenue, or under half a percent. */
 export const feeShare: CellReader<number> = (cell) => {
