@@ -83,8 +83,7 @@ test("a faulty text leaves the plan as it was on entering the box, and leaving a
 
   await type(page, { Rent: "400000" });
   await expect(page.getByText("Unusually high. Is it right?")).toBeVisible();
-  await page.getByLabel(/^Quoted in/).click();
-  await page.getByText("¥/month", { exact: true }).click();
+  await page.getByRole("combobox", { name: /^Quoted in/ }).selectOption("month");
   await expect(page.getByText("Unusually high. Is it right?")).toHaveCount(0);
   await expect.poll(stored).toMatchObject({ rooms: 90, rent: { cents: 40_000_000, per: "month" } });
 });

@@ -76,6 +76,15 @@ test("a deal to walk away from has no strengths, and a thin margin is not one", 
   expect([strengthsAt(140), strengthsAt(900)]).toEqual([["metro_km"], []]);
 });
 
+test("a deal that never pays back has no strengths, even while it awaits a survey", () => {
+  const deal = appraise(reportWith({ tier_price: 33000, metro_km: 0.1 }), "midscale", {
+    rent: { cents: 200, per: "sqmDay" },
+  });
+  expect(deal.answer).toMatchObject({ verdict: "survey_first", paybackMonths: null });
+  const { strengths, risks } = findingsFor(deal);
+  expect([ids(strengths), ids(risks)]).toEqual([[], ["tier_occ", "walk_away_rent"]]);
+});
+
 test("a slip in the plan, a site that never pays and a short lease each lead the risks", () => {
   const firstRisk = (plan: LeasePlan) => findingsOn(WORKED_MARKET, plan).risks[0].headline.en;
   expect(firstRisk({ ...WORKED_PLAN, upfrontCents: 120_000 })).toBe(

@@ -75,6 +75,11 @@ function toFinding(
   return { id: signal.id, headline, evidence: { en: fill("en"), zh: fill("zh") } };
 }
 
+/** A good site is no argument for such a deal, so it is given no strengths. */
+export const failsOutright = ({ answer }: Appraisal): boolean =>
+  answer.verdict === "walk_away" ||
+  (answer.verdict !== "needs_terms" && answer.paybackMonths === null);
+
 export function findingsFor(appraisal: Appraisal): Findings {
   const judgements = SIGNALS.flatMap((signal) => judge(signal, appraisal));
   const strengths: Finding[] = [];
@@ -88,8 +93,7 @@ export function findingsFor(appraisal: Appraisal): Findings {
     (judgement.steps > 0 ? strengths : risks).push(finding);
   }
   return {
-    // A good site is no argument for a deal that fails on it.
-    strengths: appraisal.answer.verdict === "walk_away" ? [] : strengths.slice(0, SHOWN),
+    strengths: failsOutright(appraisal) ? [] : strengths.slice(0, SHOWN),
     risks: risks.slice(0, SHOWN),
     judged: judgements.length,
     of: SIGNALS.length,

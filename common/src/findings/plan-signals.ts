@@ -1,19 +1,23 @@
 /** Whether the deal itself holds up. */
-import { dailyRentPerSqm, floorTo, type Appraisal } from "../lease/index.ts";
+import { dailyRentPerSqm, shownRent, shownSum, type Appraisal } from "../lease/index.ts";
 import { pair, siteFigure, type Gap, type Signal } from "./signal.ts";
 
 /** A plan that can't pay back even rent-free can bear a rent of nothing. */
-const bearableRent = ({ terms, plan, answer }: Appraisal): number | null =>
-  terms && !plan.takeover ? (answer.walkAwayRentCents ?? 0) : null;
+const bearableRent = (site: Appraisal): number | null =>
+  site.terms && !site.plan.takeover ? shownRent(site.answer.walkAwayRentCents ?? 0, site) : null;
 
-const bearablePrice = ({ plan, answer }: Appraisal): number | null =>
-  plan.takeover && answer.verdict !== "needs_terms" ? (answer.highestPriceCents ?? 0) : null;
-
-/** A margin is a strength only of a deal to sign, and one that awaits a survey isn't judged. */
-function againstLimit(site: Appraisal, own: number | null, limit: number | null): Gap | null {
-  const gap = site.answer.verdict === "survey_first" ? null : pair(own, limit);
-  return gap && (gap.value > gap.benchmark || site.answer.verdict === "go") ? gap : null;
+function bearablePrice(site: Appraisal): number | null {
+  const { plan, answer } = site;
+  const isJudged = plan.takeover && answer.verdict !== "needs_terms";
+  return isJudged ? shownSum(answer.highestPriceCents ?? 0, site) : null;
 }
+
+/** A gap is a risk only of a deal that misses its target, and a strength only of one to sign. */
+const againstLimit = (
+  { answer }: Appraisal,
+  own: number | null,
+  limit: number | null,
+): Gap | null => (answer.asks.even || answer.verdict === "go" ? pair(own, limit) : null);
 
 const ownRent = ({ yearlyRentCents, costs }: Appraisal): number | null =>
   yearlyRentCents === null ? null : dailyRentPerSqm(yearlyRentCents, costs.areaSqm);
@@ -45,7 +49,7 @@ export const PLAN_SIGNALS: Signal[] = [
       unit: "yuanPerRoom",
       read(site) {
         const [{ upfrontCents, rooms }, limit] = [site.costs, bearablePrice(site)];
-        return againstLimit(site, upfrontCents / rooms, limit && floorTo(limit / rooms, 10_000));
+        return againstLimit(site, upfrontCents / rooms, limit && limit / rooms);
       },
     },
     step: -0.05,

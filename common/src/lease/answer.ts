@@ -44,6 +44,13 @@ function verdictOn(assumptions: Assumptions, chance: number, chanceIfBusy: () =>
   return chance > CHANCES.good && !isAboveForecast(assumptions) ? "go" : "negotiate";
 }
 
+/** The walk-away rent, or a takeover's highest price, if a survey found the best that it could. */
+export function hopefulLimit({ plan, terms, yearlyRentCents }: Assumptions): number | null {
+  if (!terms) return null;
+  const [target, busy] = [targetOf(terms), { ...terms, occupancy: HOPEFUL_OCCUPANCY }];
+  return plan.takeover ? target.highestPrice(busy, yearlyRentCents ?? 0) : target.highestRent(busy);
+}
+
 export function answerFor(assumptions: Assumptions): Answer {
   const { plan, costs, market, terms, yearlyRentCents: rent } = assumptions;
   const takeover = plan.takeover ?? false;

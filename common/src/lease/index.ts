@@ -1,5 +1,5 @@
 export * from "./alternatives.ts";
-export { HOPEFUL_OCCUPANCY } from "./answer.ts";
+export { hopefulLimit, HOPEFUL_OCCUPANCY } from "./answer.ts";
 export * from "./appraisal.schema.ts";
 export * from "./appraise.ts";
 export type { Assumptions } from "./assumptions.ts";
@@ -19,7 +19,8 @@ export * from "./default-deal.ts";
 export { afterLoan, beforeLoan, fundedMonths, loanPayments, monthsHeld } from "./funding.ts";
 export * from "./margin.ts";
 export { originName } from "./market.ts";
-export { dailyRentPerSqm, floorTo, rentPer, yearlyRent } from "./rent.ts";
+export * from "./precision.ts";
+export { dailyRentPerSqm, rentPer, yearlyRent } from "./rent.ts";
 export * from "./sensitivity.ts";
 export { targetOf, type Target } from "./target.ts";
 export { costTerms, LINES_OF, termApplies, type LeaseTerms, type NumericTerm } from "./terms.ts";

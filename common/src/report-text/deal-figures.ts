@@ -1,27 +1,17 @@
 /** A deal's figures as they are shown: with no more digits than the evidence earns, and never kinder. */
-import { CHANCES, floorTo, rentPer, type Appraisal } from "../lease/index.ts";
+import { CHANCES, isRough, rentPer, shownRent, shownSum, type Deal } from "../lease/index.ts";
 import { formatNumber, formatYuanCompact } from "../money.ts";
 import { formatFigure, REASON_NAMES, type Rent } from "../report/index.ts";
 import type { Language } from "../wording.ts";
 import { verdictStrings } from "./verdict.strings.ts";
 
-export type Deal = Pick<Appraisal, "answer" | "plan" | "costs">;
-
-/** The answer rests on an occupancy that nobody measured or chose. */
-export const isRough = ({ answer, plan }: Deal): boolean =>
-  answer.occupancyAssumed && plan.occupancy === undefined;
-
-/** The step that leaves a sum three digits, or two if the answer is rough. At least a yuan. */
-const stepFor = (cents: number, deal: Deal): number =>
-  Math.max(100, 10 ** (Math.floor(Math.log10(cents)) - (isRough(deal) ? 1 : 2)));
-
 /** The most to pay, so it is rounded down. */
 export const limitSum = (cents: number, deal: Deal, language: Language): string =>
-  formatYuanCompact(floorTo(cents, stepFor(cents, deal)), language);
+  formatYuanCompact(shownSum(cents, deal), language);
 
 /** The least to ask for or set aside, so it is rounded up. */
 export const neededSum = (cents: number, deal: Deal, language: Language): string =>
-  formatYuanCompact(-floorTo(-cents, stepFor(cents, deal)), language);
+  formatYuanCompact(-shownSum(-cents, deal), language);
 
 /** A cost, to four digits. */
 export const roundSum = (cents: number, language: Language): string =>
@@ -43,7 +33,7 @@ export function limitRent(
   language: Language,
   per = deal.plan.rent?.per ?? "sqmDay",
 ): string {
-  const rounded = floorTo(cents, isRough(deal) && cents >= 10 ? 10 : 1);
+  const rounded = shownRent(cents, deal);
   if (per !== "sqmDay") {
     const sum = rentPer(per, { cents: rounded, per: "sqmDay" }, deal.costs.areaSqm);
     return limitSum(sum, deal, language) + perText(per, language);

@@ -54,7 +54,7 @@ export const tableStrings = defineStrings({
     askLandlord: "向业主争取什么",
     askSeller: "谈判时争取什么",
     asksHint: (months, hasDash) =>
-      `任一项谈成，即可在 ${months} 个月内回本。${hasDash ? "“—”表示单靠该项不够。" : ""}`,
+      `谈成任一项即可在 ${months} 个月内回本。${hasDash ? "“—”为单靠此项不够。" : ""}`,
     nothingToAsk: "任何单项让步都不足以让这个项目按期回本。",
     openWith: "开价\n七成把握",
     settleFor: "底线\n五成把握",

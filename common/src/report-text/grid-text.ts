@@ -1,7 +1,7 @@
-import type { GridCell } from "../lease/index.ts";
+import type { Deal, GridCell } from "../lease/index.ts";
 import { formatNumber } from "../money.ts";
 import type { Language } from "../wording.ts";
-import { limitRent, limitSum, type Deal } from "./deal-figures.ts";
+import { limitRent, limitSum } from "./deal-figures.ts";
 
 export type GridMeasure = "walkAwayRent" | "highestPrice" | "paybackMonth";
 

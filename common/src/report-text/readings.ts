@@ -18,6 +18,7 @@ import {
 } from "../report/index.ts";
 import { formatDate } from "../dates.ts";
 import type { AppraisedReport } from "../lease/index.ts";
+import { limitRent } from "./deal-figures.ts";
 import { figureStrings } from "./figures.strings.ts";
 import { verdictStrings } from "./verdict.strings.ts";
 
@@ -99,7 +100,10 @@ export function readingText(
       : value;
     return figure == null ? null : `${isLeast ? "≥" : ""}${formatFigure(figure, unit, language)}`;
   };
-  const value = show(reading.value);
+  // The limit reads as it does in the verdict.
+  const limit = id === "walk_away_rent" ? appraisal.answer.walkAwayRentCents : null;
+  const value =
+    limit === null ? show(reading.value) : limitRent(limit, appraisal, language, "sqmDay");
   return {
     name: name[language],
     value,

@@ -43,10 +43,10 @@ export const verdictStrings = defineStrings({
     notEvenRentFree: "Even rent-free, it would not pay back on time.",
     notEvenAsGift: "Even with no price to pay, it would not pay back on time.",
     evenIfBusy: (share: string) => `It is unlikely even at ${share} occupancy.`,
-    needsOccupancy: (share: string) =>
-      `Paying back on time takes ${share} occupancy, and nothing on file shows how full hotels here run. Count rooms nearby before you sign.`,
-    needsFullHouse:
-      "Even a full hotel would need a higher ADR, and nothing on file shows how full hotels here run. Count rooms nearby before you sign.",
+    needsOccupancy: (share: string) => `Paying back on time takes ${share} occupancy.`,
+    needsFullHouse: "At this ADR, even a full hotel would not pay back on time.",
+    limitIfBusy: (share: string, limit: string) => `At ${share} full, the limit would be ${limit}.`,
+    goAndSee: "No hotel results are on file, so count rooms and ask prices nearby first.",
     chance: "Chance on time",
     within: (months: number) => `Target: ${months} months`,
     ifOccupancy: (share: string) => `If ${share} full`,
@@ -104,10 +104,10 @@ export const verdictStrings = defineStrings({
     notEvenRentFree: "即使免租也无法按期回本。",
     notEvenAsGift: "即使不付转让费也无法按期回本。",
     evenIfBusy: (share) => `出租率做到 ${share} 也希望不大。`,
-    needsOccupancy: (share) =>
-      `按期回本需要 ${share} 的出租率，而周边没有可参考的经营数据。签约前请到附近酒店数房。`,
-    needsFullHouse:
-      "即使满房也需要更高的房价，且周边没有可参考的经营数据。签约前请到附近酒店数房。",
+    needsOccupancy: (share) => `按期回本需要 ${share} 的出租率。`,
+    needsFullHouse: "按这个房价，即使满房也无法按期回本。",
+    limitIfBusy: (share, limit) => `若能做到 ${share} 的出租率，上限为 ${limit}。`,
+    goAndSee: "周边没有经营数据，请先到附近酒店数房、问价。",
     chance: "按期回本概率",
     within: (months) => `目标 ${months} 个月`,
     ifOccupancy: (share) => `假设出租率 ${share}`,

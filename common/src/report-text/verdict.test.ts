@@ -29,7 +29,7 @@ test("an assumed occupancy costs the limit a digit, and the reason names the one
   const deal = leaseAt(220, unmeasured);
   const { limit, reason, chance } = verdictText(deal, "zh");
   expect([deal.answer.walkAwayRentCents, limit!.value]).toEqual([159, "¥1.5/m²/天"]);
-  expect(reason).toContain("按期回本需要 75% 的出租率");
+  expect(reason).toContain("按期回本需要 75% 的出租率。若能做到 85% 的出租率，上限为 ¥2.9/m²/天。");
   expect(chance!.note).toBe("假设出租率 65%");
 });
 

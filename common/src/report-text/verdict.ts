@@ -1,6 +1,8 @@
 /** The answer in words, the same on screen, in the memo and in the command. */
 import {
   HOPEFUL_OCCUPANCY,
+  hopefulLimit,
+  isRough,
   marginIn,
   originName,
   outlay,
@@ -14,7 +16,6 @@ import { TIER_NAMES } from "../tiers.ts";
 import type { Language } from "../wording.ts";
 import {
   chanceText,
-  isRough,
   limitRent,
   limitSum,
   paybackText,
@@ -131,8 +132,16 @@ function reasons(
       ];
     case "survey_first": {
       const needed = terms && marginIn(terms, yearlyRentCents ?? 0, "occupancy");
-      if (!needed) return [strings.needsFullHouse];
-      return [strings.needsOccupancy(`${Math.ceil(Math.round(needed.lowest * 1000) / 10)}%`)];
+      const best = hopefulLimit(appraisal);
+      const show = plan.takeover ? limitSum : limitRent;
+      return [
+        needed
+          ? strings.needsOccupancy(`${Math.ceil(Math.round(needed.lowest * 1000) / 10)}%`)
+          : strings.needsFullHouse,
+        best !== null &&
+          strings.limitIfBusy(wholePercent(HOPEFUL_OCCUPANCY), show(best, appraisal, language)),
+        strings.goAndSee,
+      ];
     }
     case "negotiate":
       if (answer.asks.even)

@@ -1,4 +1,9 @@
-import { FINDINGS_RULE, findingsFor, type Finding } from "@hotel-invest/common/findings";
+import {
+  failsOutright,
+  FINDINGS_RULE,
+  findingsFor,
+  type Finding,
+} from "@hotel-invest/common/findings";
 import { figureStrings } from "@hotel-invest/common/report-text";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -49,7 +54,7 @@ export function FindingsView(): ReactElement {
   const [ruleShown, showRule] = useState(false);
   return (
     <View className="gap-3">
-      {appraisal.answer.verdict !== "walk_away" && <Side side="strengths" findings={strengths} />}
+      {!failsOutright(appraisal) && <Side side="strengths" findings={strengths} />}
       <Side side="risks" findings={risks} />
       <Touchable
         className="-my-2 min-h-11 justify-center"

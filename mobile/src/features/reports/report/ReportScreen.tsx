@@ -34,6 +34,7 @@ import { ForecastCard } from "../forecast/ForecastCard";
 import { Alternatives } from "../plan/Alternatives";
 import { Asks } from "../plan/Asks";
 import { RoiRow } from "../plan/RoiRow";
+import { SellersClaim } from "../plan/SellersClaim";
 import { VerdictCard } from "../plan/VerdictCard";
 import { ManageSheet } from "../saved/ManageSheet";
 import { ShareSheet } from "../share/ShareSheet";
@@ -140,6 +141,7 @@ function Report(): ReactElement {
           {report.scan && <WhereToLook scan={report.scan} />}
           <VerdictCard onShare={() => openSheet("share")} />
           <Asks />
+          <SellersClaim />
           <ForecastCard />
           <SurveyRow />
           <FindingsView />
