@@ -32,6 +32,35 @@ test("a lesson really plays, resumes where it was left, and is marked finished",
   await expect(page.locator("video")).toHaveJSProperty("ended", true);
   await page.context().setOffline(false);
   await expect(page.getByRole("button", { name: "看懂商圈" })).toContainText("Finished");
+
+  const replaySaved = page.waitForResponse((reply) =>
+    /"positionSec":[1-9],/.test(reply.request().postData() ?? ""),
+  );
+  await page.reload();
+  await page.getByRole("button", { name: "看懂商圈" }).click();
+  await replaySaved;
+  await page.reload();
+  await expect(page.getByRole("button", { name: "看懂商圈" })).toContainText("Finished");
+});
+
+test("a lesson resumes from a position that is still unsent, and an expired link is renewed", async ({
+  page,
+  signIn,
+}) => {
+  await signIn();
+  await page.route("**/api/progress", (route) => route.abort());
+  await page.goto("/academy");
+  await page.getByRole("button", { name: "选址与投资测算" }).click();
+  await button(page, "Start learning").click();
+  await expect.poll(() => playedTo(page)).toBeGreaterThan(0.3);
+  await seek(page, 12);
+  await expect(page.getByText(/Watched to 0:1\d/)).toBeVisible();
+
+  await page.reload();
+  await page.route("**/api/videos/**", (route) => route.fulfill({ status: 404 }), { times: 1 });
+  await button(page, "Continue learning").click();
+  await expect.poll(() => playedTo(page)).toBeGreaterThan(0);
+  expect(await playedTo(page)).toBeGreaterThanOrEqual(12);
 });
 
 test("a locked course shows its outline, and plays after buying a membership", async ({

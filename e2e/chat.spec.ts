@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { liveListing } from "../server/src/test/listings.ts";
-import { pickImage, sendMessage } from "./support/controls.ts";
+import { openConsole } from "./support/console.ts";
+import { answer, button, pickImage, sendMessage } from "./support/controls.ts";
 import { expect, test as base } from "./support/test.ts";
 
 async function startChat(buyer, seller, operator) {
@@ -156,4 +157,33 @@ test("a long chat opens at its end, and polls only in the foreground", async ({ 
   await becomes("visible");
   await expect.poll(() => asked.join()).toContain("messages?after=55");
   await expect(bubble(page, "While away")).toHaveCount(1);
+});
+
+test("a user reports and blocks a pest, and the operator suspends them", async ({
+  page,
+  signIn,
+  backend,
+  operator,
+  openAs,
+}) => {
+  const [user, pest] = [await signIn(), await backend.signUp()];
+  const { id: subjectId } = await liveListing(user, operator);
+  const { id } = (await pest.post("/conversations", { subjectType: "listing", subjectId })).body;
+  const pester = async (clientId) =>
+    (await pest.post(`/conversations/${id}/messages`, { clientId, text: "Buy my coins" })).body;
+  await pester("1");
+  await page.goto(`/chat/${id}`);
+  await button(page, "Report").click();
+  await page.getByRole("dialog").getByRole("textbox").fill("Sells coins");
+  await answer(page, "Send report");
+  await button(page, "Block this user").click();
+  await answer(page, "Block");
+  await expect(button(page, "Unblock")).toBeVisible();
+  expect((await pester("2")).code).toBe("blocked");
+
+  const desk = await openConsole(await openAs(), operator, "reports");
+  await desk.getByRole("article").filter({ hasText: "Buy my coins" }).getByRole("link").click();
+  await button(desk, "Suspend account").click();
+  await expect(button(desk, "Lift suspension")).toBeVisible();
+  expect((await pester("3")).code).toBe("account_suspended");
 });

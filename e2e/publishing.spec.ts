@@ -5,25 +5,25 @@ import { liveListing, submitListing } from "../server/src/test/listings.ts";
 import type { TestUser } from "./support/backend.ts";
 import { openConsole, reviewCard } from "./support/console.ts";
 import { answer, button, pickImage } from "./support/controls.ts";
-import { cards, decideWithReason, textbox, searchFor, uniqueTitle } from "./support/listings.ts";
+import {
+  cards,
+  decideWithReason,
+  fillInListing,
+  searchFor,
+  textbox,
+  uniqueTitle,
+} from "./support/listings.ts";
 import { expect, test } from "./support/test.ts";
 
 const submit = (page: Page) => button(page, "Submit for review").last().click();
 const listingsOf = async (user: TestUser) =>
   (await user.get<Paged<Listing>>("/listings/mine")).body.items;
 
-async function fillIn(page: Page, values: Record<string, string> = {}) {
-  const usual = { Title: uniqueTitle(), Price: "500万", Rooms: "80", Area: "3,200" };
-  for (const [name, text] of Object.entries({ ...usual, Address: "成都市春熙路", ...values })) {
-    await textbox(page, name).fill(text);
-  }
-}
-
 /** Opens the form and fills it in under a title of its own, which it gives. */
 async function startListing(page: Page, values: Record<string, string> = {}) {
   const title = uniqueTitle();
   await page.goto("/publish");
-  await fillIn(page, { Title: title, ...values });
+  await fillInListing(page, { Title: title, ...values });
   return title;
 }
 
@@ -35,7 +35,7 @@ test("acceptance check 2: a transfer with no price is blocked, and the price fie
   await page.goto("/my-listings");
   await expect(page.getByText("You have no listings")).toBeVisible();
   await button(page, "Publish").last().click();
-  await fillIn(page, { Price: "" });
+  await fillInListing(page, { Price: "" });
   await submit(page);
   await expect(page.getByText("A transfer needs a price")).toBeVisible();
   await expect(textbox(page, "Price")).toHaveAttribute("aria-invalid", "true");
@@ -112,6 +112,7 @@ test("an owner sees why a listing was rejected, resubmits, withdraws, closes and
   await page.goto("/my-listings");
   await expect(cards(page)).toContainText("The price lacks a zero");
   await button(page, "Edit").click();
+  await expect(page.getByText("The price lacks a zero").filter({ visible: true })).toBeVisible();
   await textbox(page, "Price").fill("5000万");
   await submit(page);
   await expect(cards(page)).toContainText("Pending");
@@ -169,21 +170,26 @@ test("field case Typing: pinyin after 59 characters composes into the 60th", asy
   expect(await listingsOf(user)).toMatchObject([{ title: `${start}店` }]);
 });
 
-test("a listing published offline survives a restart, and arrives once with its photo", async ({
+test("a listing published offline survives a restart, and arrives once, located and with its photo", async ({
   page,
   context,
   signIn,
 }) => {
   const user = await signIn();
-  const title = await startListing(page);
-  await pickImage(page, "Add photos");
-  await expect(page.getByText(/^Found: /)).toBeVisible();
+  const title = uniqueTitle();
+  await page.goto("/publish");
   // Only the API goes away: a phone has the app installed, where a browser must load it again.
   await context.route("**/api/**", (route) => route.abort());
+  await fillInListing(page, { Title: title });
+  await pickImage(page, "Add photos");
+  await expect(page.getByText("the pin is placed once you are online")).toBeVisible();
   await submit(page);
   await expect(page.getByTestId("unsent-listing")).toContainText("Waiting to be sent");
   await page.reload();
   await expect(page.getByTestId("unsent-listing")).toContainText(title);
+  await button(page, "Edit").click();
+  await expect(page.locator('img[src^="blob:"]').last()).toHaveJSProperty("naturalWidth", 60);
+  await button(page, "Back").click();
 
   // The first attempt is stored, but its answer is lost.
   await page.route("**/api/listings", (route) => route.fetch().then(() => route.abort()), {
@@ -192,5 +198,68 @@ test("a listing published offline survives a restart, and arrives once with its 
   await context.unroute("**/api/**");
   await expect(page.getByTestId("unsent-listing")).toHaveCount(0, { timeout: 45_000 });
   await expect(cards(page)).toContainText("Pending");
-  expect(await listingsOf(user)).toMatchObject([{ title, photoUrls: [expect.any(String)] }]);
+  expect(await listingsOf(user)).toMatchObject([
+    { title, city: "510100", photoUrls: [expect.any(String)] },
+  ]);
+});
+
+test("a pin far from its address is questioned, and follows a corrected address", async ({
+  page,
+  signIn,
+}) => {
+  const user = await signIn();
+  await page.goto("/publish");
+  await fillInListing(page);
+  await page.getByRole("searchbox").fill("上海市外滩");
+  await expect(page.getByText(/^Found: /)).toBeVisible();
+  await page.getByTestId("place-match").first().click();
+  await submit(page);
+  await expect(page.getByRole("dialog")).toContainText(/The pin is 1,\d+ km from/);
+  await answer(page, "Check it");
+  await textbox(page, "Address").fill("北京市王府井");
+  await submit(page);
+  await expect(cards(page)).toContainText("Pending");
+  expect(await listingsOf(user)).toMatchObject([{ city: "110000" }]);
+
+  await button(page, "Edit").click();
+  await textbox(page, "Title").fill("");
+  await textbox(page, "Description").fill("Far below the title");
+  await submit(page);
+  await expect(textbox(page, "Title")).toBeInViewport();
+  await button(page, "Save draft").click();
+  await expect(page.getByRole("dialog")).toContainText("Take it out of review?");
+  await answer(page, "Save as draft");
+  await expect(cards(page)).toContainText("Draft");
+});
+
+test("deleting a waiting listing also deletes it if only its reply was lost", async ({
+  page,
+  signIn,
+}) => {
+  const user = await signIn();
+  await startListing(page);
+  await page.route("**/api/listings", (route) => route.fetch().then(() => route.abort()));
+  await submit(page);
+  await expect.poll(() => listingsOf(user)).toHaveLength(1);
+  await button(page.getByTestId("unsent-listing"), "Delete").click();
+  await answer(page, "Delete");
+  await expect(page.getByText("You have no listings")).toBeVisible();
+  expect(await listingsOf(user)).toEqual([]);
+});
+
+test("a listing's page has its exact price, Back returns to it from Evaluate, and a new review is named", async ({
+  page,
+  backend,
+  operator,
+}) => {
+  const owner = await backend.signUp();
+  const { id } = await liveListing(owner, operator, { priceCents: 100_490_000 });
+  await page.goto(`/listing/${id}`);
+  await page.getByText("Evaluate this site").click();
+  await expect(button(page, "Run report")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(page.getByText("¥1,004,900")).toBeVisible();
+  await owner.patch(`/listings/${id}`, { rooms: 81 });
+  await page.reload();
+  await expect(page.getByText("Being reviewed")).toBeVisible();
 });

@@ -17,6 +17,7 @@ export const APP_SCREENS: Screen[] = [
   { path: "/", markup },
   { path: "/listings", markup },
   { path: "/evaluate" },
+  { path: "/evaluate/site?lat=31.24&lng=121.49" },
   { path: `/evaluate?lat=31.24&lng=121.49&label=${encodeURIComponent(MARKUP)}`, guest, markup },
   { path: "/messages", guest, markup },
   { path: "/me", guest, markup },

@@ -22,3 +22,17 @@ export async function sendMessage(page: Page, text: string) {
   await page.getByRole("textbox", { name: "Message" }).fill(text);
   await button(page, "Send").click();
 }
+
+/** The next request of this method to `path` is carried out, but its answer never arrives. */
+export async function loseReply(page: Page, method: string, path: string) {
+  let isLost = false;
+  await page.route(`**/api${path}`, async (route) => {
+    if (isLost || route.request().method() !== method) return route.fallback();
+    isLost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
+
+export const bringToFront = (page: Page) =>
+  page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");

@@ -23,3 +23,10 @@ export async function decideWithReason(page: Page, title: string, verb: string, 
   await page.getByRole("dialog").getByRole("button", { name: verb }).click();
   await expect(page.getByText("The owner will see the reason")).toBeVisible();
 }
+
+export async function fillInListing(page: Page, values: Record<string, string> = {}) {
+  const usual = { Title: uniqueTitle(), Price: "500万", Rooms: "80", Area: "3,200" };
+  for (const [name, text] of Object.entries({ ...usual, Address: "成都市春熙路", ...values })) {
+    await textbox(page, name).fill(text);
+  }
+}

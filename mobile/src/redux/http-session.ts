@@ -1,11 +1,11 @@
 /** Ties the HTTP client to the session: who is asking, in which language, and what a 401 or a 402 opens. */
 import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
 import { recheckConnection } from "@/services/connection";
-import { localFailure, OWNER_CHANGED } from "@/services/failure";
+import { failureOf, localFailure, OWNER_CHANGED } from "@/services/failure";
 import { interceptors } from "@/services/http";
 import { openMembership, openSignIn } from "@/services/navigation";
 import { selectOnline } from "./connection.slice";
-import { selectOwnerId, tokenRefused } from "./session.slice";
+import { selectOwnerId, signedOut, tokenRefused } from "./session.slice";
 import { selectLanguage } from "./settings.slice";
 import type { AppStore } from "./state";
 
@@ -28,7 +28,9 @@ function onRefusal(store: AppStore, error: AxiosError): never {
   const { config = {} as AxiosRequestConfig, response } = error;
   dropIfOwnerChanged(store, config);
   if (!response && !axios.isCancel(error)) recheckConnection();
-  if (response?.status === 401) askToSignIn(store, config);
+  if (config.sender && failureOf(error, "en").code === "account_deleted") {
+    store.dispatch(signedOut({ ownerId: config.sender.ownerId, accountDeleted: true }));
+  } else if (response?.status === 401) askToSignIn(store, config);
   if (response?.status === 402 && config.paywall !== false) {
     openMembership(config.params?.districtCode);
   }

@@ -14,7 +14,7 @@ export interface Job<Data = unknown> {
   id: string;
   /** Whose list shows it, such as "listing". */
   kind: string;
-  request: ApiCall<"POST" | "PUT" | "PATCH"> & { data: Data };
+  request: ApiCall<"POST" | "PUT" | "PATCH" | "DELETE"> & { data: Data };
   /** Local images. Each is uploaded first, and its URL takes the place of its URI in `data`. */
   images?: string[];
   /** Cache tags to invalidate once it is sent. */

@@ -17,10 +17,14 @@ export const receiptsSlice = createSlice({
     receiptHeld(state, { payload }: PayloadAction<HeldReceipt>) {
       state.held = [...state.held.filter(({ receipt }) => receipt !== payload.receipt), payload];
     },
+    /** A store that didn't know of a payment may know of it by now. */
+    refusalsRetried(state) {
+      for (const held of state.held) if (!held.unspent) delete held.refusal;
+    },
     receiptReleased(state, { payload }: PayloadAction<string>) {
       state.held = state.held.filter(({ receipt }) => receipt !== payload);
     },
   },
 });
 
-export const { receiptHeld, receiptReleased } = receiptsSlice.actions;
+export const { receiptHeld, receiptReleased, refusalsRetried } = receiptsSlice.actions;

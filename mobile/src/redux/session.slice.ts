@@ -27,7 +27,7 @@ export const sessionSlice = createSlice({
       if (state.user) Object.assign(state.user, { phone: null, email: null });
     },
     /** Everything that is stored for `ownerId` is wiped on this action. */
-    signedOut(state, { payload }: PayloadAction<{ ownerId: string }>) {
+    signedOut(state, { payload }: PayloadAction<{ ownerId: string; accountDeleted?: boolean }>) {
       if (state.user?.id === payload.ownerId) Object.assign(state, initialState);
     },
   },

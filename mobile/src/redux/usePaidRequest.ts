@@ -15,15 +15,20 @@ export const sendOnce =
   async (dispatch, getState) => {
     const ownerId = selectOwnerId(getState());
     const slot = `paidRequest.${name}.${JSON.stringify(request)}`;
-    const key = (selectValue(getState(), ownerId, slot) as string | undefined) ?? newId();
+    const earlierKey = selectValue(getState(), ownerId, slot) as string | undefined;
+    const key = earlierKey ?? newId();
     const forget = (): Promise<void> => dispatch(storeValue(ownerId, slot, undefined));
     await dispatch(storeValue(ownerId, slot, key));
-    const reply = await send(key).catch(async (failure: ApiFailure) => {
-      if (NOTHING_HELD.includes(failure.status)) await forget();
+    try {
+      const reply = await send(key);
+      await forget();
+      return reply;
+    } catch (failure) {
+      const { status } = failure as ApiFailure;
+      if (NOTHING_HELD.includes(status)) await forget();
+      if (status === 404 && earlierKey) return dispatch(sendOnce(name, request, send));
       throw failure;
-    });
-    await forget();
-    return reply;
+    }
   };
 
 /**

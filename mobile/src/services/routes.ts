@@ -26,6 +26,7 @@ export const ROUTES = {
   clientSearch: withId("/clients/[id]"),
   creditHistory: "/credit-history",
   evaluate: "/evaluate",
+  evaluateSite: "/evaluate/site",
   events: "/events",
   event: withId("/events/[id]"),
   favourites: "/favourites",

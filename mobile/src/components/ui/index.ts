@@ -43,3 +43,4 @@ export { toast } from "./toast";
 export { Touchable } from "./Touchable";
 export { useConfirmedAction } from "./useConfirmedAction";
 export { useDebounced } from "./useDebounced";
+export { useFormStart } from "./form/useFormStart";

@@ -1,6 +1,6 @@
 import type { Lesson } from "@hotel-invest/common/academy";
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button, QueryView, Screen, SkeletonRows } from "@/components/ui";
 import { FavouriteButton } from "@/features/favourites/FavouriteButton";
@@ -11,7 +11,10 @@ import { useCourseProgressQuery, useCourseQuery } from "./academy.api";
 import { academyStrings } from "./academy.strings";
 import { CourseOutline } from "./CourseOutline";
 import { LessonPlayer } from "./LessonPlayer";
-import { isFinished, nextLesson, positionIn } from "./progress.utils";
+import { isFinished, nextLesson, resumeAt } from "./progress.utils";
+import { useProgress } from "./useProgress";
+
+const RENEW_AT_MOST_EVERY_MS = 60_000;
 
 export function CourseScreen(): ReactElement {
   const strings = useStrings(academyStrings);
@@ -21,7 +24,8 @@ export function CourseScreen(): ReactElement {
   const saved = useCourseProgressQuery(id, { skip: !signedIn });
   const [playingId, setPlayingId] = useState<string>();
   const [attempt, setAttempt] = useState(0);
-  const progress = saved.currentData?.items ?? [];
+  const renewedAt = useRef(0);
+  const progress = useProgress(id, saved.currentData?.items);
   const lessons = query.currentData?.lessons;
   const playing = lessons?.find((lesson) => lesson.id === playingId);
 
@@ -40,6 +44,13 @@ export function CourseScreen(): ReactElement {
   async function retry(): Promise<void> {
     await Promise.all([query.refetch(), signedIn && saved.refetch()]);
     setAttempt(attempt + 1);
+  }
+
+  /** A video's link expires, so a failure is first met with a fresh one. */
+  function renewLink(): void {
+    if (Date.now() - renewedAt.current < RENEW_AT_MOST_EVERY_MS) return;
+    renewedAt.current = Date.now();
+    void retry();
   }
 
   const next = lessons && nextLesson(lessons, progress);
@@ -61,7 +72,9 @@ export function CourseScreen(): ReactElement {
               key={`${playing.id}:${attempt}`}
               courseId={id}
               lesson={playing}
-              startAt={isFinished(playing, progress) ? 0 : positionIn(playing, progress)}
+              startAt={resumeAt(playing, progress)}
+              wasFinished={isFinished(playing, progress)}
+              onError={renewLink}
               onRetry={retry}
             />
           )}

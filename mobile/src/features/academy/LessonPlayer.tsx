@@ -1,5 +1,5 @@
-import type { Lesson } from "@hotel-invest/common/academy";
-import { useEvent } from "expo";
+import { finishingSecond, type Lesson } from "@hotel-invest/common/academy";
+import { useEvent, useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useLayoutEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -16,24 +16,30 @@ interface LessonPlayerProps {
   courseId: string;
   lesson: Lesson;
   startAt: number;
+  wasFinished: boolean;
+  onError(): void;
   /** Should fetch a fresh URL, and mount the player anew. */
   onRetry(): void;
 }
 
-export function LessonPlayer({ onRetry, ...props }: LessonPlayerProps): ReactElement {
+export function LessonPlayer({ onError, onRetry, ...props }: LessonPlayerProps): ReactElement {
   const strings = useStrings(academyStrings);
   // Held from the first render, so that a newly signed URL or a saved position doesn't restart it.
-  const [{ courseId, lesson, startAt }] = useState(props);
+  const [{ courseId, lesson, startAt, wasFinished }] = useState(props);
   const player = useVideoPlayer(lesson.videoUrl && absoluteUrl(lesson.videoUrl));
   const { status } = useEvent(player, "statusChange", { status: player.status });
   const [dispatch, online] = [useAppDispatch(), useOnline()];
   const [ownerId] = useState(useAppSelector(selectOwnerId));
   // A layout effect is cleaned up before the player is released.
   useLayoutEffect(() => {
-    const save = (positionSec: number): void =>
-      void dispatch(keepProgress(ownerId, { courseId, lessonId: lesson.id, positionSec }));
+    let finished = wasFinished;
+    function save(positionSec: number): void {
+      finished ||= positionSec >= finishingSecond(lesson);
+      dispatch(keepProgress(ownerId, { courseId, lessonId: lesson.id, positionSec, finished }));
+    }
     return followPlayback(player, { startAt, seconds: lesson.seconds, save });
-  }, [player, courseId, lesson, startAt, dispatch, ownerId]);
+  }, [player, courseId, lesson, startAt, wasFinished, dispatch, ownerId]);
+  useEventListener(player, "statusChange", (change) => change.status === "error" && onError());
   return (
     <View>
       <View className="aspect-video bg-scrim">

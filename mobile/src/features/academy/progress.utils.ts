@@ -1,11 +1,17 @@
-import type { Lesson, Progress } from "@hotel-invest/common/academy";
+import { finishingSecond, type Lesson, type Progress } from "@hotel-invest/common/academy";
 
 export const positionIn = (lesson: Lesson, progress: Progress[]): number =>
   progress.find(({ lessonId }) => lessonId === lesson.id)?.positionSec ?? 0;
 
-/** People stop at the closing titles, so the last 2% doesn't count. */
+const isAtEnd = (lesson: Lesson, progress: Progress[]): boolean =>
+  positionIn(lesson, progress) >= finishingSecond(lesson);
+
 export const isFinished = (lesson: Lesson, progress: Progress[]): boolean =>
-  positionIn(lesson, progress) >= lesson.seconds * 0.98;
+  isAtEnd(lesson, progress) ||
+  progress.some(({ lessonId, finished }) => lessonId === lesson.id && finished);
+
+export const resumeAt = (lesson: Lesson, progress: Progress[]): number =>
+  isAtEnd(lesson, progress) ? 0 : positionIn(lesson, progress);
 
 /** The lesson watched last, or the first unfinished one from there on, or else from the top. */
 export function nextLesson(lessons: Lesson[], progress: Progress[]): Lesson {

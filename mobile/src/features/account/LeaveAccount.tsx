@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Button, confirm, Section, toast, useErrorMessage } from "@/components/ui";
 import { selectOwnJobs } from "@/features/outbox/outbox.saga";
 import { useStrings } from "@/i18n";
+import { refetchAll } from "@/redux/api";
 import { useAppDispatch, useAppSelector } from "@/redux/hooks";
 import { signedOut } from "@/redux/session.slice";
 import { http } from "@/services/http";
@@ -19,8 +20,8 @@ export function LeaveAccount({ user }: { user: User }): ReactElement {
   const unsent = useAppSelector((state) => selectOwnJobs(state).length);
   const [deleteAccount, deletion] = useDeleteAccountMutation();
 
-  function leave(): void {
-    dispatch(signedOut({ ownerId: user.id }));
+  function leave(accountDeleted = false): void {
+    dispatch(signedOut({ ownerId: user.id, accountDeleted }));
     router.dismissTo(ROUTES.me);
   }
 
@@ -44,8 +45,10 @@ export function LeaveAccount({ user }: { user: User }): ReactElement {
     };
     if (!(await confirm({ ...warning, confirmLabel: strings.deleteForGood }))) return;
     const { error } = await deleteAccount(undefined);
-    toast(error ? describe(error) : strings.deleted);
-    if (!error) leave();
+    if (!error) return leave(true);
+    toast(describe(error));
+    // If only the reply was lost, the next answer says that the account is gone.
+    dispatch(refetchAll());
   }
 
   return (

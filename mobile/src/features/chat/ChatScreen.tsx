@@ -6,6 +6,7 @@ import { ListRow, QueryView, Screen, SignedInOnly, SkeletonRows } from "@/compon
 import { useStrings } from "@/i18n";
 import { useUser } from "@/redux/hooks";
 import { chatStrings } from "./chat.strings";
+import { ChatActions } from "./ChatActions";
 import { ChatThread } from "./ChatThread";
 import { SUBJECTS } from "./ConversationRow";
 import { INBOX_POLLING, useConversationQuery } from "./conversations.api";
@@ -46,7 +47,11 @@ export function ChatScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen title={title} scroll={false}>
+    <Screen
+      title={title}
+      actions={query.currentData?.peerName && <ChatActions conversation={query.currentData} />}
+      scroll={false}
+    >
       <SignedInOnly message={strings.signIn}>
         <QueryView query={query} skeleton={skeleton}>
           {(conversation) => (

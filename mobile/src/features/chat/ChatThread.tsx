@@ -7,6 +7,7 @@ import { useUser } from "@/redux/hooks";
 import { Bubble } from "./Bubble";
 import { chatStrings } from "./chat.strings";
 import { followsPause, formatWhen, newestFirst } from "./chat.utils";
+import { BlockedNotice } from "./ChatActions";
 import { Composer } from "./Composer";
 import { UnsentMessages } from "./UnsentMessages";
 import { useSending } from "./useSending";
@@ -79,6 +80,8 @@ export function ChatThread({ conversation }: { conversation: Conversation }): Re
       />
       {peerGone ? (
         <Notice message={strings.peerGone} className="m-4 mb-8" />
+      ) : conversation.blocked ? (
+        <BlockedNotice conversationId={conversation.id} />
       ) : (
         <Composer send={send} />
       )}

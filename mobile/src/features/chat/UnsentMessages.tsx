@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { ActionRow, Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { useOnline } from "@/redux/hooks";
+import { useOnline, useSignedIn } from "@/redux/hooks";
+import { openSignIn } from "@/services/navigation";
 import { Bubble } from "./Bubble";
 import { chatStrings } from "./chat.strings";
 import { useChatOutbox } from "./useSending";
@@ -17,7 +18,7 @@ export function UnsentMessages({
   shown: Message[];
 }): ReactElement {
   const strings = useStrings(chatStrings);
-  const online = useOnline();
+  const [online, signedIn] = [useOnline(), useSignedIn()];
   const { jobs, retry, discard } = useChatOutbox(conversationId);
   const unsent = jobs.filter(({ id }) => !shown.some(({ clientId }) => clientId === id));
   return (
@@ -36,6 +37,8 @@ export function UnsentMessages({
                 ]}
               />
             </>
+          ) : !signedIn ? (
+            <ActionRow actions={[{ label: strings.signInToSend, onPress: () => openSignIn() }]} />
           ) : (
             <Text variant="caption">{online ? strings.sending : strings.waiting}</Text>
           )}

@@ -24,6 +24,19 @@ export const chatStrings = defineStrings({
     notSent: "Not sent",
     retry: "Retry",
     discard: "Discard",
+    signInToSend: "Sign in to send",
+    block: "Block this user",
+    blockQuestion: {
+      title: "Block this user?",
+      message: "Neither of you can message the other until you unblock them.",
+      confirmLabel: "Block",
+    },
+    blocked: "You have blocked this user.",
+    unblock: "Unblock",
+    report: {
+      title: "Report this user",
+      hint: "The operator will see their latest messages in this chat, and none of yours.",
+    },
   },
   zh: {
     title: "消息",
@@ -48,5 +61,15 @@ export const chatStrings = defineStrings({
     notSent: "未发送",
     retry: "重试",
     discard: "删除",
+    signInToSend: "登录后发送",
+    block: "屏蔽此用户",
+    blockQuestion: {
+      title: "屏蔽此用户？",
+      message: "解除屏蔽前，双方都不能互发消息。",
+      confirmLabel: "屏蔽",
+    },
+    blocked: "您已屏蔽此用户。",
+    unblock: "解除屏蔽",
+    report: { title: "举报此用户", hint: "平台将看到对方在此会话中最近的消息，不会看到您的消息。" },
   },
 });

@@ -6,40 +6,52 @@ import { useSignedIn } from "@/redux/hooks";
 
 export const INBOX_POLLING = foregroundPolling(30);
 
-const conversationsApi = api.enhanceEndpoints({ addTagTypes: ["Inbox"] }).injectEndpoints({
-  endpoints: (build) => ({
-    conversations: build.infiniteQuery<Page<Conversation>, undefined, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ pageParam }) => ({ url: "/conversations", params: { cursor: pageParam } }),
-      providesTags: ["Inbox"],
-    }),
-    conversation: build.query<Conversation, string>({
-      query: (id) => `/conversations/${pathPart(id)}`,
-    }),
-    unreadTotal: build.query<UnreadTotal, undefined>({
-      query: () => "/me/unread",
-      providesTags: ["Inbox"],
-    }),
-    openConversation: build.mutation<Conversation, Subject>({
-      query: (data) => ({ url: "/conversations", method: "POST", data }),
-      invalidatesTags: ["Inbox"],
-    }),
-    markRead: build.mutation<undefined, { id: string; seq: number }>({
-      query: ({ id, seq }) => ({
-        url: `/conversations/${pathPart(id)}/read`,
-        method: "POST",
-        data: { seq },
+const conversationsApi = api
+  .enhanceEndpoints({ addTagTypes: ["Inbox", "Blocks"] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      conversations: build.infiniteQuery<Page<Conversation>, undefined, string | null>({
+        infiniteQueryOptions: cursorPaging,
+        query: ({ pageParam }) => ({ url: "/conversations", params: { cursor: pageParam } }),
+        providesTags: ["Inbox"],
       }),
-      invalidatesTags: ["Inbox"],
+      conversation: build.query<Conversation, string>({
+        query: (id) => `/conversations/${pathPart(id)}`,
+        providesTags: ["Blocks"],
+      }),
+      setBlocked: build.mutation<Conversation, { id: string; blocked: boolean }>({
+        query: ({ id, ...data }) => ({
+          url: `/conversations/${pathPart(id)}/block`,
+          method: "PUT",
+          data,
+        }),
+        invalidatesTags: ["Blocks"],
+      }),
+      unreadTotal: build.query<UnreadTotal, undefined>({
+        query: () => "/me/unread",
+        providesTags: ["Inbox"],
+      }),
+      openConversation: build.mutation<Conversation, Subject>({
+        query: (data) => ({ url: "/conversations", method: "POST", data }),
+        invalidatesTags: ["Inbox"],
+      }),
+      markRead: build.mutation<undefined, { id: string; seq: number }>({
+        query: ({ id, seq }) => ({
+          url: `/conversations/${pathPart(id)}/read`,
+          method: "POST",
+          data: { seq },
+        }),
+        invalidatesTags: ["Inbox"],
+      }),
     }),
-  }),
-});
+  });
 
 export const {
   useConversationsInfiniteQuery,
   useConversationQuery,
   useOpenConversationMutation,
   useMarkReadMutation,
+  useSetBlockedMutation,
 } = conversationsApi;
 
 /** For the badge on the Messages tab. */

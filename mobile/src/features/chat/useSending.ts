@@ -2,7 +2,9 @@ import { pathPart } from "@hotel-invest/common";
 import type { Message, MessageInput } from "@hotel-invest/common/conversations";
 import { useState } from "react";
 import { useOutbox } from "@/features/outbox/useOutbox";
+import { useSignedIn } from "@/redux/hooks";
 import { newId } from "@/services/ids";
+import { openSignIn } from "@/services/navigation";
 
 export type Content = Omit<MessageInput, "clientId">;
 
@@ -15,8 +17,10 @@ export function useSending(conversationId: string): {
   send(content: Content): Promise<void>;
 } {
   const outbox = useChatOutbox(conversationId);
+  const signedIn = useSignedIn();
   const [delivered, setDelivered] = useState<Message[]>([]);
   async function send(content: Content): Promise<void> {
+    if (!signedIn) openSignIn();
     const id = newId();
     const outcome = await outbox.send<Message>({
       id,

@@ -1,6 +1,7 @@
 import { isRoughMatch } from "@hotel-invest/common/geo";
 import type { RadiusKm } from "@hotel-invest/common/report";
 import { router, useFocusEffect } from "expo-router";
+import { useRoute } from "expo-router/react-navigation";
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { Keyboard, useWindowDimensions, View, type TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +10,7 @@ import { cn, IconButton, Notice, OfflineBanner, toast } from "@/components/ui";
 import { LocateButton, PlaceSearch, placeStrings, useLocate, usePinFocus } from "@/features/places";
 import { useConsent } from "@/features/privacy/useConsent";
 import { useStrings } from "@/i18n";
+import { goBack } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
 import { evaluateStrings } from "./evaluate.strings";
 import { SitePanel } from "./SitePanel";
@@ -22,7 +24,9 @@ const SIDE_PANEL_FROM = 1100;
 export function EvaluateScreen(): ReactElement {
   const strings = useStrings(evaluateStrings);
   const words = useStrings(placeStrings);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // From a listing or a city report it opens over that screen, and has no tab bar.
+  const isTab = useRoute().name === "evaluate";
   const isWide = useWindowDimensions().width >= SIDE_PANEL_FROM;
   const [site, setSite] = useSite();
   const [radiusKm, setRadiusKm] = useState<RadiusKm>(USUAL_RADIUS_KM);
@@ -88,6 +92,7 @@ export function EvaluateScreen(): ReactElement {
           "max-h-[62%] rounded-t-2xl border-t border-border bg-card shadow-lg",
           isWide ? "mr-3 w-[360px] self-end border-x" : "w-full max-w-content self-center",
         )}
+        style={{ paddingBottom: isTab ? 0 : bottom }}
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       >
         <SitePanel
@@ -105,20 +110,26 @@ export function EvaluateScreen(): ReactElement {
       </View>
       <View className="absolute top-0 w-full max-w-content self-center" style={{ paddingTop: top }}>
         <OfflineBanner />
-        <View className="px-3 pt-3">
-          <PlaceSearch
-            floating
-            ref={search}
-            near={site}
-            onPick={(match) =>
-              jump({
-                lat: match.lat,
-                lng: match.lng,
-                label: match.name,
-                rough: isRoughMatch(match),
-              })
-            }
-          />
+        <View className="flex-row items-start gap-2 px-3 pt-3">
+          {!isTab && (
+            <IconButton floating icon="chevron-back" label={strings.back} onPress={goBack} />
+          )}
+          <View className="flex-1">
+            {" "}
+            <PlaceSearch
+              floating
+              ref={search}
+              near={site}
+              onPick={(match) =>
+                jump({
+                  lat: match.lat,
+                  lng: match.lng,
+                  label: match.name,
+                  rough: isRoughMatch(match),
+                })
+              }
+            />
+          </View>
         </View>
       </View>
     </View>

@@ -41,6 +41,9 @@ export const evaluateStrings = defineStrings({
       "No building yet? See where to look: a heat map, the ten best areas and what your budget opens, with the whole city's figures.",
     city: "City",
     runCity: "Run city report",
+    alreadyBought: "Your last run went through. Open that report, free.",
+    spendCredit: { title: "Spend 1 credit on this report?", confirmLabel: "Spend 1 credit" },
+    back: "Back",
   },
   zh: {
     title: "选址评估",
@@ -81,5 +84,8 @@ export const evaluateStrings = defineStrings({
       "还没有物业？先看该去哪里找：热力图、十个推荐区域、预算能开多大的店，以及全市的各项指标。",
     city: "城市",
     runCity: "生成城市报告",
+    alreadyBought: "上一次已成功生成报告，可免费查看。",
+    spendCredit: { title: "消耗 1 次查询生成此报告？", confirmLabel: "消耗 1 次查询" },
+    back: "返回",
   },
 });

@@ -1,13 +1,12 @@
 import type { ReportRequest } from "@hotel-invest/common/report";
 import { router, useNavigation } from "expo-router";
 import { useRef, useState } from "react";
-import { useCreateReportMutation } from "@/features/reports/reports.api";
 import { useLanguage } from "@/i18n";
 import { useSignedIn } from "@/redux/hooks";
-import { usePaidRequest } from "@/redux/usePaidRequest";
 import { failureOf, type ApiFailure } from "@/services/failure";
 import { openSignIn } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
+import { useBuyReport } from "./useBuyReport";
 
 /** The client has already opened Sign-in or Membership for these. */
 const GATED = [401, 402];
@@ -27,8 +26,7 @@ export function useRunReport(request: ReportRequest | null, onDone?: () => void)
   const signedIn = useSignedIn();
   const language = useLanguage();
   const navigation = useNavigation();
-  const [createReport] = useCreateReportMutation();
-  const sendOnce = usePaidRequest("siteReport");
+  const buyReport = useBuyReport();
   const [running, setRunning] = useState(false);
   const [failed, setFailed] = useState<{ body: string; failure: ApiFailure }>();
   // State alone would let two taps in one frame both through.
@@ -36,9 +34,8 @@ export function useRunReport(request: ReportRequest | null, onDone?: () => void)
   const body = JSON.stringify(request);
 
   async function send(asked: ReportRequest): Promise<void> {
-    const { id } = await sendOnce(asked, (idempotencyKey) =>
-      createReport({ request: asked, idempotencyKey }).unwrap(),
-    );
+    const id = (await buyReport(asked))?.id;
+    if (!id) return;
     onDone?.();
     // Going back from a report that was run again must not offer to run it once more.
     if (navigation.isFocused()) router[asked.previousId ? "replace" : "push"](ROUTES.report(id));

@@ -4,8 +4,10 @@ import { useEffect, useState, type ReactElement } from "react";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/ConfirmHost";
+import { accountSaga } from "@/features/account/account.saga";
 import { useEventReminders } from "@/features/events/useEventReminders";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
+import { useStoreUpdates } from "@/features/membership/useStoreUpdates";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
 import { LibrarySync } from "@/features/reports/library/LibrarySync";
 import { ConsentNotice } from "@/features/privacy/ConsentNotice";
@@ -19,6 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function Navigator(): ReactElement {
   useEventReminders();
+  useStoreUpdates();
   const dark = useScheme() === "dark";
   const { background, card, border, primary, foreground } = useColors();
   const base = dark ? DarkTheme : DefaultTheme;
@@ -36,7 +39,7 @@ function Navigator(): ReactElement {
 export function AppFrame(): ReactElement | null {
   const [running, setRunning] = useState<RunningStore>();
   useEffect(() => {
-    const starting = startStore([outboxSaga, receiptsSaga]);
+    const starting = startStore([accountSaga, outboxSaga, receiptsSaga]);
     void starting.then(setRunning).then(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);

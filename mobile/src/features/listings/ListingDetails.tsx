@@ -19,7 +19,7 @@ function evaluate(listing: Listing): void {
     leaseMonths: listing.leaseRemainingMonths,
   });
   const params = Object.fromEntries(given.filter(([, value]) => value !== null));
-  router.navigate({ pathname: ROUTES.evaluate, params });
+  router.push({ pathname: ROUTES.evaluateSite, params });
 }
 
 export function ListingDetails({ listing }: { listing: Listing }): ReactElement {

@@ -14,7 +14,7 @@ export function ListingFigures({ listing }: { listing: Listing }): ReactElement 
   const text = useListingText(listing);
   const { rooms, areaSqm, priceCents, monthlyRentCents, leaseRemainingMonths: months } = listing;
   const yuan = (cents: number | null): string | null =>
-    cents === null ? null : formatYuanCompact(cents, language);
+    cents === null ? null : formatYuan(cents, cents % 100 ? 2 : 0);
 
   const price = {
     label: strings.price,

@@ -2,6 +2,7 @@ import type { Listing } from "@hotel-invest/common/listings";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { Button, EmptyState, QueryView, Screen } from "@/components/ui";
+import { ReportButton } from "@/features/abuse/ReportButton";
 import { useOpenChat } from "@/features/chat/useOpenChat";
 import { FavouriteButton } from "@/features/favourites/FavouriteButton";
 import { useLanguage, useStrings } from "@/i18n";
@@ -11,7 +12,6 @@ import { ROUTES } from "@/services/routes";
 import { ListingDetails } from "./ListingDetails";
 import { useListingQuery } from "./listings.api";
 import { listingStrings } from "./listings.strings";
-import { ReportButton } from "./ReportButton";
 import { StatusNotice } from "./StatusNotice";
 
 function MainAction({ listing, own }: { listing: Listing; own: boolean }): ReactElement {
@@ -39,14 +39,20 @@ export function ListingScreen(): ReactElement {
   const language = useLanguage();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useListingQuery(id);
-  const gone = query.isError && failureOf(query.error, language).status === 404;
+  const failure = query.isError ? failureOf(query.error, language) : undefined;
+  const gone = failure?.status === 404;
   // Signing in refetches the listing, and the buttons that asked for it must stay mounted.
   const listing = gone ? undefined : query.data;
   const own = useUser()?.id === listing?.ownerId;
   const actions = listing && !own && (
     <>
       <FavouriteButton targetType="listing" targetId={id} />
-      <ReportButton listingId={id} />
+      <ReportButton
+        targetType="listing"
+        targetId={id}
+        title={strings.reportTitle}
+        hint={strings.reportHint}
+      />
     </>
   );
   return (
@@ -59,7 +65,7 @@ export function ListingScreen(): ReactElement {
       {gone ? (
         <EmptyState
           icon="business-outline"
-          title={strings.gone}
+          title={failure.code === "in_review" ? failure.message : strings.gone}
           action={{ label: strings.seeOthers, onPress: () => router.navigate(ROUTES.listings) }}
         />
       ) : (

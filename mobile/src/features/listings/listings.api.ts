@@ -3,7 +3,6 @@ import type {
   Listing,
   ListingCluster,
   ListingFilter,
-  NewAbuseReport,
   OwnerStatus,
 } from "@hotel-invest/common/listings";
 import { api, cursorPaging } from "@/redux/api";
@@ -57,9 +56,6 @@ const listingsApi = api.enhanceEndpoints({ addTagTypes: ["Listings"] }).injectEn
       query: (id) => ({ url: `/listings/${pathPart(id)}`, method: "DELETE" }),
       invalidatesTags: ["Listings"],
     }),
-    reportListing: build.mutation<unknown, NewAbuseReport>({
-      query: (data) => ({ url: "/reports", method: "POST", data }),
-    }),
   }),
 });
 
@@ -72,5 +68,4 @@ export const {
   useListingQuery,
   useMoveListingMutation,
   useDeleteListingMutation,
-  useReportListingMutation,
 } = listingsApi;

@@ -22,7 +22,7 @@ import { uploadImage } from "@/services/upload";
 import { useSaveMallItemMutation } from "./mall.api";
 import { mallStrings } from "./mall.strings";
 import { shopStrings } from "./shop.strings";
-import { useShelfOptions } from "./useShelfOptions";
+import { useCategoryOptions } from "./useCategoryOptions";
 
 // Until the form is saved, a photo may still be a file on the phone.
 const formSchema = mallItemInputSchema.safeExtend({ photoUrls: z.array(z.string()).default([]) });
@@ -43,7 +43,7 @@ export function ItemForm({ item }: { item?: MallItem }): ReactElement {
   const form = useZodForm(formSchema, item ?? BLANK);
   const { control } = form;
   const kind = useWatch({ control, name: "kind" });
-  const { kinds, categories } = useShelfOptions(kind);
+  const { kinds, categories } = useCategoryOptions(kind);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   /** Each goes into the form once it is up, so a second try doesn't send it again. */
@@ -57,10 +57,10 @@ export function ItemForm({ item }: { item?: MallItem }): ReactElement {
     return urls;
   }
 
-  const submit = form.submit(async (values) => {
+  const submit = form.submit(async (values, key) => {
     if (item?.status === "live" && !(await confirm(strings.reviewAgain))) return;
     const data = { ...values, photoUrls: await uploadPhotos(values.photoUrls) };
-    await saveItem({ id: item?.id, data }).unwrap();
+    await saveItem({ id: item?.id, data, key }).unwrap();
     toast(strings.submitted);
     allowLeaving();
     goBack();

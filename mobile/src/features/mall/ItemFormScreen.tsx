@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { QueryView, Screen, SignedInOnly } from "@/components/ui";
+import { QueryView, Screen, SignedInOnly, useFormStart } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { ItemForm } from "./ItemForm";
 import { useMallItemQuery } from "./mall.api";
 import { shopStrings } from "./shop.strings";
 
 function EditItem({ id }: { id: string }): ReactElement {
-  return <QueryView query={useMallItemQuery(id)}>{(item) => <ItemForm item={item} />}</QueryView>;
+  const query = useFormStart(useMallItemQuery(id));
+  return <QueryView query={query}>{(item) => <ItemForm item={item} />}</QueryView>;
 }
 
 export function ItemFormScreen(): ReactElement {

@@ -7,13 +7,13 @@ import { ROUTES } from "@/services/routes";
 import { useMallItemsInfiniteQuery } from "./mall.api";
 import { mallStrings } from "./mall.strings";
 import { MallItemCard } from "./MallItemCard";
-import { useShelfOptions } from "./useShelfOptions";
+import { useCategoryOptions } from "./useCategoryOptions";
 
 export function MallScreen(): ReactElement {
   const strings = useStrings(mallStrings);
   const [kind, setKind] = useState<MallKind>("product");
   const [category, setCategory] = useState<MallCategory | null>(null);
-  const { kinds, categories } = useShelfOptions(kind);
+  const { kinds, categories } = useCategoryOptions(kind);
   function chooseKind(chosen: MallKind): void {
     setKind(chosen);
     setCategory(null);

@@ -5,7 +5,6 @@ import { Button, FormError, NumberField, Sheet, TextField, useZodForm } from "@/
 import { useStrings } from "@/i18n";
 import { useRequireSignIn } from "@/redux/gates";
 import { useOnline } from "@/redux/hooks";
-import { newId } from "@/services/ids";
 import { ROUTES } from "@/services/routes";
 import { useRequestQuoteMutation } from "./mall.api";
 import { mallStrings } from "./mall.strings";
@@ -16,13 +15,11 @@ export function QuoteButton({ itemId }: { itemId: string }): ReactElement {
   const online = useOnline();
   const requireSignIn = useRequireSignIn();
   const [open, setOpen] = useState(false);
-  const [clientId, setClientId] = useState(() => newId());
   const [requestQuote] = useRequestQuoteMutation();
   const form = useZodForm(quoteFormSchema, { note: "", quantity: null });
-  const send = form.submit(async (values) => {
+  const send = form.submit(async (values, clientId) => {
     const { conversationId } = await requestQuote({ ...values, itemId, clientId }).unwrap();
     form.reset();
-    setClientId(newId());
     setOpen(false);
     router.push(ROUTES.chat(conversationId));
   });

@@ -10,7 +10,7 @@ import type {
 } from "@hotel-invest/common/mall";
 import { api, cursorPaging } from "@/redux/api";
 
-interface Shelf {
+interface MallFilter {
   kind: MallKind;
   category: MallCategory | null;
 }
@@ -27,7 +27,7 @@ export const {
   useCloseQuoteMutation,
 } = api.enhanceEndpoints({ addTagTypes: ["Mall", "Quotes", "Inbox"] }).injectEndpoints({
   endpoints: (build) => ({
-    mallItems: build.infiniteQuery<Page<MallItem>, Shelf, string | null>({
+    mallItems: build.infiniteQuery<Page<MallItem>, MallFilter, string | null>({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam: cursor }) => ({
         url: "/mall-items",
@@ -44,11 +44,11 @@ export const {
       query: (id) => `/mall-items/${pathPart(id)}`,
       providesTags: ["Mall"],
     }),
-    saveMallItem: build.mutation<MallItem, { id?: string; data: MallItemInput }>({
-      query: ({ id, data }) =>
+    saveMallItem: build.mutation<MallItem, { id?: string; data: MallItemInput; key: string }>({
+      query: ({ id, data, key }) =>
         id
           ? { url: `/mall-items/${pathPart(id)}`, method: "PUT", data }
-          : { url: "/mall-items", method: "POST", data },
+          : { url: "/mall-items", method: "POST", data, headers: { "Idempotency-Key": key } },
       invalidatesTags: ["Mall"],
     }),
     withdrawMallItem: build.mutation<MallItem, string>({
@@ -67,8 +67,13 @@ export const {
       }),
       providesTags: ["Quotes"],
     }),
-    requestQuote: build.mutation<Quote, QuoteInput>({
-      query: (data) => ({ url: "/quotes", method: "POST", data }),
+    requestQuote: build.mutation<Quote, QuoteInput & { clientId: string }>({
+      query: (data) => ({
+        url: "/quotes",
+        method: "POST",
+        data,
+        headers: { "Idempotency-Key": data.clientId },
+      }),
       invalidatesTags: ["Quotes", "Inbox"],
     }),
     closeQuote: build.mutation<Quote, string>({

@@ -17,12 +17,13 @@ import { useAppDispatch, useUser } from "@/redux/hooks";
 import { useServiceInfoQuery } from "@/redux/service.api";
 import { ROUTES } from "@/services/routes";
 import type { Billing } from "./billing";
+import { BILLINGS } from "./billings";
 import { HeldReceipts } from "./HeldReceipts";
 import { Holdings } from "./Holdings";
 import { useOffersQuery } from "./membership.api";
 import { membershipStrings } from "./membership.strings";
 import { Offers } from "./Offers";
-import { BILLINGS, restorePurchases } from "./purchases";
+import { restorePurchases } from "./purchases";
 
 function RestoreButton({ billing }: { billing: Billing }): ReactElement {
   const strings = useStrings(membershipStrings);

@@ -54,6 +54,9 @@ export const membershipStrings = defineStrings({
       cancel: "Cancel",
       fail: "Fail",
     },
+    pending: "The payment is waiting for approval. It will be added once it goes through.",
+    passPurchases: "Memberships and unlocks",
+    refunded: "Refunded",
   },
   zh: {
     title: "会员与查询次数",
@@ -103,5 +106,8 @@ export const membershipStrings = defineStrings({
       cancel: "取消",
       fail: "模拟失败",
     },
+    pending: "付款正在等待确认，完成后将自动到账。",
+    passPurchases: "会员与解锁",
+    refunded: "已退款",
   },
 });

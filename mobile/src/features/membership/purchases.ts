@@ -1,7 +1,7 @@
-import type { ProductId, RestoreResult, ServiceInfo } from "@hotel-invest/common/accounts";
+import type { ProductId, RestoreResult } from "@hotel-invest/common/accounts";
 import { refetchAll } from "@/redux/api";
 import { selectOnline } from "@/redux/connection.slice";
-import { receiptHeld } from "@/redux/receipts.slice";
+import { receiptHeld, refusalsRetried } from "@/redux/receipts.slice";
 import { selectOwnerId, selectSignedIn } from "@/redux/session.slice";
 import { selectLanguage } from "@/redux/settings.slice";
 import type { AppThunk } from "@/redux/state";
@@ -14,12 +14,8 @@ import {
   selectUnspentUnlock,
   type Confirmation,
 } from "./receipts.saga";
-import { testBilling } from "./test-billing";
 
-/** The store for each kind of backend. A real one goes under `store`; without one, the operator sells. */
-export const BILLINGS: Partial<Record<ServiceInfo["billing"], Billing>> = { test: testBilling };
-
-export type PurchaseOutcome = Confirmation | "cancelled" | "failed";
+export type PurchaseOutcome = Confirmation | "cancelled" | "failed" | "pending";
 
 /** A district unlock that is paid for already is used before the store is asked for another. */
 export const purchase =
@@ -58,6 +54,7 @@ export const restorePurchases =
   (billing: Billing): AppThunk<Promise<number>> =>
   async (dispatch, getState) => {
     const results = await billing.restore();
+    dispatch(refusalsRetried());
     // A held receipt is confirmed by its own buyer, who may be someone else on this phone.
     const held = getState().receipts.held.map(({ receipt }) => receipt);
     const sales = results

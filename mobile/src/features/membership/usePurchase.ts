@@ -31,7 +31,8 @@ export function usePurchase(goOn: (district?: string) => void): Purchasing {
       scope && holdsIn((await fetchEntitlements(undefined)).data, "districtUnlock", scope);
     const outcome = owned ? "owned" : await dispatch(purchase(billing, productId, scope));
     setBuying(undefined);
-    if (outcome === "cancelled" || outcome === "failed") toast(strings[outcome]);
+    if (outcome === "cancelled" || outcome === "failed" || outcome === "pending")
+      toast(strings[outcome]);
     if (outcome === "owned") toast(strings.ownedAlready);
     if (outcome !== "granted") return;
     toast(strings.granted(say(PRODUCTS[productId].name)));

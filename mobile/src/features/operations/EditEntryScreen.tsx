@@ -1,15 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { QueryView, Screen } from "@/components/ui";
+import { QueryView, Screen, useFormStart } from "@/components/ui";
 import { useStrings } from "@/i18n";
+import { useUser } from "@/redux/hooks";
 import { goBack } from "@/services/navigation";
 import { EntryForm } from "./EntryForm";
 import { useOpsAnalysisQuery } from "./operations.api";
 import { operationsStrings } from "./operations.strings";
 
-export function EditEntryScreen(): ReactElement {
+function EditEntry({ id }: { id: string }): ReactElement {
   const { edit } = useStrings(operationsStrings);
-  const query = useOpsAnalysisQuery(useLocalSearchParams<{ id: string }>().id);
+  const query = useFormStart(useOpsAnalysisQuery(id));
   if (query.currentData)
     return <EntryForm title={edit} start={query.currentData.entry} onSaved={goBack} />;
   return (
@@ -17,4 +18,9 @@ export function EditEntryScreen(): ReactElement {
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
+}
+
+export function EditEntryScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditEntry key={useUser()?.id} id={id} />;
 }

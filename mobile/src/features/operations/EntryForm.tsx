@@ -55,8 +55,8 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
   const lng = useField({ control, name: "lng" });
   const [saveEntry] = useSaveOpsEntryMutation();
   const allowLeaving = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
-  const save = form.submit(async (data) => {
-    const entry = await saveEntry({ id: start.id, data }).unwrap();
+  const save = form.submit(async (data, key) => {
+    const entry = await saveEntry({ id: start.id, data, key }).unwrap();
     allowLeaving();
     onSaved(entry);
   });

@@ -21,11 +21,11 @@ export const {
       // Membership changes whom a hotel is compared with.
       providesTags: ["OpsAnalysis", "Entitlements"],
     }),
-    saveOpsEntry: build.mutation<OpsEntry, { id?: string; data: OpsEntryFields }>({
-      query: ({ id, data }) =>
+    saveOpsEntry: build.mutation<OpsEntry, { id?: string; data: OpsEntryFields; key: string }>({
+      query: ({ id, data, key }) =>
         id
           ? { url: pathOf(id), method: "PUT", data }
-          : { url: "/ops-entries", method: "POST", data },
+          : { url: "/ops-entries", method: "POST", data, headers: { "Idempotency-Key": key } },
       invalidatesTags: ["OpsEntries", "OpsAnalysis"],
     }),
     deleteOpsEntry: build.mutation<unknown, string>({

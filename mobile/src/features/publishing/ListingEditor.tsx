@@ -1,4 +1,4 @@
-import type { ListingFields } from "@hotel-invest/common/listings";
+import type { Listing, ListingFields } from "@hotel-invest/common/listings";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -13,6 +13,7 @@ import {
   useZodForm,
 } from "@/components/ui";
 import { listingStrings } from "@/features/listings/listings.strings";
+import { StatusNotice } from "@/features/listings/StatusNotice";
 import { PhotoPickerField } from "@/features/uploads/PhotoPickerField";
 import { useStrings } from "@/i18n";
 import { goBack } from "@/services/navigation";
@@ -26,16 +27,29 @@ import { useSaveListing, type SaveTarget } from "./useSaveListing";
 
 export interface EditorProps extends SaveTarget {
   initial: ListingFields;
-  isLive: boolean;
+  /** As the server has it, unless the form starts from something unsent. */
+  saved?: Listing;
 }
 
 type Intent = ListingFormValues["status"];
 
-export function ListingEditor({ initial, isLive, ...target }: EditorProps): ReactElement {
+const FIELD_ORDER = [
+  "title",
+  "priceCents",
+  "monthlyRentCents",
+  "leaseRemainingMonths",
+  "rooms",
+  "areaSqm",
+  "address",
+  "lat",
+] as const;
+
+export function ListingEditor({ initial, saved, ...target }: EditorProps): ReactElement {
   const strings = useStrings(publishingStrings);
   const labels = useStrings(listingStrings);
   const form = useZodForm(listingFormSchema, { ...initial, status: "pending" });
   const { control, formState } = form;
+  const isLive = saved?.status === "live";
   const pin = useAddressPin(form);
   const saveListing = useSaveListing(target);
   const allowLeaving = useLeaveGuard(formState.isDirty);
@@ -44,7 +58,12 @@ export function ListingEditor({ initial, isLive, ...target }: EditorProps): Reac
   const validateAndSave = form.submit(async (values) => {
     const question = { title: strings.unlistTitle, message: strings.unlistMessage };
     if (isLive && !(await confirm({ ...question, confirmLabel: strings.submit }))) return;
-    await saveListing(values);
+    const leavesReview = saved?.status === "pending" && values.status === "draft";
+    if (leavesReview && !(await confirm(strings.leaveReview))) return;
+    const isMoved = (["address", "lat", "lng"] as const).some(
+      (name) => values[name] !== saved?.[name],
+    );
+    if (!(await saveListing(values, isMoved))) return;
     allowLeaving();
     if (target.isNew) router.dismissTo(ROUTES.myListings);
     else goBack();
@@ -58,6 +77,9 @@ export function ListingEditor({ initial, isLive, ...target }: EditorProps): Reac
     await pin.followAddress();
     await validateAndSave();
     setSaving(undefined);
+    // The map can't take the focus, which is what scrolls a fault into view.
+    const faulty = FIELD_ORDER.find((name) => form.getFieldState(name).invalid);
+    if (faulty) form.setFocus(faulty === "lat" ? "address" : faulty);
   }
 
   const footer = (
@@ -95,6 +117,7 @@ export function ListingEditor({ initial, isLive, ...target }: EditorProps): Reac
       subtitle={labels.free}
       footer={footer}
     >
+      {saved?.status === "rejected" && <StatusNotice listing={saved} />}
       <TermsFields form={form} />
       <PlaceFields form={form} pin={pin} />
       <TextField

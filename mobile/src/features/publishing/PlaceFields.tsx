@@ -26,7 +26,7 @@ export function PlaceFields(props: { form: ListingForm; pin: AddressPin }): Reac
         hint={lookup.state === "found" ? strings.pinFound(lookup.match.label) : usualHint}
         onBlur={followAddress}
       />
-      {(lookup.state === "missed" || lookup.state === "rough") && (
+      {lookup.state !== "none" && lookup.state !== "found" && (
         <Notice tone="warning" message={strings.lookups[lookup.state]} />
       )}
       <Field label={strings.pin} error={error}>

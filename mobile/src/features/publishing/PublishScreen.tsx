@@ -1,7 +1,7 @@
 import { BLANK_LISTING } from "@hotel-invest/common/listings";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { QueryView, Screen, SignedInOnly } from "@/components/ui";
+import { QueryView, Screen, SignedInOnly, useFormStart } from "@/components/ui";
 import { useListingQuery } from "@/features/listings/listings.api";
 import { listingStrings } from "@/features/listings/listings.strings";
 import { useStrings } from "@/i18n";
@@ -13,28 +13,25 @@ import { useListingOutbox, type ListingJob } from "./useListingOutbox";
 
 /** What the editor starts from, unless it has to be fetched. Unsent text is newer than the server's. */
 function startAtHand(id: string | undefined, jobs: ListingJob[]): EditorProps | undefined {
-  if (!id) return { id: newId(), isNew: true, isLive: false, initial: BLANK_LISTING };
+  if (!id) return { id: newId(), isNew: true, initial: BLANK_LISTING };
   const request = jobs.find((job) => job.id === id)?.request;
-  return request && { id, isNew: request.method === "POST", isLive: false, initial: request.data };
+  return request && { id, isNew: request.method === "POST", initial: request.data };
 }
 
 function Publish({ id }: { id?: string }): ReactElement {
   const { editTitle } = useStrings(publishingStrings);
   const { jobs } = useListingOutbox();
-  // Fixed once known, so that no later refetch or delivery can take the form away.
-  const [start, setStart] = useState(() => startAtHand(id, jobs));
-  const query = useListingQuery(id ?? "", {
-    skip: Boolean(start),
-    refetchOnMountOrArgChange: true,
-  });
-  const listing = query.currentData;
-  if (!start && listing && !query.isFetching) {
-    setStart({ id: listing.id, isNew: false, isLive: listing.status === "live", initial: listing });
-  }
+  // Held, so that its delivery doesn't take the form away.
+  const [start] = useState(() => startAtHand(id, jobs));
+  const query = useFormStart(
+    useListingQuery(id ?? "", { skip: Boolean(start), refetchOnMountOrArgChange: true }),
+  );
+  const saved = query.currentData;
   if (start) return <ListingEditor {...start} />;
+  if (saved) return <ListingEditor id={saved.id} isNew={false} initial={saved} saved={saved} />;
   return (
     <Screen title={editTitle}>
-      <QueryView query={{ ...query, currentData: undefined }}>{() => null}</QueryView>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import { pathPart } from "@hotel-invest/common";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ActionRow, Card, confirm, Notice, Text } from "@/components/ui";
 import { listingStrings } from "@/features/listings/listings.strings";
+import { useOutbox } from "@/features/outbox/useOutbox";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { publishingStrings } from "./publishing.strings";
@@ -12,12 +14,19 @@ export function UnsentCard({ job: { id, request, failure } }: { job: ListingJob 
   const strings = useStrings(publishingStrings);
   const { edit, untitled } = useStrings(listingStrings);
   const outbox = useListingOutbox();
-  // A new listing that is waiting may reach the server at any time, which would ignore a resend.
-  const editable = Boolean(failure) || request.method === "PATCH";
+  const cancellations = useOutbox<undefined>("listing-cancellation");
 
   async function discard(): Promise<void> {
     const question = { title: strings.discardTitle, confirmLabel: strings.delete };
-    if (await confirm({ ...question, destructive: true })) await outbox.discard(id);
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (request.method !== "POST") return outbox.discard(id);
+    // It may have arrived with only its reply lost, so a request to delete it takes its place.
+    await cancellations.send({
+      id,
+      request: { method: "DELETE", url: `/listings/by-client-id/${pathPart(id)}`, data: undefined },
+      invalidates: ["Listings"],
+      autosave: true,
+    });
   }
 
   return (
@@ -31,7 +40,7 @@ export function UnsentCard({ job: { id, request, failure } }: { job: ListingJob 
       />
       <ActionRow
         actions={[
-          editable && {
+          {
             label: edit,
             onPress: () => router.push({ pathname: ROUTES.publish, params: { id } }),
           },

@@ -13,9 +13,10 @@ export const publishingStrings = defineStrings({
     monthsUnit: "months",
     address: "Address",
     addressHint: "With the city and a landmark, it sets the pin below.",
-    pinStays: "Changing the address won't move the pin.",
+    pinStays: "The pin moves if the new address is far from it.",
     pin: "Position",
     lookups: {
+      offline: "No connection. You can submit now: the pin is placed once you are online.",
       missed: "This address wasn't found. Tap the map to place the pin.",
       rough: "Only the area was found. Tap the map to place the pin.",
     },
@@ -46,6 +47,16 @@ export const publishingStrings = defineStrings({
     deleteTitle: "Delete this listing?",
     deleteMessage: "This can't be undone. Your conversations about it stay.",
     discardTitle: "Delete what hasn't been sent?",
+    leaveReview: {
+      title: "Take it out of review?",
+      message: "A draft is not reviewed until you submit it again.",
+      confirmLabel: "Save as draft",
+    },
+    farPin: {
+      title: "Is the pin in the right place?",
+      confirmLabel: "Keep the pin",
+      cancelLabel: "Check it",
+    },
   },
   zh: {
     newTitle: "发布项目",
@@ -58,9 +69,10 @@ export const publishingStrings = defineStrings({
     monthsUnit: "个月",
     address: "地址",
     addressHint: "写明城市和地标，即可自动定位。",
-    pinStays: "修改地址不会移动已标注的位置。",
+    pinStays: "新地址离标注位置较远时，会重新定位。",
     pin: "位置",
     lookups: {
+      offline: "当前没有网络。可以先提交，联网后将按地址自动定位。",
       missed: "没有找到这个地址，请点击地图标出位置。",
       rough: "只找到了大致区域，请点击地图标出位置。",
     },
@@ -91,5 +103,11 @@ export const publishingStrings = defineStrings({
     deleteTitle: "删除此项目？",
     deleteMessage: "删除后无法恢复，相关聊天记录会保留。",
     discardTitle: "删除尚未发送的内容？",
+    leaveReview: {
+      title: "撤回审核？",
+      message: "存为草稿后将退出审核，需要重新提交。",
+      confirmLabel: "存为草稿",
+    },
+    farPin: { title: "标注的位置对吗？", confirmLabel: "位置无误", cancelLabel: "再看看" },
   },
 });

@@ -2,7 +2,7 @@ import { useOutbox } from "@/features/outbox/useOutbox";
 import type { QueuedJob } from "@/redux/outbox.slice";
 import type { ListingFormValues } from "./listing-form.schema";
 
-type Sent = ListingFormValues & { clientId?: string };
+type Sent = ListingFormValues & { clientId?: string; checkAddress?: boolean };
 
 /** A job's id is the listing's for an edit, and the client id for a new listing. */
 export type ListingJob = QueuedJob<Sent>;

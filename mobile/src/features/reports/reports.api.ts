@@ -11,7 +11,7 @@ import {
 import { api } from "@/redux/api";
 import { libraryChanged, reportDeleted, reportListed } from "@/redux/library.slice";
 import { selectOwnerId } from "@/redux/session.slice";
-import type { AppState } from "@/redux/state";
+import type { AppDispatch, AppState, AppThunk } from "@/redux/state";
 import type { ApiFailure } from "@/services/failure";
 import type { ApiRequest } from "@/services/http";
 import { loadLibrary, selectIsKept, selectLibrary, type StoreAccess } from "./library/library";
@@ -143,6 +143,15 @@ export const reportsApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** The server's list as it is now. It rejects if that can't be had. */
+export const fetchReportList: AppThunk<Promise<ReportSummary[]>> = async (dispatch, getState) => {
+  const options = { subscribe: false, forceRefetch: true };
+  await (dispatch as AppDispatch)(
+    reportsApi.endpoints.reportIndexSync.initiate(selectOwnerId(getState()), options),
+  ).unwrap();
+  return getState().library.reports;
+};
 
 export const {
   useCreateReportMutation,

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { describeIssue } from "@hotel-invest/common";
+import { useState } from "react";
 import {
   get,
   set,
@@ -13,14 +14,18 @@ import {
 import type { z } from "zod";
 import { useLanguage } from "@/i18n";
 import { failureOf, type ApiFailure } from "@/services/failure";
+import { newId } from "@/services/ids";
 
 export interface ZodForm<Input extends FieldValues, Output> extends UseFormReturn<
   Input,
   unknown,
   Output
 > {
-  /** A press handler that validates, runs `save`, and shows what it throws beside the fields. */
-  submit(save: (values: Output) => unknown): () => Promise<void>;
+  /**
+   * A press handler that validates, runs `save`, and shows what it throws beside the fields. `key`
+   * stays the same until a save succeeds: a create sends it as its Idempotency-Key.
+   */
+  submit(save: (values: Output, key: string) => unknown): () => Promise<void>;
   /** A refusal that concerns no one field, for `FormError`. */
   failure: string | undefined;
 }
@@ -66,13 +71,15 @@ export function useZodForm<Input extends FieldValues, Output>(
 ): ZodForm<Input, Output> {
   const language = useLanguage();
   const form = useForm({ resolver: resolverFor(schema), defaultValues, mode });
+  const [key, setKey] = useState(newId);
   return {
     ...form,
     failure: form.formState.errors.root?.message,
     submit: (save) => () =>
       form.handleSubmit(async (values) => {
         try {
-          await save(values);
+          await save(values, key);
+          setKey(newId());
         } catch (error) {
           showFailure(form, failureOf(error, language));
         }

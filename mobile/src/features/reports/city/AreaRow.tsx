@@ -15,7 +15,7 @@ const GRADE_TONES = { strong: "primary", fair: "default", thin: "warning" } as c
 /** Opens Evaluate at the point, with the tier and brand that were being looked at. */
 export function evaluateAt({ lat, lng }: Point, { tier, brand }: CityChoice, label?: string): void {
   const params = { lat, lng, label, tier, brand: brand?.tier === tier ? brand.name : undefined };
-  router.navigate({ pathname: ROUTES.evaluate, params });
+  router.push({ pathname: ROUTES.evaluateSite, params });
 }
 
 /** `place` is the area's place in the ranking, from 0. */

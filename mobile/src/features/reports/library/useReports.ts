@@ -31,6 +31,7 @@ export function useSavedReports(): { reports: SavedReport[]; loaded: boolean } {
         (survey, { request }) => withSurveyEdit(survey, request.data),
         report.survey,
       ),
+      originalName: report.originalName === undefined ? report.name : report.originalName,
       stored: stored.has(report.id),
     }));
     return { reports, loaded: library !== undefined };

@@ -41,7 +41,11 @@ export function ReportRow({ report, checked, onPress, onManage }: ReportRowProps
             {title}
           </Text>
           <Text variant="caption">
-            {[subtitleOf(report, language), reachAndDate(report, language)]
+            {[
+              report.originalName !== title && report.originalName,
+              subtitleOf(report, language),
+              reachAndDate(report, language),
+            ]
               .filter(Boolean)
               .join(" · ")}
           </Text>

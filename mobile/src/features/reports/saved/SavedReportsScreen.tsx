@@ -30,6 +30,7 @@ import { savedStrings } from "./saved.strings";
 
 const searchable = (report: SavedReport): string[] => [
   report.name ?? "",
+  report.originalName ?? "",
   ...LANGUAGES.map((language) => placeOf(report, language)),
 ];
 

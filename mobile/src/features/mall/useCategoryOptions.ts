@@ -10,7 +10,7 @@ import type { Option } from "@/components/ui";
 import { useWording } from "@/i18n";
 
 /** Both kinds, and the categories of the chosen one. */
-export function useShelfOptions(kind: MallKind): {
+export function useCategoryOptions(kind: MallKind): {
   kinds: Option<MallKind>[];
   categories: Option<MallCategory>[];
 } {

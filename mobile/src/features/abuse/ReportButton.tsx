@@ -1,4 +1,4 @@
-import { newAbuseReportSchema } from "@hotel-invest/common/listings";
+import { newAbuseReportSchema, type NewAbuseReport } from "@hotel-invest/common/listings";
 import { useState, type ReactElement } from "react";
 import {
   Button,
@@ -11,15 +11,20 @@ import {
 } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useRequireSignIn } from "@/redux/gates";
-import { useReportListingMutation } from "./listings.api";
-import { listingStrings } from "./listings.strings";
+import { useReportAbuseMutation } from "./abuse.api";
+import { abuseStrings } from "./abuse.strings";
 
-export function ReportButton({ listingId }: { listingId: string }): ReactElement {
-  const strings = useStrings(listingStrings);
+interface ReportButtonProps extends Omit<NewAbuseReport, "reason"> {
+  title: string;
+  hint: string;
+}
+
+export function ReportButton({ title, hint, ...target }: ReportButtonProps): ReactElement {
+  const strings = useStrings(abuseStrings);
   const requireSignIn = useRequireSignIn();
   const [open, setOpen] = useState(false);
-  const [report] = useReportListingMutation();
-  const form = useZodForm(newAbuseReportSchema, { targetId: listingId, reason: "" });
+  const [report] = useReportAbuseMutation();
+  const form = useZodForm(newAbuseReportSchema, { ...target, reason: "" });
   const send = form.submit(async (values) => {
     await report(values).unwrap();
     setOpen(false);
@@ -35,7 +40,7 @@ export function ReportButton({ listingId }: { listingId: string }): ReactElement
       />
       <Sheet
         open={open}
-        title={strings.reportTitle}
+        title={title}
         onClose={() => setOpen(false)}
         footer={
           <Button label={strings.reportSend} loading={form.formState.isSubmitting} onPress={send} />
@@ -45,7 +50,7 @@ export function ReportButton({ listingId }: { listingId: string }): ReactElement
           control={form.control}
           name="reason"
           label={strings.reportReason}
-          hint={strings.reportHint}
+          hint={hint}
           multiline
         />
         <FormError form={form} />
