@@ -39,7 +39,7 @@ test("signing in, buying, a report, publishing, a quote and chat work on a plain
   await expect(cards(page)).toContainText("Pending");
 
   await page.goto(`/mall/${(await user.get("/mall-items")).body.items[0].id}`);
-  await button(page, "Request a quote").click();
+  await button(page, "Request quote").click();
   await page.getByRole("dialog").getByRole("textbox").first().fill("For 80 rooms");
   await button(page, "Send request").click();
   await sendMessage(page, "By Friday, please");

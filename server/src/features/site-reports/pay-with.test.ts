@@ -19,14 +19,12 @@ test("a report asked for as a member never takes a credit", async () => {
 
 test("a member past 200 a day may spend a credit", async () => {
   const member = await server.signUp({ credits: 1, passes: ["member"] });
-  await server.db
-    .insert(usageCounters)
-    .values({
-      subject: member.id,
-      limitName: "member-reports",
-      used: 200,
-      resetsAt: "2100-01-01T00:00:00Z",
-    });
+  await server.db.insert(usageCounters).values({
+    subject: member.id,
+    limitName: "member-reports",
+    used: 200,
+    resetsAt: "2100-01-01T00:00:00Z",
+  });
   expect(await run(member)).toEqual({ status: 429, creditsLeft: 1 });
   expect(await run(member, "credit")).toEqual({ status: 201, creditsLeft: 0 });
 });
