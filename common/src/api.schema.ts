@@ -9,6 +9,7 @@ export const instantSchema = z.iso.datetime({ offset: true });
 /** A city or district, by GB/T 2260. */
 export const areaCodeSchema = z
   .string()
+  .min(1, fault({ en: "Choose a city", zh: "请选择城市" }))
   .regex(/^\d{6}$/, fault({ en: "Must be a six-digit area code", zh: "应为六位行政区划代码" }));
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.

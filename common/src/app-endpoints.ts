@@ -87,6 +87,7 @@ export type AppEndpoint =
   | "POST /reports"
   | "GET /roi-scenarios"
   | "POST /roi-scenarios"
+  | "PUT /roi-scenarios/:id"
   | "DELETE /roi-scenarios/:id"
   | "GET /service"
   | "GET /site-coverage"

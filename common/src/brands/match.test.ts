@@ -27,8 +27,8 @@ test("a brand that fits on every count scores 100", () => {
 });
 
 test.each([
-  [{ franchiseFeeCents: 700_000_00 }, { budget: 17 }, 82],
-  [{ franchiseFeeCents: 200_000_01 }, { budget: 34 }, 99],
+  [{ franchiseFeeCents: 700_000_00 }, { budget: 8 }, 73],
+  [{ franchiseFeeCents: 200_000_01 }, { budget: 17 }, 82],
   [{ franchiseFeeCents: 0, feePerRoomCents: 0 }, { budget: 35 }, 100],
   [{ feePerRoomCents: null }, { budget: 0 }, 65],
   [{ minRooms: 20 }, { rooms: 10 }, 85],
@@ -47,6 +47,26 @@ test("a brand that needs more rooms is left out, and ties go by rank", () => {
     brand({ rank: 4 }),
   ];
   expect(matchBrands(brands, project).map((match) => match.brand.rank)).toEqual([4, 9, 2]);
+});
+
+test("a large budget still tells brands apart, and with a small one the affordable lead", () => {
+  const brands = [
+    brand({ rank: 1, franchiseFeeCents: 700_000_00, citiesOpened: { "310000": 32 } }),
+    brand({ rank: 2 }),
+    brand({ rank: 3, segment: "度假", citiesOpened: {} }),
+  ];
+  const ranking = (budgetCents) =>
+    matchBrands(brands, { ...project, budgetCents }).map(({ brand, score }) => [brand.rank, score]);
+  expect(ranking(1e10)).toEqual([
+    [1, 91],
+    [2, 88],
+    [3, 60],
+  ]);
+  expect(ranking(500_000_00)).toEqual([
+    [2, 88],
+    [3, 60],
+    [1, 73],
+  ]);
 });
 
 test("an area holds only whole rooms", () => expect(roomsInArea(4039)).toBe(100));

@@ -62,6 +62,8 @@ export const companySchema = z
     lng: z.number(),
     /** A city code. */
     city: z.string(),
+    /** Its district, or its city if that has none. */
+    area: z.object({ en: z.string(), zh: z.string() }).nullable(),
     distanceKm: z.number().nullable(),
     sample: z.boolean(),
   })

@@ -77,13 +77,17 @@ export const attendeeSchema = z.object({
   registeredAt: instantSchema,
 });
 
+export const NOTICE_KINDS = ["cancelled", "moved"] as const;
+
 export const noticeSchema = z
   .object({
     id: idSchema,
     eventId: idSchema,
     title: z.string(),
+    kind: z.enum(NOTICE_KINDS),
+    venue: z.string(),
     startsAt: instantSchema,
     createdAt: instantSchema,
   })
-  .meta({ id: "Notice", description: "Tells a registrant that an event was cancelled" });
+  .meta({ id: "Notice", description: "Tells a registrant that an event was cancelled or moved" });
 export type Notice = z.infer<typeof noticeSchema>;

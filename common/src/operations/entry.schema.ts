@@ -10,6 +10,8 @@ import { tierSchema } from "../tiers.ts";
 /** Competitors are the hotels within this distance. */
 export const COMPETITOR_RADIUS_KM = 3;
 
+const LEAST_CENTS_A_ROOM = 3000;
+
 const entryFields = {
   hotelName: textSchema(1, 60),
   lat: latSchema,
@@ -25,9 +27,16 @@ const entryFields = {
 
 export const opsEntryFieldsSchema = z
   .object(entryFields)
-  .refine(({ month }) => !(parseMonth(month) > monthAt(new Date())), {
+  .refine(({ month }) => !(parseMonth(month) >= monthAt(new Date())), {
     path: ["month"],
-    error: fault({ en: "This month hasn't begun", zh: "该月份尚未开始" }),
+    error: fault({ en: "This month hasn't ended", zh: "该月份尚未结束" }),
+  })
+  .refine(({ revenueCents, rooms }) => !(revenueCents < rooms * LEAST_CENTS_A_ROOM), {
+    path: ["revenueCents"],
+    error: fault({
+      en: "That is under ¥1 a room a night. Is it in 万? Enter yuan, or add 万",
+      zh: "折合每间每晚不到 1 元，是否漏了“万”？",
+    }),
   })
   .refine(
     ({ nightsSold, rooms, month }) => !((nightsSold ?? 0) > rooms * daysIn(parseMonth(month))),

@@ -40,7 +40,7 @@ export function scoreHealth(
     const benchmark = benchmarks[category] ?? null;
     const isScored = benchmark !== null && !isDoubtfulCost({ category, ratio });
     const penalty = isScored
-      ? Math.max(0, ratio - benchmark.ratio) * 100 * PENALTY_PER_POINT
+      ? Math.min(100, Math.max(0, ratio - benchmark.ratio) * 100 * PENALTY_PER_POINT)
       : null;
     return [{ category, ratio, benchmark, penalty }];
   });

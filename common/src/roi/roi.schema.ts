@@ -35,9 +35,15 @@ const roiResultSchema = z.object({
 });
 export type RoiResult = z.infer<typeof roiResultSchema>;
 
+export const brandFeesSchema = z
+  .object({ franchiseFeeCents: centsSchema, feePerRoomCents: centsSchema })
+  .describe("Set while the upfront investment is only a brand's fees");
+export type BrandFees = z.infer<typeof brandFeesSchema>;
+
 export const newRoiScenarioSchema = z.object({
   name: textSchema(0, 60).default(""),
   inputs: roiInputsSchema,
+  brandFees: brandFeesSchema.nullable().default(null),
 });
 export type NewRoiScenario = z.infer<typeof newRoiScenarioSchema>;
 
@@ -47,6 +53,7 @@ export const roiScenarioSchema = z
     userId: idSchema,
     name: z.string(),
     inputs: roiInputsSchema,
+    brandFees: brandFeesSchema.nullable(),
     result: roiResultSchema,
     createdAt: instantSchema,
   })

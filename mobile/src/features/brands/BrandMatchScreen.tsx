@@ -27,7 +27,7 @@ import { MatchResults } from "./MatchResults";
 export function BrandMatchScreen(): ReactElement {
   const strings = useStrings(brandStrings);
   const [project, setProject] = useState<BrandMatchQuery>();
-  const form = useZodForm(brandMatchQuerySchema, { cityCode: useUser()?.city });
+  const form = useZodForm(brandMatchQuerySchema, { cityCode: useUser()?.city ?? "" });
   const { control, setValue } = form;
   const segmentsQuery = useBrandSegmentsQuery(undefined);
   const segments = useSegmentOptions();

@@ -139,7 +139,7 @@ function BrandDetail(brand: Brand): ReactElement {
 
 export function BrandScreen(): ReactElement {
   const strings = useStrings(brandStrings);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, rooms } = useLocalSearchParams<{ id: string; rooms?: string }>();
   const query = useBrandQuery(id);
   const brand = query.currentData;
   return (
@@ -149,7 +149,10 @@ export function BrandScreen(): ReactElement {
       actions={brand && <FavouriteButton targetType="brand" targetId={brand.id} />}
       footer={
         brand && (
-          <Button label={strings.estimate} onPress={() => estimateReturn(brand, brand.minRooms)} />
+          <Button
+            label={strings.estimate}
+            onPress={() => estimateReturn(brand, Number(rooms) || brand.minRooms)}
+          />
         )
       }
     >

@@ -82,7 +82,7 @@ function MatchCard({ match, project, rooms }: MatchProps & { rooms: number }): R
         <Button
           {...look}
           label={strings.viewBrand}
-          onPress={() => router.push(ROUTES.brand(brand.id))}
+          onPress={() => router.push(ROUTES.brand(brand.id, { rooms }))}
         />
         <Button {...look} label={strings.estimate} onPress={() => estimateReturn(brand, rooms)} />
       </View>

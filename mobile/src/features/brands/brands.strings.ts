@@ -48,7 +48,7 @@ export const brandStrings = defineStrings({
     noMatchHint: "Try more rooms, or another tier.",
     score: "Match score",
     scoring:
-      "100 means that a brand fits on all four counts. Equal scores are in order of national rank.",
+      "Brands within your budget come first. Lower fees, and more stores in the city, score higher.",
     parts: { budget: "Budget", rooms: "Size", segment: "Segment", presence: "In the city" },
     fees: (amount: string) => `Fees ${amount}`,
     feesOver: (amount: string) => `Fees ${amount}, over budget`,
@@ -100,7 +100,7 @@ export const brandStrings = defineStrings({
     noMatch: "没有品牌接受这个规模的物业",
     noMatchHint: "可增加客房数，或换一个档次。",
     score: "匹配分",
-    scoring: "100 分表示四项条件都符合。同分的按全国排名排序。",
+    scoring: "预算内的品牌排在前面。费用越低、本市门店越多，得分越高。",
     parts: { budget: "预算", rooms: "规模", segment: "定位", presence: "本市门店" },
     fees: (amount) => `费用 ${amount}`,
     feesOver: (amount) => `费用 ${amount}，超出预算`,

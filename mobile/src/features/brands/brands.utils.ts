@@ -1,5 +1,6 @@
 import { TIER_NAMES, type Language } from "@hotel-invest/common";
 import { joiningFeesCents, segmentName, type Brand } from "@hotel-invest/common/brands";
+import { brandFeesSchema } from "@hotel-invest/common/roi";
 import type { Option } from "@/components/ui";
 import { openRoi } from "@/features/roi/prefill";
 import { useLanguage } from "@/i18n";
@@ -20,10 +21,10 @@ export function useSegmentOptions(): Option<string>[] {
 
 /** Opens the calculator with what joining this brand would cost. */
 export function estimateReturn(brand: Brand, rooms: number | null): void {
-  const fees = rooms && joiningFeesCents(brand, rooms);
+  const fees = brandFeesSchema.safeParse(brand).data;
   openRoi({
     name: brand.name,
     ...(rooms ? { rooms } : {}),
-    ...(fees ? { upfrontCents: fees, feesOnly: 1 } : {}),
+    ...(fees ? { ...fees, upfrontCents: joiningFeesCents(fees, rooms ?? 0) ?? undefined } : {}),
   });
 }

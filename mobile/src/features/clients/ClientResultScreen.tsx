@@ -1,38 +1,60 @@
-import { formatNumber } from "@hotel-invest/common";
+import { boundsAround, formatNumber } from "@hotel-invest/common";
 import type { ClientSearch, Company } from "@hotel-invest/common/clients";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { MapView } from "@/components/map";
 import {
   EmptyState,
   ListRow,
   PagedList,
   SampleBadge,
   Screen,
+  Sheet,
   SignedInOnly,
   Text,
 } from "@/components/ui";
 import { FavouriteButton } from "@/features/favourites/FavouriteButton";
-import { useStrings } from "@/i18n";
+import { useStrings, useWording } from "@/i18n";
 import { useClientSearchQuery, useFoundCompaniesInfiniteQuery } from "./clients.api";
 import { clientStrings } from "./clients.strings";
 import { useSearchText } from "./useSearchText";
 
-function CompanyRow({ id, name, industry, sizeBand, distanceKm }: Company): ReactElement {
-  const strings = useStrings(clientStrings);
+const MAP_REACH_KM = 1.5;
+
+function CompanyRow(company: Company): ReactElement {
+  const { id, name, industry, sizeBand, distanceKm, area } = company;
+  const [strings, inWords] = [useStrings(clientStrings), useWording()];
+  const [isOnMap, setOnMap] = useState(false);
   const facts = [
     industry,
     sizeBand && strings.staff(sizeBand.replace("-", "–")),
     distanceKm !== null && strings.km(formatNumber(distanceKm, 2)),
+    area && inWords(area),
   ];
   return (
-    <ListRow
-      testID="company-row"
-      className="pr-2"
-      title={name}
-      subtitle={facts.filter(Boolean).join(" · ")}
-      trailing={<FavouriteButton targetType="company" targetId={id} />}
-    />
+    <View testID="company-row" className="flex-row items-center pr-2">
+      <ListRow
+        className="flex-1 pr-0"
+        icon="location-outline"
+        onPress={() => setOnMap(true)}
+        title={name}
+        subtitle={facts.filter(Boolean).join(" · ")}
+        trailing={false}
+      />
+      <FavouriteButton targetType="company" targetId={id} />
+      {isOnMap && (
+        <Sheet open title={name} onClose={() => setOnMap(false)}>
+          <MapView
+            still
+            label={name}
+            className="h-72 rounded-lg"
+            focus={boundsAround(company, MAP_REACH_KM)}
+            pin={company}
+          />
+        </Sheet>
+      )}
+    </View>
   );
 }
 

@@ -10,6 +10,7 @@ import { View } from "react-native";
 import {
   Button,
   CityPicker,
+  confirm,
   Field,
   Notice,
   Segmented,
@@ -54,6 +55,12 @@ function RunSearch({
 
   async function run(): Promise<void> {
     if (!request) return setOutcome({ asked, problem: missing });
+    const question = {
+      title: strings.againTitle,
+      message: strings.againMessage,
+      confirmLabel: strings.again,
+    };
+    if (owned && !holds("clientFinderYear") && !(await confirm(question))) return;
     setOutcome(undefined);
     setBusy(true);
     try {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { EmptyState, PagedList, Screen, Segmented } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { CancellationNotices } from "./CancellationNotices";
+import { EventNotices } from "./EventNotices";
 import { EventCard } from "./EventCard";
 import { useEventsInfiniteQuery } from "./events.api";
 import { eventStrings } from "./events.strings";
@@ -26,7 +26,7 @@ export function EventsScreen(): ReactElement {
               value={period}
               onChange={setPeriod}
             />
-            <CancellationNotices />
+            <EventNotices />
           </>
         }
         empty={

@@ -25,6 +25,9 @@ export const eventStrings = defineStrings({
       unsupported: "Reminders work in the phone app, not in a browser.",
     },
     reminderBody: (time: string, venue: string) => `Starts at ${time} · ${venue}`,
+    movedTitle: "Event moved",
+    moved: (title: string, when: string, venue: string) =>
+      `“${title}” is now on ${when}, at ${venue}. Your seat is kept.`,
     noticeTitle: "Event cancelled",
     notice: (title: string, day: string) => `“${title}” on ${day} will not take place.`,
     dismiss: "Got it",
@@ -53,6 +56,8 @@ export const eventStrings = defineStrings({
       unsupported: "浏览器不支持活动提醒，请使用手机应用。",
     },
     reminderBody: (time, venue) => `${time} 开始 · ${venue}`,
+    movedTitle: "活动有变更",
+    moved: (title, when, venue) => `“${title}”现定于${when}在${venue}举行，您的名额不变。`,
     noticeTitle: "活动已取消",
     notice: (title, day) => `原定于${day}的“${title}”不再举办。`,
     dismiss: "知道了",

@@ -9,7 +9,7 @@ import {
   Text,
   type Query,
 } from "@/components/ui";
-import { CancellationNotices } from "@/features/events/CancellationNotices";
+import { EventNotices } from "@/features/events/EventNotices";
 import { EventCard, isToBeHeld } from "@/features/events/EventCard";
 import { useEventsInfiniteQuery, useNoticesQuery } from "@/features/events/events.api";
 import { ListingCard } from "@/features/listings/ListingCard";
@@ -62,7 +62,7 @@ export function HomeScreen(): ReactElement {
   useEffect(() => navigation.addListener("focus", refresh));
   return (
     <Screen tab title={strings.title} onRefresh={refresh}>
-      <CancellationNotices />
+      <EventNotices />
       <EvaluateTile />
       <ToolTiles />
       <Preview

@@ -43,10 +43,10 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
   const strings = useStrings(operationsStrings);
   const language = useLanguage();
   const online = useOnline();
-  const [thisMonth] = useState(() => monthAt(new Date()));
+  const [lastMonth] = useState(() => monthAt(new Date()) - 1);
   const form = useZodForm(opsEntryFieldsSchema, {
     hotelName: "",
-    month: monthText(thisMonth - 1),
+    month: monthText(lastMonth),
     costLines: {},
     ...start,
   });
@@ -62,7 +62,7 @@ export function EntryForm({ title, start, onSaved }: EntryFormProps): ReactEleme
   });
 
   const tiers = useTierOptions();
-  const months = Array.from({ length: MONTHS_OFFERED }, (_, ago) => monthText(thisMonth - ago)).map(
+  const months = Array.from({ length: MONTHS_OFFERED }, (_, ago) => monthText(lastMonth - ago)).map(
     (value) => ({ value, label: formatDate(value, language, "month") }),
   );
   const noCosts = formState.errors.costLines?.message;

@@ -1,6 +1,7 @@
+import { joiningFeesCents } from "@hotel-invest/common/brands";
 import { calculateRoi, newRoiScenarioSchema, roiInputsSchema } from "@hotel-invest/common/roi";
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { ScrollView, View } from "react-native";
 import {
@@ -21,7 +22,7 @@ import { useStrings } from "@/i18n";
 import { useRequireSignIn } from "@/redux/gates";
 import { useOnline } from "@/redux/hooks";
 import { ROUTES } from "@/services/routes";
-import { MONTHLY_AMOUNTS, startingInputs } from "./prefill";
+import { MONTHLY_AMOUNTS, startingFees, startingInputs } from "./prefill";
 import { useSaveRoiScenarioMutation } from "./roi.api";
 import { roiStrings } from "./roi.strings";
 import { RoiFigures } from "./RoiFigures";
@@ -33,23 +34,41 @@ export function RoiScreen(): ReactElement {
   const strings = useStrings(roiStrings);
   const params = useLocalSearchParams<{
     name?: string;
-    feesOnly?: string;
-    upfrontCents?: string;
+    scenario?: string;
   }>();
   const form = useZodForm(
     newRoiScenarioSchema,
-    { name: String(params.name ?? ""), inputs: startingInputs(params) },
+    {
+      name: String(params.name ?? ""),
+      inputs: startingInputs(params),
+      brandFees: startingFees(params),
+    },
     { mode: "onChange" },
   );
-  const { control, formState } = form;
-  const typed = useWatch({ control, name: "inputs" });
+  const { control, formState, subscribe, setValue } = form;
+  const [typed, brandFees] = useWatch({ control, name: ["inputs", "brandFees"] });
+  const [savedId, setSavedId] = useState(params.scenario);
+  // A brand's fees follow the rooms, until the user types an investment of their own.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, type, values: { brandFees, inputs } }) {
+          if (!brandFees || type !== "change") return;
+          if (name === "inputs.upfrontCents") setValue("brandFees", null);
+          if (name === "inputs.rooms" && inputs.rooms > 0)
+            setValue("inputs.upfrontCents", joiningFeesCents(brandFees, inputs.rooms) ?? 0);
+        },
+      }),
+    [subscribe, setValue],
+  );
   const inputs = roiInputsSchema.safeParse(typed).data;
   const [saveScenario] = useSaveRoiScenarioMutation();
   const requireSignIn = useRequireSignIn();
   const online = useOnline();
   useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
   const save = form.submit(async (scenario) => {
-    await saveScenario(scenario).unwrap();
+    setSavedId((await saveScenario({ id: savedId, data: scenario }).unwrap()).id);
     form.reset(scenario);
     toast(strings.saved);
   });
@@ -85,9 +104,7 @@ export function RoiScreen(): ReactElement {
               />
               <YuanField {...half} name="inputs.upfrontCents" label={strings.upfront} />
             </View>
-            {params.feesOnly && typed.upfrontCents === Number(params.upfrontCents) ? (
-              <Notice tone="warning" message={strings.feesOnly} />
-            ) : null}
+            {brandFees ? <Notice tone="warning" message={strings.feesOnly} /> : null}
           </Section>
           <Section title={strings.income} hint={strings.incomeHint}>
             <View className={PAIRS}>

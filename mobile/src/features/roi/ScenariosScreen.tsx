@@ -7,6 +7,7 @@ import {
   Card,
   EmptyState,
   IconButton,
+  Notice,
   PagedList,
   Screen,
   SignedInOnly,
@@ -19,7 +20,14 @@ import { useDeleteRoiScenarioMutation, useRoiScenariosInfiniteQuery } from "./ro
 import { roiStrings } from "./roi.strings";
 import { RoiFigures } from "./RoiFigures";
 
-function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): ReactElement {
+function ScenarioCard({
+  id,
+  name,
+  inputs,
+  brandFees,
+  result,
+  createdAt,
+}: RoiScenario): ReactElement {
   const strings = useStrings(roiStrings);
   const savedAt = formatDate(createdAt, useLanguage(), "dateTime");
   const confirmed = useConfirmedAction();
@@ -47,11 +55,12 @@ function ScenarioCard({ id, name, inputs, result, createdAt }: RoiScenario): Rea
         />
       </View>
       <RoiFigures result={result} />
+      {brandFees && <Notice tone="warning" message={strings.feesOnly} />}
       <Button
         label={strings.open}
         variant="outline"
         size="small"
-        onPress={() => openRoi({ ...inputs, name })}
+        onPress={() => openRoi({ ...inputs, ...brandFees, name, scenario: id })}
       />
     </Card>
   );

@@ -1,6 +1,11 @@
 /** Other screens hand figures to the calculator in its URL. */
 import { queryNumber } from "@hotel-invest/common";
-import { roiInputsSchema, type RoiInputs } from "@hotel-invest/common/roi";
+import {
+  brandFeesSchema,
+  roiInputsSchema,
+  type BrandFees,
+  type RoiInputs,
+} from "@hotel-invest/common/roi";
 import { router } from "expo-router";
 import { ROUTES } from "@/services/routes";
 
@@ -13,9 +18,16 @@ export const MONTHLY_AMOUNTS = [
   "otherCostCents",
 ] as const;
 
-/** `feesOnly` warns that the upfront investment is only a brand's fees. */
-export const openRoi = (params: Partial<RoiInputs> & { name?: string; feesOnly?: 1 }): void =>
-  router.push({ pathname: ROUTES.roi, params });
+/** `scenario` is the id of a saved one, which saving then replaces. */
+export const openRoi = (
+  params: Partial<RoiInputs & BrandFees & { name: string; scenario: string }>,
+): void => router.push({ pathname: ROUTES.roi, params });
+
+export const startingFees = (params: Record<string, unknown>): BrandFees | null =>
+  brandFeesSchema.safeParse({
+    franchiseFeeCents: Number(params.franchiseFeeCents),
+    feePerRoomCents: Number(params.feePerRoomCents),
+  }).data ?? null;
 
 /** Monthly amounts start at 0 and the rest blank. A parameter that isn't a valid input is ignored. */
 export function startingInputs(params: Record<string, unknown>): Partial<RoiInputs> {

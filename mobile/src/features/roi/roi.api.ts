@@ -13,8 +13,11 @@ export const {
       query: ({ pageParam }) => ({ url: "/roi-scenarios", params: { cursor: pageParam } }),
       providesTags: ["RoiScenarios"],
     }),
-    saveRoiScenario: build.mutation<RoiScenario, NewRoiScenario>({
-      query: (data) => ({ url: "/roi-scenarios", method: "POST", data }),
+    saveRoiScenario: build.mutation<RoiScenario, { id?: string; data: NewRoiScenario }>({
+      query: ({ id, data }) =>
+        id
+          ? { url: `/roi-scenarios/${pathPart(id)}`, method: "PUT", data }
+          : { url: "/roi-scenarios", method: "POST", data },
       invalidatesTags: ["RoiScenarios"],
     }),
     deleteRoiScenario: build.mutation<unknown, string>({

@@ -56,7 +56,7 @@ export const clientsRoutes = [
       query: pageQuerySchema,
       reply: pageSchema(companySchema),
     },
-    async ({ user, params, query }, { db }) =>
-      listCompanies(db, await readSearch(db, user.id, params.id), query),
+    async ({ user, params, query }, services) =>
+      listCompanies(services, await readSearch(services.db, user.id, params.id), query),
   ),
 ];

@@ -115,7 +115,7 @@ export function listSearches(
 }
 
 export async function listCompanies(
-  db: Database,
+  { db, market }: Services,
   { id, sample }: ClientSearch,
   page: PageQuery,
 ): Promise<Page<Company>> {
@@ -126,8 +126,12 @@ export async function listCompanies(
     db.select().from(clientResults),
     eq(clientResults.searchId, id),
   );
-  return {
-    items: items.map((row) => ({ ...row, id: String(row.companyId), city: row.cityCode, sample })),
-    nextCursor,
-  };
+  const { geography } = await market.view();
+  const companies = items.map((row) => {
+    const location = geography.locate(row);
+    const named = location?.district ?? location?.city;
+    const area = named ? { zh: named.name, en: named.nameEn } : null;
+    return { ...row, id: String(row.companyId), city: row.cityCode, area, sample };
+  });
+  return { items: companies, nextCursor };
 }

@@ -1,10 +1,16 @@
 /** Salons. A status is worked out on reading, so nothing has to run when one fills or ends. */
 import type { Page } from "@hotel-invest/common";
-import type { EventInput, EventQuery, EventStatus, SalonEvent } from "@hotel-invest/common/events";
-import { and, eq, getTableColumns, gt, lte, not, sql } from "drizzle-orm";
+import type {
+  EventInput,
+  EventQuery,
+  EventStatus,
+  Notice,
+  SalonEvent,
+} from "@hotel-invest/common/events";
+import { and, eq, getTableColumns, gt, not, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { requireCity } from "../../http/area-errors.ts";
-import { found, invalidFields } from "../../http/errors.ts";
+import { found, foundRow, invalidFields } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { events, notices, registrations } from "./events.table.ts";
@@ -70,23 +76,36 @@ export async function createEvent(services: Services, input: EventInput): Promis
   return readEvent(services, id);
 }
 
+const WHEN_AND_WHERE = ["startsAt", "city", "venue"] as const;
+
+/** It replaces any earlier notice of the event. */
+async function tellRegistrants(tx: Database, eventId: string, kind: Notice["kind"]): Promise<void> {
+  await tx.delete(notices).where(eq(notices.eventId, eventId));
+  await tx.execute(sql`
+    insert into ${notices} (user_id, event_id, kind)
+    select user_id, event_id, ${kind} from ${registrations}
+    where ${registrations.eventId} = ${eventId} and ${holdsSeat}`);
+}
+
 export async function editEvent(
   services: Services,
   id: string,
   input: EventInput,
 ): Promise<SalonEvent> {
   requireCity((await services.market.view()).geography, input.city, "city");
-  const changed = await services.db
-    .update(events)
-    .set(input)
-    .where(and(eq(events.id, id), lte(events.registeredCount, input.capacity)))
-    .returning({ id: events.id });
-  const event = await readEvent(services, id);
-  if (changed.length > 0) return event;
-  const taken = event.registeredCount;
-  throw invalidFields({
-    capacity: { en: `${taken} seats are already taken`, zh: `已有 ${taken} 人报名` },
+  await services.db.transaction(async (tx) => {
+    const before = await foundRow(tx.select().from(events).where(eq(events.id, id)).for("update"));
+    const taken = before.registeredCount;
+    if (taken > input.capacity) {
+      throw invalidFields({
+        capacity: { en: `${taken} seats are already taken`, zh: `已有 ${taken} 人报名` },
+      });
+    }
+    const [after] = await tx.update(events).set(input).where(eq(events.id, id)).returning();
+    const hasMoved = WHEN_AND_WHERE.some((field) => before[field] !== after[field]);
+    if (hasMoved && !after.cancelled) await tellRegistrants(tx, id, "moved");
   });
+  return readEvent(services, id);
 }
 
 /** Cancelling again changes nothing, so nobody is told twice. */
@@ -98,9 +117,6 @@ export function cancelEvent(db: Database, eventId: string): Promise<void> {
       .where(and(eq(events.id, eventId), not(events.cancelled)))
       .returning({ id: events.id });
     if (changed.length === 0) return;
-    await tx.execute(sql`
-      insert into ${notices} (user_id, event_id)
-      select user_id, event_id from ${registrations}
-      where ${registrations.eventId} = ${eventId} and ${holdsSeat}`);
+    await tellRegistrants(tx, eventId, "cancelled");
   });
 }

@@ -1,4 +1,4 @@
-import { REGISTRATION_STATUSES } from "@hotel-invest/common/events";
+import { NOTICE_KINDS, REGISTRATION_STATUSES } from "@hotel-invest/common/events";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -48,9 +48,15 @@ export const registrations = pgTable(
   ],
 );
 
-/** That an event was cancelled. A row stays until its reader dismisses it. */
+/** That an event was cancelled or moved. A row stays until its reader dismisses it. */
 export const notices = pgTable(
   "notices",
-  { ...randomId, ...owned, ...ofEvent, ...created },
+  {
+    ...randomId,
+    ...owned,
+    ...ofEvent,
+    kind: text({ enum: NOTICE_KINDS }).notNull().default("cancelled"),
+    ...created,
+  },
   (table) => [index().on(table.userId, table.createdAt, table.id), index().on(table.eventId)],
 );

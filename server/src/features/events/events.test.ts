@@ -87,6 +87,21 @@ test("cancelling an event tells each registrant once, and nobody else", async ()
   expect((await ann.get("/notices")).body.items).toEqual([]);
 });
 
+test("registrants are told of a new time or venue, once, and of no other edit", async () => {
+  const [event, guest] = [await announceEvent(operator), await server.signUp()];
+  await register(guest, event);
+  async function noticesAfter(change) {
+    await operator.put(`/admin/events/${event.id}`, { ...event, ...change });
+    return (await guest.get("/notices")).body.items;
+  }
+  expect(await noticesAfter({ description: "Bring a card" })).toEqual([]);
+  expect(await noticesAfter({ venue: "Hall 2" })).toMatchObject([
+    { kind: "moved", venue: "Hall 2" },
+  ]);
+  const startsAt = new Date(Date.parse(event.startsAt) + 3_600_000).toISOString();
+  expect(await noticesAfter({ venue: "Hall 2", startsAt })).toMatchObject([{ kind: "moved" }]);
+});
+
 test("an edit can't take away seats or name an unknown city", async () => {
   const event = await announceEvent(operator);
   await register(ann, event);

@@ -1,4 +1,4 @@
-/** What registrants are told when an event is cancelled. */
+/** What registrants are told when an event is cancelled or moved. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import type { Notice } from "@hotel-invest/common/events";
 import { and, eq } from "drizzle-orm";
@@ -10,7 +10,14 @@ import { events, notices } from "./events.table.ts";
 export function listNotices(db: Database, userId: string, query: PageQuery): Promise<Page<Notice>> {
   const sortKey = { createdAt: notices.createdAt, id: notices.id };
   const rows = db
-    .select({ ...sortKey, eventId: events.id, title: events.title, startsAt: events.startsAt })
+    .select({
+      ...sortKey,
+      eventId: events.id,
+      kind: notices.kind,
+      title: events.title,
+      venue: events.venue,
+      startsAt: events.startsAt,
+    })
     .from(notices)
     .innerJoin(events, eq(events.id, notices.eventId));
   return paginate(query, sortKey, "desc", rows, eq(notices.userId, userId));

@@ -5,7 +5,7 @@ import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import type { Geography } from "../../geo/geography.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
-import { found, foundRow } from "../../http/errors.ts";
+import { found, foundRow, refusalAt } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
@@ -27,6 +27,29 @@ export function cityCodeAt(geography: Geography, point: Point): string {
   throw areaNotCovered();
 }
 
+async function refuseSecondEntry(
+  db: Database,
+  userId: string,
+  { hotelName, month }: OpsEntryFields,
+  id?: string,
+): Promise<void> {
+  const same = await db
+    .select({ id: opsEntries.id })
+    .from(opsEntries)
+    .where(
+      and(
+        eq(opsEntries.userId, userId),
+        eq(opsEntries.month, month),
+        eq(opsEntries.hotelName, hotelName),
+      ),
+    );
+  if (same.length === 0 || same.some((entry) => entry.id === id)) return;
+  throw refusalAt("month", 409, "month_entered", {
+    en: "This hotel has an entry for that month. Edit that one",
+    zh: "该酒店这个月已有记录，请直接修改那一条",
+  });
+}
+
 /** Creates an entry, or with an `id` replaces one. */
 export async function saveEntry(
   { db, market }: Services,
@@ -35,6 +58,7 @@ export async function saveEntry(
   id?: string,
 ): Promise<OpsEntry> {
   cityCodeAt((await market.view()).geography, fields);
+  await refuseSecondEntry(db, userId, fields, id);
   await countUse(db, DAILY_SAVES, userId);
   const [entry] = await (id
     ? db.update(opsEntries).set(fields).where(own(userId, id)).returning()

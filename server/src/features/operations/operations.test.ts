@@ -1,4 +1,4 @@
-import { parseMonth } from "@hotel-invest/common";
+import { monthAt, monthText, parseMonth } from "@hotel-invest/common";
 import type { OpsAnalysis, OpsEntry } from "@hotel-invest/common/operations";
 import { afterAll, expect, test } from "vitest";
 import { loadMarket } from "../../market/store/load-market.ts";
@@ -99,12 +99,27 @@ test("only a member is compared with the nearby RevPAR", async () => {
 
 test("a city without data gives no scores, however many owners enter their books", async () => {
   const [user, beijing] = [await server.signUp(), { lat: 39.91, lng: 116.4 }];
-  for (let count = 0; count < 5; count++) await user.post("/ops-entries", { ...books, ...beijing });
+  for (let count = 0; count < 5; count++)
+    await user.post("/ops-entries", { ...books, ...beijing, hotelName: `${count}` });
   expect(await analysis(user, beijing)).toMatchObject({
     healthScore: null,
     competitivenessScore: null,
   });
   expect((await user.post("/ops-entries", { ...books, lat: 0 })).status).toBe(422);
+});
+
+test("a month is entered once it has ended, once, and in yuan", async () => {
+  const user = await server.signUp();
+  const faultsIn = async (change) =>
+    (await user.post("/ops-entries", { ...books, ...change })).body.fields;
+  expect(await faultsIn({ month: monthText(monthAt(new Date())) })).toEqual({
+    month: "This month hasn't ended",
+  });
+  expect(await faultsIn({ revenueCents: 93_00 })).toEqual({
+    revenueCents: expect.stringContaining("万"),
+  });
+  expect(await faultsIn({})).toBeUndefined();
+  expect(await faultsIn({})).toEqual({ month: expect.stringContaining("Edit that one") });
 });
 
 test("only its owner reads, replaces or deletes an entry", async () => {

@@ -18,6 +18,18 @@ export const roiRoutes = [
   ),
   route(
     {
+      method: "put",
+      path: "/roi-scenarios/:id",
+      summary: "Replace a scenario",
+      access: "user",
+      params: idParamsSchema,
+      body: newRoiScenarioSchema,
+      reply: roiScenarioSchema,
+    },
+    ({ user, params, body }, { db }) => saveScenario(db, user.id, body, params.id),
+  ),
+  route(
+    {
       method: "get",
       path: "/roi-scenarios",
       summary: "Own scenarios, newest first",

@@ -1,7 +1,7 @@
 /** Saved ROI scenarios. The server works out each result itself. */
 import type { Page, PageQuery } from "@hotel-invest/common";
 import { calculateRoi, type NewRoiScenario, type RoiScenario } from "@hotel-invest/common/roi";
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { foundRow } from "../../http/errors.ts";
 import { countUse, type Limit } from "../../http/limits.ts";
@@ -15,17 +15,23 @@ const DAILY_SCENARIOS: Limit = {
   wording: { en: "You can save 200 scenarios a day", zh: "每天最多保存 200 个测算方案" },
 };
 
+const own = (userId: string, id: string): SQL | undefined =>
+  and(eq(roiScenarios.id, id), eq(roiScenarios.userId, userId));
+
+/** Creates a scenario, or with an `id` replaces one. */
 export async function saveScenario(
   db: Database,
   userId: string,
-  { name, inputs }: NewRoiScenario,
+  scenario: NewRoiScenario,
+  id?: string,
 ): Promise<RoiScenario> {
   await countUse(db, DAILY_SCENARIOS, userId);
-  const [scenario] = await db
-    .insert(roiScenarios)
-    .values({ userId, name, inputs, result: calculateRoi(inputs) })
-    .returning();
-  return scenario;
+  const row = { ...scenario, userId, result: calculateRoi(scenario.inputs) };
+  return foundRow(
+    id
+      ? db.update(roiScenarios).set(row).where(own(userId, id)).returning()
+      : db.insert(roiScenarios).values(row).returning(),
+  );
 }
 
 export function listScenarios(
@@ -44,10 +50,5 @@ export function listScenarios(
 }
 
 export async function deleteScenario(db: Database, userId: string, id: string): Promise<void> {
-  await foundRow(
-    db
-      .delete(roiScenarios)
-      .where(and(eq(roiScenarios.id, id), eq(roiScenarios.userId, userId)))
-      .returning({ id: roiScenarios.id }),
-  );
+  await foundRow(db.delete(roiScenarios).where(own(userId, id)).returning({ id: roiScenarios.id }));
 }

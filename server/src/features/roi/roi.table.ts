@@ -1,4 +1,4 @@
-import type { RoiInputs, RoiResult } from "@hotel-invest/common/roi";
+import type { BrandFees, RoiInputs, RoiResult } from "@hotel-invest/common/roi";
 import { index, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 import { created, randomId } from "../../db/columns.ts";
 import { owned } from "../accounts/accounts.table.ts";
@@ -10,6 +10,7 @@ export const roiScenarios = pgTable(
     ...owned,
     name: text().notNull(),
     inputs: jsonb().$type<RoiInputs>().notNull(),
+    brandFees: jsonb().$type<BrandFees>(),
     result: jsonb().$type<RoiResult>().notNull(),
     ...created,
   },

@@ -193,6 +193,7 @@ export const ACCESS_TABLE: Row[] = [
   ["PUT /admin/brands/:id", operatorOnly(), { at: "brand", body: brand }],
 
   ["POST /roi-scenarios", signedIn(201), { body: { inputs: input.ROI_INPUTS } }],
+  ["PUT /roi-scenarios/:id", ownerOnly(), { at: "scenario", body: { inputs: input.ROI_INPUTS } }],
   ["GET /roi-scenarios", signedIn()],
   ["DELETE /roi-scenarios/:id", ownerOnly(204), { at: "scenario" }],
   ["POST /ops-entries", signedIn(201), { body: input.OPS_ENTRY }],

@@ -6,7 +6,7 @@ import { SEAT_POLLING, useDismissNoticeMutation, useNoticesQuery } from "./event
 import { eventStrings } from "./events.strings";
 
 /** Each stays until it is dismissed. */
-export function CancellationNotices(): ReactNode {
+export function EventNotices(): ReactNode {
   const strings = useStrings(eventStrings);
   const language = useLanguage();
   const messageOf = useErrorMessage();
@@ -16,12 +16,16 @@ export function CancellationNotices(): ReactNode {
     const { error } = await dismissNotice(id);
     if (error) toast(messageOf(error));
   }
-  return currentData?.items.map(({ id, title, startsAt }) => (
+  return currentData?.items.map(({ id, kind, title, venue, startsAt }) => (
     <Notice
       key={id}
       tone="warning"
-      title={strings.noticeTitle}
-      message={strings.notice(title, formatDate(startsAt, language, "day"))}
+      title={kind === "moved" ? strings.movedTitle : strings.noticeTitle}
+      message={
+        kind === "moved"
+          ? strings.moved(title, formatDate(startsAt, language, "weekdayTime"), venue)
+          : strings.notice(title, formatDate(startsAt, language, "day"))
+      }
       action={{ label: strings.dismiss, onPress: () => dismiss(id) }}
     />
   ));
