@@ -89,7 +89,10 @@ test("the fullest memo still fits two pages, in each language", async ({ page, b
   };
   await page.setViewportSize(PAPER);
   await page.emulateMedia({ media: "print" });
-  for (const plan of [full, { ...full, ...takeover }]) {
+  for (const plan of [
+    { ...full, tier: "luxury", rooms: 400, areaSqm: 44_000 },
+    { ...full, ...takeover },
+  ]) {
     const { id } = await surveyedReport(user, { plan, name: "上海市黄浦区人民大道".repeat(8) });
     for (const language of ["zh", "en"]) {
       const link = await user.post<{ url: string }>(`/site-reports/${id}/links`, { language });

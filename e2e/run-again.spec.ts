@@ -1,19 +1,33 @@
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import type { SiteReport } from "@hotel-invest/common/report";
+import { runCommand } from "../server/src/test/process.ts";
 import { createStorage } from "../server/src/test/storage.ts";
 import type { TestUser } from "./support/backend.ts";
 import { button } from "./support/controls.ts";
 import { backendFixture, expect, test as onSample } from "./support/test.ts";
 
-// The sample takes no imports.
-const test = onSample.extend({ backend: backendFixture(createStorage) });
-
-const hotel = (at: number, price = 300, status = "open") =>
+const hotel = (at: number, price: number, status = "open") =>
   `Hotel ${at},${(31.2304 + at / 2000).toFixed(4)},121.4737,midscale,${price},${status}`;
+const csvOf = (rows: string[]) =>
+  Buffer.from(["name,lat,lng,tier,list_price,status", ...rows].join("\n"));
+
+const test = onSample.extend({
+  backend: backendFixture(async () => {
+    const storage = await createStorage();
+    const path = join(storage.dataDir, "hotels.csv");
+    await writeFile(path, csvOf(Array.from({ length: 24 }, (_, at) => hotel(at + 1, 290 + at))));
+    await runCommand(storage, ["import", "hotels", path, "--datum", "gcj02"]);
+    return storage;
+  }),
+});
 
 async function importHotels(operator: TestUser, rows: string[]) {
-  const csv = Buffer.from(["name,lat,lng,tier,list_price,status", ...rows].join("\n"));
-  const file = await operator.post<{ id: string }>("/admin/import-files?name=hotels.csv", csv);
-  const options = { table: "hotels", datum: "gcj02", source: "test", fileId: file.body.id };
+  const file = await operator.post<{ id: string }>(
+    "/admin/import-files?name=hotels.csv",
+    csvOf(rows),
+  );
+  const options = { table: "hotels", datum: "gcj02", fileId: file.body.id };
   const { status, body } = await operator.post("/admin/imports", options);
   expect(status, JSON.stringify(body)).toBeLessThan(300);
 }
@@ -23,10 +37,6 @@ test("a report says that newer data exists, and running it again names what chan
   signIn,
   operator,
 }) => {
-  await importHotels(
-    operator,
-    Array.from({ length: 24 }, (_, at) => hotel(at + 1, 290 + at)),
-  );
   const user = await signIn({ credits: 2 });
   const plan = { rent: { cents: 50, per: "sqmDay" } };
   const { body: old } = await user.post<SiteReport>("/site-reports", {
@@ -35,7 +45,7 @@ test("a report says that newer data exists, and running it again names what chan
     radiusKm: 2,
     plan,
   });
-  await importHotels(operator, [hotel(-3, 420), hotel(1, 400), hotel(2, 291, "closed")]);
+  await importHotels(operator, [hotel(0, 420), hotel(1, 400), hotel(2, 291, "closed")]);
 
   await page.goto(`/reports/${old.id}`);
   await expect(page.getByText("1 opened, 1 closed, 1 changed price")).toBeVisible();
@@ -44,7 +54,7 @@ test("a report says that newer data exists, and running it again names what chan
   await button(page, /^What changed since/).click();
   const changes = page.getByTestId("changes");
   await expect(changes).toContainText(
-    /Verdict.*Opened.*Hotel -3.*Closed.*Hotel 2.*Price moves.*Hotel 1.*\+¥\d+ on your forecast price¥290 → ¥400/s,
+    /Verdict.*Opened.*Hotel 0.*Closed.*Hotel 2.*Price moves.*Hotel 1.*\+¥\d+ on your forecast price¥290 → ¥400/s,
   );
   await expect(
     changes.getByRole("group", { name: /^Forecast price: Before (¥\d+), Now (?!\1$)/ }),

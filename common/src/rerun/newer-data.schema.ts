@@ -1,9 +1,8 @@
 import { z } from "zod";
-import { instantSchema } from "../api.schema.ts";
 
 export const newerDataSchema = z
   .object({
-    updatedAt: instantSchema.nullable().describe("Null if the report has the newest data"),
+    exists: z.boolean(),
     hotels: z
       .object({ opened: z.int(), closed: z.int(), repriced: z.int() })
       .nullable()

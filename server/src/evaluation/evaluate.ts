@@ -68,10 +68,18 @@ function comingHotels({ snapshots, circle }: Area): ReportFigures["pipelineHotel
   return hotels.flatMap((hotel, at) => (isComing(hotel) ? presentHotel(hotel, km[at]) : []));
 }
 
+/** Where the area's prices, results and guests end. */
+export function latestIn({ city, blocks }: Area): Omit<Evaluation["latest"], "populationYear"> {
+  return {
+    priceMonth: textOf(city.latest.priceMonth),
+    performanceMonth: textOf(lastMonthOf(blocks) ?? city.latest.performanceMonth),
+    guestYear: guestYearOf(blocks),
+  };
+}
+
 export function evaluate(area: Area, around: Surroundings): Evaluation {
   const { circle, open } = area;
   const sorted = nearestFirst(area.found);
-  const { priceMonth, performanceMonth } = area.city.latest;
   const city = cityBaseline(area.city, around.cityAreaKm2);
   const own = circle
     ? measure(area, sorted, { ...around, areaKm2: Math.PI * circle.radiusKm ** 2 })
@@ -86,12 +94,7 @@ export function evaluate(area: Area, around: Surroundings): Evaluation {
     circle ? { ...city.indicators, ...around.cityOffers } : {},
   );
   return {
-    latest: {
-      priceMonth: textOf(priceMonth),
-      performanceMonth: textOf(lastMonthOf(area.blocks) ?? performanceMonth),
-      guestYear: guestYearOf(area.blocks),
-      populationYear: own.populationYear,
-    },
+    latest: { ...latestIn(area), populationYear: own.populationYear },
     indicators,
     tiers: byTier((tier) =>
       presentReadings(

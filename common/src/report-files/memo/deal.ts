@@ -32,7 +32,7 @@ export const tiles = (figures: (LabelledFigure | null)[]): Content =>
   </div>`;
 
 export function verdict(appraisal: Appraisal, language: Language): Content {
-  const { title, tone, reason, basis, chance, offer, limit, payback } = verdictText(
+  const { title, tone, reason, basis, chance, offer, limit, payback, assumes } = verdictText(
     appraisal,
     language,
   );
@@ -40,6 +40,7 @@ export function verdict(appraisal: Appraisal, language: Language): Content {
     <h2>${title}<span class="note">${basis}</span></h2>
     <p>${reason}</p>
     ${tiles([chance, offer, limit, payback])} ${note(marginText(appraisal, language))}
+    ${note(assumes)}
   </section>`;
 }
 
@@ -89,7 +90,7 @@ export function sellersClaim(appraisal: Appraisal, language: Language): Content 
   return block(strings.claim, table(["", claimed, market], claim.rows), note(claim.verdict));
 }
 
-const dashForNil = (sum: string): string => (Number(sum) === 0 ? "–" : sum);
+const dashForNil = (sum: string): string => (Number(sum) === 0 ? "—" : sum);
 
 /** A row for each year, since a page is taller than it is wide. A long lease skips to its last. */
 export function years(appraisal: Appraisal, language: Language): Content {
@@ -106,6 +107,7 @@ export function years(appraisal: Appraisal, language: Language): Content {
   const hints = [yearly.hint, isLong && memoStrings[language].laterYears].filter(Boolean);
   return html`<section class="years">
     <h2>${yearly.title}<span class="note">${hints.join(" · ")}</span></h2>
+    <p class="note phone-only">${memoStrings[language].swipe}</p>
     ${table(["", ...yearly.rows.map(({ label }) => label)], shown)}
   </section>`;
 }
@@ -137,12 +139,19 @@ export function sensitivity(appraisal: Appraisal, language: Language): Content {
 }
 
 /** The terms whose default may come from data rather than a rule of thumb. */
-const SOURCED: TermRow["name"][] = ["fitOutCents", "joiningFeeCents", "franchiseShare", "otaShare"];
+const SOURCED: TermRow["name"][] = [
+  "adrCents",
+  "occupancy",
+  "fitOutCents",
+  "joiningFeeCents",
+  "franchiseShare",
+  "otaShare",
+];
 
 export function assumptions(appraisal: Appraisal, language: Language): Content {
   const strings = memoStrings[language];
   const rows = termRows(appraisal, language).filter(
-    ({ name }) => !mainTerms(appraisal).includes(name),
+    ({ name }) => !mainTerms(appraisal).includes(name) && !name.startsWith("claimed"),
   );
   const isEntered = ({ name }: TermRow): boolean => appraisal.plan[name] !== undefined;
   const sources = rows

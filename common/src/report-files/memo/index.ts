@@ -83,12 +83,13 @@ export function memoPage(
   // The second page has room for one of these.
   const claim = sellersClaim(appraisal, language);
   const strengths = findings(appraisal, "strengths", language);
+  const [outlook, asked] = [forecast(appraised, language), asks(appraisal, language)];
   const first = [
     heading(appraised, language),
     verdict(appraisal, language),
     link && download(link, language),
     deal(appraisal, language),
-    sideBySide(forecast(appraised, language), asks(appraisal, language)),
+    asked ? sideBySide(outlook, asked) : outlook,
     comparables(appraised, language),
     bestAreas(appraised, language),
   ];
@@ -112,7 +113,7 @@ export function memoPage(
     language,
     html`<div class="page">${first}</div>
       <div class="page">${second}</div>
-      <div class="page long">${appendix}</div>`,
+      <div class="page">${appendix}</div>`,
   );
 }
 

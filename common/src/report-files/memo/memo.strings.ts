@@ -12,6 +12,7 @@ export const memoStrings = defineStrings({
     site: "Site",
     north: "N",
     forecast: "Forecast",
+    swipe: "Swipe the table for its other columns →",
     laterYears: "The workbook has every year.",
     assumptions: "Assumptions",
     entered:
@@ -43,6 +44,7 @@ export const memoStrings = defineStrings({
     site: "本址",
     north: "北",
     forecast: "经营预测",
+    swipe: "左右滑动表格，查看其余各列 →",
     laterYears: "全部年份见测算表。",
     assumptions: "测算假设",
     entered: "加粗的条件由编制人填写；其余除注明来源外，均为假设值。",

@@ -7,7 +7,7 @@ const colors = COLORS.light;
 export const STYLE = new Markup(`
 @page { size: A4; margin: 14mm; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-html { font: 10.5px/1.42 system-ui, "PingFang SC", "Noto Sans CJK SC", sans-serif; -webkit-text-size-adjust: 100%; }
+html { font: 10.2px/1.42 system-ui, "PingFang SC", "Noto Sans CJK SC", sans-serif; -webkit-text-size-adjust: 100%; }
 body { margin: 0; color: ${colors.foreground}; background: ${colors.background}; font-variant-numeric: tabular-nums; overflow-wrap: break-word; }
 h1 { margin: 0 0 .3rem; font-size: 2rem; line-height: 1.25; }
 .long-title { font-size: 1.4rem; }
@@ -31,6 +31,7 @@ section { margin-top: 1.2rem; break-inside: avoid; }
 .destructive h2 { color: ${colors.destructive}; }
 .figures { display: grid; grid-template-columns: repeat(6, minmax(min-content, 1fr)); gap: .5rem 1rem; margin: .5rem 0; }
 .verdict .figures { grid-template-columns: repeat(4, minmax(min-content, 1fr)); }
+.pair .figures { grid-template-columns: repeat(2, minmax(0, 1fr)); }
 .figure > * { display: block; }
 .figure b { font-size: 1.25rem; white-space: nowrap; }
 .pair { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 0 2rem; }
@@ -45,7 +46,7 @@ svg { display: block; width: 100%; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: .15rem 0 .15rem .6rem; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
-th { vertical-align: bottom; white-space: pre-line; }
+th { vertical-align: bottom; white-space: pre-line; word-break: keep-all; }
 tr > :first-child { padding-left: 0; }
 .number { text-align: right; }
 td.number, .years td { white-space: nowrap; }
@@ -56,7 +57,8 @@ td.number, .years td { white-space: nowrap; }
 .remark { white-space: pre-line; }
 .photos { display: flex; flex-wrap: wrap; gap: .5rem; }
 .photos img { max-width: 100%; height: 11rem; border-radius: 6px; object-fit: cover; }
-.long section { break-inside: auto; }
+.survey section, .indicators section { break-inside: auto; }
+.phone-only { display: none; }
 .indicators table { table-layout: fixed; font-size: .92rem; }
 .indicators th:nth-child(1) { width: 19%; }
 .indicators th:nth-child(2), .indicators th:nth-child(3) { width: 14%; }
@@ -67,6 +69,8 @@ td.number, .years td { white-space: nowrap; }
   .page > section:first-child { margin-top: 0; }
   .screen-only { display: none; }
   .scroll { overflow: visible; }
+  .years th { font-size: .8rem; }
+  .years .number { padding-left: .35rem; }
   .with-map td:first-child { width: 60%; max-width: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 }
 @media screen {
@@ -83,7 +87,9 @@ td.number, .years td { white-space: nowrap; }
   .verdict { padding: 1rem; }
   .verdict .figure b { font-size: min(1.4rem, 4.8vw); }
   .terms { columns: 1; }
-  .survey td:first-child { min-width: 8rem; }
+  .phone-only { display: block; }
+  table { font-size: .92rem; }
+  .survey tr > :nth-child(2) { display: none; }
   .years th { white-space: nowrap; }
   .indicators tr { display: grid; grid-template-columns: 4fr 4fr 4fr 3fr; border-bottom: 1px solid ${colors.border}; }
   .indicators tr > :nth-child(n) { width: auto; min-width: 0; border: 0; white-space: normal; }

@@ -16,7 +16,7 @@ function visitCells({ rooms, visits }: SurveyedRival, language: Language): Conte
   const lines = (text: (visit: Visit) => string): Content =>
     inOrder.map((visit) => html`<div>${text(visit)}</div>`);
   return [
-    lines(({ date }) => formatDate(date, language)),
+    lines(({ date }) => formatDate(date, language, "day")),
     lines(({ priceCents }) => (priceCents === null ? "—" : formatYuan(priceCents))),
     lines(({ roomsTaken }) =>
       roomsTaken === null || rooms === null

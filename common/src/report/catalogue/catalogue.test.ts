@@ -4,8 +4,8 @@ import { INDICATOR_GROUPS, INDICATOR_IDS, INDICATORS } from "./index.ts";
 
 const INTRODUCTION = `# Indicators
 
-A report's \`indicators\` holds those of level *area*, and \`tiers\` those of level *tier*. The *plan* ones are worked out on the
-phone, from [the lease plan](lease-plan.md). Units are those on screen; JSON holds fractions and fen.
+A report's \`indicators\` holds those of level *area*, and \`tiers\` those of level *tier*. The *plan* ones follow
+from [the lease plan](lease-plan.md). Units are those on screen; JSON holds fractions and fen.
 [The site report](site-report.md) has the rules for windows, blanks and confidential figures.
 
 This page is made from \`common/src/report/catalogue\` by \`npx vitest run catalogue -u\`.

@@ -1,31 +1,32 @@
 /** Whether running a report again would tell its owner anything. It is free, so it names no hotel. */
+import { CONFIDENTIAL_TABLES } from "@hotel-invest/common/market";
 import { scopeOf, type SiteReport } from "@hotel-invest/common/report";
 import { countChanges, type NewerData } from "@hotel-invest/common/rerun";
-import { and, gt, isNull, max, sql } from "drizzle-orm";
+import { and, gt, isNull, notInArray, sql } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { nearestFirst } from "../../evaluation/area.ts";
+import { nearestFirst, type Area } from "../../evaluation/area.ts";
+import { latestIn } from "../../evaluation/evaluate.ts";
 import { presentHotels } from "../../evaluation/present.ts";
 import type { Services } from "../../http/services.ts";
 import { imports } from "../../market/store/imports.table.ts";
 import { citiesIn, findReportArea } from "./report-area.ts";
 
-async function lastImport(
-  db: Database,
-  since: string,
-  cityCodes: string[],
-): Promise<string | null> {
-  const [{ at }] = await db
-    .select({ at: max(imports.createdAt) })
-    .from(imports)
-    .where(
-      and(
-        gt(imports.createdAt, since),
-        isNull(imports.undoneAt),
-        sql`${imports.added} + ${imports.changed} > 0`,
-        sql`${imports.cityCodes} ?| string_to_array(${cityCodes.join()}, ',')`,
-      ),
-    );
-  return at;
+function hasLaterPeriod(area: Area, { latest: then }: SiteReport): boolean {
+  const now = latestIn(area);
+  const series = Object.keys(now) as (keyof typeof now)[];
+  return series.some((name) => String(now[name] ?? "") > String(then[name] ?? ""));
+}
+
+/** Hotels' own reports are left out: they are news only once a period of them is released. */
+async function hasLaterImport(db: Database, area: Area, report: SiteReport): Promise<boolean> {
+  const changedItsCities = and(
+    gt(imports.createdAt, report.createdAt),
+    isNull(imports.undoneAt),
+    notInArray(imports.tableName, [...CONFIDENTIAL_TABLES]),
+    sql`${imports.added} + ${imports.changed} > 0`,
+    sql`${imports.cityCodes} ?| string_to_array(${citiesIn(area).join()}, ',')`,
+  );
+  return (await db.$count(imports, changedItsCities)) > 0;
 }
 
 export async function newerDataFor(
@@ -33,11 +34,9 @@ export async function newerDataFor(
   report: SiteReport,
 ): Promise<NewerData> {
   const { area } = (await findReportArea(await market.view(), scopeOf(report))) ?? {};
-  const updatedAt = area && (await lastImport(db, report.createdAt, citiesIn(area)));
-  if (!area || !updatedAt) return { updatedAt: null, hotels: null };
-  if (report.radiusKm === null) return { updatedAt, hotels: null };
-  return {
-    updatedAt,
-    hotels: countChanges(report.hotels, presentHotels(nearestFirst(area.found))),
-  };
+  const exists =
+    area !== undefined &&
+    (hasLaterPeriod(area, report) || (await hasLaterImport(db, area, report)));
+  if (!exists || report.radiusKm === null) return { exists, hotels: null };
+  return { exists, hotels: countChanges(report.hotels, presentHotels(nearestFirst(area.found))) };
 }

@@ -1,5 +1,7 @@
+import { parseMonth } from "@hotel-invest/common";
 import { rivalFrom } from "@hotel-invest/common/forecast";
 import { afterAll, expect, test } from "vitest";
+import { loadMarket } from "../../market/store/load-market.ts";
 import { addHotels, bareHotels, kmNorth, PEOPLES_SQUARE } from "../../test/market.ts";
 import { startTestServer } from "../../test/server.ts";
 
@@ -9,7 +11,7 @@ await addHotels(server.db, bareHotels(PEOPLES_SQUARE));
 
 const circle = { ...PEOPLES_SQUARE, radiusKm: 2 };
 const CHENGDU = { lat: 30.657, lng: 104.066 };
-const NOTHING_NEW = { updatedAt: null, hotels: null };
+const NOTHING_NEW = { exists: false, hotels: null };
 const creditsOf = async (user) => (await user.get("/entitlements")).body.creditsLeft;
 
 test("a report learns free of charge of newer data for its own city, and a new one has none", async () => {
@@ -25,12 +27,34 @@ test("a report learns free of charge of newer data for its own city, and a new o
     [1.5, 4].map((km) => ({ name: `At ${km} km`, ...kmNorth(circle, km) })),
   );
   expect(await newer(site)).toEqual({
-    updatedAt: expect.any(String),
+    exists: true,
     hotels: { opened: 1, closed: 0, repriced: 0 },
   });
-  expect(await newer(city)).toEqual({ updatedAt: expect.any(String), hotels: null });
+  expect(await newer(city)).toEqual({ exists: true, hotels: null });
   expect(await creditsOf(user)).toBe(1);
   expect(await newer(await buy({ ...circle, previousId: site.id }))).toEqual(NOTHING_NEW);
+});
+
+test("hotels' results are news once they are released, and one hotel's report is none", async () => {
+  const hangzhou = { lat: 30.27, lng: 120.16 };
+  const ids = await addHotels(
+    server.db,
+    bareHotels(hangzhou).map((hotel) => ({ ...hotel, rooms: 100 })),
+  );
+  const user = await server.signUp({ credits: 1 });
+  const { id } = (await user.post("/site-reports", { ...hangzhou, radiusKm: 2 })).body;
+  async function isNewsAfter(hotelIds) {
+    const rows = hotelIds.map((hotelId) => ({
+      hotelId,
+      month: parseMonth("2026-06"),
+      sold: 2000,
+      roomRevenue: 30_000_000,
+    }));
+    await loadMarket(server.db, { source: "test" }, (loader) => loader.add("hotel_months", rows));
+    return (await user.get(`/site-reports/${id}/newer-data`)).body.exists;
+  }
+  expect(await isNewsAfter(ids.slice(0, 1))).toBe(false);
+  expect(await isNewsAfter(ids.slice(1, 6))).toBe(true);
 });
 
 test("running a report again keeps its name, plan and survey, and leaves the old one as it was", async () => {

@@ -80,7 +80,7 @@ export const siteReportRoutes = [
       ...oneReport,
       method: "get",
       path: "/site-reports/:id/newer-data",
-      summary: "Whether data has been imported for a report's area since it was made. Free",
+      summary: "Whether a report's area has newer data than the report. Free",
       reply: newerDataSchema,
     },
     async ({ user, params }, services) =>

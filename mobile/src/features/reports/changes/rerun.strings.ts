@@ -2,7 +2,7 @@ import { defineStrings } from "@/i18n";
 
 export const rerunStrings = defineStrings({
   en: {
-    newer: (date: string) => `Newer data came on ${date}`,
+    newer: "There is newer data",
     forCity: "This city has data that the report lacks.",
     update: "Update",
     runAgain: "Run it again",
@@ -29,7 +29,7 @@ export const rerunStrings = defineStrings({
     noEarlier: "There is no earlier report to set this one against.",
   },
   zh: {
-    newer: (date) => `${date}有新数据`,
+    newer: "数据已有更新",
     forCity: "本市已有这份报告未包含的数据。",
     update: "更新",
     runAgain: "重新生成报告",

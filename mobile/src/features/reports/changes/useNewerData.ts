@@ -1,6 +1,6 @@
 import { pathPart } from "@hotel-invest/common";
 import { countsText, type NewerData } from "@hotel-invest/common/rerun";
-import { formatDate, useLanguage, useStrings } from "@/i18n";
+import { useLanguage, useStrings } from "@/i18n";
 import { api } from "@/redux/api";
 import { rerunStrings } from "./rerun.strings";
 
@@ -18,9 +18,9 @@ export function useNewerData(
 ): { title: string; message: string } | null | undefined {
   const [language, strings] = [useLanguage(), useStrings(rerunStrings)];
   const { currentData: newer } = useNewerDataQuery(reportId);
-  if (!newer?.updatedAt) return newer && null;
+  if (!newer?.exists) return newer && null;
   return {
-    title: strings.newer(formatDate(newer.updatedAt, language, "day")),
+    title: strings.newer,
     message: newer.hotels ? countsText(newer.hotels, language) : strings.forCity,
   };
 }
