@@ -15,6 +15,7 @@ export {
 export { CHANCES } from "./chance.ts";
 export { cityClassOf } from "./city-class.ts";
 export * from "./claim.ts";
+export { cityClassOf } from "./city-class.ts";
 export * from "./default-deal.ts";
 export { afterLoan, beforeLoan, fundedMonths, loanPayments, monthsHeld } from "./funding.ts";
 export * from "./margin.ts";

@@ -56,7 +56,10 @@ export function layerOf<Item extends Point>(
   valuesOf: (item: Item) => ArrayLike<number>,
 ): Layer {
   const values = new Float64Array(points.items.length * width);
-  points.items.forEach((item, row) => values.set(valuesOf(item), row * width));
+  points.items.forEach((item, row) => {
+    const own = valuesOf(item);
+    for (let at = 0; at < width; at++) values[row * width + at] = own[at];
+  });
   return { reachKm, first, width, points, values };
 }
 

@@ -30,6 +30,12 @@ export interface Location {
   district: District | null;
 }
 
+export interface LandSpan {
+  west: number;
+  east: number;
+  district: District | null;
+}
+
 export type OutlineLevel = "province" | "city" | "district";
 
 export interface Geography {
@@ -41,8 +47,8 @@ export interface Geography {
   cityOf(code: string): City | undefined;
   /** Snaps to a district within 1 km. Null outside the mainland. */
   locate(point: Point): Location | null;
-  /** Locates many points of one latitude quickly. It does not snap, so the sea is null. */
-  locateAlong(lat: number): (lng: number) => Location | null;
+  /** The city's land along one latitude, from the west: far quicker than locating each point. */
+  landAlong(city: City, lat: number): LandSpan[];
   /** Every city that may have a point in `bounds`. */
   citiesTouching(bounds: Bounds): City[];
   /** As if there were no other city. */

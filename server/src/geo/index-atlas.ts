@@ -1,14 +1,15 @@
 /** Answers geography's questions from an atlas, reading no more of it than they need. */
 import type { Bounds, Point } from "@hotel-invest/common";
 import { cityCodeOf, isMainland, provinceCodeOf } from "@hotel-invest/common/geo";
+import { pairs } from "d3-array";
 import Flatbush from "flatbush";
 import type { Atlas, AtlasCity, Region } from "./atlas.ts";
 import { provinces } from "./built-in-atlas.ts";
 import type { City, District, Geography, Location } from "./geography.ts";
-import { lazy, memoised } from "../memo.ts";
+import { lazy } from "../memo.ts";
 import { sumBy } from "../statistics.ts";
 import { englishName } from "./names.ts";
-import { boundsOfAll, overlap, type Shape } from "./shape.ts";
+import { boundsOfAll, isEnclosed, overlap, type Shape } from "./shape.ts";
 
 /** Outlines are simplified, so a waterfront hotel can fall just outside every one of them. */
 const SNAP_KM = 1;
@@ -53,6 +54,7 @@ function indexCity(source: AtlasCity, nameEn: string): IndexedCity {
   );
   const districts = lazy(() => lands().flatMap(({ location }) => location.district ?? []));
   const areaKm2 = lazy(() => sumBy(lands(), ({ shape }) => shape.areaKm2));
+  const bounds = lazy(() => boundsOfAll(lands().map(({ shape }) => shape.bounds)));
   const city: City = {
     code,
     name,
@@ -65,7 +67,7 @@ function indexCity(source: AtlasCity, nameEn: string): IndexedCity {
       return areaKm2();
     },
     get bounds() {
-      return boundsOfAll(lands().map(({ shape }) => shape.bounds));
+      return bounds();
     },
   };
   return { city, source, lands };
@@ -153,13 +155,16 @@ export function indexAtlas(atlas: Atlas): Geography {
       const land = holders.length > 0 ? mostExact(holders) : nearestWithinSnap(near, point);
       return land?.location ?? null;
     },
-    locateAlong(lat) {
-      const along = memoised((land: Land) => ({ ...land, holds: land.shape.holdsAlong(lat) }));
-      const allAlong = memoised((lands: Land[]) => lands.map(along));
-      return (lng) => {
-        const holders = allAlong(landsNear({ lat, lng })).filter(({ holds }) => holds(lng));
-        return holders.length > 0 ? mostExact(holders).location : null;
-      };
+    landAlong(city, lat) {
+      const lands = landsIn({ ...city.bounds, south: lat, north: lat });
+      const crossings = lands.map(({ shape }) => shape.crossings(lat));
+      const edges = crossings.flat().sort((a, b) => a - b);
+      return pairs(edges).flatMap(([west, east]) => {
+        if (west === east) return [];
+        const holders = lands.filter((_, at) => isEnclosed((west + east) / 2, crossings[at]));
+        const location = holders.length > 0 ? mostExact(holders).location : null;
+        return location?.city === city ? { west, east, district: location.district } : [];
+      });
     },
     only: (city) =>
       indexAtlas({ ...atlas, cities: atlas.cities.filter(({ code }) => code === city.code) }),

@@ -44,6 +44,9 @@ function ringAreaKm2(points: Float64Array): number {
   return Math.abs(sum) * EARTH_RADIUS_KM ** 2;
 }
 
+export const isEnclosed = (lng: number, crossings: number[]): boolean =>
+  crossings.filter((crossing) => crossing > lng).length % 2 === 1;
+
 export class Shape {
   readonly bounds: Bounds = { south: 90, west: 180, north: -90, east: -180 };
   private readonly rings: { points: Float64Array; isHole: boolean }[];
@@ -68,7 +71,7 @@ export class Shape {
   }
 
   /** The longitudes at which the outline crosses a parallel. */
-  private crossings(lat: number): number[] {
+  crossings(lat: number): number[] {
     const lngs = [];
     for (const { points } of this.rings) {
       for (let at = 0; at < points.length - 2; at += 2) {
@@ -80,14 +83,8 @@ export class Shape {
     return lngs;
   }
 
-  /** Tests any number of points of one latitude, with one walk along the outline. */
-  holdsAlong(lat: number): (lng: number) => boolean {
-    const crossings = lat < this.bounds.south || lat > this.bounds.north ? [] : this.crossings(lat);
-    return (lng) => crossings.reduce((inside, crossing) => inside !== crossing > lng, false);
-  }
-
   holds(point: Point): boolean {
-    return within(this.bounds, point) && this.holdsAlong(point.lat)(point.lng);
+    return within(this.bounds, point) && isEnclosed(point.lng, this.crossings(point.lat));
   }
 
   /** Flat-earth distance to the outline, which is exact enough over a few kilometres. */

@@ -1,5 +1,5 @@
 /** Ranks a city's built-up cells. Listings come and go, so this is done for each report. */
-import { distanceKm, KM_PER_DEGREE, type Point } from "@hotel-invest/common";
+import { boundsAround, distanceKm, type Point } from "@hotel-invest/common";
 import { numberIn } from "@hotel-invest/common/report";
 import { ASKING_EVIDENCE, BEST_AREAS, type ScanArea } from "@hotel-invest/common/scan";
 import { bisectLeft } from "d3-array";
@@ -45,6 +45,17 @@ function scoreOf(rentCents: number, { askingRentCents }: Asking): number {
   return margin + (margin >= 0 ? AHEAD : -AHEAD);
 }
 
+/** -1 once every score has been struck out. */
+function highest(scores: Float64Array): number {
+  let top = -1;
+  for (let at = 0, topScore = -Infinity; at < scores.length; at++) {
+    if (scores[at] <= topScore) continue;
+    top = at;
+    topScore = scores[at];
+  }
+  return top;
+}
+
 /** The best candidate, then the best that is far enough from it, and so on. */
 export function bestCandidates(
   candidates: Candidates,
@@ -56,15 +67,13 @@ export function bestCandidates(
   for (let at = 0; at < scores.length; at++) scores[at] = scoreOf(rentCents[at], asked[at]);
   const best: number[] = [];
   while (best.length < count) {
-    let top = 0;
-    for (let at = 1; at < scores.length; at++) if (scores[at] > scores[top]) top = at;
-    if (!Number.isFinite(scores[top])) break;
+    const top = highest(scores);
+    if (top < 0) break;
     best.push(top);
     const centre = pointOf(candidates, top);
-    const [from, to] = [-1, 1].map((side) =>
-      bisectLeft(candidates.lat, centre.lat + (side * BEST_AREAS.apartKm) / KM_PER_DEGREE),
-    );
-    for (let at = from; at < to; at++) {
+    const { south, west, north, east } = boundsAround(centre, BEST_AREAS.apartKm);
+    for (let at = bisectLeft(candidates.lat, south); candidates.lat[at] < north; at++) {
+      if (candidates.lng[at] < west || candidates.lng[at] > east) continue;
       if (distanceKm(centre, pointOf(candidates, at)) < BEST_AREAS.apartKm) scores[at] = -Infinity;
     }
   }

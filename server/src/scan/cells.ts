@@ -2,9 +2,8 @@
 import { CELL_EVIDENCE, CELL_KM } from "@hotel-invest/common/scan";
 import { range } from "d3-array";
 import type { City, District, Geography } from "../geo/geography.ts";
-import { southFirst } from "../market/snapshot/point-index.ts";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
-import { Circles, Stretch, type Grid } from "./grid.ts";
+import { Circles, type Grid } from "./grid.ts";
 import { WIDEST_STRETCH } from "./sweep.ts";
 
 export interface Cell {
@@ -23,27 +22,38 @@ export function* cellsOf(
   geography: Geography,
 ): Generator<Cell[]> {
   const { south, west, north, east } = city.bounds;
-  const hotels = snapshots.flatMap((snapshot) => snapshot.hotels.items).sort(southFirst);
-  const [near, beside] = [CELL_EVIDENCE.km, CELL_KM].map((km) => new Circles(grid, hotels, km));
-  const columns = range(Math.floor(west / grid.lngStep), east / grid.lngStep);
-  for (const row of range(Math.ceil(south / grid.latStep), north / grid.latStep)) {
-    const [first, end] = near.crossing(row);
-    if (end - first < CELL_EVIDENCE.hotels) continue;
-    const whole = new Stretch(grid, row, columns);
-    const [hotelsNear, hotelsBeside] = [near.countAlong(whole), beside.countAlong(whole)];
-    const locate = geography.locateAlong(row * grid.latStep);
-    let cells: Cell[] = [];
-    for (let at = 0; at < columns.length; at++) {
-      const column = columns[at];
-      const location =
-        hotelsNear[at] >= CELL_EVIDENCE.hotels ? locate(column * grid.lngStep) : null;
-      if (location?.city !== city) continue;
-      if (cells.length > 0 && column - cells[0].column >= WIDEST_STRETCH) {
-        yield cells;
-        cells = [];
+  const firstColumn = Math.floor(west / grid.lngStep);
+  const width = Math.ceil(east / grid.lngStep) - firstColumn;
+
+  function counter(km: number): (row: number) => Int32Array {
+    const cities = snapshots.map(({ hotels }) => new Circles(grid, hotels.items, km));
+    const counts = new Int32Array(width + 1);
+    return (row) => {
+      counts.fill(0);
+      for (const circles of cities) circles.noteSteps(row, firstColumn, counts);
+      for (let at = 1; at < width; at++) counts[at] += counts[at - 1];
+      return counts;
+    };
+  }
+  const [countNear, countBeside] = [CELL_EVIDENCE.km, CELL_KM].map(counter);
+
+  function stretchesIn(row: number): Cell[][] {
+    const [near, beside] = [countNear(row), countBeside(row)];
+    const stretches: Cell[][] = [];
+    if (!near.some((count) => count >= CELL_EVIDENCE.hotels)) return stretches;
+    for (const { west, east, district } of geography.landAlong(city, row * grid.latStep)) {
+      for (let column = Math.ceil(west / grid.lngStep); column * grid.lngStep < east; column++) {
+        if (near[column - firstColumn] < CELL_EVIDENCE.hotels) continue;
+        const start = stretches.at(-1)?.[0].column ?? -Infinity;
+        if (column - start >= WIDEST_STRETCH) stretches.push([]);
+        const builtUp = beside[column - firstColumn] > 0;
+        stretches[stretches.length - 1].push({ row, column, district, builtUp });
       }
-      cells.push({ row, column, district: location.district, builtUp: hotelsBeside[at] > 0 });
     }
-    if (cells.length > 0) yield cells;
+    return stretches;
+  }
+
+  for (const row of range(Math.ceil(south / grid.latStep), north / grid.latStep)) {
+    yield* stretchesIn(row);
   }
 }

@@ -59,7 +59,7 @@ export class Stretch {
 export class Circles {
   readonly columns: Float64Array;
   private readonly rows: Float64Array;
-  private readonly narrowings: Float64Array;
+  private readonly steepnesses: Float64Array;
   private readonly radiusInRows: number;
 
   /** `points` are sorted from the south. */
@@ -68,9 +68,16 @@ export class Circles {
     points: Point[],
     radiusKm: number,
   ) {
-    this.columns = new Float64Array(points.map(({ lng }) => lng / grid.lngStep));
-    this.rows = new Float64Array(points.map(({ lat }) => lat / grid.latStep));
-    this.narrowings = new Float64Array(points.map(({ lat }) => narrowingAt(lat)));
+    [this.columns, this.rows, this.steepnesses] = [0, 1, 2].map(
+      () => new Float64Array(points.length),
+    );
+    const columnShare = (grid.lngStep * KM_PER_DEGREE) / radiusKm;
+    for (let point = 0; point < points.length; point++) {
+      const { lat, lng } = points[point];
+      this.columns[point] = lng / grid.lngStep;
+      this.rows[point] = lat / grid.latStep;
+      this.steepnesses[point] = narrowingAt(lat) * columnShare * columnShare;
+    }
     this.radiusInRows = radiusKm / KM_PER_DEGREE / grid.latStep;
   }
 
@@ -85,21 +92,21 @@ export class Circles {
     return 1 - share * share;
   }
 
-  steepness(point: number, { narrowing }: Stretch): number {
-    const share = this.grid.lngStep / this.grid.latStep / this.radiusInRows;
-    return narrowing * this.narrowings[point] * share * share;
+  steepness(point: number, narrowing: number): number {
+    return narrowing * this.steepnesses[point];
   }
 
-  /** For each cell, how many circles hold its centre. */
-  countAlong(stretch: Stretch): Int32Array {
-    const counts = new Int32Array(stretch.columns.length + 1);
-    const [first, end] = this.crossing(stretch.row);
+  /** Along a row, `steps` gains 1 at the cell where a circle begins, and loses 1 where it ends. */
+  noteSteps(row: number, firstColumn: number, steps: Int32Array): void {
+    const narrowing = narrowingAt(row * this.grid.latStep);
+    const [first, end] = this.crossing(row);
     for (let point = first; point < end; point++) {
-      const half = Math.sqrt(this.height(point, stretch.row) / this.steepness(point, stretch));
-      counts[stretch.cellsWestOf(this.columns[point] - half)]++;
-      counts[stretch.cellsWestOf(this.columns[point] + half)]--;
+      const half = Math.sqrt(this.height(point, row) / this.steepness(point, narrowing));
+      const begins = Math.max(0, Math.ceil(this.columns[point] - half) - firstColumn);
+      const ends = Math.min(steps.length - 1, Math.ceil(this.columns[point] + half) - firstColumn);
+      if (begins >= ends) continue;
+      steps[begins]++;
+      steps[ends]--;
     }
-    for (let cell = 1; cell < counts.length; cell++) counts[cell] += counts[cell - 1];
-    return counts;
   }
 }

@@ -1,12 +1,13 @@
 /** Names an area after the station or town that people would know it by. */
 import { distanceKm, type Point } from "@hotel-invest/common";
 import type { ScanArea } from "@hotel-invest/common/scan";
+import { least } from "d3-array";
 import type { City } from "../geo/geography.ts";
 import { englishPlaceName } from "../geo/names.ts";
 import { towns } from "../geo/towns.ts";
 import type { MarketView } from "../market/market.ts";
 import { Located } from "../market/snapshot/point-index.ts";
-import { lazy } from "../memo.ts";
+import { lazy, memoised } from "../memo.ts";
 import { narrowingAt } from "./grid.ts";
 
 type Names = Pick<ScanArea, "name" | "nameEn">;
@@ -33,8 +34,7 @@ const locatedTowns = lazy(
 );
 
 const nearestTo = <Place extends Point>(point: Point, places: Place[]): Place | undefined =>
-  places.map((place) => ({ place, km: distanceKm(point, place) })).sort((a, b) => a.km - b.km)[0]
-    ?.place;
+  least(places, (place) => distanceKm(point, place));
 
 function stationBy(point: Point, { hubs }: MarketView): (Names & Point) | undefined {
   const near = [hubs.metro, hubs.rail, hubs.airport].flatMap(
@@ -46,15 +46,20 @@ function stationBy(point: Point, { hubs }: MarketView): (Names & Point) | undefi
   );
 }
 
-function townBy(point: Point, city: City): Names & Point {
-  const seats = city.districts.map(({ name, nameEn, seat }) => ({
-    name: `${name}中心`,
-    nameEn: `${nameEn} centre`,
-    ...seat,
-  }));
-  const centre = { name: `${city.name}中心`, nameEn: `${city.nameEn} centre`, ...city.centre };
-  return nearestTo(point, [...locatedTowns().within(point, TOWN_KM), ...seats, centre]) ?? centre;
-}
+const seatsOf = memoised((city: City) =>
+  [{ ...city, seat: city.centre }, ...city.districts].map(
+    ({ name, nameEn, seat: { lat, lng } }) => ({
+      name: `${name}政府`,
+      nameEn: `${nameEn} government`,
+      lat,
+      lng,
+    }),
+  ),
+);
+
+const townBy = (point: Point, city: City): Names & Point =>
+  nearestTo(point, [...locatedTowns().within(point, TOWN_KM), ...seatsOf(city)]) ??
+  seatsOf(city)[0];
 
 export function nameArea(point: Point, city: City, view: MarketView): Names {
   const { name, nameEn, lat, lng } = stationBy(point, view) ?? townBy(point, city);

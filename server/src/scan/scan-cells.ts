@@ -1,6 +1,6 @@
 /** The forecast and the default deal in each of a city's cells, by the functions that a pin uses. */
 import { TIERS } from "@hotel-invest/common";
-import { defaultDeal, type DefaultDeal } from "@hotel-invest/common/lease";
+import { cityClassOf, defaultDeal, type DefaultDeal } from "@hotel-invest/common/lease";
 import { numberIn } from "@hotel-invest/common/report";
 import { cityArea } from "../evaluation/area.ts";
 import { guests } from "../evaluation/groups/guests.ts";
@@ -44,9 +44,17 @@ export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
   const pace = pacer();
   const grid = gridAround(city.centre);
   const otaShare = numberIn(guests(cityArea(snapshot)).ota_share);
+  const dealsByClass = new Map<object, DefaultDeal[]>();
   const dealsIn = memoised((place: City | District) => {
-    const districtCode = place === city ? null : place.code;
-    return TIERS.map((tier) => defaultDeal(tier, { cityCode: city.code, districtCode, otaShare }));
+    const terms = {
+      cityCode: city.code,
+      districtCode: place === city ? null : place.code,
+      otaShare,
+    };
+    const deals =
+      dealsByClass.get(cityClassOf(terms)) ?? TIERS.map((tier) => defaultDeal(tier, terms));
+    dealsByClass.set(cityClassOf(terms), deals);
+    return deals;
   });
   const cells: Cell[] = [];
   const tiers = TIERS.map((): Figures => ({

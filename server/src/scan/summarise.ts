@@ -2,7 +2,7 @@
 import { byTier, type Point } from "@hotel-invest/common";
 import type { DefaultDeal } from "@hotel-invest/common/lease";
 import type { CityScan, ScanDistrict, ScanGrid, TierScan } from "@hotel-invest/common/scan";
-import { bisectRight, max, rollup } from "d3-array";
+import { rollup } from "d3-array";
 import { pacer } from "../pacer.ts";
 import { groupBy, median, quantile } from "../statistics.ts";
 import type { Cell } from "./cells.ts";
@@ -36,12 +36,20 @@ function runsOf(cells: Cell[]): ScanGrid["runs"] {
   return runs;
 }
 
+function bandsOf(rentCents: number[], breaksCents: number[]): string {
+  const digits = Buffer.alloc(rentCents.length, "1");
+  for (const start of breaksCents) {
+    for (let at = 0; at < digits.length; at++) if (rentCents[at] >= start) digits[at]++;
+  }
+  return digits.toString();
+}
+
 function tierScan({ rentCents, listPriceCents }: Figures, deal: DefaultDeal): TierScan | null {
   if (rentCents.length === 0) return null;
   const rents = [...rentCents];
   const breaksCents = BAND_STARTS.map((share) => Math.round(quantile(rents, share)));
   return {
-    bands: rentCents.map((rent) => 1 + bisectRight(breaksCents, rent)).join(""),
+    bands: bandsOf(rentCents, breaksCents),
     breaksCents,
     typicalPriceCents: roughPrice(median([...listPriceCents])),
     outlayPerRoomCents: Math.round(deal.outlayCents / deal.rooms),
@@ -70,7 +78,7 @@ function districtsOf(
       const rents = own.map((at) => rentCents[at]);
       return {
         medianRentCents: roughRent(median(rents)),
-        bestRentCents: roughRent(max(rents) ?? 0),
+        bestRentCents: roughRent(quantile(rents, 1)),
       };
     }),
   }));
@@ -79,7 +87,11 @@ function districtsOf(
 function candidatesOf({ grid, cells, tiers }: ScannedCells): Candidates {
   const builtUp = [...cells.keys()].filter((at) => cells[at].builtUp);
   const centres = builtUp.map((at) => centreOf(grid, cells[at].row, cells[at].column));
-  const kept = (list: number[]): Float32Array => new Float32Array(builtUp.map((at) => list[at]));
+  function kept(list: number[]): Float32Array {
+    const values = new Float32Array(builtUp.length);
+    for (let at = 0; at < values.length; at++) values[at] = list[builtUp[at]];
+    return values;
+  }
   return {
     lat: new Float64Array(centres.map(({ lat }) => lat)),
     lng: new Float64Array(centres.map(({ lng }) => lng)),

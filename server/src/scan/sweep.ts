@@ -5,6 +5,7 @@
  * polynomials is one too. So a point is handled twice a row, where its reach begins and where it
  * ends, and each cell reads one running polynomial, however many points reach it.
  */
+import { range } from "d3-array";
 import { SUM_COUNT, type Layer, type Slot } from "../forecast/layers.ts";
 import { groupBy } from "../statistics.ts";
 import { Circles, type Grid, type Stretch } from "./grid.ts";
@@ -29,7 +30,7 @@ export class Sweep {
   private readonly slots: (Slot & { sources: Source[] })[];
   /** For each cell and each sum of one slot: what its polynomial gains over the cell before. */
   private readonly changes: Float64Array;
-  private readonly sums = Array.from({ length: WIDEST_STRETCH }, () => new Float64Array(SUM_COUNT));
+  private readonly sums: Float64Array[];
 
   constructor(grid: Grid, layers: Layer[]) {
     this.slots = [...groupBy(layers, ({ first }) => first).values()].map((own) => ({
@@ -39,6 +40,8 @@ export class Sweep {
         values,
       })),
     }));
+    const all = new Float64Array(WIDEST_STRETCH * SUM_COUNT);
+    this.sums = range(0, all.length, SUM_COUNT).map((at) => all.subarray(at, at + SUM_COUNT));
     const widest = Math.max(0, ...layers.map(({ width }) => width));
     this.changes = new Float64Array((WIDEST_STRETCH + 1) * widest * TERMS);
   }
@@ -60,10 +63,10 @@ export class Sweep {
     const [first, end] = circles.crossing(stretch.row);
     for (let point = first; point < end; point++) {
       const height = circles.height(point, stretch.row);
-      const steepness = circles.steepness(point, stretch);
+      const steepness = circles.steepness(point, stretch.narrowing);
       const half = Math.sqrt(height / steepness);
-      let enters = stretch.cellsWestOf(circles.columns[point] - half) * width * TERMS;
-      let leaves = stretch.cellsWestOf(circles.columns[point] + half) * width * TERMS;
+      const enters = stretch.cellsWestOf(circles.columns[point] - half);
+      const leaves = stretch.cellsWestOf(circles.columns[point] + half);
       if (enters === leaves) continue;
 
       // The parabola is a + b·x + c·x², with x counted from the middle. These are its cube's terms.
@@ -78,16 +81,18 @@ export class Sweep {
       const x4 = 3 * c * (a * c + b * b);
       const x5 = 3 * b * c * c;
       const x6 = c * c * c;
-      for (let sum = 0; sum < width; sum++, enters += TERMS, leaves += TERMS) {
+      for (let sum = 0; sum < width; sum++) {
         const value = values[point * width + sum];
         if (value === 0) continue;
-        note(changes, enters, leaves, value * x0);
-        note(changes, enters + 1, leaves + 1, value * x1);
-        note(changes, enters + 2, leaves + 2, value * x2);
-        note(changes, enters + 3, leaves + 3, value * x3);
-        note(changes, enters + 4, leaves + 4, value * x4);
-        note(changes, enters + 5, leaves + 5, value * x5);
-        note(changes, enters + 6, leaves + 6, value * x6);
+        const gains = Math.imul(enters * width + sum, TERMS);
+        const loses = Math.imul(leaves * width + sum, TERMS);
+        note(changes, gains, loses, value * x0);
+        note(changes, gains + 1, loses + 1, value * x1);
+        note(changes, gains + 2, loses + 2, value * x2);
+        note(changes, gains + 3, loses + 3, value * x3);
+        note(changes, gains + 4, loses + 4, value * x4);
+        note(changes, gains + 5, loses + 5, value * x5);
+        note(changes, gains + 6, loses + 6, value * x6);
       }
     }
   }

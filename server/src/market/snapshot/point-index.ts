@@ -28,7 +28,10 @@ export class PointIndex {
   /** `points` are sorted `southFirst`; searches give positions in it. */
   constructor(points: Point[]) {
     this.vectors = new Float64Array(points.length * 3);
-    points.forEach((point, row) => this.vectors.set(unitVector(point), row * 3));
+    points.forEach((point, row) => {
+      const vector = unitVector(point);
+      for (let axis = 0; axis < 3; axis++) this.vectors[row * 3 + axis] = vector[axis];
+    });
   }
 
   get size(): number {
