@@ -23,6 +23,10 @@ export function isAchievedRate(price: SQL): SQL {
   return sql`(${isRateOf(sql`nights`)} or ${isRateOf(sql`(nights + hourly)`)})`;
 }
 
+const totalsBy = (span: SQL, condition: SQL): SQL => sql`
+  select hotel_id, city_code, present, ${span}, sum(nights), sum(hourly), sum(revenue::float8)
+  from results where ${condition} and present is not null group by 1, 2, 3, 4`;
+
 /**
  * Each month's prices meet that month's rate. A list of hotels doesn't say when its price was, so a
  * hotel's present price also meets each recent month's rate, each year's, and the last 12 months'.
@@ -30,18 +34,17 @@ export function isAchievedRate(price: SQL): SQL {
 const comparisons = (cityCodes: string[]): SQL => sql`
   with results as materialized (
     select report.*, city_code, hotel.list_price as present, sold as nights, hourly_sold as hourly,
-      room_revenue as revenue, month > max(month) over (partition by hotel_id) - 12 as is_recent
+      room_revenue as revenue
     from ${hotels} hotel, lateral (
-      select * from ${hotelMonths}
-      where hotel_id = hotel.id and ${CONFIDENTIAL.hotel_months.isReport} offset 0
+      select *, month > max(month) over () - 12 as is_recent from ${hotelMonths}
+      where hotel_id = hotel.id and ${CONFIDENTIAL.hotel_months.isReport}
     ) report
     where ${isAnyOf(sql`city_code`, cityCodes)}
   ), spans as (
-    select hotel_id, city_code, present, coalesce(month, year, 0) as span,
-      sum(nights) as nights, sum(hourly) as hourly, sum(revenue::float8) as revenue
-    from (select *, month / 12 as year from results where present is not null) priced
-    group by hotel_id, city_code, present, grouping sets ((is_recent, month), (is_recent), (year))
-    having is_recent is not false
+    select hotel_id, city_code, present, month::int as span, nights, hourly, revenue
+    from results where is_recent and present is not null
+    union all ${totalsBy(sql`month / 12`, sql`true`)}
+    union all ${totalsBy(sql`0`, sql`is_recent`)}
   )
   ${sql.join(
     PRICES.map(
@@ -56,22 +59,20 @@ const comparisons = (cityCodes: string[]): SQL => sql`
 /** All the prices of a doubtful set go, since those that don't match are likely rates too. */
 function doubtfulPrices(cityCodes: string[], importedHotels: SQL): SQL {
   const mostlyMatching = (set: string, among: SQL, atLeast: number): SQL => sql`
-    select hotel_id, price, span from ${among} join (
-      select ${sql.raw(set)} from ${among} group by ${sql.raw(set)}
-      having count(*) filter (where matches) >= greatest(${atLeast}, count(*) / 2 + 1)
-    ) doubtful using (${sql.raw(set)})`;
+    (${among} and ((${sql.raw(set)}) in (
+      select ${sql.raw(set)} from compared where ${among} group by ${sql.raw(set)}
+      having count(*) filter (where matches) >= greatest(${atLeast}, count(*) / 2 + 1))))`;
+  const isImported = sql`hotel_id in (select distinct hotel_id from (${importedHotels}) imported)`;
   return sql`
-    with compared as materialized (${comparisons(cityCodes)}),
-      imported as (select * from compared where hotel_id in (${importedHotels}))
+    with compared as materialized (${comparisons(cityCodes)})
     select hotel_id, array_agg(replace(price, 'present', 'list_price')) as prices,
       case when price <> 'present' then span else (
         select max(month) from ${hotelMonths} where hotel_id = found.hotel_id and list_price is not null
       ) end as month
-    from (
-      ${mostlyMatching("city_code, price, span", sql`compared`, MIN_MATCHING_HOTELS)}
-      union ${mostlyMatching("price, span", sql`imported`, MIN_MATCHING_HOTELS)}
-      union ${mostlyMatching("hotel_id, price", sql`compared`, MATCHES_BEYOND_CHANCE)}
-    ) found
+    from compared found
+    where ${mostlyMatching("span, price, city_code", sql`true`, MIN_MATCHING_HOTELS)}
+      or ${mostlyMatching("span, price", isImported, MIN_MATCHING_HOTELS)}
+      or ${mostlyMatching("hotel_id, price", sql`true`, MATCHES_BEYOND_CHANCE)}
     group by 1, 3`;
 }
 

@@ -17,11 +17,13 @@ const HOURLY_CORRECTED = sql`old.hourly_sold <> coalesce(next.hourly_sold, -1)`;
 
 /** The released months whose nights available came from a room count that is about to change. */
 const resizedMonths = (nextRows: SQL): SQL => sql`
-  select hotel_id, month from ${nextRows} next join ${hotels} old using (id)
-  join ${blockMembers} on hotel_id = id join ${blockMonths} using (block_id)
-  join ${hotelMonths} using (hotel_id, month)
-  where old.rooms is distinct from next.rooms and available is null
-    and ${IS_COUNTED} and withdrawn_by is null`;
+  with resized as materialized (
+    select id as hotel_id from ${nextRows} next join ${hotels} old using (id)
+    where old.rooms is distinct from next.rooms
+  )
+  select hotel_id, month from resized join ${blockMembers} using (hotel_id)
+  join ${blockMonths} using (block_id) join ${hotelMonths} using (hotel_id, month)
+  where available is null and ${IS_COUNTED} and withdrawn_by is null`;
 
 function correctedReports(table: ConfidentialTable, nextRows: SQL): SQL {
   const { rows, period, figures } = CONFIDENTIAL[table];

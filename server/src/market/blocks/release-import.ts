@@ -1,5 +1,4 @@
 /** Follows an import, whose rows are in the temporary table `staged`, through to released figures. */
-import type { Wording } from "@hotel-invest/common";
 import { type ImportOptions, isConfidential, type MarketTable } from "@hotel-invest/common/market";
 import { sql, type SQL } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";

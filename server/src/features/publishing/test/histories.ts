@@ -1,6 +1,5 @@
 /** Random histories of what hotels send, played against a server while a user reads everything. */
 import fc from "fast-check";
-import { expect } from "vitest";
 import { HEADERS, hotelCells, range, type useTown } from "./town.ts";
 
 export type Town = Awaited<ReturnType<typeof useTown>>;
