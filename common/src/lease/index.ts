@@ -17,6 +17,7 @@ export { cityClassOf } from "./city-class.ts";
 export * from "./claim.ts";
 export { cityClassOf } from "./city-class.ts";
 export * from "./default-deal.ts";
+export { DEFAULT_ROOMS } from "./defaults.ts";
 export { afterLoan, beforeLoan, fundedMonths, loanPayments, monthsHeld } from "./funding.ts";
 export * from "./margin.ts";
 export { originName } from "./market.ts";

@@ -12,7 +12,7 @@ export const scanStrings = defineStrings({
       "Ranked by the rent that a hotel can bear. Asking rents are unknown, and are often highest in the same places.",
     byMargin: `Ranked by the rent that a hotel can bear, less what listings within ${ASKING_EVIDENCE.km} km ask. Areas with no asking rent follow those with a margin.`,
     rentUnit: "/m²/day",
-    bearsNoRent: "No rent",
+    bearsNoRent: "Bears none",
     price: (price: string, percent: number) =>
       percent === 0
         ? `Lists at about ${price}, typical of the city`

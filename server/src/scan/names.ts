@@ -68,7 +68,7 @@ export function nameArea(point: Point, city: City, view: MarketView): Names {
   const bearing = Math.atan2(point.lat - lat, (point.lng - lng) * narrowingAt(lat));
   const way = (Math.round((4 * bearing) / Math.PI) + 8) % 8;
   return {
-    name: `${name}${WAYS.zh[way]} ${Math.round(km)} 公里`,
+    name: `${name}以${WAYS.zh[way]} ${Math.round(km)} 公里`,
     nameEn: `${Math.round(km)} km ${WAYS.en[way]} of ${nameEn}`,
   };
 }

@@ -203,9 +203,10 @@ export function NativeMap(props: MapProps): ReactElement {
           <CaptionFace {...caption} />
         </Marker>
       ))}
-      {markers.map((marker) => (
+      {markers.map((marker, rank) => (
         <Marker
           key={marker.id}
+          zIndex={marker.id === selectedId ? markers.length + 1 : markers.length - rank}
           coordinate={toLatLng(marker)}
           anchor={{ x: 0.5, y: 0.5 }}
           stopPropagation

@@ -12,6 +12,9 @@ const SIDES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 1], [-1, 1], [1, -1], [-1, 
 const DOT = { width: 8, height: 8 };
 const PIN = { width: 28, height: 34 };
 
+/** Kept free for a button at the top right, and for the scale and credits at the bottom left. */
+const CORNERS = { button: { width: 108, height: 108 }, credits: { width: 360, height: 52 } };
+
 interface Box {
   centre: Point;
   width: number;
@@ -36,6 +39,8 @@ export function placeCaptions(
 
   const shown = captions.filter(inView);
   const taken: Box[] = shown.map((centre) => ({ centre, ...DOT }));
+  taken.push({ centre: { lat: bounds.north, lng: bounds.east }, ...CORNERS.button });
+  taken.push({ centre: { lat: bounds.south, lng: bounds.west }, ...CORNERS.credits });
   if (pin) taken.push({ centre: moved(pin, 0, PIN.height / 2), ...PIN });
   const fits = (box: Box): boolean =>
     [-0.5, 0.5].every((half) => inView(moved(box.centre, half * box.width, half * box.height))) &&

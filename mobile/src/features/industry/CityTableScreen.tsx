@@ -36,8 +36,8 @@ function sorted(cities: CitySummary[], { column, rising }: Order): CitySummary[]
 function Headings({ order, onSort }: { order: Order; onSort(order: Order): void }): ReactElement {
   const strings = useStrings(industryStrings);
   return (
-    <View className="flex-row items-center bg-muted px-4">
-      <Text variant="caption" className="flex-[4]">
+    <View className="flex-row items-center bg-muted px-3">
+      <Text variant="caption" className="flex-[5]">
         {strings.city}
       </Text>
       {COLUMNS.map((column) => {
@@ -50,7 +50,7 @@ function Headings({ order, onSort }: { order: Order; onSort(order: Order): void 
           >
             <Text variant="caption" tone={isSorted ? "primary" : "muted"} className="text-right">
               {strings.columns[column]}
-              {isSorted && (order.rising ? " ↑" : " ↓")}
+              {isSorted && (order.rising ? "↑" : "↓")}
             </Text>
           </Touchable>
         );
@@ -64,10 +64,10 @@ function CityRow(city: CitySummary): ReactElement {
   return (
     <Touchable
       testID="city-row"
-      className="min-h-12 flex-row items-center border-b border-border px-4 py-1"
+      className="min-h-12 flex-row items-center border-b border-border px-3 py-1"
       onPress={() => router.push({ pathname: ROUTES.industry, params: { cityCode } })}
     >
-      <View className="flex-[4]">
+      <View className="flex-[5]">
         <Text variant="label">{areaName(city, useLanguage())}</Text>
         {months > 0 && months < 12 && <Text variant="caption">{strings.partYear(months)}</Text>}
       </View>

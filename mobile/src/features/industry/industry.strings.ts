@@ -16,7 +16,7 @@ export const industryStrings = defineStrings({
     locked: (district: string) => `${district} is locked`,
     unlock: "Unlock this district",
     compare: "Compare cities",
-    lastYear: "Each city’s latest 12 months",
+    lastYear: "Latest 12 months",
     city: "City",
     columns: { hotels: "Hotels", adrCents: "ADR", occupancy: "Occ.", revparCents: "RevPAR" },
     partYear: (months: number) => `${months} mo only`,

@@ -1,5 +1,5 @@
 /** What a screen puts on the map. Leaflet takes strings as HTML, so text goes in as nodes. */
-import type { Point } from "@hotel-invest/common";
+import { distanceKm, type Point } from "@hotel-invest/common";
 import L from "leaflet";
 import type { Colors } from "@/theme";
 import { CAPTION_HEIGHT } from "../captions";
@@ -11,17 +11,19 @@ type Selection = string | null | undefined;
 /** One group whose members' taps reach the map as `itempress`, so that no handler is held here. */
 function pressable<Item extends { id: string }>(
   items: Item[],
-  draw: (item: Item) => L.Layer,
+  draw: (item: Item, rank: number) => L.Layer,
+  meantAt: (tap: Point, hit: Item) => Item = (_, hit) => hit,
 ): L.Layer {
   const group = L.layerGroup();
   group.beforeAdd = (map) => {
-    for (const item of items) {
-      const press = (): void => void map.fire("itempress", { id: item.id });
-      const pressByKey = ({ originalEvent }: L.LeafletKeyboardEvent): void => {
-        if (originalEvent.key === "Enter") press();
-      };
-      group.addLayer(draw(item).on({ click: press, keypress: pressByKey }));
-    }
+    const press = ({ id }: Item): void => void map.fire("itempress", { id });
+    items.forEach((item, rank) => {
+      const layer = draw(item, rank).on({
+        click: ({ originalEvent }) => press(meantAt(map.mouseEventToLatLng(originalEvent), item)),
+        keypress: ({ originalEvent }) => originalEvent.key === "Enter" && press(item),
+      });
+      group.addLayer(layer);
+    });
     return group;
   };
   return group;
@@ -66,10 +68,11 @@ export function dotLayer(dots: MapDot[], selectedId: Selection, colors: Colors):
   );
 }
 
-const RAISED_BY = { count: 0, label: 0, rank: 450 };
+/** More than a map is high, since Leaflet stacks markers by how far down they are. */
+const LEVEL = 10_000;
 
 export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Layer {
-  return pressable(markers, (marker) => {
+  function draw(marker: MapMarker, rank: number): L.Layer {
     const isSelected = marker.id === selectedId;
     const face = L.DomUtil.create(
       "span",
@@ -78,37 +81,11 @@ export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Laye
     face.textContent = marker.text;
     face.dataset.testid = `map-${marker.shape}`;
     const icon = L.divIcon({ html: face, className: "map-marker", iconSize: [44, 44] });
-    return L.marker(marker, { icon, zIndexOffset: isSelected ? 900 : RAISED_BY[marker.shape] });
-  });
-}
-
-export function captionLayer(captions: PlacedCaption[], colors: Colors): L.Layer {
-  return pressable(captions, (caption) => {
-    const face = L.DomUtil.create("span");
-    face.textContent = caption.text;
-    face.dataset.testid = "map-caption";
-    const iconSize = L.point(caption.width, CAPTION_HEIGHT);
-    const icon = L.divIcon({ html: face, className: "map-caption", iconSize });
-    return L.featureGroup([
-      L.polyline([caption, caption.centre], {
-        color: colors.foreground,
-        weight: 1,
-        interactive: false,
-      }),
-      L.marker(caption.centre, { icon, keyboard: false }),
-    ]);
-  });
-}
-
-/** One path for each colour, so that no seam shows between its outlines. */
-export function shadeLayer(shades: MapShade[], colors: Colors): L.Layer {
-  const flat = { pane: "shades", interactive: false, stroke: false, smoothFactor: 0 };
-  return L.layerGroup(
-    shades.map(({ color, outlines }) =>
-      L.polygon(
-        outlines.map((outline) => [outline]),
-        { ...flat, fillColor: colors[color], fillOpacity: SHADE_OPACITY },
-      ),
-    ),
+    return L.marker(marker, { icon, zIndexOffset: LEVEL * (isSelected ? 1 : -rank) });
+  }
+  // Rings are smaller than their targets, which overlap.
+  const rings = markers.filter(({ shape }) => shape === "rank");
+  return pressable(markers, draw, (tap, hit) =>
+    rings.includes(hit) ? rings.sort((a, b) => distanceKm(tap, a) - distanceKm(tap, b))[0] : hit,
   );
 }

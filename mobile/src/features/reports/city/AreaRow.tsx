@@ -1,4 +1,5 @@
 import type { Point } from "@hotel-invest/common";
+import { DEFAULT_ROOMS } from "@hotel-invest/common/lease";
 import { areaText, scanStrings } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -12,9 +13,21 @@ import type { BandedListing, CityChoice } from "./useCityChoice";
 
 const GRADE_TONES = { strong: "primary", fair: "default", thin: "warning" } as const;
 
-/** Opens Evaluate at the point, with the tier and brand that were being looked at. */
-export function evaluateAt({ lat, lng }: Point, { tier, brand }: CityChoice, label?: string): void {
-  const params = { lat, lng, label, tier, brand: brand?.tier === tier ? brand.name : undefined };
+/** Opens Evaluate at the point, with the tier and brand chosen and a size that the budget opens. */
+export function evaluateAt(
+  { lat, lng }: Point,
+  { tier, brand, rooms }: CityChoice,
+  label?: string,
+): void {
+  const most = rooms?.[tier] ?? DEFAULT_ROOMS;
+  const params = {
+    lat,
+    lng,
+    label,
+    tier,
+    brand: brand?.tier === tier ? brand.name : undefined,
+    rooms: most < DEFAULT_ROOMS ? most : undefined,
+  };
   router.push({ pathname: ROUTES.evaluateSite, params });
 }
 

@@ -20,7 +20,7 @@ function TableRow({ cells, heading }: { cells: string[]; heading?: boolean }): R
           key={at}
           role={heading ? "columnheader" : "cell"}
           variant={heading ? "caption" : "label"}
-          className={at === 0 ? "flex-[2]" : "flex-1 text-right font-normal"}
+          className={at === 0 ? "flex-[1.6]" : "flex-1 text-right font-normal"}
         >
           {cell}
         </Text>

@@ -34,7 +34,7 @@ type SiteMapProps = Partial<ComponentProps<typeof MapView>> & {
 
 /** A chain's branch name only says where it is, which the map shows. */
 function captionOf({ name, brand, adrCents }: ReportHotel): string {
-  const letters = [...(brand ?? name.replace(/(.)[(（].*/, "$1"))];
+  const letters = [...(brand ?? name).replace(/(.)[(（].*/, "$1")];
   const room = /^[ -~]/.test(letters[0]) ? 12 : 6;
   const shown = letters.length > room ? [...letters.slice(0, room - 1), "…"] : letters;
   return `${shown.join("")} ${adrCents === null ? "" : formatYuan(adrCents)}`.trim();
