@@ -15,7 +15,6 @@ export {
 export { CHANCES } from "./chance.ts";
 export { cityClassOf } from "./city-class.ts";
 export * from "./claim.ts";
-export { cityClassOf } from "./city-class.ts";
 export * from "./default-deal.ts";
 export { DEFAULT_ROOMS } from "./defaults.ts";
 export { afterLoan, beforeLoan, fundedMonths, loanPayments, monthsHeld } from "./funding.ts";

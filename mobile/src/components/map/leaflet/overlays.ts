@@ -89,3 +89,34 @@ export function markerLayer(markers: MapMarker[], selectedId: Selection): L.Laye
     rings.includes(hit) ? rings.sort((a, b) => distanceKm(tap, a) - distanceKm(tap, b))[0] : hit,
   );
 }
+
+export function captionLayer(captions: PlacedCaption[], colors: Colors): L.Layer {
+  return pressable(captions, (caption) => {
+    const face = L.DomUtil.create("span");
+    face.textContent = caption.text;
+    face.dataset.testid = "map-caption";
+    const iconSize = L.point(caption.width, CAPTION_HEIGHT);
+    const icon = L.divIcon({ html: face, className: "map-caption", iconSize });
+    return L.featureGroup([
+      L.polyline([caption, caption.centre], {
+        color: colors.foreground,
+        weight: 1,
+        interactive: false,
+      }),
+      L.marker(caption.centre, { icon, keyboard: false }),
+    ]);
+  });
+}
+
+/** One path for each colour, so that no seam shows between its outlines. */
+export function shadeLayer(shades: MapShade[], colors: Colors): L.Layer {
+  const flat = { pane: "shades", interactive: false, stroke: false, smoothFactor: 0 };
+  return L.layerGroup(
+    shades.map(({ color, outlines }) =>
+      L.polygon(
+        outlines.map((outline) => [outline]),
+        { ...flat, fillColor: colors[color], fillOpacity: SHADE_OPACITY },
+      ),
+    ),
+  );
+}
