@@ -35,7 +35,7 @@ describe("a row of results", () => {
       { firstRow: { row: 2 }, hotel: { name: "汉庭酒店(外滩店)", cityCode: "310000" } },
       { given: "汉庭 豫园店", hotel: { name: "汉庭酒店(豫园店)" } },
     ]);
-    await results(chain);
+    await results([...chain, "102,"]);
     expect(await withResults()).toEqual(["汉庭酒店(外滩店)", "汉庭酒店(豫园店)"]);
   });
 

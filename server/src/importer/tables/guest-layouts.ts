@@ -14,7 +14,7 @@ export const GUEST_FIELDS = {
 };
 
 /** Every other column is a value, even an unknown one: leaving it out would raise the others' shares. */
-const NO_VALUE = /^(?:|序号|备注|品牌|城市|区域|total)$|[合总小]计|^总|占比|比例/i;
+const NO_VALUE = /^(?:|序号|备注|品牌|城市|区域|total|notes?|remarks?)$|[合总小]计|^总|占比|比例/i;
 const NIGHTS_OF = "nights of ";
 
 const wordIn = (header: string): string => header.replace(/[(（]?(?:间夜[数量]?|房晚)[)）]?$/, "");

@@ -5,6 +5,7 @@
 import { hotelChoice } from "@hotel-invest/common/market";
 import { sql, type SQL } from "drizzle-orm";
 import { hotels, storedNameKey } from "../../market/market.table.ts";
+import { memoised } from "../../memo.ts";
 import { EMPTY_CELL, Fault } from "../cells/cell.ts";
 import { hotelsBySourceId } from "./hotel-identity.ts";
 import { nameKey } from "./matching.ts";
@@ -117,7 +118,13 @@ export function rowsOfHotels<Values extends Naming>(
   make: (values: Values, city: string) => (object | Fault)[],
 ): (batch: Values[], file: FileContext) => Promise<(StagedRow[] | Fault)[]> {
   const finder = new HotelFinder(context);
+  const namesIn = memoised((_file: FileContext) => new Map<string | undefined, string>());
   return async (batch, file) => {
+    // Some files name each hotel only on its first row.
+    for (const row of batch) {
+      row.hotelName ??= namesIn(file).get(row.hotelId);
+      if (row.hotelId && row.hotelName) namesIn(file).set(row.hotelId, row.hotelName);
+    }
     await finder.lookUp(batch);
     const unnamed = EMPTY_CELL.blaming(file.has("hotelName") ? "hotelName" : "hotelId");
     return batch.map((values) => {
