@@ -63,8 +63,9 @@ export async function openGeoJson(file: ScannedFile, knows: KnowsHeader): Promis
   const features = await readFeatures(file);
   const keys = [...new Set(features.flatMap(({ properties }) => Object.keys(properties ?? {})))];
   const header = [...keys, "geometry"];
-  const rows = rowsOf(features, ({ properties, geometry }) =>
+  const cells = features.map(({ properties, geometry }) =>
     [...keys.map((key) => properties?.[key]), geometry].map(toCell),
   );
+  const rows = rowsOf(cells, (row) => row);
   return [{ header, headerRow: 0, known: header.filter(knows).length, rows }];
 }
