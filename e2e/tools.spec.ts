@@ -121,6 +121,8 @@ test("brand match takes rooms from the area, and they carry over to a scenario",
     page.getByRole("textbox", { name }),
   );
   await expect(rooms).toHaveValue("90");
+  await field(page, "Average daily rate").fill("300");
+  await field(page, "Occupancy").fill("0.8");
   const feesFor90 = Number(await upfront.inputValue());
   await button(page, "Save scenario").click();
   await expect(page.getByText("Scenario saved")).toBeVisible();

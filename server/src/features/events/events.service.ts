@@ -103,7 +103,8 @@ export async function editEvent(
     }
     const [after] = await tx.update(events).set(input).where(eq(events.id, id)).returning();
     const hasMoved = WHEN_AND_WHERE.some((field) => before[field] !== after[field]);
-    if (hasMoved && !after.cancelled) await tellRegistrants(tx, id, "moved");
+    const isStillToCome = !after.cancelled && Date.parse(after.startsAt) > Date.now();
+    if (hasMoved && isStillToCome) await tellRegistrants(tx, id, "moved");
   });
   return readEvent(services, id);
 }
