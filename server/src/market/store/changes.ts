@@ -77,11 +77,7 @@ export async function citiesChanging(workspace: Workspace, table: PgTable): Prom
 const STALE_SHARE = 0.05;
 
 /** Statistics take a second for a large table, and a few new rows would not move them. */
-export async function analyzeIfMuchChanged(
-  tx: Database,
-  table: PgTable,
-  changes: SQL,
-): Promise<void> {
+async function analyzeIfMuchChanged(tx: Database, table: PgTable, changes: SQL): Promise<void> {
   const [{ stale }] = await queryRows<{ stale: boolean }>(
     tx,
     sql`select (select count(*) from ${changes}) > greatest(reltuples, 0) * ${STALE_SHARE} as stale
