@@ -19,7 +19,7 @@ const entryFields = {
   rooms: z.int().min(1).max(2000),
   tier: tierSchema,
   month: monthTextSchema,
-  revenueCents: centsSchema.positive(),
+  revenueCents: centsSchema,
   nightsSold: z.int().min(1).nullable().default(null),
   /** A category that is left out is left out of the score too. Zero is a cost of nothing. */
   costLines: z.partialRecord(z.enum(COST_CATEGORIES), centsSchema.optional()),
