@@ -113,3 +113,16 @@ test("in Chinese, a small pipeline doesn't read as the opposite of past growth",
     "供给增长较快",
   ]);
 });
+
+test.each([
+  [true, ["tier_pipeline", "rivals_1km", "tier_gap"]],
+  [false, []],
+  [null, []],
+])("absent hotels are a strength only of a complete list: %s", (hotelsComplete, strengths) => {
+  const found = (given: Parameters<typeof reportWith>[0]) =>
+    findingsFor(appraise(reportWith({ tier_occ: 0.7, ...given }, { hotelsComplete }), "midscale"));
+  expect(ids(found({ rivals_1km: 0, tier_gap: 0.1, tier_pipeline: 0 }).strengths)).toEqual(
+    strengths,
+  );
+  expect(ids(found({ rivals_1km: 20 }).risks)).toContain("rivals_1km");
+});

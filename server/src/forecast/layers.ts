@@ -35,7 +35,7 @@ export const PRICE_SCALES: Scale[] = [
   { ...slot(50, 9), lean: 0.5 },
   { ...slot(20, 9), lean: 3 },
   { ...slot(6, 9), lean: 4 },
-  { ...slot(1.8, 9), lean: 2.5 },
+  { ...slot(1.3, 9), lean: 2.5 },
 ];
 export const HOTEL_COUNT = 8;
 

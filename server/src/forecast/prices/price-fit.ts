@@ -156,7 +156,7 @@ class Fitting {
       1 - squared / (WILD_ERROR ** 2 + WILD_DEVIATIONS ** 2 * levelVariance),
     );
     const usual = TAILS / (TAILS + squared / variance);
-    const belief = usual * tame * tame;
+    const belief = usual * tame * tame * (lenience > 1 ? this.likeItsTier(row) : 1);
     trust[row] = ((1 + 1 / TAILS) * belief) / scatter;
     fit.weight[row] = (belief * fit.levels.belonging[family] * fit.scatter.typical) / variance;
     fit.error[row] = error;
@@ -166,6 +166,14 @@ class Fitting {
     const own = scatter / variance;
     squaredErrors.add(family, own * own, (1 + 1 / TAILS) * usual * surprise * surprise * own);
     fit.counted[family]++;
+  }
+
+  /** Where a small brand's prices disagree, this settles which of them the fit comes to believe. */
+  private likeItsTier(row: number): number {
+    const { tierLevel, tierVariance } = this.fit.levels;
+    const { rank } = this.table.families[this.table.family[row]];
+    const gap = this.table.logPrice[row] - this.location[row] - tierLevel[rank];
+    return 1 / (1 + ((gap * gap) / (WILD_DEVIATIONS ** 2 * tierVariance[rank])) ** 3);
   }
 
   private densityEffect(row: number): number {
