@@ -2,6 +2,7 @@
 import { median, sum } from "d3-array";
 import { distanceKm } from "../coordinates.ts";
 import type { Tier } from "../tiers.ts";
+import { brandNamed } from "./brands.ts";
 import { priceFactor } from "./calendar.ts";
 import type { EvidenceHotel, Forecast, TierForecast } from "./forecast.schema.ts";
 import { surveyOf } from "./rivals.ts";
@@ -44,12 +45,12 @@ function seenPrice(forecast: Forecast, { visits }: SurveyedRival): number | unde
 }
 
 /** What such a hotel lists at, at a typical place. Undefined with neither a known brand nor a tier. */
-function levelOf({ brands, tiers }: Forecast, rival: SurveyedRival): number | undefined {
-  const chain = brands.find(({ name }) => name === rival.brand);
+function levelOf(forecast: Forecast, rival: SurveyedRival): number | undefined {
+  const chain = brandNamed(forecast, rival.brand);
   const tier = chain?.tier ?? rival.tier;
-  const own = tier && tiers[tier];
+  const own = tier && forecast.tiers[tier];
   if (!own) return undefined;
-  const { effect } = chain ?? (rival.brand === null ? own.independent : own.anyChain);
+  const { effect } = chain ?? (rival.brand === null ? own.independent : own.otherChain);
   return Math.round(own.levelCents * Math.exp(effect));
 }
 

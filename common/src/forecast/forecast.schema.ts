@@ -45,7 +45,10 @@ const tierForecastSchema = z
       .array(z.object({ reachKm: z.number(), weight: z.number() }))
       .describe("What one more chain hotel of the tier, at the pin, would weigh at each scale"),
     priceSpread: z.number().describe("The standard error of the location's effect"),
-    anyChain: premiumSchema,
+    anyChain: premiumSchema.describe("While no brand is chosen"),
+    otherChain: premiumSchema.describe(
+      "A brand with no price on file: the average brand, small or large",
+    ),
     independent: premiumSchema,
     achievedShare: marketRateSchema.describe("ADR ÷ list price"),
     occupancy: marketRateSchema.describe("Before new rooms dilute it"),
@@ -53,22 +56,26 @@ const tierForecastSchema = z
   .meta({ id: "TierForecast" });
 export type TierForecast = z.infer<typeof tierForecastSchema>;
 
-const forecastBrandSchema = premiumSchema
-  .extend({
-    name: z.string(),
-    tier: tierSchema,
-    pricedHotels: z.int().describe("In the whole country. With few, it leans on its tier"),
-    franchiseFeeCents: z.int().nullable(),
-    feePerRoomCents: z.int().nullable(),
-    franchiseShare: z.number().nullable().describe("Running fees ÷ revenue"),
-    minRooms: z.int().nullable(),
-    nearest: z
-      .object({ name: z.string(), km: z.number() })
-      .nullable()
-      .describe("Its nearest open hotel in the data, however far"),
-  })
-  .meta({ id: "ForecastBrand" });
+export const forecastBrandSchema = premiumSchema.extend({
+  name: z.string(),
+  tier: tierSchema,
+  pricedHotels: z.int().describe("In the whole country. With few, it leans on its tier"),
+  franchiseFeeCents: z.int().nullable(),
+  feePerRoomCents: z.int().nullable(),
+  franchiseShare: z.number().nullable().describe("Running fees ÷ revenue"),
+  minRooms: z.int().nullable(),
+  nearestKm: z.number().nullable().describe("To its nearest open hotel on file, however far"),
+  nearestName: z.string().nullable().describe("Of that hotel, if within 3 km"),
+});
 export type ForecastBrand = z.infer<typeof forecastBrandSchema>;
+
+export type BrandColumns = { [Field in keyof ForecastBrand]: ForecastBrand[Field][] };
+
+const brandColumnsSchema = z.object(
+  Object.fromEntries(
+    Object.entries(forecastBrandSchema.shape).map(([field, schema]) => [field, z.array(schema)]),
+  ),
+) as z.ZodType as z.ZodType<BrandColumns>;
 
 /** Fewer errors than this measure nothing. */
 export const FEWEST_TRIALS = 10;
@@ -90,7 +97,9 @@ export const forecastSchema = z
       .record(tierSchema, tierForecastSchema.nullable())
       .describe("Null where no price says what the tier charges"),
     hotels: z.array(evidenceHotelSchema).describe("Those that weigh most, nearest first"),
-    brands: z.array(forecastBrandSchema).describe("Those with most priced hotels first"),
+    brands: brandColumnsSchema.describe(
+      "A list for each field, all in one order: most priced hotels first",
+    ),
     supply: z
       .object({ openRooms: z.number(), comingRooms: z.number() })
       .describe("Rooms of every tier, each counted by its distance"),

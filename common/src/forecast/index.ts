@@ -1,5 +1,6 @@
 export * from "./assumptions.ts";
 export * from "./backtest.schema.ts";
+export * from "./brands.ts";
 export { ENOUGH_COUNTS, type CountedNights } from "./counted-nights.ts";
 export type { WeighedHotel } from "./evidence.ts";
 export * from "./forecast.schema.ts";

@@ -31,10 +31,11 @@ const brands = [
     effect: Math.log(1.5),
     spread: 0.15,
     pricedHotels: 9,
-    nearest: null,
+    nearestKm: null,
+    nearestName: null,
   },
 ];
-const forecastOf = (tier = {}, rest: Partial<Forecast> = {}) =>
+const forecastOf = (tier = {}, rest = {}) =>
   forecastWith({ rest: { weight: 0.5, mean: 0 }, ...tier }, { hotels, brands, ...rest });
 
 const outlookOf = (rivals: SurveyedRival[] = [], forecast = forecastOf(), choice = {}) =>
@@ -61,7 +62,7 @@ describe("a stored forecast", () => {
     });
   });
 
-  test("gives a known brand its tier and premium, and any other a typical chain's", () => {
+  test("gives a known brand its tier and premium, and any other an average one", () => {
     expect(outlookOf([], forecastOf(), { brand: "B" })).toMatchObject({
       tier: "upscale",
       listPriceCents: 45_828,

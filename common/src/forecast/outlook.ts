@@ -6,6 +6,7 @@ import {
   NEW_DEMAND_SHARE,
   RANGE_DEVIATIONS,
 } from "./assumptions.ts";
+import { brandNamed } from "./brands.ts";
 import { countNights, type CountedNights } from "./counted-nights.ts";
 import {
   EVIDENCE_CHANGES,
@@ -20,7 +21,7 @@ import { meanResidual } from "./weights.ts";
 
 export interface HotelChoice {
   tier: Tier;
-  /** A brand that the forecast knows brings its own tier. Any other counts as a typical chain. */
+  /** A brand that the forecast knows brings its own tier. */
   brand?: string;
   independent?: boolean;
   /** The rooms that it adds to the market: none for a takeover. */
@@ -106,14 +107,15 @@ export function outlookFor(
   choice: HotelChoice,
   survey: Survey | null = null,
 ): Outlook | null {
-  const brand = forecast.brands.find(({ name }) => name === choice.brand) ?? null;
+  const brand = brandNamed(forecast, choice.brand);
   const tier = brand?.tier ?? choice.tier;
   const own = forecast.tiers[tier];
   if (!own) return null;
   const view = { ...own, forecast, tier };
   const rivals = survey?.rivals ?? [];
 
-  const premium = brand ?? (choice.independent && !choice.brand ? own.independent : own.anyChain);
+  const unbranded = choice.independent ? own.independent : own.anyChain;
+  const premium = brand ?? (choice.brand ? own.otherChain : unbranded);
   const brandedCents = own.levelCents * Math.exp(premium.effect);
   const priceOf = (hotels: WeighedHotel[]): number =>
     Math.round(brandedCents * Math.exp(own.centrality + meanResidual(own.rest, hotels)));

@@ -3,9 +3,9 @@ import { sum } from "d3-array";
 import { TIERS, type Tier } from "../tiers.ts";
 import type { TierForecast } from "./forecast.schema.ts";
 
-/** From 1 on the spot, smoothly, to 0 at the reach. It takes (distance ÷ reach)². */
-export function nearness(squaredShare: number): number {
-  const left = 1 - squaredShare;
+/** From 1 on the spot, smoothly, to 0 at the reach: (1 − (distance ÷ reach)²)³. */
+export function nearness(km: number, reachKm: number): number {
+  const left = 1 - (km * km) / (reachKm * reachKm);
   return left > 0 ? left * left * left : 0;
 }
 

@@ -1,5 +1,5 @@
 /** The same building and lease, run as another tier or brand. */
-import type { ForecastBrand } from "../forecast/index.ts";
+import { brandsIn, type ForecastBrand } from "../forecast/index.ts";
 import { withTerms, type LeasePlan, type TermChanges } from "../report/index.ts";
 import { TIERS, type Tier } from "../tiers.ts";
 import { answerFor } from "./answer.ts";
@@ -80,7 +80,7 @@ export function brandAlternatives(report: SurveyedFigures, now: Assumptions): Al
   const { tier, plan, costs } = now;
   const fits = (brand: ForecastBrand): boolean =>
     brand.tier === tier && (brand.minRooms ?? 0) <= costs.rooms;
-  const known = report.forecast.brands.filter(fits).slice(0, BRANDS_COMPARED);
+  const known = brandsIn(report.forecast).filter(fits).slice(0, BRANDS_COMPARED);
   const names = new Set([plan.brand, ...known.map(({ name }) => name), undefined]);
   return [...[...names].map((brand) => ({ tier, brand })), { tier, independent: true }]
     .map((hotel) => alternative(report, now, hotel))

@@ -1,3 +1,4 @@
+import { brandNamed } from "../forecast/index.ts";
 import {
   numberIn,
   type IndicatorId,
@@ -9,7 +10,7 @@ import {
 import { TIERS, type Tier } from "../tiers.ts";
 import { answerFor } from "./answer.ts";
 import type { Answer, PublicAppraisal } from "./appraisal.schema.ts";
-import { assume, brandIn, type Assumptions, type SurveyedFigures } from "./assumptions.ts";
+import { assume, type Assumptions, type SurveyedFigures } from "./assumptions.ts";
 import { planReadings } from "./plan-readings.ts";
 import { unusualTerms, type UnusualTerms } from "./unusual.ts";
 
@@ -61,7 +62,7 @@ export function publicAppraisal(appraisal: Appraisal): PublicAppraisal {
 export function openingTier(report: ReportFigures, plan?: LeasePlan | null): Tier {
   const priced = (tier: Tier): boolean =>
     Boolean(report.forecast?.tiers[tier]) || numberIn(report.tiers[tier].tier_price) !== null;
-  const planned = brandIn(report, plan?.brand)?.tier ?? plan?.tier;
+  const planned = brandNamed(report.forecast, plan?.brand)?.tier ?? plan?.tier;
   return planned ?? (["midscale", ...TIERS] as const).find(priced) ?? "midscale";
 }
 

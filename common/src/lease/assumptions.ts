@@ -1,4 +1,4 @@
-import type { ForecastBrand, Survey } from "../forecast/index.ts";
+import { brandNamed, type Survey } from "../forecast/index.ts";
 import { numberIn, type LeasePlan, type ReportFigures } from "../report/index.ts";
 import type { Tier } from "../tiers.ts";
 import { cityClassOf } from "./city-class.ts";
@@ -29,12 +29,9 @@ export interface Assumptions extends Setting {
   yearlyRentCents: number | null;
 }
 
-export const brandIn = (report: ReportFigures, name: string | undefined): ForecastBrand | null =>
-  report.forecast?.brands.find((brand) => brand.name === name) ?? null;
-
 /** A brand that the report knows brings its own tier. */
 export function assume(report: SurveyedFigures, chosenTier: Tier, plan: LeasePlan): Assumptions {
-  const brand = brandIn(report, plan.brand);
+  const brand = brandNamed(report.forecast, plan.brand);
   const tier = brand?.tier ?? chosenTier;
   const otaShare = numberIn(report.indicators.ota_share);
   const setting = { tier, brand, cityClass: cityClassOf(report), otaShare };

@@ -77,6 +77,7 @@ function priceSteps(
   language: Language,
 ): (LabelledFigure | false)[] {
   const [{ brand, steps }, strings] = [outlook, forecastStrings[language]];
+  const { plan } = appraisal;
   const brandedCents = steps.levelCents + steps.brandCents;
   return [
     {
@@ -84,10 +85,12 @@ function priceSteps(
       value: formatYuan(steps.levelCents),
       note: strings.levelNote(cityOf(report, language)),
     },
-    (brand !== null || steps.brandCents !== 0) && {
-      label: brand ? strings.brand : strings.noBrand,
+    Boolean(plan.brand ?? plan.independent) && {
+      label: plan.brand ? strings.brand : strings.noBrand,
       value: yuanStep(steps.levelCents, brandedCents),
-      note: brand ? strings.brandNote(brand.name, brand.pricedHotels) : strings.noBrandNote,
+      note: plan.brand
+        ? strings.brandNote(plan.brand, brand?.pricedHotels ?? 0)
+        : strings.noBrandNote,
     },
     !appraisal.wholeCity && {
       label: strings.location,

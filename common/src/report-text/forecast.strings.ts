@@ -21,7 +21,7 @@ export const forecastStrings = defineStrings({
     noBrand: "Without a brand",
     brandNote: (name: string, hotels: number) =>
       hotels === 0
-        ? `No ${name} price is on file, so it counts as typical`
+        ? `No ${name} price is on file, so it counts as an average brand`
         : `From ${hotels} ${name} ${hotels === 1 ? "hotel" : "hotels"}`,
     noBrandNote: "From independents of the tier, else assumed",
     location: "What the location adds",
@@ -56,7 +56,7 @@ export const forecastStrings = defineStrings({
     brand: "品牌溢价",
     noBrand: "不加盟品牌",
     brandNote: (name, hotels) =>
-      hotels === 0 ? `未收录${name}的价格，按一般连锁计` : `依据 ${hotels} 家${name}门店`,
+      hotels === 0 ? `未收录${name}的价格，按各品牌的平均水平计` : `依据 ${hotels} 家${name}门店`,
     noBrandNote: "依据同档单体酒店，缺少数据时为假设",
     location: "地段溢价",
     locationNote: "周边酒店比各自品牌的一般价格高出多少",

@@ -22,7 +22,8 @@ export const brandWith = (given: Partial<ForecastBrand>): ForecastBrand => ({
   feePerRoomCents: null,
   franchiseShare: null,
   minRooms: null,
-  nearest: null,
+  nearestKm: null,
+  nearestName: null,
   ...given,
 });
 

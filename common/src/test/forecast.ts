@@ -1,7 +1,9 @@
 import {
   ASSUMED_ACHIEVED_SHARE,
   ASSUMED_OCCUPANCY,
+  brandColumns,
   type Forecast,
+  type ForecastBrand,
   type TierForecast,
 } from "../forecast/index.ts";
 import { byTier } from "../tiers.ts";
@@ -9,7 +11,7 @@ import { byTier } from "../tiers.ts";
 /** Unless told otherwise, every tier lists at ¥300 in a market too large for new rooms to dilute. */
 export const forecastWith = (
   tier: Partial<TierForecast> = {},
-  rest: Partial<Forecast> = {},
+  { brands = [], ...rest }: Partial<Omit<Forecast, "brands"> & { brands: ForecastBrand[] }> = {},
 ): Forecast => ({
   lat: 31.23,
   lng: 121.48,
@@ -20,13 +22,14 @@ export const forecastWith = (
     scales: [{ reachKm: 2, weight: 0.1 }],
     priceSpread: 0.2,
     anyChain: { effect: 0, spread: 0.15 },
+    otherChain: { effect: 0, spread: 0.15 },
     independent: { effect: -0.1, spread: 0.25 },
     achievedShare: ASSUMED_ACHIEVED_SHARE,
     occupancy: ASSUMED_OCCUPANCY,
     ...tier,
   })),
   hotels: [],
-  brands: [],
+  brands: brandColumns(brands),
   supply: { openRooms: 1e18, comingRooms: 0 },
   yearPriceRatio: 1,
   seasons: null,

@@ -4,14 +4,14 @@ import { RANGE_DEVIATIONS, type Accuracy } from "@hotel-invest/common/forecast";
 import { mean, median, range } from "d3-array";
 import { randomLcg } from "d3-random";
 import { pacer } from "../pacer.ts";
+import { groupBy } from "../statistics.ts";
 import { gather } from "./layers.ts";
-import { hasLevel } from "./prices/city-prices.ts";
 import {
-  anyChainPremium,
   chainPremium,
   hasPrices,
   locationAt,
   locationSpread,
+  regionalEffect,
 } from "./prices/price-at.ts";
 import type { Fitter, PriceFit } from "./prices/price-fit.ts";
 import { priceLayers } from "./prices/price-layers.ts";
@@ -52,34 +52,38 @@ export interface PriceTrial {
 const errorOf = (forecast: number, { price }: TableHotel): number =>
   Math.abs(forecast / (price ?? NaN) - 1);
 
-/** One for each of a city's priced chain hotels for which a report would have had a forecast. */
+/** Null where a report would have had no forecast. */
+function trialOf(fit: PriceFit, hotel: TableHotel, sums: Float64Array): PriceTrial | null {
+  const chain = fit.table.chains.get(hotel.brand ?? "");
+  if (!chain?.tier || !hasPrices(sums)) return null;
+  // Its own price would be all that told the forecast its tier.
+  if (hotel.tierFromPrice && fit.counted[chain.family] === 0) return null;
+  const rank = TIERS.indexOf(chain.tier);
+  const premium = chainPremium(fit, chain, rank);
+  const forecast =
+    fit.typicalLevel[rank] +
+    premium.effect +
+    regionalEffect(fit, chain, hotel) +
+    locationAt(fit, sums, rank);
+  if (Number.isNaN(forecast)) return null;
+  const reach = RANGE_DEVIATIONS * Math.hypot(premium.spread, locationSpread(fit, sums, rank));
+  const inRange = Math.abs(forecast - fit.table.logPrice[hotel.row]) <= reach;
+  return { hotel, error: errorOf(Math.exp(forecast), hotel), inRange };
+}
+
+/** Of a city's priced chain hotels. */
 export async function priceTrials({ foldOf, fits }: Folds, city: CityRows): Promise<PriceTrial[]> {
   const pace = pacer();
-  const trials: PriceTrial[] = [];
+  const trials: (PriceTrial | null)[] = [];
   const scored = city.hotels.items.filter(({ brand, price }) => brand !== null && price);
-  for (const [fold, fit] of fits.entries()) {
-    const heldOut = scored.filter(({ row }) => foldOf[row] === fold);
-    if (heldOut.length === 0) continue;
-    const layers = await priceLayers(fit, city.bounds);
-    const levelled = TIERS.filter((_, rank) => hasLevel(fit, rank));
+  for (const [fold, heldOut] of groupBy(scored, ({ row }) => foldOf[row])) {
+    const layers = await priceLayers(fits[fold], city.bounds);
     for (const hotel of heldOut) {
+      trials.push(trialOf(fits[fold], hotel, gather(layers, hotel)));
       await pace();
-      const chain = fit.table.chains.get(hotel.brand ?? "");
-      const sums = gather(layers, hotel);
-      if (!chain?.tier || !levelled.includes(chain.tier) || !hasPrices(sums)) continue;
-      const rank = TIERS.indexOf(chain.tier);
-      const isKnown = fit.counted[chain.family] > 0;
-      // Its own price would be all that told the forecast its tier.
-      if (!isKnown && hotel.tierFromPrice) continue;
-      const premium = isKnown ? chainPremium(fit, chain, rank, hotel) : anyChainPremium(fit, rank);
-      const forecast = fit.levels.tierLevel[rank] + premium.effect + locationAt(fit, sums, rank);
-      const spread = Math.hypot(premium.spread, locationSpread(fit, sums, rank));
-      const miss = Math.abs(forecast - fit.table.logPrice[hotel.row]);
-      const error = errorOf(Math.exp(forecast), hotel);
-      trials.push({ hotel, error, inRange: miss <= RANGE_DEVIATIONS * spread });
     }
   }
-  return trials;
+  return trials.filter((trial) => trial !== null);
 }
 
 export const accuracyOf = (trials: PriceTrial[]): Accuracy => ({

@@ -1,9 +1,13 @@
 /** The brands that a report offers: every chain in the data, and those that the operator lists. */
-import { TIERS, type Point, type Tier } from "@hotel-invest/common";
-import type { ForecastBrand, Premium } from "@hotel-invest/common/forecast";
+import { TIERS, type Point } from "@hotel-invest/common";
+import {
+  brandColumns,
+  type BrandColumns,
+  type ForecastBrand,
+  type Premium,
+} from "@hotel-invest/common/forecast";
 import { memoised } from "../memo.ts";
-import type { CityPrices } from "./prices/city-prices.ts";
-import { anyChainPremium, chainPremium } from "./prices/price-at.ts";
+import { chainPremium, REGION_KM, regionalEffect } from "./prices/price-at.ts";
 import type { PriceFit } from "./prices/price-fit.ts";
 
 export type BrandPolicy = Pick<
@@ -12,51 +16,54 @@ export type BrandPolicy = Pick<
 >;
 
 /** A file may call every second hotel a brand, and each report carries the list. */
-const MOST_CHAINS = 400;
+const MOST_CHAINS = 600;
+/** Farther off, a brand's nearest hotel is no rival, and its distance is enough. */
+const NAMED_WITHIN_KM = 3;
 
-const toPlaces = (value: number, scale: number): number => Math.round(value * scale) / scale;
+const toPlaces = (value: number, scale: number): number => Math.round(value * scale) / scale + 0;
 
 export const storedPremium = ({ effect, spread }: Premium): Premium => ({
-  effect: toPlaces(effect, 1e4),
+  effect: toPlaces(effect, 1e3),
   spread: toPlaces(spread, 1e3),
 });
 
-const largestChains = memoised(({ table, counted }: PriceFit): string[] =>
-  [...table.chains]
-    .sort(
-      ([nameA, a], [nameB, b]) => counted[b.family] - counted[a.family] || (nameA < nameB ? -1 : 1),
-    )
-    .slice(0, MOST_CHAINS)
-    .map(([name]) => name),
+function nationalBrands(fit: PriceFit, policies: BrandPolicy[]): ForecastBrand[] {
+  const policyOf = new Map(policies.map((policy) => [policy.name, policy]));
+  const names = new Set([...policyOf.keys(), ...[...fit.table.chains.keys()].sort()]);
+  return [...names]
+    .flatMap((name) => {
+      const [chain, policy] = [fit.table.chains.get(name), policyOf.get(name)];
+      const tier = policy?.tier ?? chain?.tier;
+      if (!tier || Number.isNaN(fit.typicalLevel[TIERS.indexOf(tier)])) return [];
+      return {
+        ...{ franchiseFeeCents: null, feePerRoomCents: null, franchiseShare: null, minRooms: null },
+        ...policy,
+        ...storedPremium(chainPremium(fit, chain, TIERS.indexOf(tier))),
+        name,
+        tier,
+        pricedHotels: chain ? fit.counted[chain.family] : 0,
+        nearestKm: null,
+        nearestName: null,
+      };
+    })
+    .sort((a, b) => b.pricedHotels - a.pricedHotels)
+    .filter(({ name }, at) => at < MOST_CHAINS || policyOf.has(name));
+}
+
+const nationalColumns = memoised((fit: PriceFit) =>
+  memoised((policies: BrandPolicy[]) => brandColumns(nationalBrands(fit, policies))),
 );
 
-export function brandChoices(
-  { fit, levelCents }: CityPrices,
-  pin: Point,
-  policies: BrandPolicy[],
-): ForecastBrand[] {
-  const policyOf = new Map(policies.map((policy) => [policy.name, policy]));
-  return [...new Set([...largestChains(fit), ...policyOf.keys()])].flatMap((name) => {
-    const [chain, policy] = [fit.table.chains.get(name), policyOf.get(name)];
-    const tier: Tier | null = policy?.tier ?? chain?.tier ?? null;
-    if (tier === null || levelCents[TIERS.indexOf(tier)] === null) return [];
-    const rank = TIERS.indexOf(tier);
-    const pricedHotels = chain ? fit.counted[chain.family] : 0;
-    const { effect, spread } = storedPremium(
-      chain && pricedHotels > 0 ? chainPremium(fit, chain, rank, pin) : anyChainPremium(fit, rank),
-    );
-    const nearest = chain?.hotels.nearest(pin);
-    return {
-      name,
-      tier,
-      effect,
-      spread,
-      pricedHotels,
-      franchiseFeeCents: policy?.franchiseFeeCents ?? null,
-      feePerRoomCents: policy?.feePerRoomCents ?? null,
-      franchiseShare: policy?.franchiseShare ?? null,
-      minRooms: policy?.minRooms ?? null,
-      nearest: nearest ? { name: nearest.item.name, km: toPlaces(nearest.km, 100) } : null,
-    };
+export function brandChoices(fit: PriceFit, pin: Point, policies: BrandPolicy[]): BrandColumns {
+  const national = nationalColumns(fit)(policies);
+  const here: BrandColumns = { ...national, effect: [], nearestKm: [], nearestName: [] };
+  national.name.forEach((name, at) => {
+    const chain = fit.table.chains.get(name);
+    const { item, km = Infinity } = chain?.hotels.nearest(pin) ?? {};
+    const regional = chain && km < REGION_KM ? regionalEffect(fit, chain, pin) : 0;
+    here.effect.push(toPlaces(national.effect[at] + regional, 1e3));
+    here.nearestKm.push(item ? toPlaces(km, km < 10 ? 10 : 1) : null);
+    here.nearestName.push(item && km < NAMED_WITHIN_KM ? item.name : null);
   });
+  return here;
 }

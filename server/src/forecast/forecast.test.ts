@@ -1,6 +1,6 @@
 /** The forecast through the API, on invented hotels across the Guangzhou–Foshan border. */
 import { distanceKm, parseMonth, TIERS } from "@hotel-invest/common";
-import { forecastSchema, outlookFor } from "@hotel-invest/common/forecast";
+import { brandsIn, forecastSchema, outlookFor } from "@hotel-invest/common/forecast";
 import { appraiseReport } from "@hotel-invest/common/lease";
 import { accuracyText, readingText } from "@hotel-invest/common/report-text";
 import { least, range, sum } from "d3-array";
@@ -114,7 +114,8 @@ describe("with prices alone", () => {
     const offset = fc.noBias(fc.integer({ min: -50, max: 50 }));
     const holds = fc.asyncProperty(offset, offset, async (north, east) => {
       const pin = { lat: BORDER.lat + north / 1000, lng: BORDER.lng + east / 1000 };
-      const { hotels, tiers, brands } = (await reportAt(pin)).forecast;
+      const { forecast } = await reportAt(pin);
+      const { hotels, tiers } = forecast;
       expect(hotels.length).toBeGreaterThanOrEqual(20);
       for (const tier of TIERS.slice(0, 3)) {
         expect(sum(hotels, ({ weights }) => weights[tier]) + tiers[tier].rest.weight).toBeCloseTo(
@@ -123,9 +124,9 @@ describe("with prices alone", () => {
         );
         expect(Math.abs(tiers[tier].centrality)).toBeLessThan(0.01);
       }
-      for (const { name, nearest } of brands) {
+      for (const { name, nearestName } of brandsIn(forecast)) {
         const own = HOTELS.filter(({ brand }) => brand === name);
-        expect(nearest.name).toBe(least(own, (hotel) => distanceKm(pin, hotel)).name);
+        expect(nearestName).toBe(least(own, (hotel) => distanceKm(pin, hotel)).name);
       }
     });
     return fc.assert(holds, { seed: 1, numRuns: 10 });

@@ -44,9 +44,7 @@ export function estimate(
   if (levelCents[rank] === null || !hasPrices(sums)) return false;
   const share = rateAt(trading.rates, sums, "achievedShare", rank);
   const kept = dilution(sums[ROOMS_SLOT.first], sums[ROOMS_SLOT.first + 1] + newRooms);
-  into.listPriceCents = Math.round(
-    Math.exp(fit.levels.tierLevel[rank] + locationAt(fit, sums, rank)),
-  );
+  into.listPriceCents = Math.round(Math.exp(fit.typicalLevel[rank] + locationAt(fit, sums, rank)));
   into.adrCents = Math.round(into.listPriceCents * trading.calendar.yearPriceRatio * share);
   into.occupancy = rateAt(trading.rates, sums, "occupancy", rank) * kept;
   return true;

@@ -9,6 +9,7 @@ import {
   hasPrices,
   independentPremium,
   locationSpread,
+  otherChainPremium,
 } from "./prices/price-at.ts";
 import { priceEvidence, type PriceEvidence } from "./prices/price-evidence.ts";
 import { marketRate } from "./trading/block-rates.ts";
@@ -40,6 +41,7 @@ function forecastOf(
       ...evidence.ofTier(rank, levelCents),
       priceSpread: place.priceSpread(rank),
       anyChain: storedPremium(anyChainPremium(prices.fit, rank)),
+      otherChain: storedPremium(otherChainPremium(prices.fit, rank)),
       independent: storedPremium(independentPremium(prices.fit, rank)),
       achievedShare: marketRate(trading.rates, sums, "achievedShare", rank),
       occupancy: marketRate(trading.rates, sums, "occupancy", rank),
@@ -50,7 +52,7 @@ function forecastOf(
     lng,
     tiers,
     hotels: evidence.hotels,
-    brands: brandChoices(prices, place, policies),
+    brands: brandChoices(prices.fit, place, policies),
     supply,
     ...trading.calendar,
     accuracy,

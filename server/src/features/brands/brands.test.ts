@@ -1,7 +1,8 @@
 import type { Page } from "@hotel-invest/common";
 import type { Brand, BrandMatches } from "@hotel-invest/common/brands";
 import { afterAll, expect, test } from "vitest";
-import { brands, hotels, marketState } from "../../market/market.table.ts";
+import { brands, hotels } from "../../market/market.table.ts";
+import { publish } from "../../market/store/state.ts";
 import { startTestServer } from "../../test/server.ts";
 
 const server = await startTestServer();
@@ -23,7 +24,8 @@ await server.db
     { ...store, status: "pipeline" },
     { ...store, closed: 24_300 },
   ]);
-await server.db.insert(marketState).values({ version: 1, sample: true });
+const publishHotels = () => publish(server.db, { sample: true, cityCodes: ["310000", "110000"] });
+await publishHotels();
 
 const list = async (query: string) =>
   (await server.guest.get<Page<Brand>>(`/brands?${query}`)).body;
@@ -56,7 +58,7 @@ test("stores by city are the open hotels, and follow an import", async () => {
   expect(body.sample).toBe(true);
 
   await server.db.insert(hotels).values(store);
-  await server.db.update(marketState).set({ version: 2 });
+  await publishHotels();
   expect((await server.guest.get<Brand>(path)).body.citiesOpened["310000"]).toBe(3);
 });
 

@@ -1,11 +1,8 @@
 /** The national fit, as one city's pins use it. */
 import { TIERS, type Bounds } from "@hotel-invest/common";
-import { deviation, mean, range, sum } from "d3-array";
+import { deviation, mean, range } from "d3-array";
 import type { PriceFit } from "./price-fit.ts";
 import { priceLayers, type PriceLayer } from "./price-layers.ts";
-
-/** In the whole country. Fewer prices give a tier no level. */
-const FEWEST_IN_TIER = 3;
 
 export interface CityPrices {
   fit: PriceFit;
@@ -14,11 +11,6 @@ export interface CityPrices {
   typical: { location: number; spread: number } | null;
   /** By rank, at a typical place. Null for a tier with no level. */
   levelCents: (number | null)[];
-}
-
-export function hasLevel({ table, counted }: PriceFit, rank: number): boolean {
-  const inTier = sum(table.families, (family, at) => (family.rank === rank ? counted[at] : 0));
-  return inTier >= FEWEST_IN_TIER;
 }
 
 export async function cityPrices(
@@ -36,8 +28,8 @@ export async function cityPrices(
     fit,
     layers: await priceLayers(fit, bounds),
     typical: locations.length > 0 ? { location, spread: deviation(locations) ?? 0 } : null,
-    levelCents: TIERS.map((_, rank) =>
-      hasLevel(fit, rank) ? Math.round(Math.exp(levels.tierLevel[rank] + location)) : null,
+    levelCents: TIERS.map(
+      (_, rank) => Math.round(Math.exp(fit.typicalLevel[rank] + location)) || null,
     ),
   };
 }

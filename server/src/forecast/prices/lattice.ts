@@ -47,42 +47,41 @@ export interface Weighted {
   values: Float32Array;
 }
 
-function deposit(
-  { corners, shares }: Lattice,
-  { weights, values }: Weighted,
-  totals: Float64Array,
-  from: number,
-  to: number,
-): void {
-  for (let at = from * 4; at < to * 4; at++) {
-    const weight = shares[at] * weights[at >> 2];
-    totals[corners[at] * 2] += weight;
-    totals[corners[at] * 2 + 1] += weight * values[at >> 2];
+/** `totals` has a weight and a weighted sum for each corner. */
+function deposit({ corners, shares }: Lattice, { weights, values }: Weighted, totals: Float64Array, from: number, to: number): void {
+  for (let row = from; row < to; row++) {
+    const weight = weights[row];
+    const sum = weight * values[row];
+    for (let at = row * 4; at < row * 4 + 4; at++) {
+      const corner = corners[at] * 2;
+      const share = shares[at];
+      totals[corner] += share * weight;
+      totals[corner + 1] += share * sum;
+    }
+  }
+}
+
+function readBack({ corners, shares }: Lattice, { weights, values }: Weighted, totals: Float64Array, { weights: allWeights, values: allValues }: Weighted, from: number, to: number): void {
+  for (let row = from; row < to; row++) {
+    let weight = 0;
+    let sum = 0;
+    let ownShare = 0;
+    for (let at = row * 4; at < row * 4 + 4; at++) {
+      const corner = corners[at] * 2;
+      const share = shares[at];
+      weight += share * totals[corner];
+      sum += share * totals[corner + 1];
+      ownShare += share * share;
+    }
+    const own = ownShare * weights[row];
+    allWeights[row] = GAIN * (weight - own);
+    allValues[row] = GAIN * (sum - own * values[row]);
   }
 }
 
 /** Gives each hotel, `into`, the sums of its neighbours' weights and weighted values, less its own. */
-export async function sumNeighbours(
-  lattice: Lattice,
-  hotels: Weighted,
-  into: Weighted,
-  walk: Walk,
-): Promise<void> {
+export async function sumNeighbours(lattice: Lattice, hotels: Weighted, into: Weighted, walk: Walk): Promise<void> {
   const totals = new Float64Array(lattice.cornerCount * 2);
   await walk((from, to) => deposit(lattice, hotels, totals, from, to));
-  await walk((from, to) => {
-    const { corners, shares } = lattice;
-    const { weights, values } = hotels;
-    for (let row = from; row < to; row++) {
-      let weight = 0;
-      let sum = 0;
-      for (let at = row * 4; at < row * 4 + 4; at++) {
-        const own = shares[at] * weights[row];
-        weight += shares[at] * (totals[corners[at] * 2] - own);
-        sum += shares[at] * (totals[corners[at] * 2 + 1] - own * values[row]);
-      }
-      into.weights[row] = GAIN * weight;
-      into.values[row] = GAIN * sum;
-    }
-  });
+  await walk((from, to) => readBack(lattice, hotels, totals, into, from, to));
 }

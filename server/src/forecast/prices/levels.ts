@@ -86,6 +86,29 @@ export function fitLevels(families: Family[], prices: Means, tierVariance: numbe
   };
 }
 
+const FEWEST_IN_TIER = 3;
+
+/**
+ * By rank, the level of a typical chain hotel, in which large brands count most. With few chain
+ * hotels it is that of all the tier's hotels, and with few of those NaN.
+ */
+export function typicalLevels(
+  families: Family[],
+  { level, belonging }: Levels,
+  counted: Int32Array,
+): number[] {
+  const [chains, all] = [new Means(NO_TIER + 1), new Means(NO_TIER + 1)];
+  families.forEach(({ brand, rank }, at) => {
+    all.add(rank, counted[at] * belonging[at], level[at]);
+    if (brand !== null) chains.add(rank, counted[at] * belonging[at], level[at]);
+  });
+  return byRank(
+    (rank) =>
+      [chains, all].find(({ weights }) => weights[rank] >= FEWEST_IN_TIER)?.leaning(rank, 0, 0) ??
+      NaN,
+  );
+}
+
 /** The variance of hotels' prices around what their family and location explain. */
 export interface Scatter {
   byFamily: Float64Array;

@@ -6,6 +6,7 @@ import { DENSITY_SCALE, densityOf, type PriceFit } from "./price-fit.ts";
 import type { Chain } from "./price-table.ts";
 
 const [WIDEST] = PRICE_SCALES;
+export const REGION_KM = WIDEST.reachKm;
 /** A brand's standing in a region leans on its national one, as on this many hotels. */
 const REGION_LEAN = 3;
 
@@ -28,12 +29,17 @@ export const anyChainPremium = (fit: PriceFit, rank: number): Premium => ({
   spread: fit.rangeScale * Math.sqrt(fit.scatter.byRank[rank] + fit.levels.tierVariance[rank]),
 });
 
+export const otherChainPremium = (fit: PriceFit, rank: number): Premium => ({
+  ...anyChainPremium(fit, rank),
+  effect: fit.levels.tierLevel[rank] - fit.typicalLevel[rank],
+});
+
 const familyPremium = (
-  { levels, scatter, rangeScale }: PriceFit,
+  { levels, typicalLevel, scatter, rangeScale }: PriceFit,
   family: number,
   rank: number,
 ): Premium => ({
-  effect: levels.level[family] - levels.tierLevel[rank],
+  effect: levels.level[family] - typicalLevel[rank],
   spread: rangeScale * Math.sqrt(scatter.byFamily[family] + 1 / levels.precision[family]),
 });
 
@@ -44,17 +50,21 @@ export function independentPremium(fit: PriceFit, rank: number): Premium {
   return { effect: effect + open * ASSUMED_INDEPENDENT_EFFECT, spread };
 }
 
-/** A brand's national premium, and what its hotels in the region charge over that. */
-export function chainPremium(fit: PriceFit, chain: Chain, rank: number, point: Point): Premium {
-  const { among, rows, km } = chain.hotels.around(point, WIDEST.reachKm);
+export const chainPremium = (fit: PriceFit, chain: Chain | undefined, rank: number): Premium =>
+  chain && fit.counted[chain.family] > 0
+    ? familyPremium(fit, chain.family, rank)
+    : otherChainPremium(fit, rank);
+
+/** What a brand's hotels in the region charge over its national premium. */
+export function regionalEffect(fit: PriceFit, chain: Chain, point: Point): number {
+  const { among, rows, km } = chain.hotels.around(point, REGION_KM);
   let weights = REGION_LEAN;
   let errors = 0;
   for (let at = 0; at < rows.length; at++) {
     const { row } = among[rows[at]];
-    const weight = fit.weight[row] * nearness((km[at] / WIDEST.reachKm) ** 2);
+    const weight = fit.weight[row] * nearness((km[at] / REGION_KM) ** 2);
     weights += weight;
     errors += weight * fit.error[row];
   }
-  const { effect, spread } = familyPremium(fit, chain.family, rank);
-  return { effect: effect + errors / weights, spread };
+  return errors / weights;
 }

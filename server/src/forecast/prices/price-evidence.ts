@@ -42,21 +42,27 @@ function heaviestRows(
     PRICE_SCALES[0];
   const candidates: number[] = [];
   const weights = TIERS.map((): number[] => []);
+  const near = PRICE_SCALES.map(() => 0);
   for (const { hotels, from } of citiesIn(table, boundsAround(pin, reachKm))) {
     const { rows, km } = hotels.around(pin, reachKm);
-    rows.forEach((offset, at) => {
-      const row = from + offset;
-      if (weight[row] === 0) return;
-      const near = PRICE_SCALES.map((scale) => nearness((km[at] / scale.reachKm) ** 2));
+    for (let at = 0; at < rows.length; at++) {
+      const row = from + rows[at];
+      if (weight[row] === 0) continue;
       candidates.push(row);
-      for (const rank of TIERS.keys()) weights[rank].push(weightOf(fit, row, near, shares, rank));
-    });
+      for (let scale = 0; scale < near.length; scale++) {
+        near[scale] = nearness(km[at], PRICE_SCALES[scale].reachKm);
+      }
+      for (let rank = 0; rank < TIERS.length; rank++) {
+        weights[rank].push(weightOf(fit, row, near, shares, rank));
+      }
+    }
   }
   if (candidates.length <= HOTELS_A_TIER) return candidates;
-  const lightest = weights.map((own) => valueAt([...own], own.length - HOTELS_A_TIER));
-  return candidates
-    .filter((_, at) => lightest.some((least, rank) => weights[rank][at] >= least))
-    .slice(0, HOTELS_A_TIER * TIERS.length);
+  const heaviest = weights.flatMap((own) => {
+    const runnerUp = valueAt([...own], own.length - HOTELS_A_TIER - 1);
+    return candidates.filter((_, at) => own[at] > runnerUp);
+  });
+  return [...new Set(heaviest)];
 }
 
 function weightOf(
@@ -110,7 +116,7 @@ export function priceEvidence(prices: CityPrices, pin: Point, sums: Float64Array
       mean: toDigits(unnamed / weight + densityEffect(fit, sums) - typical),
     };
     const shown = hotels.map((hotel) => ({ ...hotel, weight: hotel.weights[TIERS[rank]] }));
-    const location = levels.tierLevel[rank] + locationAt(fit, sums, rank) - Math.log(levelCents);
+    const location = fit.typicalLevel[rank] + locationAt(fit, sums, rank) - Math.log(levelCents);
     return {
       rest,
       scales: PRICE_SCALES.map(({ reachKm }, at) => ({

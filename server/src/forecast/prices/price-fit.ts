@@ -11,6 +11,7 @@ import {
   fitLevels,
   fitScatter,
   Means,
+  typicalLevels,
   USUAL_TIER_VARIANCE,
   type Levels,
   type Scatter,
@@ -20,6 +21,8 @@ import { rowWalker, type PriceTable, type Walk } from "./price-table.ts";
 export interface PriceFit {
   table: PriceTable;
   levels: Levels;
+  /** By rank. NaN for a tier with too few prices. */
+  typicalLevel: number[];
   scatter: Scatter;
   /** By family: the hotels whose prices count. */
   counted: Int32Array;
@@ -39,8 +42,9 @@ export interface PriceFit {
 /** How strictly each round judges. The first ones know too little of locations to call a price wild. */
 const LENIENCE = [3, 1.5, 1, 1, 1, 1, 1, 1];
 /** Three times or a third of what was expected; more for a brand whose level is in doubt. */
-const WILD_ERROR = Math.log(3);
-const WILD_DEVIATIONS = 3;
+const WILD_SQUARED = Math.log(3) ** 2;
+/** Three standard deviations. */
+const WILD_VARIANCES = 9;
 /** Errors have the long tails of Student's t, with this many degrees of freedom. */
 const TAILS = 5;
 const SLOPE_LEAN = 5;
@@ -85,6 +89,7 @@ class Fitting {
     this.fit = {
       table,
       levels: fitLevels(table.families, nothing, USUAL_TIER_VARIANCE),
+      typicalLevel: [],
       scatter: fitScatter(table.families, nothing),
       counted: new Int32Array(table.families.length),
       weight: column(),
@@ -153,7 +158,7 @@ class Fitting {
     const squared = (surprise * surprise) / (lenience * lenience);
     const tame = Math.max(
       0,
-      1 - squared / (WILD_ERROR ** 2 + WILD_DEVIATIONS ** 2 * levelVariance),
+      1 - squared / (WILD_SQUARED + WILD_VARIANCES * levelVariance),
     );
     const usual = TAILS / (TAILS + squared / variance);
     const belief = usual * tame * tame * (lenience > 1 ? this.likeItsTier(row) : 1);
@@ -173,7 +178,8 @@ class Fitting {
     const { tierLevel, tierVariance } = this.fit.levels;
     const { rank } = this.table.families[this.table.family[row]];
     const gap = this.table.logPrice[row] - this.location[row] - tierLevel[rank];
-    return 1 / (1 + ((gap * gap) / (WILD_DEVIATIONS ** 2 * tierVariance[rank])) ** 3);
+    const far = (gap * gap) / (WILD_VARIANCES * tierVariance[rank]);
+    return 1 / (1 + far * far * far);
   }
 
   private densityEffect(row: number): number {
@@ -263,6 +269,7 @@ export async function fitterOf(table: PriceTable): Promise<Fitter> {
       await fitting.weighHotels(lenience);
     }
     fitting.fitRange();
-    return fitting.fit;
+    const { fit } = fitting;
+    return { ...fit, typicalLevel: typicalLevels(table.families, fit.levels, fit.counted) };
   };
 }

@@ -113,7 +113,7 @@ export async function tabulate(
   const byBrand = new Map<string, TableHotel[]>();
   for (const [cityCode, listed] of byCity) {
     const from = table.hotels.length;
-    const hotels = new Located(listed.map((hotel) => ({ row: 0, ...hotel })));
+    const hotels = new Located(listed.map((hotel) => Object.assign(hotel, { row: 0 })));
     for (const hotel of hotels.items) {
       const { lat, lng, price, brand } = hotel;
       const row = (hotel.row = table.hotels.push(hotel) - 1);

@@ -79,9 +79,12 @@ export class PointIndex {
       for (let row = step > 0 ? start : start - 1; row >= 0 && row < size; row += step) {
         const dz = vectors[row * 3 + 2] - z;
         if (dz * dz > least) break;
-        const chordSquared =
-          (vectors[row * 3] - x) ** 2 + (vectors[row * 3 + 1] - y) ** 2 + dz * dz;
-        if (chordSquared < least) [best, least] = [row, chordSquared];
+        const dx = vectors[row * 3] - x;
+        const dy = vectors[row * 3 + 1] - y;
+        const chordSquared = dx * dx + dy * dy + dz * dz;
+        if (chordSquared >= least) continue;
+        least = chordSquared;
+        best = row;
       }
     }
     return { row: best, km: arcKm(least) };

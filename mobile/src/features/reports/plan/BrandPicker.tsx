@@ -1,5 +1,6 @@
 import { formatNumber, formatYuan, TIER_NAMES, type Language } from "@hotel-invest/common";
 import {
+  brandsIn,
   outlookFor,
   type Forecast,
   type ForecastBrand,
@@ -27,9 +28,6 @@ import { useChooseHotel } from "./useChooseHotel";
 
 type Choice = Omit<HotelChoice, "newRooms">;
 
-/** As far as chains usually protect. */
-const TERRITORY_KM = 3;
-
 const kmText = (km: number): string => `${formatNumber(km, km < 10 ? 1 : 0)} km`;
 
 function nameOf({ brand, independent }: Partial<Choice>, language: Language): string {
@@ -43,7 +41,7 @@ function noteOf(
 ): string {
   const strings = brandChoiceStrings[language];
   if (!brand) return independent ? strings.noFees : strings.anyBrand;
-  return known?.nearest ? strings.nearest(kmText(known.nearest.km)) : strings.noneOnFile;
+  return known?.nearestKm == null ? strings.noneOnFile : strings.nearest(kmText(known.nearestKm));
 }
 
 function BrandList({
@@ -57,7 +55,7 @@ function BrandList({
   const [{ tier, plan }, strings] = [appraisal, brandChoiceStrings[language]];
   const [search, setSearch] = useState("");
   const wanted = search.trim().toLowerCase();
-  const brands = forecast.brands
+  const brands = brandsIn(forecast)
     .filter((brand) => (wanted ? brand.name.toLowerCase().includes(wanted) : brand.tier === tier))
     .map((brand) => ({ tier: brand.tier, brand: brand.name }));
 
@@ -122,7 +120,7 @@ export function BrandPicker(): ReactElement | null {
     void chooseHotel(alternative(report, appraisal, choice));
   }
 
-  const neighbour = !appraisal.wholeCity && !plan.takeover && brand?.nearest;
+  const neighbour = !appraisal.wholeCity && !plan.takeover && brand?.nearestName;
   return (
     <>
       <ListGroup>
@@ -139,8 +137,11 @@ export function BrandPicker(): ReactElement | null {
           onPress={() => setOpen(true)}
         />
       </ListGroup>
-      {neighbour && neighbour.km < TERRITORY_KM && (
-        <Notice tone="warning" message={strings.territory(neighbour.name, kmText(neighbour.km))} />
+      {neighbour && (
+        <Notice
+          tone="warning"
+          message={strings.territory(neighbour, kmText(brand.nearestKm ?? 0))}
+        />
       )}
       <Sheet tall open={open} title={strings.choose} onClose={() => setOpen(false)}>
         <BrandList forecast={report.forecast} onChoose={choose} />

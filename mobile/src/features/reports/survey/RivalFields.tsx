@@ -72,9 +72,7 @@ export function HotelFields({
   const [strings, language] = [useStrings(surveyStrings), useLanguage()];
   const { control, setValue } = form;
   const [added, lat, lng, brand] = useWatch({ control, name: ["added", "lat", "lng", "brand"] });
-  const brands = [
-    ...new Set([...(brand ? [brand] : []), ...forecast.brands.map(({ name }) => name)]),
-  ]
+  const brands = [...new Set([...(brand ? [brand] : []), ...forecast.brands.name])]
     .sort((a, b) => a.localeCompare(b, "zh"))
     .map((name) => ({ value: name, label: name }));
   const tiers = TIERS.map((tier) => ({ value: tier, label: TIER_NAMES[tier][language] }));
