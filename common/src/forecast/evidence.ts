@@ -62,7 +62,7 @@ function belief(view: TierView, priceCents: number, levelCents: number): number 
 
 /** What the server would have given such a hotel, at a usual price. */
 const usualWeight = (view: TierView, { tier, brand }: SurveyedRival, km: number): number =>
-  sum(view.scales, ({ weight, reachKm }) => weight * nearness((km / reachKm) ** 2)) *
+  sum(view.scales, ({ weight, reachKm }) => weight * nearness(km, reachKm)) *
   relevance(view.tier, tier) *
   (brand === null ? INDEPENDENT_WEIGHT : 1);
 

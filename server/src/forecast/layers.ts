@@ -68,7 +68,7 @@ export function gather(layers: Layer[], point: Point): Float64Array {
   for (const { points, reachKm, first, width, values } of layers) {
     const { rows, km } = points.around(point, reachKm);
     for (let at = 0; at < rows.length; at++) {
-      const near = nearness((km[at] / reachKm) ** 2);
+      const near = nearness(km[at], reachKm);
       const start = rows[at] * width;
       for (let sum = 0; sum < width; sum++) sums[first + sum] += near * values[start + sum];
     }

@@ -48,7 +48,13 @@ export interface Weighted {
 }
 
 /** `totals` has a weight and a weighted sum for each corner. */
-function deposit({ corners, shares }: Lattice, { weights, values }: Weighted, totals: Float64Array, from: number, to: number): void {
+function deposit(
+  { corners, shares }: Lattice,
+  { weights, values }: Weighted,
+  totals: Float64Array,
+  from: number,
+  to: number,
+): void {
   for (let row = from; row < to; row++) {
     const weight = weights[row];
     const sum = weight * values[row];
@@ -61,7 +67,14 @@ function deposit({ corners, shares }: Lattice, { weights, values }: Weighted, to
   }
 }
 
-function readBack({ corners, shares }: Lattice, { weights, values }: Weighted, totals: Float64Array, { weights: allWeights, values: allValues }: Weighted, from: number, to: number): void {
+function readBack(
+  { corners, shares }: Lattice,
+  { weights, values }: Weighted,
+  totals: Float64Array,
+  { weights: allWeights, values: allValues }: Weighted,
+  from: number,
+  to: number,
+): void {
   for (let row = from; row < to; row++) {
     let weight = 0;
     let sum = 0;
@@ -80,7 +93,12 @@ function readBack({ corners, shares }: Lattice, { weights, values }: Weighted, t
 }
 
 /** Gives each hotel, `into`, the sums of its neighbours' weights and weighted values, less its own. */
-export async function sumNeighbours(lattice: Lattice, hotels: Weighted, into: Weighted, walk: Walk): Promise<void> {
+export async function sumNeighbours(
+  lattice: Lattice,
+  hotels: Weighted,
+  into: Weighted,
+  walk: Walk,
+): Promise<void> {
   const totals = new Float64Array(lattice.cornerCount * 2);
   await walk((from, to) => deposit(lattice, hotels, totals, from, to));
   await walk((from, to) => readBack(lattice, hotels, totals, into, from, to));

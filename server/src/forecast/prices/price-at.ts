@@ -62,7 +62,7 @@ export function regionalEffect(fit: PriceFit, chain: Chain, point: Point): numbe
   let errors = 0;
   for (let at = 0; at < rows.length; at++) {
     const { row } = among[rows[at]];
-    const weight = fit.weight[row] * nearness((km[at] / REGION_KM) ** 2);
+    const weight = fit.weight[row] * nearness(km[at], REGION_KM);
     weights += weight;
     errors += weight * fit.error[row];
   }

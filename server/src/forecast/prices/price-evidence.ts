@@ -87,7 +87,7 @@ export function priceEvidence(prices: CityPrices, pin: Point, sums: Float64Array
     const { name, brand, rooms, lat, lng, price } = table.hotels[row];
     const near = layers.map(({ pools, reachKm }) => {
       const pool = pools.get(poolKey(table, row, reachKm));
-      return pool ? nearness((distanceKm(pin, pool) / reachKm) ** 2) : 0;
+      return pool ? nearness(distanceKm(pin, pool), reachKm) : 0;
     });
     const exact = TIERS.map((_, rank) => weightOf(fit, row, near, shares, rank));
     const hotel: EvidenceHotel = {

@@ -156,10 +156,7 @@ class Fitting {
     const variance = scatter + levelVariance;
 
     const squared = (surprise * surprise) / (lenience * lenience);
-    const tame = Math.max(
-      0,
-      1 - squared / (WILD_SQUARED + WILD_VARIANCES * levelVariance),
-    );
+    const tame = Math.max(0, 1 - squared / (WILD_SQUARED + WILD_VARIANCES * levelVariance));
     const usual = TAILS / (TAILS + squared / variance);
     const belief = usual * tame * tame * (lenience > 1 ? this.likeItsTier(row) : 1);
     trust[row] = ((1 + 1 / TAILS) * belief) / scatter;
