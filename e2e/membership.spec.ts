@@ -1,3 +1,4 @@
+import { PRODUCTS } from "@hotel-invest/common/accounts";
 import { expect, test } from "./support/test.ts";
 
 test("acceptance check 11: a cancelled or failed purchase changes no entitlement", async ({
@@ -121,4 +122,10 @@ test("a call that hangs shows a skeleton, gives up after 15 s, and can be retrie
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await page.getByRole("button", { name: "Retry" }).click({ timeout: 30_000 });
   await expect(page.getByText("Yearly membership")).toBeVisible();
+});
+
+test("Credit history lists a membership", async ({ page, signIn }) => {
+  await signIn({ products: ["member-month"] });
+  await page.goto("/credit-history");
+  await expect(page.getByText(PRODUCTS["member-month"].name.en)).toBeVisible();
 });

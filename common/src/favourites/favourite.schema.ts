@@ -18,6 +18,8 @@ export const favouriteSchema = favouriteTargetSchema
     /** Null once the target is gone or hidden. */
     title: z.string().nullable(),
     subtitle: z.string().nullable(),
+    /** A listing that is hidden only until its changes are approved. */
+    inReview: z.boolean(),
     /** What to open: the target itself, or for a company the search that found it. */
     openId: z.string().nullable(),
   })

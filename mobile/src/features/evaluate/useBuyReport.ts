@@ -1,6 +1,12 @@
-import { isSameScope, type ReportRequest, type SiteReport } from "@hotel-invest/common/report";
+import {
+  isSameScope,
+  type ReportRequest,
+  type ReportSummary,
+  type SiteReport,
+} from "@hotel-invest/common/report";
 import { confirm, toast } from "@/components/ui";
 import { useEntitlements } from "@/features/membership/entitlements.api";
+import { useSavedReports } from "@/features/reports/library/useReports";
 import { fetchReportList, useCreateReportMutation } from "@/features/reports/reports.api";
 import { useStrings } from "@/i18n";
 import { useAppDispatch, useStoredValue } from "@/redux/hooks";
@@ -8,14 +14,24 @@ import { usePaidRequest } from "@/redux/usePaidRequest";
 import { isUnanswered, type ApiFailure } from "@/services/failure";
 import { evaluateStrings } from "./evaluate.strings";
 
+interface UnansweredRun {
+  request: ReportRequest;
+  /** Those that the user had before it. */
+  ownedIds: string[];
+}
+
+const idsAt = (reports: ReportSummary[], request: ReportRequest): string[] =>
+  reports.filter((report) => isSameScope(report, request)).map(({ id }) => id);
+
 /** Spends no credit that the user didn't expect to. Resolves to null if nothing was bought. */
 export function useBuyReport(): (request: ReportRequest) => Promise<SiteReport | null> {
   const strings = useStrings(evaluateStrings);
   const dispatch = useAppDispatch();
   const { isMember } = useEntitlements();
+  const { reports } = useSavedReports();
   const [createReport] = useCreateReportMutation();
   const sendOnce = usePaidRequest("siteReport");
-  const [unanswered, setUnanswered] = useStoredValue<ReportRequest | null>("unanswered-run", null);
+  const [unanswered, setUnanswered] = useStoredValue<UnansweredRun | null>("unanswered-run", null);
 
   const send = (request: ReportRequest, payWith?: ReportRequest["payWith"]): Promise<SiteReport> =>
     sendOnce(request, (idempotencyKey) =>
@@ -32,11 +48,14 @@ export function useBuyReport(): (request: ReportRequest) => Promise<SiteReport |
     }
   }
 
+  const isRepeat = (request: ReportRequest): boolean =>
+    JSON.stringify(unanswered?.request) === JSON.stringify(request);
+
   /** The very same request is safe under its key. One for a pin a few steps away is not. */
   async function wasBoughtUnanswered(request: ReportRequest): Promise<boolean> {
-    const isRepeat = JSON.stringify(unanswered) === JSON.stringify(request);
-    if (!unanswered || isRepeat || !isSameScope(unanswered, request)) return false;
-    return (await dispatch(fetchReportList)).some((report) => isSameScope(report, request));
+    if (!unanswered || isRepeat(request) || !isSameScope(unanswered.request, request)) return false;
+    const ids = idsAt(await dispatch(fetchReportList), unanswered.request);
+    return ids.some((id) => !unanswered.ownedIds.includes(id));
   }
 
   return async (request) => {
@@ -45,7 +64,7 @@ export function useBuyReport(): (request: ReportRequest) => Promise<SiteReport |
       toast(strings.alreadyBought);
       return null;
     }
-    await setUnanswered(request);
+    if (!isRepeat(request)) await setUnanswered({ request, ownedIds: idsAt(reports, request) });
     const report = await (isMember ? sendAsMember : send)(request).catch(async (failure) => {
       if (!isUnanswered(failure)) await setUnanswered(undefined);
       throw failure;

@@ -20,12 +20,19 @@ const PATHS: Record<FavouriteType, { list: Href; item(id: string): Href }> = {
   company: { list: ROUTES.clients, item: ROUTES.clientSearch },
 };
 
-function FavouriteRow({ targetType, targetId, title, subtitle, openId }: Favourite): ReactElement {
-  const { gone } = useStrings(favouriteStrings);
+function FavouriteRow({
+  targetType,
+  targetId,
+  title,
+  subtitle,
+  openId,
+  inReview,
+}: Favourite): ReactElement {
+  const strings = useStrings(favouriteStrings);
   return (
     <View className="flex-row items-center pr-2">
       <ListRow
-        title={title ?? gone}
+        title={title ?? (inReview ? strings.inReview : strings.gone)}
         subtitle={subtitle ?? undefined}
         trailing={<View />}
         className="flex-1 pr-0"

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Card, Divider, Stat } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { listingStrings } from "./listings.strings";
-import { useListingText } from "./useListingText";
+import { joinFacts, useListingText } from "./useListingText";
 
 /** What is asked comes first, with the rate by which investors compare it. */
 export function ListingFigures({ listing }: { listing: Listing }): ReactElement {
@@ -13,25 +13,26 @@ export function ListingFigures({ listing }: { listing: Listing }): ReactElement 
   const language = useLanguage();
   const text = useListingText(listing);
   const { rooms, areaSqm, priceCents, monthlyRentCents, leaseRemainingMonths: months } = listing;
-  const yuan = (cents: number | null): string | null =>
-    cents === null ? null : formatYuan(cents, cents % 100 ? 2 : 0);
+  function amount(
+    cents: number | null,
+    rate: string | null,
+  ): { value: string | null; note?: string } {
+    if (cents === null) return { value: null };
+    const [value, exact] = [
+      formatYuanCompact(cents, language),
+      formatYuan(cents, cents % 100 ? 2 : 0),
+    ];
+    return { value, note: joinFacts(exact === value ? null : exact, rate) || undefined };
+  }
 
-  const price = {
-    label: strings.price,
-    value: yuan(priceCents),
-    note:
-      priceCents && rooms
-        ? strings.perRoom(formatYuanCompact(priceCents / rooms, language))
-        : undefined,
-  };
-  const rent = {
-    label: strings.rent,
-    value: yuan(monthlyRentCents),
-    note:
-      monthlyRentCents && areaSqm
-        ? strings.perSqmDay(formatYuan((monthlyRentCents * 12) / 365 / areaSqm, 2))
-        : undefined,
-  };
+  const perRoom =
+    priceCents && rooms ? strings.perRoom(formatYuanCompact(priceCents / rooms, language)) : null;
+  const perSqmDay =
+    monthlyRentCents && areaSqm
+      ? strings.perSqmDay(formatYuan((monthlyRentCents * 12) / 365 / areaSqm, 2))
+      : null;
+  const price = { label: strings.price, ...amount(priceCents, perRoom) };
+  const rent = { label: strings.rent, ...amount(monthlyRentCents, perSqmDay) };
   const [asked, other] = listing.type === "transfer" ? [price, rent] : [rent, price];
   const facts = [
     { label: strings.rooms, value: rooms === null ? null : String(rooms) },

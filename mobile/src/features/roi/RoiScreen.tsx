@@ -67,8 +67,8 @@ export function RoiScreen(): ReactElement {
   const requireSignIn = useRequireSignIn();
   const online = useOnline();
   useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
-  const save = form.submit(async (scenario) => {
-    setSavedId((await saveScenario({ id: savedId, data: scenario }).unwrap()).id);
+  const save = form.submit(async (scenario, key) => {
+    setSavedId((await saveScenario({ id: savedId, data: scenario, key }).unwrap()).id);
     form.reset(scenario);
     toast(strings.saved);
   });

@@ -13,11 +13,14 @@ export const {
       query: ({ pageParam }) => ({ url: "/roi-scenarios", params: { cursor: pageParam } }),
       providesTags: ["RoiScenarios"],
     }),
-    saveRoiScenario: build.mutation<RoiScenario, { id?: string; data: NewRoiScenario }>({
-      query: ({ id, data }) =>
+    saveRoiScenario: build.mutation<
+      RoiScenario,
+      { id?: string; data: NewRoiScenario; key: string }
+    >({
+      query: ({ id, data, key }) =>
         id
           ? { url: `/roi-scenarios/${pathPart(id)}`, method: "PUT", data }
-          : { url: "/roi-scenarios", method: "POST", data },
+          : { url: "/roi-scenarios", method: "POST", data, headers: { "Idempotency-Key": key } },
       invalidatesTags: ["RoiScenarios"],
     }),
     deleteRoiScenario: build.mutation<unknown, string>({

@@ -2,6 +2,7 @@
 import { idSchema } from "@hotel-invest/common";
 import type { FavouriteType } from "@hotel-invest/common/favourites";
 import { and, eq, inArray } from "drizzle-orm";
+import type { Database } from "../../db/database.ts";
 import type { Services } from "../../http/services.ts";
 import { brands } from "../../market/market.table.ts";
 import { courses } from "../academy/academy.table.ts";
@@ -55,3 +56,11 @@ export const FIND_TARGETS: Record<FavouriteType, Finder> = {
         and(eq(clientResults.userId, userId), inArray(clientResults.companyId, integers(ids))),
       ),
 };
+
+export async function listingsInReview(db: Database, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(and(eq(listings.status, "pending"), inArray(listings.id, uuids(ids))));
+  return rows.map(({ id }) => id);
+}

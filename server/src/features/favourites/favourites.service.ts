@@ -6,7 +6,7 @@ import type { Database } from "../../db/database.ts";
 import { ApiError, foundRow } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
-import { FIND_TARGETS } from "./favourite-targets.ts";
+import { FIND_TARGETS, listingsInReview } from "./favourite-targets.ts";
 import { favourites } from "./favourites.table.ts";
 
 /** Keeps the list of keys, which the app holds whole, small. */
@@ -69,12 +69,14 @@ export async function listFavourites(
   const targets = (
     await Promise.all(types.map((type) => FIND_TARGETS[type](services, ids, userId)))
   ).flat();
+  const inReview = await listingsInReview(services.db, ids);
   const items = page.items.map((row) => {
     const target = targets.find(({ id }) => String(id) === row.targetId);
     return {
       ...row,
       title: target?.title ?? null,
       subtitle: target?.subtitle || null,
+      inReview: inReview.includes(row.targetId),
       openId: target ? (target.openId ?? row.targetId) : null,
     };
   });

@@ -38,9 +38,13 @@ test("Chinese words are found with or without a space between them", async () =>
   expect(await found("北京酒店")).toEqual([]);
 });
 
-test("a link to a listing that is being reviewed again says so, and no more", async () => {
+test("a link or favourite to a listing that is being reviewed again says so, and no more", async () => {
   const { id } = await liveListing(owner, operator);
+  await operator.post("/favourites", { targetType: "listing", targetId: id });
   await owner.patch(`/listings/${id}`, { rooms: 81 });
+  expect((await operator.get("/favourites")).body.items).toMatchObject([
+    { title: null, inReview: true },
+  ]);
   expect(
     (await server.guest.get(`/listings/${id}`, undefined, { "accept-language": "en" })).body,
   ).toEqual({ code: "in_review", message: "Being reviewed" });

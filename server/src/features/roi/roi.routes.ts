@@ -13,8 +13,9 @@ export const roiRoutes = [
       body: newRoiScenarioSchema,
       reply: roiScenarioSchema,
       status: 201,
+      amends: true,
     },
-    ({ user, body }, { db }) => saveScenario(db, user.id, body),
+    ({ user, body, earlierId }, { db }) => saveScenario(db, user.id, body, earlierId),
   ),
   route(
     {

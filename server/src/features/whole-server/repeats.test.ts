@@ -48,6 +48,7 @@ test.each(creates)("%s makes one thing, however often it is sent with one key", 
 test.each([
   ["POST /listings", "/listings/mine", { rooms: 99 }],
   ["POST /mall-items", "/me/mall-items", { title: "Thicker towels" }],
+  ["POST /roi-scenarios", "/roi-scenarios", { name: "Renamed" }],
   ["POST /ops-entries", "/ops-entries", { hotelName: "Renamed" }],
 ])("%s, changed and sent again, leaves what was last asked for", async (route, list, change) => {
   const { client, call } = await exampleOf(route);
