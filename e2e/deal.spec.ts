@@ -116,7 +116,7 @@ test("a tier or brand chosen side by side becomes the plan, and asks before it c
 });
 
 test.describe("in Chinese", () => {
-  test.use({ locale: "zh-CN" });
+  test.use({ locale: "zh-CN", viewport: { width: 320, height: 568 } });
 
   test("a takeover typed in 万 gets the server's highest price, on the seller's lower ADR", async ({
     page,
@@ -132,6 +132,7 @@ test.describe("in Chinese", () => {
       卖方所称房价: "260",
     });
     await button(page, "查看结论").click();
+    await expect(page.getByTestId("verdict")).toBeInViewport();
     await expect.poll(stored).toMatchObject({
       upfrontCents: 650_000_000,
       rent: { cents: 12_000_000, per: "month" },

@@ -6,6 +6,8 @@ import type { z } from "zod";
 
 export interface Notation {
   unit: Wording;
+  /** For inside a box, if the unit would crowd a long number. */
+  shortUnit?: Wording;
   /** The stored value times this is the number that is typed. */
   scale: number;
   decimals: number;
@@ -21,6 +23,7 @@ export const counted = (en: string, zh: string): Notation => ({
 });
 export const YUAN: Notation = {
   unit: { en: "yuan", zh: "元" },
+  shortUnit: { en: "¥", zh: "元" },
   scale: 0.01,
   decimals: 2,
   read: parseYuan,

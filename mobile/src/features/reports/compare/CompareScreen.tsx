@@ -46,6 +46,8 @@ function ComparisonRow({ row: { title, cells, key } }: { row: Row }): ReactEleme
               <Amount
                 text={cell.value ?? "—"}
                 variant="heading"
+                narrow={cells.length > 2}
+                className="shrink"
                 tone={cell.tone ?? (cell.leads ? "primary" : cell.value ? "default" : "muted")}
               />
               {cell.leads && (

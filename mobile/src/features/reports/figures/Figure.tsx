@@ -14,14 +14,17 @@ interface AmountProps {
   text: string;
   variant: "answer" | "title" | "heading";
   tone?: "default" | Tone;
+  /** In a narrow column, a unit such as /m²/day goes on a line of its own. */
+  narrow?: boolean;
+  className?: string;
   testID?: string;
 }
 
 /** A figure with its unit set small, so that three fit across a phone. */
-export function Amount({ text, variant, tone, testID }: AmountProps): ReactElement {
+export function Amount({ text, variant, tone, narrow, ...rest }: AmountProps): ReactElement {
   const [, number = text, unit] = NUMBER_THEN_UNIT.exec(text) ?? [];
   return (
-    <Text variant={variant} tone={tone} testID={testID}>
+    <Text variant={variant} tone={tone} {...rest}>
       {number}
       {unit ? (
         <Text
@@ -29,7 +32,7 @@ export function Amount({ text, variant, tone, testID }: AmountProps): ReactEleme
           tone={tone}
           className="font-normal"
         >
-          {unit}
+          {narrow && unit.startsWith("/") ? `\n${unit}` : unit}
         </Text>
       ) : null}
     </Text>

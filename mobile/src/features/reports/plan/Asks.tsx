@@ -1,13 +1,16 @@
 import { asksTable } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Card, Section, Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Amount } from "../figures/Figure";
 import { useShownSite } from "../figures/site-context";
 
+const NARROWER_THAN = 385;
+
 export function Asks(): ReactElement | null {
   const table = asksTable(useShownSite().appraisal, useLanguage());
+  const narrow = useWindowDimensions().width < NARROWER_THAN;
   if (!table?.rows.length) return null;
   return (
     <Section title={table.title} hint={table.hint}>
@@ -27,7 +30,13 @@ export function Asks(): ReactElement | null {
             </View>
             {cells.map((cell, column) => (
               <View key={column} className="w-[33%] items-end">
-                <Amount text={cell} variant="heading" tone={cell === "—" ? "muted" : "default"} />
+                <Amount
+                  narrow={narrow}
+                  className="text-right"
+                  text={cell}
+                  variant="heading"
+                  tone={cell === "—" ? "muted" : "default"}
+                />
               </View>
             ))}
           </View>

@@ -1,5 +1,6 @@
 import { termLabel } from "@hotel-invest/common/report-text";
 import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
 import { confirm, Segmented } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
@@ -7,7 +8,6 @@ import { useChangeTerms } from "../figures/useSetTerm";
 import { formStrings } from "./form.strings";
 import { RentField } from "./RentField";
 import { TermField } from "./TermField";
-import { TermFields } from "./TermFields";
 
 function KindSwitch(): ReactElement {
   const [{ plan }, language] = [useShownSite().appraisal, useLanguage()];
@@ -46,7 +46,7 @@ export function DealFacts({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <KindSwitch />
-      <TermFields>
+      <View className="-mx-1.5 flex-row flex-wrap gap-y-3">
         {plan.takeover ? (
           <TermField key="price" name="upfrontCents" brief />
         ) : (
@@ -69,7 +69,7 @@ export function DealFacts({ children }: PropsWithChildren): ReactElement {
         {plan.takeover && plan.rent?.per === "sqmDay" && <TermField name="areaSqm" brief />}
         {market.adr === null && <TermField name="adrCents" brief />}
         {children}
-      </TermFields>
+      </View>
     </>
   );
 }

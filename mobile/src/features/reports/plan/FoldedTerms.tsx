@@ -10,7 +10,6 @@ import { useShownSite } from "../figures/site-context";
 import { DraftsContext } from "./drafts";
 import { formStrings } from "./form.strings";
 import { TermField } from "./TermField";
-import { TermFields } from "./TermFields";
 
 interface Group {
   title: string;
@@ -123,12 +122,10 @@ function FoldedGroup({ title, summary, terms }: Group): ReactElement {
         <Icon name={open ? "chevron-up" : "chevron-down"} color="muted-foreground" size={18} />
       </Touchable>
       {open && (
-        <View className="px-3 pb-4">
-          <TermFields>
-            {terms.map((name) => (
-              <TermField key={name} name={name} />
-            ))}
-          </TermFields>
+        <View className="gap-3 px-4 pb-4">
+          {terms.map((name) => (
+            <TermField key={name} name={name} />
+          ))}
         </View>
       )}
     </View>

@@ -1,5 +1,6 @@
 import type { LeasePlan } from "@hotel-invest/common/report";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Field, Input, Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { useShownSite } from "../figures/site-context";
@@ -9,6 +10,8 @@ interface NumberBoxProps {
   name: keyof LeasePlan;
   label: string;
   unit?: string;
+  /** A whole row, with the label beside the box. Otherwise half a row, with the label above. */
+  inline?: boolean;
   /** What the plan holds, and what stands in while it holds nothing. */
   entered: string | undefined;
   standIn?: string;
@@ -18,20 +21,15 @@ interface NumberBoxProps {
   onType(text: string): void;
 }
 
-/** Half a row of the plan's form. */
 export function NumberBox(props: NumberBoxProps): ReactElement {
-  const { name, label, unit, entered, standIn, draft, hints, onEnter, onType } = props;
+  const { name, label, unit, inline, entered, standIn, draft, hints, onEnter, onType } = props;
   const strings = useStrings(formStrings);
   const unusual = useShownSite().appraisal.unusual[name];
   const kept = entered ?? standIn;
   const error = draft?.fault && `${draft.fault}\n${kept ? strings.keeps(kept) : strings.notInUse}`;
-  return (
-    <Field
-      label={label}
-      hint={hints.filter(Boolean).join(" · ")}
-      error={error}
-      className="w-1/2 px-1.5"
-    >
+  const hint = hints.filter(Boolean).join(" · ");
+  const box = (
+    <>
       <Input
         label={label}
         unit={unit}
@@ -48,6 +46,29 @@ export function NumberBox(props: NumberBoxProps): ReactElement {
           {strings.unusual[unusual]}
         </Text>
       )}
-    </Field>
+    </>
+  );
+  if (!inline) {
+    return (
+      <Field label={label} hint={hint} error={error} className="w-1/2 px-1.5">
+        {box}
+      </Field>
+    );
+  }
+  return (
+    <View className="flex-row gap-3">
+      <View className="min-h-12 flex-1 justify-center self-start">
+        <Text variant="label">{label}</Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </View>
+      <View className="w-[152px] gap-1">
+        {box}
+        {error ? (
+          <Text variant="caption" tone="destructive" role="alert">
+            {error}
+          </Text>
+        ) : null}
+      </View>
+    </View>
   );
 }

@@ -19,7 +19,7 @@ import { NumberBox } from "./NumberBox";
 
 interface TermFieldProps {
   name: NumericTerm;
-  /** Without the lines that say what it is and where its default is from. */
+  /** Half a row, without the lines that say what it is and where its default is from. */
   brief?: boolean;
 }
 
@@ -42,7 +42,8 @@ export function TermField({ name, brief }: TermFieldProps): ReactElement | null 
     <NumberBox
       name={name}
       label={label}
-      unit={notation.unit[language]}
+      unit={(notation.shortUnit ?? notation.unit)[language]}
+      inline={!brief}
       entered={entered === undefined ? undefined : writeTerm(entered, notation)}
       standIn={isAssumed ? writeAssumed(name, inUse, language) : undefined}
       draft={draft}

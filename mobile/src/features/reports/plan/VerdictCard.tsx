@@ -94,7 +94,7 @@ function LimitSoFar({ label, value, note }: LabelledFigure): ReactElement {
   );
 }
 
-function DealEntry({ openPlan }: Pick<VerdictProps, "openPlan">): ReactElement {
+function DealEntry({ openPlan, onDone }: { openPlan(): void; onDone(): void }): ReactElement {
   const [{ appraisal }, language, strings] = [
     useShownSite(),
     useLanguage(),
@@ -110,6 +110,7 @@ function DealEntry({ openPlan }: Pick<VerdictProps, "openPlan">): ReactElement {
     if (incomplete || faults.length > 0) return;
     Keyboard.dismiss();
     setDrafts({});
+    onDone();
   }
 
   return (
@@ -144,8 +145,14 @@ function DealEntry({ openPlan }: Pick<VerdictProps, "openPlan">): ReactElement {
   );
 }
 
+interface VerdictCardProps {
+  onShare(): void;
+  /** The fields have given way to the verdict, which may begin above the screen. */
+  onAnswer(): void;
+}
+
 /** The verdict, or the few facts that it still needs. Half a typed rent gets no verdict. */
-export function VerdictCard({ onShare }: { onShare(): void }): ReactElement {
+export function VerdictCard({ onShare, onAnswer }: VerdictCardProps): ReactElement {
   const [{ report, appraisal }, strings] = [useShownSite(), useStrings(answerStrings)];
   const [form, setTerm] = [useDraftForm(), useSetTerm()];
   const entering =
@@ -169,7 +176,11 @@ export function VerdictCard({ onShare }: { onShare(): void }): ReactElement {
           action={{ label: strings.dismiss, onPress: () => setTerm("defaultsChanged", undefined) }}
         />
       )}
-      {entering ? <DealEntry openPlan={openPlan} /> : <Verdict openPlan={openPlan} next={next} />}
+      {entering ? (
+        <DealEntry onDone={onAnswer} openPlan={openPlan} />
+      ) : (
+        <Verdict openPlan={openPlan} next={next} />
+      )}
     </DraftsContext>
   );
 }

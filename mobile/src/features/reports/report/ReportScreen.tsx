@@ -9,7 +9,7 @@ import {
   titleOf,
 } from "@hotel-invest/common/report-text";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -97,6 +97,8 @@ function Report(): ReactElement {
   const [sheet, openSheet] = useState<"share" | "manage" | null>(null);
   const { bottom } = useSafeAreaInsets();
   const stale = staleNotice(report, language);
+  const [scroll, verdictTop] = [useRef<ScrollView>(null), useRef(0)];
+  const showVerdict = (): void => scroll.current?.scrollTo({ y: verdictTop.current });
   const close = (): void => openSheet(null);
   const actions = (
     <View className="flex-row">
@@ -125,6 +127,7 @@ function Report(): ReactElement {
         <PlanTierSwitch />
       </View>
       <ScrollView
+        ref={scroll}
         testID="report-scroll"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom + 24 }}
@@ -139,7 +142,12 @@ function Report(): ReactElement {
           {stale && <Notice tone="warning" message={stale} />}
           <ReportNews report={report} />
           {report.scan && <WhereToLook scan={report.scan} />}
-          <VerdictCard onShare={() => openSheet("share")} />
+          <View
+            className="gap-4"
+            onLayout={({ nativeEvent }) => (verdictTop.current = nativeEvent.layout.y)}
+          >
+            <VerdictCard onShare={() => openSheet("share")} onAnswer={showVerdict} />
+          </View>
           <Asks />
           <SellersClaim />
           <ForecastCard />
