@@ -9,7 +9,7 @@ import { listReceived, releaseImport, type Released } from "../market/blocks/rel
 import { applyChanges, changesTo, citiesChanging } from "../market/store/changes.ts";
 import { claimIds } from "../db/ids.ts";
 import { imports } from "../market/store/imports.table.ts";
-import { type Journal, journalOf } from "../market/store/journal.ts";
+import { journalOf } from "../market/store/journal.ts";
 import { clearMarket, publish } from "../market/store/state.ts";
 import { dropOldJournals } from "../market/store/undo.ts";
 import type { Input } from "./inputs.ts";

@@ -15,10 +15,10 @@ export const guests = {
     "area",
     "share",
     ["Concentration", "客源集中度"],
-    ["How much rests on the three largest outside cities.", "前三大外地客源城市的间夜占比。"],
+    ["How much rests on the three largest outside origins.", "前三大外地客源地的间夜占比。"],
     [
-      "nights from the top 3 other cities ÷ nights with an origin",
-      "前 3 个外地城市的间夜 ÷ 已知客源地的间夜",
+      "nights from the top 3 other cities or provinces ÷ nights with an origin",
+      "前 3 个外地城市或省份的间夜 ÷ 已知客源地的间夜",
     ],
   ),
   local_share: fromGuests(

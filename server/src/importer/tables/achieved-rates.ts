@@ -1,5 +1,5 @@
 /** Prices are shown for each named hotel, so its confidential achieved rate must never pass for one. */
-import { sql, type SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { nameList } from "../../db/sql-parts.ts";
 import { isAchievedRate, MATCHES_BEYOND_CHANCE } from "../../market/blocks/achieved-prices.ts";

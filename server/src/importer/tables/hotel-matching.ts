@@ -118,7 +118,7 @@ export function rowsOfHotels<Values extends Naming>(
   make: (values: Values, city: string) => (object | Fault)[],
 ): (batch: Values[], file: FileContext) => Promise<(StagedRow[] | Fault)[]> {
   const finder = new HotelFinder(context);
-  const namesIn = memoised((_file: FileContext) => new Map<string | undefined, string>());
+  const namesIn = memoised<FileContext, Map<string | undefined, string>>(() => new Map());
   return async (batch, file) => {
     // Some files name each hotel only on its first row.
     for (const row of batch) {
