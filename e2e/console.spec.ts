@@ -73,7 +73,7 @@ test.describe("signed in", () => {
     await dialog.getByRole("button", { name: "Cancel" }).click();
     await page.getByRole("menuitem", { name: "Audit log" }).click();
     await expect(
-      page.getByRole("row", { name: /operator@example\.com.*grants.*ICBC-2031/ }),
+      page.getByRole("row", { name: /operator@example\.com.*Granted a purchase.*ICBC-2031/ }),
     ).toHaveCount(1);
   });
 

@@ -22,6 +22,8 @@ interface Call {
   /** `blob` for a file. */
   responseType?: "json" | "blob";
   signal?: AbortSignal;
+  /** Its Idempotency-Key. */
+  key?: string;
 }
 
 const UNREACHABLE = {
@@ -41,6 +43,17 @@ async function explain(error: unknown): Promise<unknown> {
   return new HttpError(body.message, status, { ...body, errors });
 }
 
+export const endsSession = (error: unknown): boolean =>
+  error instanceof HttpError && (error.status === 401 || error.status === 403);
+
+let askToSignIn: ((resume: () => void) => void) | undefined;
+
+/** Returns the function that stops it. */
+export function whenSessionEnds(ask: typeof askToSignIn): () => void {
+  askToSignIn = ask;
+  return () => (askToSignIn = undefined);
+}
+
 /** Calls `/api` + `path`. It throws an `HttpError` whose message is in the operator's language. */
 export async function api<Reply = void>(path: string, call: Call = {}): Promise<Reply> {
   const { body, method = body === undefined ? "GET" : "POST" } = call;
@@ -55,12 +68,17 @@ export async function api<Reply = void>(path: string, call: Call = {}): Promise<
       onUploadProgress: ({ progress = 0 }) => call.onProgress?.(progress),
       headers: {
         "Accept-Language": currentLanguage(),
+        "Idempotency-Key": call.key,
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(body instanceof Blob && { "Content-Type": "application/octet-stream" }),
       },
     });
     return response.data;
   } catch (error) {
-    throw await explain(error);
+    const explained = await explain(error);
+    const isSigningIn = path.startsWith("/auth/") || path === "/admin/me";
+    if (!askToSignIn || isSigningIn || !endsSession(explained)) throw explained;
+    await new Promise<void>(askToSignIn);
+    return api(path, call);
   }
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Admin, HttpError, Resource } from "react-admin";
 import { sections } from "../sections/index.ts";
 import { authProvider } from "./auth-provider.ts";
+import { ConsoleLayout } from "./ConsoleLayout.tsx";
 import { dataProvider } from "./data-provider.ts";
 import { frameStrings } from "./frame.strings.ts";
 import { createI18nProvider } from "./i18n-provider.ts";
@@ -27,6 +28,7 @@ export function Console(): ReactElement {
       dataProvider={dataProvider}
       i18nProvider={i18nProvider}
       queryClient={queryClient}
+      layout={ConsoleLayout}
       loginPage={SignInPage}
       theme={lightTheme}
       darkTheme={darkTheme}

@@ -1,4 +1,8 @@
-import { codeRequestFor, type ServiceInfo } from "@hotel-invest/common/accounts";
+import {
+  codeRequestFor,
+  type CodeVerification,
+  type ServiceInfo,
+} from "@hotel-invest/common/accounts";
 import { Alert, Button, Card, Stack, TextField, Typography } from "@mui/material";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement, type SyntheticEvent } from "react";
@@ -11,9 +15,14 @@ function faultOf(error: Error | null): string | undefined {
   return fields ? Object.values<string>(fields)[0] : error?.message;
 }
 
-export function SignInPage(): ReactElement {
+export const SignInPage = (): ReactElement => <SignInForm login={useLogin()} />;
+
+export function SignInForm({
+  login,
+}: {
+  login(body: CodeVerification): Promise<unknown>;
+}): ReactElement {
   const translate = useTranslate();
-  const login = useLogin();
   const [contact, setContact] = useState("");
   const [code, setCode] = useState("");
   const [sentTo, setSentTo] = useState<string>();

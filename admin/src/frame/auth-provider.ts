@@ -1,15 +1,12 @@
 import type { CodeVerification, Session, User } from "@hotel-invest/common/accounts";
-import { HttpError, type AuthProvider } from "react-admin";
-import { api, storedToken } from "../api.ts";
+import type { AuthProvider } from "react-admin";
+import { api, endsSession, storedToken } from "../api.ts";
 import { currentLanguage } from "../language.ts";
 
 const NOT_AN_OPERATOR = {
   en: "This account is not an operator",
   zh: "该账号不是运营账号",
 };
-
-const endsSession = (error: unknown): boolean =>
-  error instanceof HttpError && (error.status === 401 || error.status === 403);
 
 async function logout(): Promise<void> {
   // Signing out here must work while the server is down; the token then lapses by itself.

@@ -2,6 +2,7 @@
 import type { Page } from "@hotel-invest/common";
 import type { DataProvider, GetListParams, GetListResult, Identifier, RaRecord } from "react-admin";
 import { api } from "../api.ts";
+import { mergeEdits } from "./merge-edits.ts";
 
 const pathOf = (resource: string, id?: Identifier): string =>
   id === undefined ? `/admin/${resource}` : `/admin/${resource}/${encodeURIComponent(id)}`;
@@ -33,6 +34,18 @@ async function getList<Row extends RaRecord>(
   }
 }
 
+/** By what was sent, so that saving it again after a lost reply makes no second record. */
+const unansweredKeys = new Map<string, string>();
+
+async function createOnce<Reply>(path: string, body: object): Promise<Reply> {
+  const sent = JSON.stringify([path, body]);
+  const key = unansweredKeys.get(sent) ?? crypto.getRandomValues(new Uint32Array(4)).join("-");
+  unansweredKeys.set(sent, key);
+  const reply = await api<Reply>(path, { body, key });
+  unansweredKeys.delete(sent);
+  return reply;
+}
+
 const oneAtATime = (): Promise<never> => Promise.reject(new Error("Change one record at a time"));
 
 export const dataProvider: DataProvider = {
@@ -43,10 +56,16 @@ export const dataProvider: DataProvider = {
   getMany: async (resource, { ids }) => ({
     data: await Promise.all(ids.map((id) => api<never>(pathOf(resource, id)))),
   }),
-  create: async (resource, { data }) => ({ data: await api(pathOf(resource), { body: data }) }),
-  update: async (resource, { id, data }) => ({
-    data: await api(pathOf(resource, id), { method: "PUT", body: data }),
-  }),
+  create: async (resource, { data }) => ({ data: await createOnce(pathOf(resource), data) }),
+  update: async (resource, { id, data, previousData }) => {
+    const path = pathOf(resource, id);
+    return {
+      data: await api(path, {
+        method: "PUT",
+        body: mergeEdits(previousData, data, await api(path)),
+      }),
+    };
+  },
   async delete(resource, { id, previousData }) {
     await api(pathOf(resource, id), { method: "DELETE" });
     return { data: previousData as NonNullable<typeof previousData> };

@@ -1,5 +1,13 @@
+import { useIsMutating } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
-import { Create, SaveButton, SimpleForm, Toolbar, type ResourceProps } from "react-admin";
+import {
+  Create,
+  DeleteButton,
+  SaveButton,
+  SimpleForm,
+  Toolbar,
+  type ResourceProps,
+} from "react-admin";
 import type { z } from "zod";
 import { FreshEdit } from "./FreshEdit.tsx";
 import { validateWith } from "./validate-with.ts";
@@ -11,18 +19,26 @@ interface RecordFormProps {
   children: ReactNode;
 }
 
+/** The key of an upload whose result goes into the form, which therefore waits for it. */
+export const FORM_UPLOAD = ["form-upload"];
+
 /** Checks what the server will, and asks before what was typed is lost. */
-export function RecordForm({ schema, actions, children }: RecordFormProps): ReactElement {
+export function RecordForm({
+  schema,
+  actions = <DeleteButton />,
+  children,
+}: RecordFormProps): ReactElement {
+  const isUploading = useIsMutating({ mutationKey: FORM_UPLOAD }) > 0;
   const toolbar = (
     <Toolbar sx={{ justifyContent: "space-between" }}>
-      <SaveButton />
+      <SaveButton disabled={isUploading || undefined} />
       {actions}
     </Toolbar>
   );
   return (
     <SimpleForm
       validate={validateWith(schema)}
-      toolbar={actions === undefined ? undefined : toolbar}
+      toolbar={toolbar}
       warnWhenUnsavedChanges
       sx={{ maxWidth: 760 }}
     >

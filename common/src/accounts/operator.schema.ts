@@ -52,6 +52,8 @@ export const auditEntrySchema = z
     /** Their phone or e-mail; null once that account is deleted. */
     operator: z.string().nullable(),
     action: z.string(),
+    /** The title or name of what it was done to. */
+    subject: z.string().nullable(),
     detail: z.unknown(),
     /** False while the action runs, and for good if a fault left its outcome unknown. */
     finished: z.boolean(),

@@ -2,15 +2,17 @@ import type { AuditEntry } from "@hotel-invest/common/accounts";
 import HistoryOutlined from "@mui/icons-material/HistoryOutlined";
 import type { ReactElement } from "react";
 import { DataTable, List, SearchInput, useTranslate } from "react-admin";
+import { useWording } from "../../language.ts";
 import { TimeField } from "../../parts/TimeField.tsx";
 import type { ConsoleSection } from "../../section.ts";
+import { actionWords } from "./action-words.ts";
 
 const CODE = {
   "&.MuiTableCell-body": { fontFamily: "monospace", fontSize: 12, overflowWrap: "anywhere" },
 };
 
 function AuditList(): ReactElement {
-  const translate = useTranslate();
+  const [translate, say] = [useTranslate(), useWording()];
   return (
     <List filters={[<SearchInput key="q" source="q" alwaysOn />]}>
       <DataTable rowClick={false}>
@@ -19,7 +21,14 @@ function AuditList(): ReactElement {
           source="operator"
           render={({ operator }) => operator ?? translate("resources.audit.deletedOperator")}
         />
-        <DataTable.Col source="action" sx={CODE} />
+        <DataTable.Col<AuditEntry>
+          source="action"
+          render={({ action }) => <span title={action}>{say(actionWords(action))}</span>}
+        />
+        <DataTable.Col<AuditEntry>
+          source="subject"
+          render={({ subject, action }) => subject ?? action.split("/")[4]}
+        />
         <DataTable.Col<AuditEntry>
           source="finished"
           render={({ finished }) => translate(`resources.audit.${finished ? "done" : "unknown"}`)}
@@ -53,6 +62,7 @@ export const auditSection: ConsoleSection = {
           createdAt: { en: "Time", zh: "时间" },
           operator: { en: "Operator", zh: "操作人" },
           action: { en: "Action", zh: "操作" },
+          subject: { en: "Subject", zh: "对象" },
           finished: { en: "Outcome", zh: "结果" },
           detail: { en: "Detail", zh: "内容" },
         },

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from "react";
 import { InputHelperText, useInput } from "react-admin";
 import { api } from "../../api.ts";
 import { useWording } from "../../language.ts";
+import { FORM_UPLOAD } from "../../parts/RecordForm.tsx";
 
 const TOO_LARGE = { en: "A video can be at most 500 MB", zh: "视频不能超过 500 MB" };
 const UNPLAYABLE = { en: "This is not a playable MP4 video", zh: "这不是可播放的 MP4 视频" };
@@ -25,6 +26,7 @@ export function VideoInput(): ReactElement {
   const preview = useInput({ source: "videoUrl" }).field;
   const [sent, setSent] = useState(0);
   const upload = useMutation({
+    mutationKey: FORM_UPLOAD,
     async mutationFn(file: File) {
       if (file.size > MAX_VIDEO_BYTES) throw new Error(say(TOO_LARGE));
       const url = URL.createObjectURL(file);

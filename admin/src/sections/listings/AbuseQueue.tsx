@@ -33,7 +33,7 @@ function Verdicts({ id, listing }: AbuseCase): ReactElement {
   const settle = useAction(send, { en: "Report closed", zh: "举报已处理" });
   return (
     <CardActions sx={{ p: 2, pt: 0 }}>
-      {listing?.status === "live" ? (
+      {listing?.status === "live" || listing?.status === "pending" ? (
         <RejectButton resource="listings" item={listing} andThen={() => send("upheld")} />
       ) : (
         <Button variant="outlined" onClick={() => settle.mutate("upheld")}>

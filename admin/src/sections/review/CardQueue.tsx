@@ -24,7 +24,12 @@ function Cards<Item extends RaRecord>({
           <Tab key={status} value={status} label={say(name)} />
         ))}
       </Tabs>
-      <Stack spacing={2} sx={{ mt: 2 }}>
+      {/* By the second click of a double click, the next card has moved under the pointer. */}
+      <Stack
+        spacing={2}
+        sx={{ mt: 2 }}
+        onClickCapture={(click) => click.detail > 1 && click.stopPropagation()}
+      >
         {!data && <LinearProgress />}
         {data?.length === 0 && (
           <Typography color="text.secondary" sx={{ p: 2 }}>

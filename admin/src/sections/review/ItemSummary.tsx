@@ -1,12 +1,14 @@
 import type { Wording } from "@hotel-invest/common";
 import { thumbnailUrl } from "@hotel-invest/common/uploads";
 import { Alert, Box, Stack, Typography } from "@mui/material";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { ReferenceField, TextField } from "react-admin";
 import { useWording } from "../../language.ts";
 import { REVIEW_WORDS } from "./review.strings.ts";
 
 export interface ReviewItem {
   id: string;
+  ownerId?: string;
   version: number;
   status: string;
   title: string;
@@ -16,12 +18,21 @@ export interface ReviewItem {
 }
 
 /** A fact without a value is left out. */
-export type Fact = [label: Wording, value: string | number | null];
+export type Fact = [label: Wording, value: ReactNode];
 
 /** All that the public would see of an item. */
 export function ItemSummary({ item, facts }: { item: ReviewItem; facts: Fact[] }): ReactElement {
   const say = useWording();
-  const shown = [...facts, [REVIEW_WORDS.version, item.version] satisfies Fact];
+  const owner = item.ownerId ? (
+    <ReferenceField record={item} source="ownerId" reference="users" link="show">
+      <TextField source="displayName" />
+    </ReferenceField>
+  ) : null;
+  const shown: Fact[] = [
+    ...facts,
+    [{ en: "Owner", zh: "发布者" }, owner],
+    [REVIEW_WORDS.version, item.version],
+  ];
   return (
     <Stack spacing={1.5} sx={{ overflowWrap: "anywhere" }}>
       <Typography variant="h6" component="h2">

@@ -22,6 +22,7 @@ import { PageControls } from "../../parts/PageControls.tsx";
 import { ProductName } from "../../parts/ProductName.tsx";
 import { TimeField } from "../../parts/TimeField.tsx";
 import { GrantButton } from "./GrantButton.tsx";
+import { RevokeButton } from "./RevokeButton.tsx";
 import { RolesField } from "./RolesField.tsx";
 import { SuspendButton } from "./SuspendButton.tsx";
 
@@ -100,6 +101,9 @@ export function UserPage(): ReactElement {
           <DataTable.Col source="quantity" align="right" />
           <DataTable.Col source="scope" />
           <DataTable.Col source="reference" />
+          <DataTable.Col label={say({ en: "Status", zh: "状态" })}>
+            <RevokeButton />
+          </DataTable.Col>
         </History>
         <History resource="ledger">
           <DataTable.Col source="createdAt" field={TimeField} />

@@ -12,6 +12,7 @@ import { readConversation } from "../conversations/inbox.service.ts";
 import { presentListings } from "../listings/listing-view.ts";
 import { readListing } from "../listings/listings.service.ts";
 import { listings } from "../listings/listings.table.ts";
+import { decide } from "../review/review.service.ts";
 import { abuseReports } from "./abuse-reports.table.ts";
 
 const DAILY_REPORTS: Limit = {
@@ -77,12 +78,31 @@ export async function listCases(
   return { ...page, items: await Promise.all(items) };
 }
 
+const UPHELD_REASON = "举报属实 / A report on it was upheld";
+
+/** Upholding takes a listing down, or out of review, whatever its owner has changed since. */
 export function settleReport(
   db: Database,
   id: string,
   status: AbuseReport["status"],
 ): Promise<AbuseReport> {
-  return foundRow(
-    db.update(abuseReports).set({ status }).where(eq(abuseReports.id, id)).returning(REPORT),
-  );
+  return db.transaction(async (tx) => {
+    const report = await foundRow(
+      tx.update(abuseReports).set({ status }).where(eq(abuseReports.id, id)).returning(REPORT),
+    );
+    const [listing] = await tx
+      .select()
+      .from(listings)
+      .where(and(eq(listings.id, report.targetId), inArray(listings.status, ["pending", "live"])))
+      .for("update");
+    if (listing && status === "upheld") {
+      await decide(tx, listings, {
+        ...listing,
+        from: [listing.status],
+        status: "rejected",
+        rejectReason: UPHELD_REASON,
+      });
+    }
+    return report;
+  });
 }

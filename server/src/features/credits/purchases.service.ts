@@ -8,9 +8,9 @@ import {
   type ProductId,
   type Purchase,
 } from "@hotel-invest/common/accounts";
-import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { ApiError, invalidFields, refusalAt } from "../../http/errors.ts";
+import { ApiError, foundRow, invalidFields, refusalAt } from "../../http/errors.ts";
 import { paginate } from "../../http/paging.ts";
 import type { Services } from "../../http/services.ts";
 import { cityFigures } from "../../evaluation/industry-series.ts";
@@ -128,6 +128,19 @@ function revokePurchase(db: Database, which: SQL): Promise<void> {
 
 export const revokePayment = (db: Database, payment: PaymentKey): Promise<void> =>
   revokePurchase(db, eq(purchases.paymentHash, hashOf(payment)));
+
+/** A grant's reference is freed, for the user that it was meant for. A store's receipt stays spent. */
+export function revokeById(db: Database, id: string): Promise<Purchase> {
+  const isIt = eq(purchases.id, id);
+  return db.transaction(async (tx) => {
+    await revokePurchase(tx, isIt);
+    await tx
+      .update(purchases)
+      .set({ paymentHash: id })
+      .where(and(isIt, isNotNull(purchases.reference)));
+    return foundRow(tx.select().from(purchases).where(isIt));
+  });
+}
 
 export async function grantOffline(
   services: Services,

@@ -14,7 +14,7 @@ import { route } from "../../http/route.ts";
 import { readUser } from "../accounts/users.service.ts";
 import { listLedger } from "./ledger.service.ts";
 import { listProducts, readProduct, setOffer } from "./products.service.ts";
-import { grantOffline, listPurchases } from "./purchases.service.ts";
+import { grantOffline, listPurchases, revokeById } from "./purchases.service.ts";
 
 const productParamsSchema = z.object({ id: productIdSchema });
 const userPageSchema = pageQuerySchema.extend({ userId: idSchema });
@@ -94,4 +94,16 @@ const grant = route(
     grantOffline(services, (await readUser(services.db, params.id)).id, body),
 );
 
-export const salesRoutes = [products, product, changeOffer, ledger, purchases, grant];
+const revoke = route(
+  {
+    method: "post",
+    path: "/admin/purchases/:id/revoke",
+    summary: "Take back a wrong grant or a refunded purchase",
+    access: "operator",
+    params: idParamsSchema,
+    reply: purchaseSchema,
+  },
+  ({ params }, { db }) => revokeById(db, params.id),
+);
+
+export const salesRoutes = [products, product, changeOffer, ledger, purchases, grant, revoke];

@@ -6,7 +6,17 @@ import {
   type AccountDetail,
   type AuditEntry,
 } from "@hotel-invest/common/accounts";
-import { and, eq, getTableColumns, inArray, or, sql, type Column, type SQL } from "drizzle-orm";
+import {
+  and,
+  arrayOverlaps,
+  eq,
+  getTableColumns,
+  inArray,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { auditLog } from "../../http/audit.table.ts";
 import { found } from "../../http/errors.ts";
@@ -14,17 +24,20 @@ import { idsOnPage, paginate } from "../../http/paging.ts";
 import { creditBalances } from "../credits/credits.table.ts";
 import { readEntitlements } from "../credits/entitlements.service.ts";
 import { operators, suspensions, users } from "../accounts/accounts.table.ts";
+import { idsNamed, namesOf } from "./audit-subjects.ts";
 
 type Search = PageQuery & { q?: string };
 
 /** A `searchText` column is lowered once on saving, since ILIKE is several times slower. */
-const mentions = (searchText: Column, text: string): SQL =>
+const mentions = (searchText: Column | SQL, text: string): SQL =>
   sql`strpos(${searchText}, lower(${text})) > 0`;
+
+/** Without its country code, a number is also found in an address such as 13800138000@qq.com. */
+const plainly = (q: string): string => phoneSchema.safeParse(q).data?.replace(/^\+86/, "") ?? q;
 
 function matching(q: string): SQL {
   if (idSchema.safeParse(q).success) return eq(users.id, q);
-  // Without its country code, a number is also found in an address such as 13800138000@qq.com.
-  return mentions(users.searchText, phoneSchema.safeParse(q).data?.replace(/^\+86/, "") ?? q);
+  return mentions(users.searchText, plainly(q));
 }
 
 export function listAccounts(db: Database, query: Search): Promise<Page<Account>> {
@@ -70,24 +83,50 @@ const pastOperators = sql`(
   )
   select id from seen)`;
 
+const typedTitle = sql<
+  string | null
+>`coalesce(${auditLog.detail}->>'title', ${auditLog.detail}->>'name')`;
+
 async function entriesMatching(db: Database, q: string): Promise<SQL | undefined> {
   const named = await db
     .select({ id: users.id })
     .from(users)
     .where(and(inArray(users.id, pastOperators), matching(q)));
   const ids = named.map(({ id }) => id);
-  return or(mentions(auditLog.searchText, q), inArray(auditLog.operatorId, ids));
+  const subjects = await idsNamed(db, plainly(q));
+  return or(
+    mentions(auditLog.searchText, q),
+    mentions(sql`lower(${typedTitle})`, q),
+    inArray(auditLog.operatorId, ids),
+    subjects.length > 0 ? arrayOverlaps(auditLog.namedIds, subjects) : undefined,
+  );
 }
 
 export async function listAudit(db: Database, query: Search): Promise<Page<AuditEntry>> {
   const entries = db
     .select({
       ...getTableColumns(auditLog),
+      typedTitle,
       operator: sql<string | null>`coalesce(${users.email}, ${users.phone})`,
     })
     .from(auditLog)
     .leftJoin(users, eq(users.id, auditLog.operatorId));
   const sortKey = { id: auditLog.id };
   const filter = query.q ? await entriesMatching(db, query.q) : undefined;
-  return paginate(query, sortKey, "desc", entries, idsOnPage(db, query, sortKey, "desc", filter));
+  const page = await paginate(
+    query,
+    sortKey,
+    "desc",
+    entries,
+    idsOnPage(db, query, sortKey, "desc", filter),
+  );
+  const names = await namesOf(
+    db,
+    page.items.flatMap(({ namedIds }) => namedIds.slice(0, 1)),
+  );
+  const items = page.items.map((entry) => ({
+    ...entry,
+    subject: entry.typedTitle ?? names.get(entry.namedIds[0]) ?? null,
+  }));
+  return { ...page, items };
 }

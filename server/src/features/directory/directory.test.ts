@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from "vitest";
+import { liveListing } from "../../test/listings.ts";
 import { startTestServer } from "../../test/server.ts";
 import { operators, users } from "../accounts/accounts.table.ts";
 
@@ -45,4 +46,39 @@ test("an import is logged only once it is taken", async () => {
   expect(await runImport("A,121.47,31.23")).toBe("taken");
   expect(await runImport("A,121.47,31.23")).toBe("repeated");
   expect(await logged()).toMatchObject([{ finished: true }]);
+});
+
+test("a wrong grant is revoked in the ledger, frees its reference, and is found by its user", async () => {
+  const [operator, wrong, right] = [
+    await signUpOperator(),
+    await server.signUp(),
+    await server.signUp(),
+  ];
+  const grant = ({ id }, productId) =>
+    operator.post(`/admin/users/${id}/grants`, { productId, quantity: 100, reference: productId });
+  for (const productId of ["credit-1", "member-year"]) {
+    const revoke = `/admin/purchases/${(await grant(wrong, productId)).body.id}/revoke`;
+    await Promise.all([operator.post(revoke), operator.post(revoke)]);
+    expect((await grant(right, productId)).status).toBe(201);
+  }
+  expect((await wrong.get("/entitlements")).body).toMatchObject({ creditsLeft: 0, items: [] });
+  expect((await operator.get(`/admin/ledger?userId=${wrong.id}`)).body.items).toMatchObject([
+    { change: -100 },
+    { change: 100 },
+  ]);
+  expect((await search(operator, "audit", right.email)).map(({ subject }) => subject)).toEqual(
+    Array(2).fill(expect.stringContaining(right.email)),
+  );
+});
+
+test("an upheld report stops a listing that its owner has just edited", async () => {
+  const [operator, owner] = [await signUpOperator(), await server.signUp()];
+  const { id } = await liveListing(owner, operator);
+  const report = (
+    await operator.post("/reports", { targetType: "listing", targetId: id, reason: "Already sold" })
+  ).body;
+  const { version } = (await owner.patch(`/listings/${id}`, { title: "Edited in haste" })).body;
+  await operator.patch(`/admin/reports/${report.id}`, { status: "upheld" });
+  expect((await operator.post(`/admin/listings/${id}/approve`, { version })).status).toBe(409);
+  expect(await search(operator, "audit", "in haste")).toHaveLength(2);
 });

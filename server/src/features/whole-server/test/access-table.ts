@@ -68,6 +68,7 @@ export const ACCESS_TABLE: Row[] = [
   ["GET /admin/users", operatorOnly()],
   ["GET /admin/users/:id", operatorOnly(), { at: "account" }],
   ["PUT /admin/users/:id/suspension", operatorOnly(), { at: "account", body: { suspended: false } }],
+  ["POST /admin/purchases/:id/revoke", operatorOnly(), { at: "purchase" }],
   ["GET /admin/audit", operatorOnly()],
 
   ["GET /products", anyone()],

@@ -144,6 +144,13 @@ const OWNERS_THINGS = {
   clientSearch: (w) => made(w.owner.post("/client-searches", { ...CIRCLE, label: w.secret })),
   company: async (w) =>
     firstOf(w.owner.get(`/client-searches/${await w.id("clientSearch")}/companies`)),
+  purchase: (w) =>
+    made(
+      w.operator.post(`/admin/users/${w.owner.id}/grants`, {
+        productId: "credit-1",
+        reference: randomUUID(),
+      }),
+    ),
   opsEntry: (w) => made(w.owner.post("/ops-entries", { ...input.OPS_ENTRY, hotelName: w.secret })),
   scenario: (w) =>
     made(w.owner.post("/roi-scenarios", { name: w.secret, inputs: input.ROI_INPUTS })),
