@@ -53,7 +53,7 @@ test("a link is made, copied, read by a guest, and revoked", async ({
   await button(page, "Make a link").click();
   const address = await page.getByTestId("memo-link").innerText();
   await button(page, "Copy link").first().click();
-  await expect(page.getByText("Copied.")).toBeVisible();
+  await expect(button(page, "Copied")).toBeVisible();
 
   const chat = await context.newPage();
   await chat.setContent("<input>");

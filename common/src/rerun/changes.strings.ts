@@ -7,7 +7,7 @@ export const changesStrings = defineStrings({
       closed: (count: number) => `${count} closed`,
       repriced: (count: number) => `${count} changed price`,
     },
-    ofHotels: (counts: string[]) => `Hotels in this circle: ${counts.join(", ")}.`,
+    ofHotels: (counts: string[]) => `Hotels: ${counts.join(", ")}`,
     noHotelChanged: "No hotel in this circle has opened, closed or changed its price.",
     lists: {
       opened: "Opened, or new to the data",
@@ -27,7 +27,7 @@ export const changesStrings = defineStrings({
       closed: (count) => `关停 ${count} 家`,
       repriced: (count) => `调价 ${count} 家`,
     },
-    ofHotels: (counts) => `范围内的酒店${counts.join("，")}。`,
+    ofHotels: (counts) => counts.join("，"),
     noHotelChanged: "范围内没有酒店新开、关停或调价。",
     lists: {
       opened: "新开业或新收录",

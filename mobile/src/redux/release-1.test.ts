@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import { router } from "expo-router";
 import { selectEdits, withEdit } from "@/features/reports/library/edits";
 import { storedReports } from "@/features/reports/library/stored-reports";
 import { http } from "@/services/http";
@@ -10,6 +11,13 @@ import phone from "../../../fixtures/release-1/phone.json";
 import { reportIds } from "../../../fixtures/release-1/replies.json";
 
 jest.mock("@/features/events/useEventReminders");
+// As a later release would be, with one indicator added and another retired.
+jest.mock("../../../common/src/report/catalogue/supply.ts", () => {
+  const { homestays, ...kept } = jest.requireActual(
+    "../../../common/src/report/catalogue/supply.ts",
+  ).supply;
+  return { supply: { ...kept, capsules: homestays } };
+});
 
 function restorePhone() {
   for (const [key, value] of Object.entries(phone.asyncStorage)) disk.set(key, value);
@@ -35,6 +43,9 @@ test("release 1's phone opens offline with its reports and unsent work, and late
   await screen.findAllByText("离线改名");
   for (const id of Object.values(reportIds))
     expect(await storedReports(first.store.getState).get(id)).toMatchObject({ id });
+  await act(() => router.push(`/reports/${reportIds.partial}/indicators`));
+  expect(await screen.findByTestId("indicator-capsules")).toHaveTextContent(/No data|暂无数据/);
+  expect(screen.queryByTestId("indicator-homestays")).toBeNull();
   await first.close();
 
   const { store } = await launchApp("/reports");

@@ -5,9 +5,11 @@ import type { RichCell, Sheet } from "./sheet.ts";
 type TitledSheet = Sheet & { title: string };
 type PlacedCell = RichCell & { line: number; column: number };
 
+const FONT = { name: "Calibri", size: 11 };
+
 /** Blue on yellow is how financial models mark what may be typed over. */
 const INPUT_STYLE: Cell["style"] = {
-  font: { color: { rgb: "0000FF" } },
+  font: { ...FONT, color: { rgb: "0000FF" } },
   fill: { type: "pattern", pattern: "solid", fgColor: { rgb: "FFF9DB" } },
 };
 
@@ -23,7 +25,7 @@ const placedCells = ({ rows }: Sheet): PlacedCell[] =>
 
 function xlsxCell({ value, formula, format, bold, input }: RichCell, wraps = false): Partial<Cell> {
   const style: Cell["style"] = {
-    ...(bold && { font: { bold } }),
+    ...(bold && { font: { ...FONT, bold } }),
     ...(input && INPUT_STYLE),
     ...(format && { numFmt: format, alignment: { horizontal: "right" } }),
     ...(wraps && { alignment: { wrapText: true, vertical: "top" } }),

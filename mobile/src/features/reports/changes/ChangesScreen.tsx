@@ -13,8 +13,8 @@ import { View } from "react-native";
 import {
   Badge,
   Button,
-  cn,
   ListGroup,
+  ListRow,
   Notice,
   QueryView,
   SampleBadge,
@@ -30,42 +30,26 @@ import { SiteScreen } from "../figures/SiteScreen";
 import { useSavedReports, useSite } from "../library/useReports";
 import { rerunStrings } from "./rerun.strings";
 
-const ROW = "min-h-11 flex-row items-center gap-2 px-3 py-2";
-
-function AnswerTable({ earlier, later }: Record<"earlier" | "later", Appraisal>): ReactElement {
+function AnswerRows({ earlier, later }: Record<"earlier" | "later", Appraisal>): ReactElement {
   const [language, strings] = [useLanguage(), useStrings(rerunStrings)];
   return (
     <ListGroup>
-      <View className={ROW} aria-hidden>
-        <View className="flex-1" />
-        {[strings.before, strings.now].map((head) => (
-          <Text key={head} variant="caption" className="w-[35%] text-right">
-            {head}
-          </Text>
-        ))}
-      </View>
       {answerChanges(earlier, later, language).map(({ label, before, after }) => (
-        <View
+        <ListRow
           key={label}
-          className={ROW}
-          accessible
-          role="group"
-          aria-label={`${label}: ${strings.before} ${before}, ${strings.now} ${after}`}
-        >
-          <Text variant="caption" className="flex-1">
-            {label}
-          </Text>
-          <Text variant="label" tone="muted" className="w-[35%] text-right font-normal">
-            {before}
-          </Text>
-          <Text
-            variant="label"
-            tone={after === before ? "muted" : "default"}
-            className={cn("w-[35%] text-right", after === before ? "font-normal" : "font-bold")}
-          >
-            {after}
-          </Text>
-        </View>
+          title={label}
+          className="min-h-12"
+          trailing={
+            after === before ? (
+              <Text tone="muted">{after}</Text>
+            ) : (
+              <View className="items-end">
+                <Text className="font-semibold">{after}</Text>
+                <Text variant="caption">{strings.was(before)}</Text>
+              </View>
+            )
+          }
+        />
       ))}
     </ListGroup>
   );
@@ -85,7 +69,7 @@ function Changes({ earlierReport }: { earlierReport: SiteReport }): ReactElement
         hint={strings.effectHint}
         badge={later.report.sample && <SampleBadge />}
       >
-        <AnswerTable earlier={earlier.appraisal} later={later.appraisal} />
+        <AnswerRows earlier={earlier.appraisal} later={later.appraisal} />
       </Section>
       {lists.map(({ title, rows }) => (
         <Section key={title} title={title} badge={<Badge label={String(rows.length)} />}>

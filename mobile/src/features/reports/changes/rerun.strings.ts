@@ -2,7 +2,7 @@ import { defineStrings } from "@/i18n";
 
 export const rerunStrings = defineStrings({
   en: {
-    newer: "There is newer data",
+    newer: "Newer data is in",
     forCity: "This city has data that the report lacks.",
     update: "Update",
     runAgain: "Run it again",
@@ -23,8 +23,7 @@ export const rerunStrings = defineStrings({
     since: (date: string) => `What changed since ${date}`,
     effect: "The effect on your answer",
     effectHint: "Today’s plan and survey, on each report’s data",
-    before: "Before",
-    now: "Now",
+    was: (figure: string) => `Was ${figure}`,
     earlier: (date: string) => `Open the report of ${date}`,
     noEarlier: "There is no earlier report to set this one against.",
   },
@@ -47,8 +46,7 @@ export const rerunStrings = defineStrings({
     since: (date) => `${date}以来的变化`,
     effect: "对结论的影响",
     effectHint: "同样的方案和调研，分别按两份报告的数据测算",
-    before: "之前",
-    now: "现在",
+    was: (figure) => `此前 ${figure}`,
     earlier: (date) => `打开 ${date}的报告`,
     noEarlier: "没有可供对比的旧报告。",
   },

@@ -8,7 +8,6 @@ import {
   ListRow,
   Notice,
   Section,
-  toast,
   useConfirmedAction,
   useErrorMessage,
 } from "@/components/ui";
@@ -24,15 +23,12 @@ interface LiveLinksProps {
 }
 
 function LinkRow({ link, onRevoked }: { link: MemoLink; onRevoked(): void }): ReactElement {
-  const [language, strings, copy] = [useLanguage(), useStrings(shareStrings), useCopyLink()];
+  const [language, strings, copy] = [useLanguage(), useStrings(shareStrings), useCopyLink(link)];
   const [revokeLink, { isLoading }] = useRevokeMemoLinkMutation();
   const revoke = useConfirmedAction()(
     { title: strings.revokeTitle, message: strings.revokeMessage, confirmLabel: strings.revoke },
     () => revokeLink(link.id),
-    () => {
-      toast(strings.revoked);
-      onRevoked();
-    },
+    onRevoked,
   );
   const facts = [
     strings.until(formatDate(link.expiresAt, language, "day")),
@@ -47,7 +43,7 @@ function LinkRow({ link, onRevoked }: { link: MemoLink; onRevoked(): void }): Re
       subtitle={facts.filter(Boolean).join(" · ")}
       trailing={
         <View className="flex-row">
-          <IconButton icon="copy-outline" label={strings.copy} onPress={() => void copy(link)} />
+          <IconButton {...copy} />
           <Button {...revoke} variant="ghost" size="small" loading={isLoading} />
         </View>
       }

@@ -13,7 +13,7 @@ import { useCopyLink } from "./useCopyLink";
 const DAYS = [7, LINK_DAYS.usual, LINK_DAYS.most];
 
 function MadeLink({ link }: { link: MemoLink }): ReactElement {
-  const [language, strings, copy] = [useLanguage(), useStrings(shareStrings), useCopyLink()];
+  const [language, strings, copy] = [useLanguage(), useStrings(shareStrings), useCopyLink(link)];
   const address = absoluteUrl(link.url);
   return (
     <Card>
@@ -32,7 +32,7 @@ function MadeLink({ link }: { link: MemoLink }): ReactElement {
       >
         {address}
       </Text>
-      <Button icon="copy-outline" label={strings.copy} onPress={() => void copy(link)} />
+      <Button {...copy} />
       <View className="flex-row gap-3">
         <Button
           variant="outline"

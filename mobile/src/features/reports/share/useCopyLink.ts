@@ -1,11 +1,23 @@
 import type { MemoLink } from "@hotel-invest/common/memo-links";
-import { toast } from "@/components/ui";
+import { useState } from "react";
+import type { Action, IconName } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { absoluteUrl } from "@/services/config";
 import { copyText } from "./clipboard";
 import { shareStrings } from "./share.strings";
 
-export function useCopyLink(): (link: MemoLink) => Promise<void> {
-  const { copied, notCopied } = useStrings(shareStrings);
-  return async ({ url }) => toast((await copyText(absoluteUrl(url))) ? copied : notCopied);
+const ICONS = {
+  copy: "copy-outline",
+  copied: "checkmark",
+  notCopied: "alert-circle-outline",
+} as const;
+
+/** A button that says for itself how it went, since the sheet would cover a toast. */
+export function useCopyLink({ url }: MemoLink): Action & { icon: IconName } {
+  const [state, setState] = useState<keyof typeof ICONS>("copy");
+  return {
+    icon: ICONS[state],
+    label: useStrings(shareStrings)[state],
+    onPress: async () => setState((await copyText(absoluteUrl(url))) ? "copied" : "notCopied"),
+  };
 }
