@@ -61,6 +61,17 @@ function namedRange(title: string, { name, line, column, height }: PlacedCell): 
   return { name, range: `'${title}'!${address(column, line)}${end}` };
 }
 
+const LINE_POINTS = 15;
+
+/** Only Excel makes a row taller by itself. A Chinese character is two columns wide. */
+function wrappedHeights({ widths }: Sheet, cells: PlacedCell[]): WriteSheet["rowDefs"] {
+  const tall = cells.flatMap(({ value, line, column }) => {
+    const lines = Math.ceil(String(value).replace(/[^ -~]/g, "  ").length / widths[column]);
+    return lines > 1 ? [[line, { height: lines * LINE_POINTS }] as const] : [];
+  });
+  return new Map(tall);
+}
+
 function xlsxSheet(sheet: TitledSheet, cells: PlacedCell[]): WriteSheet {
   return {
     name: sheet.title,
@@ -70,6 +81,7 @@ function xlsxSheet(sheet: TitledSheet, cells: PlacedCell[]): WriteSheet {
       cells.map((cell) => [`${cell.line},${cell.column}`, xlsxCell(cell, sheet.wraps)]),
     ),
     dataValidations: cells.flatMap(validationOf),
+    rowDefs: sheet.wraps ? wrappedHeights(sheet, cells) : undefined,
     freezePane: { rows: 1, columns: sheet.frozenColumns },
   };
 }
