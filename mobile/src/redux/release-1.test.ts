@@ -13,10 +13,10 @@ import { reportIds } from "../../../fixtures/release-1/replies.json";
 jest.mock("@/features/events/useEventReminders");
 // As a later release would be, with one indicator added and another retired.
 jest.mock("../../../common/src/report/catalogue/supply.ts", () => {
-  const { homestays, ...kept } = jest.requireActual(
-    "../../../common/src/report/catalogue/supply.ts",
-  ).supply;
-  return { supply: { ...kept, capsules: homestays } };
+  const supply = { ...jest.requireActual("../../../common/src/report/catalogue/supply.ts").supply };
+  supply.capsules = supply.homestays;
+  delete supply.homestays;
+  return { supply };
 });
 
 function restorePhone() {
