@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { ListGroup, ListRow, Notice, Screen, type IconName } from "@/components/ui";
 import { rerunStrings } from "@/features/reports/changes/rerun.strings";
 import { useNewerData } from "@/features/reports/changes/useNewerData";
-import { useShownSite } from "@/features/reports/figures/site-context";
-import { SiteScreen } from "@/features/reports/figures/SiteScreen";
+import { useShownReport } from "@/features/reports/figures/report-context";
+import { WithReport } from "@/features/reports/figures/WithReport";
 import { useHasUnsentEdits } from "@/features/reports/library/useHasUnsentEdits";
 import { useLanguage, useStrings } from "@/i18n";
 import { RunControls } from "./RunControls";
@@ -13,7 +13,11 @@ import { RunControls } from "./RunControls";
 const PROMISE_ICONS: IconName[] = ["create-outline", "swap-vertical-outline", "archive-outline"];
 
 function Offer(): ReactElement {
-  const [{ report }, language, strings] = [useShownSite(), useLanguage(), useStrings(rerunStrings)];
+  const [{ report }, language, strings] = [
+    useShownReport(),
+    useLanguage(),
+    useStrings(rerunStrings),
+  ];
   const [newer, unsent] = [useNewerData(report.id), useHasUnsentEdits(report.id)];
   const request = { ...scopeOf(report), previousId: report.id };
   return (
@@ -36,8 +40,8 @@ function Offer(): ReactElement {
 
 export function RunAgainScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(rerunStrings).updateTitle}>
+    <WithReport title={useStrings(rerunStrings).updateTitle}>
       <Offer />
-    </SiteScreen>
+    </WithReport>
   );
 }

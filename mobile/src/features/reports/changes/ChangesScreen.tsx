@@ -25,9 +25,9 @@ import {
 import { formatDate, useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { NamedRows } from "../figures/NamedRows";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
-import { useSavedReports, useSite } from "../library/useReports";
+import { useShownReport } from "../figures/report-context";
+import { WithReport } from "../figures/WithReport";
+import { useSavedReports, useAppraisedReport } from "../library/useReports";
 import { rerunStrings } from "./rerun.strings";
 
 function AnswerRows({ earlier, later }: Record<"earlier" | "later", Appraisal>): ReactElement {
@@ -56,7 +56,7 @@ function AnswerRows({ earlier, later }: Record<"earlier" | "later", Appraisal>):
 }
 
 function Changes({ earlierReport }: { earlierReport: SiteReport }): ReactElement {
-  const [later, language, strings] = [useShownSite(), useLanguage(), useStrings(rerunStrings)];
+  const [later, language, strings] = [useShownReport(), useLanguage(), useStrings(rerunStrings)];
   const earlier = useMemo(() => appraiseEarlier(earlierReport, later), [earlierReport, later]);
   const lists = useMemo(
     () => hotelChangeLists(earlier, later, language),
@@ -89,9 +89,13 @@ function Changes({ earlierReport }: { earlierReport: SiteReport }): ReactElement
 }
 
 function Loaded(): ReactElement {
-  const [{ report }, language, strings] = [useShownSite(), useLanguage(), useStrings(rerunStrings)];
+  const [{ report }, language, strings] = [
+    useShownReport(),
+    useLanguage(),
+    useStrings(rerunStrings),
+  ];
   const earlierId = useSavedReports().reports.find(({ id }) => id === report.previousId)?.id;
-  const earlier = useSite(earlierId);
+  const earlier = useAppraisedReport(earlierId);
   return (
     <Screen title={strings.changes} subtitle={titleOf(report, language)}>
       {earlierId ? (
@@ -105,8 +109,8 @@ function Loaded(): ReactElement {
 
 export function ChangesScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(rerunStrings).changes}>
+    <WithReport title={useStrings(rerunStrings).changes}>
       <Loaded />
-    </SiteScreen>
+    </WithReport>
   );
 }

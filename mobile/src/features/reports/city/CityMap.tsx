@@ -6,7 +6,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button, ListRow, Screen, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { AreaRow, evaluateAt, ListingRow } from "./AreaRow";
 import { cityStrings } from "./city.strings";
@@ -46,7 +46,11 @@ function Selected({ id, spot, choice }: Selection & { choice: CityChoice }): Rea
 }
 
 export function CityMap({ scan }: { scan: CityScan }): ReactElement {
-  const [{ report }, strings, language] = [useShownSite(), useStrings(cityStrings), useLanguage()];
+  const [{ report }, strings, language] = [
+    useShownReport(),
+    useStrings(cityStrings),
+    useLanguage(),
+  ];
   const choice = useCityChoice(scan);
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const [selection, select] = useState<Selection>({ id: selected });

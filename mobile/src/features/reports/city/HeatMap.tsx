@@ -7,7 +7,7 @@ import { MapView, SHADE_OPACITY } from "@/components/map";
 import { Text } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
 import { useColors } from "@/theme";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { cityStrings } from "./city.strings";
 import type { CityChoice } from "./useCityChoice";
 
@@ -31,7 +31,7 @@ type HeatMapProps = Partial<ComponentProps<typeof MapView>> & { choice: CityChoi
 /** An area's id is its place in the ranking, from 0, and a listing's is its own. */
 export function HeatMap({ choice, ...rest }: HeatMapProps): ReactElement {
   const { scan, tierScan, areas, listings, brand } = choice;
-  const [{ report }, strings, say] = [useShownSite(), useStrings(cityStrings), useWording()];
+  const [{ report }, strings, say] = [useShownReport(), useStrings(cityStrings), useWording()];
   const bands = tierScan?.bands ?? "";
   const shades = useMemo(
     () =>

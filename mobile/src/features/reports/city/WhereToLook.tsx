@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { IconButton, ListGroup, Notice, Section, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { AreaRow, ListingRow } from "./AreaRow";
 import { BudgetAndBrand } from "./BudgetAndBrand";
 import { cityStrings } from "./city.strings";
@@ -18,7 +18,11 @@ import { useCityChoice } from "./useCityChoice";
 const LISTINGS_SHOWN = 5;
 
 export function WhereToLook({ scan }: { scan: CityScan }): ReactElement {
-  const [{ report }, strings, language] = [useShownSite(), useStrings(cityStrings), useLanguage()];
+  const [{ report }, strings, language] = [
+    useShownReport(),
+    useStrings(cityStrings),
+    useLanguage(),
+  ];
   const choice = useCityChoice(scan);
   const { tierScan, areas, brand, hidden, listings, rooms } = choice;
   const open = (selected?: string): void => router.push(ROUTES.reportMap(report.id, { selected }));

@@ -14,7 +14,7 @@ import {
 import { useMemo } from "react";
 import { useCityListingsQuery } from "@/features/listings/listings.api";
 import { useStoredValue } from "@/redux/hooks";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 
 /** A budget is typed in 万 or in millions. This is one of those, in yuan. */
 export const BUDGET_UNIT: Record<Language, number> = { zh: 1e4, en: 1e6 };
@@ -58,7 +58,7 @@ export function useCityChoice(scan: CityScan): CityChoice {
   const {
     report,
     appraisal: { tier },
-  } = useShownSite();
+  } = useShownReport();
   const [[budget], [brandName]] = [useBudget(), useBrandName()];
   const live = useCityListingsQuery(report.cityCode).currentData;
   const tierScan = scan.tiers[tier];

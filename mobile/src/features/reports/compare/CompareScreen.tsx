@@ -23,7 +23,7 @@ import { useUser } from "@/redux/hooks";
 import { ROUTES } from "@/services/routes";
 import { Amount } from "../figures/Figure";
 import { TierSwitch } from "../figures/TierSwitch";
-import { useSite } from "../library/useReports";
+import { useAppraisedReport } from "../library/useReports";
 import { compareStrings } from "./compare.strings";
 import { comparisonRows, type Row } from "./comparison";
 
@@ -173,7 +173,11 @@ export function CompareScreen(): ReactElement {
         ),
       ]
     : [];
-  const queries = [useSite(ids[0]), useSite(ids[1]), useSite(ids[2])].slice(0, ids.length);
+  const queries = [
+    useAppraisedReport(ids[0]),
+    useAppraisedReport(ids[1]),
+    useAppraisedReport(ids[2]),
+  ].slice(0, ids.length);
   const sites = queries.flatMap((query) => query.currentData ?? []);
   const awaited = queries.find((query) => !query.currentData);
   if (!awaited && sites.length > 1) return <Comparison sites={sites} />;

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Text, Touchable, type Tone } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useExplain, useShownSite } from "./site-context";
+import { useExplain, useShownReport } from "./report-context";
 
 const NUMBER_THEN_UNIT = /^([+−≥]?¥?[\d,.]+[万亿MB%×]?)(.*)$/;
 /** Such as ¥3.31/m²/day, which is too long for a third of a small phone. */
@@ -47,7 +47,7 @@ interface FigureProps {
 
 /** A label, the value, then the city's. A tap explains it. */
 export function Figure({ id, large, wide }: FigureProps): ReactElement {
-  const [site, explain, strings] = [useShownSite(), useExplain(), useStrings(figureStrings)];
+  const [site, explain, strings] = [useShownReport(), useExplain(), useStrings(figureStrings)];
   const { name, value, reason, city, caveats, basis } = readingText(site, id, useLanguage());
   const { basis: kind, months, note } = site.appraisal.readings[id];
   // How many gave the figure is left to the explanation; what changes its meaning is not.
@@ -81,7 +81,7 @@ interface FigureGridProps {
 
 /** Known figures, three to a row if they fit. Blanks are named under them with their reasons. */
 export function FigureGrid({ ids, others = [], large, className }: FigureGridProps): ReactElement {
-  const site = useShownSite();
+  const site = useShownReport();
   const known = ids.filter((id) => !isBlank(site, id));
   const language = useLanguage();
   const blanks = blanksText(site, [...others, ...ids], language);

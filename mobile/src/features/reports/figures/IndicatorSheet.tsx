@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Divider, SampleBadge, Sheet, Stat, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { SeriesView } from "./SeriesView";
-import { useShownSite } from "./site-context";
+import { useShownReport } from "./report-context";
 
 /** All that is known of one figure: what it means, how it is made and what it rests on. */
 export function IndicatorSheet({
@@ -16,7 +16,7 @@ export function IndicatorSheet({
   id: IndicatorId;
   onClose(): void;
 }): ReactElement {
-  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(figureStrings)];
+  const [site, language, strings] = [useShownReport(), useLanguage(), useStrings(figureStrings)];
   const { explanation, formula, level } = INDICATORS[id];
   const { name, value, reason, part, city, caveats, basis } = readingText(site, id, language);
   const { n } = site.appraisal.readings[id];

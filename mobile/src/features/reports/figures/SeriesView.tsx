@@ -9,11 +9,11 @@ import {
 import type { ReactElement } from "react";
 import { ColumnChart, LineChart, ShareBars } from "@/components/charts";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "./site-context";
+import { useShownReport } from "./report-context";
 
 /** A mix as bars, or a curve as a chart. Nothing for a blank or a single number. */
 export function SeriesView({ id }: { id: IndicatorId }): ReactElement | null {
-  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(figureStrings)];
+  const [site, language, strings] = [useShownReport(), useLanguage(), useStrings(figureStrings)];
   if (id === "price_bands") {
     const chart = bandsChart(site, language);
     return chart && <ColumnChart {...chart} />;

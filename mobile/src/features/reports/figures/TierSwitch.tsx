@@ -2,7 +2,7 @@ import { TIER_NAMES, TIERS, type Tier } from "@hotel-invest/common";
 import type { ReactElement } from "react";
 import { Segmented } from "@/components/ui";
 import { useWording } from "@/i18n";
-import { useShownSite } from "./site-context";
+import { useShownReport } from "./report-context";
 import { useChangeTerms } from "./useSetTerm";
 
 export function TierSwitch(props: { value: Tier; onChange(tier: Tier): void }): ReactElement {
@@ -19,7 +19,7 @@ export function TierSwitch(props: { value: Tier; onChange(tier: Tier): void }): 
 
 /** The tier is part of the plan, so a report reopens on the one last chosen. */
 export function PlanTierSwitch(): ReactElement {
-  const [{ tier, brand }, change] = [useShownSite().appraisal, useChangeTerms()];
+  const [{ tier, brand }, change] = [useShownReport().appraisal, useChangeTerms()];
   // A brand belongs to its tier.
   const choose = (chosen: Tier): void =>
     change({ tier: chosen, ...(brand && chosen !== tier && { brand: null }) });

@@ -1,10 +1,10 @@
 import type { LeasePlan, TermChanges } from "@hotel-invest/common/report";
 import { useEditReport } from "../library/useReports";
-import { useShownSite } from "./site-context";
+import { useShownReport } from "./report-context";
 
 /** Stores some terms of the plan at once. Null puts a term back to its default. */
 export function useChangeTerms(): (changes: TermChanges) => void {
-  const { report, appraisal } = useShownSite();
+  const { report, appraisal } = useShownReport();
   const edit = useEditReport(report.id);
   // The first term also settles the tier that the report opened on.
   const opened = appraisal.plan.tier === undefined && { tier: appraisal.tier };

@@ -5,13 +5,13 @@ import { View } from "react-native";
 import { ListGroup, ListRow, Section, Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { BrandPicker } from "../plan/BrandPicker";
 import { NotedFigure } from "../plan/NotedFigure";
 import { evidenceStrings } from "./evidence.strings";
 
 export function ForecastCard(): ReactElement | null {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const [{ market, adr, occupancy, wholeCity }, strings] = [appraisal, evidenceStrings[language]];
   if (!market.outlook) return null;
   const figures = forecastFigures(market.outlook, language);

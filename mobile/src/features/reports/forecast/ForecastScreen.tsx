@@ -11,8 +11,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, EmptyState, Screen, Section, Stat, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { useShownReport } from "../figures/report-context";
+import { WithReport } from "../figures/WithReport";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { BrandPicker } from "../plan/BrandPicker";
 import { evidenceStrings } from "./evidence.strings";
@@ -44,7 +44,7 @@ function Steps({ steps, result }: Derivation): ReactElement {
 }
 
 function Evidence({ outlook }: { outlook: Outlook }): ReactElement {
-  const [site, language, strings] = [useShownSite(), useLanguage(), useStrings(evidenceStrings)];
+  const [site, language, strings] = [useShownReport(), useLanguage(), useStrings(evidenceStrings)];
   const { listPrice, revpar } = forecastFigures(outlook, language);
   return (
     <>
@@ -72,7 +72,7 @@ function Evidence({ outlook }: { outlook: Outlook }): ReactElement {
 }
 
 function Forecast(): ReactElement {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const [{ outlook }, strings] = [appraisal.market, useStrings(evidenceStrings)];
   return (
     <Screen
@@ -92,8 +92,8 @@ function Forecast(): ReactElement {
 
 export function ForecastScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(forecastStrings).title}>
+    <WithReport title={useStrings(forecastStrings).title}>
       <Forecast />
-    </SiteScreen>
+    </WithReport>
   );
 }

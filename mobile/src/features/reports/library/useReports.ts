@@ -46,7 +46,7 @@ export function useEditReport(id: string): (changes: ReportChanges) => void {
 const DELETED = { en: "This report was deleted", zh: "这份报告已被删除" };
 const NO_NOTES = { name: null, plan: null, survey: null, saved: true };
 
-export function useSite(id: string | undefined): Query<AppraisedReport> {
+export function useAppraisedReport(id: string | undefined): Query<AppraisedReport> {
   const query = useSiteReportQuery(id ?? skipToken, { refetchOnMountOrArgChange: false });
   const { reports, loaded } = useSavedReports();
   // Another phone may have changed its plan, or deleted it.

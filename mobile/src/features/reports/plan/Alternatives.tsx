@@ -4,7 +4,7 @@ import { alternativeRows, VERDICT_TONES, verdictStrings } from "@hotel-invest/co
 import { useState, type ReactElement } from "react";
 import { Section, Segmented, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { answerStrings } from "./answer.strings";
 import { useChooseHotel } from "./useChooseHotel";
 import { WideTable, type Column } from "./WideTable";
@@ -12,7 +12,7 @@ import { WideTable, type Column } from "./WideTable";
 /** Tiers, or the tier's brands, side by side for this building. A takeover is already one of them. */
 export function Alternatives(): ReactElement | null {
   const [{ report, appraisal }, language, choose] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useChooseHotel(),
   ];

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { cn, Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Amount } from "../figures/Figure";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { Cautions } from "./Cautions";
 import { VERDICT_LOOKS } from "./verdict-look";
 
 /** Stays above the form, so that the answer moves in sight of whoever is typing. */
 export function AnswerBar(): ReactElement {
-  const { appraisal } = useShownSite();
+  const { appraisal } = useShownReport();
   const { title, tone, reason, basis, chance, limit } = verdictText(appraisal, useLanguage());
   const { ground } = VERDICT_LOOKS[appraisal.answer.verdict];
   return (

@@ -4,12 +4,12 @@ import { useWindowDimensions, View } from "react-native";
 import { Card, Section, Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Amount } from "../figures/Figure";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 
 const NARROWER_THAN = 385;
 
 export function Asks(): ReactElement | null {
-  const table = asksTable(useShownSite().appraisal, useLanguage());
+  const table = asksTable(useShownReport().appraisal, useLanguage());
   const narrow = useWindowDimensions().width < NARROWER_THAN;
   if (!table?.rows.length) return null;
   return (

@@ -22,7 +22,7 @@ import {
   Text,
 } from "@/components/ui";
 import { useLanguage } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { brandChoiceStrings } from "./brand-choice.strings";
 import { useChooseHotel } from "./useChooseHotel";
 
@@ -51,7 +51,7 @@ function BrandList({
   forecast: Forecast;
   onChoose(choice: Choice): void;
 }): ReactElement {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const [{ tier, plan }, strings] = [appraisal, brandChoiceStrings[language]];
   const [search, setSearch] = useState("");
   const wanted = search.trim().toLowerCase();
@@ -107,7 +107,7 @@ function BrandList({
 /** Nothing for a report with no forecast, which can't tell brands apart. */
 export function BrandPicker(): ReactElement | null {
   const [{ report, appraisal }, language, chooseHotel] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useChooseHotel(),
   ];

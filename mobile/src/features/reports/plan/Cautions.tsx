@@ -1,13 +1,13 @@
 import { use, type ReactElement } from "react";
 import { Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { DraftsContext } from "./drafts";
 import { formStrings } from "./form.strings";
 
 /** Goes beside an answer that rests on a likely slip, or that leaves out a faulty text. */
 export function Cautions(): ReactElement {
-  const [{ unusual }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
+  const [{ unusual }, strings] = [useShownReport().appraisal, useStrings(formStrings)];
   const { faults } = use(DraftsContext);
   return (
     <>

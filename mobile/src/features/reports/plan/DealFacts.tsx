@@ -3,14 +3,14 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { confirm, Segmented } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { useChangeTerms } from "../figures/useSetTerm";
 import { formStrings } from "./form.strings";
 import { RentField } from "./RentField";
 import { TermField } from "./TermField";
 
 function KindSwitch(): ReactElement {
-  const [{ plan }, language] = [useShownSite().appraisal, useLanguage()];
+  const [{ plan }, language] = [useShownReport().appraisal, useLanguage()];
   const [strings, change] = [useStrings(formStrings), useChangeTerms()];
   const kinds = [
     { value: false, label: strings.newHotel },
@@ -41,7 +41,7 @@ function KindSwitch(): ReactElement {
 
 /** What a landlord or seller tells you at the first meeting. Children are further fields. */
 export function DealFacts({ children }: PropsWithChildren): ReactElement {
-  const { plan, market } = useShownSite().appraisal;
+  const { plan, market } = useShownReport().appraisal;
   const hasClaim = plan.claimedAdrCents !== undefined || plan.claimedOccupancy !== undefined;
   return (
     <>

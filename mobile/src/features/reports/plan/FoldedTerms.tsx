@@ -6,7 +6,7 @@ import { use, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, ListGroup, Section, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { DraftsContext } from "./drafts";
 import { formStrings } from "./form.strings";
 import { TermField } from "./TermField";
@@ -98,7 +98,7 @@ function groupsOf({ plan, costs, adr, occupancy, market }: Appraisal, language: 
 }
 
 function FoldedGroup({ title, summary, terms }: Group): ReactElement {
-  const [{ plan, unusual }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
+  const [{ plan, unusual }, strings] = [useShownReport().appraisal, useStrings(formStrings)];
   const { drafts } = use(DraftsContext);
   const needsCheck = terms.some((name) => unusual[name] ?? drafts[name]?.fault);
   const [open, setOpen] = useState(needsCheck);
@@ -134,7 +134,7 @@ function FoldedGroup({ title, summary, terms }: Group): ReactElement {
 
 export function FoldedTerms(): ReactElement {
   const [{ appraisal }, language, strings] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useStrings(formStrings),
   ];

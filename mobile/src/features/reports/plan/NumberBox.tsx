@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Field, Input, Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { formStrings } from "./form.strings";
 
 interface NumberBoxProps {
@@ -24,7 +24,7 @@ interface NumberBoxProps {
 export function NumberBox(props: NumberBoxProps): ReactElement {
   const { name, label, unit, inline, entered, standIn, draft, hints, onEnter, onType } = props;
   const strings = useStrings(formStrings);
-  const unusual = useShownSite().appraisal.unusual[name];
+  const unusual = useShownReport().appraisal.unusual[name];
   const kept = entered ?? standIn;
   const error = draft?.fault && `${draft.fault}\n${kept ? strings.keeps(kept) : strings.notInUse}`;
   const hint = hints.filter(Boolean).join(" · ");

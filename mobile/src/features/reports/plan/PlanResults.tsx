@@ -15,7 +15,7 @@ import { LineChart } from "@/components/charts";
 import { Card, Divider, Notice, Section, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { FigureGrid } from "../figures/Figure";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { formStrings } from "./form.strings";
 import { NotedFigure } from "./NotedFigure";
 import { WideTable } from "./WideTable";
@@ -25,7 +25,7 @@ const INDICATORS_SHOWN = PLAN_RESULTS.filter((id) => id !== "irr");
 
 export function PlanResults(): ReactElement {
   const [{ appraisal }, language, strings] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useStrings(formStrings),
   ];
@@ -55,7 +55,7 @@ export function PlanResults(): ReactElement {
 }
 
 export function Years(): ReactElement | null {
-  const table = yearTable(useShownSite().appraisal, useLanguage());
+  const table = yearTable(useShownReport().appraisal, useLanguage());
   const { swipe } = useStrings(formStrings);
   if (!table) return null;
   const { title, hint, heads, rows } = table;
@@ -74,7 +74,7 @@ export function Years(): ReactElement | null {
 const STANDING: IndicatorId[] = ["mpi", "ari", "rgi", "fair_share", "market_rent"];
 
 export function MarketStanding(): ReactElement | null {
-  const [{ plan, readings }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
+  const [{ plan, readings }, strings] = [useShownReport().appraisal, useStrings(formStrings)];
   const ids: IndicatorId[] = plan.brand ? [...STANDING, "brand_km"] : STANDING;
   if (ids.every((id) => readings[id].value === null)) return null;
   return (

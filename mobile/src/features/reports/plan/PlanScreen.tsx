@@ -4,8 +4,8 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, confirm, IconButton, ListGroup, Screen, Section } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen, Unhurried } from "../figures/SiteScreen";
+import { useShownReport } from "../figures/report-context";
+import { WithReport, Unhurried } from "../figures/WithReport";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { useEditReport } from "../library/useReports";
 import { shareStrings } from "../share/share.strings";
@@ -23,7 +23,7 @@ import { TermField } from "./TermField";
 import { formStrings } from "./form.strings";
 
 function Deal(): ReactElement {
-  const [{ plan }, strings] = [useShownSite().appraisal, useStrings(formStrings)];
+  const [{ plan }, strings] = [useShownReport().appraisal, useStrings(formStrings)];
   return (
     <Section title={strings.deal} hint={strings.dealHint}>
       <PlanTierSwitch />
@@ -55,7 +55,7 @@ const sections = (
 
 function Plan(): ReactElement {
   const [{ report, appraisal }, language, strings] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useStrings(formStrings),
   ];
@@ -109,8 +109,8 @@ function Plan(): ReactElement {
 
 export function PlanScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(formStrings).title}>
+    <WithReport title={useStrings(formStrings).title}>
       <Plan />
-    </SiteScreen>
+    </WithReport>
   );
 }

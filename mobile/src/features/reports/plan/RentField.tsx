@@ -5,14 +5,14 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Select } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { useDraft } from "./drafts";
 import { formStrings } from "./form.strings";
 import { NumberBox } from "./NumberBox";
 
 /** The rent and its unit, as one row. Changing the unit keeps the number, so either can come first. */
 export function RentField(): ReactElement {
-  const [{ plan, costs }, language] = [useShownSite().appraisal, useLanguage()];
+  const [{ plan, costs }, language] = [useShownReport().appraisal, useLanguage()];
   const strings = useStrings(formStrings);
   const { draft, enter, type } = useDraft("rent", strings.rent);
   const [chosen, choose] = useState<Rent["per"]>();

@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { formStrings } from "./form.strings";
 
 export function RoiRow(): ReactElement {
-  const [params, strings] = [toRoiInputs(useShownSite().appraisal), useStrings(formStrings)];
+  const [params, strings] = [toRoiInputs(useShownReport().appraisal), useStrings(formStrings)];
   return (
     <ListRow
       icon="calculator-outline"

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, Notice, Section, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 
 export function SellersClaim(): ReactElement | null {
   const strings = useStrings(planStrings);
-  const claim = claimText(useShownSite().appraisal, useLanguage());
+  const claim = claimText(useShownReport().appraisal, useLanguage());
   if (!claim) return null;
   const header = ["", strings.claimColumns.claimed, strings.claimColumns.market];
   return (

@@ -6,11 +6,11 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { cn, Section, Segmented, Text } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { formStrings } from "./form.strings";
 
 export function SensitivityGrid(): ReactElement | null {
-  const [{ appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ appraisal }, language] = [useShownReport(), useLanguage()];
   const { terms, yearlyRentCents, plan, answer } = appraisal;
   const strings = { ...useStrings(planStrings), ...useStrings(formStrings) };
   const [wantsLimit, showLimit] = useState(false);

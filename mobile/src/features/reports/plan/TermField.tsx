@@ -12,7 +12,7 @@ import {
 } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
 import { useLanguage, useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { useDraft } from "./drafts";
 import { formStrings } from "./form.strings";
 import { NumberBox } from "./NumberBox";
@@ -25,7 +25,7 @@ interface TermFieldProps {
 
 /** Nothing, for a term that would have no effect on this plan. */
 export function TermField({ name, brief }: TermFieldProps): ReactElement | null {
-  const [{ appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ appraisal }, language] = [useShownReport(), useLanguage()];
   const hints: Partial<Record<NumericTerm, string>> = useStrings(formStrings).hints;
   const label = termLabel(name, appraisal.plan, language);
   const { draft, enter, type } = useDraft(name, label);

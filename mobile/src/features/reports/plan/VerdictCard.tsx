@@ -7,7 +7,7 @@ import { Badge, Button, Card, cn, Icon, Notice, Text, type Action } from "@/comp
 import { useLanguage, useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
 import { Amount } from "../figures/Figure";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { useSetTerm } from "../figures/useSetTerm";
 import { answerStrings } from "./answer.strings";
 import { Cautions } from "./Cautions";
@@ -38,7 +38,7 @@ interface VerdictProps {
 }
 
 function Verdict({ openPlan, next }: VerdictProps): ReactElement {
-  const [{ appraisal }, strings] = [useShownSite(), useStrings(answerStrings)];
+  const [{ appraisal }, strings] = [useShownReport(), useStrings(answerStrings)];
   const text = verdictText(appraisal, useLanguage());
   const { icon, ground, fill } = VERDICT_LOOKS[appraisal.answer.verdict];
   return (
@@ -96,7 +96,7 @@ function LimitSoFar({ label, value, note }: LabelledFigure): ReactElement {
 
 function DealEntry({ openPlan, onDone }: { openPlan(): void; onDone(): void }): ReactElement {
   const [{ appraisal }, language, strings] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useStrings(answerStrings),
   ];
@@ -153,7 +153,7 @@ interface VerdictCardProps {
 
 /** The verdict, or the few facts that it still needs. Half a typed rent gets no verdict. */
 export function VerdictCard({ onShare, onAnswer }: VerdictCardProps): ReactElement {
-  const [{ report, appraisal }, strings] = [useShownSite(), useStrings(answerStrings)];
+  const [{ report, appraisal }, strings] = [useShownReport(), useStrings(answerStrings)];
   const [form, setTerm] = [useDraftForm(), useSetTerm()];
   const entering =
     appraisal.answer.verdict === "needs_terms" || Object.keys(form.drafts).length > 0;

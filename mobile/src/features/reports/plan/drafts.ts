@@ -3,7 +3,7 @@ import type { LeasePlan } from "@hotel-invest/common/report";
 import { createContext, use, useRef, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useLeaveGuard } from "@/components/ui";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { useSetTerm } from "../figures/useSetTerm";
 
 type Name = keyof LeasePlan;
@@ -34,7 +34,7 @@ export const DraftsContext = createContext<DraftForm>({
 
 /** The state of a screen's boxes, for `DraftsContext`. Leaving with a faulty text asks first. */
 export function useDraftForm(): DraftForm {
-  const { plan } = useShownSite().appraisal;
+  const { plan } = useShownReport().appraisal;
   const [typed, setDrafts] = useState<Drafts>({});
   // A draft lapses if its term is changed from elsewhere, such as another phone.
   const current = Object.values(typed).filter(({ name, held }) => shallowEqual(held, plan[name]));
@@ -55,7 +55,7 @@ interface Typing<Term extends Name> {
  * box was entered, so that neither half of a mistyped number nor the default takes its place.
  */
 export function useDraft<Term extends Name>(name: Term, label: string): Typing<Term> {
-  const [{ plan }, setTerm] = [useShownSite().appraisal, useSetTerm()];
+  const [{ plan }, setTerm] = [useShownReport().appraisal, useSetTerm()];
   const { drafts, setDrafts } = use(DraftsContext);
   const onEntry = useRef(plan[name]);
   return {

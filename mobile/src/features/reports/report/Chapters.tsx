@@ -20,7 +20,7 @@ import { useLanguage, useStrings, useWording } from "@/i18n";
 import { FigureGrid } from "../figures/Figure";
 import { NamedRows } from "../figures/NamedRows";
 import { SeriesView } from "../figures/SeriesView";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { HotelMapPreview } from "./HotelMap";
 import { reportStrings } from "./report.strings";
 
@@ -50,7 +50,7 @@ function Chapter({ topic, hint, before, after, children }: ChapterProps): ReactE
 }
 
 function Rivals(): ReactElement {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const [{ rivals, noRivals }, { rivalsHint }] = [
     useStrings(figureStrings),
     useStrings(reportStrings),
@@ -66,7 +66,7 @@ function Rivals(): ReactElement {
 
 function Prices(): ReactElement {
   const strings = useStrings(reportStrings);
-  const chart = priceChart(useShownSite(), useLanguage());
+  const chart = priceChart(useShownReport(), useLanguage());
   return (
     <Chapter topic={TOPICS.prices} hint={strings.pricesHint}>
       {chart ? <LineChart {...chart} /> : <Text variant="caption">{strings.onePriceMonth}</Text>}
@@ -78,7 +78,7 @@ function Prices(): ReactElement {
 function Performance(): ReactElement {
   const [strings, language] = [useStrings(reportStrings), useLanguage()];
   const [metric, setMetric] = useState<TrendMetric>("occupancy");
-  const chart = performanceChart(useShownSite(), metric, language);
+  const chart = performanceChart(useShownReport(), metric, language);
   const options = TREND_METRICS.map((value) => ({
     value,
     label: INDICATORS[value].name[language],
@@ -97,7 +97,7 @@ function Performance(): ReactElement {
 }
 
 export function Chapters(): ReactElement {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const strings = useStrings(reportStrings);
   const { tapToExplain, partialList } = useStrings(figureStrings);
   const hasPin = report.radiusKm !== null;

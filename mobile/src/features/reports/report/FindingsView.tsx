@@ -9,7 +9,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useStrings, useWording } from "@/i18n";
-import { useExplain, useShownSite } from "../figures/site-context";
+import { useExplain, useShownReport } from "../figures/report-context";
 import { reportStrings } from "./report.strings";
 
 const SIDES = {
@@ -44,7 +44,7 @@ function Side({ side, findings }: { side: keyof typeof SIDES; findings: Finding[
 }
 
 export function FindingsView(): ReactElement {
-  const { appraisal } = useShownSite();
+  const { appraisal } = useShownReport();
   const { strengths, risks, judged, of } = findingsFor(appraisal);
   const [strings, { howPicked }, say] = [
     useStrings(figureStrings),

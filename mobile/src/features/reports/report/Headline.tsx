@@ -6,12 +6,12 @@ import { View } from "react-native";
 import { Notice, Section } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Figure, FigureGrid } from "../figures/Figure";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { reportStrings } from "./report.strings";
 
 /** The tier's results against the city's. Where neither is known, its list prices lead. */
 function TierResults(): ReactElement {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const { readings, tier } = appraisal;
   const known = HEADLINE.some((id) => (readings[id].value ?? readings[id].cityValue) != null);
   if (!known && report.radiusKm !== null && rivalsIn(report, tier).length === 0)
@@ -27,7 +27,7 @@ function TierResults(): ReactElement {
 }
 
 export function Headline(): ReactElement {
-  const [{ tier }, language] = [useShownSite().appraisal, useLanguage()];
+  const [{ tier }, language] = [useShownReport().appraisal, useLanguage()];
   return (
     <Section title={reportStrings[language].tierNearby(TIER_NAMES[tier][language])}>
       <TierResults />

@@ -23,8 +23,8 @@ import { ROUTES } from "@/services/routes";
 import { useColors } from "@/theme";
 import { CityMap } from "../city/CityMap";
 import { NamedLine } from "../figures/NamedRows";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { useShownReport } from "../figures/report-context";
+import { WithReport } from "../figures/WithReport";
 import { reportStrings } from "./report.strings";
 
 type SiteMapProps = Partial<ComponentProps<typeof MapView>> & {
@@ -60,7 +60,7 @@ function SiteMap({
     const pin = { lat, lng };
     return { pin, radiusKm: radiusKm ?? undefined, focus: boundsAround(pin, radiusKm ?? 10) };
   }, [lat, lng, radiusKm]);
-  const { tier } = useShownSite().appraisal;
+  const { tier } = useShownReport().appraisal;
   const captions = rivalsIn({ hotels }, only ?? tier).map((hotel) => ({
     id: String(hotels.indexOf(hotel)),
     lat: hotel.lat,
@@ -91,7 +91,7 @@ function Legend({ hotels }: { hotels: ReportHotel[] }): ReactElement {
 }
 
 export function HotelMapPreview(): ReactElement {
-  const [{ report }, { openMap }] = [useShownSite(), useStrings(reportStrings)];
+  const [{ report }, { openMap }] = [useShownReport(), useStrings(reportStrings)];
   const open = (): void => router.push(ROUTES.reportMap(report.id));
   return (
     <View className="gap-2">
@@ -112,7 +112,7 @@ export function HotelMapPreview(): ReactElement {
 
 function HotelMap(): ReactElement {
   const [{ report }, language, strings] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useStrings(reportStrings),
   ];
@@ -160,14 +160,14 @@ function HotelMap(): ReactElement {
 }
 
 function ReportMap(): ReactElement {
-  const { scan } = useShownSite().report;
+  const { scan } = useShownReport().report;
   return scan ? <CityMap scan={scan} /> : <HotelMap />;
 }
 
 export function HotelMapScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(reportStrings).mapTitle}>
+    <WithReport title={useStrings(reportStrings).mapTitle}>
       <ReportMap />
-    </SiteScreen>
+    </WithReport>
   );
 }

@@ -13,8 +13,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState, Screen, SearchField, Text, Touchable } from "@/components/ui";
 import { useLanguage, useStrings, useWording } from "@/i18n";
 import { Amount } from "../figures/Figure";
-import { useExplain, useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { useExplain, useShownReport } from "../figures/report-context";
+import { WithReport } from "../figures/WithReport";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { matches } from "../library/search";
 import { reportStrings } from "./report.strings";
@@ -33,7 +33,7 @@ function rowsFor(search: string): Row[] {
 }
 
 function IndicatorRow({ id }: { id: IndicatorId }): ReactElement {
-  const [site, language, explain] = [useShownSite(), useLanguage(), useExplain()];
+  const [site, language, explain] = [useShownReport(), useLanguage(), useExplain()];
   const strings = useStrings(figureStrings);
   const { name, value, reason, part, city, caveats, basis } = readingText(site, id, language);
   const remarks = [site.appraisal.readings[id].basis !== "observed" && basis, ...caveats].filter(
@@ -65,7 +65,7 @@ function IndicatorRow({ id }: { id: IndicatorId }): ReactElement {
 }
 
 function Indicators(): ReactElement {
-  const [{ report }, language, say] = [useShownSite(), useLanguage(), useWording()];
+  const [{ report }, language, say] = [useShownReport(), useLanguage(), useWording()];
   const strings = useStrings(reportStrings);
   const [search, setSearch] = useState("");
   const { bottom } = useSafeAreaInsets();
@@ -111,8 +111,8 @@ function Indicators(): ReactElement {
 
 export function IndicatorsScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(reportStrings).title}>
+    <WithReport title={useStrings(reportStrings).title}>
       <Indicators />
-    </SiteScreen>
+    </WithReport>
   );
 }

@@ -27,8 +27,8 @@ import { goBack } from "@/services/navigation";
 import { ROUTES } from "@/services/routes";
 import { ReportNews } from "../changes/ReportNews";
 import { WhereToLook } from "../city/WhereToLook";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen, Unhurried } from "../figures/SiteScreen";
+import { useShownReport } from "../figures/report-context";
+import { WithReport, Unhurried } from "../figures/WithReport";
 import { PlanTierSwitch } from "../figures/TierSwitch";
 import { ForecastCard } from "../forecast/ForecastCard";
 import { Alternatives } from "../plan/Alternatives";
@@ -45,7 +45,7 @@ import { Headline } from "./Headline";
 import { reportStrings } from "./report.strings";
 
 function NextSteps(): ReactElement {
-  const [site, strings] = [useShownSite(), useStrings(reportStrings)];
+  const [site, strings] = [useShownReport(), useStrings(reportStrings)];
   const known = INDICATOR_IDS.filter((id) => !isBlank(site, id)).length;
   const { id } = site.report;
   return (
@@ -67,7 +67,7 @@ function NextSteps(): ReactElement {
 }
 
 function Sources(): ReactElement {
-  const sources = sourceList(useShownSite().report, useLanguage());
+  const sources = sourceList(useShownReport().report, useLanguage());
   return (
     <Section title={useStrings(figureStrings).sources}>
       <Text variant="caption">
@@ -90,7 +90,7 @@ const evidence = (
 
 function Report(): ReactElement {
   const [{ report }, language, strings] = [
-    useShownSite(),
+    useShownReport(),
     useLanguage(),
     useStrings(reportStrings),
   ];
@@ -164,8 +164,8 @@ function Report(): ReactElement {
 
 export function ReportScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(reportStrings).title}>
+    <WithReport title={useStrings(reportStrings).title}>
       <Report />
-    </SiteScreen>
+    </WithReport>
   );
 }

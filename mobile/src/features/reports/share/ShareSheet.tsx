@@ -2,14 +2,14 @@ import type { SurveyChoices } from "@hotel-invest/common/memo-links";
 import { useState, type ReactElement } from "react";
 import { ListGroup, Sheet, SwitchRow, Text } from "@/components/ui";
 import { useStrings } from "@/i18n";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { FileRows } from "./FileRows";
 import { LiveLinks } from "./LiveLinks";
 import { NewLink } from "./NewLink";
 import { shareStrings } from "./share.strings";
 
 export function ShareSheet({ onClose }: { onClose(): void }): ReactElement {
-  const [appraised, strings] = [useShownSite(), useStrings(shareStrings)];
+  const [appraised, strings] = [useShownReport(), useStrings(shareStrings)];
   const [chosen, choose] = useState<SurveyChoices>({ notes: false, photos: false });
   const [revokedId, setRevokedId] = useState<string>();
   const { id, survey } = appraised.report;

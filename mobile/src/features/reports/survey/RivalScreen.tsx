@@ -19,8 +19,8 @@ import { useLanguage, useStrings } from "@/i18n";
 import { useOnline } from "@/redux/hooks";
 import { newId } from "@/services/ids";
 import { ROUTES } from "@/services/routes";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { useShownReport } from "../figures/report-context";
+import { WithReport } from "../figures/WithReport";
 import { HotelFields, NightFields } from "./RivalFields";
 import { stopText } from "./survey-text";
 import { useSurveyPhotosQuery } from "./survey.api";
@@ -48,7 +48,7 @@ function Rival({
   onChooseNight,
   onNext,
 }: RivalProps): ReactElement {
-  const [{ report }, strings] = [useShownSite(), useStrings(surveyStrings)];
+  const [{ report }, strings] = [useShownReport(), useStrings(surveyStrings)];
   const { form, dates, save, remove } = useRivalForm(report.id, rival, photos);
   const { control } = form;
   const excluded = useField({ control, name: "excluded" });
@@ -128,7 +128,7 @@ function Rival({
 
 /** Goes from one hotel to the next in place, keeping the night that was chosen. */
 function Walking({ forecast }: { forecast: Forecast }): ReactElement {
-  const [{ report, appraisal }, language] = [useShownSite(), useLanguage()];
+  const [{ report, appraisal }, language] = [useShownReport(), useLanguage()];
   const asked = useLocalSearchParams<{ rival?: string }>().rival;
   const [id, setId] = useState(() => asked ?? newId());
   const [night, setNight] = useState(() => nightsAgo(0));
@@ -162,14 +162,14 @@ function Walking({ forecast }: { forecast: Forecast }): ReactElement {
 }
 
 function Surveying(): ReactElement {
-  const { forecast } = useShownSite().report;
+  const { forecast } = useShownReport().report;
   return forecast ? <Walking forecast={forecast} /> : <NoForecast />;
 }
 
 export function RivalScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(surveyStrings).title}>
+    <WithReport title={useStrings(surveyStrings).title}>
       <Surveying />
-    </SiteScreen>
+    </WithReport>
   );
 }

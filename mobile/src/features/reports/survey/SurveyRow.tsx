@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { ListGroup, ListRow } from "@/components/ui";
 import { useStrings } from "@/i18n";
 import { ROUTES } from "@/services/routes";
-import { useShownSite } from "../figures/site-context";
+import { useShownReport } from "../figures/report-context";
 import { surveyStrings } from "./survey.strings";
 
 /** Leads from a site report to its survey. */
 export function SurveyRow(): ReactElement | null {
-  const [{ report, appraisal }, strings] = [useShownSite(), useStrings(surveyStrings)];
+  const [{ report, appraisal }, strings] = [useShownReport(), useStrings(surveyStrings)];
   const { outlook } = appraisal.market;
   if (!outlook || report.radiusKm === null) return null;
   const hotels = report.survey?.rivals.length;

@@ -19,8 +19,8 @@ import { useOutbox } from "@/features/outbox/useOutbox";
 import { useLanguage, useStrings } from "@/i18n";
 import { SURVEY_EDIT, surveyJobsOf } from "@/redux/autosave-jobs";
 import { ROUTES } from "@/services/routes";
-import { useShownSite } from "../figures/site-context";
-import { SiteScreen } from "../figures/SiteScreen";
+import { useShownReport } from "../figures/report-context";
+import { WithReport } from "../figures/WithReport";
 import { AnswerBar } from "../plan/AnswerBar";
 import { nightText, stopText, visitText } from "./survey-text";
 import { surveyStrings } from "./survey.strings";
@@ -75,7 +75,7 @@ function Refusals({ reportId }: { reportId: string }): ReactElement[] {
 
 function Walk({ forecast }: { forecast: Forecast }): ReactElement {
   const [{ report, appraisal }, strings, language] = [
-    useShownSite(),
+    useShownReport(),
     useStrings(surveyStrings),
     useLanguage(),
   ];
@@ -132,14 +132,14 @@ export function NoForecast(): ReactElement {
 }
 
 function Survey(): ReactElement {
-  const { forecast } = useShownSite().report;
+  const { forecast } = useShownReport().report;
   return forecast ? <Walk forecast={forecast} /> : <NoForecast />;
 }
 
 export function SurveyScreen(): ReactElement {
   return (
-    <SiteScreen title={useStrings(surveyStrings).title}>
+    <WithReport title={useStrings(surveyStrings).title}>
       <Survey />
-    </SiteScreen>
+    </WithReport>
   );
 }

@@ -4,17 +4,17 @@ import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { useDeferredValue, useState, type PropsWithChildren, type ReactElement } from "react";
 import { QueryView, Screen, SignedInOnly } from "@/components/ui";
 import { useUser } from "@/redux/hooks";
-import { useSite } from "../library/useReports";
+import { useAppraisedReport } from "../library/useReports";
 import { IndicatorSheet } from "./IndicatorSheet";
-import { ExplainContext, SiteContext, useShownSite } from "./site-context";
+import { ExplainContext, ReportContext, useShownReport } from "./report-context";
 
 /** Loads the route's report for a screen about it. `title` heads the screen until then. */
-export function SiteScreen({
+export function WithReport({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useSite(useUser() ? id : undefined);
+  const query = useAppraisedReport(useUser() ? id : undefined);
   const [explained, explain] = useState<IndicatorId | null>(null);
   // A screen that is covered, as the report is while its plan is typed, isn't drawn again.
   const [site, show] = useState(query.currentData);
@@ -31,15 +31,15 @@ export function SiteScreen({
     );
   }
   return (
-    <SiteContext value={site}>
+    <ReportContext value={site}>
       <ExplainContext value={explain}>{children}</ExplainContext>
       {explained && <IndicatorSheet id={explained} onClose={() => explain(null)} />}
-    </SiteContext>
+    </ReportContext>
   );
 }
 
 /** Drawn after the rest of the screen, so that charts never hold up the answer or a keystroke. */
 export function Unhurried({ children }: PropsWithChildren): ReactElement | null {
-  const site = useDeferredValue<AppraisedReport | null>(useShownSite(), null);
-  return site && <SiteContext value={site}>{children}</SiteContext>;
+  const site = useDeferredValue<AppraisedReport | null>(useShownReport(), null);
+  return site && <ReportContext value={site}>{children}</ReportContext>;
 }
