@@ -65,7 +65,7 @@ export const forecastBrandSchema = premiumSchema.extend({
   franchiseShare: z.number().nullable().describe("Running fees ÷ revenue"),
   minRooms: z.int().nullable(),
   nearestKm: z.number().nullable().describe("To its nearest open hotel on file, however far"),
-  nearestName: z.string().nullable().describe("Of that hotel, if within 3 km"),
+  nearestName: z.string().nullable().describe("Of that hotel, for the region's largest brands"),
 });
 export type ForecastBrand = z.infer<typeof forecastBrandSchema>;
 

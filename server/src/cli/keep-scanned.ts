@@ -1,6 +1,7 @@
 /** Scans every city after an import, which may have run in another process, so that no buyer waits. */
 import { setTimeout as pause } from "node:timers/promises";
 import { COVERED_CITY_HOTELS } from "@hotel-invest/common/market";
+import { priceModelOf } from "../forecast/load-forecast.ts";
 import { failureCode } from "../http/request-log.ts";
 import type { Services } from "../http/services.ts";
 import type { MarketView } from "../market/market.ts";
@@ -20,6 +21,8 @@ async function scanAll(
   for (const city of cities) {
     if (stop.aborted || (await market.view()) !== view) return;
     await scanOf(db, view, city);
+    // Its first report would otherwise wait for this.
+    await (await priceModelOf(view, db)).trialsIn(city.code);
   }
   log.info({ cities: cities.length }, "scanned");
 }

@@ -11,7 +11,7 @@ export async function warmUp({ db, market }: Services): Promise<void> {
   await Promise.all([
     countryFigures(view, db),
     foundChains(view, db),
-    priceModelOf(view, db).then((model) => model.folds()),
+    priceModelOf(view, db),
     // In pinyin, which also spells out the names of stations and sights.
     searchPlaces(db, view, { address: "huochezhan" }),
   ]);

@@ -1,6 +1,7 @@
 /** Forecasts hotels and blocks that the fit was not shown, a tenth of them at a time. */
 import { TIERS } from "@hotel-invest/common";
 import { RANGE_DEVIATIONS, type Accuracy } from "@hotel-invest/common/forecast";
+import { provinceCodeOf } from "@hotel-invest/common/geo";
 import { mean, median, range } from "d3-array";
 import { randomLcg } from "d3-random";
 import { pacer } from "../pacer.ts";
@@ -13,19 +14,21 @@ import {
   locationSpread,
   regionalEffect,
 } from "./prices/price-at.ts";
-import type { Fitter, PriceFit } from "./prices/price-fit.ts";
+import { fitterOf, type PriceFit } from "./prices/price-fit.ts";
 import { priceLayers } from "./prices/price-layers.ts";
-import type { CityRows, PriceTable, TableHotel } from "./prices/price-table.ts";
+import { tabulate, type PriceTable, type TableHotel } from "./prices/price-table.ts";
 import { blockRates, hasYear, rateAt, type ReleasedBlock } from "./trading/block-rates.ts";
 
 const FOLDS = 10;
+const REGION_HOTELS = 15_000;
 const BASELINE_KM = 3;
 const BASELINE_HOTELS = 3;
 
 export interface Folds {
+  table: PriceTable;
   /** By hotel. */
   foldOf: Uint8Array;
-  /** Each is of the whole country, less one fold. */
+  /** Each is of the whole table, less one fold. */
   fits: PriceFit[];
 }
 
@@ -35,11 +38,34 @@ function dealFolds(count: number): Uint8Array {
   return new Uint8Array(count).map(() => random() * FOLDS);
 }
 
-export async function fitFolds({ hotels }: PriceTable, fitter: Fitter): Promise<Folds> {
-  const foldOf = dealFolds(hotels.length);
+/**
+ * Ten more fits of a whole country would keep a report waiting for seconds. So much data is tested
+ * a few provinces at a time. Such a fit knows less than the real one, so its errors are no smaller.
+ */
+export function testRegions({ cities, hotels }: PriceTable): string[][] {
+  const regions: string[][] = [[]];
+  let [start, province] = [0, ""];
+  for (const [cityCode, { from }] of cities) {
+    const bothLarge = Math.min(from - start, hotels.length - from) >= REGION_HOTELS;
+    if (bothLarge && provinceCodeOf(cityCode) !== province) {
+      regions.push([]);
+      start = from;
+    }
+    province = provinceCodeOf(cityCode);
+    regions[regions.length - 1].push(cityCode);
+  }
+  return regions;
+}
+
+export async function fitFolds(country: PriceTable, region: string[]): Promise<Folds> {
+  const table = await tabulate(
+    region.map((code) => [code, country.cities.get(code)?.hotels.items ?? []]),
+  );
+  const fitter = await fitterOf(table);
+  const foldOf = dealFolds(table.hotels.length);
   const fits: PriceFit[] = [];
   for (const fold of range(FOLDS)) fits.push(await fitter((row) => foldOf[row] === fold));
-  return { foldOf, fits };
+  return { table, foldOf, fits };
 }
 
 export interface PriceTrial {
@@ -72,7 +98,12 @@ function trialOf(fit: PriceFit, hotel: TableHotel, sums: Float64Array): PriceTri
 }
 
 /** Of a city's priced chain hotels. */
-export async function priceTrials({ foldOf, fits }: Folds, city: CityRows): Promise<PriceTrial[]> {
+export async function priceTrials(
+  { table, foldOf, fits }: Folds,
+  cityCode: string,
+): Promise<PriceTrial[]> {
+  const city = table.cities.get(cityCode);
+  if (!city) return [];
   const pace = pacer();
   const trials: (PriceTrial | null)[] = [];
   const scored = city.hotels.items.filter(({ brand, price }) => brand !== null && price);
@@ -94,13 +125,14 @@ export const accuracyOf = (trials: PriceTrial[]): Accuracy => ({
 
 /** The errors of the plain way: the tier's median within 3 km, or the city's where that has too few. */
 export async function baselineErrors(
-  { foldOf }: Folds,
-  { hotels }: CityRows,
+  { table, foldOf }: Folds,
   trials: PriceTrial[],
 ): Promise<number[]> {
   const pace = pacer();
   const errors: number[] = [];
+  const cities = [...table.cities.values()];
   for (const { hotel } of trials) {
+    const { hotels } = cities[table.city[hotel.row]];
     const isPeer = ({ tier, tierFromPrice, price, row }: TableHotel): boolean =>
       tier === hotel.tier && !tierFromPrice && price !== null && foldOf[row] !== foldOf[hotel.row];
     const near = hotels.within(hotel, BASELINE_KM).filter(isPeer);

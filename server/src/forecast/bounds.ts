@@ -1,10 +1,4 @@
-import { boundsAround, type Bounds, type Point } from "@hotel-invest/common";
-
-export const holds = ({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean =>
-  lat >= south && lat <= north && lng >= west && lng <= east;
-
-export const overlap = (a: Bounds, b: Bounds): boolean =>
-  a.south <= b.north && a.north >= b.south && a.west <= b.east && a.east >= b.west;
+import { boundsAround, type Bounds } from "@hotel-invest/common";
 
 /** Degrees of longitude are shortest along the northern edge, so that one sets the margin. */
 export function widened({ south, west, north, east }: Bounds, km: number): Bounds {

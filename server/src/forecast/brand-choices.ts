@@ -17,8 +17,8 @@ export type BrandPolicy = Pick<
 
 /** A file may call every second hotel a brand, and each report carries the list. */
 const MOST_CHAINS = 600;
-/** Farther off, a brand's nearest hotel is no rival, and its distance is enough. */
-const NAMED_WITHIN_KM = 3;
+/** Names take room, so only the largest brands of the region have their nearest hotel's. */
+const MOST_NAMED = 80;
 
 const toPlaces = (value: number, scale: number): number => Math.round(value * scale) / scale + 0;
 
@@ -57,13 +57,14 @@ const nationalColumns = memoised((fit: PriceFit) =>
 export function brandChoices(fit: PriceFit, pin: Point, policies: BrandPolicy[]): BrandColumns {
   const national = nationalColumns(fit)(policies);
   const here: BrandColumns = { ...national, effect: [], nearestKm: [], nearestName: [] };
+  let named = 0;
   national.name.forEach((name, at) => {
     const chain = fit.table.chains.get(name);
     const { item, km = Infinity } = chain?.hotels.nearest(pin) ?? {};
     const regional = chain && km < REGION_KM ? regionalEffect(fit, chain, pin) : 0;
     here.effect.push(toPlaces(national.effect[at] + regional, 1e3));
     here.nearestKm.push(item ? toPlaces(km, km < 10 ? 10 : 1) : null);
-    here.nearestName.push(item && km < NAMED_WITHIN_KM ? item.name : null);
+    here.nearestName.push(item && km < REGION_KM && named++ < MOST_NAMED ? item.name : null);
   });
   return here;
 }

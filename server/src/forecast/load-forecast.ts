@@ -6,8 +6,8 @@ import type { Database } from "../db/database.ts";
 import { hotelIsOpen, hotels } from "../market/market.table.ts";
 import { snapshotsTouching, type MarketView } from "../market/market.ts";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
-import { lazy, rememberFor } from "../memo.ts";
-import { fitFolds, priceTrials, type Folds, type PriceTrial } from "./backtest.ts";
+import { rememberFor } from "../memo.ts";
+import { fitFolds, priceTrials, testRegions, type Folds, type PriceTrial } from "./backtest.ts";
 import { widened } from "./bounds.ts";
 import { forecasterFrom, type Forecaster } from "./forecaster.ts";
 import { BLOCK_SCALES, ROOMS_SLOT } from "./layers.ts";
@@ -19,11 +19,12 @@ import { tabulate, type CityHotels, type ListedHotel } from "./prices/price-tabl
 const SNAP_KM = 1;
 const TRADING_REACH_KM = Math.max(BLOCK_SCALES[0].reachKm, ROOMS_SLOT.reachKm);
 const CITIES_KEPT = 60;
+const REGIONS_KEPT = 4;
 
 export interface PriceModel {
   fit: PriceFit;
   pricesIn(cityCode: string): Promise<CityPrices>;
-  folds(): Promise<Folds>;
+  foldsAround(cityCode: string): Promise<Folds>;
   trialsIn(cityCode: string): Promise<PriceTrial[]>;
 }
 
@@ -67,19 +68,22 @@ export const priceModelOf = rememberFor(
   async (view: MarketView, db: Database): Promise<PriceModel> => {
     const table = await priceTableOf(view, db);
     const fit = await (await fitterOf(table))();
-    const folds = lazy(async () => fitFolds(table, await fitterOf(table)));
+    const regions = testRegions(table);
+    const regionOf = (cityCode: string): string[] =>
+      regions.find((region) => region.includes(cityCode)) ?? [cityCode];
+    const regionFolds = byCity(REGIONS_KEPT, (first) => fitFolds(table, regionOf(first)));
+    const foldsAround = (cityCode: string): Promise<Folds> => regionFolds(regionOf(cityCode)[0]);
     return {
       fit,
-      folds,
+      foldsAround,
       pricesIn: byCity(CITIES_KEPT, (cityCode) => {
         const city = view.geography.city(cityCode);
         if (!city) throw new Error(`No city has the code ${cityCode}`);
         return cityPrices(fit, cityCode, widened(city.bounds, SNAP_KM));
       }),
-      trialsIn: byCity(view.geography.cities.length, async (cityCode) => {
-        const city = table.cities.get(cityCode);
-        return city ? priceTrials(await folds(), city) : [];
-      }),
+      trialsIn: byCity(view.geography.cities.length, async (cityCode) =>
+        priceTrials(await foldsAround(cityCode), cityCode),
+      ),
     };
   },
 );

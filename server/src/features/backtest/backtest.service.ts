@@ -21,12 +21,11 @@ interface Trials {
 
 async function trialsOf(view: MarketView, db: Database, cityCode: string): Promise<Trials | null> {
   const model = await priceModelOf(view, db);
-  const city = model.fit.table.cities.get(cityCode);
-  if (!city) return null;
+  if (!model.fit.table.cities.has(cityCode)) return null;
   const prices = await model.trialsIn(cityCode);
   return {
     prices,
-    baseline: await baselineErrors(await model.folds(), city, prices),
+    baseline: await baselineErrors(await model.foldsAround(cityCode), prices),
     blocks: await blockTrials((await view.snapshot(cityCode)).blocks.items),
   };
 }

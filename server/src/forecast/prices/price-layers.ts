@@ -2,11 +2,12 @@
  * A fit's hotels as layers. Those that lie close together, for a scale's reach, are pooled at their
  * centre, so a point has at most some 200 pools in reach however dense its city is.
  */
-import { TIERS, type Bounds, type Point } from "@hotel-invest/common";
+import { TIERS, within, type Bounds, type Point } from "@hotel-invest/common";
 import { relevance } from "@hotel-invest/common/forecast";
+import { overlap } from "../../geo/shape.ts";
 import { Located } from "../../market/snapshot/point-index.ts";
 import { pacer } from "../../pacer.ts";
-import { holds, overlap, widened } from "../bounds.ts";
+import { widened } from "../bounds.ts";
 import { HOTEL_COUNT, layerOf, PRICE_SCALES, type Layer, type Scale } from "../layers.ts";
 import { gridKey } from "./lattice.ts";
 import type { PriceFit } from "./price-fit.ts";
@@ -54,7 +55,7 @@ async function priceLayer(fit: PriceFit, scale: Scale, bounds: Bounds): Promise<
   const pools = new Map<number, Pool>();
   for (const { from, to } of citiesIn(table, region)) {
     for (let row = from; row < to; row++) {
-      if (weight[row] === 0 || !holds(region, table.hotels[row])) continue;
+      if (weight[row] === 0 || !within(region, table.hotels[row])) continue;
       const key = poolKey(table, row, scale.reachKm);
       let pool = pools.get(key);
       if (!pool) pools.set(key, (pool = { lat: 0, lng: 0, values: Array(scale.width).fill(0) }));
@@ -62,7 +63,10 @@ async function priceLayer(fit: PriceFit, scale: Scale, bounds: Bounds): Promise<
     }
     await pace();
   }
-  return { ...layerOf(scale, new Located([...pools.values()]), ({ values }) => values), pools };
+  const layer = layerOf(scale, new Located([...pools.values()]), ({ values }) => values);
+  // The layer has them now, and it is kept for long.
+  for (const pool of pools.values()) pool.values = [];
+  return { ...layer, pools };
 }
 
 /** One for each scale. They serve any point within `bounds`. */

@@ -73,6 +73,20 @@ const CENTRAL_MERIDIAN = 110;
 const rankOf = ({ tier, tierFromPrice }: ListedHotel): number =>
   tier === null || tierFromPrice ? NO_TIER : TIERS.indexOf(tier);
 
+// Spelled out, since a spread object takes more memory.
+function unnumbered({
+  name,
+  lat,
+  lng,
+  brand,
+  tier,
+  tierFromPrice,
+  rooms,
+  price,
+}: ListedHotel): TableHotel {
+  return { name, lat, lng, brand, tier, tierFromPrice, rooms, price, row: 0 };
+}
+
 function boundsOf(points: Point[]): Bounds {
   const [south = 0, north = 0] = extent(points, ({ lat }) => lat);
   const [west = 0, east = 0] = extent(points, ({ lng }) => lng);
@@ -113,7 +127,7 @@ export async function tabulate(
   const byBrand = new Map<string, TableHotel[]>();
   for (const [cityCode, listed] of byCity) {
     const from = table.hotels.length;
-    const hotels = new Located(listed.map((hotel) => Object.assign(hotel, { row: 0 })));
+    const hotels = new Located(listed.map(unnumbered));
     for (const hotel of hotels.items) {
       const { lat, lng, price, brand } = hotel;
       const row = (hotel.row = table.hotels.push(hotel) - 1);

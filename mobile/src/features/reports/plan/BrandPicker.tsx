@@ -28,6 +28,9 @@ import { useChooseHotel } from "./useChooseHotel";
 
 type Choice = Omit<HotelChoice, "newRooms">;
 
+/** As far as chains usually protect. */
+const TERRITORY_KM = 3;
+
 const kmText = (km: number): string => `${formatNumber(km, km < 10 ? 1 : 0)} km`;
 
 function nameOf({ brand, independent }: Partial<Choice>, language: Language): string {
@@ -120,7 +123,8 @@ export function BrandPicker(): ReactElement | null {
     void chooseHotel(alternative(report, appraisal, choice));
   }
 
-  const neighbour = !appraisal.wholeCity && !plan.takeover && brand?.nearestName;
+  const nearestKm = brand?.nearestKm ?? Infinity;
+  const isInTerritory = !appraisal.wholeCity && !plan.takeover && nearestKm < TERRITORY_KM;
   return (
     <>
       <ListGroup>
@@ -128,7 +132,7 @@ export function BrandPicker(): ReactElement | null {
           testID="brand-picker"
           icon="ribbon-outline"
           title={nameOf(plan, language)}
-          subtitle={noteOf(plan, brand, language)}
+          subtitle={[noteOf(plan, brand, language), brand?.nearestName].filter(Boolean).join(" · ")}
           trailing={
             <Text variant="label" tone="primary">
               {plan.brand ? strings.change : strings.choose}
@@ -137,12 +141,7 @@ export function BrandPicker(): ReactElement | null {
           onPress={() => setOpen(true)}
         />
       </ListGroup>
-      {neighbour && (
-        <Notice
-          tone="warning"
-          message={strings.territory(neighbour, kmText(brand.nearestKm ?? 0))}
-        />
-      )}
+      {isInTerritory && <Notice tone="warning" message={strings.territory(kmText(nearestKm))} />}
       <Sheet tall open={open} title={strings.choose} onClose={() => setOpen(false)}>
         <BrandList forecast={report.forecast} onChoose={choose} />
       </Sheet>

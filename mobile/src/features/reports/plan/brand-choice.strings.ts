@@ -12,8 +12,8 @@ export const brandChoiceStrings = defineStrings({
     noFees: "No franchise fees",
     nearest: (km: string) => `Nearest on file ${km}`,
     noneOnFile: "No hotel on file",
-    territory: (hotel: string, km: string) =>
-      `${hotel} is only ${km} away. Chains protect their hotels’ territory, so ask before you count on this brand.`,
+    territory: (km: string) =>
+      `It has a hotel only ${km} away. Chains protect their hotels’ territory, so ask before you count on this brand.`,
   },
   zh: {
     choose: "选择品牌",
@@ -26,6 +26,6 @@ export const brandChoiceStrings = defineStrings({
     noFees: "无加盟费用",
     nearest: (km) => `已收录最近门店 ${km}`,
     noneOnFile: "未收录门店",
-    territory: (hotel, km) => `${hotel}距此仅 ${km}。连锁品牌通常有区域保护，请先向品牌方确认。`,
+    territory: (km) => `该品牌已有门店距此仅 ${km}。连锁品牌通常有区域保护，请先向品牌方确认。`,
   },
 });
