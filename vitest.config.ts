@@ -9,7 +9,14 @@ const shared = { isolate: false, restoreMocks: true, testTimeout: 90_000, hookTi
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: "common", isolate: false, testTimeout: 60_000, include: ["common/src/**/*.test.ts"] } },
+      {
+        test: {
+          name: "common",
+          isolate: false,
+          testTimeout: 60_000,
+          include: ["common/src/**/*.test.ts"],
+        },
+      },
       {
         test: {
           ...shared,

@@ -47,7 +47,7 @@ export const PLAN_SIGNALS: Signal[] = [
     id: "payback_full",
     measure: {
       unit: "yuanPerRoom",
-      read(site) {
+      read(site: Appraisal): Gap | null {
         const [{ upfrontCents, rooms }, limit] = [site.costs, bearablePrice(site)];
         return againstLimit(site, upfrontCents / rooms, limit && limit / rooms);
       },

@@ -1,7 +1,7 @@
 export * from "./assumptions.ts";
 export * from "./backtest.schema.ts";
 export * from "./brands.ts";
-export { ENOUGH_COUNTS, type CountedNights } from "./counted-nights.ts";
+export { ENOUGH_COUNTS } from "./counted-nights.ts";
 export type { WeighedHotel } from "./evidence.ts";
 export * from "./forecast.schema.ts";
 export * from "./outlook.ts";

@@ -67,7 +67,13 @@ test.each([
   [{ revenueCents: 0 }, "revenueCents"],
 ])("%o is a fault of %s", (change, field) => {
   const hotel = { hotelName: "Mine", lat: 31, lng: 121, rooms: 100, tier: "midscale" };
-  const entry = { ...hotel, month: "2026-06", revenueCents: 1e7, costLines: { rent: 0 }, ...change };
+  const entry = {
+    ...hotel,
+    month: "2026-06",
+    revenueCents: 1e7,
+    costLines: { rent: 0 },
+    ...change,
+  };
   const { error } = opsEntryFieldsSchema.safeParse(entry);
   expect(error?.issues.map(({ path }) => path.join())).toEqual([field]);
 });

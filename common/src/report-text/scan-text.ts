@@ -43,7 +43,7 @@ export const scanStrings = defineStrings({
   },
 });
 
-export const rentText = (cents: number, language: Language): string =>
+const rentText = (cents: number, language: Language): string =>
   cents > 0 ? formatYuan(cents, 2) : scanStrings[language].bearsNoRent;
 
 export const rankingNote = (areas: ScanArea[], language: Language): string =>

@@ -1,6 +1,6 @@
 /** The axios client. The store adds the session to its requests. */
 import type { ApiCall, ApiPath } from "@hotel-invest/common";
-import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { API_URL } from "./config";
 
 declare module "axios" {

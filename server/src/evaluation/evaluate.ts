@@ -8,7 +8,7 @@ import {
   type Series,
 } from "@hotel-invest/common/report";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
-import { cityArea, hotelsWithin, nearestFirst, type Area, type HotelList } from "./area.ts";
+import { cityArea, hotelsWithin, nearestFirst, type Area } from "./area.ts";
 import { lastMonthOf, performanceTrend } from "./block-sums.ts";
 import { affluence, baselineOf, tierAgainstCity, type Baseline } from "./groups/against-city.ts";
 import { guestYearOf } from "./groups/guests.ts";

@@ -3,7 +3,6 @@ import { pathPart, type Page, type PathPart } from "@hotel-invest/common";
 import {
   numberIn,
   reportSummarySchema,
-  type ReportChanges,
   type ReportRequest,
   type ReportSummary,
   type SiteReport,
@@ -83,7 +82,7 @@ async function matchCopies(send: Send, store: StoreAccess, keptIds: string[]): P
   }
 }
 
-export const reportsApi = api.injectEndpoints({
+const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     siteReport: build.query<SiteReport, string>({
       async queryFn(id, call, _options, send) {

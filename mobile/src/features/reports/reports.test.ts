@@ -1,4 +1,4 @@
-import { formatFigure, planSchema } from "@hotel-invest/common/report";
+import { formatFigure } from "@hotel-invest/common/report";
 import { appraise } from "@hotel-invest/common/lease";
 import { reportWith, WORKED_MARKET, WORKED_PLAN, WORKED_TAKEOVER } from "@hotel-invest/common/test";
 import { blanksText, performanceChart, staleNotice } from "@hotel-invest/common/report-text";

@@ -11,7 +11,6 @@ import type { Database } from "../../db/database.ts";
 import type { Area } from "../../evaluation/area.ts";
 import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
 import { offers } from "../../evaluation/groups/offers.ts";
-import { presentHotels } from "../../evaluation/present.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { MarketView } from "../../market/market.ts";

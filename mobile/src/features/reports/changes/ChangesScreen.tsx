@@ -56,7 +56,9 @@ function AnswerRows({ earlier, later }: Record<"earlier" | "later", Appraisal>):
 }
 
 function Changes({ earlierReport }: { earlierReport: SiteReport }): ReactElement {
-  const [later, language, strings] = [useShownReport(), useLanguage(), useStrings(rerunStrings)];
+  const later = useShownReport();
+  const language = useLanguage();
+  const strings = useStrings(rerunStrings);
   const earlier = useMemo(() => appraiseEarlier(earlierReport, later), [earlierReport, later]);
   const lists = useMemo(
     () => hotelChangeLists(earlier, later, language),

@@ -97,7 +97,8 @@ function Report(): ReactElement {
   const [sheet, openSheet] = useState<"share" | "manage" | null>(null);
   const { bottom } = useSafeAreaInsets();
   const stale = staleNotice(report, language);
-  const [scroll, verdictTop] = [useRef<ScrollView>(null), useRef(0)];
+  const scroll = useRef<ScrollView>(null);
+  const verdictTop = useRef(0);
   const showVerdict = (): void => scroll.current?.scrollTo({ y: verdictTop.current });
   const close = (): void => openSheet(null);
   const actions = (

@@ -5,7 +5,7 @@ import { ActivityIndicator } from "react-native";
 import { ListGroup, ListRow, Notice } from "@/components/ui";
 import { useLanguage, useStrings } from "@/i18n";
 import { loadReportFiles } from "@/services/late-code";
-import { useLazySurveyPhotosQuery } from "../survey/survey.api";
+import { useLazySurveyPhotosQuery } from "../survey-photos.api";
 import { deliverFile, deliverPrintable } from "./deliver";
 import { embedPhotos } from "./embed-photos";
 import { shareStrings } from "./share.strings";

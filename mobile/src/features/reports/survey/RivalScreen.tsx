@@ -23,7 +23,7 @@ import { useShownReport } from "../figures/report-context";
 import { WithReport } from "../figures/WithReport";
 import { HotelFields, NightFields } from "./RivalFields";
 import { stopText } from "./survey-text";
-import { useSurveyPhotosQuery } from "./survey.api";
+import { useSurveyPhotosQuery } from "../survey-photos.api";
 import { surveyStrings } from "./survey.strings";
 import { NoForecast } from "./SurveyScreen";
 import { useRivalForm } from "./useRivalForm";
