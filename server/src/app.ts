@@ -23,7 +23,7 @@ export async function createServices(db: Database, config: Config, log: Logger):
   await makeDataFolder(config.dataDir);
   const secret = await claimInstallation(db, config.mode);
   if (config.mode === "demo") await addOperator(db, DEMO_OPERATOR);
-  return { db, config, log, secret, features, market: new Market(db) };
+  return { db, config, log, secret, features, market: new Market(db, config.cityCacheMb) };
 }
 
 export function createApp(services: Services): Hono {

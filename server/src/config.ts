@@ -44,6 +44,7 @@ export interface Config extends Storage {
   privacyUrl?: string;
   termsUrl?: string;
   icpNumber?: string;
+  cityCacheMb?: number;
   tileUrl?: string;
   labelTileUrl?: string;
   tileDatum?: TileDatum;

@@ -37,6 +37,11 @@ const sharedSchema = z.object({
   PRIVACY_URL: secureUrl.optional(),
   TERMS_URL: secureUrl.optional(),
   ICP_NUMBER: z.string().max(40, "must be at most 40 characters").optional(),
+  CITY_CACHE_MB: z
+    .string()
+    .regex(/^[1-9]\d{2,5}$/, "must be a whole number, 100 or more")
+    .transform(Number)
+    .optional(),
   MAP_TILE_URL: tileTemplate.optional(),
   MAP_LABEL_TILE_URL: tileTemplate.optional(),
   MAP_TILE_DATUM: z
@@ -119,6 +124,7 @@ export function demoSettings(source = process.env): Partial<Config> {
     privacyUrl: env.PRIVACY_URL,
     termsUrl: env.TERMS_URL,
     icpNumber: env.ICP_NUMBER,
+    cityCacheMb: env.CITY_CACHE_MB,
     tileUrl: env.MAP_TILE_URL,
     labelTileUrl: env.MAP_LABEL_TILE_URL,
     tileDatum: env.MAP_TILE_DATUM,

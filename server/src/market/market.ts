@@ -42,7 +42,8 @@ export const snapshotsAround = (
   // A hotel up to 1 km outside a city's outline was snapped into it.
   snapshotsTouching(view, boundsAround(centre, radiusKm + 1));
 
-const SNAPSHOT_BUDGET_BYTES = 400 * 2 ** 20;
+/** Enough for about 100,000 hotels. A city that has dropped out is read again when next asked for. */
+const CITY_CACHE_MB = 150;
 
 export class Market {
   // Both caches share a load among those who wait for it, and forget one that failed.
@@ -52,19 +53,23 @@ export class Market {
     fetchMethod: (version, _stale, { context: sample }) => this.loadView(version, sample),
   });
 
-  private readonly snapshots = new LRUCache<string, CitySnapshot, () => Promise<CitySnapshot>>({
-    maxSize: SNAPSHOT_BUDGET_BYTES,
-    sizeCalculation: snapshotBytes,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: load }) => this.loadingSlots(load),
-  });
+  private readonly snapshots: LRUCache<string, CitySnapshot, () => Promise<CitySnapshot>>;
 
   // Each load holds a connection, and a burst of them must leave some for other requests.
   private readonly loadingSlots = pLimit(3);
 
   private readonly readState;
 
-  constructor(private readonly db: Database) {
+  constructor(
+    private readonly db: Database,
+    cityCacheMb = CITY_CACHE_MB,
+  ) {
+    this.snapshots = new LRUCache({
+      maxSize: cityCacheMb * 2 ** 20,
+      sizeCalculation: snapshotBytes,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context: load }) => this.loadingSlots(load),
+    });
     this.readState = db.select().from(marketState).prepare(UNNAMED);
   }
 

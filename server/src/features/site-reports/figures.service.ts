@@ -13,8 +13,7 @@ import { evaluate, type Surroundings } from "../../evaluation/evaluate.ts";
 import { offers } from "../../evaluation/groups/offers.ts";
 import { areaNotCovered } from "../../http/area-errors.ts";
 import { ApiError } from "../../http/errors.ts";
-import type { MarketView } from "../../market/market.ts";
-import type { CitySnapshot } from "../../market/snapshot/snapshot.ts";
+import type { CityMarket, MarketView } from "../../market/market.ts";
 import { reportedScan } from "../../scan/city-scan.ts";
 import { liveOffers, type LiveOffer } from "../listings/listing-offers.ts";
 import { makeForecast } from "./forecast.service.ts";
@@ -27,13 +26,13 @@ import {
 } from "./report-area.ts";
 
 // A city's medians barely move with one listing, and reading all of them would slow every report.
-const cityOffers = new LRUCache<CitySnapshot, Surroundings["cityOffers"], Database>({
+const cityOffers = new LRUCache<CityMarket, Surroundings["cityOffers"], Database>({
   max: 400,
   ttl: 60_000,
   ttlAutopurge: true,
   ignoreFetchAbort: true,
   fetchMethod: async (city, _stale, { context: db }) =>
-    offers(await liveOffers(db, city), city.hotels.items.length),
+    offers(await liveOffers(db, city), city.openHotels),
 });
 
 export async function offersIn(db: Database, scope: ReportScope): Promise<LiveOffer[]> {
@@ -80,7 +79,9 @@ export async function makeFigures(
     districtCode: district?.code ?? null,
     hubs: view.hubs,
     offers: listed,
-    cityOffers: await cityOffers.forceFetch(area.city, { context: db }),
+    cityOffers: await cityOffers.forceFetch(view.cities.get(city.code) as CityMarket, {
+      context: db,
+    }),
   });
   const { value, cityValue } = evaluation.indicators.top_origins;
   const origins = [value, cityValue].flatMap((mix) =>

@@ -46,7 +46,7 @@ export const loadSnapshot = (
     accessMode: "read only",
   });
 
-/** Roughly what a snapshot takes in memory. */
+/** Roughly what a snapshot takes in memory, with the columns that reports make of it. */
 export function snapshotBytes({
   hotels,
   others,
@@ -58,8 +58,8 @@ export function snapshotBytes({
 }: CitySnapshot): number {
   const placeCount = Object.values(places).reduce((count, { items }) => count + items.length, 0);
   return (
-    10_000 +
-    (hotels.items.length + others.items.length) * 600 +
+    100_000 +
+    (hotels.items.length + others.items.length) * 1000 +
     blocks.items.length * 3000 +
     cells.items.length * 300 +
     placeCount * 200 +
