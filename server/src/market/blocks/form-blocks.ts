@@ -140,4 +140,6 @@ export async function formBlocks(tx: Database, forming: Forming): Promise<void> 
   await insertMany(tx, blockMembers, members);
   await claimIds(tx, blocks);
   await tx.execute(sql`analyze ${blocks}, ${blockMembers}`);
+  // A block that has just formed or grown may now reach a hotel that was left over.
+  await formBlocks(tx, forming);
 }

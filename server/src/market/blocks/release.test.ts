@@ -259,3 +259,13 @@ test("the summary counts hotels whose new prices take them out of their block's 
   expect(notesOf(await prices(500, [3, 4, 5]))).not.toContain("old one");
   expect(await values("select tier from blocks")).toEqual([["upscale"]]);
 });
+
+test("a hotel within reach of a block that has just formed counts from the start", async () => {
+  const kmNorth = [0, 0.1, 0.2, 0.3, 0.4, 2.9, -3.2];
+  await take("hotels", [
+    "id,name,lat,lng,rooms,tier",
+    ...kmNorth.map((km, n) => `${n + 1},店${n},${31.23 + km / 111},121.47,100,midscale`),
+  ]);
+  expect((await months(june(ids(1, 7)))).lateRows).toEqual([]);
+  expect(await values("select reporters from block_months")).toEqual([[0b1111111]]);
+});

@@ -53,7 +53,8 @@ test("chains hold about the published 27% of hotels and 40% of rooms", async () 
 });
 
 test("the emptiest month of a year is the New Year's", async () => {
-  const [{ month }] = await rows(`select month from block_months group by 1
+  const [{ month }] =
+    await rows(`select month from block_months join blocks on id = block_id group by 1
     order by sum(occupancy * rooms)::float8 / sum(rooms) / 1000 limit 1`);
   expect(month % 12).toBeLessThan(2);
 });

@@ -59,7 +59,7 @@ export async function useTown() {
   }
 
   async function analysis(user: TestUser, month: string, near = 2) {
-    const books = { hotelName: "自家店", rooms: 100, tier: "midscale", revenueCents: 1e7 };
+    const books = { hotelName: `自家${near}号店`, rooms: 100, tier: "midscale", revenueCents: 1e7 };
     const costLines = { rent: 2e6, franchise: 1e6 };
     const entry = await user.post<{ id: string }>("/ops-entries", {
       ...books,
