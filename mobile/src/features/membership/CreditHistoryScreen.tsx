@@ -70,11 +70,12 @@ function PassRow({ purchase }: { purchase: Purchase }): ReactElement {
 function Ledger(): ReactElement {
   const strings = useStrings(membershipStrings);
   const { reports } = useSavedReports();
+  const ledger = useLedgerInfiniteQuery(undefined);
   const passes = usePassPurchasesQuery(undefined).currentData?.items ?? [];
   return (
     <PagedList
       variant="rows"
-      query={useLedgerInfiniteQuery(undefined)}
+      query={ledger}
       keyOf={({ id }) => String(id)}
       header={
         passes.length > 0 && (
@@ -84,6 +85,11 @@ function Ledger(): ReactElement {
                 <PassRow key={purchase.id} purchase={purchase} />
               ))}
             </Card>
+            {ledger.currentData?.pages[0].items.length ? (
+              <Text variant="heading" role="heading" className="pt-3">
+                {strings.kinds.queryCredit}
+              </Text>
+            ) : null}
           </Section>
         )
       }
