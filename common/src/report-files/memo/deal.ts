@@ -36,8 +36,11 @@ export function verdict(appraisal: Appraisal, language: Language): Content {
     appraisal,
     language,
   );
+  // The app's title asks for the terms, which a reader can't enter.
+  const heading =
+    appraisal.answer.verdict === "needs_terms" ? memoStrings[language].noVerdict : title;
   return html`<section class="verdict ${tone}">
-    <h2>${title}<span class="note">${basis}</span></h2>
+    <h2>${heading}<span class="note">${basis}</span></h2>
     <p>${reason}</p>
     ${tiles([chance, offer, limit, payback])} ${note(marginText(appraisal, language))}
     ${note(assumes)}

@@ -3,6 +3,7 @@ import { defineStrings } from "../../wording.ts";
 export const memoStrings = defineStrings({
   en: {
     memo: "Investment memo",
+    noVerdict: "No verdict yet",
     lease: "The deal: a new lease",
     takeover: "The deal: a takeover",
     comparables: "Comparable hotels",
@@ -35,6 +36,7 @@ export const memoStrings = defineStrings({
   },
   zh: {
     memo: "投资备忘录",
+    noVerdict: "尚无结论",
     lease: "项目条件：新签租约",
     takeover: "项目条件：接手在营酒店",
     comparables: "可比酒店",
