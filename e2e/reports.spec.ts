@@ -70,7 +70,9 @@ test("acceptance check 9: offline, a saved report opens after a restart, a new o
   await expect(page.getByTestId("walk-away-rent")).toContainText("¥");
   await expect(page.getByRole("heading", { name: "Guest sources" })).toBeAttached();
   await field(page, "Rooms").fill("88");
-  await page.waitForFunction(`localStorage.getItem("persist:values").includes("rooms")`);
+  await expect
+    .poll(() => page.evaluate(`localStorage.getItem("persist:outbox")`))
+    .toContain("rooms");
   await page.reload();
   await expect(field(page, "Rooms")).toHaveValue("88");
   await page.goto("/evaluate?lat=30.657&lng=104.08");
