@@ -2,27 +2,29 @@
 import { button, field } from "./support/controls.ts";
 import { expect, test } from "./support/test.ts";
 
-test("Home needs no map, appraisal or export code, and a screen that can't be fetched says so", async ({
+test("the page's own scripts hold no schema, map, appraisal or export code, which follows unasked", async ({
   page,
 }) => {
-  const scripts = [];
-  page.on("response", (reply) => reply.url().endsWith(".js") && scripts.push(reply.text()));
+  const scripts = new Map();
+  page.on("response", async (reply) => {
+    if (reply.url().endsWith(".js")) scripts.set(new URL(reply.url()).pathname, await reply.text());
+  });
+  const html = await (await page.goto("/")).text();
+  const late = ["ZodError", "leaflet-pane", "walkAwayRent", "spreadsheetml"];
+  const lateIn = (paths) =>
+    late.filter((word) => paths.some((path) => scripts.get(path).includes(word)));
+  await expect.poll(() => lateIn([...scripts.keys()])).toEqual(late);
+  expect(lateIn(html.match(/\/assets\/[^"]+\.js/g))).toEqual([]);
+});
+
+test("a screen that can't be downloaded says so, and opens after a reload", async ({ page }) => {
   await page.route("**/all-screens-*.js", (route) => route.abort());
   await page.goto("/");
-  await expect(page.getByTestId("listing-card").first()).toBeVisible();
-  const late = ["leaflet-pane", "walkAwayRent", "spreadsheetml"];
-  const fetched = async () => {
-    const code = (await Promise.all(scripts)).join();
-    return late.filter((word) => code.includes(word));
-  };
-  expect(await fetched()).toEqual([]);
-
   await page.getByRole("tab", { name: /Evaluate$/ }).click();
   await expect(page.getByText("This screen couldn't be downloaded")).toBeVisible();
   await page.unrouteAll();
   await button(page, "Reload").click();
   await expect(button(page, "Run report")).toBeVisible();
-  await expect.poll(fetched).toEqual(late);
 });
 
 test("a sheet is named, holds the focus, and closes by Escape or a drag", async ({ page }) => {

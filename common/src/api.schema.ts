@@ -6,6 +6,16 @@ export const idSchema = z.uuid();
 export const idParamsSchema = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime({ offset: true });
 
+/** Up to ¥100 billion, which keeps sums of many amounts exact in a double. */
+export const centsSchema = z.int().min(0).max(1e13);
+
+export const monthTextSchema = z
+  .string()
+  .regex(
+    /^(19|20)\d\d-(0[1-9]|1[0-2])$/,
+    fault({ en: "Enter a month such as 2026-03", zh: "请输入月份，如 2026-03" }),
+  );
+
 /** A city or district, by GB/T 2260. */
 export const areaCodeSchema = z
   .string()

@@ -1,9 +1,5 @@
 /** Money is integer fen in code, and yuan wherever a person types or reads it. */
-import { z } from "zod";
 import type { Language } from "./wording.ts";
-
-/** Up to ¥100 billion, which keeps sums of many amounts exact in a double. */
-export const centsSchema = z.int().min(0).max(1e13);
 
 const TYPED_NUMBER = /^(-?(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d*)?|-?\.\d+)\s*(万|亿)?$/;
 const EXPONENTS: Record<string, number> = { 万: 4, 亿: 8 };

@@ -2,8 +2,6 @@
  * Days and months are China's wherever the code runs. In code and in the database a month is a
  * count of months since year 0, so that "a year earlier" is `month - 12`; on the wire it is YYYY-MM.
  */
-import { z } from "zod";
-import { fault } from "./faults.ts";
 
 export type Month = number;
 
@@ -11,13 +9,6 @@ export type Month = number;
 export const CHINA_OFFSET_MS = 8 * 3_600_000;
 const DAY_MS = 86_400_000;
 const MONTH_SUFFIXES = Array.from({ length: 12 }, (_, at) => `-${String(at + 1).padStart(2, "0")}`);
-
-export const monthTextSchema = z
-  .string()
-  .regex(
-    /^(19|20)\d\d-(0[1-9]|1[0-2])$/,
-    fault({ en: "Enter a month such as 2026-03", zh: "请输入月份，如 2026-03" }),
-  );
 
 export const toMonth = (year: number, monthOfYear: number): Month => year * 12 + monthOfYear - 1;
 export const yearOf = (month: Month): number => Math.floor(month / 12);

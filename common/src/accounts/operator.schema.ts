@@ -1,7 +1,6 @@
 /** What the console sends and reads about accounts and sales. */
 import { z } from "zod";
-import { areaCodeSchema, idSchema, instantSchema, textSchema } from "../api.schema.ts";
-import { centsSchema } from "../money.ts";
+import { areaCodeSchema, centsSchema, idSchema, instantSchema, textSchema } from "../api.schema.ts";
 import { entitlementsSchema } from "./entitlement.schema.ts";
 import { productIdSchema } from "./product.schema.ts";
 import { userSchema } from "./user.schema.ts";

@@ -1,13 +1,13 @@
 import { z } from "zod";
 import {
   areaCodeSchema,
+  centsSchema,
   idSchema,
   pageQuerySchema,
   pageSchema,
   queryNumber,
   textSchema,
 } from "../api.schema.ts";
-import { centsSchema } from "../money.ts";
 import { tierSchema } from "../tiers.ts";
 
 const segmentSchema = textSchema(1, 40);

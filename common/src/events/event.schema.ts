@@ -6,18 +6,8 @@ import {
   pageQuerySchema,
   textSchema,
 } from "../api.schema.ts";
-import type { Wording } from "../wording.ts";
+import { EVENT_STATUSES } from "./event-status.ts";
 import { plannedInstantSchema } from "./planned-instant.schema.ts";
-
-const EVENT_STATUSES = ["upcoming", "full", "ended", "cancelled"] as const;
-export type EventStatus = (typeof EVENT_STATUSES)[number];
-
-export const EVENT_STATUS_LABELS: Record<EventStatus, Wording> = {
-  upcoming: { en: "Open", zh: "报名中" },
-  full: { en: "Full", zh: "已满" },
-  ended: { en: "Ended", zh: "已结束" },
-  cancelled: { en: "Cancelled", zh: "已取消" },
-};
 
 export const eventInputSchema = z.object({
   title: textSchema(1, 80),

@@ -1,1 +1,2 @@
 export * from "./event.schema.ts";
+export * from "./event-status.ts";

@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { areaCodeSchema, queryNumber, textSchema } from "../api.schema.ts";
+import { areaCodeSchema, centsSchema, queryNumber, textSchema } from "../api.schema.ts";
 import { latSchema, lngSchema } from "../coordinates.ts";
-import { centsSchema } from "../money.ts";
-import { LISTING_TYPES } from "./listing.schema.ts";
+import { LISTING_TYPES } from "./listing-type.ts";
 
 export const MAX_SEARCH_LENGTH = 60;
 

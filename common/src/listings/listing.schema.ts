@@ -1,19 +1,11 @@
 import { z } from "zod";
-import { idSchema, instantSchema, textSchema } from "../api.schema.ts";
+import { centsSchema, idSchema, instantSchema, textSchema } from "../api.schema.ts";
 import { latSchema, lngSchema } from "../coordinates.ts";
 import { fault } from "../faults.ts";
-import { centsSchema } from "../money.ts";
 import { photoUrlsSchema } from "../uploads/index.ts";
 import type { Wording } from "../wording.ts";
 import { LISTING_STATUSES } from "./listing-status.ts";
-
-export const LISTING_TYPES = ["transfer", "lease"] as const;
-export type ListingType = (typeof LISTING_TYPES)[number];
-
-export const LISTING_TYPE_NAMES: Record<ListingType, Wording> = {
-  transfer: { en: "Transfer", zh: "转让" },
-  lease: { en: "Lease", zh: "出租" },
-};
+import { LISTING_TYPES } from "./listing-type.ts";
 
 export const TITLE_LENGTH = { min: 5, max: 60 };
 

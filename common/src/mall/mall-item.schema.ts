@@ -1,7 +1,12 @@
 import { z } from "zod";
-import { idSchema, instantSchema, pageQuerySchema, textSchema } from "../api.schema.ts";
+import {
+  centsSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  textSchema,
+} from "../api.schema.ts";
 import { fault } from "../faults.ts";
-import { centsSchema } from "../money.ts";
 import { photoUrlsSchema } from "../uploads/upload.schema.ts";
 import type { Wording } from "../wording.ts";
 

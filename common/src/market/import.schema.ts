@@ -1,8 +1,13 @@
 /** What an operator asks of an import, and what they are told about it. */
 import { z } from "zod";
-import { areaCodeSchema, idSchema, instantSchema, textSchema } from "../api.schema.ts";
+import {
+  areaCodeSchema,
+  idSchema,
+  instantSchema,
+  monthTextSchema,
+  textSchema,
+} from "../api.schema.ts";
 import { DATUMS } from "../coordinates.ts";
-import { monthTextSchema } from "../months.ts";
 import { TIERS } from "../tiers.ts";
 import { HOTEL_STATUSES, MARKET_TABLES } from "./vocabulary.ts";
 

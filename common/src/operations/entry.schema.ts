@@ -1,10 +1,15 @@
 import { z } from "zod";
-import { idSchema, instantSchema, textSchema } from "../api.schema.ts";
+import {
+  centsSchema,
+  idSchema,
+  instantSchema,
+  monthTextSchema,
+  textSchema,
+} from "../api.schema.ts";
 import { latSchema, lngSchema } from "../coordinates.ts";
 import { fault } from "../faults.ts";
 import { COST_CATEGORIES } from "../market/index.ts";
-import { centsSchema } from "../money.ts";
-import { daysIn, monthAt, monthTextSchema, parseMonth } from "../months.ts";
+import { daysIn, monthAt, parseMonth } from "../months.ts";
 import { tierSchema } from "../tiers.ts";
 
 /** Competitors are the hotels within this distance. */

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { textSchema } from "../api.schema.ts";
-import { centsSchema } from "../money.ts";
+import { centsSchema, textSchema } from "../api.schema.ts";
 import { tierSchema } from "../tiers.ts";
 
 const fraction = z.number().min(0).max(1);

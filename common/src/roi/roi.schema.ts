@@ -1,7 +1,6 @@
 import { z } from "zod";
-import { idSchema, instantSchema, textSchema } from "../api.schema.ts";
+import { centsSchema, idSchema, instantSchema, textSchema } from "../api.schema.ts";
 import { fault } from "../faults.ts";
-import { centsSchema } from "../money.ts";
 
 const OCCUPANCY_RANGE = fault({
   en: "Occupancy must be between 0 and 1, such as 0.8",

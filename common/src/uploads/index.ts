@@ -1,1 +1,2 @@
 export * from "./upload.schema.ts";
+export * from "./thumbnail.ts";

@@ -23,6 +23,3 @@ export type Upload = z.infer<typeof uploadSchema>;
 
 /** For a URL that has passed `photoUrlSchema`. */
 export const uploadIdOf = (url: string): string => url.split(/[/?]/)[3];
-
-export const thumbnailUrl = (url: string): string =>
-  `${url}${url.includes("?") ? "&" : "?"}size=thumbnail`;

@@ -1,7 +1,7 @@
 /** Choices that belong to the phone, and so outlast a sign-out. */
 import type { Language } from "@hotel-invest/common";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { getLocales } from "expo-localization";
+import { deviceLanguageTag } from "@/services/device-language";
 
 export interface Settings {
   language: Language | "system";
@@ -11,7 +11,7 @@ export interface Settings {
 }
 
 const initialState: Settings = { language: "system", appearance: "system" };
-const DEVICE_LANGUAGE: Language = getLocales()[0].languageCode === "zh" ? "zh" : "en";
+const DEVICE_LANGUAGE: Language = deviceLanguageTag().startsWith("zh") ? "zh" : "en";
 
 export const settingsSlice = createSlice({
   name: "settings",

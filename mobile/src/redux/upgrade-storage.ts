@@ -1,10 +1,6 @@
 /** Release 1 kept unsent report edits and lesson positions among its values. They move to the outbox. */
 import type { ProgressInput } from "@hotel-invest/common/academy";
-import {
-  upgradeRelease1Edit,
-  type ReportChanges,
-  type ReportSummary,
-} from "@hotel-invest/common/report";
+import type { ReportChanges, ReportSummary } from "@hotel-invest/common/report";
 import { readDocument } from "@/services/files";
 import { progressJob, reportEditJob } from "./autosave-jobs";
 import { jobQueued, type Job } from "./outbox.slice";
@@ -15,6 +11,7 @@ type ToJobs = (ownerId: string, value: unknown) => Job[] | Promise<Job[]>;
 
 const JOBS_BY_KEY: Partial<Record<string, ToJobs>> = {
   async "report-edits"(ownerId, edits) {
+    const { upgradeRelease1Edit } = await import("@hotel-invest/common/report");
     const reading = readDocument({ ownerId, collection: "report-index" }, "all");
     const index = (await reading.catch(() => undefined)) as
       { content: ReportSummary[] } | undefined;

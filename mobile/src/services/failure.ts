@@ -1,5 +1,5 @@
 /** One shape for whatever made a request fail. */
-import { errorBodySchema, type ErrorBody, type Language } from "@hotel-invest/common";
+import type { ErrorBody, Language } from "@hotel-invest/common";
 import { isAxiosError } from "axios";
 
 export interface ApiFailure extends ErrorBody {
@@ -33,8 +33,13 @@ export const localFailure = (code: string, message: string): ApiFailure => ({
   message,
 });
 
-const isFailure = (error: unknown): error is ApiFailure =>
-  errorBodySchema.safeParse(error).success && "status" in (error as object);
+// Not `errorBodySchema`, which would make every start wait for zod.
+function isErrorBody(body: unknown): body is ErrorBody {
+  const { code, message } = Object(body) as Partial<ErrorBody>;
+  return typeof code === "string" && typeof message === "string";
+}
+
+const isFailure = (error: unknown): error is ApiFailure => isErrorBody(error) && "status" in error;
 
 export function failureOf(error: unknown, language: Language): ApiFailure {
   const ours = (code: keyof typeof MESSAGES, status = 0): ApiFailure => ({
@@ -45,6 +50,5 @@ export function failureOf(error: unknown, language: Language): ApiFailure {
   if (!isAxiosError(error)) return isFailure(error) ? error : ours("unexpected");
   if (!error.response) return ours(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
   const { status, data } = error.response;
-  const body = errorBodySchema.safeParse(data);
-  return body.success ? { status, ...body.data } : ours("unexpected", status);
+  return isErrorBody(data) ? { ...data, status } : ours("unexpected", status);
 }

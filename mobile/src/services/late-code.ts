@@ -3,3 +3,6 @@ import type * as ReportFiles from "@hotel-invest/common/report-files";
 
 export const loadReportFiles = (): Promise<typeof ReportFiles> =>
   import("@hotel-invest/common/report-files");
+
+/** The window's event once the first screen is up. */
+export const STARTED = "started";

@@ -1,4 +1,4 @@
 import { z } from "zod";
 
-// zod tries `eval` as the first schema is declared, which the web build's security policy reports.
+// A phone gains nothing from schemas that compile themselves. The web's is in vite.config.mjs.
 z.config({ jitless: true });

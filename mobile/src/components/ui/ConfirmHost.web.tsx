@@ -6,7 +6,7 @@ import { ThemeRoot } from "@/theme";
 import { Button } from "./Button";
 import { useQuestion } from "./confirm";
 import { kitStrings } from "./kit.strings";
-import { AboveScreens } from "./sheet-parts";
+import { AboveScreens } from "./AboveScreens";
 import { Text } from "./Text";
 
 export function ConfirmHost(): ReactElement | null {

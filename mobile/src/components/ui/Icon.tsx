@@ -4,7 +4,7 @@ import { useColors, type ColorName } from "@/theme";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

@@ -5,9 +5,10 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStrings } from "@/i18n";
 import { ThemeRoot, useColors } from "@/theme";
+import { AboveScreens } from "./AboveScreens";
 import { IconButton } from "./Button";
 import { kitStrings } from "./kit.strings";
-import { SHEET_FRAME, AboveScreens, SheetTitle } from "./sheet-parts";
+import { SHEET_FRAME, SheetTitle } from "./sheet-parts";
 import { Text } from "./Text";
 
 interface SheetProps extends PropsWithChildren {

@@ -2,12 +2,10 @@
 import {
   useEffect,
   useRef,
-  useState,
   type CSSProperties,
   type PropsWithChildren,
   type ReactElement,
 } from "react";
-import { createPortal } from "react-dom";
 import { Drawer } from "vaul";
 
 export const SHEET_FRAME: CSSProperties = {
@@ -19,13 +17,6 @@ export const SHEET_FRAME: CSSProperties = {
   outline: "none",
   animationDuration: "250ms",
 };
-
-/** Left inside the screen, the backdrop would dim only the list that holds the sheet. */
-export function AboveScreens({ children }: PropsWithChildren): ReactElement {
-  const [opener] = useState(document.activeElement as HTMLElement | null);
-  useEffect(() => () => void setTimeout(() => opener?.focus({ preventScroll: true })), [opener]);
-  return createPortal(children, document.body);
-}
 
 /** Names the sheet for screen readers, and brings the keyboard's focus into it. */
 export function SheetTitle({ children }: PropsWithChildren): ReactElement {

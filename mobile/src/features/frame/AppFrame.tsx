@@ -5,14 +5,12 @@ import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/ConfirmHost";
 import { accountSaga } from "@/features/account/account.saga";
-import { useEventReminders } from "@/features/events/useEventReminders";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
-import { useStoreUpdates } from "@/features/membership/useStoreUpdates";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
-import { LibrarySync } from "@/features/reports/library/LibrarySync";
 import { ConsentNotice } from "@/features/privacy/ConsentNotice";
 import { startStore, type RunningStore } from "@/redux/store";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
+import { AfterStart } from "./AfterStart";
 import { CrashScreen } from "./CrashScreen";
 import { PlatformRoot } from "./PlatformRoot";
 import { StorageFullBanner } from "./StorageFullBanner";
@@ -20,8 +18,6 @@ import { StorageFullBanner } from "./StorageFullBanner";
 void SplashScreen.preventAutoHideAsync();
 
 function Navigator(): ReactElement {
-  useEventReminders();
-  useStoreUpdates();
   const dark = useScheme() === "dark";
   const { background, card, border, primary, foreground } = useColors();
   const base = dark ? DarkTheme : DefaultTheme;
@@ -31,6 +27,7 @@ function Navigator(): ReactElement {
       <StatusBar style={dark ? "light" : "dark"} />
       <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
       <ConsentNotice />
+      <AfterStart />
     </ThemeProvider>
   );
 }
@@ -50,7 +47,6 @@ export function AppFrame(): ReactElement | null {
         <ThemeRoot>
           <RootSiblingParent>
             <Navigator />
-            <LibrarySync />
             <StorageFullBanner />
             <ConfirmHost />
           </RootSiblingParent>

@@ -1,5 +1,13 @@
 import { router, useNavigation, type Href } from "expo-router";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import {
   ListGroup,
   QueryView,
@@ -26,6 +34,21 @@ import { ToolTiles } from "./ToolTiles";
 
 const PREVIEW_COUNT = 3;
 
+const Parts = createContext(new Set<() => unknown>());
+
+/** Has a part's query fetched again when Home is pulled down or returned to. */
+function useRefreshed<Result extends Query<unknown> & { isUninitialized: boolean }>(
+  query: Result,
+): Result {
+  const parts = use(Parts);
+  useEffect(() => {
+    const refetch = (): unknown => query.isUninitialized || query.isFetching || query.refetch();
+    parts.add(refetch);
+    return () => void parts.delete(refetch);
+  });
+  return query;
+}
+
 interface PreviewProps<Data> {
   title: string;
   path: Href;
@@ -46,25 +69,11 @@ function Preview<Data>({ title, path, query, empty, children }: PreviewProps<Dat
   );
 }
 
-export function HomeScreen(): ReactElement {
+function LatestListings({ children }: PropsWithChildren): ReactElement {
   const strings = useStrings(homeStrings);
-  const listings = useLatestListingsQuery(PREVIEW_COUNT);
-  const events = useEventsInfiniteQuery("upcoming");
-  const news = useArticlesInfiniteQuery(undefined);
-  const notices = useNoticesQuery(undefined, { skip: !useSignedIn() });
-  const navigation = useNavigation();
-  const refresh = (): Promise<unknown> =>
-    Promise.all(
-      [listings, events, news, notices].map(
-        (query) => query.isUninitialized || query.isFetching || query.refetch(),
-      ),
-    );
-  useEffect(() => navigation.addListener("focus", refresh));
+  const listings = useRefreshed(useLatestListingsQuery(PREVIEW_COUNT));
   return (
-    <Screen tab title={strings.title} onRefresh={refresh}>
-      <EventNotices />
-      <EvaluateTile />
-      <ToolTiles />
+    <>
       <Preview
         title={strings.latestListings}
         path={ROUTES.listings}
@@ -76,29 +85,66 @@ export function HomeScreen(): ReactElement {
           items.map((listing) => <ListingCard key={listing.id} listing={listing} />)
         }
       </Preview>
-      <Preview
-        title={strings.nextEvent}
-        path={ROUTES.events}
-        query={events}
-        empty={strings.noEvent}
-      >
-        {({ pages }) => {
-          const next = pages[0].items.find(isToBeHeld);
-          return next && <EventCard event={next} />;
-        }}
-      </Preview>
-      <Preview title={strings.news} path={ROUTES.news} query={news} empty={strings.noNews}>
-        {({ pages: [{ items }] }) =>
-          items.length > 0 && (
-            <ListGroup>
-              {items.slice(0, PREVIEW_COUNT).map((article) => (
-                <ArticleRow key={article.id} article={article} />
-              ))}
-            </ListGroup>
-          )
-        }
-      </Preview>
-      <LegalLinks />
-    </Screen>
+      {/* What is below the first screenful waits, so that a slow phone shows the listings sooner. */}
+      {!listings.isLoading && children}
+    </>
+  );
+}
+
+function NextEvent(): ReactElement {
+  const strings = useStrings(homeStrings);
+  const events = useRefreshed(useEventsInfiniteQuery("upcoming"));
+  return (
+    <Preview title={strings.nextEvent} path={ROUTES.events} query={events} empty={strings.noEvent}>
+      {({ pages }) => {
+        const next = pages[0].items.find(isToBeHeld);
+        return next && <EventCard event={next} />;
+      }}
+    </Preview>
+  );
+}
+
+function Headlines(): ReactElement {
+  const strings = useStrings(homeStrings);
+  const news = useRefreshed(useArticlesInfiniteQuery(undefined));
+  return (
+    <Preview title={strings.news} path={ROUTES.news} query={news} empty={strings.noNews}>
+      {({ pages: [{ items }] }) =>
+        items.length > 0 && (
+          <ListGroup>
+            {items.slice(0, PREVIEW_COUNT).map((article) => (
+              <ArticleRow key={article.id} article={article} />
+            ))}
+          </ListGroup>
+        )
+      }
+    </Preview>
+  );
+}
+
+function Notices(): ReactElement {
+  useRefreshed(useNoticesQuery(undefined, { skip: !useSignedIn() }));
+  return <EventNotices />;
+}
+
+/** Each part holds its own query, so that a reply redraws that part alone. */
+export function HomeScreen(): ReactElement {
+  const [parts] = useState(() => new Set<() => unknown>());
+  const navigation = useNavigation();
+  const refresh = (): Promise<unknown> => Promise.all([...parts].map((refetch) => refetch()));
+  useEffect(() => navigation.addListener("focus", refresh));
+  return (
+    <Parts value={parts}>
+      <Screen tab title={useStrings(homeStrings).title} onRefresh={refresh}>
+        <Notices />
+        <EvaluateTile />
+        <ToolTiles />
+        <LatestListings>
+          <NextEvent />
+          <Headlines />
+          <LegalLinks />
+        </LatestListings>
+      </Screen>
+    </Parts>
   );
 }

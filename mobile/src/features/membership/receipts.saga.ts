@@ -16,7 +16,6 @@ import { selectLanguage } from "@/redux/settings.slice";
 import type { AppState } from "@/redux/state";
 import { failureOf, type ApiFailure } from "@/services/failure";
 import { http } from "@/services/http";
-import { BILLINGS } from "./billings";
 
 export type Confirmation = "granted" | "waiting" | "refused";
 
@@ -36,6 +35,7 @@ export const needsDistrict = ({ code, fields }: ApiFailure): boolean =>
 
 async function finishInStore(receipt: string): Promise<void> {
   const { data } = await http.request<ServiceInfo>({ url: "/service" });
+  const { BILLINGS } = await import("./billings");
   await BILLINGS[data.billing]?.finish?.(receipt);
 }
 

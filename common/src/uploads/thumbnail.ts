@@ -1,0 +1,2 @@
+export const thumbnailUrl = (url: string): string =>
+  `${url}${url.includes("?") ? "&" : "?"}size=thumbnail`;

@@ -1,0 +1,33 @@
+import { usePathname } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
+import { useSelector } from "react-redux";
+import { api } from "@/redux/api";
+import { STARTED } from "@/services/late-code";
+import { ROUTES } from "@/services/routes";
+
+const LONGEST_WAIT_MS = 3000;
+const PAINT_MS = 300;
+
+function selectAllAnswered(state: { api: ReturnType<typeof api.reducer> }): boolean {
+  const queries = Object.values(state[api.reducerPath].queries);
+  return queries.length > 0 && queries.every((query) => query?.status !== "pending");
+}
+
+/** Holds back the rest of the app's code until Home has its content, or the user has moved on. */
+export function AfterStart(): ReactNode {
+  const [background, setBackground] = useState<ReactNode>();
+  const [answered, path] = [useSelector(selectAllAnswered), usePathname()];
+  const wait = path !== ROUTES.home ? 0 : answered ? PAINT_MS : LONGEST_WAIT_MS;
+  useEffect(() => {
+    if (background) return;
+    const timer = setTimeout(() => {
+      dispatchEvent(new Event(STARTED));
+      import("./Background").then(
+        ({ Background }) => setBackground(<Background />),
+        () => undefined,
+      );
+    }, wait);
+    return () => clearTimeout(timer);
+  }, [wait, background]);
+  return background;
+}
