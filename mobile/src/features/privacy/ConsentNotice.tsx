@@ -18,7 +18,7 @@ const USES = [
 ] as const;
 
 /** Where personal data is first given. Someone who declined is asked again there. */
-const COLLECTING: string[] = [ROUTES.signIn, ROUTES.evaluate];
+const COLLECTING: string[] = [ROUTES.signIn, ROUTES.evaluate, ROUTES.evaluateSite];
 
 export function ConsentNotice(): ReactElement | null {
   const strings = useStrings(privacyStrings);
