@@ -40,7 +40,10 @@ export function ConsentNotice(): ReactElement | null {
     >
       <ThemeRoot className="flex-1 items-center bg-background">
         <View className="w-full max-w-md flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <ScrollView contentContainerClassName="grow justify-center gap-3 p-6">
+          <ScrollView
+            className="border-b border-border web:outline-none"
+            contentContainerClassName="grow justify-center gap-3 p-6"
+          >
             <Icon name="shield-checkmark-outline" color="primary" size={44} />
             <Text variant="title" role="heading">
               {strings.title}
