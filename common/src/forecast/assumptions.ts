@@ -26,7 +26,7 @@ export const NIGHT_COUNT_ERROR = 0.3;
 export const NEW_DEMAND_SHARE = 0.3;
 
 /** Forecasts of real revenue per room, in Texas, were this far off. None claims to be closer. */
-export const LEAST_REVPAR_SPREAD = 0.3;
+export const LEAST_REVPAR_SPREAD = 0.32;
 
 /** A normal distribution holds 80% within this many standard deviations of its mean. */
 export const RANGE_DEVIATIONS = 1.2816;

@@ -11,7 +11,7 @@ export const forecastStrings = defineStrings({
     sources: { assumed: "Assumed", blocks: "From hotels’ results", surveyed: "With your survey" },
     assumedShare: (share: string) => `Assumed ${share} of list`,
     accuracy: (city: string, error: string, hotels: string, inRange: string) =>
-      `In ${city}, forecasts of ${hotels} chain hotels’ list prices were off by a median ${error}, and ${inRange} fell in their range.`,
+      `In ${city}, forecasts of ${hotels} chain hotels’ list prices, given their brands, were off by a median ${error}, and ${inRange} fell in their range.`,
     invented: (sentence: string) => `${sentence} That is on invented data: real errors are larger.`,
     untested: (city: string) =>
       `${city} has too few priced chain hotels to measure how far off this forecast may be.`,
@@ -48,7 +48,7 @@ export const forecastStrings = defineStrings({
     sources: { assumed: "假设值", blocks: "依据酒店经营数据", surveyed: "结合实地调研" },
     assumedShare: (share) => `假设为挂牌价的 ${share}`,
     accuracy: (city, error, hotels, inRange) =>
-      `在${city}回测 ${hotels} 家连锁酒店，挂牌价预测误差的中位数为 ${error}，${inRange} 落在预测区间内。`,
+      `在${city}按品牌回测 ${hotels} 家连锁酒店，挂牌价预测误差的中位数为 ${error}，${inRange} 落在预测区间内。`,
     invented: (sentence) => `${sentence}这是虚构数据上的结果，真实误差更大。`,
     untested: (city) => `${city}有价格的连锁酒店太少，无法测出预测误差。`,
     level: (tier) => `一般${tier}连锁`,

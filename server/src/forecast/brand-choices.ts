@@ -50,21 +50,24 @@ function nationalBrands(fit: PriceFit, policies: BrandPolicy[]): ForecastBrand[]
     .filter(({ name }, at) => at < MOST_CHAINS || policyOf.has(name));
 }
 
-const nationalColumns = memoised((fit: PriceFit) =>
-  memoised((policies: BrandPolicy[]) => brandColumns(nationalBrands(fit, policies))),
+const nationalChoices = memoised((fit: PriceFit) =>
+  memoised((policies: BrandPolicy[]) => {
+    const columns = brandColumns(nationalBrands(fit, policies));
+    return { columns, chains: columns.name.map((name) => fit.table.chains.get(name)) };
+  }),
 );
 
 export function brandChoices(fit: PriceFit, pin: Point, policies: BrandPolicy[]): BrandColumns {
-  const national = nationalColumns(fit)(policies);
-  const here: BrandColumns = { ...national, effect: [], nearestKm: [], nearestName: [] };
+  const { columns, chains } = nationalChoices(fit)(policies);
+  const nearest = chains.map((chain) => chain?.hotels.nearest(pin));
+  const inRegion = nearest.map((hotel) => hotel !== undefined && hotel.km < REGION_KM);
   let named = 0;
-  national.name.forEach((name, at) => {
-    const chain = fit.table.chains.get(name);
-    const { item, km = Infinity } = chain?.hotels.nearest(pin) ?? {};
-    const regional = chain && km < REGION_KM ? regionalEffect(fit, chain, pin) : 0;
-    here.effect.push(toPlaces(national.effect[at] + regional, 1e3));
-    here.nearestKm.push(item ? toPlaces(km, km < 10 ? 10 : 1) : null);
-    here.nearestName.push(item && km < REGION_KM && named++ < MOST_NAMED ? item.name : null);
-  });
-  return here;
+  return {
+    ...columns,
+    effect: chains.map((chain, at) =>
+      toPlaces(columns.effect[at] + (chain && inRegion[at] ? regionalEffect(fit, chain, pin) : 0), 1e3),
+    ),
+    nearestKm: nearest.map((hotel) => (hotel ? toPlaces(hotel.km, hotel.km < 10 ? 10 : 1) : null)),
+    nearestName: nearest.map((hotel, at) => (hotel && inRegion[at] && named++ < MOST_NAMED ? hotel.item.name : null)),
+  };
 }

@@ -6,11 +6,14 @@ import { accuracyText, readingText } from "@hotel-invest/common/report-text";
 import { least, range, sum } from "d3-array";
 import { randomLcg, randomLogNormal } from "d3-random";
 import fc from "fast-check";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { connect } from "../db/connect.ts";
 import { loadMarket } from "../market/store/load-market.ts";
 import { clearMarket } from "../market/store/state.ts";
-import { bareHotels, kmNorth } from "../test/market.ts";
+import { addHotels, bareHotels, kmNorth } from "../test/market.ts";
+import { runCommand } from "../test/process.ts";
 import { startTestServer } from "../test/server.ts";
+import { createStorage } from "../test/storage.ts";
 
 const BORDER = { lat: 23.09, lng: 113.19 };
 const EAST = { lat: 23.11, lng: 113.25 };
@@ -222,4 +225,17 @@ test("released results give ADR and occupancy, and without them the range is wid
   expect(bare.sources).toEqual({ adr: "assumed", occupancy: "assumed" });
   expect(bare.listPriceCents).toBe(east.listPriceCents);
   expect(bare.revparSpread).toBeGreaterThan(east.revparSpread * 1.1);
+});
+
+test("the commands print the back-test and mark a list, or say why they can't", async () => {
+  const storage = await createStorage();
+  onTestFinished(storage.remove);
+  expect((await runCommand(storage, ["backtest"])).stderr).toContain("Nothing to test");
+
+  const { db, close } = await connect(storage);
+  await addHotels(db, HOTELS).finally(close);
+  const { stdout } = await runCommand(storage, ["backtest"]);
+  expect(stdout).toMatch(/Guangzhou 440100[^]*\n +600 +\d\.\d% +\d+\.\d% +\d+\.\d% {2}All cities/);
+  const marked = await runCommand(storage, ["hotel-list", "complete", GUANGZHOU, "110000"]);
+  expect(marked).toMatchObject({ code: 1, stderr: expect.stringContaining("this code: 110000.") });
 });

@@ -59,7 +59,7 @@ export function BacktestSummary({
 const noted = (figure: string, note: string): ReactElement => (
   <>
     {figure}
-    <Typography variant="caption" color="textSecondary" component="div">
+    <Typography variant="caption" color="textSecondary" component="div" sx={{ whiteSpace: "pre" }}>
       {note}
     </Typography>
   </>
@@ -70,11 +70,11 @@ export function PriceError({ scores }: { scores?: BacktestScores }): ReactNode {
   if (!scores?.price) return "–";
   const [baseline, inRange] = [scores.price.baselineError, scores.price.rangeCoverage].map(percent);
   return noted(
+    percent(scores.price.medianError),
     say({
-      en: `${percent(scores.price.medianError)} (${inRange} in range)`,
-      zh: `${percent(scores.price.medianError)}（区间内 ${inRange}）`,
+      en: `Tier median ${baseline}\nIn range ${inRange}`,
+      zh: `同档中位价 ${baseline}\n区间内 ${inRange}`,
     }),
-    say({ en: `Tier median ${baseline}`, zh: `同档中位价 ${baseline}` }),
   );
 }
 

@@ -63,7 +63,11 @@ function CoverageList(): ReactElement {
       <BacktestSummary backtest={backtest} />
       <DataTable
         rowClick={false}
-        sx={{ "& td": { whiteSpace: "nowrap" }, "& td, & th": { px: 1 } }}
+        sx={{
+          "& td": { whiteSpace: "nowrap" },
+          "& th": { whiteSpace: "normal" },
+          "& td, & th": { px: 0.75 },
+        }}
       >
         <DataTable.Col<CityCoverage>
           source="name"

@@ -256,7 +256,7 @@ test.each(["310000", "510100"])(
     const report = await reportAt(view.geography.city(code).centre, 5);
     const plan = {
       rent: { cents: 8_000_000, per: "month" },
-      brand: report.hotels.find(({ brand }) => brand).brand,
+      brand: report.hotels.find(({ brand, tier }) => brand && tier === "midscale").brand,
     };
     const { readings } = appraise(report, "midscale", plan);
     expect(INDICATOR_IDS.filter((id) => readings[id].value === null)).toEqual([]);

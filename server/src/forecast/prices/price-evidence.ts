@@ -20,8 +20,8 @@ export type TierEvidence = Pick<TierForecast, "rest" | "scales" | "centrality">;
 
 export interface PriceEvidence {
   hotels: EvidenceHotel[];
-  /** `levelCents` is the tier's. */
-  ofTier(rank: number, levelCents: number): TierEvidence;
+  /** `tierCents` is the tier's level in the city. */
+  ofTier(rank: number, tierCents: number): TierEvidence;
 }
 
 /** For each tier, what a unit of weight counts for at each scale. */
@@ -106,7 +106,7 @@ export function priceEvidence(prices: CityPrices, pin: Point, sums: Float64Array
   });
   const hotels = named.map(({ hotel }) => hotel).sort((a, b) => a.km - b.km);
 
-  function ofTier(rank: number, levelCents: number): TierEvidence {
+  function ofTier(rank: number, tierCents: number): TierEvidence {
     const weight = Math.max(1e-9, 1 - sum(named, ({ exact }) => exact[rank]));
     const unnamed =
       nestedMean(sums, PRICE_SCALES, rank, 0) -
@@ -115,8 +115,8 @@ export function priceEvidence(prices: CityPrices, pin: Point, sums: Float64Array
       weight: toDigits(weight),
       mean: toDigits(unnamed / weight + densityEffect(fit, sums) - typical),
     };
-    const shown = hotels.map((hotel) => ({ ...hotel, weight: hotel.weights[TIERS[rank]] }));
-    const location = fit.typicalLevel[rank] + locationAt(fit, sums, rank) - Math.log(levelCents);
+    const shown = hotels.map(({ priceCents, levelCents, weights }) => ({ priceCents, levelCents, weight: weights[TIERS[rank]] }));
+    const location = fit.typicalLevel[rank] + locationAt(fit, sums, rank) - Math.log(tierCents);
     return {
       rest,
       scales: PRICE_SCALES.map(({ reachKm }, at) => ({

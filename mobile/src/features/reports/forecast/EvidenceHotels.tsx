@@ -9,6 +9,7 @@ import { useLanguage } from "@/i18n";
 import { evidenceStrings } from "./evidence.strings";
 
 const SHOWN_AT_FIRST = 6;
+const MAP_MARGIN = 1.25;
 const LEAST_MAP_KM = 0.4;
 
 function overLevel({ priceCents, levelCents }: WeighedHotel): string {
@@ -86,7 +87,10 @@ export function EvidenceHotels({
         <MapView
           {...{ pin, markers, selectedId }}
           label={strings.hotels}
-          focus={boundsAround(pin, Math.max(LEAST_MAP_KM, ...shown.map(({ km }) => km)))}
+          focus={boundsAround(
+            pin,
+            Math.max(LEAST_MAP_KM, ...shown.map(({ km }) => km * MAP_MARGIN)),
+          )}
           onPressItem={select}
           className="h-64"
           still
