@@ -65,9 +65,14 @@ export function brandChoices(fit: PriceFit, pin: Point, policies: BrandPolicy[])
   return {
     ...columns,
     effect: chains.map((chain, at) =>
-      toPlaces(columns.effect[at] + (chain && inRegion[at] ? regionalEffect(fit, chain, pin) : 0), 1e3),
+      toPlaces(
+        columns.effect[at] + (chain && inRegion[at] ? regionalEffect(fit, chain, pin) : 0),
+        1e3,
+      ),
     ),
     nearestKm: nearest.map((hotel) => (hotel ? toPlaces(hotel.km, hotel.km < 10 ? 10 : 1) : null)),
-    nearestName: nearest.map((hotel, at) => (hotel && inRegion[at] && named++ < MOST_NAMED ? hotel.item.name : null)),
+    nearestName: nearest.map((hotel, at) =>
+      hotel && inRegion[at] && named++ < MOST_NAMED ? hotel.item.name : null,
+    ),
   };
 }

@@ -115,7 +115,11 @@ export function priceEvidence(prices: CityPrices, pin: Point, sums: Float64Array
       weight: toDigits(weight),
       mean: toDigits(unnamed / weight + densityEffect(fit, sums) - typical),
     };
-    const shown = hotels.map(({ priceCents, levelCents, weights }) => ({ priceCents, levelCents, weight: weights[TIERS[rank]] }));
+    const shown = hotels.map(({ priceCents, levelCents, weights }) => ({
+      priceCents,
+      levelCents,
+      weight: weights[TIERS[rank]],
+    }));
     const location = fit.typicalLevel[rank] + locationAt(fit, sums, rank) - Math.log(tierCents);
     return {
       rest,

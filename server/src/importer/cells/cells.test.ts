@@ -4,7 +4,7 @@ import { describe, expect, test } from "vitest";
 import { TABLE_SPECS } from "../tables/index.ts";
 import { cleanCell, identifier, Fault } from "./cell.ts";
 import { eventMonth, reportMonth } from "./dates.ts";
-import { amount, coordinatePair, count, degrees, price, rating } from "./numbers.ts";
+import { amount, coordinatePair, count, degrees, feeShare, price, rating } from "./numbers.ts";
 import { tier } from "./words.ts";
 
 const SEEDED = { seed: 20270106, numRuns: 300 };
@@ -37,6 +37,10 @@ describe("numbers", () => {
 
   test("a unit in the cell wins over one in the header", () => {
     expect([amount("72.5", 4), amount("72.5万", 4)]).toEqual([72_500_000, 72_500_000]);
+  });
+
+  test.each(["7%", "7％", "7", "0.07"])("a fee of %s is seven in a hundred", (cell) => {
+    expect(feeShare(cell, 0)).toBe(0.07);
   });
 
   test("counts are whole, and ratings at most 5", () => {
