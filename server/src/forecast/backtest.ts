@@ -40,7 +40,7 @@ function dealFolds(count: number): Uint8Array {
 
 /**
  * Ten more fits of a whole country would keep a report waiting for seconds. So much data is tested
- * a few provinces at a time. Such a fit knows less than the real one, so its errors are no smaller.
+ * a few provinces at a time. Such a fit knows less than the real one, so it does not flatter it.
  */
 export function testRegions({ cities, hotels }: PriceTable): string[][] {
   const regions: string[][] = [[]];
