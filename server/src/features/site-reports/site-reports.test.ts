@@ -108,6 +108,7 @@ describe("a bare file of names, positions and prices", () => {
       districtCode: "310101",
       areaNames: expect.any(Object),
       hotelCount: 20,
+      hotelsComplete: false,
       asOf: expect.stringMatching(/^\d{4}-\d\d$/),
       sample: false,
       sections: {

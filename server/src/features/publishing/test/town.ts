@@ -67,7 +67,8 @@ export async function useTown() {
       month,
       costLines,
     });
-    return (await user.get(`/ops-entries/${entry.body.id}/analysis`)).body;
+    const path = `/ops-entries/${entry.body.id}`;
+    return (await user.get(`${path}/analysis`).finally(() => user.delete(path))).body;
   }
 
   return { server, operator, send, rebuild, report, analysis };
