@@ -1,16 +1,13 @@
 import { asksTable } from "@hotel-invest/common/report-text";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Card, Section, Text } from "@/components/ui";
 import { useLanguage } from "@/i18n";
 import { Amount } from "../figures/Figure";
 import { useShownReport } from "../figures/report-context";
 
-const NARROWER_THAN = 385;
-
 export function Asks(): ReactElement | null {
   const table = asksTable(useShownReport().appraisal, useLanguage());
-  const narrow = useWindowDimensions().width < NARROWER_THAN;
   if (!table?.rows.length) return null;
   return (
     <Section title={table.title} hint={table.hint}>
@@ -31,7 +28,7 @@ export function Asks(): ReactElement | null {
             {cells.map((cell, column) => (
               <View key={column} className="w-[33%] items-end">
                 <Amount
-                  narrow={narrow}
+                  narrow
                   className="text-right"
                   text={cell}
                   variant="heading"
