@@ -1,3 +1,4 @@
+import type { PublicAppraisal } from "@hotel-invest/common/lease";
 import type { SiteReport } from "@hotel-invest/common/report";
 import type { Page } from "@playwright/test";
 import type { TestUser } from "./support/backend.ts";
@@ -104,7 +105,7 @@ test("saved reports are named, searched, compared and deleted", async ({ page, s
   const user = await signIn({ credits: 3 });
   const plan = { adrCents: 30000, occupancy: 0.8 };
   const shanghai = await buy(user, { ...SHANGHAI, plan });
-  await buy(user, { ...CHENGDU, plan: { adrCents: 27000, occupancy: 0.7 } });
+  const chengdu = await buy(user, { ...CHENGDU, plan: { adrCents: 27000, occupancy: 0.7 } });
   const city = await buy(user, { cityCode: "330100" });
   await page.goto("/reports");
   await expect.poll(() => storedReports(page)).toBe(3);
@@ -122,8 +123,14 @@ test("saved reports are named, searched, compared and deleted", async ({ page, s
   await page.getByRole("checkbox", { name: /Old cinema/ }).click();
   await button(page, "Compare 2 reports").click();
   const rents = page.getByTestId("compare-At a glance walk_away_rent");
-  await expect(rents).toContainText(/¥0\.59.*¥1\.58/);
+  for (const { id } of [chengdu, shanghai]) {
+    const { body } = await user.get<PublicAppraisal>(`/site-reports/${id}/appraisal`);
+    await expect(rents).toContainText(`¥${(body.walkAwayRentCents! / 100).toFixed(2)}`);
+  }
   await expect(rents.getByRole("img", { name: "leads" })).toHaveCount(1);
+  await expect(page.getByTestId("compare-assumed adr")).toContainText("your figure");
+  await page.getByRole("radio", { name: "Plan 2 (Old cinema) for all" }).click();
+  await expect(page.getByTestId("compare-assumed adr")).toContainText(/forecast.*forecast/);
 
   await page.goto(`/reports/${city.id}/indicators`);
   await page.getByRole("searchbox").fill("nearest rival");

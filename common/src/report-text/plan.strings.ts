@@ -2,7 +2,6 @@ import { defineStrings } from "../wording.ts";
 
 export const planStrings = defineStrings({
   en: {
-    title: "Lease plan",
     results: "What it returns",
     resultsHint: "After VAT, before income tax",
     grid: "If the market turns",
@@ -12,7 +11,6 @@ export const planStrings = defineStrings({
     gridRent: "Walk-away rent, ¥/m²/day",
     gridPrice: "Highest price, ¥",
     gridPayback: "Months to pay back",
-    brand: "Your brand",
     claim: "Check the seller’s word",
     claimColumns: { claimed: "Seller", market: "Market" },
     unchecked: "Unchecked",
@@ -29,7 +27,6 @@ export const planStrings = defineStrings({
     askForRecords: "Ask for 12 months of PMS and bank records.",
   },
   zh: {
-    title: "租赁方案",
     results: "回报测算",
     resultsHint: "已扣增值税，未计所得税",
     grid: "如果市场变化",
@@ -38,7 +35,6 @@ export const planStrings = defineStrings({
     gridRent: "租金上限（元/m²/天）",
     gridPrice: "最高接手价（元）",
     gridPayback: "回本月数",
-    brand: "拟加盟品牌",
     claim: "核对卖方的说法",
     claimColumns: { claimed: "卖方", market: "市场" },
     unchecked: "无法核实",
