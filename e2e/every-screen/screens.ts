@@ -79,6 +79,8 @@ export const CONSOLE_PAGES: Screen[] = [
   { path: "mall-items", markup },
   { path: "imports" },
   { path: "imports/create" },
+  { path: "hotels" },
+  { path: "publishing" },
   { path: "coverage" },
   { path: "brands" },
   { path: "brands/create" },
