@@ -95,14 +95,14 @@ test("words for no brand are no brand or group, and end a stored one", async () 
 });
 
 describe("a later guests file", () => {
-  const give = (dim: string, cells: string) =>
+  const give = (dimension: string, cells: string) =>
     take("guests", [
       "hotel_id,year,dim,value,nights",
-      ...cells.split(" ").map((cell) => `1,2025,${dim},${cell}`),
+      ...cells.split(" ").map((cell) => `1,2025,${dimension},${cell}`),
     ]);
-  async function start(dim: string, cells: string) {
+  async function start(dimension: string, cells: string) {
     await take("hotels", `id,name,lat,lng\n1,甲,${SPOT}`);
-    expect((await give(dim, cells)).outcome).toBe("taken");
+    expect((await give(dimension, cells)).outcome).toBe("taken");
   }
 
   test.each([
@@ -117,10 +117,10 @@ describe("a later guests file", () => {
     ["origin", "杭州,4000", "浙江省杭州市,4100", 4100],
     ["origin", "杭州市,4000", "330100,4100", 4100],
     ["origin", "苏州,4000", "苏州,4000 昆山,300", 4300],
-  ])("%s: %s, then %s, is %i nights until taken back", async (dim, first, second, nights) => {
-    await start(dim, first);
+  ])("%s: %s, then %s, is %i nights until taken back", async (dimension, first, second, nights) => {
+    await start(dimension, first);
     const before = await everything();
-    await give(dim, second);
+    await give(dimension, second);
     expect(await values("select sum(nights)::int from guests group by value")).toEqual([[nights]]);
     await undo();
     expect(await everything()).toEqual(before);
@@ -132,8 +132,8 @@ describe("a later guests file", () => {
     ["purpose", "商务,3000 会议,500", "business,3500", "may overlap"],
     ["origin", "苏州,4000", "昆山,300", "may overlap"],
     ["origin", "香港,40", "港澳台,60", "may overlap"],
-  ])("%s: %s, then %s, is refused", async (dim, first, second, cause) => {
-    await start(dim, first);
-    expect((await give(dim, second)).faults[0].cause.en).toContain(cause);
+  ])("%s: %s, then %s, is refused", async (dimension, first, second, cause) => {
+    await start(dimension, first);
+    expect((await give(dimension, second)).faults[0].cause.en).toContain(cause);
   });
 });

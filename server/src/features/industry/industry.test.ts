@@ -16,9 +16,9 @@ const beijing = { lat: 39.91, lng: 116.4 };
 
 /** Five reporting 100-room hotels at one spot, and any others. */
 function loadBlock(spot: object, sold: number, months: number[], others: object[] = []) {
-  const hotel = (fields: object, seat: number) =>
+  const hotel = (fields: object, index: number) =>
     ({
-      name: `Hotel ${seat}`,
+      name: `Hotel ${index}`,
       rooms: 100,
       tier: "economy",
       opened: JUNE - 60,

@@ -103,27 +103,27 @@ const ACTIONS = [
   [4, askOutsideCoverage],
 ].flatMap(([weight, action]) => Array(weight).fill(action));
 
-async function shop(seat) {
+async function shop(shopperNumber) {
   const { id, token } = await server.signUp();
   const clients = processes.map(({ url }) => apiClient(url, token));
-  const random = randomLcg((seat + 1) / 100);
+  const random = randomLcg((shopperNumber + 1) / 100);
   const shopper = { id, clients, random, credits: 0, claims: 0, receipts: [], results: [] };
   for (let step = 0; step < STEPS; step++) {
     if (step === Math.floor(STEPS / 2)) {
-      if (seat === 0) await buy(shopper, "member-month", { isMember: true });
-      if (seat === 1) await buy(shopper, "client-finder-year", { hasFinder: true });
+      if (shopperNumber === 0) await buy(shopper, "member-month", { isMember: true });
+      if (shopperNumber === 1) await buy(shopper, "client-finder-year", { hasFinder: true });
     }
     await pick(shopper, ACTIONS)(shopper);
     const { body } = await pick(shopper, clients).get("/entitlements");
-    expect(body.creditsLeft, `shopper ${seat}, step ${step}`).toBe(shopper.credits);
+    expect(body.creditsLeft, `shopper ${shopperNumber}, step ${step}`).toBe(shopper.credits);
   }
   return shopper;
 }
 
 test("with replies lost and requests repeated, everyone pays once for what they get", async () => {
   let shopping = true;
-  const seats = Array.from({ length: SHOPPERS }, (_, seat) => shop(seat));
-  const done = Promise.all(seats).finally(() => (shopping = false));
+  const trips = Array.from({ length: SHOPPERS }, (_, shopperNumber) => shop(shopperNumber));
+  const done = Promise.all(trips).finally(() => (shopping = false));
   const checking = (async () => {
     do expect(await faultsInBooks(server.db)).toEqual([]);
     while (await sleep(100, shopping));

@@ -92,7 +92,7 @@ export const platform = choice(PLATFORMS);
 const OTHER_WORDS = "其他 其它 others";
 
 export const GUEST_VALUE_READERS: {
-  [Dim in keyof typeof GUEST_VALUES]: CellReader<(typeof GUEST_VALUES)[Dim][number]>;
+  [Dimension in keyof typeof GUEST_VALUES]: CellReader<(typeof GUEST_VALUES)[Dimension][number]>;
 } = {
   purpose: choice({
     business: "商务 商旅 差旅 出差 商务出差 公务 公差 会议 会展 培训",

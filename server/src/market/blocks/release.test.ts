@@ -193,7 +193,7 @@ test("a cost is withheld if the others give 0 for it, or have little or no reven
   expect(await values("select month % 12 + 1, category from block_costs")).toEqual([[6, "rent"]]);
 });
 
-test("guests that are nearly all one hotel's become other, or withhold their dim", async () => {
+test("guests that are nearly all one hotel's become other, or withhold their dimension", async () => {
   await hotels(Array(5).fill(100));
   await take("guests", [
     "hotel_id,year,dim,value,nights",
