@@ -60,7 +60,7 @@ const PAIRS = [
   ["ANDROID_PACKAGE", "ANDROID_CERT_SHA256"],
 ] as const;
 
-const liveSchema = sharedSchema
+export const liveSchema = sharedSchema
   .extend({
     DATABASE_URL: z
       .string("is needed: `serve` runs on PostgreSQL. To try the product, run `demo`")
