@@ -15,6 +15,7 @@ test("from a budget and a city to a pin's report, with the heat map kept offline
   await expect(page.getByRole("button", { name: "Run report" })).toBeEnabled();
   await page.getByRole("button", { name: "City report" }).click();
   await page.getByRole("button", { name: "Run city report" }).click();
+  await page.waitForURL(/\/reports\//);
   const areas = page.getByTestId("scan-area").filter({ visible: true });
   await expect(areas).toHaveCount(10);
   const { areas: ranked, scan } = await shownReport();

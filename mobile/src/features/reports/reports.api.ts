@@ -123,6 +123,8 @@ const reportsApi = api.injectEndpoints({
         const reply = await ask<SiteReport>(send, {
           url: "/site-reports",
           method: "POST",
+          // Just after an import, a report waits for the forecast to be fitted and its city scanned.
+          timeout: 60_000,
           data: request,
           headers: { "Idempotency-Key": idempotencyKey },
         });
