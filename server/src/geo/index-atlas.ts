@@ -158,9 +158,8 @@ export function indexAtlas(atlas: Atlas): Geography {
     landAlong(city, lat) {
       const lands = landsIn({ ...city.bounds, south: lat, north: lat });
       const crossings = lands.map(({ shape }) => shape.crossings(lat));
-      const edges = crossings.flat().sort((a, b) => a - b);
+      const edges = [...new Set(([] as number[]).concat(...crossings))].sort((a, b) => a - b);
       return pairs(edges).flatMap(([west, east]) => {
-        if (west === east) return [];
         const holders = lands.filter((_, at) => isEnclosed((west + east) / 2, crossings[at]));
         const location = holders.length > 0 ? mostExact(holders).location : null;
         return location?.city === city ? { west, east, district: location.district } : [];

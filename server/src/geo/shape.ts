@@ -44,8 +44,11 @@ function ringAreaKm2(points: Float64Array): number {
   return Math.abs(sum) * EARTH_RADIUS_KM ** 2;
 }
 
-export const isEnclosed = (lng: number, crossings: number[]): boolean =>
-  crossings.filter((crossing) => crossing > lng).length % 2 === 1;
+export function isEnclosed(lng: number, crossings: number[]): boolean {
+  let inside = false;
+  for (let at = 0; at < crossings.length; at++) if (crossings[at] > lng) inside = !inside;
+  return inside;
+}
 
 export class Shape {
   readonly bounds: Bounds = { south: 90, west: 180, north: -90, east: -180 };

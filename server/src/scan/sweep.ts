@@ -13,6 +13,8 @@ import { Circles, type Grid, type Stretch } from "./grid.ts";
 /** In columns. Sixth powers of much larger numbers would cost the sums their last digits. */
 export const WIDEST_STRETCH = 256;
 const TERMS = 7;
+/** A point that reaches no farther touches so few cells that visiting them is quicker, and more exact. */
+const SHORT_REACH_KM = 4;
 
 interface Source {
   circles: Circles;
@@ -30,6 +32,8 @@ export class Sweep {
   private readonly slots: (Slot & { sources: Source[] })[];
   /** For each cell and each sum of one slot: what its polynomial gains over the cell before. */
   private readonly changes: Float64Array;
+  private readonly allSums = new Float64Array(WIDEST_STRETCH * SUM_COUNT);
+  /** The same memory, cell by cell. */
   private readonly sums: Float64Array[];
 
   constructor(grid: Grid, layers: Layer[]) {
@@ -40,7 +44,7 @@ export class Sweep {
         values,
       })),
     }));
-    const all = new Float64Array(WIDEST_STRETCH * SUM_COUNT);
+    const all = this.allSums;
     this.sums = range(0, all.length, SUM_COUNT).map((at) => all.subarray(at, at + SUM_COUNT));
     const widest = Math.max(0, ...layers.map(({ width }) => width));
     this.changes = new Float64Array((WIDEST_STRETCH + 1) * widest * TERMS);
@@ -49,12 +53,38 @@ export class Sweep {
   /** Gives `read` each cell's sums, which last only until the next stretch. */
   along(stretch: Stretch, read: (cell: number, sums: Float64Array) => void): void {
     const cells = stretch.columns.length;
+    this.allSums.fill(0, 0, cells * SUM_COUNT);
     for (const slot of this.slots) {
+      if (slot.reachKm <= SHORT_REACH_KM) {
+        for (const source of slot.sources) this.addToEachCell(stretch, source, slot);
+        continue;
+      }
       this.changes.fill(0, 0, (cells + 1) * slot.width * TERMS);
       for (const source of slot.sources) this.noteChanges(stretch, source, slot.width);
       this.addUp(stretch, slot);
     }
     for (let cell = 0; cell < cells; cell++) read(cell, this.sums[cell]);
+  }
+
+  private addToEachCell(stretch: Stretch, { circles, values }: Source, slot: Slot): void {
+    const { allSums } = this;
+    const { width } = slot;
+    const [first, end] = circles.crossing(stretch.row);
+    for (let point = first; point < end; point++) {
+      const height = circles.height(point, stretch.row);
+      const steepness = circles.steepness(point, stretch.narrowing);
+      const half = Math.sqrt(height / steepness);
+      const peak = circles.columns[point];
+      const leaves = stretch.cellsWestOf(peak + half);
+      for (let cell = stretch.cellsWestOf(peak - half); cell < leaves; cell++) {
+        const aside = stretch.columns[cell] - peak;
+        const parabola = height - steepness * aside * aside;
+        const near = parabola * parabola * parabola;
+        const start = cell * SUM_COUNT + slot.first;
+        for (let sum = 0; sum < width; sum++)
+          allSums[start + sum] += near * values[point * width + sum];
+      }
+    }
   }
 
   private noteChanges(stretch: Stretch, { circles, values }: Source, width: number): void {
@@ -98,7 +128,7 @@ export class Sweep {
   }
 
   private addUp(stretch: Stretch, { first, width }: Slot): void {
-    const { changes, sums } = this;
+    const { changes, allSums } = this;
     const { columns } = stretch;
     const middle = middleOf(stretch);
     for (let sum = 0; sum < width; sum++) {
@@ -112,7 +142,7 @@ export class Sweep {
         x5 += changes[at + 5];
         x6 += changes[at + 6];
         const x = columns[cell] - middle;
-        sums[cell][first + sum] =
+        allSums[cell * SUM_COUNT + first + sum] =
           x0 + x * (x1 + x * (x2 + x * (x3 + x * (x4 + x * (x5 + x * x6)))));
       }
     }
