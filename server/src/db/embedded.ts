@@ -9,7 +9,7 @@ import { Refusal, refusalFor } from "../refusal.ts";
 import type { Connection } from "./database.ts";
 import { isDiskFull, makeDataFolder } from "./data-folder.ts";
 import { checkDatabaseFolder } from "./embedded-folder.ts";
-import { refuseUnknownSchema } from "./schema-version.ts";
+import { checkSchemaVersion } from "./schema-version.ts";
 import { lockFolder } from "./folder-lock.ts";
 
 interface HostFileSystem {
@@ -74,7 +74,7 @@ export async function connectEmbedded(dataDir: string): Promise<Connection> {
   syncCommits(client);
   exitOnFullDisk(client, dataDir);
   const db = drizzle(client, { casing: "snake_case" });
-  await refuseUnknownSchema(db);
+  await checkSchemaVersion(db);
   await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
   const checkpoints = keepCheckpointing(client);
   async function close(): Promise<void> {

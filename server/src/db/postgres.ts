@@ -5,7 +5,7 @@ import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths.ts";
 import { refusalFor } from "../refusal.ts";
 import type { Connection, Database } from "./database.ts";
-import { refuseUnknownSchema } from "./schema-version.ts";
+import { checkSchemaVersion } from "./schema-version.ts";
 
 // The embedded database gives bigint as a number, and every stored amount fits one.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -35,7 +35,7 @@ function pooledDatabase(pool: pg.Pool): Database {
 const migrateInTurn = (db: Database, pool: pg.Pool): Promise<void> =>
   db.transaction(async (turn) => {
     await turn.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
-    await refuseUnknownSchema(db);
+    await checkSchemaVersion(db);
     await migrate(drizzle(pool), { migrationsFolder: MIGRATIONS_DIR });
   });
 

@@ -5,7 +5,7 @@ import { Refusal } from "../refusal.ts";
 import { queryRows, type Database } from "./database.ts";
 
 /** Code must not write to tables that another version, such as a later release, has changed. */
-export async function refuseUnknownSchema(db: Database): Promise<void> {
+export async function checkSchemaVersion(db: Database): Promise<void> {
   const [{ migrated }] = await queryRows<{ migrated: boolean }>(
     db,
     sql`select to_regclass('drizzle.__drizzle_migrations') is not null as migrated`,
@@ -21,4 +21,7 @@ export async function refuseUnknownSchema(db: Database): Promise<void> {
       "Another version of hotel-invest has changed this database's tables. Run that version, or use a new database or --data-dir.",
     );
   }
+  // An upgrade can take minutes, and a silent one looks like a hang.
+  if (applied.length > 0 && applied.length < known.length)
+    console.error("Upgrading the database. This happens once, and may take a few minutes.");
 }
