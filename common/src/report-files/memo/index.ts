@@ -86,12 +86,12 @@ export function memoPage(
   const [outlook, asked] = [forecast(appraised, language), asks(appraisal, language)];
   const first = [
     heading(appraised, language),
+    bestAreas(appraised, language),
     verdict(appraisal, language),
     link && download(link, language),
     deal(appraisal, language),
     asked ? sideBySide(outlook, asked) : outlook,
     comparables(appraised, language),
-    bestAreas(appraised, language),
   ];
   const second = [
     years(appraisal, language),

@@ -10,6 +10,7 @@ import {
 } from "@hotel-invest/common/report";
 import {
   accuracyText,
+  areaText,
   asksTable,
   claimText,
   figureStrings,
@@ -19,8 +20,10 @@ import {
   hotelRow,
   marginText,
   placeOf,
+  rankingNote,
   reachOf,
   readingText,
+  scanStrings,
   seriesText,
   sourceList,
   verdictText,
@@ -31,7 +34,7 @@ import {
 import { terminalText } from "../terminal-text.ts";
 
 const words = figureStrings.en;
-const LABEL_WIDTH = 20;
+const LABEL_WIDTH = 22;
 
 const present = (parts: (string | false | null | undefined)[]): string[] =>
   parts.flatMap((part) => part || []);
@@ -40,7 +43,7 @@ const section = (title: string, lines: string[]): string[] =>
   lines.length > 0 ? ["", title, ...lines.map((line) => `  ${line}`)] : [];
 
 const labelled = (label: string, value: string | null, remarks: string[]): string =>
-  `${label.padEnd(LABEL_WIDTH)}${value ?? "–"}${remarks.length > 0 ? `  (${remarks.join("; ")})` : ""}`;
+  `${label.padEnd(LABEL_WIDTH)} ${value ?? "–"}${remarks.length > 0 ? `  (${remarks.join("; ")})` : ""}`;
 
 function tableSection(table: TextTable | null): string[] {
   if (!table) return [];
@@ -51,6 +54,17 @@ function tableSection(table: TextTable | null): string[] {
     labelled(label, cells.map((cell) => cell.padStart(width)).join(""), []),
   );
   return section(table.title, [table.hint, ...lines]);
+}
+
+function areasSection({ report: { scan, areas }, appraisal: { tier } }: AppraisedReport): string[] {
+  if (!scan || !areas?.[tier].length) return [];
+  const { bestAreas, rentUnit, grades } = scanStrings.en;
+  const lines = areas[tier].map((area) => {
+    const { name, district, rent, why, grade } = areaText(area, scan, tier, "en");
+    const details = present([district, ...why, grades[grade], `--at ${area.lat},${area.lng}`]);
+    return namedLine({ figure: rent, name, details: details.join(" · ") });
+  });
+  return section(`${bestAreas} · ¥${rentUnit}`, [rankingNote(areas[tier], "en"), ...lines]);
 }
 
 function answerSection(appraisal: Appraisal): string[] {
@@ -70,7 +84,7 @@ function forecastSection(appraised: AppraisedReport): string[] {
   if (!outlook) return [];
   const figures = Object.values(forecastFigures(outlook, "en"));
   const evidence = outlook.evidence.slice(0, RIVAL_COUNT).map(({ name, priceCents, km, weight }) =>
-    rivalLine({
+    namedLine({
       figure: formatFigure(priceCents, "yuan", "en"),
       name,
       details: `${formatFigure(km, "km", "en")} · weight ${formatFigure(weight, "share", "en")}`,
@@ -97,7 +111,7 @@ function indicatorLine(appraised: AppraisedReport, id: IndicatorId): string {
 
 const findingLine = ({ headline, evidence }: Finding): string => `${headline.en}: ${evidence.en}`;
 
-const rivalLine = ({
+const namedLine = ({
   figure,
   name,
   details,
@@ -116,13 +130,14 @@ export function summarise(appraised: AppraisedReport): string {
       pin,
       report.sample && words.sample,
     ]).join(" · "),
+    ...areasSection(appraised),
     ...answerSection(appraisal),
     ...tableSection(asksTable(appraisal, "en")),
     ...tableSection(yearTable(appraisal, "en")),
     ...forecastSection(appraised),
     ...section(words.strengths, strengths.map(findingLine)),
     ...section(words.risks, risks.map(findingLine)),
-    ...section(`${words.rivals} · ${words.listPrice}`, rivals.map(rivalLine)),
+    ...section(`${words.rivals} · ${words.listPrice}`, rivals.map(namedLine)),
     ...INDICATOR_GROUPS.flatMap(({ name, ids }) =>
       section(
         name.en,

@@ -1,9 +1,11 @@
 import { distanceKm, TIERS } from "@hotel-invest/common";
-import { appraise, publicAppraisal } from "@hotel-invest/common/lease";
+import { appraise, appraiseReport, publicAppraisal } from "@hotel-invest/common/lease";
 import { siteReportSchema } from "@hotel-invest/common/report";
+import { memoPage } from "@hotel-invest/common/report-files";
 import { bandAt } from "@hotel-invest/common/scan";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
+import { summarise } from "../../cli/report/summary.ts";
 import { gather } from "../../forecast/layers.ts";
 import { estimate } from "../../forecast/forecaster.ts";
 import { reportedScan, scanInputs } from "../../scan/city-scan.ts";
@@ -100,6 +102,16 @@ test("one credit buys ten named areas a tier, best first and 2 km apart", async 
     hotels,
   );
   expect((await buyer.get(`/site-reports/${report.id}`)).body.scan).toEqual(report.scan);
+});
+
+test("the command and the memo open a city report with its best areas", async () => {
+  const buyer = await server.signUp({ credits: 1 });
+  const { body: report } = await buyer.post("/site-reports", { cityCode: SUZHOU });
+  const appraised = appraiseReport(report);
+  for (const text of [summarise(appraised), memoPage(appraised, "en")]) {
+    const [opening] = text.split("Walk-away rent");
+    for (const { nameEn } of report.areas.midscale) expect(opening).toContain(nameEn);
+  }
 });
 
 test("where listings ask rents, the margin ranks an area", async () => {
