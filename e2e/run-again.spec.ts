@@ -48,7 +48,7 @@ test("a report says that newer data exists, and running it again names what chan
   await importHotels(operator, [hotel(0, 420), hotel(1, 400), hotel(2, 291, "closed")]);
 
   await page.goto(`/reports/${old.id}`);
-  await expect(page.getByText("1 opened, 1 closed, 1 changed price")).toBeVisible();
+  await expect(page.getByText("1 new, 1 gone, 1 changed price")).toBeVisible();
   await button(page, "Update").click();
   await button(page, "Run it again").click();
   await button(page, /^What changed since/).click();

@@ -17,12 +17,18 @@ const ORIGIN_NAMES = {
   entered: { en: "your figure", zh: "您填写的数值" },
   claimed: { en: "the seller’s figure", zh: "卖方的说法" },
   forecast: { en: "forecast", zh: "预测值" },
-  forecastListPrice: { en: "90% of the forecast list price", zh: "预测挂牌价的九折" },
+  forecastListPrice: { en: "assumed 90% of the forecast list price", zh: "假设为预测挂牌价的九折" },
   surveyed: { en: "forecast with your survey", zh: "结合实地调研的预测" },
   tier: { en: "this tier nearby", zh: "周边同档水平" },
   city: { en: "this tier citywide", zh: "全市同档水平" },
-  listPrice: { en: "90% of this tier’s list price nearby", zh: "周边同档挂牌价的九折" },
-  cityListPrice: { en: "90% of this tier’s list price citywide", zh: "全市同档挂牌价的九折" },
+  listPrice: {
+    en: "assumed 90% of this tier’s list price nearby",
+    zh: "假设为周边同档挂牌价的九折",
+  },
+  cityListPrice: {
+    en: "assumed 90% of this tier’s list price citywide",
+    zh: "假设为全市同档挂牌价的九折",
+  },
   ruleOfThumb: { en: "assumed, for want of data", zh: "缺少数据，仅为假设" },
 } satisfies Record<string, Wording>;
 type Origin = keyof typeof ORIGIN_NAMES;

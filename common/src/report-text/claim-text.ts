@@ -46,6 +46,9 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
   if (answer.verdict !== "needs_terms")
     addOutcome(words.payback, ({ paybackMonths }) => paybackText(paybackMonths, language));
 
+  const used = [appraisal.adr?.from, appraisal.occupancy.from];
+  const isMixed =
+    used.filter((from) => from === "claimed").length === 1 && !used.includes("entered");
   const sentences = [
     ...claims.map(({ name, standing, excess }) =>
       strings.claimStandings[standing](name, wholePercent(Math.abs(excess ?? 0))),
@@ -53,6 +56,7 @@ export function claimText(appraisal: Appraisal, language: Language): ClaimText |
     check.aboveTogether && strings.aboveTogether,
     check.aboveCeiling && strings.aboveCeiling,
     (check.doubtful || check.unchecked) && strings.askForRecords,
+    claims.length === 2 && isMixed && strings.lowerOfEach,
   ];
   const origins = [market.adr, market.occupancy].map((figure) =>
     figure ? originName(figure.from, appraisal)[language] : "—",

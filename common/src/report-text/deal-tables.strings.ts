@@ -24,7 +24,8 @@ export const tableStrings = defineStrings({
       debtCover: { label: "Debt cover", note: "Settled cash ÷ loan payments" },
     },
     years: "Year by year",
-    yearsHint: "In thousands of yuan, before income tax",
+    yearsHint: (hasDeposit: boolean) =>
+      `In thousands of yuan, before income tax${hasDeposit ? ". Payback omits the deposit and rent paid ahead" : ""}`,
     year: (year: number) => `Year ${year}`,
     yearLines: {
       revenueCents: "Revenue",
@@ -73,7 +74,8 @@ export const tableStrings = defineStrings({
       debtCover: { label: "偿债覆盖率", note: "稳定期现金流 ÷ 还本付息" },
     },
     years: "逐年现金流",
-    yearsHint: "单位：万元，未计所得税",
+    yearsHint: (hasDeposit) =>
+      `单位：万元，未计所得税${hasDeposit ? "。押金及预付可收回，不计入回本周期" : ""}`,
     year: (year) => `第 ${year} 年`,
     yearLines: {
       revenueCents: "营业收入",

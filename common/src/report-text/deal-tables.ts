@@ -128,7 +128,8 @@ export function yearTable({ answer: { years } }: Appraisal, language: Language):
     rows.push({ label: strings.funding.debtCover.label, cells });
   }
   const heads = years.map(({ year }) => strings.year(year));
-  return { title: strings.years, hint: strings.yearsHint, heads, rows };
+  const hint = strings.yearsHint(years.some(({ depositCents }) => depositCents !== 0));
+  return { title: strings.years, hint, heads, rows };
 }
 
 /** One column of tiers or brands side by side, in the order of `tableStrings.hotelLines`. */

@@ -12,7 +12,7 @@ export const planStrings = defineStrings({
     gridPrice: "Highest price, ¥",
     gridPayback: "Months to pay back",
     claim: "Check the seller’s word",
-    claimColumns: { claimed: "Seller", market: "Market" },
+    claimColumns: { claimed: "Seller", market: "Forecast" },
     unchecked: "Unchecked",
     marketIs: (adrFrom: string, occupancy: string, occupancyFrom: string) =>
       `Market ADR: ${adrFrom}. Market occupancy: ${occupancy}, ${occupancyFrom}.`,
@@ -24,6 +24,7 @@ export const planStrings = defineStrings({
     },
     aboveTogether: "Together they are over 10% above it.",
     aboveCeiling: "Nine in ten hotels of the tier don’t even ask that ADR.",
+    lowerOfEach: "The verdict takes the lower ADR and the lower occupancy, so it is below both.",
     askForRecords: "Ask for 12 months of PMS and bank records.",
   },
   zh: {
@@ -36,7 +37,7 @@ export const planStrings = defineStrings({
     gridPrice: "最高接手价（元）",
     gridPayback: "回本月数",
     claim: "核对卖方的说法",
-    claimColumns: { claimed: "卖方", market: "市场" },
+    claimColumns: { claimed: "卖方", market: "市场预测" },
     unchecked: "无法核实",
     marketIs: (adrFrom, occupancy, occupancyFrom) =>
       `市场房价：${adrFrom}。市场出租率：${occupancy}，${occupancyFrom}。`,
@@ -48,6 +49,7 @@ export const planStrings = defineStrings({
     },
     aboveTogether: "两项合计比市场高出 10% 以上。",
     aboveCeiling: "九成同档酒店的挂牌价都达不到这个房价。",
+    lowerOfEach: "结论对房价和出租率各取较低者，所以比两者都保守。",
     askForRecords: "请索要 12 个月的 PMS 报表和银行流水。",
   },
 });

@@ -16,7 +16,7 @@ export const scanStrings = defineStrings({
     price: (price: string, percent: number) =>
       percent === 0
         ? `Lists at about ${price}, typical of the city`
-        : `Lists at about ${price}, ${Math.abs(percent)}% ${percent > 0 ? "above" : "below"} the city’s median`,
+        : `Lists at about ${price}, ${Math.abs(percent)}% ${percent > 0 ? "above" : "below"} a typical place in the city`,
     occupancy: (percent: number, assumed: boolean) =>
       `${percent}% occupancy${assumed ? " (assumed)" : ""}`,
     asks: (rent: string, margin: string, leases: number) =>
@@ -33,8 +33,8 @@ export const scanStrings = defineStrings({
     bearsNoRent: "无力付租",
     price: (price, percent) =>
       percent === 0
-        ? `挂牌价约 ${price}，与全市持平`
-        : `挂牌价约 ${price}，比全市中位数${percent > 0 ? "高" : "低"} ${Math.abs(percent)}%`,
+        ? `挂牌价约 ${price}，与全市一般地段持平`
+        : `挂牌价约 ${price}，比全市一般地段${percent > 0 ? "高" : "低"} ${Math.abs(percent)}%`,
     occupancy: (percent, assumed) => `出租率 ${percent}%${assumed ? "（假设）" : ""}`,
     asks: (rent, margin, leases) => `${leases} 个在租物业报价约 ${rent}，余量 ${margin}`,
     evidence: (hotels, ofTier) =>

@@ -100,7 +100,7 @@ export const verdictStrings = defineStrings({
     thin: "经营不及预期时余地不大。",
     aboveForecast: "但您填写的数值比预测高出 10% 以上，请先求证。",
     bargain: (limit) => `高于 ${limit} 不要签。`,
-    onlyAt: (limit) => `除非降到 ${limit} 以内。`,
+    onlyAt: (limit) => `降到 ${limit} 以内才值得再谈。`,
     notEvenRentFree: "即使免租也无法按期回本。",
     notEvenAsGift: "即使不付转让费也无法按期回本。",
     evenIfBusy: (share) => `出租率做到 ${share} 也希望不大。`,

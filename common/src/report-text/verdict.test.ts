@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { appraise } from "../lease/index.ts";
 import type { LeasePlan } from "../report/index.ts";
 import { forecastWith, MEASURED, reportWith, WORKED_PLAN, WORKED_TAKEOVER } from "../test/index.ts";
-import { asksTable, chanceText, claimText, marginText, verdictText } from "./index.ts";
+import { asksTable, chanceText, claimText, marginText, verdictText, yearTable } from "./index.ts";
 
 const measured = reportWith({}, { forecast: forecastWith(MEASURED) });
 const unmeasured = reportWith({}, { forecast: forecastWith({ levelCents: 40_000 }) });
@@ -100,4 +100,33 @@ test("a lease with no month left never pays back, and the verdict states the ter
   expect(marginText(deal, "en")).toBeNull();
   for (const id of ["payback_simple", "payback_full", "irr"])
     expect(deal.readings[id].reason).toBe("no_payback");
+});
+
+test("an ADR that is a guessed share of the list price says so", () => {
+  const deal = leaseAt(150, unmeasured);
+  expect(verdictText(deal, "en").assumes).toContain("ADR ¥360 (assumed 90% of");
+  expect(verdictText(deal, "zh").assumes).toContain("平均房价 ¥360（假设为");
+});
+
+test("a verdict below both the seller's case and the forecast's says why", () => {
+  const on = (claimedAdrCents: number, claimedOccupancy: number) => {
+    const plan = {
+      ...WORKED_TAKEOVER,
+      adrCents: undefined,
+      occupancy: undefined,
+      claimedAdrCents,
+      claimedOccupancy,
+    };
+    return claimText(appraise(unmeasured, "midscale", plan), "en")!.verdict;
+  };
+  expect(on(26_000, 0.85)).toContain("below both");
+  expect(on(26_000, 0.5)).not.toContain("below both");
+  expect(on(50_000, 0.85)).not.toContain("below both");
+});
+
+test("a yearly table that counts a deposit says that payback does not", () => {
+  const hint = (depositMonths: number) =>
+    yearTable(leaseAt(150, measured, { depositMonths }), "en")!.hint;
+  expect(hint(3)).toContain("Payback omits the deposit");
+  expect(hint(0)).not.toContain("deposit");
 });

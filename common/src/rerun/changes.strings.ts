@@ -3,8 +3,8 @@ import { defineStrings } from "../wording.ts";
 export const changesStrings = defineStrings({
   en: {
     counts: {
-      opened: (count: number) => `${count} opened`,
-      closed: (count: number) => `${count} closed`,
+      opened: (count: number) => `${count} new`,
+      closed: (count: number) => `${count} gone`,
       repriced: (count: number) => `${count} changed price`,
     },
     ofHotels: (counts: string[]) => `Hotels: ${counts.join(", ")}`,
@@ -23,8 +23,8 @@ export const changesStrings = defineStrings({
   },
   zh: {
     counts: {
-      opened: (count) => `新开 ${count} 家`,
-      closed: (count) => `关停 ${count} 家`,
+      opened: (count) => `新增 ${count} 家`,
+      closed: (count) => `减少 ${count} 家`,
       repriced: (count) => `调价 ${count} 家`,
     },
     ofHotels: (counts) => counts.join("，"),

@@ -22,7 +22,8 @@ export const rerunStrings = defineStrings({
     changes: "What changed",
     since: (date: string) => `What changed since ${date}`,
     effect: "The effect on your answer",
-    effectHint: "Today’s plan and survey, on each report’s data",
+    effectHint:
+      "Today’s plan and survey, on each report’s data. Brands’ price levels and hotels outside the circle move it too.",
     was: (figure: string) => `Was ${figure}`,
     earlier: (date: string) => `Open the report of ${date}`,
     noEarlier: "There is no earlier report to set this one against.",
@@ -45,7 +46,8 @@ export const rerunStrings = defineStrings({
     changes: "有何变化",
     since: (date) => `${date}以来的变化`,
     effect: "对结论的影响",
-    effectHint: "同样的方案和调研，分别按两份报告的数据测算",
+    effectHint:
+      "同样的方案和调研，分别按两份报告的数据测算。品牌整体价位和范围外酒店的变化也已计入。",
     was: (figure) => `此前 ${figure}`,
     earlier: (date) => `打开 ${date}的报告`,
     noEarlier: "没有可供对比的旧报告。",

@@ -3,7 +3,8 @@ import { defineStrings } from "@/i18n";
 export const surveyStrings = defineStrings({
   en: {
     title: "Your survey",
-    invitation: "Ask prices and count rooms at the main rivals. Only you see it.",
+    invitation:
+      "Ask prices and count rooms at the main rivals. Only you and your memo’s readers see it.",
     soFar: (hotels: number, nights: number) =>
       `Hotels seen: ${hotels} · Hotel-nights counted: ${nights}`,
     needed: "To count as surveyed, occupancy needs",
@@ -55,11 +56,11 @@ export const surveyStrings = defineStrings({
   },
   zh: {
     title: "实地调研",
-    invitation: "到主要竞品问房价、数房间，记录仅自己可见。",
+    invitation: "到主要竞品问房价、数房间，记录仅您和收到备忘录的人可见。",
     soFar: (hotels, nights) => `已调研 ${hotels} 家 · 清点 ${nights} 店晚`,
     needed: "出租率达到以下条件，才算经过实地调研",
     enough: "出租率已按您的调研结果计算",
-    hotelNights: "清点店晚",
+    hotelNights: "数房次数",
     hotels: "酒店家数",
     weekday: "周一至周四",
     moved: "调研带来的变化",
