@@ -6,6 +6,7 @@
 import { RANGE_DEVIATIONS } from "@hotel-invest/common/forecast";
 import { quantile } from "d3-array";
 import { narrowed, PRICE_SCALES } from "../layers.ts";
+import { firstGuesses } from "./first-guess.ts";
 import { latticeOf, sumNeighbours, type Lattice, type Weighted } from "./lattice.ts";
 import {
   fitLevels,
@@ -16,7 +17,7 @@ import {
   type Levels,
   type Scatter,
 } from "./levels.ts";
-import { rowWalker, type PriceTable, type Walk } from "./price-table.ts";
+import { NO_TIER, rowWalker, type PriceTable, type Walk } from "./price-table.ts";
 
 export interface PriceFit {
   table: PriceTable;
@@ -41,7 +42,7 @@ export interface PriceFit {
 
 /** How strictly each round judges. The first ones know too little of locations to call a price wild. */
 const LENIENCE = [3, 1.5, 1, 1, 1, 1, 1, 1];
-/** Three times or a third of what was expected; more for a brand whose level is in doubt. */
+/** Three times or a third of what was expected; more where no tier says what to expect. */
 const WILD_SQUARED = Math.log(3) ** 2;
 /** Three standard deviations. */
 const WILD_VARIANCES = 9;
@@ -71,6 +72,8 @@ class Fitting {
   /** How far off the others' prediction is, in the model's standard deviations. */
   private readonly miss: Float32Array;
   private readonly neighbours: Weighted;
+  /** By family. */
+  private firstGuess: number[] = [];
 
   constructor(
     private readonly table: PriceTable,
@@ -106,16 +109,18 @@ class Fitting {
     await walk((from, to) => {
       for (let row = from; row < to; row++) {
         used[row] = Number.isNaN(table.logPrice[row]) || isHeldOut(row) ? 0 : 1;
-        trust[row] = used[row] / fit.scatter.byFamily[table.family[row]];
       }
     });
+    this.firstGuess = await firstGuesses(table, used, walk);
     const counts = { weights: used, values: used };
     await sumNeighbours(this.lattices[DENSITY_SCALE], counts, neighbours, walk);
     const mean = new Means(1);
     await walk((from, to) => {
       for (let row = from; row < to; row++) {
         density[row] = densityOf(neighbours.weights[row]);
-        mean.add(0, used[row], density[row]);
+        if (used[row] === 0) continue;
+        mean.add(0, 1, density[row]);
+        trust[row] = this.nearFirstGuess(row) / fit.scatter.byFamily[table.family[row]];
       }
     });
     fit.meanDensity = mean.leaning(0, 0, 0);
@@ -156,9 +161,10 @@ class Fitting {
     const variance = scatter + levelVariance;
 
     const squared = (surprise * surprise) / (lenience * lenience);
-    const tame = Math.max(0, 1 - squared / (WILD_SQUARED + WILD_VARIANCES * levelVariance));
+    const leeway = table.families[family].rank === NO_TIER ? WILD_VARIANCES * levelVariance : 0;
+    const tame = Math.max(0, 1 - squared / (WILD_SQUARED + leeway));
     const usual = TAILS / (TAILS + squared / variance);
-    const belief = usual * tame * tame * (lenience > 1 ? this.likeItsTier(row) : 1);
+    const belief = usual * tame * tame * (lenience > 1 ? this.nearFirstGuess(row) : 1);
     trust[row] = ((1 + 1 / TAILS) * belief) / scatter;
     fit.weight[row] = (belief * fit.levels.belonging[family] * fit.scatter.typical) / variance;
     fit.error[row] = error;
@@ -171,11 +177,10 @@ class Fitting {
   }
 
   /** Where a small brand's prices disagree, this settles which of them the fit comes to believe. */
-  private likeItsTier(row: number): number {
-    const { tierLevel, tierVariance } = this.fit.levels;
-    const { rank } = this.table.families[this.table.family[row]];
-    const gap = this.table.logPrice[row] - this.location[row] - tierLevel[rank];
-    const far = (gap * gap) / (WILD_VARIANCES * tierVariance[rank]);
+  private nearFirstGuess(row: number): number {
+    const { family, families, logPrice } = this.table;
+    const gap = logPrice[row] - this.location[row] - this.firstGuess[family[row]];
+    const far = (gap * gap) / (WILD_VARIANCES * USUAL_TIER_VARIANCE[families[family[row]].rank]);
     return 1 / (1 + far * far * far);
   }
 
