@@ -1,9 +1,7 @@
-/** The one part of the forecast that reads the database. Each market version is fitted once. */
+/** What a process keeps of the forecast. Each market version is fitted once. */
 import type { Bounds } from "@hotel-invest/common";
-import { and, eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../db/database.ts";
-import { hotelIsOpen, hotels } from "../market/market.table.ts";
 import { snapshotsTouching, type MarketView } from "../market/market.ts";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
 import { rememberFor } from "../memo.ts";
@@ -11,9 +9,10 @@ import { fitFolds, priceTrials, testRegions, type Folds, type PriceTrial } from 
 import { widened } from "./bounds.ts";
 import { forecasterFrom, type Forecaster } from "./forecaster.ts";
 import { BLOCK_SCALES, ROOMS_SLOT } from "./layers.ts";
+import { citiesHotels } from "./load-prices.ts";
 import { cityPrices, type CityPrices } from "./prices/city-prices.ts";
 import { fitterOf, type PriceFit } from "./prices/price-fit.ts";
-import { tabulate, type CityHotels, type ListedHotel } from "./prices/price-table.ts";
+import { tabulate } from "./prices/price-table.ts";
 
 /** A pin or a hotel this far outside a city's outline is snapped into it. */
 const SNAP_KM = 1;
@@ -28,36 +27,12 @@ export interface PriceModel {
   trialsIn(cityCode: string): Promise<PriceTrial[]>;
 }
 
-/** As one JSON value, which both databases hand over several times as fast as rows. */
-async function listedHotels(db: Database, cityCode: string): Promise<ListedHotel[]> {
-  const { name, lat, lng, brand, tier, tierOrigin, rooms, listPrice, kind } = hotels;
-  const [{ listed }] = await db
-    .select({
-      listed: sql<ListedHotel[] | null>`json_agg(json_build_object(
-        'name', ${name}, 'lat', ${lat}, 'lng', ${lng}, 'brand', ${brand}, 'tier', ${tier},
-        'tierFromPrice', ${tierOrigin} is not distinct from 'price',
-        'rooms', ${rooms}, 'price', nullif(${listPrice}, 0)
-      ) order by ${lat}, ${lng}, ${listPrice})`,
-    })
-    .from(hotels)
-    .where(
-      and(eq(hotels.cityCode, cityCode), hotelIsOpen, sql`${kind} is distinct from 'homestay'`),
-    );
-  return listed ?? [];
-}
-
 function byCity<Value extends object>(
   max: number,
   make: (cityCode: string) => Promise<Value>,
 ): (cityCode: string) => Promise<Value> {
   const cache = new LRUCache<string, Value>({ max, ignoreFetchAbort: true, fetchMethod: make });
   return (cityCode) => cache.forceFetch(cityCode);
-}
-
-async function* citiesHotels(view: MarketView, db: Database): AsyncIterable<CityHotels> {
-  for (const cityCode of [...view.cities.keys()].sort()) {
-    if (view.cities.get(cityCode)?.openHotels) yield [cityCode, await listedHotels(db, cityCode)];
-  }
 }
 
 export const priceTableOf = rememberFor((view: MarketView, db: Database) =>

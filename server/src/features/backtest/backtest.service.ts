@@ -11,6 +11,7 @@ import {
 } from "../../forecast/backtest.ts";
 import { priceModelOf } from "../../forecast/load-forecast.ts";
 import type { MarketView } from "../../market/market.ts";
+import { loadResults } from "../../market/snapshot/load-blocks.ts";
 import { rememberFor } from "../../memo.ts";
 
 interface Trials {
@@ -26,7 +27,7 @@ async function trialsOf(view: MarketView, db: Database, cityCode: string): Promi
   return {
     prices,
     baseline: await baselineErrors(await model.foldsAround(cityCode), prices),
-    blocks: await blockTrials((await view.snapshot(cityCode)).blocks.items),
+    blocks: await blockTrials((await loadResults(db, cityCode)).rows),
   };
 }
 

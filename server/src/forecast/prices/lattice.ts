@@ -24,16 +24,27 @@ export async function latticeOf(table: PriceTable, reachKm: number, walk: Walk):
   const corners = new Int32Array(table.hotels.length * 4);
   const shares = new Float32Array(corners.length);
   const numbers = new Map<number, number>();
+  function numberOf(key: number): number {
+    let number = numbers.get(key);
+    if (number === undefined) numbers.set(key, (number = numbers.size));
+    return number;
+  }
+  // Most hotels share a square with an earlier one, which spares looking up four corners.
+  const firstRows = new Map<number, number>();
   await walk((from, to) => {
+    const { eastKm, northKm } = table;
+    firstRows.clear();
     for (let row = from; row < to; row++) {
-      const x = table.eastKm[row] / (reachKm * SIDE_PER_REACH);
-      const y = table.northKm[row] / (reachKm * SIDE_PER_REACH);
+      const x = eastKm[row] / (reachKm * SIDE_PER_REACH);
+      const y = northKm[row] / (reachKm * SIDE_PER_REACH);
+      const square = gridKey(Math.floor(x), Math.floor(y));
+      const first = firstRows.get(square);
+      if (first === undefined) firstRows.set(square, row);
       for (let corner = 0; corner < 4; corner++) {
         const east = Math.floor(x) + (corner & 1);
         const north = Math.floor(y) + (corner >> 1);
-        let number = numbers.get(gridKey(east, north));
-        if (number === undefined) numbers.set(gridKey(east, north), (number = numbers.size));
-        corners[row * 4 + corner] = number;
+        corners[row * 4 + corner] =
+          first === undefined ? numberOf(gridKey(east, north)) : corners[first * 4 + corner];
         shares[row * 4 + corner] = (1 - Math.abs(x - east)) * (1 - Math.abs(y - north));
       }
     }

@@ -107,12 +107,12 @@ export async function tabulate(
   cities: AsyncIterable<CityHotels> | CityHotels[],
 ): Promise<PriceTable> {
   const pace = pacer();
-  const byCity = new Map<string, ListedHotel[]>();
+  const byCity = new Map<string, Located<TableHotel>>();
   for await (const [cityCode, listed] of cities) {
-    byCity.set(cityCode, listed);
+    byCity.set(cityCode, new Located(listed.map(unnumbered)));
     await pace();
   }
-  const size = [...byCity.values()].reduce((count, { length }) => count + length, 0);
+  const size = [...byCity.values()].reduce((count, { items }) => count + items.length, 0);
   const table: PriceTable = {
     hotels: [],
     cities: new Map(),
@@ -125,9 +125,8 @@ export async function tabulate(
     northKm: new Float32Array(size),
   };
   const byBrand = new Map<string, TableHotel[]>();
-  for (const [cityCode, listed] of byCity) {
+  for (const [cityCode, hotels] of byCity) {
     const from = table.hotels.length;
-    const hotels = new Located(listed.map(unnumbered));
     for (const hotel of hotels.items) {
       const { lat, lng, price, brand } = hotel;
       const row = (hotel.row = table.hotels.push(hotel) - 1);
@@ -141,7 +140,12 @@ export async function tabulate(
       if (!byBrand.has(brand)) byBrand.set(brand, []);
       byBrand.get(brand)?.push(hotel);
     }
-    table.cities.set(cityCode, { from, to: table.hotels.length, bounds: boundsOf(listed), hotels });
+    table.cities.set(cityCode, {
+      from,
+      to: table.hotels.length,
+      bounds: boundsOf(hotels.items),
+      hotels,
+    });
     await pace();
   }
   for (const [brand, hotels] of byBrand) {

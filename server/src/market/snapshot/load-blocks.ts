@@ -116,15 +116,18 @@ function reportedByMost(periods: { period: number; hotels: number }[]): number {
   return Math.max(0, ...periods.map(({ period, hotels }) => (2 * hotels > most ? period : 0)));
 }
 
-export async function loadBlocks(
-  db: Database,
-  cityCode: string,
-  hotels: LoadedHotels,
-): Promise<LoadedBlocks> {
+interface CityResults {
+  rows: (typeof blocks.$inferSelect & Pick<Block, "recent">)[];
+  history: BlockHistory;
+  performanceMonth: Month | null;
+  reportedYear: number;
+  hasResults: boolean;
+}
+
+/** Blocks and their months, without their hotels or guests. */
+export async function loadResults(db: Database, cityCode: string): Promise<CityResults> {
   const inCity = eq(blocks.cityCode, cityCode);
-  const cityBlockIds = db.select({ id: blocks.id }).from(blocks).where(inCity);
   const rows = (await db.select().from(blocks).where(inCity).orderBy(blocks.id)).sort(southFirst);
-  const roomsOf = new Map(rows.map(({ id, rooms }) => [id, rooms]));
   const reported = await db
     .select()
     .from(reportedPeriods)
@@ -133,7 +136,12 @@ export async function loadBlocks(
     reportedByMost(reported.filter(({ tableName }) => tableName === table)),
   );
 
-  const batches = await readPacked(db, blockMonths.blockId, [...roomsOf.keys()], COLUMNS);
+  const batches = await readPacked(
+    db,
+    blockMonths.blockId,
+    rows.map(({ id }) => id),
+    COLUMNS,
+  );
   const released = latestWith(batches, COLUMNS.length, MONTH, REPORTERS);
   // Once most hotels have reported a whole year since a block's last month, that is out of date.
   const oldestCurrent = Math.max((released ?? 0) - MAX_LAG_MONTHS, reportedMonth - 11);
@@ -142,7 +150,35 @@ export async function loadBlocks(
   const currentMonths = history.reporters.months
     .filter((month) => month >= oldestCurrent)
     .reverse();
+  return {
+    rows: rows.map((block, row) => {
+      const lastMonth = currentMonths.find((month) => history.reporters.at(row, month) > 0);
+      return {
+        ...block,
+        recent: lastMonth === undefined ? null : recentResults(history, row, lastMonth),
+      };
+    }),
+    history,
+    performanceMonth,
+    reportedYear,
+    hasResults: released !== null || reportedMonth > 0,
+  };
+}
 
+export async function loadBlocks(
+  db: Database,
+  cityCode: string,
+  hotels: LoadedHotels,
+): Promise<LoadedBlocks> {
+  const { rows, history, performanceMonth, reportedYear, hasResults } = await loadResults(
+    db,
+    cityCode,
+  );
+  const cityBlockIds = db
+    .select({ id: blocks.id })
+    .from(blocks)
+    .where(eq(blocks.cityCode, cityCode));
+  const roomsOf = new Map(rows.map(({ id, rooms }) => [id, rooms]));
   const guestRows = await db
     .select()
     .from(blockGuests)
@@ -159,14 +195,13 @@ export async function loadBlocks(
     ({ blockId }) => blockId,
   );
 
-  const loaded = rows.map(({ id, lat, lng, tier, districtCode, rooms }, row): Block => {
+  const loaded = rows.map(({ id, lat, lng, tier, districtCode, rooms, recent }, row): Block => {
     const members: Block["members"] = [];
     let spreadKm = 0;
     for (const { memberIndex, hotelId } of memberRows.get(id) ?? []) {
       const hotel = (members[memberIndex] = hotels.byId.get(hotelId));
       if (hotel) spreadKm = Math.max(spreadKm, distanceKm({ lat, lng }, hotel));
     }
-    const lastMonth = currentMonths.find((month) => history.reporters.at(row, month) > 0);
     return {
       id,
       lat,
@@ -178,12 +213,12 @@ export async function loadBlocks(
       spreadKm,
       history,
       row,
-      recent: lastMonth === undefined ? null : recentResults(history, row, lastMonth),
+      recent,
       guests: guests.get(id) ?? null,
     };
   });
   const knows = {
-    results: released !== null || reportedMonth > 0,
+    results: hasResults,
     guests: guests.size > 0 || reportedYear > 0,
   };
   return { blocks: loaded, performanceMonth, knows };
