@@ -2,10 +2,11 @@
 import { TIERS } from "@hotel-invest/common";
 import { RANGE_DEVIATIONS, type Accuracy } from "@hotel-invest/common/forecast";
 import { provinceCodeOf } from "@hotel-invest/common/geo";
-import { mean, median, range } from "d3-array";
+import { mean, range } from "d3-array";
 import { randomLcg } from "d3-random";
+import { rememberFor } from "../memo.ts";
 import { pacer } from "../pacer.ts";
-import { groupBy } from "../statistics.ts";
+import { groupBy, median } from "../statistics.ts";
 import { gather } from "./layers.ts";
 import {
   chainPremium,
@@ -28,8 +29,6 @@ export interface Folds {
   table: PriceTable;
   /** By hotel. */
   foldOf: Uint8Array;
-  /** Each is of the whole table, less one fold. */
-  fits: PriceFit[];
 }
 
 /** The same data is always dealt the same way, so every process quotes the same errors. */
@@ -57,19 +56,24 @@ export function testRegions({ cities, hotels }: PriceTable): string[][] {
   return regions;
 }
 
-export async function fitFolds(country: PriceTable, region: string[]): Promise<Folds> {
-  const table = await tabulate(
-    region.map((code) => [code, country.cities.get(code)?.hotels.items ?? []]),
-  );
-  const fitter = await fitterOf(table);
-  const foldOf = dealFolds(table.hotels.length);
-  const fits: PriceFit[] = [];
-  for (const fold of range(FOLDS)) fits.push(await fitter((row) => foldOf[row] === fold));
-  return { table, foldOf, fits };
+export async function foldsOf(country: PriceTable, region: string[]): Promise<Folds> {
+  const copiesIn = (code: string): TableHotel[] =>
+    country.cities.get(code)?.hotels.items.map((hotel) => ({ ...hotel })) ?? [];
+  const table = await tabulate(region.map((code) => [code, copiesIn(code)]));
+  return { table, foldOf: dealFolds(table.hotels.length) };
 }
 
+/** Each is of the whole table, less one fold. */
+const fitsOf = rememberFor(async ({ table, foldOf }: Folds) => {
+  const fitter = await fitterOf(table);
+  const fits: PriceFit[] = [];
+  for (const fold of range(FOLDS)) fits.push(await fitter((row) => foldOf[row] === fold));
+  return fits;
+});
+
 export interface PriceTrial {
-  hotel: TableHotel;
+  /** In the folds' table. */
+  row: number;
   /** |forecast − price| ÷ price. */
   error: number;
   inRange: boolean;
@@ -94,16 +98,15 @@ function trialOf(fit: PriceFit, hotel: TableHotel, sums: Float64Array): PriceTri
   if (Number.isNaN(forecast)) return null;
   const reach = RANGE_DEVIATIONS * Math.hypot(premium.spread, locationSpread(fit, sums, rank));
   const inRange = Math.abs(forecast - fit.table.logPrice[hotel.row]) <= reach;
-  return { hotel, error: errorOf(Math.exp(forecast), hotel), inRange };
+  return { row: hotel.row, error: errorOf(Math.exp(forecast), hotel), inRange };
 }
 
 /** Of a city's priced chain hotels. */
-export async function priceTrials(
-  { table, foldOf, fits }: Folds,
-  cityCode: string,
-): Promise<PriceTrial[]> {
+export async function priceTrials(folds: Folds, cityCode: string): Promise<PriceTrial[]> {
+  const { table, foldOf } = folds;
   const city = table.cities.get(cityCode);
   if (!city) return [];
+  const fits = await fitsOf(folds);
   const pace = pacer();
   const trials: (PriceTrial | null)[] = [];
   const scored = city.hotels.items.filter(({ brand, price }) => brand !== null && price);
@@ -119,7 +122,7 @@ export async function priceTrials(
 
 export const accuracyOf = (trials: PriceTrial[]): Accuracy => ({
   hotels: trials.length,
-  medianError: median(trials, ({ error }) => error) ?? 0,
+  medianError: trials.length > 0 ? median(trials.map(({ error }) => error)) : 0,
   rangeCoverage: mean(trials, ({ inRange }) => Number(inRange)) ?? 0,
 });
 
@@ -131,14 +134,14 @@ export async function baselineErrors(
   const pace = pacer();
   const errors: number[] = [];
   const cities = [...table.cities.values()];
-  for (const { hotel } of trials) {
+  for (const trial of trials) {
+    const hotel = table.hotels[trial.row];
     const { hotels } = cities[table.city[hotel.row]];
     const isPeer = ({ tier, tierFromPrice, price, row }: TableHotel): boolean =>
       tier === hotel.tier && !tierFromPrice && price !== null && foldOf[row] !== foldOf[hotel.row];
     const near = hotels.within(hotel, BASELINE_KM).filter(isPeer);
     const peers = near.length >= BASELINE_HOTELS ? near : hotels.items.filter(isPeer);
-    const guess = median(peers, ({ price }) => price);
-    if (guess !== undefined) errors.push(errorOf(guess, hotel));
+    if (peers.length > 0) errors.push(errorOf(median(peers.map(({ price }) => price ?? 0)), hotel));
     await pace();
   }
   return errors;

@@ -8,12 +8,15 @@ import { randomLcg, randomLogNormal } from "d3-random";
 import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { connect } from "../db/connect.ts";
+import { Market } from "../market/market.ts";
 import { loadMarket } from "../market/store/load-market.ts";
 import { clearMarket } from "../market/store/state.ts";
 import { addHotels, bareHotels, kmNorth } from "../test/market.ts";
 import { runCommand } from "../test/process.ts";
 import { startTestServer } from "../test/server.ts";
 import { createStorage } from "../test/storage.ts";
+import { METHOD_VERSION } from "./kept-results.ts";
+import { priceModelOf } from "./load-forecast.ts";
 
 const BORDER = { lat: 23.09, lng: 113.19 };
 const EAST = { lat: 23.11, lng: 113.25 };
@@ -201,6 +204,47 @@ test("a wild price next door gives what leaving that hotel out gives", async () 
     expect(gap(listPriceCents, without.listPriceCents)).toBeLessThan(0.02);
     expect(evidence.map(({ name }) => name)).not.toContain("Wild");
   }
+});
+
+test("a wild price does not mislead its own tiny brand", async () => {
+  const few = HOTELS.slice(0, 200);
+  const tiny = (listPrice, at) => ({ ...HOTELS[202 + at * 5], brand: "新", listPrice });
+  for (const others of [[], [33_000], [30_000, 36_000], [30_000, 33_000, 36_000]]) {
+    await load([...few, ...others.map(tiny)]);
+    const without = await outlookAt(BORDER, { brand: "新" });
+    for (const wild of [9000, 330_000]) {
+      await load([...few, ...[...others, wild].map(tiny)]);
+      const { listPriceCents } = await outlookAt(BORDER, { brand: "新" });
+      expect(gap(listPriceCents, without.listPriceCents)).toBeLessThan(0.02);
+    }
+  }
+});
+
+test("another process takes the stored fit and back-test, until a price changes", async () => {
+  const start = async () => {
+    const model = await priceModelOf(await new Market(server.db).view(), server.db);
+    return { ...model.fit, table: null, trials: await model.trialsIn(GUANGZHOU) };
+  };
+  const writes = async () =>
+    (await server.db.execute("select name, xmin::text from price_results order by name")).rows;
+  await load(HOTELS);
+  const first = await start();
+  const written = await writes();
+  // If these figures change, raise the version with them.
+  expect(
+    [
+      METHOD_VERSION,
+      first.rangeScale.toFixed(4),
+      sum(first.trials, ({ error }) => error).toFixed(3),
+    ].join(" "),
+  ).toMatchInlineSnapshot(`"1 1.0643 19.051"`);
+
+  await load(HOTELS);
+  expect(await start()).toEqual(first);
+  expect(await writes()).toEqual(written);
+
+  await load(HOTELS.with(0, { ...HOTELS[0], listPrice: 20_000 }));
+  expect((await start()).residual).not.toEqual(first.residual);
 });
 
 test("tiers that were guessed from prices give no forecast", async () => {

@@ -5,9 +5,17 @@ import type { Database } from "../db/database.ts";
 import { snapshotsTouching, type MarketView } from "../market/market.ts";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
 import { rememberFor } from "../memo.ts";
-import { fitFolds, priceTrials, testRegions, type Folds, type PriceTrial } from "./backtest.ts";
+import {
+  baselineErrors,
+  foldsOf,
+  priceTrials,
+  testRegions,
+  type Folds,
+  type PriceTrial,
+} from "./backtest.ts";
 import { widened } from "./bounds.ts";
 import { forecasterFrom, type Forecaster } from "./forecaster.ts";
+import { keptResults } from "./kept-results.ts";
 import { BLOCK_SCALES, ROOMS_SLOT } from "./layers.ts";
 import { citiesHotels } from "./load-prices.ts";
 import { cityPrices, type CityPrices } from "./prices/city-prices.ts";
@@ -23,8 +31,8 @@ const REGIONS_KEPT = 4;
 export interface PriceModel {
   fit: PriceFit;
   pricesIn(cityCode: string): Promise<CityPrices>;
-  foldsAround(cityCode: string): Promise<Folds>;
   trialsIn(cityCode: string): Promise<PriceTrial[]>;
+  baselineIn(cityCode: string): Promise<number[]>;
 }
 
 function byCity<Value extends object>(
@@ -42,23 +50,32 @@ export const priceTableOf = rememberFor((view: MarketView, db: Database) =>
 export const priceModelOf = rememberFor(
   async (view: MarketView, db: Database): Promise<PriceModel> => {
     const table = await priceTableOf(view, db);
-    const fit = await (await fitterOf(table))();
+    const kept = keptResults(db, table);
+    const fitted = await kept("fit", async () => {
+      const fitter = await fitterOf(table);
+      return { ...(await fitter()), table: null };
+    });
+    const fit = { ...fitted, table };
     const regions = testRegions(table);
     const regionOf = (cityCode: string): string[] =>
       regions.find((region) => region.includes(cityCode)) ?? [cityCode];
-    const regionFolds = byCity(REGIONS_KEPT, (first) => fitFolds(table, regionOf(first)));
+    const regionFolds = byCity(REGIONS_KEPT, (first) => foldsOf(table, regionOf(first)));
     const foldsAround = (cityCode: string): Promise<Folds> => regionFolds(regionOf(cityCode)[0]);
+    const trialsIn = byCity(view.geography.cities.length, (cityCode) =>
+      kept(`trials ${cityCode}`, async () => priceTrials(await foldsAround(cityCode), cityCode)),
+    );
     return {
       fit,
-      foldsAround,
       pricesIn: byCity(CITIES_KEPT, (cityCode) => {
         const city = view.geography.city(cityCode);
         if (!city) throw new Error(`No city has the code ${cityCode}`);
         return cityPrices(fit, cityCode, widened(city.bounds, SNAP_KM));
       }),
-      trialsIn: byCity(view.geography.cities.length, async (cityCode) =>
-        priceTrials(await foldsAround(cityCode), cityCode),
-      ),
+      trialsIn,
+      baselineIn: (cityCode) =>
+        kept(`baseline ${cityCode}`, async () =>
+          baselineErrors(await foldsAround(cityCode), await trialsIn(cityCode)),
+        ),
     };
   },
 );

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { queryRows, type Database } from "../db/database.ts";
 import { hotelIsOpen, hotels } from "../market/market.table.ts";
 import type { MarketView } from "../market/market.ts";
-import type { CityHotels, ListedHotel } from "./prices/price-table.ts";
+import type { CityHotels, TableHotel } from "./prices/price-table.ts";
 
 /** Where each of a hotel's numbers starts, and the bytes that they take together. */
 const [LAT, LNG, PRICE, ROOMS, TIER_FROM_PRICE, WIDTH] = [0, 8, 16, 20, 24, 25];
@@ -19,7 +19,7 @@ interface Columns {
 }
 
 /** As columns, with the numbers in binary: writing and parsing rows of text took most of the time. */
-async function listedHotels(db: Database, cityCode: string): Promise<ListedHotel[]> {
+async function listedHotels(db: Database, cityCode: string): Promise<TableHotel[]> {
   const [{ names, brands, tiers, numbers }] = await queryRows<Columns>(
     db,
     sql`select to_json(array_agg(name)) as names, to_json(array_agg(brand)) as brands,
@@ -44,6 +44,7 @@ async function listedHotels(db: Database, cityCode: string): Promise<ListedHotel
     tierFromPrice: numbers[row * WIDTH + TIER_FROM_PRICE] === 1,
     rooms: numbers.readInt32BE(row * WIDTH + ROOMS) || null,
     price: numbers.readInt32BE(row * WIDTH + PRICE) || null,
+    row: 0,
   }));
 }
 

@@ -4,7 +4,6 @@ import { median } from "d3-array";
 import type { Database } from "../../db/database.ts";
 import {
   accuracyOf,
-  baselineErrors,
   blockTrials,
   type BlockTrial,
   type PriceTrial,
@@ -23,12 +22,12 @@ interface Trials {
 async function trialsOf(view: MarketView, db: Database, cityCode: string): Promise<Trials | null> {
   const model = await priceModelOf(view, db);
   if (!model.fit.table.cities.has(cityCode)) return null;
-  const prices = await model.trialsIn(cityCode);
-  return {
-    prices,
-    baseline: await baselineErrors(await model.foldsAround(cityCode), prices),
-    blocks: await blockTrials((await loadResults(db, cityCode)).rows),
-  };
+  const [prices, baseline, { rows }] = await Promise.all([
+    model.trialsIn(cityCode),
+    model.baselineIn(cityCode),
+    loadResults(db, cityCode),
+  ]);
+  return { prices, baseline, blocks: await blockTrials(rows) };
 }
 
 function scoresOf({ prices, baseline, blocks }: Trials): BacktestScores {

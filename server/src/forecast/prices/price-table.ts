@@ -7,11 +7,11 @@ import {
   type Point,
   type Tier,
 } from "@hotel-invest/common";
-import { extent, mode } from "d3-array";
+import { extent, maxIndex } from "d3-array";
 import { Located } from "../../market/snapshot/point-index.ts";
 import { pacer } from "../../pacer.ts";
 
-export interface ListedHotel extends Point {
+export interface TableHotel extends Point {
   name: string;
   brand: string | null;
   tier: Tier | null;
@@ -19,13 +19,11 @@ export interface ListedHotel extends Point {
   tierFromPrice: boolean;
   rooms: number | null;
   price: number | null;
-}
-
-export type CityHotels = [cityCode: string, hotels: ListedHotel[]];
-
-export interface TableHotel extends ListedHotel {
+  /** Set when it joins a table. */
   row: number;
 }
+
+export type CityHotels = [cityCode: string, hotels: TableHotel[]];
 
 /** The rank after the tiers', for hotels whose tier no one has given. */
 export const NO_TIER = TIERS.length;
@@ -58,8 +56,9 @@ export interface PriceTable {
   /** The independents of each rank come first, so a rank is also their family. */
   families: Family[];
   chains: Map<string, Chain>;
-  /** By hotel: its family, and its city's place among `cities`. */
+  /** By hotel: its family, its own rank, and its city's place among `cities`. */
   family: Int32Array;
+  rank: Uint8Array;
   city: Uint16Array;
   /** NaN where the price is unknown. */
   logPrice: Float64Array;
@@ -70,34 +69,25 @@ export interface PriceTable {
 
 const CENTRAL_MERIDIAN = 110;
 
-const rankOf = ({ tier, tierFromPrice }: ListedHotel): number =>
+const rankOf = ({ tier, tierFromPrice }: TableHotel): number =>
   tier === null || tierFromPrice ? NO_TIER : TIERS.indexOf(tier);
 
-// Spelled out, since a spread object takes more memory.
-function unnumbered({
-  name,
-  lat,
-  lng,
-  brand,
-  tier,
-  tierFromPrice,
-  rooms,
-  price,
-}: ListedHotel): TableHotel {
-  return { name, lat, lng, brand, tier, tierFromPrice, rooms, price, row: 0 };
-}
-
-function boundsOf(points: Point[]): Bounds {
-  const [south = 0, north = 0] = extent(points, ({ lat }) => lat);
+function boundsOf({ items: points }: Located<Point>): Bounds {
+  const [south = 0, north = 0] = [points.at(0)?.lat, points.at(-1)?.lat];
   const [west = 0, east = 0] = extent(points, ({ lng }) => lng);
   return { south, west, north, east };
 }
 
+function commonestRank(ranks: number[]): number {
+  const counts = TIERS.map(() => 0);
+  for (const rank of ranks) if (rank !== NO_TIER) counts[rank]++;
+  return counts.some((count) => count > 0) ? maxIndex(counts) : NO_TIER;
+}
+
 function addChain(table: PriceTable, brand: string, hotels: TableHotel[]): void {
-  const ranks = hotels.map(rankOf).filter((rank) => rank !== NO_TIER);
-  const rank = ranks.length > 0 ? mode(ranks) : NO_TIER;
-  const guessed = hotels.flatMap(({ tier }) => (tier ? TIERS.indexOf(tier) : []));
-  const tier = TIERS[rank] ?? TIERS[mode(guessed)] ?? null;
+  const rank = commonestRank(hotels.map(({ row }) => table.rank[row]));
+  const guessed = (): number[] => hotels.map(({ tier }) => (tier ? TIERS.indexOf(tier) : NO_TIER));
+  const tier = TIERS[rank] ?? TIERS[commonestRank(guessed())] ?? null;
   const family = table.families.push({ brand, rank }) - 1;
   for (const { row } of hotels) table.family[row] = family;
   table.chains.set(brand, { family, tier, hotels: new Located(hotels) });
@@ -109,7 +99,7 @@ export async function tabulate(
   const pace = pacer();
   const byCity = new Map<string, Located<TableHotel>>();
   for await (const [cityCode, listed] of cities) {
-    byCity.set(cityCode, new Located(listed.map(unnumbered)));
+    byCity.set(cityCode, new Located(listed));
     await pace();
   }
   const size = [...byCity.values()].reduce((count, { items }) => count + items.length, 0);
@@ -119,6 +109,7 @@ export async function tabulate(
     families: [...TIERS.keys(), NO_TIER].map((rank) => ({ brand: null, rank })),
     chains: new Map(),
     family: new Int32Array(size),
+    rank: new Uint8Array(size),
     city: new Uint16Array(size),
     logPrice: new Float64Array(size),
     eastKm: new Float32Array(size),
@@ -130,7 +121,7 @@ export async function tabulate(
     for (const hotel of hotels.items) {
       const { lat, lng, price, brand } = hotel;
       const row = (hotel.row = table.hotels.push(hotel) - 1);
-      table.family[row] = rankOf(hotel);
+      table.family[row] = table.rank[row] = rankOf(hotel);
       table.city[row] = table.cities.size;
       table.logPrice[row] = price ? Math.log(price) : NaN;
       table.eastKm[row] =
@@ -143,7 +134,7 @@ export async function tabulate(
     table.cities.set(cityCode, {
       from,
       to: table.hotels.length,
-      bounds: boundsOf(hotels.items),
+      bounds: boundsOf(hotels),
       hotels,
     });
     await pace();

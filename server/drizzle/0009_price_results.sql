@@ -1,0 +1,5 @@
+CREATE TABLE "price_results" (
+	"name" text PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL,
+	"value" "bytea" NOT NULL
+);
