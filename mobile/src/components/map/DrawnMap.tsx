@@ -22,7 +22,7 @@ export function DrawnMap({ onViewport, captions = [], ...map }: MapProps): React
       {...map}
       sheet={sheet}
       tiles={useServiceInfoQuery(undefined).data}
-      captions={viewport ? placeCaptions(captions, viewport, map.pin) : []}
+      captions={viewport ? placeCaptions(captions, viewport, map) : []}
       colors={useColors()}
       language={useLanguage()}
       onViewport={(next) => {

@@ -115,7 +115,7 @@ export function NativeMap(props: MapProps): ReactElement {
   const [ready, setReady] = useState(false);
   const kmPerPoint = (region.latitudeDelta * KM_PER_DEGREE) / size.height;
   const viewport = viewportOf(region, size.width);
-  const captions = placeCaptions(props.captions ?? [], viewport, pin);
+  const captions = placeCaptions(props.captions ?? [], viewport, props);
   const named = new Set([selectedId, ...captions.map(({ id }) => id)]);
   const dots = (props.dots ?? [])
     .filter((dot) => within(viewport.bounds, dot))

@@ -23,7 +23,7 @@ test("most captions of a crowd around the pin find room, and none overlap", () =
   });
   fc.assert(
     fc.property(fc.array(caption, { minLength: 8, maxLength: 8 }), (captions) => {
-      const placed = placeCaptions(captions, { bounds, zoom }, PIN);
+      const placed = placeCaptions(captions, { bounds, zoom }, { pin: PIN });
       expect(placed.length).toBeGreaterThanOrEqual(6);
       const boxes = placed.map(({ centre, width }) => ({ ...onScreen(centre), width }));
       const overlap = (a, b) =>

@@ -12,8 +12,8 @@ import { cityStrings } from "./city.strings";
 import type { CityChoice } from "./useCityChoice";
 
 const AROUND_AREAS_KM = 4;
-/** More labels would hide the map, so the other listings are dots. */
-const LABELLED_LISTINGS = 8;
+/** More would hide a small map. */
+const CAPTIONS_IN_PREVIEW = 3;
 
 function boundsOf(points: Point[]): Bounds {
   const boxes = points.map((point) => boundsAround(point, AROUND_AREAS_KM));
@@ -41,23 +41,19 @@ export function HeatMap({ choice, ...rest }: HeatMapProps): ReactElement {
       })),
     [scan.grid, bands],
   );
-  const markers = [
-    ...areas.map(({ lat, lng }, at) => ({
-      id: `${at}`,
-      lat,
-      lng,
-      text: `${at + 1}`,
-      shape: "rank" as const,
-    })),
-    ...listings.slice(0, LABELLED_LISTINGS).map(({ id, lat, lng, type, band }) => {
-      const text = `${say(LISTING_TYPE_NAMES[type])}${band ? ` ${band}/5` : ""}`;
-      return { id, lat, lng, text, shape: "label" as const };
-    }),
-  ];
+  const markers = areas.map(({ lat, lng }, at) => ({
+    id: `${at}`,
+    lat,
+    lng,
+    text: `${at + 1}`,
+    shape: "rank" as const,
+  }));
+  const captions = listings.map(({ id, lat, lng, type, band }) => {
+    const text = `${say(LISTING_TYPE_NAMES[type])}${band ? ` ${band}/5` : ""}`;
+    return { id, lat, lng, text };
+  });
   const dots = [
-    ...listings
-      .slice(LABELLED_LISTINGS)
-      .map(({ id, lat, lng }) => ({ id, lat, lng, color: "chart-4" as const })),
+    ...listings.map(({ id, lat, lng }) => ({ id, lat, lng, color: "chart-4" as const })),
     ...(brand?.hotels ?? []).map(([lat, lng], at) => ({
       id: `hotel-${at}`,
       lat,
@@ -69,6 +65,7 @@ export function HeatMap({ choice, ...rest }: HeatMapProps): ReactElement {
     <MapView
       label={strings.map}
       focus={boundsOf(areas.length > 0 ? areas : [report])}
+      captions={rest.still ? captions.slice(0, CAPTIONS_IN_PREVIEW) : captions}
       {...{ shades, markers, dots, ...rest }}
     />
   );

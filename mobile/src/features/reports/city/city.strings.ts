@@ -21,7 +21,7 @@ export const cityStrings = defineStrings({
     needs: (tiers: string) => `Out of reach: ${tiers}`,
     from: (tier: string, cash: string) => `${tier} from ${cash}`,
     hidden: (count: number, brand: string) =>
-      `${count} hidden for lying within ${TERRITORY_KM} km of a ${brand} hotel. Its hotels are the dots on the map.`,
+      `${count} hidden for lying within ${TERRITORY_KM} km of a ${brand} hotel. Its hotels are the orange dots on the map.`,
     noAreas: "No area has enough hotels around it to rank.",
     evaluate: "Evaluate",
     evaluateAt: (name: string) => `Evaluate ${name}`,
@@ -60,7 +60,7 @@ export const cityStrings = defineStrings({
     needs: (tiers) => `预算不足：${tiers}`,
     from: (tier, cash) => `${tier} ${cash}起`,
     hidden: (count, brand) =>
-      `已隐藏 ${count} 个距${brand}门店不足 ${TERRITORY_KM} 公里的区域。地图上的圆点是其门店。`,
+      `已隐藏 ${count} 个距${brand}门店不足 ${TERRITORY_KM} 公里的区域。地图上的橙色圆点是其门店。`,
     noAreas: "没有哪个区域周边的酒店多到可以排名。",
     evaluate: "评估此处",
     evaluateAt: (name) => `评估${name}`,
