@@ -21,8 +21,10 @@ async function scanAll(
   for (const city of cities) {
     if (stop.aborted || (await market.view()) !== view) return;
     await scanOf(db, view, city);
-    // Its first report would otherwise wait for this.
-    await (await priceModelOf(view, db)).trialsIn(city.code);
+    // Its first report, and the console's back-test, would otherwise wait for these.
+    const model = await priceModelOf(view, db);
+    await model.trialsIn(city.code);
+    await model.baselineIn(city.code);
   }
   log.info({ cities: cities.length }, "scanned");
 }

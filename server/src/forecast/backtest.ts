@@ -57,9 +57,14 @@ export function testRegions({ cities, hotels }: PriceTable): string[][] {
 }
 
 export async function foldsOf(country: PriceTable, region: string[]): Promise<Folds> {
-  const copiesIn = (code: string): TableHotel[] =>
-    country.cities.get(code)?.hotels.items.map((hotel) => ({ ...hotel })) ?? [];
-  const table = await tabulate(region.map((code) => [code, copiesIn(code)]));
+  const table = await tabulate(
+    [...country.cities]
+      .filter(([code]) => region.includes(code))
+      .map(([code, { hotels, names }]) => [
+        code,
+        { names, hotels: hotels.items.map((hotel) => ({ ...hotel })) },
+      ]),
+  );
   return { table, foldOf: dealFolds(table.hotels.length) };
 }
 
@@ -133,10 +138,9 @@ export async function baselineErrors(
 ): Promise<number[]> {
   const pace = pacer();
   const errors: number[] = [];
-  const cities = [...table.cities.values()];
   for (const trial of trials) {
     const hotel = table.hotels[trial.row];
-    const { hotels } = cities[table.city[hotel.row]];
+    const { hotels } = table.cityRows[table.city[hotel.row]];
     const isPeer = ({ tier, tierFromPrice, price, row }: TableHotel): boolean =>
       tier === hotel.tier && !tierFromPrice && price !== null && foldOf[row] !== foldOf[hotel.row];
     const near = hotels.within(hotel, BASELINE_KM).filter(isPeer);

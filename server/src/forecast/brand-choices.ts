@@ -9,6 +9,7 @@ import {
 import { memoised } from "../memo.ts";
 import { chainPremium, REGION_KM, regionalEffect } from "./prices/price-at.ts";
 import type { PriceFit } from "./prices/price-fit.ts";
+import { nameOf } from "./prices/price-table.ts";
 
 export type BrandPolicy = Pick<
   ForecastBrand,
@@ -72,7 +73,7 @@ export function brandChoices(fit: PriceFit, pin: Point, policies: BrandPolicy[])
     ),
     nearestKm: nearest.map((hotel) => (hotel ? toPlaces(hotel.km, hotel.km < 10 ? 10 : 1) : null)),
     nearestName: nearest.map((hotel, at) =>
-      hotel && inRegion[at] && named++ < MOST_NAMED ? hotel.item.name : null,
+      hotel && inRegion[at] && named++ < MOST_NAMED ? nameOf(fit.table, hotel.item.row) : null,
     ),
   };
 }

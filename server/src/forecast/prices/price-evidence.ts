@@ -12,6 +12,7 @@ import { HOTEL_COUNT, nestedMean, nestedShares, PRICE_SCALES } from "../layers.t
 import type { CityPrices } from "./city-prices.ts";
 import { densityEffect, locationAt } from "./price-at.ts";
 import { citiesIn, poolKey, RELEVANCE } from "./price-layers.ts";
+import { nameOf } from "./price-table.ts";
 
 /** For each tier. Their lists overlap, so a report holds some thirty. */
 const HOTELS_A_TIER = 20;
@@ -84,14 +85,14 @@ export function priceEvidence(prices: CityPrices, pin: Point, sums: Float64Array
   const shares = TIERS.map((_, rank) => nestedShares(sums, PRICE_SCALES, rank).perWeight);
 
   const named = heaviestRows(prices, pin, sums, shares).map((row) => {
-    const { name, brand, rooms, lat, lng, price } = table.hotels[row];
+    const { brand, rooms, lat, lng, price } = table.hotels[row];
     const near = layers.map(({ pools, reachKm }) => {
       const pool = pools.get(poolKey(table, row, reachKm));
       return pool ? nearness(distanceKm(pin, pool), reachKm) : 0;
     });
     const exact = TIERS.map((_, rank) => weightOf(fit, row, near, shares, rank));
     const hotel: EvidenceHotel = {
-      name,
+      name: nameOf(table, row),
       brand,
       tier: TIERS[table.families[table.family[row]].rank] ?? null,
       rooms,

@@ -12,7 +12,6 @@ import { Located } from "../../market/snapshot/point-index.ts";
 import { pacer } from "../../pacer.ts";
 
 export interface TableHotel extends Point {
-  name: string;
   brand: string | null;
   tier: Tier | null;
   /** Such a tier says nothing about what the tier charges, since it follows from the price. */
@@ -23,7 +22,12 @@ export interface TableHotel extends Point {
   row: number;
 }
 
-export type CityHotels = [cityCode: string, hotels: TableHotel[]];
+export interface CityHotels {
+  /** South first. */
+  hotels: TableHotel[];
+  /** In the same order. Few cities' names are ever shown, so they are unpacked on first use. */
+  names: () => string[];
+}
 
 /** The rank after the tiers', for hotels whose tier no one has given. */
 export const NO_TIER = TIERS.length;
@@ -47,12 +51,15 @@ export interface CityRows {
   from: number;
   to: number;
   bounds: Bounds;
+  names: CityHotels["names"];
   hotels: Located<TableHotel>;
 }
 
 export interface PriceTable {
   hotels: TableHotel[];
   cities: Map<string, CityRows>;
+  /** The same, in order. */
+  cityRows: CityRows[];
   /** The independents of each rank come first, so a rank is also their family. */
   families: Family[];
   chains: Map<string, Chain>;
@@ -94,18 +101,21 @@ function addChain(table: PriceTable, brand: string, hotels: TableHotel[]): void 
 }
 
 export async function tabulate(
-  cities: AsyncIterable<CityHotels> | CityHotels[],
+  cities: AsyncIterable<[string, CityHotels]> | [string, CityHotels][],
 ): Promise<PriceTable> {
   const pace = pacer();
-  const byCity = new Map<string, Located<TableHotel>>();
-  for await (const [cityCode, listed] of cities) {
-    byCity.set(cityCode, new Located(listed));
+  const byCity = new Map<string, CityRows>();
+  let size = 0;
+  for await (const [cityCode, city] of cities) {
+    const [from, hotels] = [size, new Located(city.hotels)];
+    size += hotels.items.length;
+    byCity.set(cityCode, { from, to: size, bounds: boundsOf(hotels), names: city.names, hotels });
     await pace();
   }
-  const size = [...byCity.values()].reduce((count, { items }) => count + items.length, 0);
   const table: PriceTable = {
     hotels: [],
-    cities: new Map(),
+    cities: byCity,
+    cityRows: [...byCity.values()],
     families: [...TIERS.keys(), NO_TIER].map((rank) => ({ brand: null, rank })),
     chains: new Map(),
     family: new Int32Array(size),
@@ -116,13 +126,12 @@ export async function tabulate(
     northKm: new Float32Array(size),
   };
   const byBrand = new Map<string, TableHotel[]>();
-  for (const [cityCode, hotels] of byCity) {
-    const from = table.hotels.length;
+  for (const [city, { hotels }] of table.cityRows.entries()) {
     for (const hotel of hotels.items) {
       const { lat, lng, price, brand } = hotel;
       const row = (hotel.row = table.hotels.push(hotel) - 1);
       table.family[row] = table.rank[row] = rankOf(hotel);
-      table.city[row] = table.cities.size;
+      table.city[row] = city;
       table.logPrice[row] = price ? Math.log(price) : NaN;
       table.eastKm[row] =
         (lng - CENTRAL_MERIDIAN) * KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
@@ -131,12 +140,6 @@ export async function tabulate(
       if (!byBrand.has(brand)) byBrand.set(brand, []);
       byBrand.get(brand)?.push(hotel);
     }
-    table.cities.set(cityCode, {
-      from,
-      to: table.hotels.length,
-      bounds: boundsOf(hotels),
-      hotels,
-    });
     await pace();
   }
   for (const [brand, hotels] of byBrand) {
@@ -144,6 +147,11 @@ export async function tabulate(
     await pace();
   }
   return table;
+}
+
+export function nameOf({ cityRows, city }: PriceTable, row: number): string {
+  const { names, from } = cityRows[city[row]];
+  return names()[row - from];
 }
 
 const ROWS_A_TURN = 8192;
