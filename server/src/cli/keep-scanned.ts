@@ -1,7 +1,7 @@
 /** Scans every city after an import, which may have run in another process, so that no buyer waits. */
 import { setTimeout as pause } from "node:timers/promises";
 import { COVERED_CITY_HOTELS } from "@hotel-invest/common/market";
-import { priceModelOf } from "../forecast/load-forecast.ts";
+import { backtestCity } from "../features/backtest/backtest.service.ts";
 import { failureCode } from "../http/request-log.ts";
 import type { Services } from "../http/services.ts";
 import type { MarketView } from "../market/market.ts";
@@ -21,10 +21,8 @@ async function scanAll(
   for (const city of cities) {
     if (stop.aborted || (await market.view()) !== view) return;
     await scanOf(db, view, city);
-    // Its first report, and the console's back-test, would otherwise wait for these.
-    const model = await priceModelOf(view, db);
-    await model.trialsIn(city.code);
-    await model.baselineIn(city.code);
+    // Its first report, and the console's back-test, would otherwise wait for this.
+    await backtestCity(view, db, city);
   }
   log.info({ cities: cities.length }, "scanned");
 }

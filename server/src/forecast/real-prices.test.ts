@@ -46,7 +46,7 @@ describe.skipIf(!folder)("the files in REAL_DATA_DIR", () => {
 
   test("revenue per room in Texas", async () => {
     const { medianError, baselineError } = await scoresOn("texas-");
-    expect(medianError).toBeLessThan(0.19);
+    expect(medianError).toBeLessThan(0.185);
     expect(medianError).toBeLessThan(0.8 * baselineError);
   });
 });

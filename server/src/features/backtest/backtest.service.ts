@@ -1,6 +1,7 @@
 /** The back-test of every city. The command, the console and each report quote the same run. */
 import { FEWEST_TRIALS, type Backtest, type BacktestScores } from "@hotel-invest/common/forecast";
 import { median } from "d3-array";
+import pLimit from "p-limit";
 import type { Database } from "../../db/database.ts";
 import {
   accuracyOf,
@@ -9,9 +10,10 @@ import {
   type PriceTrial,
 } from "../../forecast/backtest.ts";
 import { priceModelOf } from "../../forecast/load-forecast.ts";
+import type { City } from "../../geo/geography.ts";
 import type { MarketView } from "../../market/market.ts";
 import { loadResults } from "../../market/snapshot/load-blocks.ts";
-import { rememberFor } from "../../memo.ts";
+import { memoised, rememberFor } from "../../memo.ts";
 
 interface Trials {
   prices: PriceTrial[];
@@ -22,13 +24,19 @@ interface Trials {
 async function trialsOf(view: MarketView, db: Database, cityCode: string): Promise<Trials | null> {
   const model = await priceModelOf(view, db);
   if (!model.fit.table.cities.has(cityCode)) return null;
-  const [prices, baseline, { rows }] = await Promise.all([
-    model.trialsIn(cityCode),
-    model.baselineIn(cityCode),
-    loadResults(db, cityCode),
-  ]);
-  return { prices, baseline, blocks: await blockTrials(rows) };
+  return {
+    prices: await model.trialsIn(cityCode),
+    baseline: await model.baselineIn(cityCode),
+    blocks: await blockTrials((await loadResults(db, cityCode)).rows),
+  };
 }
+
+const rememberedTrials = memoised((view: MarketView) =>
+  rememberFor((city: City, db: Database) => trialsOf(view, db, city.code)),
+);
+
+export const backtestCity = (view: MarketView, db: Database, city: City): Promise<Trials | null> =>
+  rememberedTrials(view)(city, db);
 
 function scoresOf({ prices, baseline, blocks }: Trials): BacktestScores {
   const price = { ...accuracyOf(prices), baselineError: median(baseline) ?? null };
@@ -45,14 +53,15 @@ function scoresOf({ prices, baseline, blocks }: Trials): BacktestScores {
 
 export const runBacktest = rememberFor(
   async (view: MarketView, db: Database): Promise<Backtest> => {
-    const all: Trials[] = [];
-    const cities: Backtest["cities"] = [];
-    for (const { code, name, nameEn } of view.geography.cities) {
-      const trials = await trialsOf(view, db, code);
-      if (!trials) continue;
-      all.push(trials);
-      cities.push({ cityCode: code, name, nameEn, ...scoresOf(trials) });
-    }
+    // The database reads one city while this process tests another.
+    const limit = pLimit(2);
+    const tested = await Promise.all(
+      view.geography.cities.map((city) => limit(() => backtestCity(view, db, city))),
+    );
+    const all = tested.filter((trials) => trials !== null);
+    const cities = view.geography.cities.flatMap(({ code, name, nameEn }, at) =>
+      tested[at] ? { cityCode: code, name, nameEn, ...scoresOf(tested[at]) } : [],
+    );
     return {
       sample: view.sample,
       overall: scoresOf({

@@ -4,6 +4,7 @@
  */
 import { TIERS, within, type Bounds, type Point } from "@hotel-invest/common";
 import { relevance } from "@hotel-invest/common/forecast";
+import { bisector } from "d3-array";
 import { overlap } from "../../geo/shape.ts";
 import { Located } from "../../market/snapshot/point-index.ts";
 import { pacer } from "../../pacer.ts";
@@ -32,8 +33,10 @@ export const poolKey = (table: PriceTable, row: number, reachKm: number): number
     Math.floor((table.northKm[row] * POOLS_PER_REACH) / reachKm),
   );
 
-export const citiesIn = ({ cities }: PriceTable, bounds: Bounds): CityRows[] =>
-  [...cities.values()].filter((city) => overlap(city.bounds, bounds));
+export const citiesIn = ({ cityRows }: PriceTable, bounds: Bounds): CityRows[] =>
+  cityRows.filter((city) => overlap(city.bounds, bounds));
+
+const byLatitude = bisector(({ lat }: Point) => lat);
 
 function addToPool(pool: Pool, { table, weight, residual }: PriceFit, row: number): void {
   const { values } = pool;
@@ -53,8 +56,9 @@ async function priceLayer(fit: PriceFit, scale: Scale, bounds: Bounds): Promise<
   // Wide enough that a pool in reach is whole, and so the same from either side of a border.
   const region = widened(bounds, scale.reachKm * (1 + 2 / POOLS_PER_REACH));
   const pools = new Map<number, Pool>();
-  for (const { from, to } of citiesIn(table, region)) {
-    for (let row = from; row < to; row++) {
+  for (const { from, hotels } of citiesIn(table, region)) {
+    const to = from + byLatitude.right(hotels.items, region.north);
+    for (let row = from + byLatitude.left(hotels.items, region.south); row < to; row++) {
       if (weight[row] === 0 || !within(region, table.hotels[row])) continue;
       const key = poolKey(table, row, scale.reachKm);
       let pool = pools.get(key);
