@@ -2,7 +2,14 @@ import { describe, expect, test } from "vitest";
 import { KM_PER_DEGREE } from "../coordinates.ts";
 import { forecastWith } from "../test/index.ts";
 import { byTier } from "../tiers.ts";
-import { outlookFor, rivalFrom, surveySchema, type Forecast, type SurveyedRival } from "./index.ts";
+import {
+  mainRivals,
+  outlookFor,
+  rivalFrom,
+  surveySchema,
+  type Forecast,
+  type SurveyedRival,
+} from "./index.ts";
 
 const [TUESDAY, WEDNESDAY, FRIDAY, SATURDAY] = [
   "2027-01-05",
@@ -166,4 +173,15 @@ describe("a survey's counts", () => {
       "rivals.0.visits.0.roomsTaken",
     ]);
   });
+});
+
+test("a survey is sent to the tier's own hotels nearby before others that weigh more", () => {
+  const [hostel, own, far] = [
+    { ...hotels[0], tier: "economy" as const, weights: byTier(() => 0.3) },
+    hotels[1],
+    { ...hotels[2], km: 12 },
+  ];
+  const forecast = forecastOf({}, { hotels: [hostel, own, far] });
+  expect(mainRivals(forecast, "midscale", 1)).toEqual([own]);
+  expect(mainRivals(forecast, "midscale", 2)).toEqual([hostel, own]);
 });

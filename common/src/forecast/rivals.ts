@@ -43,10 +43,14 @@ export function surveyOf(survey: Survey | null, hotel: Named): SurveyedRival | u
   );
 }
 
-/** The hotels that weigh most for a tier, nearest first. */
+const RIVAL_REACH_KM = 3;
+
+/** Nearest first. Counted rooms weigh the same in any tier, so the tier's own hotels are chosen before heavier ones. */
 export function mainRivals(forecast: Forecast, tier: Tier, count: number): EvidenceHotel[] {
+  const isDirect = (hotel: EvidenceHotel): boolean =>
+    hotel.tier === tier && hotel.km <= RIVAL_REACH_KM;
   return [...forecast.hotels]
-    .sort((a, b) => b.weights[tier] - a.weights[tier])
+    .sort((a, b) => Number(isDirect(b)) - Number(isDirect(a)) || b.weights[tier] - a.weights[tier])
     .slice(0, count)
     .sort((a, b) => a.km - b.km);
 }
