@@ -115,7 +115,6 @@ export function EvaluateScreen(): ReactElement {
             <IconButton floating icon="chevron-back" label={strings.back} onPress={goBack} />
           )}
           <View className="flex-1">
-            {" "}
             <PlaceSearch
               floating
               ref={search}
