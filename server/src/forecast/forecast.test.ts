@@ -237,7 +237,7 @@ test("another process takes the stored fit and back-test, until a price changes"
       first.rangeScale.toFixed(4),
       sum(first.trials, ({ error }) => error).toFixed(3),
     ].join(" "),
-  ).toMatchInlineSnapshot(`"1 1.0643 19.051"`);
+  ).toMatchInlineSnapshot(`"2 1.0643 19.051"`);
 
   await load(HOTELS);
   expect(await start()).toEqual(first);

@@ -7,7 +7,7 @@ import { priceResults } from "./forecast.table.ts";
 import type { PriceTable } from "./prices/price-table.ts";
 
 /** Raise it whenever the fit or the back-test changes, so that older results are not used. */
-export const METHOD_VERSION = 1;
+export const METHOD_VERSION = 2;
 
 /** Not the market's version, which also moves with imports that change no hotel. */
 function fingerprintOf(table: PriceTable): string {

@@ -53,7 +53,12 @@ const belongingAt = (gap: number): number =>
   Math.min(1, Math.max(0, (SURELY_NOT - Math.abs(gap)) / (SURELY_NOT - SURELY_IN_TIER)));
 
 /** `prices` holds each family's prices less their location effects, weighted by 1 ÷ variance. */
-export function fitLevels(families: Family[], prices: Means, tierVariance: number[]): Levels {
+export function fitLevels(
+  families: Family[],
+  prices: Means,
+  tierVariance: number[],
+  firstGuess: number[],
+): Levels {
   const own = families.map((_, at) => prices.leaning(at, 0, 0));
   function tierMeans(shareOf: (family: number) => number, otherwise: number[]): number[] {
     const tiers = new Means(NO_TIER + 1);
@@ -72,7 +77,11 @@ export function fitLevels(families: Family[], prices: Means, tierVariance: numbe
   const precision = new Float64Array(families.length);
   const gaps = new Means(NO_TIER + 1);
   families.forEach(({ rank }, at) => {
-    level[at] = prices.leaning(at, 1 / tierVariance[rank], tierLevel[rank]);
+    // Pulled towards a tier that it is clearly not of, a family would find its own prices wild.
+    const apart =
+      rank === NO_TIER || prices.weights[at] === 0 ? 0 : firstGuess[at] - tierLevel[rank];
+    const expected = tierLevel[rank] + apart * (1 - belongingAt(apart));
+    level[at] = prices.leaning(at, 1 / tierVariance[rank], expected);
     precision[at] = prices.weights[at] + 1 / tierVariance[rank];
     const gap = (level[at] - tierLevel[rank]) ** 2 + 1 / precision[at];
     if (prices.weights[at] > 0) gaps.add(rank, belonging[at], gap);

@@ -91,7 +91,7 @@ class Fitting {
     this.neighbours = { weights: column(), values: column() };
     this.fit = {
       table,
-      levels: fitLevels(table.families, nothing, USUAL_TIER_VARIANCE),
+      levels: fitLevels(table.families, nothing, USUAL_TIER_VARIANCE, []),
       typicalLevel: [],
       scatter: fitScatter(table.families, nothing),
       counted: new Int32Array(table.families.length),
@@ -135,7 +135,7 @@ class Fitting {
         if (trust[row] > 0) prices.add(family[row], trust[row], logPrice[row] - location[row]);
       }
     });
-    fit.levels = fitLevels(table.families, prices, fit.levels.tierVariance);
+    fit.levels = fitLevels(table.families, prices, fit.levels.tierVariance, this.firstGuess);
   }
 
   async weighHotels(lenience: number): Promise<void> {
