@@ -28,10 +28,13 @@ const SUITES: Record<string, Suite> = {
   },
   bundles: {
     run: () =>
-      run(`expo export --platform ios --platform android --output-dir .expo/native ${BYTECODE}`, {
-        folder: "mobile",
-        quiet: true,
-      }),
+      run(
+        `expo export --platform ios --platform android --output-dir .expo/native --no-minify ${BYTECODE}`,
+        {
+          folder: "mobile",
+          quiet: true,
+        },
+      ),
   },
 };
 

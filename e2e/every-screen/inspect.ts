@@ -60,6 +60,8 @@ export async function untranslated(page: Page, language: Language, content: Set<
     .filter((text) => isForeign(text) && !CODE.test(text))
     .sort((a, b) => b.length - a.length);
   const shown = new Set(await page.evaluate<string[]>(SHOWN_TEXTS));
+  // These are hotels' names, cut short.
+  for (const caption of await page.locator(".map-caption").allInnerTexts()) shown.delete(caption);
   return [...shown]
     .filter(isForeign)
     .filter((line) => {

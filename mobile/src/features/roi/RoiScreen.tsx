@@ -1,7 +1,7 @@
 import { joiningFeesCents } from "@hotel-invest/common/brands";
 import { calculateRoi, newRoiScenarioSchema, roiInputsSchema } from "@hotel-invest/common/roi";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { ScrollView, View } from "react-native";
 import {
@@ -41,34 +41,31 @@ export function RoiScreen(): ReactElement {
     {
       name: String(params.name ?? ""),
       inputs: startingInputs(params),
-      brandFees: startingFees(params),
     },
     { mode: "onChange" },
   );
-  const { control, formState, subscribe, setValue } = form;
-  const [typed, brandFees] = useWatch({ control, name: ["inputs", "brandFees"] });
+  const { control, formState, getValues, setValue } = form;
+  const typed = useWatch({ control, name: "inputs" });
   const [savedId, setSavedId] = useState(params.scenario);
   // A brand's fees follow the rooms, until the user types an investment of their own.
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ name, type, values: { brandFees, inputs } }) {
-          if (!brandFees || type !== "change") return;
-          if (name === "inputs.upfrontCents") setValue("brandFees", null);
-          if (name === "inputs.rooms" && inputs.rooms > 0)
-            setValue("inputs.upfrontCents", joiningFeesCents(brandFees, inputs.rooms) ?? 0);
-        },
-      }),
-    [subscribe, setValue],
-  );
+  const fees = startingFees(params);
+  const feesCents = fees && joiningFeesCents(fees, typed.rooms || 0);
+  const brandFees = typed.upfrontCents === feesCents ? fees : null;
+  const earlierFees = useRef(feesCents);
+  useEffect(() => {
+    const isFeesOnly = getValues("inputs.upfrontCents") === earlierFees.current;
+    if (feesCents !== null && isFeesOnly) setValue("inputs.upfrontCents", feesCents);
+    earlierFees.current = feesCents;
+  }, [feesCents, getValues, setValue]);
   const inputs = roiInputsSchema.safeParse(typed).data;
   const [saveScenario] = useSaveRoiScenarioMutation();
   const requireSignIn = useRequireSignIn();
   const online = useOnline();
   useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
   const save = form.submit(async (scenario, key) => {
-    setSavedId((await saveScenario({ id: savedId, data: scenario, key }).unwrap()).id);
+    setSavedId(
+      (await saveScenario({ id: savedId, data: { ...scenario, brandFees }, key }).unwrap()).id,
+    );
     form.reset(scenario);
     toast(strings.saved);
   });

@@ -18,7 +18,7 @@ async function openForm(save = jest.fn()) {
         <YuanField control={form.control} name="rentCents" label="Rent" />
         <NumberField control={form.control} name="rooms" label="Rooms" />
         <FormError form={form} />
-        <Button label="Save" onPress={form.submit(save)} />
+        <Button label="Save" onPress={form.submit((values) => save(values))} />
         <Button label="Fill" onPress={() => form.setValue("rentCents", 4250)} />
       </Screen>
     );
