@@ -42,7 +42,8 @@ export function followTraffic(page: Page) {
       const loading = await page.locator("[role=progressbar]:not([aria-valuenow])").count();
       return before !== "" && before === earlier && open.size + loading === 0;
     };
-    await expect.poll(isAtRest, { intervals: [100] }).toBe(true);
+    // Coverage waits for a back-test of the whole sample.
+    await expect.poll(isAtRest, { intervals: [100], timeout: 120_000 }).toBe(true);
   }
 
   return { content, settle };
