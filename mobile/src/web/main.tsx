@@ -2,17 +2,16 @@
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { loadReportFiles, STARTED } from "@/services/late-code";
-import { ROUTES } from "@/services/routes";
-import { loadAllScreens, screens } from "./screens";
+import { loadAllScreens, loadScreenAt, screens } from "./screens";
 import { keepInstalled } from "./service-worker";
 
 /** The export code and the offline copy are needed last, so they leave the first taps alone. */
 const PAUSE_MS = 2000;
 
-// A link to another screen fetches its code while the frame is being drawn.
-if (location.pathname !== ROUTES.home) loadAllScreens().catch(() => undefined);
-
-registerRootComponent(() => <ExpoRoot context={screens} />);
+// React holds back a screen that arrives late for 300 ms, so a link waits for its code first.
+void loadScreenAt(location.pathname)
+  .catch(() => undefined)
+  .then(() => registerRootComponent(() => <ExpoRoot context={screens} />));
 
 /** Unasked, so that it is there when the connection is not. */
 async function loadTheRest(): Promise<void> {

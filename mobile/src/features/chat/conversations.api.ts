@@ -56,6 +56,10 @@ export const {
 
 /** For the badge on the Messages tab. */
 export function useUnreadCount(): number {
-  const options = { ...INBOX_POLLING, skip: !useSignedIn() };
-  return conversationsApi.useUnreadTotalQuery(undefined, options).currentData?.total ?? 0;
+  return conversationsApi.useUnreadTotalQuery(undefined, {
+    ...INBOX_POLLING,
+    skip: !useSignedIn(),
+    // Otherwise each poll would draw the tabs again, twice.
+    selectFromResult: ({ currentData }) => ({ total: currentData?.total ?? 0 }),
+  }).total;
 }

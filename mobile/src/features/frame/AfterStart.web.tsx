@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useSelector } from "react-redux";
 import { api } from "@/redux/api";
 import { STARTED } from "@/services/late-code";
-import { ROUTES } from "@/services/routes";
 
 const LONGEST_WAIT_MS = 3000;
 const PAINT_MS = 300;
@@ -13,11 +12,12 @@ function selectAllAnswered(state: { api: ReturnType<typeof api.reducer> }): bool
   return queries.length > 0 && queries.every((query) => query?.status !== "pending");
 }
 
-/** Holds back the rest of the app's code until Home has its content, or the user has moved on. */
+/** Holds back the rest of the app's code until the first screen is filled, or the user moves on. */
 export function AfterStart(): ReactNode {
   const [background, setBackground] = useState<ReactNode>();
   const [answered, path] = [useSelector(selectAllAnswered), usePathname()];
-  const wait = path !== ROUTES.home ? 0 : answered ? PAINT_MS : LONGEST_WAIT_MS;
+  const [firstPath] = useState(path);
+  const wait = path !== firstPath ? 0 : answered ? PAINT_MS : LONGEST_WAIT_MS;
   useEffect(() => {
     if (background) return;
     const timer = setTimeout(() => {

@@ -2,6 +2,7 @@ import { router, useNavigation, type Href } from "expo-router";
 import {
   createContext,
   use,
+  useDeferredValue,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -72,6 +73,8 @@ function Preview<Data>({ title, path, query, empty, children }: PreviewProps<Dat
 function LatestListings({ children }: PropsWithChildren): ReactElement {
   const strings = useStrings(homeStrings);
   const listings = useRefreshed(useLatestListingsQuery(PREVIEW_COUNT));
+  // What is below the first screenful waits, so that a slow phone shows the listings sooner.
+  const isPainted = useDeferredValue(!listings.isLoading, false);
   return (
     <>
       <Preview
@@ -85,8 +88,7 @@ function LatestListings({ children }: PropsWithChildren): ReactElement {
           items.map((listing) => <ListingCard key={listing.id} listing={listing} />)
         }
       </Preview>
-      {/* What is below the first screenful waits, so that a slow phone shows the listings sooner. */}
-      {!listings.isLoading && children}
+      {isPainted && children}
     </>
   );
 }

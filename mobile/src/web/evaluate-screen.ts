@@ -1,0 +1,4 @@
+export const EVALUATE_SCREEN = import.meta.glob("./*tabs*/evaluate.tsx", {
+  base: "/app",
+  eager: true,
+});
