@@ -5,6 +5,7 @@ import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/ConfirmHost";
 import { accountSaga } from "@/features/account/account.saga";
+import { prefetchHome } from "@/features/home/previews";
 import { receiptsSaga } from "@/features/membership/receipts.saga";
 import { outboxSaga } from "@/features/outbox/outbox.saga";
 import { ConsentNotice } from "@/features/privacy/ConsentNotice";
@@ -37,6 +38,7 @@ export function AppFrame(): ReactElement | null {
   const [running, setRunning] = useState<RunningStore>();
   useEffect(() => {
     const starting = startStore([accountSaga, outboxSaga, receiptsSaga]);
+    void starting.then(({ store }) => prefetchHome(store.dispatch));
     void starting.then(setRunning).then(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);

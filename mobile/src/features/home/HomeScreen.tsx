@@ -31,9 +31,8 @@ import { useSignedIn } from "@/redux/hooks";
 import { ROUTES } from "@/services/routes";
 import { EvaluateTile } from "./EvaluateTile";
 import { homeStrings } from "./home.strings";
+import { PREVIEW_COUNT } from "./previews";
 import { ToolTiles } from "./ToolTiles";
-
-const PREVIEW_COUNT = 3;
 
 const Parts = createContext(new Set<() => unknown>());
 

@@ -7,7 +7,7 @@ import type {
 } from "@hotel-invest/common/listings";
 import { api, cursorPaging } from "@/redux/api";
 
-const listingsApi = api.enhanceEndpoints({ addTagTypes: ["Listings"] }).injectEndpoints({
+export const listingsApi = api.enhanceEndpoints({ addTagTypes: ["Listings"] }).injectEndpoints({
   endpoints: (build) => ({
     listings: build.infiniteQuery<Page<Listing>, ListingFilter, string | null>({
       infiniteQueryOptions: cursorPaging,
