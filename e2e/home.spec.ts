@@ -41,6 +41,23 @@ test("Home shows listings, the next event and news, also when the backend can't 
   await expectContent();
 });
 
+test("a session that ran out opens Sign in over Home, even if the server answers first", async ({
+  page,
+}) => {
+  const session = { token: '"ran-out"', user: JSON.stringify({ id: "someone" }) };
+  await page.addInitScript(
+    (stored) => localStorage.setItem("persist:session", stored),
+    JSON.stringify(session),
+  );
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Emulation.setCPUThrottlingRate", { rate: 4 });
+  await page.goto("/");
+  await expect(page).toHaveURL("/sign-in");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page).toHaveURL("/");
+  await expect(page.getByRole("button", { name: "Site evaluation" })).toBeVisible();
+});
+
 test("an article written in the console is read in the app, as text", async ({
   page,
   openAs,

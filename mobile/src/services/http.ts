@@ -32,6 +32,9 @@ interface Http {
   getUri(request: ApiRequest): string;
 }
 
+// The API sets no cookies, and looking for one would hold each request until the page is idle.
+axios.defaults.withXSRFToken = false;
+
 const client = axios.create({
   baseURL: API_URL,
   allowAbsoluteUrls: false,

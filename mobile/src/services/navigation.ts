@@ -6,11 +6,21 @@ export type Gate = "/sign-in" | "/membership";
 
 const openGates = new Set<Gate>();
 let afterSignIn: (() => void) | undefined;
+let held: Href[] | undefined;
+
+/** A reply can come before there is a screen for a gate to open over. */
+export const holdGates = (): void => void (held = []);
+
+export function releaseGates(): void {
+  for (const gate of held ?? []) router.push(gate);
+  held = undefined;
+}
 
 function open(pathname: Gate, params = {}): void {
   if (openGates.has(pathname)) return;
   openGates.add(pathname);
-  router.push({ pathname, params });
+  if (held) held.push({ pathname, params });
+  else router.push({ pathname, params });
 }
 
 export function openSignIn(then?: () => void): void {

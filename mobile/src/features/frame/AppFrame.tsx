@@ -4,14 +4,12 @@ import { useEffect, useState, type ReactElement } from "react";
 import { RootSiblingParent } from "react-native-root-siblings";
 import { Provider } from "react-redux";
 import { ConfirmHost } from "@/components/ui/ConfirmHost";
-import { accountSaga } from "@/features/account/account.saga";
-import { prefetchHome } from "@/features/home/previews";
-import { receiptsSaga } from "@/features/membership/receipts.saga";
-import { outboxSaga } from "@/features/outbox/outbox.saga";
 import { ConsentNotice } from "@/features/privacy/ConsentNotice";
-import { startStore, type RunningStore } from "@/redux/store";
+import type { RunningStore } from "@/redux/store";
+import { releaseGates } from "@/services/navigation";
 import { ThemeRoot, useColors, useScheme } from "@/theme";
 import { AfterStart } from "./AfterStart";
+import { takeStore } from "./app-store";
 import { CrashScreen } from "./CrashScreen";
 import { PlatformRoot } from "./PlatformRoot";
 import { StorageFullBanner } from "./StorageFullBanner";
@@ -23,6 +21,7 @@ function Navigator(): ReactElement {
   const { background, card, border, primary, foreground } = useColors();
   const base = dark ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background, card, border, primary, text: foreground };
+  useEffect(() => releaseGates(), []);
   return (
     <ThemeProvider value={{ ...base, colors }}>
       <StatusBar style={dark ? "light" : "dark"} />
@@ -37,8 +36,7 @@ function Navigator(): ReactElement {
 export function AppFrame(): ReactElement | null {
   const [running, setRunning] = useState<RunningStore>();
   useEffect(() => {
-    const starting = startStore([accountSaga, outboxSaga, receiptsSaga]);
-    void starting.then(({ store }) => prefetchHome(store.dispatch));
+    const starting = takeStore();
     void starting.then(setRunning).then(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);
