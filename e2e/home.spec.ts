@@ -49,6 +49,8 @@ test("a session that ran out opens Sign in over Home, even if the server answers
     (stored) => localStorage.setItem("persist:session", stored),
     JSON.stringify(session),
   );
+  // Unsent work can be refused this early; the listings stand in for it.
+  await page.route("**/api/listings?*", (route) => route.fulfill({ status: 401 }), { times: 1 });
   const devtools = await page.context().newCDPSession(page);
   await devtools.send("Emulation.setCPUThrottlingRate", { rate: 4 });
   await page.goto("/");
