@@ -17,12 +17,12 @@ const screenAddresses = Object.values(ROUTES)
   .map((route) => (typeof route === "string" ? route : route("").pathname))
   .map((path) => new RegExp(`^${path.replace(/\[\w+\]/g, "[^/]+")}(\\?|$)`));
 
-/** A browser compiles each script on one thread, so the libraries of the first screen come in several. */
-const libraryScripts = ["react-dom", "react-native-web", "expo-router"].map((name) => ({
-  name,
-  test: new RegExp(`node_modules[\\\\/]${name}[\\\\/]`),
-  tags: ["$initial"],
-}));
+/** A browser compiles each script on one thread, and fetches only six files at a time over HTTP/1. */
+const firstScripts = Object.entries({
+  react: /node_modules[\\/]react-(dom|native-web)[\\/]/,
+  router: /node_modules[\\/]expo-router[\\/]/,
+  frame: /./,
+}).map(([name, test]) => ({ name, test, tags: ["$initial"] }));
 
 const offlineApp = VitePWA({
   injectRegister: false,
@@ -78,7 +78,7 @@ export default defineConfig(({ mode }) => ({
       shimMissingExports: true,
       checks: { moduleLevelDirective: false },
       output: {
-        codeSplitting: { groups: libraryScripts },
+        codeSplitting: { groups: firstScripts },
         // zod would try `eval`, which the security policy forbids. `z.config` would need zod loaded first.
         intro: "globalThis.__zod_globalConfig ??= { jitless: true };",
       },

@@ -37,7 +37,13 @@ export function watchConnection(onChange: (online: boolean) => void): () => void
 
   watcher = probe;
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const unsubscribe = NetInfo.addEventListener(probe);
+  let lastNetwork: string | undefined;
+  const unsubscribe = NetInfo.addEventListener((state) => {
+    const network = JSON.stringify(state);
+    // NetInfo reports the same network several times as it starts.
+    if (network !== lastNetwork || answered === asked) void probe();
+    lastNetwork = network;
+  });
   return () => {
     if (watcher === probe) watcher = undefined;
     unsubscribe();
