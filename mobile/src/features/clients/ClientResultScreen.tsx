@@ -36,7 +36,6 @@ function CompanyRow(company: Company): ReactElement {
     <View testID="company-row" className="flex-row items-center pr-2">
       <ListRow
         className="flex-1 pr-0"
-        icon="location-outline"
         onPress={() => setOnMap(true)}
         title={name}
         subtitle={facts.filter(Boolean).join(" · ")}

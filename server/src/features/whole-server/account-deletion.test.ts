@@ -17,7 +17,7 @@ const NOT_ABOUT_USERS = [
     .filter((value) => is(value, PgTable))
     .map(getTableName),
   ...["articles", "courses", "lessons", "videos", "events", "product_offers"],
-  ...["installation", "sample_content", "discarded_files"],
+  ...["installation", "sample_content", "discarded_files", "price_results"],
   // Keyed hashes that lapse in five minutes.
   "sign_in_codes",
   // Hashes of tokens that no longer sign in.
