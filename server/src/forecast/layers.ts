@@ -30,19 +30,27 @@ function slot(reachKm: number, width: number): Slot {
   return { reachKm, first: slotted - width, width };
 }
 
+// Spreading would give each scale its own hidden class, and slow every read of them.
+const scale = ({ reachKm, first, width }: Slot, { lean }: Pick<Scale, "lean">): Scale => ({
+  reachKm,
+  first,
+  width,
+  lean,
+});
+
 /** For each tier a weight and a weighted sum; then a count of hotels. Widest first. */
 export const PRICE_SCALES: Scale[] = [
-  { ...slot(50, 9), lean: 0.5 },
-  { ...slot(20, 9), lean: 3 },
-  { ...slot(6, 9), lean: 4 },
-  { ...slot(1.3, 9), lean: 2.5 },
+  scale(slot(50, 9), { lean: 0.5 }),
+  scale(slot(20, 9), { lean: 3 }),
+  scale(slot(6, 9), { lean: 4 }),
+  scale(slot(1.3, 9), { lean: 2.5 }),
 ];
 export const HOTEL_COUNT = 8;
 
 /** For each tier a weight and a weighted sum of occupancy; then the same of the achieved share. */
 export const BLOCK_SCALES: Scale[] = [
-  { ...slot(10, 16), lean: 1 },
-  { ...slot(3, 16), lean: 1 },
+  scale(slot(10, 16), { lean: 1 }),
+  scale(slot(3, 16), { lean: 1 }),
 ];
 
 /** Open rooms, then coming ones. */
@@ -50,16 +58,14 @@ export const ROOMS_SLOT = slot(8, 2);
 
 export const SUM_COUNT = slotted;
 
+/** `write` puts an item's values into the layer's, from `at` on. Those that it leaves are 0. */
 export function layerOf<Item extends Point>(
   { reachKm, first, width }: Slot,
   points: Located<Item>,
-  valuesOf: (item: Item) => ArrayLike<number>,
+  write: (item: Item, into: Float64Array, at: number) => void,
 ): Layer {
   const values = new Float64Array(points.items.length * width);
-  points.items.forEach((item, row) => {
-    const own = valuesOf(item);
-    for (let at = 0; at < width; at++) values[row * width + at] = own[at];
-  });
+  points.items.forEach((item, row) => write(item, values, row * width));
   return { reachKm, first, width, points, values };
 }
 
@@ -84,7 +90,8 @@ export function nestedMean(
   prior: number,
 ): number {
   let mean = prior;
-  for (const { first, lean } of scales) {
+  for (let at = 0; at < scales.length; at++) {
+    const { first, lean } = scales[at];
     mean = (sums[first + pair * 2 + 1] + lean * mean) / (sums[first + pair * 2] + lean);
   }
   return mean;

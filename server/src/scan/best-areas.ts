@@ -45,10 +45,13 @@ function scoreOf(rentCents: number, { askingRentCents }: Asking): number {
   return margin + (margin >= 0 ? AHEAD : -AHEAD);
 }
 
-/** -1 once every score has been struck out. */
-function highest(scores: Float64Array): number {
-  let top = -1;
-  for (let at = 0, topScore = -Infinity; at < scores.length; at++) {
+/** Scores are kept in groups this large, so that only those struck from are searched again. */
+const GROUP = 64;
+
+/** The place of the first of the highest scores, from `from` up to but not including `to`. */
+function highest(scores: Float64Array, from: number, to: number): number {
+  let top = from;
+  for (let at = from, topScore = -Infinity; at < Math.min(to, scores.length); at++) {
     if (scores[at] <= topScore) continue;
     top = at;
     topScore = scores[at];
@@ -65,17 +68,24 @@ export function bestCandidates(
 ): number[] {
   const scores = new Float64Array(rentCents.length);
   for (let at = 0; at < scores.length; at++) scores[at] = scoreOf(rentCents[at], asked[at]);
+  const topOf = (group: number): number => highest(scores, group * GROUP, (group + 1) * GROUP);
+  const groupScores = new Float64Array(Math.ceil(scores.length / GROUP)).map(
+    (_, group) => scores[topOf(group)],
+  );
   const best: number[] = [];
-  while (best.length < count) {
-    const top = highest(scores);
-    if (top < 0) break;
+  while (best.length < count && groupScores.some((score) => score > -Infinity)) {
+    const top = topOf(highest(groupScores, 0, groupScores.length));
     best.push(top);
     const centre = pointOf(candidates, top);
     const { south, west, north, east } = boundsAround(centre, BEST_AREAS.apartKm);
-    for (let at = bisectLeft(candidates.lat, south); candidates.lat[at] < north; at++) {
-      if (candidates.lng[at] < west || candidates.lng[at] > east) continue;
+    const [from, to] = [bisectLeft(candidates.lat, south), bisectLeft(candidates.lat, north)];
+    for (let at = from; at < to; at++) {
+      if (candidates.lng[at] < west || candidates.lng[at] > east || scores[at] === -Infinity)
+        continue;
       if (distanceKm(centre, pointOf(candidates, at)) < BEST_AREAS.apartKm) scores[at] = -Infinity;
     }
+    for (let group = Math.floor(from / GROUP); group * GROUP < to; group++)
+      groupScores[group] = scores[topOf(group)];
   }
   return best;
 }

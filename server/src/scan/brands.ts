@@ -1,6 +1,5 @@
-import { TIERS } from "@hotel-invest/common";
 import type { ScanBrand } from "@hotel-invest/common/scan";
-import { mode } from "d3-array";
+import { greatest } from "d3-array";
 import { isComing } from "../evaluation/groups/pipeline.ts";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
 import { groupBy } from "../statistics.ts";
@@ -17,7 +16,9 @@ export function brandsOf({ hotels, others }: CitySnapshot): ScanBrand[] {
   return [...byBrand]
     .flatMap(([name, own]): ScanBrand[] => {
       if (name === null) return [];
-      const tier = TIERS[mode(own, (hotel) => hotel.tier && TIERS.indexOf(hotel.tier))] ?? null;
+      const byTier = groupBy(own, ({ tier }) => tier);
+      byTier.delete(null);
+      const tier = greatest(byTier, ([, { length }]) => length)?.[0] ?? null;
       return [{ name, tier, hotels: own.map(({ lat, lng }) => [rough(lat), rough(lng)]) }];
     })
     .sort((a, b) => b.hotels.length - a.hotels.length);

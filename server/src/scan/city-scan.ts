@@ -12,6 +12,7 @@ import type { Offer } from "../evaluation/groups/offers.ts";
 import { forecasterOf, snapshotsInReach } from "../forecast/load-forecast.ts";
 import type { City } from "../geo/geography.ts";
 import { snapshotsAround, type MarketView } from "../market/market.ts";
+import type { Hotel } from "../market/snapshot/snapshot.ts";
 import { memoised, rememberFor } from "../memo.ts";
 import { pacer } from "../pacer.ts";
 import { countWhere, sumBy } from "../statistics.ts";
@@ -50,9 +51,20 @@ const scansOf = memoised((view: MarketView) =>
 export const scanOf = (db: Database, view: MarketView, city: City): Promise<ScanSummary> =>
   scansOf(view)(city, db);
 
+interface Surroundings extends Pick<ScanArea, "name" | "nameEn" | "lat" | "lng" | "districtCode"> {
+  /** City by city. */
+  near: Hotel[][];
+}
+
+async function surroundingsOf(view: MarketView, city: City, centre: Point): Promise<Surroundings> {
+  const snapshots = await snapshotsAround(view, centre, CELL_EVIDENCE.km);
+  const near = snapshots.map(({ hotels }) => hotels.within(centre, CELL_EVIDENCE.km));
+  const districtCode = view.geography.locate(centre)?.district?.code ?? null;
+  return { near, districtCode, ...nameArea(centre, city, view), ...centre };
+}
+
 async function rankedAreas(
-  view: MarketView,
-  city: City,
+  surroundingsAt: (candidate: number) => Promise<Surroundings>,
   candidates: Candidates,
   asked: Asking[],
   rank: number,
@@ -62,13 +74,13 @@ async function rankedAreas(
   if (!figures) return [];
   const areas: ScanArea[] = [];
   for (const at of bestCandidates(candidates, figures.rentCents, asked, AREAS_STORED)) {
-    const centre = pointOf(candidates, at);
-    const snapshots = await snapshotsAround(view, centre, CELL_EVIDENCE.km);
-    const near = snapshots.map(({ hotels }) => hotels.within(centre, CELL_EVIDENCE.km));
+    const { name, nameEn, lat, lng, districtCode, near } = await surroundingsAt(at);
     areas.push({
-      ...nameArea(centre, city, view),
-      ...centre,
-      districtCode: view.geography.locate(centre)?.district?.code ?? null,
+      name,
+      nameEn,
+      lat,
+      lng,
+      districtCode,
       rentCents: roughRent(figures.rentCents[at]),
       ...asked[at],
       listPriceCents: roughPrice(figures.listPriceCents[at]),
@@ -93,9 +105,13 @@ export async function reportedScan(
 ): Promise<{ areas: AreasByTier; scan: CityScan }> {
   const { stored, candidates } = await scanOf(db, view, city);
   const asked = await askingRents(candidates, offers);
+  // Tiers often choose the same cells.
+  const known: Record<number, Promise<Surroundings> | undefined> = {};
+  const surroundingsAt = (at: number): Promise<Surroundings> =>
+    (known[at] ??= surroundingsOf(view, city, pointOf(candidates, at)));
   const ranked: ScanArea[][] = [];
   for (const rank of TIERS.keys())
-    ranked.push(await rankedAreas(view, city, candidates, asked, rank));
+    ranked.push(await rankedAreas(surroundingsAt, candidates, asked, rank));
   return {
     areas: byTier((_, rank) => ranked[rank].slice(0, BEST_AREAS.count)),
     scan: {

@@ -1,7 +1,7 @@
 /** A city's 500 m cells, and which of them a point reaches. */
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type Point } from "@hotel-invest/common";
 import { CELL_KM } from "@hotel-invest/common/scan";
-import { bisectLeft, bisectRight } from "d3-array";
+import { memoised } from "../memo.ts";
 
 /** A cell's centre is at row × latStep, column × lngStep. */
 export interface Grid {
@@ -26,87 +26,51 @@ export const centreOf = (grid: Grid, row: number, column: number): Point => ({
 
 /** Some cells of one row, which need not be side by side. */
 export class Stretch {
-  readonly narrowing: number;
   /** For each column from the first, and one past the last: how many of the cells lie west of it. */
-  private readonly cellsBefore: number[] = [];
+  readonly cellsBefore: Int32Array;
+  readonly columns: Int32Array;
 
   /** `columns` ascend, and there is at least one. */
-  constructor(
-    grid: Grid,
-    readonly row: number,
-    readonly columns: number[],
-  ) {
-    this.narrowing = narrowingAt(row * grid.latStep);
-    columns.forEach((column, cell) => {
-      while (this.cellsBefore.length <= column - columns[0]) this.cellsBefore.push(cell);
-    });
-    this.cellsBefore.push(columns.length);
-  }
-
-  /** `column` may be fractional, or outside the stretch. */
-  cellsWestOf(column: number): number {
-    const { cellsBefore, columns } = this;
-    const at = (Math.ceil(column) - columns[0]) | 0;
-    return at <= 0 ? 0 : at < cellsBefore.length ? cellsBefore[at] : columns.length;
-  }
-}
-
-/**
- * Circles of one radius around points, in the grid's own measure. Along a row, 1 − (distance ÷
- * radius)² is a parabola: `height − steepness × (column − the point's column)²`. Within 50 km that
- * distance is the great-circle one to a few millionths.
- */
-export class Circles {
-  readonly columns: Float64Array;
-  private readonly rows: Float64Array;
-  private readonly steepnesses: Float64Array;
-  private readonly radiusInRows: number;
-
-  /** `points` are sorted from the south. */
-  constructor(
-    private readonly grid: Grid,
-    points: Point[],
-    radiusKm: number,
-  ) {
-    [this.columns, this.rows, this.steepnesses] = [0, 1, 2].map(
-      () => new Float64Array(points.length),
-    );
-    const columnShare = (grid.lngStep * KM_PER_DEGREE) / radiusKm;
-    for (let point = 0; point < points.length; point++) {
-      const { lat, lng } = points[point];
-      this.columns[point] = lng / grid.lngStep;
-      this.rows[point] = lat / grid.latStep;
-      this.steepnesses[point] = narrowingAt(lat) * columnShare * columnShare;
-    }
-    this.radiusInRows = radiusKm / KM_PER_DEGREE / grid.latStep;
-  }
-
-  /** The points whose circles cross a row: from the first, up to but not including the second. */
-  crossing(row: number): [number, number] {
-    const { rows, radiusInRows } = this;
-    return [bisectRight(rows, row - radiusInRows), bisectLeft(rows, row + radiusInRows)];
-  }
-
-  height(point: number, row: number): number {
-    const share = (this.rows[point] - row) / this.radiusInRows;
-    return 1 - share * share;
-  }
-
-  steepness(point: number, narrowing: number): number {
-    return narrowing * this.steepnesses[point];
-  }
-
-  /** Along a row, `steps` gains 1 at the cell where a circle begins, and loses 1 where it ends. */
-  noteSteps(row: number, firstColumn: number, steps: Int32Array): void {
-    const narrowing = narrowingAt(row * this.grid.latStep);
-    const [first, end] = this.crossing(row);
-    for (let point = first; point < end; point++) {
-      const half = Math.sqrt(this.height(point, row) / this.steepness(point, narrowing));
-      const begins = Math.max(0, Math.ceil(this.columns[point] - half) - firstColumn);
-      const ends = Math.min(steps.length - 1, Math.ceil(this.columns[point] + half) - firstColumn);
-      if (begins >= ends) continue;
-      steps[begins]++;
-      steps[ends]--;
+  constructor(columns: number[]) {
+    this.columns = new Int32Array(columns);
+    this.cellsBefore = new Int32Array(columns[columns.length - 1] - columns[0] + 2);
+    for (let at = 1, cell = 0; at < this.cellsBefore.length; at++) {
+      if (this.columns[cell] - this.columns[0] < at) cell++;
+      this.cellsBefore[at] = cell;
     }
   }
 }
+
+/** Points in the grid's own measure, from the south. */
+export interface GridPoints {
+  grid: Grid;
+  rows: Float64Array;
+  columns: Float64Array;
+  narrowings: Float64Array;
+  /** Columns that they all lie between. */
+  west: number;
+  east: number;
+}
+
+function measured(grid: Grid, points: Point[]): GridPoints {
+  const [rows, columns, narrowings] = [0, 1, 2].map(() => new Float64Array(points.length));
+  let west = Infinity;
+  let east = -Infinity;
+  for (let point = 0; point < points.length; point++) {
+    const { lat, lng } = points[point];
+    rows[point] = lat / grid.latStep;
+    columns[point] = lng / grid.lngStep;
+  }
+  // Apart from the loop above, so that its reads of scattered objects can overlap.
+  for (let point = 0; point < points.length; point++) {
+    narrowings[point] = narrowingAt(rows[point] * grid.latStep);
+    west = Math.min(west, columns[point]);
+    east = Math.max(east, columns[point]);
+  }
+  return { grid, rows, columns, narrowings, west, east };
+}
+
+/** `points` are sorted from the south. Hotels both choose cells and make a layer, but are measured once. */
+export const pointsOn = memoised((grid: Grid) =>
+  memoised((points: Point[]) => measured(grid, points)),
+);

@@ -10,6 +10,7 @@ import type { City, District, Geography } from "../geo/geography.ts";
 import type { CitySnapshot } from "../market/snapshot/snapshot.ts";
 import { memoised } from "../memo.ts";
 import { pacer } from "../pacer.ts";
+import { sumBy } from "../statistics.ts";
 import { cellsOf, type Cell } from "./cells.ts";
 import { gridAround, Stretch, type Grid } from "./grid.ts";
 import { Sweep } from "./sweep.ts";
@@ -24,10 +25,17 @@ export interface ScanInputs {
 }
 
 /** One tier's figures, cell by cell. They are empty for a tier that has no forecast. */
-export type Figures<List = number[]> = Record<
+export type Figures<List = Float64Array> = Record<
   "listPriceCents" | "occupancy" | "occupancyAssumed" | "rentCents",
   List
 >;
+
+export const figuresOf = <List>(listOf: (name: keyof Figures) => List): Figures<List> => ({
+  listPriceCents: listOf("listPriceCents"),
+  occupancy: listOf("occupancy"),
+  occupancyAssumed: listOf("occupancyAssumed"),
+  rentCents: listOf("rentCents"),
+});
 
 /** Lists of tiers are in the order of `TIERS`. */
 export interface ScannedCells {
@@ -56,13 +64,15 @@ export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
     dealsByClass.set(cityClassOf(terms), deals);
     return deals;
   });
+  const stretches: Cell[][] = [];
+  for (const chosen of cellsOf(city, grid, snapshots, geography)) {
+    stretches.push(chosen);
+    await pace();
+  }
   const cells: Cell[] = [];
-  const tiers = TIERS.map((): Figures => ({
-    listPriceCents: [],
-    occupancy: [],
-    occupancyAssumed: [],
-    rentCents: [],
-  }));
+  const most = sumBy(stretches, ({ length }) => length);
+  const tiers = TIERS.map(() => figuresOf(() => new Float64Array(most)));
+  const counts = TIERS.map(() => 0);
   const hotel: Estimate = { listPriceCents: 0, adrCents: 0, occupancy: 0 };
 
   function appraise(cell: Cell, sums: Float64Array): void {
@@ -73,10 +83,12 @@ export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
       hasForecast = true;
       const assumed =
         !rates.occupancy && marketRate(rates, sums, "occupancy", rank).source === "assumed";
-      tiers[rank].listPriceCents.push(hotel.listPriceCents);
-      tiers[rank].occupancy.push(hotel.occupancy);
-      tiers[rank].occupancyAssumed.push(Number(assumed));
-      tiers[rank].rentCents.push(deals[rank].rentLimit(hotel.adrCents, hotel.occupancy));
+      const at = counts[rank]++;
+      const figures = tiers[rank];
+      figures.listPriceCents[at] = hotel.listPriceCents;
+      figures.occupancy[at] = hotel.occupancy;
+      figures.occupancyAssumed[at] = assumed ? 1 : 0;
+      figures.rentCents[at] = deals[rank].rentLimit(hotel.adrCents, hotel.occupancy);
     }
     if (hasForecast) cells.push(cell);
   }
@@ -84,12 +96,11 @@ export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
   await pace();
   const sweep = new Sweep(grid, forecaster.layers);
   await pace();
-  for (const chosen of cellsOf(city, grid, snapshots, geography)) {
+  for (const chosen of stretches) {
     const columns = chosen.map(({ column }) => column);
-    sweep.along(new Stretch(grid, chosen[0].row, columns), (at, sums) =>
-      appraise(chosen[at], sums),
-    );
+    sweep.along(chosen[0].row, new Stretch(columns), (at, sums) => appraise(chosen[at], sums));
     await pace();
   }
-  return { grid, cells, tiers, dealsIn };
+  const filled = tiers.map((all, rank) => figuresOf((name) => all[name].subarray(0, counts[rank])));
+  return { grid, cells, tiers: filled, dealsIn };
 }

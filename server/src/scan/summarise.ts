@@ -2,12 +2,12 @@
 import { byTier, type Point } from "@hotel-invest/common";
 import type { DefaultDeal } from "@hotel-invest/common/lease";
 import type { CityScan, ScanDistrict, ScanGrid, TierScan } from "@hotel-invest/common/scan";
-import { rollup } from "d3-array";
+import { range } from "d3-array";
 import { pacer } from "../pacer.ts";
 import { groupBy, median, quantile } from "../statistics.ts";
 import type { Cell } from "./cells.ts";
 import { centreOf } from "./grid.ts";
-import type { Figures, ScanInputs, ScannedCells } from "./scan-cells.ts";
+import { figuresOf, type Figures, type ScanInputs, type ScannedCells } from "./scan-cells.ts";
 
 /** The share of cells below each of bands 2 to 5. The top bands are narrow: people choose among those. */
 const BAND_STARTS = [0.35, 0.6, 0.8, 0.93];
@@ -36,7 +36,13 @@ function runsOf(cells: Cell[]): ScanGrid["runs"] {
   return runs;
 }
 
-function bandsOf(rentCents: number[], breaksCents: number[]): string {
+function picked(list: Float64Array, places: number[]): number[] {
+  const values = Array<number>(places.length);
+  for (let at = 0; at < places.length; at++) values[at] = list[places[at]];
+  return values;
+}
+
+function bandsOf(rentCents: Float64Array, breaksCents: number[]): string {
   const digits = Buffer.alloc(rentCents.length, "1");
   for (const start of breaksCents) {
     for (let at = 0; at < digits.length; at++) if (rentCents[at] >= start) digits[at]++;
@@ -44,14 +50,18 @@ function bandsOf(rentCents: number[], breaksCents: number[]): string {
   return digits.toString();
 }
 
-function tierScan({ rentCents, listPriceCents }: Figures, deal: DefaultDeal): TierScan | null {
+function tierScan(
+  { rentCents, listPriceCents }: Figures,
+  everyCell: number[],
+  deal: DefaultDeal,
+): TierScan | null {
   if (rentCents.length === 0) return null;
-  const rents = [...rentCents];
+  const rents = picked(rentCents, everyCell);
   const breaksCents = BAND_STARTS.map((share) => Math.round(quantile(rents, share)));
   return {
     bands: bandsOf(rentCents, breaksCents),
     breaksCents,
-    typicalPriceCents: roughPrice(median([...listPriceCents])),
+    typicalPriceCents: roughPrice(median(picked(listPriceCents, everyCell))),
     outlayPerRoomCents: Math.round(deal.outlayCents / deal.rooms),
     sqmPerRoom: deal.areaSqm / deal.rooms,
   };
@@ -61,21 +71,17 @@ function districtsOf(
   { city, snapshot }: ScanInputs,
   { cells, tiers }: ScannedCells,
 ): ScanDistrict[] {
-  const cellsIn = groupBy([...cells.keys()], (at) => cells[at].district?.code);
-  const hotelsIn = rollup(
-    snapshot.hotels.items,
-    ({ length }) => length,
-    ({ districtCode }) => districtCode,
-  );
+  const cellsIn = groupBy(range(cells.length), (at) => cells[at].district?.code);
+  const hotelsIn = groupBy(snapshot.hotels.items, ({ districtCode }) => districtCode);
   return city.districts.map(({ code, name, nameEn }) => ({
     code,
     name,
     nameEn,
-    hotels: hotelsIn.get(code) ?? 0,
+    hotels: hotelsIn.get(code)?.length ?? 0,
     tiers: byTier((_, rank) => {
       const [own, { rentCents }] = [cellsIn.get(code), tiers[rank]];
       if (!own || rentCents.length === 0) return null;
-      const rents = own.map((at) => rentCents[at]);
+      const rents = picked(rentCents, own);
       return {
         medianRentCents: roughRent(median(rents)),
         bestRentCents: roughRent(quantile(rents, 1)),
@@ -85,9 +91,9 @@ function districtsOf(
 }
 
 function candidatesOf({ grid, cells, tiers }: ScannedCells): Candidates {
-  const builtUp = [...cells.keys()].filter((at) => cells[at].builtUp);
+  const builtUp = range(cells.length).filter((at) => cells[at].builtUp);
   const centres = builtUp.map((at) => centreOf(grid, cells[at].row, cells[at].column));
-  function kept(list: number[]): Float32Array {
+  function kept(list: Float64Array): Float32Array {
     const values = new Float32Array(builtUp.length);
     for (let at = 0; at < values.length; at++) values[at] = list[builtUp[at]];
     return values;
@@ -96,14 +102,7 @@ function candidatesOf({ grid, cells, tiers }: ScannedCells): Candidates {
     lat: new Float64Array(centres.map(({ lat }) => lat)),
     lng: new Float64Array(centres.map(({ lng }) => lng)),
     tiers: tiers.map((figures) =>
-      figures.rentCents.length === 0
-        ? null
-        : {
-            listPriceCents: kept(figures.listPriceCents),
-            occupancy: kept(figures.occupancy),
-            occupancyAssumed: kept(figures.occupancyAssumed),
-            rentCents: kept(figures.rentCents),
-          },
+      figures.rentCents.length === 0 ? null : figuresOf((name) => kept(figures[name])),
     ),
   };
 }
@@ -111,8 +110,9 @@ function candidatesOf({ grid, cells, tiers }: ScannedCells): Candidates {
 export async function summarise(inputs: ScanInputs, scanned: ScannedCells): Promise<ScanSummary> {
   const pace = pacer();
   const tiers: (TierScan | null)[] = [];
+  const everyCell = range(scanned.cells.length);
   for (const [rank, deal] of scanned.dealsIn(inputs.city).entries()) {
-    tiers.push(tierScan(scanned.tiers[rank], deal));
+    tiers.push(tierScan(scanned.tiers[rank], everyCell, deal));
     await pace();
   }
   const stored = {

@@ -8,143 +8,191 @@
 import { range } from "d3-array";
 import { SUM_COUNT, type Layer, type Slot } from "../forecast/layers.ts";
 import { groupBy } from "../statistics.ts";
-import { Circles, type Grid, type Stretch } from "./grid.ts";
+import { chords } from "./chords.ts";
+import { pointsOn, type Grid, type GridPoints, type Stretch } from "./grid.ts";
 
 /** In columns. Sixth powers of much larger numbers would cost the sums their last digits. */
 export const WIDEST_STRETCH = 256;
-const TERMS = 7;
-/** A point that reaches no farther touches so few cells that visiting them is quicker, and more exact. */
+/** Where a point reaches no more cells of a row, visiting them is quicker, and more exact. */
+const FEW_CELLS = 8;
+/** So is it for any point that reaches no farther than this. */
 const SHORT_REACH_KM = 4;
 
-interface Source {
-  circles: Circles;
+interface Source extends Slot {
+  points: GridPoints;
   values: Float64Array;
 }
 
 const middleOf = ({ columns }: Stretch): number => (columns[0] + columns[columns.length - 1]) / 2;
 
-function note(changes: Float64Array, enters: number, leaves: number, term: number): void {
-  changes[enters | 0] += term;
-  changes[leaves | 0] -= term;
+type TakeChords = (stretch: Stretch, count: number, source: Source, mostCells: number) => void;
+
+interface Adder {
+  /** By cell. */
+  sums: Float64Array[];
+  clear(stretch: Stretch): void;
+  /** Takes a batch's chords of up to `mostCells` cells. */
+  addToEachCell: TakeChords;
+  /** Takes its longer ones. */
+  noteChanges: TakeChords;
+  /** Adds the changes that were noted to the sums, and forgets them. */
+  addUp(stretch: Stretch, slot: Slot): void;
 }
 
-export class Sweep {
-  private readonly slots: (Slot & { sources: Source[] })[];
+/** The arithmetic and its memory. Like `chords`, it is made once and reads its own constants. */
+function makeAdder(): Adder {
+  const { spans, parabolas } = chords;
+  const terms = 7;
+  const sumCount = SUM_COUNT;
   /** For each cell and each sum of one slot: what its polynomial gains over the cell before. */
-  private readonly changes: Float64Array;
-  private readonly allSums = new Float64Array(WIDEST_STRETCH * SUM_COUNT);
-  /** The same memory, cell by cell. */
-  private readonly sums: Float64Array[];
+  const changes = new Float64Array(WIDEST_STRETCH * sumCount * terms);
+  /** With a spare cell, for the last of the pairs below. */
+  const allSums = new Float64Array((WIDEST_STRETCH + 1) * sumCount);
+  const ownValues = new Float64Array(sumCount);
+  // The mask changes no place. It shows the compiler that none can overflow.
+  const startOf = (polynomial: number): number => (polynomial & 0xffffff) * terms;
+
+  return {
+    sums: range(0, allSums.length, sumCount).map((at) => allSums.subarray(at, at + sumCount)),
+
+    clear({ columns }: Stretch): void {
+      allSums.fill(0, 0, columns.length * sumCount);
+    },
+
+    addToEachCell(
+      { columns }: Stretch,
+      count: number,
+      { values, first, width }: Source,
+      mostCells: number,
+    ): void {
+      for (let at = 0; at < 3 * count; at += 3) {
+        const enters = spans[at + 1];
+        const leaves = spans[at + 2];
+        if (leaves - enters > mostCells) continue;
+        const own = spans[at] * width;
+        for (let sum = 0; sum < width; sum++) ownValues[sum] = values[own + sum];
+        // Sums are added in pairs, which is quicker. The last of an odd number is paired with nothing.
+        ownValues[width] = 0;
+        for (let cell = enters; cell < leaves; cell++) {
+          const aside = columns[cell] - parabolas[at + 2];
+          const parabola = parabolas[at] - parabolas[at + 1] * aside * aside;
+          const near = parabola * parabola * parabola;
+          const start = cell * sumCount + first;
+          for (let sum = 0; sum < width; sum += 2) {
+            allSums[(start + sum) | 0] += near * ownValues[sum];
+            allSums[(start + sum + 1) | 0] += near * ownValues[(sum + 1) | 0];
+          }
+        }
+      }
+    },
+
+    noteChanges(
+      stretch: Stretch,
+      count: number,
+      { values, width }: Source,
+      mostCells: number,
+    ): void {
+      const cells = stretch.columns.length;
+      const middle = middleOf(stretch);
+      for (let at = 0; at < 3 * count; at += 3) {
+        const enters = spans[at + 1];
+        const leaves = spans[at + 2];
+        if (leaves - enters <= mostCells) continue;
+
+        // The parabola is a + b·x + c·x², with x counted from the middle. These are its cube's terms.
+        const peak = parabolas[at + 2] - middle;
+        const c = -parabolas[at + 1];
+        const b = -2 * c * peak;
+        const a = parabolas[at] + c * peak * peak;
+        const x0 = a * a * a;
+        const x1 = 3 * a * a * b;
+        const x2 = 3 * a * (a * c + b * b);
+        const x3 = b * (6 * a * c + b * b);
+        const x4 = 3 * c * (a * c + b * b);
+        const x5 = 3 * b * c * c;
+        const x6 = c * c * c;
+        const own = Math.imul(spans[at], width);
+        const entry = Math.imul(enters, width);
+        const exit = Math.imul(leaves, width);
+        for (let sum = 0; sum < width; sum++) {
+          const value = values[(own + sum) | 0];
+          if (value === 0) continue;
+          const gains = startOf(entry + sum);
+          changes[gains] += value * x0;
+          changes[gains + 1] += value * x1;
+          changes[gains + 2] += value * x2;
+          changes[gains + 3] += value * x3;
+          changes[gains + 4] += value * x4;
+          changes[gains + 5] += value * x5;
+          changes[gains + 6] += value * x6;
+          if (leaves === cells) continue;
+          const loses = startOf(exit + sum);
+          changes[loses] -= value * x0;
+          changes[loses + 1] -= value * x1;
+          changes[loses + 2] -= value * x2;
+          changes[loses + 3] -= value * x3;
+          changes[loses + 4] -= value * x4;
+          changes[loses + 5] -= value * x5;
+          changes[loses + 6] -= value * x6;
+        }
+      }
+    },
+
+    addUp(stretch: Stretch, { first, width }: Slot): void {
+      const { columns } = stretch;
+      const middle = middleOf(stretch);
+      for (let sum = 0; sum < width; sum++) {
+        let x0 = 0, x1 = 0, x2 = 0, x3 = 0, x4 = 0, x5 = 0, x6 = 0; // prettier-ignore
+        for (let cell = 0; cell < columns.length; cell++) {
+          const at = startOf(cell * width + sum);
+          x0 += changes[at];
+          x1 += changes[at + 1];
+          x2 += changes[at + 2];
+          x3 += changes[at + 3];
+          x4 += changes[at + 4];
+          x5 += changes[at + 5];
+          x6 += changes[at + 6];
+          const x = columns[cell] - middle;
+          allSums[cell * sumCount + first + sum] +=
+            x0 + x * (x1 + x * (x2 + x * (x3 + x * (x4 + x * (x5 + x * x6)))));
+        }
+      }
+      changes.fill(0, 0, columns.length * width * terms);
+    },
+  };
+}
+
+const adder = makeAdder();
+
+export class Sweep {
+  /** The layers of each slot. */
+  private readonly slots: Source[][];
 
   constructor(grid: Grid, layers: Layer[]) {
-    this.slots = [...groupBy(layers, ({ first }) => first).values()].map((own) => ({
-      ...own[0],
-      sources: own.map(({ points, reachKm, values }) => ({
-        circles: new Circles(grid, points.items, reachKm),
-        values,
-      })),
+    const sources = layers.map(({ reachKm, first, width, points, values }) => ({
+      reachKm,
+      first,
+      width,
+      values,
+      points: pointsOn(grid)(points.items),
     }));
-    const all = this.allSums;
-    this.sums = range(0, all.length, SUM_COUNT).map((at) => all.subarray(at, at + SUM_COUNT));
-    const widest = Math.max(0, ...layers.map(({ width }) => width));
-    this.changes = new Float64Array((WIDEST_STRETCH + 1) * widest * TERMS);
+    this.slots = [...groupBy(sources, ({ first }) => first).values()];
   }
 
-  /** Gives `read` each cell's sums, which last only until the next stretch. */
-  along(stretch: Stretch, read: (cell: number, sums: Float64Array) => void): void {
+  /** Gives `read` each cell's sums, which last only for that call. */
+  along(row: number, stretch: Stretch, read: (cell: number, sums: Float64Array) => void): void {
     const cells = stretch.columns.length;
-    this.allSums.fill(0, 0, cells * SUM_COUNT);
-    for (const slot of this.slots) {
-      if (slot.reachKm <= SHORT_REACH_KM) {
-        for (const source of slot.sources) this.addToEachCell(stretch, source, slot);
-        continue;
+    adder.clear(stretch);
+    for (const sources of this.slots) {
+      const mostCells = sources[0].reachKm <= SHORT_REACH_KM ? cells : FEW_CELLS;
+      for (const source of sources) {
+        chords.cut(source.points, source.reachKm, row, stretch, (count) => {
+          adder.addToEachCell(stretch, count, source, mostCells);
+          if (cells > mostCells) adder.noteChanges(stretch, count, source, mostCells);
+        });
       }
-      this.changes.fill(0, 0, (cells + 1) * slot.width * TERMS);
-      for (const source of slot.sources) this.noteChanges(stretch, source, slot.width);
-      this.addUp(stretch, slot);
+      if (cells > mostCells) adder.addUp(stretch, sources[0]);
     }
-    for (let cell = 0; cell < cells; cell++) read(cell, this.sums[cell]);
-  }
-
-  private addToEachCell(stretch: Stretch, { circles, values }: Source, slot: Slot): void {
-    const { allSums } = this;
-    const { width } = slot;
-    const [first, end] = circles.crossing(stretch.row);
-    for (let point = first; point < end; point++) {
-      const height = circles.height(point, stretch.row);
-      const steepness = circles.steepness(point, stretch.narrowing);
-      const half = Math.sqrt(height / steepness);
-      const peak = circles.columns[point];
-      const leaves = stretch.cellsWestOf(peak + half);
-      for (let cell = stretch.cellsWestOf(peak - half); cell < leaves; cell++) {
-        const aside = stretch.columns[cell] - peak;
-        const parabola = height - steepness * aside * aside;
-        const near = parabola * parabola * parabola;
-        const start = cell * SUM_COUNT + slot.first;
-        for (let sum = 0; sum < width; sum++)
-          allSums[start + sum] += near * values[point * width + sum];
-      }
-    }
-  }
-
-  private noteChanges(stretch: Stretch, { circles, values }: Source, width: number): void {
-    const { changes } = this;
-    const middle = middleOf(stretch);
-    const [first, end] = circles.crossing(stretch.row);
-    for (let point = first; point < end; point++) {
-      const height = circles.height(point, stretch.row);
-      const steepness = circles.steepness(point, stretch.narrowing);
-      const half = Math.sqrt(height / steepness);
-      const enters = stretch.cellsWestOf(circles.columns[point] - half);
-      const leaves = stretch.cellsWestOf(circles.columns[point] + half);
-      if (enters === leaves) continue;
-
-      // The parabola is a + b·x + c·x², with x counted from the middle. These are its cube's terms.
-      const peak = circles.columns[point] - middle;
-      const a = height - steepness * peak * peak;
-      const b = 2 * steepness * peak;
-      const c = -steepness;
-      const x0 = a * a * a;
-      const x1 = 3 * a * a * b;
-      const x2 = 3 * a * (a * c + b * b);
-      const x3 = b * (6 * a * c + b * b);
-      const x4 = 3 * c * (a * c + b * b);
-      const x5 = 3 * b * c * c;
-      const x6 = c * c * c;
-      for (let sum = 0; sum < width; sum++) {
-        const value = values[point * width + sum];
-        if (value === 0) continue;
-        const gains = Math.imul(enters * width + sum, TERMS);
-        const loses = Math.imul(leaves * width + sum, TERMS);
-        note(changes, gains, loses, value * x0);
-        note(changes, gains + 1, loses + 1, value * x1);
-        note(changes, gains + 2, loses + 2, value * x2);
-        note(changes, gains + 3, loses + 3, value * x3);
-        note(changes, gains + 4, loses + 4, value * x4);
-        note(changes, gains + 5, loses + 5, value * x5);
-        note(changes, gains + 6, loses + 6, value * x6);
-      }
-    }
-  }
-
-  private addUp(stretch: Stretch, { first, width }: Slot): void {
-    const { changes, allSums } = this;
-    const { columns } = stretch;
-    const middle = middleOf(stretch);
-    for (let sum = 0; sum < width; sum++) {
-      let x0 = 0, x1 = 0, x2 = 0, x3 = 0, x4 = 0, x5 = 0, x6 = 0; // prettier-ignore
-      for (let cell = 0, at = sum * TERMS; cell < columns.length; cell++, at += width * TERMS) {
-        x0 += changes[at];
-        x1 += changes[at + 1];
-        x2 += changes[at + 2];
-        x3 += changes[at + 3];
-        x4 += changes[at + 4];
-        x5 += changes[at + 5];
-        x6 += changes[at + 6];
-        const x = columns[cell] - middle;
-        allSums[cell * SUM_COUNT + first + sum] =
-          x0 + x * (x1 + x * (x2 + x * (x3 + x * (x4 + x * (x5 + x * x6)))));
-      }
-    }
+    for (let cell = 0; cell < cells; cell++) read(cell, adder.sums[cell]);
   }
 }

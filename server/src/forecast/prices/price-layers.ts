@@ -20,7 +20,8 @@ const POOLS_PER_REACH = 8;
 export const RELEVANCE = [...TIERS, null].map((own) => TIERS.map((tier) => relevance(tier, own)));
 
 interface Pool extends Point {
-  values: number[];
+  /** Where its values begin among those of all pools. */
+  start: number;
 }
 
 export interface PriceLayer extends Layer {
@@ -38,38 +39,56 @@ export const citiesIn = ({ cityRows }: PriceTable, bounds: Bounds): CityRows[] =
 
 const byLatitude = bisector(({ lat }: Point) => lat);
 
-function addToPool(pool: Pool, { table, weight, residual }: PriceFit, row: number): void {
-  const { values } = pool;
-  const count = ++values[HOTEL_COUNT];
+function addToPool(pool: Pool, values: Float64Array, fit: PriceFit, row: number): void {
+  const { table, weight, residual } = fit;
+  const { start } = pool;
+  const count = ++values[start + HOTEL_COUNT];
   pool.lat += (table.hotels[row].lat - pool.lat) / count;
   pool.lng += (table.hotels[row].lng - pool.lng) / count;
   const says = RELEVANCE[table.families[table.family[row]].rank];
   for (let rank = 0; rank < TIERS.length; rank++) {
-    values[rank * 2] += weight[row] * says[rank];
-    values[rank * 2 + 1] += weight[row] * says[rank] * residual[row];
+    const share = weight[row] * says[rank];
+    values[start + rank * 2] += share;
+    values[start + rank * 2 + 1] += share * residual[row];
   }
 }
 
-async function priceLayer(fit: PriceFit, scale: Scale, bounds: Bounds): Promise<PriceLayer> {
-  const { table, weight } = fit;
-  const pace = pacer();
-  // Wide enough that a pool in reach is whole, and so the same from either side of a border.
-  const region = widened(bounds, scale.reachKm * (1 + 2 / POOLS_PER_REACH));
-  const pools = new Map<number, Pool>();
+function rowsIn({ table, weight }: PriceFit, region: Bounds): number[] {
+  const rows: number[] = [];
   for (const { from, hotels } of citiesIn(table, region)) {
     const to = from + byLatitude.right(hotels.items, region.north);
     for (let row = from + byLatitude.left(hotels.items, region.south); row < to; row++) {
-      if (weight[row] === 0 || !within(region, table.hotels[row])) continue;
-      const key = poolKey(table, row, scale.reachKm);
-      let pool = pools.get(key);
-      if (!pool) pools.set(key, (pool = { lat: 0, lng: 0, values: Array(scale.width).fill(0) }));
-      addToPool(pool, fit, row);
+      if (weight[row] !== 0 && within(region, table.hotels[row])) rows.push(row);
     }
-    await pace();
   }
-  const layer = layerOf(scale, new Located([...pools.values()]), ({ values }) => values);
-  // The layer has them now, and it is kept for long.
-  for (const pool of pools.values()) pool.values = [];
+  return rows;
+}
+
+function pooled(
+  fit: PriceFit,
+  rows: number[],
+  { reachKm, width }: Scale,
+): [Map<number, Pool>, Float64Array] {
+  const pools = new Map<number, Pool>();
+  const values = new Float64Array(rows.length * width);
+  for (const row of rows) {
+    const key = poolKey(fit.table, row, reachKm);
+    let pool = pools.get(key);
+    if (!pool) pools.set(key, (pool = { lat: 0, lng: 0, start: pools.size * width }));
+    addToPool(pool, values, fit, row);
+  }
+  return [pools, values];
+}
+
+async function priceLayer(fit: PriceFit, scale: Scale, bounds: Bounds): Promise<PriceLayer> {
+  const pace = pacer();
+  // Wide enough that a pool in reach is whole, and so the same from either side of a border.
+  const region = widened(bounds, scale.reachKm * (1 + 2 / POOLS_PER_REACH));
+  const [pools, values] = pooled(fit, rowsIn(fit, region), scale);
+  await pace();
+  const layer = layerOf(scale, new Located([...pools.values()]), ({ start }, into, at) => {
+    for (let sum = 0; sum < scale.width; sum++) into[at + sum] = values[start + sum];
+  });
   return { ...layer, pools };
 }
 

@@ -59,11 +59,14 @@ function tierMeans(blocks: ReleasedBlock[], rate: Rate): number[] | null {
 /** A block speaks for another tier too, once the city's gap between the two is allowed for. */
 function pairsOf({ tier: own, recent }: ReleasedBlock, rate: Rate, city: CityRates): number[] {
   const [value, means] = [recent?.[rate] ?? null, city[rate]];
-  return TIERS.flatMap((tier, rank) => {
-    if (value === null || means === null) return [0, 0];
+  const pairs = Array<number>(2 * TIERS.length).fill(0);
+  if (value === null || means === null) return pairs;
+  TIERS.forEach((tier, rank) => {
     const weight = relevance(tier, own);
-    return [weight, weight * (value + means[rank] - means[TIERS.indexOf(own)])];
+    pairs[2 * rank] = weight;
+    pairs[2 * rank + 1] = weight * (value + means[rank] - means[TIERS.indexOf(own)]);
   });
+  return pairs;
 }
 
 /** Of one city. Blocks weigh alike, so no weight depends on nights sold or on who reported. */
@@ -73,22 +76,25 @@ export function blockRates(blocks: ReleasedBlock[]): BlockRates {
     occupancy: tierMeans(points.items, "occupancy"),
     achievedShare: tierMeans(points.items, "achievedShare"),
   };
-  const layer = layerOf(BLOCK_SCALES[0], points, (block) => [
-    ...pairsOf(block, "occupancy", city),
-    ...pairsOf(block, "achievedShare", city),
-  ]);
+  const layer = layerOf(BLOCK_SCALES[0], points, (block, into, at) => {
+    into.set(pairsOf(block, "occupancy", city), at + 2 * RATES.occupancy.firstPair);
+    into.set(pairsOf(block, "achievedShare", city), at + 2 * RATES.achievedShare.firstPair);
+  });
   return { city, layers: BLOCK_SCALES.map(({ reachKm, first }) => ({ ...layer, reachKm, first })) };
 }
 
 export function rateAt(city: CityRates, sums: Float64Array, rate: Rate, rank: number): number {
-  const { firstPair, assumed } = RATES[rate];
+  // A scan asks this for every cell and tier, and looking a key up would take most of the time.
+  const isOccupancy = rate === "occupancy";
+  const { firstPair, assumed } = isOccupancy ? RATES.occupancy : RATES.achievedShare;
+  const means = isOccupancy ? city.occupancy : city.achievedShare;
   const value = nestedMean(
     sums,
     BLOCK_SCALES,
     firstPair + rank,
-    city[rate]?.[rank] ?? assumed.value,
+    means ? means[rank] : assumed.value,
   );
-  return Math.max(0, rate === "occupancy" ? Math.min(1, value) : value);
+  return Math.max(0, isOccupancy ? Math.min(1, value) : value);
 }
 
 /** In a city with no blocks, those over its border are the source if they leave little to assume. */

@@ -1,9 +1,10 @@
 /** How a city's prices and occupancy move through the week and the year. */
 import type { Forecast } from "@hotel-invest/common/forecast";
-import { mean, median, range } from "d3-array";
+import { mean, range } from "d3-array";
 import { resultsAt } from "../../market/snapshot/block-history.ts";
 import { UNKNOWN } from "../../market/snapshot/month-grid.ts";
 import type { Block, CitySnapshot } from "../../market/snapshot/snapshot.ts";
+import { median } from "../../statistics.ts";
 
 export type Calendar = Pick<Forecast, "yearPriceRatio" | "seasons" | "weekendLift">;
 
@@ -11,7 +12,7 @@ const SAMPLE_SIZE = 300;
 const FEWEST_HOTELS = 3;
 
 const sampleOf = <Item>(items: Item[]): Item[] =>
-  items.filter((_, at) => at % Math.ceil(items.length / SAMPLE_SIZE) === 0);
+  range(0, items.length, Math.ceil(items.length / SAMPLE_SIZE)).map((at) => items[at]);
 
 const rounded = (value = 0): number => Math.round(value * 1000) / 1000;
 
@@ -36,6 +37,12 @@ function seasonsOf({ history, row, recent }: Block): number[] {
   });
 }
 
+function weekendLifts({ hotels }: CitySnapshot): number[] {
+  const lifts: number[] = [];
+  for (const { weekendRatio } of hotels.items) if (weekendRatio) lifts.push(weekendRatio - 1);
+  return lifts;
+}
+
 export function calendarOf(city: CitySnapshot): Calendar {
   const years = sampleOf(city.blocks.items)
     .map(seasonsOf)
@@ -43,8 +50,6 @@ export function calendarOf(city: CitySnapshot): Calendar {
   return {
     yearPriceRatio: yearPriceRatio(city),
     seasons: years[0]?.map((_, month) => rounded(mean(years, (year) => year[month]))) ?? null,
-    weekendLift: typical(
-      city.hotels.items.flatMap(({ weekendRatio }) => (weekendRatio ? weekendRatio - 1 : [])),
-    ),
+    weekendLift: typical(weekendLifts(city)),
   };
 }

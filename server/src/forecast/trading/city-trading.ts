@@ -27,8 +27,8 @@ export const tradingOf = memoised((snapshot: CitySnapshot): CityTrading => {
     rates: city,
     layers: [
       ...layers,
-      layerOf(ROOMS_SLOT, hotels, (hotel) => [roomsOf(hotel), 0]),
-      layerOf(ROOMS_SLOT, coming, (hotel) => [0, roomsOf(hotel)]),
+      layerOf(ROOMS_SLOT, hotels, (hotel, into, at) => (into[at] = roomsOf(hotel))),
+      layerOf(ROOMS_SLOT, coming, (hotel, into, at) => (into[at + 1] = roomsOf(hotel))),
     ],
     supply: { openRooms: sumBy(hotels.items, roomsOf), comingRooms: sumBy(coming.items, roomsOf) },
     calendar: calendarOf(snapshot),
