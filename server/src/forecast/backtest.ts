@@ -8,16 +8,11 @@ import { rememberFor } from "../memo.ts";
 import { pacer } from "../pacer.ts";
 import { groupBy, median } from "../statistics.ts";
 import { gather } from "./layers.ts";
-import {
-  chainPremium,
-  hasPrices,
-  locationAt,
-  locationSpread,
-  regionalEffect,
-} from "./prices/price-at.ts";
+import { chainPremium, hasPrices, locationAt, locationSpread } from "./prices/price-at.ts";
 import { fitterOf, type PriceFit } from "./prices/price-fit.ts";
 import { priceLayers } from "./prices/price-layers.ts";
 import { tabulate, type PriceTable, type TableHotel } from "./prices/price-table.ts";
+import { regionalEffect } from "./prices/regional-chains.ts";
 import { blockRates, hasYear, rateAt, type ReleasedBlock } from "./trading/block-rates.ts";
 
 const FOLDS = 10;

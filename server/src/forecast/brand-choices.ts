@@ -7,9 +7,10 @@ import {
   type Premium,
 } from "@hotel-invest/common/forecast";
 import { memoised } from "../memo.ts";
-import { chainPremium, REGION_KM, regionalEffect } from "./prices/price-at.ts";
+import { chainPremium } from "./prices/price-at.ts";
 import type { PriceFit } from "./prices/price-fit.ts";
-import { nameOf } from "./prices/price-table.ts";
+import { nameOf, type Chain } from "./prices/price-table.ts";
+import { regionAround } from "./prices/regional-chains.ts";
 
 export type BrandPolicy = Pick<
   ForecastBrand,
@@ -60,20 +61,23 @@ const nationalChoices = memoised((fit: PriceFit) =>
 
 export function brandChoices(fit: PriceFit, pin: Point, policies: BrandPolicy[]): BrandColumns {
   const { columns, chains } = nationalChoices(fit)(policies);
-  const nearest = chains.map((chain) => chain?.hotels.nearest(pin));
-  const inRegion = nearest.map((hotel) => hotel !== undefined && hotel.km < REGION_KM);
+  const region = regionAround(fit, pin);
+  const inRegion = (chain: Chain): boolean => region.nearestKm[chain.family] < Infinity;
+  function nearestKm(chain: Chain): number | null {
+    const km = inRegion(chain) ? region.nearestKm[chain.family] : chain.hotels.nearest(pin)?.km;
+    return km === undefined ? null : toPlaces(km, km < 10 ? 10 : 1);
+  }
   let named = 0;
   return {
     ...columns,
     effect: chains.map((chain, at) =>
-      toPlaces(
-        columns.effect[at] + (chain && inRegion[at] ? regionalEffect(fit, chain, pin) : 0),
-        1e3,
-      ),
+      toPlaces(columns.effect[at] + (chain ? region.effect[chain.family] : 0), 1e3),
     ),
-    nearestKm: nearest.map((hotel) => (hotel ? toPlaces(hotel.km, hotel.km < 10 ? 10 : 1) : null)),
-    nearestName: nearest.map((hotel, at) =>
-      hotel && inRegion[at] && named++ < MOST_NAMED ? nameOf(fit.table, hotel.item.row) : null,
+    nearestKm: chains.map((chain) => (chain ? nearestKm(chain) : null)),
+    nearestName: chains.map((chain) =>
+      chain && inRegion(chain) && named++ < MOST_NAMED
+        ? nameOf(fit.table, region.nearestRow[chain.family])
+        : null,
     ),
   };
 }

@@ -1,14 +1,10 @@
 /** What a fit says of prices at one point, from the sums gathered there. All are logs. */
-import type { Point } from "@hotel-invest/common";
-import { ASSUMED_INDEPENDENT_EFFECT, nearness, type Premium } from "@hotel-invest/common/forecast";
+import { ASSUMED_INDEPENDENT_EFFECT, type Premium } from "@hotel-invest/common/forecast";
 import { HOTEL_COUNT, nestedDoubt, nestedMean, PRICE_SCALES } from "../layers.ts";
 import { DENSITY_SCALE, densityOf, type PriceFit } from "./price-fit.ts";
 import type { Chain } from "./price-table.ts";
 
 const [WIDEST] = PRICE_SCALES;
-export const REGION_KM = WIDEST.reachKm;
-/** A brand's standing in a region leans on its national one, as on this many hotels. */
-const REGION_LEAN = 3;
 
 /** With no price in reach, the country's average would pass for a forecast of this place. */
 export const hasPrices = (sums: Float64Array): boolean => sums[WIDEST.first + HOTEL_COUNT] >= 1;
@@ -54,17 +50,3 @@ export const chainPremium = (fit: PriceFit, chain: Chain | undefined, rank: numb
   chain && fit.counted[chain.family] > 0
     ? familyPremium(fit, chain.family, rank)
     : otherChainPremium(fit, rank);
-
-/** What a brand's hotels in the region charge over its national premium. */
-export function regionalEffect(fit: PriceFit, chain: Chain, point: Point): number {
-  const { among, rows, km } = chain.hotels.around(point, REGION_KM);
-  let weights = REGION_LEAN;
-  let errors = 0;
-  for (let at = 0; at < rows.length; at++) {
-    const { row } = among[rows[at]];
-    const weight = fit.weight[row] * nearness(km[at], REGION_KM);
-    weights += weight;
-    errors += weight * fit.error[row];
-  }
-  return errors / weights;
-}

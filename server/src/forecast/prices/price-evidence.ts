@@ -45,18 +45,17 @@ function heaviestRows(
   const weights = TIERS.map((): number[] => []);
   const near = PRICE_SCALES.map(() => 0);
   for (const { hotels, from } of citiesIn(table, boundsAround(pin, reachKm))) {
-    const { rows, km } = hotels.around(pin, reachKm);
-    for (let at = 0; at < rows.length; at++) {
-      const row = from + rows[at];
-      if (weight[row] === 0) continue;
+    hotels.index.visit(pin, reachKm, (at, km) => {
+      const row = from + at;
+      if (weight[row] === 0) return;
       candidates.push(row);
       for (let scale = 0; scale < near.length; scale++) {
-        near[scale] = nearness(km[at], PRICE_SCALES[scale].reachKm);
+        near[scale] = nearness(km, PRICE_SCALES[scale].reachKm);
       }
       for (let rank = 0; rank < TIERS.length; rank++) {
         weights[rank].push(weightOf(fit, row, near, shares, rank));
       }
-    }
+    });
   }
   if (candidates.length <= HOTELS_A_TIER) return candidates;
   const heaviest = weights.flatMap((own) => {

@@ -50,23 +50,42 @@ export class PointIndex {
     return low;
   }
 
+  /** The positions that latitude alone doesn't rule out of a circle, and its chord, squared. */
+  private band(centre: Point, radiusKm: number): { from: number; to: number; reach: number } {
+    const { south, north } = boundsAround(centre, radiusKm);
+    const reach = (2 * Math.sin((radiusKm + EDGE_KM) / (2 * EARTH_RADIUS_KM))) ** 2;
+    return { from: this.firstNorthOf(south), to: this.firstNorthOf(north), reach };
+  }
+
+  private chordSquared(row: number, x: number, y: number, z: number): number {
+    const dx = this.vectors[row * 3] - x;
+    const dy = this.vectors[row * 3 + 1] - y;
+    const dz = this.vectors[row * 3 + 2] - z;
+    return dx * dx + dy * dy + dz * dz;
+  }
+
   /** The positions in the circle, ascending. Their distances are added to `km`, if it is given. */
   search(centre: Point, radiusKm: number, km?: number[]): number[] {
-    const { vectors } = this;
     const [x, y, z] = unitVector(centre);
-    const reach = (2 * Math.sin((radiusKm + EDGE_KM) / (2 * EARTH_RADIUS_KM))) ** 2;
-    const { south, north } = boundsAround(centre, radiusKm);
+    const { from, to, reach } = this.band(centre, radiusKm);
     const rows: number[] = [];
-    for (let row = this.firstNorthOf(south), end = this.firstNorthOf(north); row < end; row++) {
-      const dx = vectors[row * 3] - x;
-      const dy = vectors[row * 3 + 1] - y;
-      const dz = vectors[row * 3 + 2] - z;
-      const chordSquared = dx * dx + dy * dy + dz * dz;
+    for (let row = from; row < to; row++) {
+      const chordSquared = this.chordSquared(row, x, y, z);
       if (chordSquared > reach) continue;
       rows.push(row);
       km?.push(arcKm(chordSquared));
     }
     return rows;
+  }
+
+  /** A search that lists nothing, for a wide circle whose points are only added up. */
+  visit(centre: Point, radiusKm: number, each: (row: number, km: number) => void): void {
+    const [x, y, z] = unitVector(centre);
+    const { from, to, reach } = this.band(centre, radiusKm);
+    for (let row = from; row < to; row++) {
+      const chordSquared = this.chordSquared(row, x, y, z);
+      if (chordSquared <= reach) each(row, arcKm(chordSquared));
+    }
   }
 
   /** Works outwards from the centre's latitude, until latitude alone rules the rest out. */
@@ -79,9 +98,7 @@ export class PointIndex {
       for (let row = step > 0 ? start : start - 1; row >= 0 && row < size; row += step) {
         const dz = vectors[row * 3 + 2] - z;
         if (dz * dz > least) break;
-        const dx = vectors[row * 3] - x;
-        const dy = vectors[row * 3 + 1] - y;
-        const chordSquared = dx * dx + dy * dy + dz * dz;
+        const chordSquared = this.chordSquared(row, x, y, z);
         if (chordSquared >= least) continue;
         least = chordSquared;
         best = row;
@@ -97,6 +114,10 @@ export interface Found<Item> {
   rows: number[];
   km: number[];
 }
+
+/** What a smaller circle with the same centre holds. */
+export const rowsWithin = ({ rows, km }: Found<unknown>, radiusKm: number): number[] =>
+  rows.filter((_, at) => km[at] <= radiusKm + EDGE_KM);
 
 /** Things with a position, and their index. */
 export class Located<Item extends Point> {
