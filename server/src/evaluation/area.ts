@@ -39,10 +39,21 @@ export function wasOpenIn(
 // Many times as fast as `flat`.
 const joined = <Item>(lists: Item[][]): Item[] => ([] as Item[]).concat(...lists);
 
+const MICROMETRES_PER_KM = 1e9;
+
+/** Each key is a distance and then a position: bare numbers sort many times as fast as by a callback. */
+function positionsByDistance(km: number[]): number[] {
+  const { length } = km;
+  const keys = new Float64Array(
+    km.map((distance, at) => Math.round(distance * MICROMETRES_PER_KM) * length + at),
+  ).sort();
+  return km.map((_, at) => (keys[at] % length) | 0);
+}
+
 export function nearestFirst(found: Found<Hotel>[]): HotelList {
   const hotels = joined(found.map(({ among, rows }) => rows.map((row) => among[row])));
   const km = joined(found.map((part) => part.km));
-  const order = km.map((_, at) => at).sort((a, b) => km[a] - km[b]);
+  const order = positionsByDistance(km);
   return { hotels: order.map((at) => hotels[at]), km: order.map((at) => km[at]) };
 }
 

@@ -1,6 +1,7 @@
 import { TIERS } from "@hotel-invest/common";
 import { blank, type Reading } from "@hotel-invest/common/report";
-import { hotelsWithin, type Area } from "../area.ts";
+import { rowsWithin } from "../../market/snapshot/point-index.ts";
+import type { Area } from "../area.ts";
 import { BRANDED, IN_TIER, ROOMS, TIER_ESTIMATED } from "../attributes.ts";
 import {
   counted,
@@ -44,12 +45,12 @@ export const tierMix = (hotels: HotelSet, byRooms?: boolean): Reading =>
     ),
   );
 
-function ringMix({ snapshots, circle, open }: Area): Reading {
+function ringMix({ found, circle, open }: Area): Reading {
   if (!circle) return blank("not_applicable");
   const discs = Array.from({ length: circle.radiusKm }, (_, km) =>
     km + 1 === circle.radiusKm
       ? open
-      : HotelSet.of(hotelsWithin(snapshots, "hotels", circle, km + 1)),
+      : HotelSet.of(found.map((part) => ({ among: part.among, rows: rowsWithin(part, km + 1) }))),
   );
   return roomMix(
     open,

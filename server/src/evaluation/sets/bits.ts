@@ -45,11 +45,12 @@ export function masked({ words, from, to }: Bits, mask: Int32Array, flip = 0): B
 }
 
 /** Ascending. */
-export function rowsOf({ words, from, to }: Bits): number[] {
-  const rows: number[] = [];
+export function rowsOf({ words, from, to, count }: Bits): number[] {
+  const rows = new Array<number>(count);
+  let next = 0;
   for (let at = from; at < to; at++) {
     for (let set = words[at]; set !== 0; set &= (set - 1) | 0) {
-      rows.push((at << 5) | lowestBit(set));
+      rows[next++] = (at << 5) | lowestBit(set);
     }
   }
   return rows;
