@@ -32,7 +32,7 @@ export function* cellsOf(
   const width = Math.ceil(east / grid.lngStep) - firstColumn;
 
   const wholeRow = new Stretch(range(firstColumn, firstColumn + width));
-  const cities = snapshots.map(({ hotels }) => pointsOn(grid)(hotels.items));
+  const cities = Array.from(snapshots, ({ hotels }) => pointsOn(grid)(hotels.items));
 
   function counter(km: number): (row: number) => Int32Array {
     const counts = new Int32Array(width + 1);
@@ -76,7 +76,7 @@ export function* cellsOf(
     return stretches;
   }
 
-  for (const row of range(Math.ceil(south / grid.latStep), north / grid.latStep)) {
+  for (let row = Math.ceil(south / grid.latStep) | 0; row < north / grid.latStep; row++) {
     yield* stretchesIn(row);
   }
 }

@@ -60,7 +60,7 @@ export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
       otaShare,
     };
     const deals =
-      dealsByClass.get(cityClassOf(terms)) ?? TIERS.map((tier) => defaultDeal(tier, terms));
+      dealsByClass.get(cityClassOf(terms)) ?? Array.from(TIERS, (tier) => defaultDeal(tier, terms));
     dealsByClass.set(cityClassOf(terms), deals);
     return deals;
   });
@@ -71,8 +71,9 @@ export async function scanCells(inputs: ScanInputs): Promise<ScannedCells> {
   }
   const cells: Cell[] = [];
   const most = sumBy(stretches, ({ length }) => length);
-  const tiers = TIERS.map(() => figuresOf(() => new Float64Array(most)));
-  const counts = TIERS.map(() => 0);
+  // `map` gives another kind of array once it is compiled, and the loops would be compiled again.
+  const tiers = Array.from(TIERS, () => figuresOf(() => new Float64Array(most)));
+  const counts = new Int32Array(TIERS.length);
   const hotel: Estimate = { listPriceCents: 0, adrCents: 0, occupancy: 0 };
 
   function appraise(cell: Cell, sums: Float64Array): void {

@@ -84,7 +84,7 @@ function districtsOf(
       const rents = picked(rentCents, own);
       return {
         medianRentCents: roughRent(median(rents)),
-        bestRentCents: roughRent(quantile(rents, 1)),
+        bestRentCents: roughRent(rents.reduce((best, rent) => Math.max(best, rent))),
       };
     }),
   }));
@@ -92,15 +92,20 @@ function districtsOf(
 
 function candidatesOf({ grid, cells, tiers }: ScannedCells): Candidates {
   const builtUp = range(cells.length).filter((at) => cells[at].builtUp);
-  const centres = builtUp.map((at) => centreOf(grid, cells[at].row, cells[at].column));
+  const [lat, lng] = [new Float64Array(builtUp.length), new Float64Array(builtUp.length)];
+  builtUp.forEach((cell, at) => {
+    const centre = centreOf(grid, cells[cell].row, cells[cell].column);
+    lat[at] = centre.lat;
+    lng[at] = centre.lng;
+  });
   function kept(list: Float64Array): Float32Array {
     const values = new Float32Array(builtUp.length);
     for (let at = 0; at < values.length; at++) values[at] = list[builtUp[at]];
     return values;
   }
   return {
-    lat: new Float64Array(centres.map(({ lat }) => lat)),
-    lng: new Float64Array(centres.map(({ lng }) => lng)),
+    lat,
+    lng,
     tiers: tiers.map((figures) =>
       figures.rentCents.length === 0 ? null : figuresOf((name) => kept(figures[name])),
     ),

@@ -46,11 +46,12 @@ function makeAdder(): Adder {
   const sumCount = SUM_COUNT;
   /** For each cell and each sum of one slot: what its polynomial gains over the cell before. */
   const changes = new Float64Array(WIDEST_STRETCH * sumCount * terms);
-  /** With a spare cell, for the last of the pairs below. */
+  /** With a spare cell, since the last three sums below may run over. */
   const allSums = new Float64Array((WIDEST_STRETCH + 1) * sumCount);
-  const ownValues = new Float64Array(sumCount);
+  const nearness = new Float64Array(WIDEST_STRETCH);
   // The mask changes no place. It shows the compiler that none can overflow.
-  const startOf = (polynomial: number): number => (polynomial & 0xffffff) * terms;
+  const small = (place: number): number => place & 0xffffff;
+  const startOf = (polynomial: number): number => small(polynomial) * terms;
 
   return {
     sums: range(0, allSums.length, sumCount).map((at) => allSums.subarray(at, at + sumCount)),
@@ -69,18 +70,26 @@ function makeAdder(): Adder {
         const enters = spans[at + 1];
         const leaves = spans[at + 2];
         if (leaves - enters > mostCells) continue;
-        const own = spans[at] * width;
-        for (let sum = 0; sum < width; sum++) ownValues[sum] = values[own + sum];
-        // Sums are added in pairs, which is quicker. The last of an odd number is paired with nothing.
-        ownValues[width] = 0;
+        const height = parabolas[at];
+        const steepness = parabolas[at + 1];
+        const peak = parabolas[at + 2];
         for (let cell = enters; cell < leaves; cell++) {
-          const aside = columns[cell] - parabolas[at + 2];
-          const parabola = parabolas[at] - parabolas[at + 1] * aside * aside;
-          const near = parabola * parabola * parabola;
-          const start = cell * sumCount + first;
-          for (let sum = 0; sum < width; sum += 2) {
-            allSums[(start + sum) | 0] += near * ownValues[sum];
-            allSums[(start + sum + 1) | 0] += near * ownValues[(sum + 1) | 0];
+          const aside = columns[cell] - peak;
+          const parabola = height - steepness * aside * aside;
+          nearness[cell] = parabola * parabola * parabola;
+        }
+        // Three sums at a time, since a loop over so few cells costs more than its additions.
+        for (let sum = 0; sum < width; sum += 3) {
+          const own = spans[at] * width + sum;
+          const one = values[own];
+          const two = sum + 1 < width ? values[own + 1] : 0;
+          const three = sum + 2 < width ? values[own + 2] : 0;
+          for (let cell = enters; cell < leaves; cell++) {
+            const start = small(Math.imul(cell, sumCount) + first + sum);
+            const near = nearness[cell];
+            allSums[start] += near * one;
+            allSums[start + 1] += near * two;
+            allSums[start + 2] += near * three;
           }
         }
       }
