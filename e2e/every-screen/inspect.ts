@@ -7,7 +7,7 @@ import { expect } from "../support/test.ts";
 const FOREIGN = { en: /\p{Script=Han}+/gu, zh: /[a-z]{3,}/gi };
 /** Terms and file formats that Chinese uses as they are, and each language's own name. */
 const UNTRANSLATED =
-  /RevPAR|ADR|GOP|IRR|NPV|OTA|PMS|PDF|[CT]SV|xlsx|GeoJSON|GeoNames|English|简体中文|中文/g;
+  /RevPAR|ADR|GOP|IRR|NPV|OTA|PMS|PDF|[CT]SV|xlsx?|GeoJSON|GeoNames|English|简体中文|中文/g;
 /** Not content: codes, which must be put into words, and areas, which have both names. */
 const CODE = /^[a-z_]+([A-Z][a-z]+)*$/;
 const AREAS = "/api/cities";

@@ -64,6 +64,8 @@ function CoverageList(): ReactElement {
       <DataTable
         rowClick={false}
         sx={{
+          contain: "inline-size",
+          overflowX: "auto",
           "& td": { whiteSpace: "nowrap" },
           "& th": { whiteSpace: "normal" },
           "& td, & th": { px: 0.75 },
